@@ -1,0 +1,44 @@
+import pg from 'pg';
+
+import { withClient } from '../src/db/connect.ts';
+
+export const DEV_DATABASE_URL =
+  process.env.DATABASE_URL ??
+  'postgres://postgres:postgres@localhost:5432/rollby_dev';
+
+/** The address of another database on the dev database's server. */
+export function getSiblingDatabaseUrl(name: string): string {
+  const url = new URL(DEV_DATABASE_URL);
+  url.pathname = name;
+  return url.href;
+}
+
+function withServerClient<Result>(
+  useClient: (client: pg.Client) => Promise<Result>
+): Promise<Result> {
+  return withClient(getSiblingDatabaseUrl('postgres'), useClient);
+}
+
+export async function createDatabaseIfAbsent(
+  name: string,
+  templateName = 'template0'
+): Promise<void> {
+  await withServerClient(async (client) => {
+    const { rowCount } = await client.query(
+      'select from pg_database where datname = $1',
+      [name]
+    );
+    if (rowCount) return;
+    await client.query(
+      `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)}`
+    );
+  });
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await withServerClient((client) =>
+    client.query(
+      `drop database if exists ${pg.escapeIdentifier(name)} with (force)`
+    )
+  );
+}

@@ -1,0 +1,42 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import type { Dependencies } from './dependencies.ts';
+import { createErrorHandler } from './http/error-handler.ts';
+import { commonErrors } from './http/errors.ts';
+import { createRequestLog } from './http/request-log.ts';
+import { MODULES } from './modules/index.ts';
+
+export interface AppOptions {
+  /** How many reverse proxies append to `X-Forwarded-For`. */
+  readonly trustedProxyCount?: number;
+}
+
+function toExpressPath(openApiPath: string): string {
+  return openApiPath.replace(/\{(\w+)\}/g, ':$1');
+}
+
+export function createApp(
+  dependencies: Dependencies,
+  { trustedProxyCount = 0 }: AppOptions = {}
+): Express {
+  const app = express();
+  app.set('trust proxy', trustedProxyCount);
+  app.use(createRequestLog(dependencies.logger));
+  app.use(helmet());
+  app.use(compression());
+
+  for (const route of MODULES.flatMap((module) => module.routes)) {
+    app[route.method](
+      toExpressPath(route.path),
+      route.createHandler(dependencies)
+    );
+  }
+
+  app.use(() => {
+    throw commonErrors.create('not_found', 'No route matches the request');
+  });
+  app.use(createErrorHandler(dependencies.logger));
+  return app;
+}

@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+
+import { databaseSettingsSchema, parseSettings } from '../config.ts';
+import { createDatabase, type Database } from '../db/client.ts';
+import { withClient } from '../db/connect.ts';
+import { OperatorError } from '../operator-error.ts';
+
+/** Runs an entry point, and reports an {@link OperatorError} in one line. */
+export async function runCommand(command: () => Promise<void>): Promise<void> {
+  try {
+    await command();
+  } catch (error) {
+    if (!(error instanceof OperatorError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}
+
+export function getDatabaseUrl(): string {
+  return parseSettings(databaseSettingsSchema, process.env).DATABASE_URL;
+}
+
+/** Runs an operator command on the database at `DATABASE_URL`. */
+export function runDatabaseCommand(
+  command: (database: Database) => Promise<void>
+): Promise<void> {
+  return runCommand(() =>
+    withClient(getDatabaseUrl(), (client) => command(createDatabase(client)))
+  );
+}
+
+export async function waitForShutdownSignal(): Promise<void> {
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+}

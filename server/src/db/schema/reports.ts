@@ -1,0 +1,29 @@
+import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant } from '../columns.ts';
+import { sightings } from './sightings.ts';
+import { users } from './users.ts';
+
+export const reportStatusEnum = pgEnum('report_status', ['open', 'resolved']);
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** The reported user, or the author of the reported sighting. */
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    sightingId: uuid().references(() => sightings.id, { onDelete: 'cascade' }),
+    reason: text().notNull(),
+    status: reportStatusEnum().notNull().default('open'),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.status, table.createdAt, table.id),
+    index().on(table.sightingId),
+  ]
+);

@@ -1,0 +1,100 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { instant } from '../columns.ts';
+import { railroads } from './railroads.ts';
+import { trainSymbols } from './roster.ts';
+import { users } from './users.ts';
+
+export const directionEnum = pgEnum('direction', [
+  'N',
+  'NE',
+  'E',
+  'SE',
+  'S',
+  'SW',
+  'W',
+  'NW',
+  'unknown',
+]);
+export const sourceEnum = pgEnum('sighting_source', ['trackside', 'railcam']);
+export const visibilityEnum = pgEnum('visibility', ['public', 'followers']);
+/** A pending sighting exists only in the phone's outbox. */
+export const sightingStatusEnum = pgEnum('sighting_status', [
+  'published',
+  'hidden',
+  'deleted',
+]);
+
+export const sightings = pgTable(
+  'sightings',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    railroadId: integer()
+      .notNull()
+      .references(() => railroads.id),
+    /** As typed. */
+    symbol: text(),
+    trainSymbolId: integer().references(() => trainSymbols.id),
+    direction: directionEnum().notNull(),
+    source: sourceEnum().notNull(),
+    railcamName: text(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    locality: text(),
+    subdivision: text(),
+    timeZone: text().notNull(),
+    observedAt: instant().notNull(),
+    note: text(),
+    visibility: visibilityEnum().notNull(),
+    status: sightingStatusEnum().notNull().default('published'),
+    createdAt: instant().notNull(),
+    /** Every change sets it: the realtime catch-up query reads it. */
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    index('sightings_map_index')
+      .on(table.observedAt, table.id, table.lat, table.lng, table.railroadId)
+      .where(sql`${table.status} = 'published'`),
+    index().on(table.userId, table.observedAt, table.id),
+    index().on(table.trainSymbolId, table.observedAt, table.id),
+    index().on(table.updatedAt, table.id),
+  ]
+);
+
+export type SightingRow = typeof sightings.$inferSelect;
+
+/** No foreign key to the roster: a unit that the roster lacks still logs. */
+export const sightingLocomotives = pgTable(
+  'sighting_locomotives',
+  {
+    sightingId: uuid()
+      .notNull()
+      .references(() => sightings.id, { onDelete: 'cascade' }),
+    /** 0 is the leader. */
+    position: smallint().notNull(),
+    railroadId: integer()
+      .notNull()
+      .references(() => railroads.id),
+    number: text().notNull(),
+    isDpu: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.sightingId, table.position] }),
+    index().on(table.number, table.railroadId),
+  ]
+);

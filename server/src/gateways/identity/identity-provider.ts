@@ -1,0 +1,3 @@
+export interface IdentityProvider {
+  readonly name: 'apple' | 'google';
+}

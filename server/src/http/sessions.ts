@@ -1,0 +1,50 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '../db/client.ts';
+import { sessions, type UserRow, users } from '../db/schema/users.ts';
+import { commonErrors } from './errors.ts';
+
+/** The signed-in user behind a request or a socket. */
+export interface Viewer extends UserRow {
+  readonly tokenHash: string;
+}
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+/** @returns The session token. Only its hash is stored. */
+export async function createSession(
+  database: Database,
+  userId: string,
+  now: Date
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await database
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId, createdAt: now });
+  return token;
+}
+
+/**
+ * @param authorization - `Bearer <token>`, or undefined for a guest.
+ * @throws HttpError `unauthenticated` when the token has no session.
+ */
+export async function authenticate(
+  database: Database,
+  authorization: string | undefined
+): Promise<Viewer | null> {
+  if (authorization === undefined) return null;
+  const tokenHash = hashToken(authorization.replace(/^Bearer /i, ''));
+  const [row] = await database
+    .select({ user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, tokenHash));
+  if (!row) {
+    throw commonErrors.create('unauthenticated', 'The token has no session');
+  }
+  return { ...row.user, tokenHash };
+}

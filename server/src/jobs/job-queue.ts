@@ -1,0 +1,86 @@
+import { sql } from 'drizzle-orm';
+import { fromDrizzle, PgBoss } from 'pg-boss';
+import type { Logger } from 'pino';
+
+import type { Database } from '../db/client.ts';
+import type { Dependencies } from '../dependencies.ts';
+import type { Job } from './define-job.ts';
+
+const QUEUE_OPTIONS = {
+  notify: true,
+  retryLimit: 20,
+  retryDelay: 1,
+  retryBackoff: true,
+  retryDelayMax: 3600,
+  // A job whose process died is retried after this timeout.
+  expireInSeconds: 120,
+  deleteAfterSeconds: 3600,
+};
+
+export interface JobQueue {
+  /** Adds a job that becomes visible when `transaction` commits. */
+  readonly enqueue: <Payload extends object>(
+    transaction: Database,
+    job: Job<Payload>,
+    payload: Payload
+  ) => Promise<void>;
+  /** Starts processing queued and scheduled jobs in this process. */
+  readonly startWorkers: (dependencies: Dependencies) => Promise<void>;
+  /** Runs each queued job once, without workers. Rejects if one fails. */
+  readonly drain: (dependencies: Dependencies) => Promise<void>;
+  readonly close: () => Promise<void>;
+}
+
+export async function createJobQueue(
+  databaseUrl: string,
+  jobs: readonly Job[],
+  logger: Logger
+): Promise<JobQueue> {
+  const boss = new PgBoss({
+    connectionString: databaseUrl,
+    max: 3,
+    useListenNotify: true,
+  });
+  boss.on('error', (err) => logger.error({ err }, 'Job queue error'));
+  await boss.start();
+  for (const job of jobs) await boss.createQueue(job.name, QUEUE_OPTIONS);
+
+  async function startWorker(
+    job: Job,
+    dependencies: Dependencies
+  ): Promise<void> {
+    if (job.cron) await boss.schedule(job.name, job.cron);
+    const workOptions = {
+      notifyPollingIntervalSeconds: 2,
+      burstWhenBatchFull: true,
+    };
+    await boss.work(job.name, workOptions, async ([queuedJob]) => {
+      await job.run(dependencies, queuedJob?.data).catch((err: unknown) => {
+        logger.error({ err, job: job.name }, 'Job failed');
+        // pg-boss stores the error, and the original can hold user data.
+        throw new Error(`Job ${job.name} failed`);
+      });
+    });
+  }
+
+  async function drain(dependencies: Dependencies): Promise<void> {
+    for (const job of jobs) {
+      const [queuedJob] = await boss.fetch(job.name);
+      if (!queuedJob) continue;
+      await job.run(dependencies, queuedJob.data);
+      await boss.complete(job.name, queuedJob.id);
+      return drain(dependencies);
+    }
+  }
+
+  return {
+    async enqueue(transaction, job, payload) {
+      await boss.send(job.name, payload, { db: fromDrizzle(transaction, sql) });
+    },
+    async startWorkers(dependencies) {
+      for (const job of jobs) await startWorker(job, dependencies);
+    },
+    drain,
+    close: () => boss.stop(),
+  };
+}

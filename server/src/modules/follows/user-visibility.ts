@@ -1,0 +1,53 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+import { blocks, follows } from '../../db/schema/follows.ts';
+import { users } from '../../db/schema/users.ts';
+
+/** A user id, as a value or as a column of the enclosing query. */
+export type UserIdOperand = string | SQLWrapper;
+
+/** The condition that the account is neither suspended nor pending deletion. */
+export function isUserActive(userId: UserIdOperand): SQL {
+  return sql`not exists (
+    select from ${users} inactive_user
+    where inactive_user.id = ${userId}
+      and (inactive_user.suspended_at is not null
+        or inactive_user.deletion_requested_at is not null)
+  )`;
+}
+
+function hasNotBlocked(
+  blockerId: UserIdOperand,
+  blockedId: UserIdOperand
+): SQL {
+  return sql`not exists (
+    select from ${blocks} block
+    where block.blocker_id = ${blockerId} and block.blocked_id = ${blockedId}
+  )`;
+}
+
+export function isFollowing(
+  followerId: UserIdOperand,
+  followeeId: UserIdOperand
+): SQL {
+  return sql`exists (
+    select from ${follows} follow
+    where follow.follower_id = ${followerId} and follow.followee_id = ${followeeId}
+  )`;
+}
+
+/**
+ * The condition that the viewer may see the user: the account is active, and
+ * neither has blocked the other.
+ *
+ * @param viewerId - Null for a guest.
+ */
+export function isUserVisible(
+  userId: UserIdOperand,
+  viewerId: UserIdOperand | null
+): SQL {
+  if (viewerId === null) return isUserActive(userId);
+  return sql`(${isUserActive(userId)}
+    and ${hasNotBlocked(viewerId, userId)}
+    and ${hasNotBlocked(userId, viewerId)})`;
+}

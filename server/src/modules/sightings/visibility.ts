@@ -1,0 +1,24 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+import { sightings } from '../../db/schema/sightings.ts';
+import {
+  isFollowing,
+  isUserVisible,
+  type UserIdOperand,
+} from '../follows/user-visibility.ts';
+
+/**
+ * The one condition that decides whether a viewer may see a row of
+ * `sightings`. Every list, count, photo and trail applies it.
+ *
+ * @param viewerId - Null for a guest.
+ */
+export function isSightingVisible(viewerId: UserIdOperand | null): SQL {
+  const isInAudience =
+    viewerId === null
+      ? sql`false`
+      : sql`${sightings.userId} = ${viewerId} or ${isFollowing(viewerId, sightings.userId)}`;
+  return sql`(${sightings.status} = 'published'
+    and (${sightings.visibility} = 'public' or ${isInAudience})
+    and ${isUserVisible(sightings.userId, viewerId)})`;
+}

@@ -1,0 +1,52 @@
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+
+import { createUser } from '../../test/factories.ts';
+import { useTestServer } from '../../test/test-server.ts';
+import { connectSocket } from '../../test/test-socket.ts';
+import { getUserRoom, SIGHTINGS_ROOM } from './rooms.ts';
+
+const server = useTestServer();
+const secondServer = useTestServer({}, server.databaseUrl);
+
+const textEvent = { name: 'text', schema: z.object({ text: z.string() }) };
+
+function emitText(payload, rooms) {
+  server.dependencies.realtime.emit(textEvent, payload, { rooms });
+}
+
+test('refuses a handshake whose token has no session', async () => {
+  await expect(connectSocket(server, { token: 'unknown' })).rejects.toThrow(
+    'unauthenticated'
+  );
+});
+
+test('strips the fields that the event schema does not declare', async () => {
+  const guest = await connectSocket(server);
+
+  emitText({ text: 'a', homeLat: 41 }, [SIGHTINGS_ROOM]);
+
+  expect(await guest.waitForEvent('text')).toEqual({ text: 'a' });
+});
+
+test('sends nothing to an empty list of rooms', async () => {
+  const guest = await connectSocket(server);
+
+  emitText({ text: 'nobody' }, []);
+  emitText({ text: 'everybody' }, [SIGHTINGS_ROOM]);
+
+  expect(await guest.waitForEvent('text')).toEqual({ text: 'everybody' });
+});
+
+test.each([10, 7800, 20_000])(
+  'delivers %i characters to a user on another server process',
+  async (length) => {
+    const user = await createUser(server);
+    const socket = await connectSocket(secondServer, user);
+    const payload = { text: 'a'.repeat(length) };
+
+    emitText(payload, [getUserRoom(user.id)]);
+
+    expect(await socket.waitForEvent('text')).toEqual(payload);
+  }
+);

@@ -1,0 +1,92 @@
+import type { Server as HttpServer } from 'node:http';
+
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { Server, type Socket } from 'socket.io';
+import type { z } from 'zod';
+
+import type { Database } from '../db/client.ts';
+import { HttpError } from '../http/errors.ts';
+import { authenticate } from '../http/sessions.ts';
+import { getSessionRoom, getUserRoom, SIGHTINGS_ROOM } from './rooms.ts';
+
+/** Clients send nothing but the handshake. */
+const MAX_CLIENT_MESSAGE_BYTES = 4096;
+/** NOTIFY takes less than 8,000 bytes; the adapter's default allows 8,000. */
+const MAX_NOTIFY_BYTES = 7900;
+
+export interface ServerEvent<Payload = unknown> {
+  readonly name: string;
+  readonly schema: z.ZodType<unknown, Payload>;
+}
+
+export interface Audience {
+  readonly rooms: readonly string[];
+  readonly excludedRooms?: readonly string[];
+}
+
+export interface Realtime {
+  /** Sends `payload`, passed through the event's schema, on every process. */
+  readonly emit: <Payload>(
+    event: ServerEvent<Payload>,
+    payload: NoInfer<Payload>,
+    audience: Audience
+  ) => void;
+  readonly disconnectRoom: (room: string) => void;
+  readonly attach: (httpServer: HttpServer) => void;
+  /** Disconnects every socket and closes the attached HTTP server. */
+  readonly close: () => Promise<void>;
+}
+
+/** A browser cannot set a WebSocket header, so `auth.token` is accepted too. */
+function getAuthorization({ handshake }: Socket): string | undefined {
+  const token: unknown = handshake.auth.token;
+  return typeof token === 'string' ? token : handshake.headers.authorization;
+}
+
+async function joinRooms(socket: Socket, database: Database): Promise<void> {
+  const viewer = await authenticate(database, getAuthorization(socket));
+  const privateRooms = viewer
+    ? [getUserRoom(viewer.id), getSessionRoom(viewer.tokenHash)]
+    : [];
+  await socket.join([SIGHTINGS_ROOM, ...privateRooms]);
+}
+
+export function createRealtime(
+  pool: Pool,
+  database: Database,
+  logger: Logger
+): Realtime {
+  const io = new Server({
+    serveClient: false,
+    maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
+    adapter: createAdapter(pool, {
+      payloadThreshold: MAX_NOTIFY_BYTES,
+      errorHandler: (err) => logger.error({ err }, 'Socket adapter error'),
+    }),
+  });
+
+  io.use((socket, next) => {
+    joinRooms(socket, database).then(
+      () => next(),
+      (error: unknown) =>
+        next(
+          new Error(error instanceof HttpError ? error.code : 'internal_error')
+        )
+    );
+  });
+
+  return {
+    emit(event, payload, { rooms, excludedRooms = [] }) {
+      // socket.io treats an empty room list as every socket.
+      if (rooms.length === 0) return;
+      io.to([...rooms])
+        .except([...excludedRooms])
+        .emit(event.name, event.schema.parse(payload));
+    },
+    disconnectRoom: (room) => io.in(room).disconnectSockets(true),
+    attach: (httpServer) => void io.attach(httpServer),
+    close: () => io.close(),
+  };
+}

@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, inject } from 'vitest';
+
+import {
+  createDatabaseIfAbsent,
+  dropDatabase,
+  getSiblingDatabaseUrl,
+} from '../dev/database.ts';
+import type { Database } from '../src/db/client.ts';
+import { railroads } from '../src/db/schema/railroads.ts';
+import { RAILROADS } from './railroads.ts';
+
+/** Gives the test file a migrated database of its own, and returns its URL. */
+export function useTestDatabase() {
+  const name = `rollby_test_${randomUUID().slice(0, 8)}`;
+  beforeAll(() => createDatabaseIfAbsent(name, inject('templateDatabaseName')));
+  afterAll(() => dropDatabase(name));
+  return getSiblingDatabaseUrl(name);
+}
+
+/** Leaves only the railroads of {@link RAILROADS}. */
+export async function resetDatabase(database: Database) {
+  // For tables this small, DELETE is many times faster than TRUNCATE. One
+  // statement deletes from all of them, so foreign keys need no order.
+  const { rows } = await database.execute<{ name: string }>(
+    sql`select tablename as name from pg_tables where schemaname = 'public'`
+  );
+  const deletions = rows.map(
+    ({ name }) =>
+      sql`${sql.identifier(`deleted_${name}`)} as (delete from ${sql.identifier(name)})`
+  );
+  await database.execute(
+    sql`with ${sql.join(deletions, sql`, `)} delete from pgboss.job`
+  );
+  await database.insert(railroads).values(Object.values(RAILROADS));
+}
