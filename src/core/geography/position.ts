@@ -1,0 +1,18 @@
+import { distance } from '@turf/distance';
+
+export interface Position {
+  readonly lat: number;
+  readonly lng: number;
+}
+
+export interface Bounds {
+  readonly west: number;
+  readonly south: number;
+  readonly east: number;
+  readonly north: number;
+}
+
+/** The great-circle distance. */
+export function getDistanceMi(from: Position, to: Position): number {
+  return distance([from.lng, from.lat], [to.lng, to.lat], { units: 'miles' });
+}

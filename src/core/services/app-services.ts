@@ -1,0 +1,63 @@
+import type { ComponentType } from 'react';
+
+import type { LocationService } from './location';
+import type { MapViewComponent } from './map-view';
+import type { CameraService, JpegEncoder, PhotoLibraryService } from './photos';
+import type { PushService } from './push';
+import type { SocialSignInProvider, TestLogin } from './sign-in';
+import type { FileStorage, SecureStorage } from './storage';
+
+export interface NetworkService {
+  /**
+   * Reports the current state, then each change.
+   *
+   * @returns A function that unsubscribes.
+   */
+  readonly subscribe: (listener: (isConnected: boolean) => void) => () => void;
+}
+
+export interface DateTimePickerProps {
+  readonly mode: 'datetime' | 'time';
+  readonly value: Date;
+  readonly onChange: (value: Date) => void;
+  readonly accessibilityLabel: string;
+}
+
+export interface SharedFile {
+  readonly name: string;
+  readonly mimeType: string;
+  readonly text: string;
+}
+
+export interface ShareService {
+  readonly shareText: (text: string) => Promise<void>;
+  readonly shareFile: (file: SharedFile) => Promise<void>;
+}
+
+/** Everything that needs a device or a vendor. An entry point supplies it. */
+export interface AppServices {
+  /** The server's address, without a trailing slash. */
+  readonly apiUrl: string;
+  readonly secureStorage: SecureStorage;
+  readonly files: FileStorage;
+  readonly network: NetworkService;
+  readonly location: LocationService;
+  readonly camera: CameraService;
+  readonly photoLibrary: PhotoLibraryService;
+  readonly encodeJpeg: JpegEncoder;
+  readonly push: PushService;
+  readonly share: ShareService;
+  /** The providers that this build and this device support. */
+  readonly socialSignInProviders: readonly SocialSignInProvider[];
+  readonly testLogins: readonly TestLogin[];
+  readonly openSystemSettings: () => void;
+  /** Applies the theme to system UI: keyboard, pickers and system bars. */
+  readonly setSystemColorScheme: (
+    preference: 'system' | 'light' | 'dark'
+  ) => void;
+  readonly reportError: (error: unknown) => void;
+  readonly MapView: MapViewComponent;
+  /** An inline control that shows `value` and lets the user change it. */
+  readonly DateTimePicker: ComponentType<DateTimePickerProps>;
+  readonly AdSlot: ComponentType;
+}

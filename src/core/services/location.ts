@@ -1,0 +1,11 @@
+import type { Result } from 'neverthrow';
+
+import type { Position } from '../geography/position';
+import type { DeviceError, PermissionStatus } from './permission';
+
+export interface LocationService {
+  /** Never prompts. */
+  readonly getPermissionStatus: () => Promise<PermissionStatus>;
+  /** Prompts if needed, then takes a new fix. A timeout is `unavailable`. */
+  readonly getCurrentPosition: () => Promise<Result<Position, DeviceError>>;
+}

@@ -1,0 +1,3 @@
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export type DeviceError = 'permission_denied' | 'unavailable';

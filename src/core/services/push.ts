@@ -1,0 +1,28 @@
+import type { PermissionStatus } from './permission';
+
+export interface DeviceToken {
+  readonly token: string;
+  readonly platform: 'ios' | 'android';
+}
+
+export interface LocalNotification {
+  readonly id: string;
+  readonly title: string;
+  readonly body: string;
+  /** The route that a tap opens. */
+  readonly path: string;
+}
+
+export interface PushService {
+  readonly getPermissionStatus: () => Promise<PermissionStatus>;
+  readonly requestPermission: () => Promise<PermissionStatus>;
+  /** Resolves to null where the build has no push credentials. */
+  readonly getDeviceToken: () => Promise<DeviceToken | null>;
+  readonly showNotification: (notification: LocalNotification) => Promise<void>;
+  /**
+   * Also reports, once, the tap that launched the app.
+   *
+   * @returns A function that unsubscribes.
+   */
+  readonly subscribeToTaps: (listener: (path: string) => void) => () => void;
+}

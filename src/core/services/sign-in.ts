@@ -1,0 +1,22 @@
+import type { Result } from 'neverthrow';
+
+export interface SocialCredential {
+  readonly idToken: string;
+  /** Apple only: the raw nonce, whose SHA-256 is in `idToken`. */
+  readonly nonce?: string;
+  /** Apple only: lets the server revoke access on account deletion. */
+  readonly authorizationCode?: string;
+}
+
+export interface SocialSignInProvider {
+  readonly name: 'apple' | 'google';
+  readonly requestCredential: () => Promise<
+    Result<SocialCredential, 'cancelled' | 'unavailable'>
+  >;
+}
+
+/** A one-tap sign-in that an entry point adds to the sign-in screen. */
+export interface TestLogin {
+  readonly label: string;
+  readonly requestToken: () => Promise<string>;
+}
