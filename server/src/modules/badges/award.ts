@@ -1,0 +1,42 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.ts';
+import {
+  type BadgeCode,
+  badgeCodeEnum,
+  userBadges,
+} from '../../db/schema/badges.ts';
+import { users } from '../../db/schema/users.ts';
+import { BADGE_THRESHOLDS, getBadgeProgress } from './progress.ts';
+
+/**
+ * Awards each badge whose threshold the user has reached. Call it in the
+ * transaction that publishes a sighting or approves an edit, after the write.
+ *
+ * @returns The codes that this call awarded.
+ */
+export async function awardBadges(
+  transaction: Database,
+  userId: string,
+  now: Date
+): Promise<BadgeCode[]> {
+  // Without the lock, the concurrent 99th and 100th sightings both count 99.
+  await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+
+  const progress = await getBadgeProgress(transaction, userId);
+  const reachedCodes = badgeCodeEnum.enumValues.filter(
+    (code) => progress[code] >= BADGE_THRESHOLDS[code]
+  );
+  if (reachedCodes.length === 0) return [];
+
+  const insertedRows = await transaction
+    .insert(userBadges)
+    .values(reachedCodes.map((code) => ({ userId, code, earnedAt: now })))
+    .onConflictDoNothing()
+    .returning({ code: userBadges.code });
+  return insertedRows.map((row) => row.code);
+}

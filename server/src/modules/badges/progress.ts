@@ -1,0 +1,40 @@
+import { and, count, countDistinct, eq } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.ts';
+import { getOnlyRow } from '../../db/results.ts';
+import type { BadgeCode } from '../../db/schema/badges.ts';
+import { sightings } from '../../db/schema/sightings.ts';
+
+export type BadgeCounts = Readonly<Record<BadgeCode, number>>;
+
+/** The count of {@link getBadgeProgress} that earns each badge. */
+export const BADGE_THRESHOLDS: BadgeCounts = {
+  first_sighting: 1,
+  century: 100,
+  ten_railroads: 10,
+  editor: 5,
+};
+
+/** Includes followers-only sightings, so only `userId` may see the result. */
+export async function getBadgeProgress(
+  database: Database,
+  userId: string
+): Promise<BadgeCounts> {
+  const { sightingCount, railroadCount } = getOnlyRow(
+    await database
+      .select({
+        sightingCount: count(),
+        railroadCount: countDistinct(sightings.railroadId),
+      })
+      .from(sightings)
+      .where(
+        and(eq(sightings.userId, userId), eq(sightings.status, 'published'))
+      )
+  );
+  return {
+    first_sighting: sightingCount,
+    century: sightingCount,
+    ten_railroads: railroadCount,
+    editor: 0,
+  };
+}
