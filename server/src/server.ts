@@ -4,6 +4,7 @@ import { createServer, type RequestListener } from 'node:http';
 import { createDatabase, createPool } from './db/client.ts';
 import { withClient } from './db/connect.ts';
 import type { Dependencies, Gateways } from './dependencies.ts';
+import { createSocketPushGateway } from './gateways/push/socket.ts';
 import { createRateLimiter } from './http/rate-limiter.ts';
 import { createJobQueue } from './jobs/job-queue.ts';
 import { MODULES } from './modules/index.ts';
@@ -45,6 +46,8 @@ export async function startServer(
     database,
     jobQueue,
     realtime,
+    pushGateway:
+      gateways.pushGateway ?? createSocketPushGateway(database, realtime),
     rateLimiter: createRateLimiter(pool),
   };
 
