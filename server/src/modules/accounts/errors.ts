@@ -1,0 +1,5 @@
+import { defineErrors } from '../../http/errors.ts';
+
+export const accountErrors = defineErrors({
+  handle_taken: 409,
+});
