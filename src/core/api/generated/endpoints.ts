@@ -4,6 +4,14 @@ export const ENDPOINTS = {
     "method": "get",
     "path": "/health"
   },
+  "getCurrentUser": {
+    "method": "get",
+    "path": "/me"
+  },
+  "updateCurrentUser": {
+    "method": "patch",
+    "path": "/me"
+  },
   "listRailroads": {
     "method": "get",
     "path": "/railroads"

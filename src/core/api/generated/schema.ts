@@ -17,6 +17,24 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the signed-in user's profile and settings */
+        get: operations["getCurrentUser"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Change the signed-in user's profile or settings */
+        patch: operations["updateCurrentUser"];
+        trace?: never;
+    };
     "/railroads": {
         parameters: {
             query?: never;
@@ -55,13 +73,50 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        CurrentUserChanges: {
+            handle?: string;
+            bio?: string;
+            avatarKey?: string | null;
+            homeLat?: number | null;
+            homeLng?: number | null;
+            alertsOn?: boolean;
+            alertRadiusMi?: number;
+            quietStart?: string | null;
+            quietEnd?: string | null;
+            timeZone?: string;
+            /** @enum {string} */
+            theme?: "system" | "light" | "dark";
+        };
         ErrorResponse: {
             /** @enum {string} */
-            code: "invalid_input" | "unauthenticated" | "forbidden" | "handle_required" | "account_suspended" | "deletion_pending" | "not_found" | "payload_too_large" | "rate_limited" | "internal_error" | "service_unavailable";
+            code: "invalid_input" | "unauthenticated" | "forbidden" | "handle_required" | "account_suspended" | "deletion_pending" | "not_found" | "payload_too_large" | "rate_limited" | "internal_error" | "service_unavailable" | "handle_taken";
             message: string;
             fields?: {
                 [key: string]: string;
             };
+        };
+        CurrentUser: {
+            /** Format: uuid */
+            id: string;
+            email: string | null;
+            handle: string | null;
+            avatarUrl: string | null;
+            bio: string;
+            homeLat: number | null;
+            homeLng: number | null;
+            alertsOn: boolean;
+            alertRadiusMi: number;
+            quietStart: string | null;
+            quietEnd: string | null;
+            timeZone: string;
+            /** @enum {string} */
+            theme: "system" | "light" | "dark";
+            /** @enum {string} */
+            role: "user" | "moderator";
+            suspendedAt: string | null;
+            deletionRequestedAt: string | null;
+            /** Format: date-time */
+            createdAt: string;
         };
         Railroad: {
             id: number;
@@ -115,6 +170,68 @@ export interface operations {
                         /** @constant */
                         status: "ok";
                     };
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getCurrentUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CurrentUser"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateCurrentUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CurrentUserChanges"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CurrentUser"];
                 };
             };
             /** @description Refusal or failure */

@@ -1,0 +1,54 @@
+import { fileURLToPath } from 'node:url';
+
+import pretty from 'pino-pretty';
+
+import { runCommand, waitForShutdownSignal } from '../src/cli/run-command.ts';
+import { systemClock } from '../src/clock.ts';
+import { parseSettings, serverSettingsSchema } from '../src/config.ts';
+import { migrateDatabase } from '../src/db/migrate.ts';
+import { createDiskPhotoStorage } from '../src/gateways/photo-storage/disk.ts';
+import { createLogger } from '../src/logger.ts';
+import { startServer } from '../src/server.ts';
+import { createDatabaseIfAbsent, DEV_DATABASE_URL } from './database.ts';
+import { createDevApp } from './dev-app.ts';
+import { createRecordingMailer } from './recording-mailer.ts';
+
+const DEFAULT_PHOTO_DIRECTORY = fileURLToPath(
+  new URL('../.data/photos', import.meta.url)
+);
+
+const devSettingsSchema = serverSettingsSchema.pick({
+  HOST: true,
+  PORT: true,
+  PHOTO_DIRECTORY: true,
+});
+
+await runCommand(async () => {
+  const settings = parseSettings(devSettingsSchema, process.env);
+  const mailer = createRecordingMailer(({ to, subject }) =>
+    console.log(`Mail to ${to}: ${subject}`)
+  );
+
+  await createDatabaseIfAbsent(new URL(DEV_DATABASE_URL).pathname.slice(1));
+  await migrateDatabase(DEV_DATABASE_URL);
+  const server = await startServer({
+    databaseUrl: DEV_DATABASE_URL,
+    host: settings.HOST,
+    port: settings.PORT,
+    gateways: {
+      clock: systemClock,
+      logger: createLogger('warn', pretty()),
+      mailer,
+      photoStorage: createDiskPhotoStorage(
+        settings.PHOTO_DIRECTORY ?? DEFAULT_PHOTO_DIRECTORY
+      ),
+      identityProviders: [],
+    },
+    createRequestListener: (dependencies) => createDevApp(dependencies, mailer),
+  });
+  console.log(`The Rollby API is ready at http://localhost:${server.port}`);
+  await server.dependencies.jobQueue.startWorkers(server.dependencies);
+
+  await waitForShutdownSignal();
+  await server.close();
+});
