@@ -8,5 +8,31 @@ export const LIMITS = {
     "minAlertRadiusMi": 10,
     "maxAlertRadiusMi": 100,
     "deletionDelayDays": 14
+  },
+  "geography": {
+    "serviceArea": [
+      {
+        "west": -125,
+        "south": 24.3,
+        "east": -66.8,
+        "north": 49.5
+      },
+      {
+        "west": -180,
+        "south": 51,
+        "east": -129.9,
+        "north": 71.5
+      },
+      {
+        "west": -160.6,
+        "south": 18.8,
+        "east": -154.7,
+        "north": 22.4
+      }
+    ],
+    "maxTownQueryLength": 100,
+    "maxTrackLineCount": 500,
+    "maxTrackZoom": 13,
+    "maxTrackTileSpan": 16
   }
 } as const;

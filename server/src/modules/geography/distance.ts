@@ -1,0 +1,57 @@
+import { distance } from '@turf/distance';
+import { earthRadius } from '@turf/helpers';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+export interface Position {
+  readonly lat: number;
+  readonly lng: number;
+}
+
+export interface Bounds {
+  readonly west: number;
+  readonly south: number;
+  readonly east: number;
+  readonly north: number;
+}
+
+/** A position as values, or as columns of the enclosing query. */
+export interface PositionOperand {
+  readonly lat: number | SQLWrapper;
+  readonly lng: number | SQLWrapper;
+}
+
+const METERS_PER_MILE = 1609.344;
+const EARTH_RADIUS_MI = earthRadius / METERS_PER_MILE;
+const MILES_PER_DEGREE = (EARTH_RADIUS_MI * Math.PI) / 180;
+
+/** GeoJSON order: longitude first. */
+export function toCoordinates({ lat, lng }: Position): [number, number] {
+  return [lng, lat];
+}
+
+/** The great-circle distance. */
+export function getDistanceMi(from: Position, to: Position): number {
+  return distance(toCoordinates(from), toCoordinates(to), { units: 'miles' });
+}
+
+/** The SQL expression for {@link getDistanceMi}. */
+export function distanceMi(from: PositionOperand, to: PositionOperand): SQL {
+  return sql`(${2 * EARTH_RADIUS_MI}::float8 * asin(least(1, sqrt(
+    sind((${to.lat}::float8 - ${from.lat}::float8) / 2) ^ 2
+    + cosd(${from.lat}) * cosd(${to.lat})
+      * sind((${to.lng}::float8 - ${from.lng}::float8) / 2) ^ 2
+  ))))`;
+}
+
+/** Bounds that contain the circle, for an index scan before `distanceMi`. */
+export function getBoundsAround(center: Position, radiusMi: number): Bounds {
+  const latRadius = radiusMi / MILES_PER_DEGREE;
+  const polewardLat = Math.min(Math.abs(center.lat) + latRadius, 89);
+  const lngRadius = latRadius / Math.cos((polewardLat * Math.PI) / 180);
+  return {
+    west: center.lng - lngRadius,
+    south: center.lat - latRadius,
+    east: center.lng + lngRadius,
+    north: center.lat + latRadius,
+  };
+}
