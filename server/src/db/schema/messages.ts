@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../columns.ts';
@@ -22,5 +23,23 @@ export const messages = pgTable(
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
     index().on(table.photoKey),
+    index().on(table.senderId),
+    index('messages_unread_index')
+      .on(table.isFromTeam, table.userId)
+      .where(sql`${table.readAt} is null`),
   ]
+);
+
+export type MessageRow = typeof messages.$inferSelect;
+
+/** One row for each user with a message. It orders the support inbox. */
+export const messageThreads = pgTable(
+  'message_threads',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    lastMessageAt: instant().notNull(),
+  },
+  (table) => [index().on(table.lastMessageAt, table.userId)]
 );
