@@ -1,3 +1,17 @@
+import { newAlertEvent } from '../../gateways/push/socket.ts';
 import type { Module } from '../module.ts';
+import {
+  deferredAlertsJob,
+  purgeAlertsJob,
+  pushAlertsJob,
+  sightingAlertsJob,
+} from './jobs.ts';
+import { ALERT_LIMITS } from './limits.ts';
 
-export const alertsModule: Module = { name: 'alerts', routes: [] };
+export const alertsModule: Module = {
+  name: 'alerts',
+  routes: [],
+  jobs: [sightingAlertsJob, pushAlertsJob, deferredAlertsJob, purgeAlertsJob],
+  events: [newAlertEvent],
+  limits: ALERT_LIMITS,
+};

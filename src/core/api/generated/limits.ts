@@ -34,5 +34,9 @@ export const LIMITS = {
     "maxTrackLineCount": 500,
     "maxTrackZoom": 13,
     "maxTrackTileSpan": 16
+  },
+  "alerts": {
+    "maxNearbyAlertsPerHour": 6,
+    "retentionDays": 30
   }
 } as const;

@@ -87,6 +87,13 @@ export interface components {
             /** @enum {string} */
             theme?: "system" | "light" | "dark";
         };
+        PushPayload: {
+            /** Format: uuid */
+            id: string;
+            title: string;
+            body: string;
+            path: string;
+        };
         ErrorResponse: {
             /** @enum {string} */
             code: "invalid_input" | "unauthenticated" | "forbidden" | "handle_required" | "account_suspended" | "deletion_pending" | "not_found" | "payload_too_large" | "rate_limited" | "internal_error" | "service_unavailable" | "handle_taken";
@@ -136,11 +143,19 @@ export interface components {
             lat: number;
             lng: number;
         };
+        PushPayloadOutput: {
+            /** Format: uuid */
+            id: string;
+            title: string;
+            body: string;
+            path: string;
+        };
         ServerEvents: {
             "visibility:changed": {
                 /** Format: uuid */
                 userId: string;
             };
+            "alert:new": components["schemas"]["PushPayloadOutput"];
         };
     };
     responses: never;

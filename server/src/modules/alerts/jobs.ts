@@ -1,0 +1,53 @@
+import { subDays } from 'date-fns';
+import { lt } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { alerts } from '../../db/schema/alerts.ts';
+import { defineJob, defineScheduledJob } from '../../jobs/define-job.ts';
+import { pushPendingAlerts } from './delivery.ts';
+import { ALERT_LIMITS } from './limits.ts';
+import { createNearbyAlerts } from './nearby-alerts.ts';
+import { withAlertLock } from './store.ts';
+import { createSummaryAlerts } from './summaries.ts';
+import { createWatchlistAlerts } from './watchlist-alerts.ts';
+
+export const sightingAlertsJob = defineJob({
+  name: 'create-sighting-alerts',
+  schema: z.object({ sightingId: z.uuid() }),
+  handler: async ({ sightingId }, dependencies) => {
+    await withAlertLock(dependencies.database, async (transaction) => {
+      const now = dependencies.clock.now();
+      // A user gets one alert for a sighting, so the first kind takes priority.
+      await createWatchlistAlerts(transaction, sightingId, now);
+      await createNearbyAlerts(transaction, sightingId, now);
+    });
+    await pushPendingAlerts(dependencies);
+  },
+});
+
+export const pushAlertsJob = defineJob({
+  name: 'push-alerts',
+  schema: z.object({}),
+  handler: (_payload, dependencies) => pushPendingAlerts(dependencies),
+});
+
+/** Sends what waits for room in the hour or for the end of quiet hours. */
+export const deferredAlertsJob = defineScheduledJob({
+  name: 'send-deferred-alerts',
+  cron: '* * * * *',
+  handler: async (dependencies) => {
+    await withAlertLock(dependencies.database, (transaction) =>
+      createSummaryAlerts(transaction, dependencies.clock.now())
+    );
+    await pushPendingAlerts(dependencies);
+  },
+});
+
+export const purgeAlertsJob = defineScheduledJob({
+  name: 'purge-alerts',
+  cron: '20 8 * * *',
+  handler: async ({ database, clock }) => {
+    const cutoff = subDays(clock.now(), ALERT_LIMITS.retentionDays);
+    await database.delete(alerts).where(lt(alerts.createdAt, cutoff));
+  },
+});

@@ -1,0 +1,80 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.ts';
+import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
+import { users } from '../../db/schema/users.ts';
+import { ACCOUNT_LIMITS } from '../accounts/limits.ts';
+import {
+  distanceMi,
+  getBoundsAround,
+  type Position,
+} from '../geography/distance.ts';
+import { isUnderHourlyLimit } from './hourly-limit.ts';
+import { isInQuietHours, quietHoursColumns } from './quiet-hours.ts';
+import { isEligibleRecipient } from './recipients.ts';
+import { insertAlerts } from './store.ts';
+import { createSummaryAlerts } from './summaries.ts';
+
+/** The condition that a row of `users` has nearby alerts on for `position`. */
+function isWithinAlertRadius(position: Position): SQL {
+  const { west, south, east, north } = getBoundsAround(
+    position,
+    ACCOUNT_LIMITS.maxAlertRadiusMi
+  );
+  const home = { lat: users.homeLat, lng: users.homeLng };
+  return sql`(${users.alertsOn}
+    and point(${home.lng}, ${home.lat})
+      <@ box(point(${west}, ${south}), point(${east}, ${north}))
+    and ${distanceMi(home, position)} <= ${users.alertRadiusMi})`;
+}
+
+/** Alerts the users who live near the sighting. Requires the alert lock. */
+export async function createNearbyAlerts(
+  transaction: Database,
+  sightingId: string,
+  now: Date
+): Promise<void> {
+  const [sighting] = await transaction
+    .select({
+      position: { lat: sightings.lat, lng: sightings.lng },
+      leader: sightingLocomotives,
+    })
+    .from(sightings)
+    .innerJoin(
+      sightingLocomotives,
+      eq(sightingLocomotives.sightingId, sightings.id)
+    )
+    .where(
+      and(eq(sightings.id, sightingId), eq(sightingLocomotives.position, 0))
+    );
+  if (!sighting) return;
+  const isNearby = isWithinAlertRadius(sighting.position);
+
+  // Due summaries go first, or steady sightings would take every free slot.
+  await createSummaryAlerts(transaction, now, isNearby);
+
+  const recipients = await transaction
+    .select({
+      userId: users.id,
+      isUnderLimit: isUnderHourlyLimit(now),
+      ...quietHoursColumns,
+    })
+    .from(users)
+    .innerJoin(sightings, eq(sightings.id, sightingId))
+    .where(and(isNearby, isEligibleRecipient()));
+
+  await insertAlerts(
+    transaction,
+    recipients
+      .filter((recipient) => !isInQuietHours(recipient, now))
+      .map(({ userId, isUnderLimit }) => ({
+        userId,
+        kind: 'nearby',
+        status: isUnderLimit ? 'pending' : 'folded',
+        sightingId,
+        locomotiveRailroadId: sighting.leader.railroadId,
+        locomotiveNumber: sighting.leader.number,
+        createdAt: now,
+      }))
+  );
+}

@@ -1,0 +1,59 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.ts';
+import { alerts } from '../../db/schema/alerts.ts';
+import { sightings } from '../../db/schema/sightings.ts';
+import { users } from '../../db/schema/users.ts';
+import { isUserActive } from '../follows/user-visibility.ts';
+import { isSightingVisible } from '../sightings/visibility.ts';
+import { isUnderHourlyLimit } from './hourly-limit.ts';
+import { isInQuietHours, quietHoursColumns } from './quiet-hours.ts';
+import { insertAlerts } from './store.ts';
+
+/**
+ * Replaces the folded sightings of each user whose hour has room with one
+ * summary. Requires the alert lock.
+ *
+ * @param userFilter - A condition on `users`. Without it, all are checked.
+ */
+export async function createSummaryAlerts(
+  transaction: Database,
+  now: Date,
+  userFilter?: SQL
+): Promise<void> {
+  const isFolded = eq(alerts.status, 'folded');
+  const candidates = await transaction
+    .select({
+      userId: users.id,
+      ...quietHoursColumns,
+      sightingCount: sql<number>`count(*) filter (
+        where ${users.alertsOn} and ${isUserActive(users.id)}
+          and ${isSightingVisible(users.id)}
+      )::int`,
+    })
+    .from(alerts)
+    .innerJoin(users, eq(users.id, alerts.userId))
+    .innerJoin(sightings, eq(sightings.id, alerts.sightingId))
+    .where(and(isFolded, userFilter))
+    .groupBy(users.id)
+    .having(isUnderHourlyLimit(now));
+  const recipients = candidates.filter((user) => !isInQuietHours(user, now));
+  if (recipients.length === 0) return;
+
+  const userIds = sql.param(recipients.map(({ userId }) => userId));
+  await transaction
+    .update(alerts)
+    .set({ status: 'summarized' })
+    .where(and(isFolded, sql`${alerts.userId} = any(${userIds})`));
+  await insertAlerts(
+    transaction,
+    recipients
+      .filter(({ sightingCount }) => sightingCount > 0)
+      .map(({ userId, sightingCount }) => ({
+        userId,
+        kind: 'summary',
+        sightingCount,
+        createdAt: now,
+      }))
+  );
+}

@@ -1,0 +1,74 @@
+import { subHours } from 'date-fns';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.ts';
+import { alerts } from '../../db/schema/alerts.ts';
+import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
+import { users } from '../../db/schema/users.ts';
+import { watches } from '../../db/schema/watches.ts';
+import { isInQuietHours, quietHoursColumns } from './quiet-hours.ts';
+import { isEligibleRecipient } from './recipients.ts';
+import { insertAlerts } from './store.ts';
+
+/** An alert covers every unit of its train, not only the one that it names. */
+function hasNoRecentAlert(now: Date): SQL {
+  return sql`not exists (
+    select from ${alerts} recent_alert
+    join ${sightingLocomotives} alerted_locomotive using (sighting_id)
+    where recent_alert.user_id = ${watches.userId}
+      and recent_alert.created_at > ${subHours(now, 1)}
+      and recent_alert.kind = 'watchlist'
+      and alerted_locomotive.railroad_id = ${watches.railroadId}
+      and alerted_locomotive.number = ${watches.number}
+  )`;
+}
+
+/** Alerts the watchers of the sighting's units. Requires the alert lock. */
+export async function createWatchlistAlerts(
+  transaction: Database,
+  sightingId: string,
+  now: Date
+): Promise<void> {
+  const watchers = await transaction
+    .selectDistinctOn([users.id], {
+      userId: users.id,
+      railroadId: watches.railroadId,
+      number: watches.number,
+      ...quietHoursColumns,
+    })
+    .from(sightings)
+    .innerJoin(
+      sightingLocomotives,
+      eq(sightingLocomotives.sightingId, sightings.id)
+    )
+    .innerJoin(
+      watches,
+      and(
+        eq(watches.railroadId, sightingLocomotives.railroadId),
+        eq(watches.number, sightingLocomotives.number)
+      )
+    )
+    .innerJoin(users, eq(users.id, watches.userId))
+    .where(
+      and(
+        eq(sightings.id, sightingId),
+        isEligibleRecipient(),
+        hasNoRecentAlert(now)
+      )
+    )
+    .orderBy(users.id, sightingLocomotives.position);
+
+  await insertAlerts(
+    transaction,
+    watchers
+      .filter((watcher) => !isInQuietHours(watcher, now))
+      .map(({ userId, railroadId, number }) => ({
+        userId,
+        kind: 'watchlist',
+        sightingId,
+        locomotiveRailroadId: railroadId,
+        locomotiveNumber: number,
+        createdAt: now,
+      }))
+  );
+}
