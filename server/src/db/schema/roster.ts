@@ -1,6 +1,24 @@
-import { boolean, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { type SQL, sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+} from 'drizzle-orm/pg-core';
 
 import { railroads } from './railroads.ts';
+
+/** Upper-case words without punctuation, each between two spaces. */
+function createSearchText(columnNames: readonly string[]): SQL {
+  const words = columnNames
+    .map((name) => `coalesce(${name}, '')`)
+    .join(` || ' ' || `);
+  return sql.raw(
+    `' ' || upper(regexp_replace(normalize(${words}, NFKD), '[^A-Za-z0-9 ]', '', 'g')) || ' '`
+  );
+}
 
 export const locomotives = pgTable(
   'locomotives',
@@ -16,9 +34,26 @@ export const locomotives = pgTable(
     buildYear: integer(),
     scheme: text(),
     isHeritage: boolean().notNull().default(false),
+    /** The fields that an approved proposal set. Imports skip them. */
+    editedFields: text().array().notNull().default([]),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        createSearchText(['number', 'model', 'builder', 'scheme'])
+      ),
   },
-  (table) => [unique().on(table.railroadId, table.number)]
+  (table) => [
+    unique().on(table.railroadId, table.number),
+    index('locomotives_heritage_index')
+      .on(table.railroadId, table.number)
+      .where(sql`${table.isHeritage}`),
+    index('locomotives_search_index')
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .with({ fastupdate: false }),
+  ]
 );
+
+export type LocomotiveRow = typeof locomotives.$inferSelect;
 
 export const trainSymbols = pgTable(
   'train_symbols',
@@ -34,6 +69,26 @@ export const trainSymbols = pgTable(
     destination: text(),
     trainType: text(),
     days: text(),
+    /** The fields that an approved proposal set. Imports skip them. */
+    editedFields: text().array().notNull().default([]),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        createSearchText([
+          'code',
+          'name',
+          'origin',
+          'destination',
+          'train_type',
+        ])
+      ),
   },
-  (table) => [unique().on(table.railroadId, table.code)]
+  (table) => [
+    unique().on(table.railroadId, table.code),
+    index('train_symbols_search_index')
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .with({ fastupdate: false }),
+  ]
 );
+
+export type TrainSymbolRow = typeof trainSymbols.$inferSelect;

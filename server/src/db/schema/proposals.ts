@@ -1,0 +1,81 @@
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { instant } from '../columns.ts';
+import { railroads } from './railroads.ts';
+import { users } from './users.ts';
+
+export const proposalTargetEnum = pgEnum('proposal_target', [
+  'locomotive',
+  'symbol',
+]);
+export const proposalStatusEnum = pgEnum('proposal_status', [
+  'open',
+  'queued',
+  'approved',
+  'rejected',
+  'expired',
+]);
+
+export type FieldValue = string | number | boolean | null;
+export type FieldValues = Readonly<Record<string, FieldValue>>;
+
+/** The score is not stored: it is the sum of the proposal's `votes`. */
+export const proposals = pgTable(
+  'proposals',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    targetType: proposalTargetEnum().notNull(),
+    /** Null when the proposal is for a new entry. */
+    targetId: integer(),
+    railroadId: integer()
+      .notNull()
+      .references(() => railroads.id),
+    /** The locomotive's number or the symbol's code. */
+    entryKey: text().notNull(),
+    changes: jsonb().$type<FieldValues>().notNull(),
+    /** What the fields in `changes` held when the proposal was created. */
+    previousValues: jsonb().$type<FieldValues>().notNull(),
+    reason: text().notNull(),
+    /** Null once the account is purged. */
+    proposerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    status: proposalStatusEnum().notNull().default('open'),
+    createdAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.status, table.createdAt, table.id),
+    index().on(table.proposerId, table.createdAt, table.id),
+  ]
+);
+
+export type ProposalRow = typeof proposals.$inferSelect;
+
+export const votes = pgTable(
+  'votes',
+  {
+    proposalId: uuid()
+      .notNull()
+      .references(() => proposals.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    value: smallint().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.proposalId, table.userId] }),
+    index().on(table.userId),
+    check('votes_value_check', sql`${table.value} in (-1, 1)`),
+  ]
+);

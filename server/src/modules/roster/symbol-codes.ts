@@ -1,0 +1,25 @@
+import { ROSTER_LIMITS } from './limits.ts';
+
+/** A train number and an optional date: `5`, `#5`, `5-12`, `5(12)`. */
+const TRAIN_NUMBER_PATTERN = /^[^A-Z0-9]*(\d+)(?![A-Z0-9])/;
+/** A letter and a train number, run together with two region digits. */
+const REGION_SUFFIX_PATTERN = /^[A-Z]\d{3}(?=\d{2}$)/;
+
+/**
+ * Lists the roster codes that `typedSymbol` can stand for, longest first.
+ * People append sections and dates to a code, so each is a prefix of the
+ * symbol, and none splits a number: `50` is not train `5`.
+ */
+export function getCodeCandidates(typedSymbol: string): string[] {
+  const symbol = typedSymbol.normalize('NFKD').toUpperCase();
+  const trainNumber = TRAIN_NUMBER_PATTERN.exec(symbol)?.[1];
+  if (trainNumber) return [trainNumber];
+
+  const tokens = symbol.match(/[A-Z]|\d+/g) ?? [];
+  return tokens
+    .map((_token, index) => tokens.slice(0, index + 1).join(''))
+    .flatMap((code) => [...(REGION_SUFFIX_PATTERN.exec(code) ?? []), code])
+    .filter((code) => /[A-Z]/.test(code))
+    .filter((code) => code.length <= ROSTER_LIMITS.maxCodeLength)
+    .reverse();
+}
