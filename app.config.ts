@@ -1,0 +1,139 @@
+import type { ExpoConfig } from 'expo/config';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const APPLICATION_ID = 'app.rollby';
+const BRAND_COLOR = '#0B7A4B';
+const BACKGROUND_COLORS = { light: '#F5F6F4', dark: '#0E1211' };
+
+// The Maps SDK for Android crashes without a key. With an invalid key it draws
+// markers and polylines on a blank grid.
+const INVALID_MAPS_KEY = 'unconfigured';
+
+const PURPOSE_STRINGS = {
+  camera: 'Rollby uses the camera to photograph the trains you log.',
+  photos: 'Rollby attaches the photos you choose to your sightings.',
+  location:
+    'Rollby uses your location to place your sightings and to centre the map.',
+};
+
+function getSetting(name: string): string | undefined {
+  return process.env[name] || undefined;
+}
+
+function getGoogleSignInPlugins(): Plugins {
+  const clientId = getSetting('GOOGLE_IOS_CLIENT_ID');
+  if (!clientId) return [];
+  const iosUrlScheme = clientId.split('.').reverse().join('.');
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
+
+function getPermissionPlugins(): Plugins {
+  return [
+    [
+      'expo-camera',
+      {
+        cameraPermission: PURPOSE_STRINGS.camera,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PURPOSE_STRINGS.photos,
+        cameraPermission: PURPOSE_STRINGS.camera,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PURPOSE_STRINGS.location,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+  ];
+}
+
+/** @param assetDirectory Relative to the Expo project root. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+  const splashImage = `${assetDirectory}/splash-icon.png`;
+  const usesAppleSignIn = getSetting('APPLE_SIGN_IN') === 'true';
+
+  return {
+    name: 'Rollby',
+    slug: 'rollby',
+    scheme: 'rollby',
+    description: 'Log train sightings and watch them on a live track map.',
+    version: '0.1.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assetDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      usesAppleSignIn,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APPLICATION_ID,
+      googleServicesFile: getSetting('GOOGLE_SERVICES_FILE'),
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetDirectory}/adaptive-icon-monochrome.png`,
+        backgroundColor: BRAND_COLOR,
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      'expo-router',
+      'expo-apple-authentication',
+      '@react-native-community/datetimepicker',
+      '@sentry/react-native',
+      ...getGoogleSignInPlugins(),
+      ...getPermissionPlugins(),
+      [
+        'react-native-maps',
+        {
+          iosGoogleMapsApiKey: getSetting('GOOGLE_MAPS_IOS_KEY'),
+          androidGoogleMapsApiKey:
+            getSetting('GOOGLE_MAPS_ANDROID_KEY') ?? INVALID_MAPS_KEY,
+        },
+      ],
+      [
+        'expo-notifications',
+        { icon: `${assetDirectory}/notification-icon.png`, color: BRAND_COLOR },
+      ],
+      [
+        'expo-splash-screen',
+        {
+          image: splashImage,
+          imageWidth: 168,
+          backgroundColor: BACKGROUND_COLORS.light,
+          dark: { image: splashImage, backgroundColor: BACKGROUND_COLORS.dark },
+        },
+      ],
+    ],
+    experiments: { typedRoutes: false },
+    extra: {
+      apiUrl: getSetting('API_URL'),
+      sentryDsn: getSetting('SENTRY_DSN'),
+      googleWebClientId: getSetting('GOOGLE_WEB_CLIENT_ID'),
+      googleIosClientId: getSetting('GOOGLE_IOS_CLIENT_ID'),
+      hasIosMapsKey: getSetting('GOOGLE_MAPS_IOS_KEY') !== undefined,
+      usesAppleSignIn,
+      eas: { projectId: getSetting('EAS_PROJECT_ID') },
+    },
+  };
+}
+
+export default createAppConfig('./assets');

@@ -1,0 +1,42 @@
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/src/mock')
+);
+
+jest.mock('react-native-reanimated', () => {
+  const { makeMutable } = jest.requireActual('react-native-reanimated');
+  return {
+    ...jest.requireActual('react-native-reanimated/mock'),
+    // The bottom sheet calls `get` and `set` on the result.
+    makeMutable,
+    useReducedMotion: () => false,
+  };
+});
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock'
+  )
+);
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+
+// gluestack imports two deprecated components that the app never renders.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const { default: warnOnce } = jest.requireActual(
+    'react-native/Libraries/Utilities/warnOnce'
+  );
+  return {
+    __esModule: true,
+    default: (key: string, message: string) => {
+      if (!/^(SafeAreaView|ImageBackground) /.test(message))
+        warnOnce(key, message);
+    },
+  };
+});
