@@ -8,9 +8,9 @@ import { minBy, sortBy } from 'es-toolkit';
 import type { Database } from '../../db/client.ts';
 import {
   toBox,
+  towns,
   type TrackSegmentRow,
   trackSegments,
-  towns,
 } from '../../db/schema/geography.ts';
 import {
   getBoundsAround,
@@ -18,7 +18,7 @@ import {
   type Position,
   toCoordinates,
 } from './distance.ts';
-import { decodePolyline } from './polyline.ts';
+import { decodePolyline } from './tracks/polyline.ts';
 
 /** Nearer than this to a town's centre, the label is the town's name alone. */
 const TOWN_RADIUS_MI = 3;

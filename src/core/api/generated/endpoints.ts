@@ -19,5 +19,17 @@ export const ENDPOINTS = {
   "listRailcams": {
     "method": "get",
     "path": "/railcams"
+  },
+  "getLocality": {
+    "method": "get",
+    "path": "/locality"
+  },
+  "searchTowns": {
+    "method": "get",
+    "path": "/towns"
+  },
+  "listTracks": {
+    "method": "get",
+    "path": "/tracks"
   }
 } as const;

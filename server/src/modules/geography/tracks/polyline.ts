@@ -1,6 +1,6 @@
 import polylineCodec from '@googlemaps/polyline-codec';
 
-import type { Bounds } from './distance.ts';
+import type { Bounds } from '../distance.ts';
 
 /** GeoJSON order: longitude first. */
 export type Coordinates = [lng: number, lat: number];
