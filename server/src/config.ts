@@ -1,8 +1,9 @@
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { OperatorError } from './operator-error.ts';
 
-const requiredSetting = z.string({ error: 'is required' }).min(1, 'is empty');
+const requiredSetting = z.string({ error: 'is required' });
 
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: requiredSetting,
@@ -13,7 +14,9 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  SMTP_URL: requiredSetting,
+  SMTP_URL: requiredSetting.pipe(
+    z.url({ protocol: /^smtps?$/, error: 'must be an smtp: or smtps: URL' })
+  ),
   MAIL_FROM: requiredSetting,
   PHOTO_DIRECTORY: requiredSetting.optional(),
   S3_BUCKET: requiredSetting.optional(),
@@ -21,17 +24,44 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   S3_REGION: z.string().default('us-east-1'),
 });
 
+export const googleSettingsSchema = z.object({
+  /** Comma-separated OAuth client ids that an ID token may be issued to. */
+  GOOGLE_CLIENT_IDS: requiredSetting,
+});
+
+export const appleSettingsSchema = z.object({
+  /** The app's bundle identifier. */
+  APPLE_CLIENT_ID: requiredSetting,
+  APPLE_TEAM_ID: requiredSetting,
+  APPLE_KEY_ID: requiredSetting,
+  /** The content of the key's `.p8` file. */
+  APPLE_PRIVATE_KEY: requiredSetting,
+});
+
 export type ServerSettings = z.infer<typeof serverSettingsSchema>;
 
-/** @throws OperatorError that names every missing or invalid variable. */
+/**
+ * An empty variable counts as unset.
+ *
+ * @throws OperatorError that names every missing or invalid variable.
+ */
 export function parseSettings<Settings>(
   schema: z.ZodType<Settings>,
   environment: NodeJS.ProcessEnv
 ): Settings {
-  const result = schema.safeParse(environment);
+  const result = schema.safeParse(pickBy(environment, Boolean));
   if (result.success) return result.data;
   const problems = result.error.issues.map(
     (issue) => `${issue.path.join('.')} ${issue.message}`
   );
   throw new OperatorError(`Invalid configuration: ${problems.join('; ')}`);
+}
+
+/** Like {@link parseSettings}, but null when none of the variables is set. */
+export function parseOptionalSettings<Settings>(
+  schema: z.ZodObject & z.ZodType<Settings>,
+  environment: NodeJS.ProcessEnv
+): Settings | null {
+  const isAnySet = Object.keys(schema.shape).some((name) => environment[name]);
+  return isAnySet ? parseSettings<Settings>(schema, environment) : null;
 }

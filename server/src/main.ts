@@ -2,6 +2,7 @@ import { createApp } from './app.ts';
 import { runCommand, waitForShutdownSignal } from './cli/run-command.ts';
 import { systemClock } from './clock.ts';
 import { parseSettings, serverSettingsSchema } from './config.ts';
+import { createIdentityProviders } from './gateways/identity/index.ts';
 import { createSmtpMailer } from './gateways/mailer.ts';
 import { createPhotoStorage } from './gateways/photo-storage/index.ts';
 import { createLogger } from './logger.ts';
@@ -20,7 +21,7 @@ await runCommand(async () => {
       logger,
       mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
       photoStorage: createPhotoStorage(settings),
-      identityProviders: [],
+      identityProviders: await createIdentityProviders(process.env),
     },
     createRequestListener: (dependencies) =>
       createApp(dependencies, {

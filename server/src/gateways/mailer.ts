@@ -11,8 +11,19 @@ export interface Mailer {
   readonly send: (mail: Mail) => Promise<void>;
 }
 
+/** A user waits for the request, and nodemailer's defaults are minutes long. */
+const SMTP_TIMEOUT_MS = 10_000;
+
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport(smtpUrl, { from });
+  const transport = createTransport(
+    {
+      url: smtpUrl,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    },
+    { from }
+  );
   return {
     async send(mail) {
       await transport.sendMail(mail);

@@ -11,8 +11,8 @@ export interface Viewer extends UserRow {
   readonly tokenHash: string;
 }
 
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+export function hashSecret(secret: string): string {
+  return createHash('sha256').update(secret).digest('base64url');
 }
 
 /** @returns The session token. Only its hash is stored. */
@@ -24,7 +24,7 @@ export async function createSession(
   const token = randomBytes(32).toString('base64url');
   await database
     .insert(sessions)
-    .values({ tokenHash: hashToken(token), userId, createdAt: now });
+    .values({ tokenHash: hashSecret(token), userId, createdAt: now });
   return token;
 }
 
@@ -37,7 +37,7 @@ export async function authenticate(
   authorization: string | undefined
 ): Promise<Viewer | null> {
   if (authorization === undefined) return null;
-  const tokenHash = hashToken(authorization.replace(/^Bearer /i, ''));
+  const tokenHash = hashSecret(authorization.replace(/^Bearer /i, ''));
   const [row] = await database
     .select({ user: users })
     .from(sessions)

@@ -4,6 +4,26 @@ export const ENDPOINTS = {
     "method": "get",
     "path": "/health"
   },
+  "sendEmailCode": {
+    "method": "post",
+    "path": "/auth/email-code"
+  },
+  "verifyEmailCode": {
+    "method": "post",
+    "path": "/auth/verify"
+  },
+  "listSignInProviders": {
+    "method": "get",
+    "path": "/auth/providers"
+  },
+  "verifySocialCredential": {
+    "method": "post",
+    "path": "/auth/social"
+  },
+  "endSession": {
+    "method": "delete",
+    "path": "/auth/session"
+  },
   "getCurrentUser": {
     "method": "get",
     "path": "/me"

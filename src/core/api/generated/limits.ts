@@ -1,5 +1,11 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 export const LIMITS = {
+  "auth": {
+    "maxEmailLength": 254,
+    "codeLength": 6,
+    "codeLifetimeMinutes": 10,
+    "maxAttemptCount": 5
+  },
   "accounts": {
     "minHandleLength": 3,
     "maxHandleLength": 20,
