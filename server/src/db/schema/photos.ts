@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -36,6 +37,9 @@ export const photos = pgTable(
   (table) => [
     index().on(table.sightingId, table.order),
     index().on(table.uploaderId),
+    index('photos_unattached_index')
+      .on(table.createdAt)
+      .where(sql`${table.purpose} is null`),
   ]
 );
 

@@ -61,6 +61,8 @@ export const sightings = pgTable(
     observedAt: instant().notNull(),
     note: text(),
     visibility: visibilityEnum().notNull(),
+    /** When a public sighting last became followers-only. */
+    restrictedAt: instant(),
     status: sightingStatusEnum().notNull().default('published'),
     createdAt: instant().notNull(),
     /** Every change sets it: the realtime catch-up query reads it. */

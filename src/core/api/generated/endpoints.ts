@@ -51,5 +51,25 @@ export const ENDPOINTS = {
   "listTracks": {
     "method": "get",
     "path": "/tracks"
+  },
+  "listSightings": {
+    "method": "get",
+    "path": "/sightings"
+  },
+  "listSightingChanges": {
+    "method": "get",
+    "path": "/sightings/changes"
+  },
+  "getSighting": {
+    "method": "get",
+    "path": "/sightings/{id}"
+  },
+  "uploadPhoto": {
+    "method": "post",
+    "path": "/photos"
+  },
+  "getPhoto": {
+    "method": "get",
+    "path": "/photos/{storageKey}"
   }
 } as const;

@@ -41,6 +41,28 @@ export const LIMITS = {
     "maxTrackZoom": 13,
     "maxTrackTileSpan": 16
   },
+  "sightings": {
+    "maxLocomotiveCount": 10,
+    "maxLocomotiveNumberLength": 6,
+    "maxSymbolLength": 30,
+    "maxRailcamNameLength": 80,
+    "maxNoteLength": 500,
+    "maxPhotoCount": 4,
+    "maxAgeDays": 7,
+    "maxClockSkewMinutes": 5,
+    "maxWindowHours": 168,
+    "maxDistanceMi": 100,
+    "maxListedIdCount": 200
+  },
+  "photos": {
+    "maxLongSidePx": 2048,
+    "maxBytes": 1500000,
+    "jpegQualityPercent": 80,
+    "thumbnailShortSidePx": 400,
+    "maxUploadBytes": 5000000,
+    "maxUploadPixelCount": 25000000,
+    "unattachedRetentionHours": 24
+  },
   "alerts": {
     "maxNearbyAlertsPerHour": 6,
     "retentionDays": 30

@@ -205,6 +205,91 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sightings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List sightings, the most recently observed first */
+        get: operations["listSightings"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sightings/changes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List changes and removals after `since`, the `nextSince` of an earlier response */
+        get: operations["listSightingChanges"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sightings/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get one sighting */
+        get: operations["getSighting"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/photos": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload a JPEG for a sighting, an avatar or a message */
+        post: operations["uploadPhoto"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/photos/{storageKey}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a photo that the viewer may see */
+        get: operations["getPhoto"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -223,6 +308,68 @@ export interface components {
             /** @enum {string} */
             theme?: "system" | "light" | "dark";
         };
+        Sighting: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            author: components["schemas"]["UserSummary"];
+            railroadId: number;
+            locoNumbers: string[];
+            locomotives: components["schemas"]["SightingLocomotive"][];
+            symbol: string | null;
+            trainSymbolId: number | null;
+            direction: components["schemas"]["Direction"];
+            /** @enum {string} */
+            source: "trackside" | "railcam";
+            railcamName: string | null;
+            lat: number;
+            lng: number;
+            locality: string | null;
+            subdivision: string | null;
+            timeZone: string;
+            /** Format: date-time */
+            observedAt: string;
+            note: string | null;
+            /** @enum {string} */
+            visibility: "public" | "followers";
+            /** @enum {string} */
+            status: "published" | "hidden" | "deleted";
+            photos: components["schemas"]["Photo"][];
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+        };
+        UserSummary: {
+            /** Format: uuid */
+            id: string;
+            handle: string;
+            avatarUrl: string | null;
+        };
+        SightingLocomotive: {
+            railroadId: number;
+            reportingMark: string;
+            number: string;
+            isDpu: boolean;
+            model: string | null;
+            scheme: string | null;
+            isHeritage: boolean;
+        };
+        /** @enum {string} */
+        Direction: "N" | "NE" | "E" | "SE" | "S" | "SW" | "W" | "NW" | "unknown";
+        Photo: {
+            storageKey: string;
+            width: number;
+            height: number;
+        };
+        SightingChange: components["schemas"]["Sighting"] | components["schemas"]["SightingTombstone"];
+        SightingTombstone: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            status: "deleted" | "hidden";
+        };
         PushPayload: {
             /** Format: uuid */
             id: string;
@@ -232,7 +379,7 @@ export interface components {
         };
         ErrorResponse: {
             /** @enum {string} */
-            code: "invalid_input" | "unauthenticated" | "forbidden" | "handle_required" | "account_suspended" | "deletion_pending" | "not_found" | "payload_too_large" | "rate_limited" | "internal_error" | "service_unavailable" | "code_incorrect" | "code_expired" | "code_attempts_exceeded" | "credential_rejected" | "mail_unavailable" | "handle_taken";
+            code: "invalid_input" | "unauthenticated" | "forbidden" | "handle_required" | "account_suspended" | "deletion_pending" | "not_found" | "payload_too_large" | "rate_limited" | "internal_error" | "service_unavailable" | "code_incorrect" | "code_expired" | "code_attempts_exceeded" | "credential_rejected" | "mail_unavailable" | "handle_taken" | "observed_in_future" | "observed_too_long_ago" | "outside_service_area" | "sighting_hidden" | "home_required" | "sighting_id_taken" | "photo_invalid" | "photo_in_use" | "photo_missing" | "photo_too_large";
             message: string;
             fields?: {
                 [key: string]: string;
@@ -304,6 +451,66 @@ export interface components {
             /** @description In Google's encoded polyline format */
             polyline: string;
         };
+        SightingOutput: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            author: components["schemas"]["UserSummaryOutput"];
+            railroadId: number;
+            locoNumbers: string[];
+            locomotives: components["schemas"]["SightingLocomotiveOutput"][];
+            symbol: string | null;
+            trainSymbolId: number | null;
+            direction: components["schemas"]["Direction"];
+            /** @enum {string} */
+            source: "trackside" | "railcam";
+            railcamName: string | null;
+            lat: number;
+            lng: number;
+            locality: string | null;
+            subdivision: string | null;
+            timeZone: string;
+            /** Format: date-time */
+            observedAt: string;
+            note: string | null;
+            /** @enum {string} */
+            visibility: "public" | "followers";
+            /** @enum {string} */
+            status: "published" | "hidden" | "deleted";
+            photos: components["schemas"]["PhotoOutput"][];
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+        };
+        UserSummaryOutput: {
+            /** Format: uuid */
+            id: string;
+            handle: string;
+            avatarUrl: string | null;
+        };
+        SightingLocomotiveOutput: {
+            railroadId: number;
+            reportingMark: string;
+            number: string;
+            isDpu: boolean;
+            model: string | null;
+            scheme: string | null;
+            isHeritage: boolean;
+        };
+        PhotoOutput: {
+            storageKey: string;
+            width: number;
+            height: number;
+        };
+        SightingChangeOutput: components["schemas"]["SightingOutput"] | components["schemas"]["SightingTombstoneOutput"];
+        SightingTombstoneOutput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            status: "deleted" | "hidden";
+        };
         PushPayloadOutput: {
             /** Format: uuid */
             id: string;
@@ -312,6 +519,8 @@ export interface components {
             path: string;
         };
         ServerEvents: {
+            "sighting:new": components["schemas"]["SightingOutput"];
+            "sighting:update": components["schemas"]["SightingChangeOutput"];
             "visibility:changed": {
                 /** Format: uuid */
                 userId: string;
@@ -745,6 +954,191 @@ export interface operations {
                     "application/json": {
                         lines: components["schemas"]["TrackLine"][];
                     };
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listSightings: {
+        parameters: {
+            query?: {
+                windowHours?: number;
+                railroadId?: number[];
+                distanceMi?: number;
+                west?: number;
+                south?: number;
+                east?: number;
+                north?: number;
+                cursor?: string;
+                limit?: number;
+                ids?: string[];
+                userId?: string;
+                trainSymbolId?: number;
+                locomotiveRailroadId?: number;
+                locomotiveNumber?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["SightingOutput"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listSightingChanges: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                since?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["SightingChangeOutput"][];
+                        nextCursor: string | null;
+                        /** Format: date-time */
+                        nextSince: string;
+                    };
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getSighting: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SightingOutput"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    uploadPhoto: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": {
+                    /** Format: binary */
+                    file: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PhotoOutput"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getPhoto: {
+        parameters: {
+            query?: {
+                size?: "full" | "thumbnail";
+            };
+            header?: never;
+            path: {
+                storageKey: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": string;
                 };
             };
             /** @description Refusal or failure */

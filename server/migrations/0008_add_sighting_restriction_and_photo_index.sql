@@ -1,0 +1,2 @@
+ALTER TABLE "sightings" ADD COLUMN "restricted_at" timestamp (3) with time zone;--> statement-breakpoint
+CREATE INDEX "photos_unattached_index" ON "photos" USING btree ("created_at") WHERE "photos"."purpose" is null;

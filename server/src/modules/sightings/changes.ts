@@ -1,0 +1,92 @@
+import { subSeconds } from 'date-fns';
+import {
+  and,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  not,
+  or,
+  type SQL,
+} from 'drizzle-orm';
+import { keyBy } from 'es-toolkit';
+
+import { sightings } from '../../db/schema/sightings.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import {
+  createPage,
+  followsCursor,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
+import {
+  isFollowing,
+  isUserActive,
+  isUserVisible,
+} from '../follows/user-visibility.ts';
+import { createTombstone } from './events.ts';
+import type { SightingChange } from './schemas.ts';
+import { selectSightings } from './select.ts';
+import { isSightingVisible } from './visibility.ts';
+
+/**
+ * A write sets `updatedAt` before it commits, and server clocks differ, so each
+ * query overlaps the previous one.
+ */
+const OVERLAP_SECONDS = 30;
+
+interface ChangePage extends Page<SightingChange> {
+  readonly nextSince: Date;
+}
+
+/** The viewer may see the sighting, or may hold a copy from before a change. */
+function isKnownToViewer(viewerId: string | null): SQL | undefined {
+  return and(
+    or(
+      eq(sightings.visibility, 'public'),
+      isNotNull(sightings.restrictedAt),
+      viewerId ? eq(sightings.userId, viewerId) : undefined,
+      viewerId ? isFollowing(viewerId, sightings.userId) : undefined
+    ),
+    or(
+      isUserVisible(sightings.userId, viewerId),
+      not(isUserActive(sightings.userId))
+    )
+  );
+}
+
+/** Lists what changed at or after `since`, the oldest change first. */
+export async function listSightingChanges(
+  { database, clock }: Dependencies,
+  viewerId: string | null,
+  query: PageQuery & { readonly since?: Date }
+): Promise<ChangePage> {
+  const nextSince = subSeconds(clock.now(), OVERLAP_SECONDS);
+  const cursorColumns = { time: sightings.updatedAt, id: sightings.id };
+  const rows = await database
+    .select({ ...cursorColumns, status: sightings.status })
+    .from(sightings)
+    .where(
+      and(
+        gte(sightings.updatedAt, query.since ?? nextSince),
+        followsCursor(query.cursor, cursorColumns, 'asc'),
+        isKnownToViewer(viewerId)
+      )
+    )
+    .orderBy(sightings.updatedAt, sightings.id)
+    .limit(query.limit + 1);
+  const page = createPage(rows, query.limit, (row) => row);
+
+  const ids = page.items.map((row) => row.id);
+  const visibleSightings = keyBy(
+    await selectSightings(
+      database,
+      and(inArray(sightings.id, ids), isSightingVisible(viewerId))
+    ),
+    (sighting) => sighting.id
+  );
+  const items = page.items.map(
+    (row) => visibleSightings[row.id] ?? createTombstone(row)
+  );
+  return { items, nextCursor: page.nextCursor, nextSince };
+}

@@ -1,0 +1,68 @@
+import { desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.ts';
+import { photos } from '../../db/schema/photos.ts';
+import { railroads } from '../../db/schema/railroads.ts';
+import { locomotives } from '../../db/schema/roster.ts';
+import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
+import { users } from '../../db/schema/users.ts';
+import type { Photo } from '../photos/schemas.ts';
+import { userSummaryColumns } from '../profiles/user-summary.ts';
+import type { Sighting, SightingLocomotive } from './schemas.ts';
+
+const locomotivesColumn = sql<SightingLocomotive[]>`(
+  select coalesce(json_agg(json_build_object(
+    'railroadId', ${sightingLocomotives.railroadId},
+    'reportingMark', ${railroads.reportingMark},
+    'number', ${sightingLocomotives.number},
+    'isDpu', ${sightingLocomotives.isDpu},
+    'model', ${locomotives.model},
+    'scheme', ${locomotives.scheme},
+    'isHeritage', coalesce(${locomotives.isHeritage}, false)
+  ) order by ${sightingLocomotives.position}), '[]')
+  from ${sightingLocomotives}
+  join ${railroads} on ${railroads.id} = ${sightingLocomotives.railroadId}
+  left join ${locomotives}
+    on ${locomotives.railroadId} = ${sightingLocomotives.railroadId}
+    and ${locomotives.number} = ${sightingLocomotives.number}
+  where ${sightingLocomotives.sightingId} = ${sightings.id}
+)`;
+
+const photosColumn = sql<Photo[]>`(
+  select coalesce(json_agg(json_build_object(
+    'storageKey', ${photos.storageKey},
+    'width', ${photos.width},
+    'height', ${photos.height}
+  ) order by ${photos.order}), '[]')
+  from ${photos}
+  where ${photos.sightingId} = ${sightings.id}
+)`;
+
+/**
+ * Selects whole sightings in one query, the most recently observed first.
+ *
+ * @param condition - Must include `isSightingVisible` when the result goes to a
+ * viewer.
+ */
+export async function selectSightings(
+  database: Database,
+  condition: SQL | undefined,
+  limit?: number
+): Promise<Sighting[]> {
+  const query = database
+    .select({
+      ...getTableColumns(sightings),
+      author: userSummaryColumns,
+      locomotives: locomotivesColumn,
+      photos: photosColumn,
+    })
+    .from(sightings)
+    .innerJoin(users, eq(users.id, sightings.userId))
+    .where(condition)
+    .orderBy(desc(sightings.observedAt), desc(sightings.id));
+  const rows = await (limit === undefined ? query : query.limit(limit));
+  return rows.map((row) => ({
+    ...row,
+    locoNumbers: row.locomotives.map((locomotive) => locomotive.number),
+  }));
+}
