@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { badgeRoutes } from './routes.ts';
 
-export const badgesModule: Module = { name: 'badges', routes: [] };
+export const badgesModule: Module = { name: 'badges', routes: badgeRoutes };

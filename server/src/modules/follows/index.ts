@@ -1,8 +1,12 @@
 import type { Module } from '../module.ts';
+import { blockRoutes } from './block-routes.ts';
+import { followErrors } from './errors.ts';
 import { visibilityChangedEvent } from './events.ts';
+import { followRoutes } from './follow-routes.ts';
 
 export const followsModule: Module = {
   name: 'follows',
-  routes: [],
+  routes: [...followRoutes, ...blockRoutes],
   events: [visibilityChangedEvent],
+  errors: followErrors,
 };
