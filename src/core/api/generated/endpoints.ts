@@ -71,5 +71,65 @@ export const ENDPOINTS = {
   "getPhoto": {
     "method": "get",
     "path": "/photos/{storageKey}"
+  },
+  "followUser": {
+    "method": "post",
+    "path": "/follows"
+  },
+  "unfollowUser": {
+    "method": "delete",
+    "path": "/follows"
+  },
+  "removeFollower": {
+    "method": "delete",
+    "path": "/followers/{id}"
+  },
+  "listFollowers": {
+    "method": "get",
+    "path": "/users/{id}/followers"
+  },
+  "listFollowing": {
+    "method": "get",
+    "path": "/users/{id}/following"
+  },
+  "blockUser": {
+    "method": "post",
+    "path": "/blocks"
+  },
+  "listBlockedUsers": {
+    "method": "get",
+    "path": "/blocks"
+  },
+  "unblockUser": {
+    "method": "delete",
+    "path": "/blocks/{id}"
+  },
+  "searchUsers": {
+    "method": "get",
+    "path": "/users"
+  },
+  "getProfile": {
+    "method": "get",
+    "path": "/users/{id}"
+  },
+  "getLogbookSummary": {
+    "method": "get",
+    "path": "/logbook"
+  },
+  "listLogbookUnits": {
+    "method": "get",
+    "path": "/logbook/units"
+  },
+  "exportLogbook": {
+    "method": "get",
+    "path": "/logbook/export"
+  },
+  "listBadges": {
+    "method": "get",
+    "path": "/badges"
+  },
+  "markBadgeSeen": {
+    "method": "post",
+    "path": "/badges/{code}/seen"
   }
 } as const;

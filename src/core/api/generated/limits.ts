@@ -63,6 +63,9 @@ export const LIMITS = {
     "maxUploadPixelCount": 25000000,
     "unattachedRetentionHours": 24
   },
+  "profiles": {
+    "maxSearchLength": 100
+  },
   "alerts": {
     "maxNearbyAlertsPerHour": 6,
     "retentionDays": 30

@@ -1,0 +1,73 @@
+import { tz } from '@date-fns/tz';
+import { stringify } from 'csv-stringify/sync';
+import { format } from 'date-fns';
+import { eq, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.ts';
+import { railroads } from '../../db/schema/railroads.ts';
+import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
+import { isLoggedBy } from './units.ts';
+
+const COLUMN_HEADERS = {
+  date: 'Date',
+  time: 'Time',
+  timeZone: 'Time zone',
+  railroad: 'Railroad',
+  locomotives: 'Locomotives',
+  symbol: 'Symbol',
+  direction: 'Direction',
+  locality: 'Location',
+  subdivision: 'Subdivision',
+  lat: 'Latitude',
+  lng: 'Longitude',
+  source: 'Source',
+  railcamName: 'Railcam',
+  visibility: 'Visibility',
+  note: 'Note',
+};
+
+/** Selects text such as `NS 8099, UP 5432 DPU`, the leader first. */
+const locomotiveListColumn = sql<string>`(
+  select string_agg(
+    concat_ws(' ', owner.reporting_mark, unit.number, case when unit.is_dpu then 'DPU' end),
+    ', ' order by unit.position
+  )
+  from ${sightingLocomotives} unit
+  join ${railroads} owner on owner.id = unit.railroad_id
+  where unit.sighting_id = ${sightings.id}
+)`;
+
+/** One row for each sighting, the oldest first, in the train's local time. */
+export async function exportSightingsCsv(
+  database: Database,
+  userId: string
+): Promise<string> {
+  const rows = await database
+    .select({
+      sighting: sightings,
+      railroad: railroads.reportingMark,
+      locomotives: locomotiveListColumn,
+    })
+    .from(sightings)
+    .innerJoin(railroads, eq(railroads.id, sightings.railroadId))
+    .where(isLoggedBy(userId))
+    .orderBy(sightings.observedAt, sightings.id);
+
+  const records = rows.map(({ sighting, railroad, locomotives }) => {
+    const observedAt = tz(sighting.timeZone)(sighting.observedAt);
+    const date = format(observedAt, 'yyyy-MM-dd');
+    const time = format(observedAt, 'HH:mm');
+    return { ...sighting, railroad, locomotives, date, time };
+  });
+  return stringify(records, {
+    columns: COLUMN_HEADERS,
+    header: true,
+    // Excel reads a file without a byte order mark in a legacy code page.
+    bom: true,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    // Unquoted, a bare line feed ends the row, and a semicolon or tab starts a
+    // cell in some locales, which could then begin with a formula.
+    quoted_string: true,
+  });
+}

@@ -1,0 +1,80 @@
+import { and, count, eq, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.ts';
+import { railroads } from '../../db/schema/railroads.ts';
+import { locomotives } from '../../db/schema/roster.ts';
+import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
+import {
+  createNestedPage,
+  followsNestedCursor,
+  getNestedOrder,
+} from '../../http/nested-pagination.ts';
+import type { Page } from '../../http/pagination.ts';
+import { isSightingVisible } from '../sightings/visibility.ts';
+import type { LogbookUnit, LogbookUnitQuery } from './schemas.ts';
+
+export function isLoggedBy(userId: string): SQL | undefined {
+  return and(eq(sightings.userId, userId), isSightingVisible(userId));
+}
+
+export async function listLogbookUnits(
+  database: Database,
+  userId: string,
+  { cursor, limit, heritageOnly }: LogbookUnitQuery
+): Promise<Page<LogbookUnit>> {
+  const { railroadId, number, sightingId, position } = sightingLocomotives;
+  const firstSightings = database
+    .selectDistinctOn([railroadId, number], {
+      railroadId,
+      number,
+      id: sightings.id,
+      position,
+      time: sightings.observedAt,
+      timeZone: sightings.timeZone,
+      sightingCount:
+        sql<number>`(${count()} over (partition by ${railroadId}, ${number}))::int`.as(
+          'sighting_count'
+        ),
+    })
+    .from(sightings)
+    .innerJoin(sightingLocomotives, eq(sightingId, sightings.id))
+    .where(isLoggedBy(userId))
+    .orderBy(railroadId, number, sightings.observedAt, sightings.id)
+    .as('first_sightings');
+
+  const rows = await database
+    .select({
+      railroadId: firstSightings.railroadId,
+      reportingMark: railroads.reportingMark,
+      number: firstSightings.number,
+      model: locomotives.model,
+      scheme: locomotives.scheme,
+      isHeritage: sql<boolean>`${locomotives.isHeritage} is true`,
+      firstSeenAt: firstSightings.time,
+      timeZone: firstSightings.timeZone,
+      sightingCount: firstSightings.sightingCount,
+      id: firstSightings.id,
+      position: firstSightings.position,
+    })
+    .from(firstSightings)
+    .innerJoin(railroads, eq(railroads.id, firstSightings.railroadId))
+    .leftJoin(
+      locomotives,
+      and(
+        eq(locomotives.railroadId, firstSightings.railroadId),
+        eq(locomotives.number, firstSightings.number)
+      )
+    )
+    .where(
+      and(
+        heritageOnly ? eq(locomotives.isHeritage, true) : undefined,
+        followsNestedCursor(cursor, firstSightings)
+      )
+    )
+    .orderBy(...getNestedOrder(firstSightings))
+    .limit(limit + 1);
+  return createNestedPage(rows, limit, (row) => ({
+    ...row,
+    time: row.firstSeenAt,
+  }));
+}
