@@ -1,4 +1,12 @@
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant } from '../columns.ts';
 import { sightings } from './sightings.ts';
@@ -25,5 +33,13 @@ export const reports = pgTable(
   (table) => [
     index().on(table.status, table.createdAt, table.id),
     index().on(table.sightingId),
+    index().on(table.userId),
+    uniqueIndex('reports_open_key')
+      .on(
+        table.reporterId,
+        sql`coalesce(${table.sightingId}, ${table.userId})`,
+        sql`md5(${table.reason})`
+      )
+      .where(sql`${table.status} = 'open'`),
   ]
 );

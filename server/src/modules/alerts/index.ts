@@ -7,10 +7,11 @@ import {
   sightingAlertsJob,
 } from './jobs.ts';
 import { ALERT_LIMITS } from './limits.ts';
+import { alertRoutes } from './routes.ts';
 
 export const alertsModule: Module = {
   name: 'alerts',
-  routes: [],
+  routes: alertRoutes,
   jobs: [sightingAlertsJob, pushAlertsJob, deferredAlertsJob, purgeAlertsJob],
   events: [newAlertEvent],
   limits: ALERT_LIMITS,

@@ -1,3 +1,13 @@
 import type { Module } from '../module.ts';
+import { moderationErrors } from './errors.ts';
+import { hubRoutes } from './hub-routes.ts';
+import { MODERATION_LIMITS } from './limits.ts';
+import { reportRoutes } from './report-routes.ts';
+import { sanctionRoutes } from './sanction-routes.ts';
 
-export const moderationModule: Module = { name: 'moderation', routes: [] };
+export const moderationModule: Module = {
+  name: 'moderation',
+  routes: [...reportRoutes, ...sanctionRoutes, ...hubRoutes],
+  errors: moderationErrors,
+  limits: MODERATION_LIMITS,
+};

@@ -131,5 +131,77 @@ export const ENDPOINTS = {
   "markBadgeSeen": {
     "method": "post",
     "path": "/badges/{code}/seen"
+  },
+  "listAlerts": {
+    "method": "get",
+    "path": "/alerts"
+  },
+  "countUnreadAlerts": {
+    "method": "get",
+    "path": "/alerts/unread-count"
+  },
+  "markAlertsRead": {
+    "method": "post",
+    "path": "/alerts/read"
+  },
+  "registerDeviceToken": {
+    "method": "post",
+    "path": "/device-tokens"
+  },
+  "listWatches": {
+    "method": "get",
+    "path": "/watchlist"
+  },
+  "watchLocomotive": {
+    "method": "put",
+    "path": "/watchlist/{railroadId}/{number}"
+  },
+  "unwatchLocomotive": {
+    "method": "delete",
+    "path": "/watchlist/{railroadId}/{number}"
+  },
+  "createReport": {
+    "method": "post",
+    "path": "/reports"
+  },
+  "listOpenReports": {
+    "method": "get",
+    "path": "/moderation/reports"
+  },
+  "dismissReport": {
+    "method": "post",
+    "path": "/moderation/reports/{id}/dismiss"
+  },
+  "listHiddenSightings": {
+    "method": "get",
+    "path": "/moderation/hidden-sightings"
+  },
+  "hideSighting": {
+    "method": "post",
+    "path": "/moderation/sightings/{id}/hide"
+  },
+  "restoreSighting": {
+    "method": "post",
+    "path": "/moderation/sightings/{id}/restore"
+  },
+  "listSuspendedUsers": {
+    "method": "get",
+    "path": "/moderation/suspended-users"
+  },
+  "suspendUser": {
+    "method": "post",
+    "path": "/moderation/users/{id}/suspend"
+  },
+  "reinstateUser": {
+    "method": "post",
+    "path": "/moderation/users/{id}/reinstate"
+  },
+  "getModerationCounts": {
+    "method": "get",
+    "path": "/moderation/counts"
+  },
+  "listModerationLog": {
+    "method": "get",
+    "path": "/moderation/log"
   }
 } as const;

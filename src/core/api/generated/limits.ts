@@ -69,5 +69,11 @@ export const LIMITS = {
   "alerts": {
     "maxNearbyAlertsPerHour": 6,
     "retentionDays": 30
+  },
+  "watchlist": {
+    "maxWatchCount": 200
+  },
+  "moderation": {
+    "maxReasonLength": 500
   }
 } as const;

@@ -1,0 +1,2 @@
+CREATE INDEX "reports_user_id_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_open_key" ON "reports" USING btree ("reporter_id",coalesce("sighting_id", "user_id"),md5("reason")) WHERE "reports"."status" = 'open';

@@ -1,0 +1,1 @@
+export const MODERATION_LIMITS = { maxReasonLength: 500 };

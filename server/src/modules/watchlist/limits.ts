@@ -1,0 +1,1 @@
+export const WATCHLIST_LIMITS = { maxWatchCount: 200 };
