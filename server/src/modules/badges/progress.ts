@@ -3,6 +3,7 @@ import { and, count, countDistinct, eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { getOnlyRow } from '../../db/results.ts';
 import type { BadgeCode } from '../../db/schema/badges.ts';
+import { proposals } from '../../db/schema/proposals.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 
 export type BadgeCounts = Readonly<Record<BadgeCode, number>>;
@@ -31,10 +32,14 @@ export async function getBadgeProgress(
         and(eq(sightings.userId, userId), eq(sightings.status, 'published'))
       )
   );
+  const approvedEditCount = await database.$count(
+    proposals,
+    and(eq(proposals.proposerId, userId), eq(proposals.status, 'approved'))
+  );
   return {
     first_sighting: sightingCount,
     century: sightingCount,
     ten_railroads: railroadCount,
-    editor: 0,
+    editor: approvedEditCount,
   };
 }

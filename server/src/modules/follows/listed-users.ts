@@ -4,25 +4,12 @@ import type { Database } from '../../db/client.ts';
 import { users } from '../../db/schema/users.ts';
 import { commonErrors, type HttpError } from '../../http/errors.ts';
 import { userSummaryColumns } from '../profiles/user-summary.ts';
-import {
-  isFollowing,
-  isUserVisible,
-  type UserIdOperand,
-} from './user-visibility.ts';
+import { isFollowing, isUserVisible } from './user-visibility.ts';
 
 type ListedUserColumns = typeof userSummaryColumns & {
   readonly bio: typeof users.bio;
   readonly isFollowed: SQL<boolean>;
 };
-
-/** A null id is a guest, who neither follows nor is followed. */
-export function selectIsFollowing(
-  followerId: UserIdOperand | null,
-  followeeId: UserIdOperand | null
-): SQL<boolean> {
-  if (followerId === null || followeeId === null) return sql`false`;
-  return sql`${isFollowing(followerId, followeeId)}`;
-}
 
 /** Selects a `ListedUser`. The query must join `users`. */
 export function getListedUserColumns(
@@ -31,7 +18,7 @@ export function getListedUserColumns(
   return {
     ...userSummaryColumns,
     bio: users.bio,
-    isFollowed: selectIsFollowing(viewerId, users.id),
+    isFollowed: isFollowing(viewerId, users.id),
   };
 }
 

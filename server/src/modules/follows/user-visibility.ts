@@ -26,10 +26,12 @@ function hasNotBlocked(
   )`;
 }
 
+/** A null id is a guest, who neither follows nor is followed. */
 export function isFollowing(
-  followerId: UserIdOperand,
-  followeeId: UserIdOperand
-): SQL {
+  followerId: UserIdOperand | null,
+  followeeId: UserIdOperand | null
+): SQL<boolean> {
+  if (followerId === null || followeeId === null) return sql`false`;
   return sql`exists (
     select from ${follows} follow
     where follow.follower_id = ${followerId} and follow.followee_id = ${followeeId}

@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { galleryRoutes } from './routes.ts';
 
-export const galleryModule: Module = { name: 'gallery', routes: [] };
+export const galleryModule: Module = { name: 'gallery', routes: galleryRoutes };

@@ -13,9 +13,8 @@ import {
   createUserNotFoundError,
   getListedUserColumns,
   isProfileVisible,
-  selectIsFollowing,
 } from '../follows/listed-users.ts';
-import { isUserVisible } from '../follows/user-visibility.ts';
+import { isFollowing, isUserVisible } from '../follows/user-visibility.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { Profile } from './schemas.ts';
 
@@ -36,7 +35,7 @@ export async function getProfile(
   const [profile] = await database
     .select({
       ...getListedUserColumns(viewerId),
-      isFollower: selectIsFollowing(userId, viewerId),
+      isFollower: isFollowing(userId, viewerId),
       createdAt: users.createdAt,
       sightingCount: database.$count(
         sightings,

@@ -112,6 +112,10 @@ export const ENDPOINTS = {
     "method": "get",
     "path": "/users/{id}"
   },
+  "listGalleryPhotos": {
+    "method": "get",
+    "path": "/gallery"
+  },
   "getLogbookSummary": {
     "method": "get",
     "path": "/logbook"

@@ -428,6 +428,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/gallery": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List sighting photos, the most recently observed first */
+        get: operations["listGalleryPhotos"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/logbook": {
         parameters: {
             query?: never;
@@ -992,6 +1009,25 @@ export interface components {
                 /** Format: date-time */
                 earnedAt: string;
             }[];
+        };
+        GalleryPhoto: {
+            storageKey: string;
+            width: number;
+            height: number;
+            /** Format: uuid */
+            sightingId: string;
+            /** Format: uuid */
+            userId: string;
+            leader: {
+                railroadId: number;
+                reportingMark: string;
+                number: string;
+            };
+            locality: string | null;
+            /** Format: date-time */
+            observedAt: string;
+            /** @enum {string} */
+            visibility: "public" | "followers";
         };
         LogbookSummary: {
             unitCount: number;
@@ -2113,6 +2149,43 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Profile"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listGalleryPhotos: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                railroadId?: number[];
+                followingOnly?: boolean;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["GalleryPhoto"][];
+                        nextCursor: string | null;
+                    };
                 };
             };
             /** @description Refusal or failure */

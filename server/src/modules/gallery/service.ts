@@ -1,0 +1,73 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.ts';
+import { photos } from '../../db/schema/photos.ts';
+import { railroads } from '../../db/schema/railroads.ts';
+import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
+import {
+  createNestedPage,
+  followsNestedCursor,
+  getNestedOrder,
+} from '../../http/nested-pagination.ts';
+import type { Page } from '../../http/pagination.ts';
+import { isFollowing } from '../follows/user-visibility.ts';
+import { matchesRailroadFilter } from '../railroads/service.ts';
+import { isSightingVisible } from '../sightings/visibility.ts';
+import type { GalleryPhoto, GalleryQuery } from './schemas.ts';
+
+const LEADER_POSITION = 0;
+
+const CURSOR_COLUMNS = {
+  time: sightings.observedAt,
+  id: sightings.id,
+  position: photos.order,
+};
+
+export async function listGalleryPhotos(
+  database: Database,
+  viewerId: string | null,
+  { railroadId, followingOnly, cursor, limit }: GalleryQuery
+): Promise<Page<GalleryPhoto>> {
+  const rows = await database
+    .select({
+      storageKey: photos.storageKey,
+      width: photos.width,
+      height: photos.height,
+      position: photos.order,
+      sightingId: sightings.id,
+      userId: sightings.userId,
+      leader: {
+        railroadId: sightingLocomotives.railroadId,
+        reportingMark: railroads.reportingMark,
+        number: sightingLocomotives.number,
+      },
+      locality: sightings.locality,
+      observedAt: sightings.observedAt,
+      visibility: sightings.visibility,
+    })
+    .from(sightings)
+    .innerJoin(photos, eq(photos.sightingId, sightings.id))
+    .innerJoin(
+      sightingLocomotives,
+      and(
+        eq(sightingLocomotives.sightingId, sightings.id),
+        eq(sightingLocomotives.position, LEADER_POSITION)
+      )
+    )
+    .innerJoin(railroads, eq(railroads.id, sightingLocomotives.railroadId))
+    .where(
+      and(
+        isSightingVisible(viewerId),
+        matchesRailroadFilter(sightings.railroadId, railroadId),
+        followingOnly ? isFollowing(viewerId, sightings.userId) : undefined,
+        followsNestedCursor(cursor, CURSOR_COLUMNS)
+      )
+    )
+    .orderBy(...getNestedOrder(CURSOR_COLUMNS))
+    .limit(limit + 1);
+  return createNestedPage(rows, limit, (row) => ({
+    time: row.observedAt,
+    id: row.sightingId,
+    position: row.position,
+  }));
+}
