@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { PassThrough, pipeline } from 'node:stream';
+import { Duplex, PassThrough, pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 
@@ -35,7 +35,7 @@ export async function* readFeatures(
     pipeline(
       file,
       isGzip ? createGunzip() : new PassThrough(),
-      new TextDecoderStream(),
+      Duplex.fromWeb(new TextDecoderStream(), { objectMode: true }),
       pick.withParserAsStream({ filter: 'features', streamValues: false }),
       features,
       // An error destroys `features`, so the loop below throws it.

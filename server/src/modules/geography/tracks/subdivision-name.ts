@@ -1,17 +1,39 @@
+import { capitalize } from 'es-toolkit';
+
+const ABBREVIATIONS = new Map([
+  ['BR', 'Branch'],
+  ['DIST', 'District'],
+  ['FT', 'Fort'],
+  ['IND', 'Industrial'],
+  ['IT', 'Industrial Track'],
+  ['JCT', 'Junction'],
+  ['LD', 'Lead'],
+  ['ML', 'Main Line'],
+  ['MT', 'Mount'],
+  ['RT', 'Running Track'],
+  ['SEC', 'Secondary'],
+  ['ST', 'St.'],
+  ['SUB', 'Subdivision'],
+  ['TRK', 'Track'],
+]);
+
 /** Words that already say what kind of line a name denotes. */
 const LINE_TYPE_PATTERN =
-  /\b(line|main|ml|branch|br|district|dist|division|subdivision|sub|secondary|sec|track|trk|spur|lead|ld|it|rt|yard|connection|connector|corridor|map)\b/i;
-/** Marks and initials: "CL&W", "DFW", "KC". "ST", "FT" and "MT" are words. */
-const INITIALS_PATTERN = /&|^(?!ST$|FT$|MT$)[^AEIOUY\d]+$/;
+  /\b(line|main|branch|district|(sub)?division|secondary|tracks?|spur|lead|yard|connection|connector|corridor|map)\b/i;
 
-function capitalizeWord(word: string): string {
-  if (INITIALS_PATTERN.test(word)) return word;
-  return word
-    .toLowerCase()
-    .replace(
-      /^(mc)?([a-z])/,
-      (_, prefix, letter) => `${prefix ? 'Mc' : ''}${letter.toUpperCase()}`
-    );
+/** Marks and initials, such as "CL&W" and "DFW". */
+const INITIALS_PATTERN = /&|^[^AEIOUY\d]+$/;
+
+function formatWord(word: string): string {
+  return (
+    ABBREVIATIONS.get(word) ??
+    (INITIALS_PATTERN.test(word)
+      ? word
+      : word
+          .split(/(?<=^MC)/)
+          .map(capitalize)
+          .join(''))
+  );
 }
 
 /**
@@ -24,9 +46,10 @@ export function formatSubdivisionName(
   track: { readonly ownerMark: string; readonly isMain: boolean }
 ): string | null {
   const title = name
-    .replace(/\(.*?\)|#\d+/g, '')
+    .toUpperCase()
+    .replace(/\(.*?\)|#\d+|\./g, '')
     .trim()
-    .replace(/[\w&']+/g, capitalizeWord);
+    .replace(/[\w&']+/g, formatWord);
   if (!title) return null;
   if (!track.isMain || LINE_TYPE_PATTERN.test(title)) return title;
   // Norfolk Southern has districts where other railroads have subdivisions.

@@ -1,0 +1,46 @@
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { useTestDatabase } from '../../../test/test-database.ts';
+import { createDatabase, createPool } from '../../db/client.ts';
+import { createLogger } from '../../logger.ts';
+import { importTowns } from './import-towns.ts';
+import { searchTowns } from './town-search.ts';
+
+const pool = createPool(useTestDatabase(), createLogger('error'));
+const database = createDatabase(pool);
+
+beforeAll(() => importTowns(database), 60_000);
+afterAll(() => pool.end());
+
+describe('searchTowns', () => {
+  test.each([
+    ['fostoria', 'Fostoria, OH'],
+    ['Fostoria, OH', 'Fostoria, OH'],
+    ['  FOSTORIA ohio ', 'Fostoria, OH'],
+    ['fost', 'Fostoria, OH'],
+    ['st louis', 'St. Louis, MO'],
+    ['Saint Louis', 'St. Louis, MO'],
+    ['ft wayne', 'Fort Wayne, IN'],
+    ['Ft. Worth TX', 'Fort Worth, TX'],
+    ['n platte', 'North Platte, NE'],
+    ['lagrange ky', 'La Grange, KY'],
+    ['kansas city', 'Kansas City, MO'],
+    ['kansas city kansas', 'Kansas City, KS'],
+    ['portland, me', 'Portland, ME'],
+    ['portland, mai', 'Portland, ME'],
+    ['canon city', 'Cañon City, CO'],
+    ['Coeur d’Alene', "Coeur d'Alene, ID"],
+    ['belen new mexico', 'Belen, NM'],
+  ])('lists the best match for "%s" first', async (text, expected) => {
+    const [town] = await searchTowns(database, text);
+
+    expect(`${town.name}, ${town.state}`).toBe(expected);
+  });
+
+  test.each(['', '%', '🚂', 'fostoria tx'])(
+    'finds nothing for "%s"',
+    async (text) => {
+      expect(await searchTowns(database, text)).toEqual([]);
+    }
+  );
+});

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync } from 'node:fs';
+import { rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { afterAll } from 'vitest';
+
+import { importTracks } from '../src/modules/geography/tracks/import-tracks.ts';
+import type { TestServer } from './test-server.ts';
+
+/** Runs east to west through Fostoria. */
+export const FOSTORIA_LINE = [
+  [-83.3, 41.153],
+  [-83.5, 41.153],
+];
+
+export function createTrackFeature(
+  coordinates = FOSTORIA_LINE,
+  properties = {}
+) {
+  return {
+    type: 'Feature',
+    properties: {
+      COUNTRY: 'US',
+      NET: 'M',
+      RROWNER1: 'NS',
+      SUBDIV: 'FOSTORIA DISTRICT',
+      ...properties,
+    },
+    geometry: { type: 'LineString', coordinates },
+  };
+}
+
+export function toGeoJson(features: unknown[]) {
+  return JSON.stringify({ type: 'FeatureCollection', features });
+}
+
+/** Returns functions that import track through a temporary file. */
+export function useTrackImport(server: TestServer) {
+  const directory = mkdtempSync(path.join(tmpdir(), 'rollby-tracks-'));
+  afterAll(() => rm(directory, { recursive: true }));
+
+  const importContent = async (content: string | Buffer) => {
+    const filePath = path.join(directory, randomUUID());
+    await writeFile(filePath, content);
+    return importTracks(server.database, filePath);
+  };
+  return {
+    importContent,
+    importFeatures: (features: unknown[]) => importContent(toGeoJson(features)),
+  };
+}
