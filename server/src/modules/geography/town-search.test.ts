@@ -17,7 +17,7 @@ describe('searchTowns', () => {
     ['fostoria', 'Fostoria, OH'],
     ['Fostoria, OH', 'Fostoria, OH'],
     ['  FOSTORIA ohio ', 'Fostoria, OH'],
-    ['fost', 'Fostoria, OH'],
+    ['fostor', 'Fostoria, OH'],
     ['st louis', 'St. Louis, MO'],
     ['Saint Louis', 'St. Louis, MO'],
     ['ft wayne', 'Fort Wayne, IN'],

@@ -52,6 +52,10 @@ export const ENDPOINTS = {
     "method": "get",
     "path": "/tracks"
   },
+  "listPins": {
+    "method": "get",
+    "path": "/map/pins"
+  },
   "listSightings": {
     "method": "get",
     "path": "/sightings"

@@ -41,6 +41,9 @@ export const LIMITS = {
     "maxTrackZoom": 13,
     "maxTrackTileSpan": 16
   },
+  "map": {
+    "maxPinCount": 25000
+  },
   "sightings": {
     "maxLocomotiveCount": 10,
     "maxLocomotiveNumberLength": 6,

@@ -205,6 +205,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/map/pins": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the pins of up to 25000 sightings, newest first */
+        get: operations["listPins"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sightings": {
         parameters: {
             query?: never;
@@ -983,6 +1000,19 @@ export interface components {
             /** @description In Google's encoded polyline format */
             polyline: string;
         };
+        PinSet: {
+            pins: components["schemas"]["PinColumns"];
+            /** @description Older sightings match too: narrow the bounds or the filter */
+            isTruncated: boolean;
+        };
+        PinColumns: {
+            id: string[];
+            lat: number[];
+            lng: number[];
+            observedAtMs: number[];
+            direction: components["schemas"]["Direction"][];
+            source: ("trackside" | "railcam")[];
+        };
         ListedUser: {
             /** Format: uuid */
             id: string;
@@ -1635,6 +1665,43 @@ export interface operations {
                     "application/json": {
                         lines: components["schemas"]["TrackLine"][];
                     };
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listPins: {
+        parameters: {
+            query: {
+                windowHours: number;
+                railroadId?: number[];
+                distanceMi?: number;
+                west?: number;
+                south?: number;
+                east?: number;
+                north?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PinSet"];
                 };
             };
             /** @description Refusal or failure */

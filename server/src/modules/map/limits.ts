@@ -1,0 +1,3 @@
+export const MAP_LIMITS = {
+  maxPinCount: 25_000,
+};
