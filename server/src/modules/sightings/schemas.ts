@@ -71,3 +71,9 @@ export const sightingChangeSchema = z
   .meta({ id: 'SightingChange' });
 
 export type SightingChange = z.infer<typeof sightingChangeSchema>;
+
+export const createdSightingSchema = sightingSchema
+  .extend({ firstSeenLocomotives: z.array(sightingLocomotiveSchema) })
+  .meta({ id: 'CreatedSighting' });
+
+export type CreatedSighting = z.infer<typeof createdSightingSchema>;

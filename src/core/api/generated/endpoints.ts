@@ -60,12 +60,24 @@ export const ENDPOINTS = {
     "method": "get",
     "path": "/sightings"
   },
+  "createSighting": {
+    "method": "post",
+    "path": "/sightings"
+  },
   "listSightingChanges": {
     "method": "get",
     "path": "/sightings/changes"
   },
   "getSighting": {
     "method": "get",
+    "path": "/sightings/{id}"
+  },
+  "updateSighting": {
+    "method": "patch",
+    "path": "/sightings/{id}"
+  },
+  "deleteSighting": {
+    "method": "delete",
     "path": "/sightings/{id}"
   },
   "uploadPhoto": {

@@ -232,7 +232,8 @@ export interface paths {
         /** List sightings, the most recently observed first */
         get: operations["listSightings"];
         put?: never;
-        post?: never;
+        /** Publish a sighting; a retry with the same id returns it again */
+        post: operations["createSighting"];
         delete?: never;
         options?: never;
         head?: never;
@@ -267,10 +268,12 @@ export interface paths {
         get: operations["getSighting"];
         put?: never;
         post?: never;
-        delete?: never;
+        /** Delete the viewer's own sighting and its photos */
+        delete: operations["deleteSighting"];
         options?: never;
         head?: never;
-        patch?: never;
+        /** Edit the viewer's own sighting */
+        patch: operations["updateSighting"];
         trace?: never;
     };
     "/photos": {
@@ -855,6 +858,52 @@ export interface components {
             /** @enum {string} */
             theme?: "system" | "light" | "dark";
         };
+        NewSighting: {
+            railroadId: number;
+            locomotives: {
+                number: string;
+                railroadId?: number;
+                isDpu?: boolean;
+            }[];
+            symbol?: string | null;
+            direction: components["schemas"]["Direction"];
+            /** @enum {string} */
+            source: "trackside" | "railcam";
+            railcamName?: string | null;
+            lat: number;
+            lng: number;
+            /** Format: date-time */
+            observedAt: string;
+            note?: string | null;
+            /** @enum {string} */
+            visibility: "public" | "followers";
+            photoKeys?: string[];
+            /** Format: uuid */
+            id: string;
+        };
+        /** @enum {string} */
+        Direction: "N" | "NE" | "E" | "SE" | "S" | "SW" | "W" | "NW" | "unknown";
+        SightingPatch: {
+            railroadId?: number;
+            locomotives?: {
+                number: string;
+                railroadId?: number;
+                isDpu?: boolean;
+            }[];
+            symbol?: string | null;
+            direction?: components["schemas"]["Direction"];
+            /** @enum {string} */
+            source?: "trackside" | "railcam";
+            railcamName?: string | null;
+            lat?: number;
+            lng?: number;
+            /** Format: date-time */
+            observedAt?: string;
+            note?: string | null;
+            /** @enum {string} */
+            visibility?: "public" | "followers";
+            photoKeys?: string[];
+        };
         /** @enum {string} */
         BadgeCode: "first_sighting" | "century" | "ten_railroads" | "editor";
         Sighting: {
@@ -905,8 +954,6 @@ export interface components {
             scheme: string | null;
             isHeritage: boolean;
         };
-        /** @enum {string} */
-        Direction: "N" | "NE" | "E" | "SE" | "S" | "SW" | "W" | "NW" | "unknown";
         Photo: {
             storageKey: string;
             width: number;
@@ -1012,6 +1059,40 @@ export interface components {
             observedAtMs: number[];
             direction: components["schemas"]["Direction"][];
             source: ("trackside" | "railcam")[];
+        };
+        CreatedSighting: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            author: components["schemas"]["UserSummaryOutput"];
+            railroadId: number;
+            locoNumbers: string[];
+            locomotives: components["schemas"]["SightingLocomotiveOutput"][];
+            symbol: string | null;
+            trainSymbolId: number | null;
+            direction: components["schemas"]["Direction"];
+            /** @enum {string} */
+            source: "trackside" | "railcam";
+            railcamName: string | null;
+            lat: number;
+            lng: number;
+            locality: string | null;
+            subdivision: string | null;
+            timeZone: string;
+            /** Format: date-time */
+            observedAt: string;
+            note: string | null;
+            /** @enum {string} */
+            visibility: "public" | "followers";
+            /** @enum {string} */
+            status: "published" | "hidden" | "deleted";
+            photos: components["schemas"]["PhotoOutput"][];
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+            firstSeenLocomotives: components["schemas"]["SightingLocomotiveOutput"][];
         };
         ListedUser: {
             /** Format: uuid */
@@ -1762,6 +1843,39 @@ export interface operations {
             };
         };
     };
+    createSighting: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewSighting"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CreatedSighting"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     listSightingChanges: {
         parameters: {
             query?: {
@@ -1810,6 +1924,70 @@ export interface operations {
             cookie?: never;
         };
         requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SightingOutput"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteSighting: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateSighting: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SightingPatch"];
+            };
+        };
         responses: {
             /** @description Success */
             200: {

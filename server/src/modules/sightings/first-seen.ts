@@ -1,0 +1,33 @@
+import { and, eq, lte, ne, or } from 'drizzle-orm';
+import { differenceBy } from 'es-toolkit';
+
+import type { Database } from '../../db/client.ts';
+import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
+import type { Sighting, SightingLocomotive } from './schemas.ts';
+import { getUnitKey } from './unit-key.ts';
+import { isSightingVisible } from './visibility.ts';
+
+/** The units of `sighting` that its author had not logged before it. */
+export async function listFirstSeenLocomotives(
+  database: Database,
+  sighting: Sighting
+): Promise<SightingLocomotive[]> {
+  const { railroadId, number } = sightingLocomotives;
+  const unitConditions = sighting.locomotives.map((unit) =>
+    and(eq(railroadId, unit.railroadId), eq(number, unit.number))
+  );
+  const seenUnits = await database
+    .selectDistinct({ railroadId, number })
+    .from(sightingLocomotives)
+    .innerJoin(sightings, eq(sightings.id, sightingLocomotives.sightingId))
+    .where(
+      and(
+        or(...unitConditions),
+        eq(sightings.userId, sighting.userId),
+        ne(sightings.id, sighting.id),
+        lte(sightings.createdAt, sighting.createdAt),
+        isSightingVisible(sighting.userId)
+      )
+    );
+  return differenceBy(sighting.locomotives, seenUnits, getUnitKey);
+}
