@@ -1,3 +1,4 @@
+import { isNumber } from 'es-toolkit';
 import { z } from 'zod';
 
 import { roleEnum, themeEnum } from '../../db/schema/users.ts';
@@ -7,6 +8,8 @@ import {
   longitudeSchema,
   timestampSchema,
 } from '../../http/schemas.ts';
+import { isInServiceArea } from '../geography/service-area.ts';
+import { storageKeySchema } from '../photos/schemas.ts';
 import { ACCOUNT_LIMITS } from './limits.ts';
 
 const themeSchema = z.enum(themeEnum.enumValues);
@@ -62,7 +65,7 @@ export const userChangesSchema = z
       .max(ACCOUNT_LIMITS.maxHandleLength)
       .regex(new RegExp(ACCOUNT_LIMITS.handlePattern)),
     bio: createTextSchema(ACCOUNT_LIMITS.maxBioLength),
-    avatarKey: createTextSchema(100).nullable(),
+    avatarKey: storageKeySchema.nullable(),
     homeLat: latitudeSchema.nullable(),
     homeLng: longitudeSchema.nullable(),
     alertsOn: z.boolean(),
@@ -79,6 +82,10 @@ export const userChangesSchema = z
   .refine((changes) => isConsistentPair(changes.homeLat, changes.homeLng), {
     path: ['homeLat'],
     error: 'homeLat and homeLng must change together',
+  })
+  .refine(({ homeLat: lat, homeLng: lng }) => !isNumber(lat) || !isNumber(lng) || isInServiceArea({ lat, lng }), {
+    path: ['homeLat'],
+    error: 'The home location is outside the service area',
   })
   .refine((changes) => isConsistentPair(changes.quietStart, changes.quietEnd), {
     path: ['quietStart'],

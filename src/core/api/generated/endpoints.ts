@@ -32,6 +32,14 @@ export const ENDPOINTS = {
     "method": "patch",
     "path": "/me"
   },
+  "requestAccountDeletion": {
+    "method": "post",
+    "path": "/account/deletion"
+  },
+  "cancelAccountDeletion": {
+    "method": "delete",
+    "path": "/account/deletion"
+  },
   "listRailroads": {
     "method": "get",
     "path": "/railroads"
