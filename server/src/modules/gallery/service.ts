@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { photos } from '../../db/schema/photos.ts';
@@ -23,11 +23,32 @@ const CURSOR_COLUMNS = {
   position: photos.order,
 };
 
+/**
+ * Resolves subsidiaries in a query of its own: only with literal ids can the
+ * planner tell a common railroad from a rare one and choose the right index.
+ */
+async function createRailroadCondition(
+  database: Database,
+  railroadIds: readonly number[] | undefined
+): Promise<SQL | undefined> {
+  const filter = matchesRailroadFilter(railroads.id, railroadIds);
+  if (!filter) return undefined;
+  const rows = await database
+    .select({ id: railroads.id })
+    .from(railroads)
+    .where(filter);
+  return inArray(
+    sightings.railroadId,
+    rows.map((row) => row.id)
+  );
+}
+
 export async function listGalleryPhotos(
   database: Database,
   viewerId: string | null,
   { railroadId, followingOnly, cursor, limit }: GalleryQuery
 ): Promise<Page<GalleryPhoto>> {
+  const railroadCondition = await createRailroadCondition(database, railroadId);
   const rows = await database
     .select({
       storageKey: photos.storageKey,
@@ -58,7 +79,7 @@ export async function listGalleryPhotos(
     .where(
       and(
         isSightingVisible(viewerId),
-        matchesRailroadFilter(sightings.railroadId, railroadId),
+        railroadCondition,
         followingOnly ? isFollowing(viewerId, sightings.userId) : undefined,
         followsNestedCursor(cursor, CURSOR_COLUMNS)
       )
