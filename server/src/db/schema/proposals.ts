@@ -14,6 +14,7 @@ import {
 
 import { instant } from '../columns.ts';
 import { railroads } from './railroads.ts';
+import type { LocomotiveRow, TrainSymbolRow } from './roster.ts';
 import { users } from './users.ts';
 
 export const proposalTargetEnum = pgEnum('proposal_target', [
@@ -28,8 +29,17 @@ export const proposalStatusEnum = pgEnum('proposal_status', [
   'expired',
 ]);
 
-export type FieldValue = string | number | boolean | null;
-export type FieldValues = Readonly<Record<string, FieldValue>>;
+/** The fields of a roster entry that a proposal can change. */
+export type EntryValues = Partial<
+  Pick<
+    LocomotiveRow,
+    'model' | 'builder' | 'buildYear' | 'scheme' | 'isHeritage'
+  > &
+    Pick<
+      TrainSymbolRow,
+      'name' | 'origin' | 'destination' | 'trainType' | 'days'
+    >
+>;
 
 /** The score is not stored: it is the sum of the proposal's `votes`. */
 export const proposals = pgTable(
@@ -44,9 +54,9 @@ export const proposals = pgTable(
       .references(() => railroads.id),
     /** The locomotive's number or the symbol's code. */
     entryKey: text().notNull(),
-    changes: jsonb().$type<FieldValues>().notNull(),
+    changes: jsonb().$type<EntryValues>().notNull(),
     /** What the fields in `changes` held when the proposal was created. */
-    previousValues: jsonb().$type<FieldValues>().notNull(),
+    previousValues: jsonb().$type<EntryValues>().notNull(),
     reason: text().notNull(),
     /** Null once the account is purged. */
     proposerId: uuid().references(() => users.id, { onDelete: 'set null' }),

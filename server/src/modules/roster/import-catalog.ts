@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
 import type { Database } from '../../db/client.ts';
+import { importTowns } from '../geography/import-towns.ts';
 import { importCsvFile } from './import/import-file.ts';
 
 function getCatalogPath(fileName: string): string {
@@ -32,5 +33,6 @@ export function importCatalog(
       'railcams',
       getCatalogPath('railcams.csv')
     ),
+    towns: await importTowns(transaction),
   }));
 }

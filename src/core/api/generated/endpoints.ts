@@ -96,6 +96,54 @@ export const ENDPOINTS = {
     "method": "get",
     "path": "/photos/{storageKey}"
   },
+  "searchLocomotives": {
+    "method": "get",
+    "path": "/roster/locomotives"
+  },
+  "getLocomotive": {
+    "method": "get",
+    "path": "/roster/locomotives/{railroadId}/{number}"
+  },
+  "listHeritageUnits": {
+    "method": "get",
+    "path": "/roster/heritage-units"
+  },
+  "searchTrainSymbols": {
+    "method": "get",
+    "path": "/roster/symbols"
+  },
+  "getTrainSymbol": {
+    "method": "get",
+    "path": "/roster/symbols/{id}"
+  },
+  "listOpenProposals": {
+    "method": "get",
+    "path": "/proposals"
+  },
+  "createProposal": {
+    "method": "post",
+    "path": "/proposals"
+  },
+  "listOwnProposals": {
+    "method": "get",
+    "path": "/proposals/mine"
+  },
+  "castVote": {
+    "method": "post",
+    "path": "/proposals/{id}/vote"
+  },
+  "listQueuedProposals": {
+    "method": "get",
+    "path": "/moderation/proposals"
+  },
+  "approveProposal": {
+    "method": "post",
+    "path": "/moderation/proposals/{id}/approve"
+  },
+  "rejectProposal": {
+    "method": "post",
+    "path": "/moderation/proposals/{id}/reject"
+  },
   "followUser": {
     "method": "post",
     "path": "/follows"

@@ -66,6 +66,22 @@ export const LIMITS = {
     "maxUploadPixelCount": 25000000,
     "unattachedRetentionHours": 24
   },
+  "roster": {
+    "maxQueryLength": 100,
+    "maxNumberLength": 6,
+    "maxCodeLength": 12,
+    "maxFieldLength": 80,
+    "minBuildYear": 1825,
+    "maxBuildYear": 2100,
+    "heritageWindowDays": 7
+  },
+  "proposals": {
+    "minReasonLength": 10,
+    "maxReasonLength": 300,
+    "queueScore": 5,
+    "rejectScore": -3,
+    "lifetimeDays": 14
+  },
   "profiles": {
     "maxSearchLength": 100
   },

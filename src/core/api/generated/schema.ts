@@ -328,6 +328,194 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/roster/locomotives": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search locomotives by number, railroad, model or paint scheme */
+        get: operations["searchLocomotives"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/roster/locomotives/{railroadId}/{number}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a unit, whether or not the roster has an entry for it */
+        get: operations["getLocomotive"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/roster/heritage-units": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the heritage units seen most recently, on one page */
+        get: operations["listHeritageUnits"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/roster/symbols": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search train symbols by code, train name or terminal */
+        get: operations["searchTrainSymbols"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/roster/symbols/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a train symbol */
+        get: operations["getTrainSymbol"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/proposals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the proposals that take votes, newest first */
+        get: operations["listOpenProposals"];
+        put?: never;
+        /** Propose a correction or a new entry */
+        post: operations["createProposal"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/proposals/mine": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the viewer's proposals in any status, newest first */
+        get: operations["listOwnProposals"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/proposals/{id}/vote": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cast, change or withdraw a vote */
+        post: operations["castVote"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/proposals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the proposals that await a decision, oldest first */
+        get: operations["listQueuedProposals"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/proposals/{id}/approve": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Apply a queued proposal to the roster */
+        post: operations["approveProposal"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/proposals/{id}/reject": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reject a queued proposal */
+        post: operations["rejectProposal"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/follows": {
         parameters: {
             query?: never;
@@ -922,6 +1110,42 @@ export interface components {
             visibility?: "public" | "followers";
             photoKeys?: string[];
         };
+        NewProposal: {
+            /** @description Null for a new entry. `changes` then holds its `railroadId`, and its `number` or `code`. */
+            targetId?: number | null;
+            reason: string;
+            /** @constant */
+            targetType: "locomotive";
+            changes: {
+                model?: string | null;
+                builder?: string | null;
+                buildYear?: number | null;
+                scheme?: string | null;
+                isHeritage?: boolean;
+                railroadId?: number;
+                number?: string;
+            };
+        } | {
+            /** @description Null for a new entry. `changes` then holds its `railroadId`, and its `number` or `code`. */
+            targetId?: number | null;
+            reason: string;
+            /** @constant */
+            targetType: "symbol";
+            changes: {
+                name?: string | null;
+                origin?: string | null;
+                destination?: string | null;
+                trainType?: string | null;
+                days?: string | null;
+                railroadId?: number;
+                code?: string;
+            };
+        };
+        /**
+         * @description 0 is no vote.
+         * @enum {number}
+         */
+        VoteValue: -1 | 0 | 1;
         /** @enum {string} */
         BadgeCode: "first_sighting" | "century" | "ten_railroads" | "editor";
         Sighting: {
@@ -993,7 +1217,7 @@ export interface components {
         };
         ErrorResponse: {
             /** @enum {string} */
-            code: "invalid_input" | "unauthenticated" | "forbidden" | "handle_required" | "account_suspended" | "deletion_pending" | "not_found" | "payload_too_large" | "rate_limited" | "internal_error" | "service_unavailable" | "code_incorrect" | "code_expired" | "code_attempts_exceeded" | "credential_rejected" | "mail_unavailable" | "handle_taken" | "observed_in_future" | "observed_too_long_ago" | "outside_service_area" | "sighting_hidden" | "home_required" | "sighting_id_taken" | "photo_invalid" | "photo_in_use" | "photo_missing" | "photo_too_large" | "own_account" | "watchlist_full" | "self_report" | "moderator_not_suspendable";
+            code: "invalid_input" | "unauthenticated" | "forbidden" | "handle_required" | "account_suspended" | "deletion_pending" | "not_found" | "payload_too_large" | "rate_limited" | "internal_error" | "service_unavailable" | "code_incorrect" | "code_expired" | "code_attempts_exceeded" | "credential_rejected" | "mail_unavailable" | "handle_taken" | "observed_in_future" | "observed_too_long_ago" | "outside_service_area" | "sighting_hidden" | "home_required" | "sighting_id_taken" | "photo_invalid" | "photo_in_use" | "photo_missing" | "photo_too_large" | "no_changes" | "own_proposal" | "entry_exists" | "duplicate_proposal" | "voting_closed" | "proposal_not_queued" | "own_account" | "watchlist_full" | "self_report" | "moderator_not_suspendable";
             message: string;
             fields?: {
                 [key: string]: string;
@@ -1111,6 +1335,97 @@ export interface components {
             /** Format: date-time */
             updatedAt: string;
             firstSeenLocomotives: components["schemas"]["SightingLocomotiveOutput"][];
+        };
+        Locomotive: {
+            id: number;
+            railroadId: number;
+            number: string;
+            model: string | null;
+            builder: string | null;
+            buildYear: number | null;
+            scheme: string | null;
+            isHeritage: boolean;
+        };
+        LocomotiveDetail: {
+            railroadId: number;
+            number: string;
+            entry: components["schemas"]["Locomotive"] | null;
+            viewerSightingCount: number;
+        };
+        HeritageUnit: {
+            locomotive: components["schemas"]["Locomotive"];
+            /** Format: date-time */
+            lastSeenAt: string;
+            lastLocality: string | null;
+        };
+        TrainSymbol: {
+            id: number;
+            railroadId: number;
+            code: string;
+            name: string | null;
+            origin: string | null;
+            destination: string | null;
+            trainType: string | null;
+            days: string | null;
+        };
+        Proposal: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            targetType: "locomotive" | "symbol";
+            targetId: number | null;
+            railroadId: number;
+            /** @description The number or the code. */
+            entryKey: string;
+            changes: components["schemas"]["EntryValues"];
+            previousValues: components["schemas"]["EntryValues"];
+            reason: string;
+            proposer: components["schemas"]["UserSummaryOutput"];
+            score: number;
+            viewerVote: components["schemas"]["VoteValue"];
+            /** @enum {string} */
+            status: "open" | "queued" | "approved" | "rejected" | "expired";
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            expiresAt: string;
+        };
+        EntryValues: {
+            model?: string | null;
+            builder?: string | null;
+            buildYear?: number | null;
+            scheme?: string | null;
+            isHeritage?: boolean;
+            name?: string | null;
+            origin?: string | null;
+            destination?: string | null;
+            trainType?: string | null;
+            days?: string | null;
+        };
+        QueuedProposal: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            targetType: "locomotive" | "symbol";
+            targetId: number | null;
+            railroadId: number;
+            /** @description The number or the code. */
+            entryKey: string;
+            changes: components["schemas"]["EntryValues"];
+            previousValues: components["schemas"]["EntryValues"];
+            reason: string;
+            proposer: components["schemas"]["UserSummaryOutput"];
+            score: number;
+            viewerVote: components["schemas"]["VoteValue"];
+            /** @enum {string} */
+            status: "open" | "queued" | "approved" | "rejected" | "expired";
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            expiresAt: string;
+            currentValues: components["schemas"]["EntryValues"];
+            /** @description A field in `changes` has changed since it was proposed. */
+            isStale: boolean;
         };
         ListedUser: {
             /** Format: uuid */
@@ -2140,6 +2455,408 @@ export interface operations {
                 content: {
                     "image/jpeg": string;
                 };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    searchLocomotives: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                q?: string;
+                railroadId?: number[];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Locomotive"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getLocomotive: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                railroadId: number;
+                number: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LocomotiveDetail"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listHeritageUnits: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["HeritageUnit"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    searchTrainSymbols: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                q?: string;
+                railroadId?: number[];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["TrainSymbol"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getTrainSymbol: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: number;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TrainSymbol"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listOpenProposals: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Proposal"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    createProposal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewProposal"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Proposal"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listOwnProposals: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Proposal"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    castVote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    value: components["schemas"]["VoteValue"];
+                };
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Proposal"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listQueuedProposals: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["QueuedProposal"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    approveProposal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    rejectProposal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Refusal or failure */
             default: {

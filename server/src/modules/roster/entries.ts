@@ -1,0 +1,125 @@
+import { subDays } from 'date-fns';
+import { and, countDistinct, desc, eq, gte } from 'drizzle-orm';
+import type { z } from 'zod';
+
+import type { Database } from '../../db/client.ts';
+import { getOnlyRow } from '../../db/results.ts';
+import {
+  locomotives,
+  type TrainSymbolRow,
+  trainSymbols,
+} from '../../db/schema/roster.ts';
+import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
+import { commonErrors } from '../../http/errors.ts';
+import { isSightingVisible } from '../sightings/visibility.ts';
+import { ROSTER_LIMITS } from './limits.ts';
+import type { heritageUnitSchema, locomotiveDetailSchema } from './schemas.ts';
+
+const MAX_HERITAGE_UNIT_COUNT = 20;
+
+interface Unit {
+  readonly railroadId: number;
+  readonly number: string;
+}
+
+async function countOwnSightings(
+  database: Database,
+  unit: Unit,
+  userId: string
+): Promise<number> {
+  const rows = await database
+    .select({ count: countDistinct(sightings.id) })
+    .from(sightings)
+    .innerJoin(
+      sightingLocomotives,
+      eq(sightingLocomotives.sightingId, sightings.id)
+    )
+    .where(
+      and(
+        eq(sightings.userId, userId),
+        eq(sightingLocomotives.railroadId, unit.railroadId),
+        eq(sightingLocomotives.number, unit.number),
+        isSightingVisible(userId)
+      )
+    );
+  return getOnlyRow(rows).count;
+}
+
+export async function getLocomotiveDetail(
+  database: Database,
+  unit: Unit,
+  viewerId: string | null
+): Promise<z.input<typeof locomotiveDetailSchema>> {
+  const [entry = null] = await database
+    .select()
+    .from(locomotives)
+    .where(
+      and(
+        eq(locomotives.railroadId, unit.railroadId),
+        eq(locomotives.number, unit.number)
+      )
+    );
+  const viewerSightingCount = viewerId
+    ? await countOwnSightings(database, unit, viewerId)
+    : 0;
+  return { ...unit, entry, viewerSightingCount };
+}
+
+export async function getTrainSymbol(
+  database: Database,
+  id: number
+): Promise<TrainSymbolRow> {
+  const [symbol] = await database
+    .select()
+    .from(trainSymbols)
+    .where(eq(trainSymbols.id, id));
+  if (symbol) return symbol;
+  throw commonErrors.create('not_found', `No train symbol has id ${id}`);
+}
+
+/** Lists heritage units by their latest visible sighting, newest first. */
+export function listHeritageUnits(
+  database: Database,
+  viewerId: string | null,
+  now: Date
+): Promise<z.input<typeof heritageUnitSchema>[]> {
+  const windowStart = subDays(now, ROSTER_LIMITS.heritageWindowDays);
+  const latest = database
+    .selectDistinctOn([locomotives.id], {
+      locomotiveId: locomotives.id,
+      observedAt: sightings.observedAt,
+      locality: sightings.locality,
+    })
+    .from(sightings)
+    .innerJoin(
+      sightingLocomotives,
+      eq(sightingLocomotives.sightingId, sightings.id)
+    )
+    .innerJoin(
+      locomotives,
+      and(
+        eq(locomotives.railroadId, sightingLocomotives.railroadId),
+        eq(locomotives.number, sightingLocomotives.number)
+      )
+    )
+    .where(
+      and(
+        eq(locomotives.isHeritage, true),
+        gte(sightings.observedAt, windowStart),
+        isSightingVisible(viewerId)
+      )
+    )
+    .orderBy(locomotives.id, desc(sightings.observedAt))
+    .as('latest');
+
+  return database
+    .select({
+      locomotive: locomotives,
+      lastSeenAt: latest.observedAt,
+      lastLocality: latest.locality,
+    })
+    .from(latest)
+    .innerJoin(locomotives, eq(locomotives.id, latest.locomotiveId))
+    .orderBy(desc(latest.observedAt), locomotives.id)
+    .limit(MAX_HERITAGE_UNIT_COUNT);
+}

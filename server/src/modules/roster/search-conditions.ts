@@ -1,0 +1,90 @@
+import { and, eq, like, or, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { uniq } from 'es-toolkit';
+
+import { matchesRailroadFilter } from '../railroads/service.ts';
+import { findRailroadMentions, type RailroadIndex } from './railroad-names.ts';
+import { toSearchKey } from './search-key.ts';
+
+const MIN_INFIX_LENGTH = 3;
+
+/** One way to read a query: `MP15` is a model, and also MP's unit 15. */
+export interface Interpretation {
+  readonly railroadId?: number;
+  readonly remainingText: string;
+}
+
+interface SearchColumns {
+  readonly railroadId: PgColumn;
+  readonly searchText: PgColumn;
+}
+
+function getTerms(text: string): string[] {
+  return uniq(text.split(/\s+/).map(toSearchKey).filter(Boolean));
+}
+
+export function interpretQuery(
+  text: string,
+  railroadIndex: RailroadIndex
+): Interpretation[] {
+  const hasOnlyPunctuation = text !== '' && getTerms(text).length === 0;
+  if (hasOnlyPunctuation) return [];
+  return [
+    { remainingText: text },
+    ...findRailroadMentions(text, railroadIndex),
+  ];
+}
+
+/** The condition that `getCondition` holds for any of `interpretations`. */
+export function matchesAny(
+  interpretations: readonly Interpretation[],
+  getCondition: (interpretation: Interpretation) => SQL | undefined
+): SQL {
+  const conditions = interpretations.map(
+    (interpretation) => getCondition(interpretation) ?? sql`true`
+  );
+  return or(...conditions) ?? sql`false`;
+}
+
+export function matchesRailroad(
+  columns: SearchColumns,
+  { railroadId }: Interpretation
+): SQL | undefined {
+  return railroadId ? eq(columns.railroadId, railroadId) : undefined;
+}
+
+/** The condition that the railroad is as named and each term is a whole word. */
+export function matchesExactly(
+  columns: SearchColumns,
+  interpretations: readonly Interpretation[]
+): SQL {
+  return matchesAny(interpretations, (interpretation) =>
+    and(
+      matchesRailroad(columns, interpretation),
+      ...getTerms(interpretation.remainingText).map((term) =>
+        like(columns.searchText, `% ${term} %`)
+      )
+    )
+  );
+}
+
+/** A number or a short term matches the start of a word; others, any part. */
+function getPartialPattern(term: string): string {
+  const isInfix = term.length >= MIN_INFIX_LENGTH && /[A-Z]/.test(term);
+  return isInfix ? `%${term}%` : `% ${term}%`;
+}
+
+/** Like {@link matchesExactly}, but with subsidiaries and parts of words. */
+export function matchesPartially(
+  columns: SearchColumns,
+  interpretations: readonly Interpretation[]
+): SQL {
+  return matchesAny(interpretations, ({ railroadId, remainingText }) =>
+    and(
+      matchesRailroadFilter(columns.railroadId, railroadId ? [railroadId] : []),
+      ...getTerms(remainingText).map((term) =>
+        like(columns.searchText, getPartialPattern(term))
+      )
+    )
+  );
+}
