@@ -18,8 +18,6 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'supercluster',
   'kdbush',
-  'fast-check',
-  'pure-rand',
 ];
 
 function createProject(displayName, preset) {

@@ -27,7 +27,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 
-// gluestack imports two deprecated components that the app never renders.
+// gluestack imports deprecated components that the app never renders.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
   const { default: warnOnce } = jest.requireActual(
     'react-native/Libraries/Utilities/warnOnce'
@@ -35,7 +35,7 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
   return {
     __esModule: true,
     default: (key: string, message: string) => {
-      if (!/^(SafeAreaView|ImageBackground) /.test(message))
+      if (!/^(SafeAreaView|ImageBackground|InputAccessoryView) /.test(message))
         warnOnce(key, message);
     },
   };

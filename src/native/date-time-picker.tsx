@@ -1,0 +1,93 @@
+import SystemPicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { format } from 'date-fns';
+import type { ReactElement } from 'react';
+import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+
+import type { DateTimePickerProps } from '@/core/services/app-services';
+import { useTheme } from '@/core/theme/theme';
+import { RADII, SIZES, SPACING, TEXT_STYLES } from '@/core/theme/tokens';
+
+const VALUE_FORMATS = { datetime: 'MMM d, h:mm a', time: 'h:mm a' } as const;
+const PRESSED_OPACITY = 0.6;
+
+function IosPicker({
+  mode,
+  value,
+  onChange,
+  accessibilityLabel,
+}: DateTimePickerProps): ReactElement {
+  const { scheme, colors } = useTheme();
+  return (
+    <SystemPicker
+      display="compact"
+      mode={mode}
+      value={value}
+      themeVariant={scheme}
+      accentColor={colors.primary}
+      accessibilityLabel={accessibilityLabel}
+      onValueChange={(_event, date) => onChange(date)}
+    />
+  );
+}
+
+function openDialog(
+  mode: 'date' | 'time',
+  value: Date,
+  onChange: (value: Date) => void
+): void {
+  DateTimePickerAndroid.open({
+    mode,
+    value,
+    onValueChange: (_event, date) => onChange(date),
+  });
+}
+
+/** Android has only dialogs, one for the date and one for the time. */
+function AndroidPicker({
+  mode,
+  value,
+  onChange,
+  accessibilityLabel,
+}: DateTimePickerProps): ReactElement {
+  const { colors } = useTheme();
+  const valueText = format(value, VALUE_FORMATS[mode]);
+
+  function handlePress(): void {
+    if (mode === 'time') openDialog('time', value, onChange);
+    else
+      openDialog('date', value, (date) => openDialog('time', date, onChange));
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-valuetext={valueText}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        styles.button,
+        {
+          backgroundColor: colors.field,
+          opacity: pressed ? PRESSED_OPACITY : 1,
+        },
+      ]}
+    >
+      <Text style={[TEXT_STYLES.body, { color: colors.text }]}>
+        {valueText}
+      </Text>
+    </Pressable>
+  );
+}
+
+export const DateTimePicker = Platform.OS === 'ios' ? IosPicker : AndroidPicker;
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.field,
+  },
+});

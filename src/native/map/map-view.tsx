@@ -1,0 +1,126 @@
+import {
+  type ReactElement,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { type LayoutRectangle, Platform, StyleSheet, View } from 'react-native';
+import NativeMap, {
+  type MapPressEvent,
+  PROVIDER_GOOGLE,
+} from 'react-native-maps';
+
+import type { MapCamera, MapViewProps } from '@/core/services/map-view';
+import { useTheme } from '@/core/theme/theme';
+
+import { getBuildSettings } from '../build-settings';
+import { toNativeCamera, toPosition, toViewport } from './conversions';
+import { createMapStyle } from './map-style';
+import { MarkerOverlay, PolylineOverlay } from './overlays';
+
+/** An iOS build without a key holds no Google Maps SDK and uses Apple Maps. */
+const PROVIDER =
+  Platform.OS === 'android' || getBuildSettings().hasIosMapsKey
+    ? PROVIDER_GOOGLE
+    : undefined;
+
+export function MapView({
+  ref,
+  initialCamera,
+  polylines,
+  markers,
+  isInteractive = true,
+  showsUserLocation = false,
+  padding,
+  onViewportChange,
+  onPress,
+  onMarkerPress,
+  onMarkerDragEnd,
+}: MapViewProps): ReactElement {
+  const { scheme, colors } = useTheme();
+  const mapRef = useRef<NativeMap>(null);
+  const isReadyRef = useRef(false);
+  const pendingCameraRef = useRef<MapCamera>(null);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+
+  function moveCamera(camera: MapCamera): void {
+    if (layout && isReadyRef.current) {
+      mapRef.current?.animateCamera(toNativeCamera(camera, layout.height));
+    } else {
+      pendingCameraRef.current = camera;
+    }
+  }
+  useImperativeHandle(ref, () => ({ moveCamera }));
+
+  function reportViewport(): void {
+    const map = mapRef.current;
+    if (!map || !layout || !onViewportChange) return;
+    Promise.all([map.getCamera(), map.getMapBoundaries()]).then(
+      ([camera, box]) =>
+        onViewportChange(toViewport(camera, box, layout.width)),
+      // The calls reject when the map unmounts before it answers.
+      () => undefined
+    );
+  }
+
+  function handleReady(): void {
+    isReadyRef.current = true;
+    if (pendingCameraRef.current) moveCamera(pendingCameraRef.current);
+    pendingCameraRef.current = null;
+    reportViewport();
+  }
+
+  function handlePress({ nativeEvent }: MapPressEvent): void {
+    if (nativeEvent.action === 'marker-press') return;
+    onPress?.(toPosition(nativeEvent.coordinate));
+  }
+
+  return (
+    <View
+      testID="map"
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.mapLand }]}
+      pointerEvents={isInteractive ? 'auto' : 'none'}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+    >
+      {layout && (
+        <NativeMap
+          ref={mapRef}
+          style={StyleSheet.absoluteFill}
+          provider={PROVIDER}
+          initialCamera={toNativeCamera(initialCamera, layout.height)}
+          customMapStyle={createMapStyle(colors)}
+          userInterfaceStyle={scheme}
+          mapPadding={{ top: 0, bottom: 0, left: 0, right: 0, ...padding }}
+          showsUserLocation={showsUserLocation}
+          showsMyLocationButton={false}
+          showsCompass={false}
+          toolbarEnabled={false}
+          moveOnMarkerPress={false}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          onMapReady={handleReady}
+          onRegionChangeComplete={reportViewport}
+          onPress={handlePress}
+          onMarkerPress={({ nativeEvent }) => onMarkerPress?.(nativeEvent.id)}
+          onMarkerDragEnd={({ nativeEvent: { id, coordinate } }) => {
+            if (id) onMarkerDragEnd?.(id, toPosition(coordinate));
+          }}
+        >
+          {polylines.map((polyline, index) => (
+            <PolylineOverlay
+              key={polyline.id}
+              polyline={polyline}
+              zIndex={index}
+            />
+          ))}
+          {markers.map((marker) => (
+            <MarkerOverlay
+              key={`${marker.id}:${marker.appearanceKey}`}
+              marker={marker}
+            />
+          ))}
+        </NativeMap>
+      )}
+    </View>
+  );
+}

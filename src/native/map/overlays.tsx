@@ -1,0 +1,58 @@
+import { memo, type ReactElement, useEffect, useState } from 'react';
+import { Marker, Polyline } from 'react-native-maps';
+
+import type { MapMarker, MapPolyline } from '@/core/services/map-view';
+
+import { toLatLng } from './conversions';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+/** The time that a marker's content gets to draw before its bitmap is final. */
+const DRAW_DURATION_MS = 500;
+
+interface MarkerOverlayProps {
+  readonly marker: MapMarker;
+}
+
+/** The map receives the marker's events, with `identifier` as their `id`. */
+export const MarkerOverlay = memo(function MarkerOverlay({
+  marker,
+}: MarkerOverlayProps): ReactElement {
+  const [isDrawing, setIsDrawing] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDrawing(false), DRAW_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Marker
+      identifier={marker.id}
+      coordinate={toLatLng(marker.position)}
+      anchor={CENTER_ANCHOR}
+      zIndex={marker.zIndex}
+      draggable={marker.isDraggable}
+      accessibilityLabel={marker.accessibilityLabel}
+      tracksViewChanges={isDrawing}
+    >
+      {marker.content}
+    </Marker>
+  );
+});
+
+interface PolylineOverlayProps {
+  readonly polyline: MapPolyline;
+  readonly zIndex: number;
+}
+
+export const PolylineOverlay = memo(function PolylineOverlay({
+  polyline,
+  zIndex,
+}: PolylineOverlayProps): ReactElement {
+  return (
+    <Polyline
+      coordinates={polyline.positions.map(toLatLng)}
+      strokeColor={polyline.color}
+      strokeWidth={polyline.width}
+      zIndex={zIndex}
+    />
+  );
+});

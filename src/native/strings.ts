@@ -1,0 +1,3 @@
+export const strings = {
+  alertChannelName: 'Sighting alerts',
+} as const;
