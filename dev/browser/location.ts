@@ -1,0 +1,25 @@
+import { err, ok } from 'neverthrow';
+
+import type { LocationService } from '@/core/services/location';
+
+import { queryPermission } from './permissions';
+
+const FIX_TIMEOUT_MS = 15_000;
+
+export const location: LocationService = {
+  getPermissionStatus: () => queryPermission('geolocation'),
+  getCurrentPosition: () =>
+    new Promise((resolve) => {
+      navigator.geolocation.getCurrentPosition(
+        ({ coords }) =>
+          resolve(ok({ lat: coords.latitude, lng: coords.longitude })),
+        ({ code, PERMISSION_DENIED }) =>
+          resolve(
+            err(
+              code === PERMISSION_DENIED ? 'permission_denied' : 'unavailable'
+            )
+          ),
+        { timeout: FIX_TIMEOUT_MS }
+      );
+    }),
+};
