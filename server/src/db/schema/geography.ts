@@ -15,7 +15,6 @@ import { railroads } from './railroads.ts';
 export const towns = pgTable(
   'towns',
   {
-    /** The GeoNames id. */
     id: integer().primaryKey(),
     name: text().notNull(),
     state: text().notNull(),

@@ -2,6 +2,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { useTestDatabase } from '../../../test/test-database.ts';
 import { createDatabase, createPool } from '../../db/client.ts';
+import { railcams } from '../../db/schema/railroads.ts';
 import { createLogger } from '../../logger.ts';
 import { importTowns } from './import-towns.ts';
 import { searchTowns } from './town-search.ts';
@@ -9,7 +10,18 @@ import { searchTowns } from './town-search.ts';
 const pool = createPool(useTestDatabase(), createLogger('error'));
 const database = createDatabase(pool);
 
-beforeAll(() => importTowns(database), 60_000);
+beforeAll(async () => {
+  await database
+    .insert(railcams)
+    .values({
+      name: 'Skykomish',
+      town: 'Skykomish',
+      state: 'WA',
+      lat: 47.71,
+      lng: -121.36,
+    });
+  await importTowns(database);
+}, 60_000);
 afterAll(() => pool.end());
 
 describe('searchTowns', () => {
@@ -30,6 +42,7 @@ describe('searchTowns', () => {
     ['portland, mai', 'Portland, ME'],
     ['canon city', 'Cañon City, CO'],
     ['Coeur d’Alene', "Coeur d'Alene, ID"],
+    ['skykomish', 'Skykomish, WA'],
     ['belen new mexico', 'Belen, NM'],
   ])('lists the best match for "%s" first', async (text, expected) => {
     const [town] = await searchTowns(database, text);

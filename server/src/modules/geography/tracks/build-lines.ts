@@ -37,21 +37,26 @@ export function buildLines(
   chain: readonly ChainLink<TrackSegmentRow>[],
   track: Pick<NewTrackLine, 'railroadId' | 'kind'>
 ): NewTrackLine[] {
-  const fullLine = chain.flatMap(({ segment, isReversed }) => {
-    const line = decodePolyline(segment.polyline);
-    return isReversed ? line.reverse() : line;
+  let line = chain.flatMap(({ segment, isReversed }) => {
+    const positions = decodePolyline(segment.polyline);
+    return isReversed ? positions.reverse() : positions;
   });
   const lengthMi = sumBy(chain, ({ segment }) => segment.lengthMi);
   const priority = lengthMi * PRIORITY_PER_MILE[track.kind];
 
-  return DETAIL_LEVELS.filter(
-    (level) => level.hasIndustrialTrack || track.kind !== 'industrial'
-  ).flatMap(({ minZoom, toleranceDegrees }) =>
-    splitLine(simplifyLine(fullLine, toleranceDegrees)).map((line) => ({
-      ...track,
-      ...encodeGeometry(line),
-      minZoom,
-      priority,
-    }))
-  );
+  const rows: NewTrackLine[] = [];
+  // From the finest level to the coarsest, so that each has less to simplify.
+  for (const level of DETAIL_LEVELS.toReversed()) {
+    if (track.kind === 'industrial' && !level.hasIndustrialTrack) break;
+    line = simplifyLine(line, level.toleranceDegrees);
+    for (const part of splitLine(line)) {
+      rows.push({
+        ...track,
+        ...encodeGeometry(part),
+        minZoom: level.minZoom,
+        priority,
+      });
+    }
+  }
+  return rows;
 }
