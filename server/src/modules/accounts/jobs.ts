@@ -2,17 +2,18 @@ import { subDays } from 'date-fns';
 import { and, eq, lte, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { photos } from '../../db/schema/photos.ts';
 import { identities } from '../../db/schema/sign-in.ts';
 import { users } from '../../db/schema/users.ts';
 import { defineJob, defineScheduledJob } from '../../jobs/define-job.ts';
 import { revokeIdentityJob } from '../auth/jobs.ts';
-import { releasePhotos } from '../photos/attachment.ts';
 import { purgePhotos } from '../photos/purge.ts';
 import { ACCOUNT_LIMITS } from './limits.ts';
 
 function isPurgeDue(now: Date): SQL {
-  return lte(users.deletionRequestedAt, subDays(now, ACCOUNT_LIMITS.deletionDelayDays));
+  return lte(
+    users.deletionRequestedAt,
+    subDays(now, ACCOUNT_LIMITS.deletionDelayDays)
+  );
 }
 
 /** Deleting the user row cascades to every row that belongs to the user. */
@@ -36,9 +37,11 @@ export const purgeAccountJob = defineJob({
         .where(eq(identities.userId, userId));
       for (const { provider, refreshToken } of linkedIdentities) {
         if (!refreshToken) continue;
-        await jobQueue.enqueue(transaction, revokeIdentityJob, { provider, refreshToken });
+        await jobQueue.enqueue(transaction, revokeIdentityJob, {
+          provider,
+          refreshToken,
+        });
       }
-      await releasePhotos(transaction, eq(photos.uploaderId, userId));
       await transaction.delete(users).where(eq(users.id, userId));
     });
     await purgePhotos(dependencies);
