@@ -75,6 +75,9 @@ export const sightings = pgTable(
     index().on(table.userId, table.observedAt, table.id),
     index().on(table.trainSymbolId, table.observedAt, table.id),
     index().on(table.updatedAt, table.id),
+    index('sightings_hidden_index')
+      .on(table.updatedAt, table.id)
+      .where(sql`${table.status} = 'hidden'`),
   ]
 );
 

@@ -13,6 +13,12 @@ import { isSightingVisible } from '../sightings/visibility.ts';
 import { getFileKey } from './file-key.ts';
 import type { PhotoSize } from './schemas.ts';
 
+function isUnderModeration(): SQL {
+  return sql`(${sightings.status} = 'hidden' or exists (
+    select from ${reports} where ${reports.sightingId} = ${sightings.id}
+  ))`;
+}
+
 function isPhotoReadable(viewer: Viewer | null): SQL {
   const viewerId = viewer?.id ?? null;
   const isModerator = viewer?.role === 'moderator' && !viewer.suspendedAt;
@@ -21,11 +27,9 @@ function isPhotoReadable(viewer: Viewer | null): SQL {
     or exists (
       select from ${sightings}
       where ${sightings.id} = ${photos.sightingId}
-        and ${isSightingVisible(viewerId)}
+        and (${isSightingVisible(viewerId)}
+          or (${isModerator} and ${isUnderModeration()}))
     )
-    or (${isModerator} and exists (
-      select from ${reports} where ${reports.sightingId} = ${photos.sightingId}
-    ))
     or exists (
       select from ${users}
       where ${users.avatarKey} = ${photos.storageKey}

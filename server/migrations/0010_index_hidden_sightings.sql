@@ -1,0 +1,1 @@
+CREATE INDEX "sightings_hidden_index" ON "sightings" USING btree ("updated_at","id") WHERE "sightings"."status" = 'hidden';

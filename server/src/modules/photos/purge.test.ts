@@ -1,0 +1,119 @@
+import { expect, test } from 'vitest';
+
+import { createUser } from '../../../test/factories.ts';
+import { uploadPhoto } from '../../../test/photos.ts';
+import { postSighting } from '../../../test/sightings.ts';
+import { useTestServer } from '../../../test/test-server.ts';
+import { photos } from '../../db/schema/photos.ts';
+import { users } from '../../db/schema/users.ts';
+import { attachPhoto } from './attachment.ts';
+import { getFileKey } from './file-key.ts';
+import { purgePhotos } from './purge.ts';
+
+const server = useTestServer();
+
+const KEPT = { rowCount: 1, fileCount: 2 };
+const PURGED = { rowCount: 0, fileCount: 0 };
+
+async function setUpUpload() {
+  const user = await createUser(server);
+  const storageKey = await uploadPhoto(user);
+  const { photoStorage } = server.dependencies;
+
+  async function purgeAndCount() {
+    await purgePhotos(server.dependencies);
+    const files = [
+      await photoStorage.read(getFileKey(storageKey, 'full')),
+      await photoStorage.read(getFileKey(storageKey, 'thumbnail')),
+    ];
+    return {
+      rowCount: await server.database.$count(photos),
+      fileCount: files.filter(Boolean).length,
+    };
+  }
+  return { user, storageKey, purgeAndCount };
+}
+
+async function setUpSightingPhoto() {
+  const upload = await setUpUpload();
+  const photoKeys = [upload.storageKey];
+  const { body } = await postSighting(upload.user, { photoKeys });
+  return { ...upload, path: `/sightings/${body.id}` };
+}
+
+async function setUpAvatar() {
+  const upload = await setUpUpload();
+  const { storageKey, user } = upload;
+  await attachPhoto(server.database, {
+    storageKey,
+    uploaderId: user.id,
+    purpose: 'avatar',
+  });
+  await server.database.update(users).set({ avatarKey: storageKey });
+  return upload;
+}
+
+test.each([
+  [23, KEPT],
+  [24, PURGED],
+])('leaves of an upload after %i hours: %j', async (hours, expected) => {
+  const { purgeAndCount } = await setUpUpload();
+
+  server.clock.advance({ hours });
+
+  expect(await purgeAndCount()).toEqual(expected);
+});
+
+test.each([
+  ['a sighting photo', setUpSightingPhoto],
+  ['an avatar', setUpAvatar],
+])('keeps %s', async (_name, setUp) => {
+  const { purgeAndCount } = await setUp();
+
+  server.clock.advance({ days: 30 });
+
+  expect(await purgeAndCount()).toEqual(KEPT);
+});
+
+test('purges the photo of a deleted sighting', async () => {
+  const { user, path, purgeAndCount } = await setUpSightingPhoto();
+
+  await user.client.delete(path);
+
+  expect(await purgeAndCount()).toEqual(PURGED);
+});
+
+test('purges a photo that an edit removed', async () => {
+  const { user, path, purgeAndCount } = await setUpSightingPhoto();
+
+  await user.client.patch(path).send({ photoKeys: [] });
+
+  expect(await purgeAndCount()).toEqual(PURGED);
+});
+
+test.each([
+  ['an upload', setUpUpload],
+  ['a sighting photo', setUpSightingPhoto],
+  ['an avatar', setUpAvatar],
+])('purges %s of a purged user', async (_name, setUp) => {
+  const { purgeAndCount } = await setUp();
+
+  await server.database.delete(users);
+
+  expect(await purgeAndCount()).toEqual(PURGED);
+});
+
+test('keeps the row for the next purge when the storage fails', async () => {
+  const { purgeAndCount } = await setUpUpload();
+  server.clock.advance({ hours: 24 });
+  const photoStorage = {
+    ...server.dependencies.photoStorage,
+    remove: () => Promise.reject(new Error('Storage is unavailable')),
+  };
+
+  await expect(
+    purgePhotos({ ...server.dependencies, photoStorage })
+  ).rejects.toThrow('Storage is unavailable');
+
+  expect(await purgeAndCount()).toEqual(PURGED);
+});

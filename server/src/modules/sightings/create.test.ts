@@ -1,0 +1,148 @@
+import { expect, test } from 'vitest';
+
+import { createUser } from '../../../test/factories.ts';
+import { uploadPhoto } from '../../../test/photos.ts';
+import { RAILROADS } from '../../../test/railroads.ts';
+import { postSighting } from '../../../test/sightings.ts';
+import { useTestServer } from '../../../test/test-server.ts';
+import { towns } from '../../db/schema/geography.ts';
+import { locomotives, trainSymbols } from '../../db/schema/roster.ts';
+
+const server = useTestServer();
+const { NS, UP } = RAILROADS;
+
+async function publishSighting(values: object) {
+  const author = await createUser(server);
+  return (await postSighting(author, values).expect(201)).body;
+}
+
+test('returns the published sighting with its author', async () => {
+  const author = await createUser(server, { handle: 'ann' });
+
+  const { body } = await postSighting(author, { note: ' Late ' }).expect(201);
+
+  expect(body).toMatchObject({
+    status: 'published',
+    locoNumbers: ['8099'],
+    note: 'Late',
+    observedAt: '2027-01-10T18:00:00.000Z',
+  });
+  expect(body.author).toEqual({
+    id: author.id,
+    handle: 'ann',
+    avatarUrl: null,
+  });
+});
+
+test('keeps the order and the owners of the locomotives', async () => {
+  const sighting = await publishSighting({
+    locomotives: [
+      { number: '1111' },
+      { number: '1111', railroadId: UP.id, isDpu: true },
+    ],
+  });
+
+  expect(sighting.locomotives).toMatchObject([
+    { reportingMark: 'NS', number: '1111', isDpu: false },
+    { reportingMark: 'UP', number: '1111', isDpu: true },
+  ]);
+});
+
+test('removes duplicates by owner and number, in any letter case', async () => {
+  const sighting = await publishSighting({
+    locomotives: [{ number: '90a' }, { number: ' 90A', railroadId: NS.id }],
+  });
+
+  expect(sighting.locoNumbers).toEqual(['90A']);
+});
+
+test('never stores the leader as a DPU', async () => {
+  const sighting = await publishSighting({
+    locomotives: [{ number: '8099', isDpu: true }],
+  });
+
+  expect(sighting.locomotives[0].isDpu).toBe(false);
+});
+
+test('describes a locomotive from the roster', async () => {
+  const entry = { model: 'ES44AC', scheme: 'Southern', isHeritage: true };
+  await server.database
+    .insert(locomotives)
+    .values({ railroadId: NS.id, number: '8099', ...entry });
+
+  const sighting = await publishSighting({});
+
+  expect(sighting.locomotives).toMatchObject([entry]);
+});
+
+test('stores the symbol as typed and links it to the roster', async () => {
+  await server.database
+    .insert(trainSymbols)
+    .values({ id: 7, railroadId: NS.id, code: '21M' });
+
+  const sighting = await publishSighting({ symbol: '21m' });
+
+  expect(sighting).toMatchObject({ symbol: '21m', trainSymbolId: 7 });
+});
+
+test('accepts a symbol that the roster lacks', async () => {
+  const sighting = await publishSighting({ symbol: 'XYZ' });
+
+  expect(sighting).toMatchObject({ symbol: 'XYZ', trainSymbolId: null });
+});
+
+test("labels the sighting with the train's town and time zone", async () => {
+  const position = { lat: 41.92, lng: -89.07 };
+  await server.database.insert(towns).values({
+    id: 1,
+    name: 'Rochelle',
+    state: 'IL',
+    searchName: 'rochelle',
+    population: 9000,
+    ...position,
+  });
+
+  expect(await publishSighting(position)).toMatchObject({
+    locality: 'Rochelle, IL',
+    timeZone: 'America/Chicago',
+  });
+});
+
+test('stores now for a time that is 5 minutes ahead', async () => {
+  const sighting = await publishSighting({
+    observedAt: '2027-01-10T18:05:00Z',
+  });
+
+  expect(sighting.observedAt).toBe('2027-01-10T18:00:00.000Z');
+});
+
+test('drops the railcam name of a trackside sighting', async () => {
+  const sighting = await publishSighting({ railcamName: 'Fostoria' });
+
+  expect(sighting.railcamName).toBeNull();
+});
+
+test('attaches the photos in the given order', async () => {
+  const author = await createUser(server);
+  const photoKeys = [await uploadPhoto(author), await uploadPhoto(author)]
+    .sort()
+    .reverse();
+
+  const { body } = await postSighting(author, { photoKeys }).expect(201);
+
+  expect(body.photos).toEqual(
+    photoKeys.map((storageKey) => ({ storageKey, width: 640, height: 480 }))
+  );
+});
+
+test('names the units that the author logs for the first time', async () => {
+  const author = await createUser(server);
+  await postSighting(author, { locomotives: [{ number: '8099' }] });
+  await publishSighting({ locomotives: [{ number: '1069' }] });
+
+  const { body } = await postSighting(author, {
+    locomotives: [{ number: '8099' }, { number: '1069' }],
+  });
+
+  expect(body.firstSeenLocomotives).toMatchObject([{ number: '1069' }]);
+});

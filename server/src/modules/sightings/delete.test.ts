@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest';
+
+import { createSighting, createUser } from '../../../test/factories.ts';
+import { useTestServer } from '../../../test/test-server.ts';
+
+const server = useTestServer();
+
+test('a deleted sighting is gone for its author too', async () => {
+  const author = await createUser(server);
+  const { id } = await createSighting(server, author);
+
+  await author.client.delete(`/sightings/${id}`).expect(204);
+
+  expect((await author.client.get(`/sightings/${id}`)).status).toBe(404);
+});
+
+test('a repeated delete succeeds', async () => {
+  const author = await createUser(server);
+  const { id } = await createSighting(server, author, { status: 'deleted' });
+
+  expect((await author.client.delete(`/sightings/${id}`)).status).toBe(204);
+});
+
+test("refuses to delete another user's sighting", async () => {
+  const { id } = await createSighting(server, await createUser(server));
+  const stranger = await createUser(server);
+
+  expect((await stranger.client.delete(`/sightings/${id}`)).status).toBe(403);
+});
