@@ -1,0 +1,111 @@
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.ts';
+import {
+  giveawayEntries,
+  type GiveawayRow,
+  giveaways,
+} from '../../db/schema/giveaways.ts';
+import { sightings } from '../../db/schema/sightings.ts';
+import { users } from '../../db/schema/users.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { commonErrors } from '../../http/errors.ts';
+import {
+  createPage,
+  followsCursor,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
+import { isUserVisible } from '../follows/user-visibility.ts';
+import { userSummaryColumns } from '../profiles/user-summary.ts';
+import { getPhase } from './phase.ts';
+import type { Giveaway } from './schemas.ts';
+
+export async function countPublishedSightings(
+  database: Database,
+  userId: string
+): Promise<number> {
+  return database.$count(
+    sightings,
+    and(eq(sightings.userId, userId), eq(sightings.status, 'published'))
+  );
+}
+
+/** Lists the giveaways that meet `condition`, the latest end first. */
+export async function listGiveaways(
+  { database, clock }: Dependencies,
+  viewerId: string | null,
+  { cursor, limit }: PageQuery,
+  condition?: SQL
+): Promise<Page<Giveaway>> {
+  const isEntryOfGiveaway = eq(giveawayEntries.giveawayId, giveaways.id);
+  const rows = await database
+    .select({
+      giveaway: giveaways,
+      winner: userSummaryColumns,
+      entryCount: database.$count(giveawayEntries, isEntryOfGiveaway),
+      hasEntered: sql<boolean>`exists (
+        select from ${giveawayEntries}
+        where ${isEntryOfGiveaway} and ${giveawayEntries.userId} = ${viewerId}
+      )`,
+    })
+    .from(giveaways)
+    .leftJoin(
+      users,
+      and(eq(users.id, giveaways.winnerId), isUserVisible(users.id, viewerId))
+    )
+    .where(
+      and(
+        condition,
+        followsCursor(cursor, { time: giveaways.endsAt, id: giveaways.id })
+      )
+    )
+    .orderBy(desc(giveaways.endsAt), desc(giveaways.id))
+    .limit(limit + 1);
+  const viewerSightingCount = viewerId
+    ? await countPublishedSightings(database, viewerId)
+    : 0;
+
+  const items = rows.map(({ giveaway, ...details }) => ({
+    ...giveaway,
+    ...details,
+    phase: getPhase(giveaway, clock.now()),
+    viewerSightingCount,
+  }));
+  return createPage(items, limit, ({ endsAt, id }) => ({ time: endsAt, id }));
+}
+
+export async function getGiveaway(
+  dependencies: Dependencies,
+  viewerId: string,
+  id: string
+): Promise<Giveaway> {
+  const { items } = await listGiveaways(
+    dependencies,
+    viewerId,
+    { limit: 1 },
+    eq(giveaways.id, id)
+  );
+  const [giveaway] = items;
+  if (giveaway) return giveaway;
+  throw createNotFoundError(id);
+}
+
+export function createNotFoundError(id: string): Error {
+  return commonErrors.create('not_found', `No giveaway has id ${id}`);
+}
+
+/** Entries share the lock, and a moderator's change waits for them. */
+export async function lockGiveaway(
+  transaction: Database,
+  id: string,
+  lockStrength: 'share' | 'update'
+): Promise<GiveawayRow> {
+  const [giveaway] = await transaction
+    .select()
+    .from(giveaways)
+    .where(eq(giveaways.id, id))
+    .for(lockStrength);
+  if (giveaway) return giveaway;
+  throw createNotFoundError(id);
+}
