@@ -1,0 +1,1 @@
+export const MESSAGE_LIMITS = { maxTextLength: 2000 };
