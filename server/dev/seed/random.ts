@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { sortBy } from 'es-toolkit';
 
 /** Marks a row as demo data. */
-export const DEMO_ID_PREFIX = 'de30da7a';
+export const DEMO_ID_PREFIX = 'de30da7a-0000-4000-8000-';
 
 /** A seeded generator: one seed always yields one sequence. */
 export interface Random {
@@ -39,7 +39,6 @@ export function createRandom(seed: string): Random {
         .slice(0, count)
         .map(({ item }) => item);
     },
-    createId: () =>
-      `${DEMO_ID_PREFIX}-0000-4000-8000-${getNextHash().toString('hex', 0, 6)}`,
+    createId: () => `${DEMO_ID_PREFIX}${getNextHash().toString('hex', 0, 6)}`,
   };
 }

@@ -208,6 +208,42 @@ export const ENDPOINTS = {
     "method": "post",
     "path": "/badges/{code}/seen"
   },
+  "listGiveaways": {
+    "method": "get",
+    "path": "/giveaways"
+  },
+  "enterGiveaway": {
+    "method": "post",
+    "path": "/giveaways/{id}/enter"
+  },
+  "listManagedGiveaways": {
+    "method": "get",
+    "path": "/moderation/giveaways"
+  },
+  "createGiveaway": {
+    "method": "post",
+    "path": "/moderation/giveaways"
+  },
+  "getManagedGiveaway": {
+    "method": "get",
+    "path": "/moderation/giveaways/{id}"
+  },
+  "updateGiveaway": {
+    "method": "put",
+    "path": "/moderation/giveaways/{id}"
+  },
+  "deleteGiveaway": {
+    "method": "delete",
+    "path": "/moderation/giveaways/{id}"
+  },
+  "openGiveaway": {
+    "method": "post",
+    "path": "/moderation/giveaways/{id}/open"
+  },
+  "drawGiveaway": {
+    "method": "post",
+    "path": "/moderation/giveaways/{id}/draw"
+  },
   "listAlerts": {
     "method": "get",
     "path": "/alerts"
@@ -235,6 +271,26 @@ export const ENDPOINTS = {
   "unwatchLocomotive": {
     "method": "delete",
     "path": "/watchlist/{railroadId}/{number}"
+  },
+  "listInboxThreads": {
+    "method": "get",
+    "path": "/moderation/threads"
+  },
+  "getThread": {
+    "method": "get",
+    "path": "/threads/{userId}"
+  },
+  "listMessages": {
+    "method": "get",
+    "path": "/threads/{userId}/messages"
+  },
+  "sendMessage": {
+    "method": "post",
+    "path": "/threads/{userId}/messages"
+  },
+  "markMessagesRead": {
+    "method": "post",
+    "path": "/threads/{userId}/read"
   },
   "createReport": {
     "method": "post",

@@ -85,12 +85,21 @@ export const LIMITS = {
   "profiles": {
     "maxSearchLength": 100
   },
+  "giveaways": {
+    "maxTitleLength": 60,
+    "maxDescriptionLength": 500,
+    "maxRulesLength": 4000,
+    "maxRequiredSightings": 1000
+  },
   "alerts": {
     "maxNearbyAlertsPerHour": 6,
     "retentionDays": 30
   },
   "watchlist": {
     "maxWatchCount": 200
+  },
+  "messages": {
+    "maxTextLength": 2000
   },
   "moderation": {
     "maxReasonLength": 500
