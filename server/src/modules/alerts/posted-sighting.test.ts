@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from 'vitest';
+
+import { createRecipient, usePushGateway } from '../../../test/alerts.ts';
+import { createUser, FOSTORIA } from '../../../test/factories.ts';
+import { RAILROADS } from '../../../test/railroads.ts';
+import { useTestServer } from '../../../test/test-server.ts';
+
+const pushGateway = usePushGateway();
+const server = useTestServer({ pushGateway });
+
+const DENVER_HOME = { homeLat: 39.7392, homeLng: -104.9903 };
+const RAILCAM = { source: 'railcam', railcamName: 'Fostoria, OH' };
+
+async function postSighting(author, values = {}) {
+  const response = await author.client.post('/sightings').send({
+    id: randomUUID(),
+    railroadId: RAILROADS.NS.id,
+    locomotives: [{ number: '8099' }],
+    direction: 'E',
+    source: 'trackside',
+    ...FOSTORIA,
+    observedAt: server.clock.now(),
+    visibility: 'public',
+    ...values,
+  });
+  expect(response.ok).toBe(true);
+  await server.runJobs();
+}
+
+test('a retried POST sends one alert', async () => {
+  await createRecipient(server);
+  const author = await createUser(server);
+  const id = randomUUID();
+
+  await postSighting(author, { id });
+  await postSighting(author, { id });
+
+  expect(pushGateway.sentPushes).toHaveLength(1);
+});
+
+test("a railcam sighting alerts the camera's neighbors, not the author's", async () => {
+  const cameraNeighbor = await createRecipient(server);
+  await createRecipient(server, DENVER_HOME);
+
+  await postSighting(await createUser(server, DENVER_HOME), RAILCAM);
+
+  expect(pushGateway.sentPushes).toMatchObject([{ userId: cameraNeighbor.id }]);
+});
+
+test("a railcam sighting's alert holds none of the author's home coordinates", async () => {
+  const recipient = await createRecipient(server);
+  await postSighting(await createUser(server, DENVER_HOME), RAILCAM);
+
+  const { body } = await recipient.client.get('/alerts');
+
+  expect(body.items).toHaveLength(1);
+  expect(JSON.stringify([body, pushGateway.sentPushes])).not.toMatch(
+    /39\.73|104\.99/
+  );
+});
+
+test('the alerts of a device that changed users stop reaching it', async () => {
+  const firstUser = await createRecipient(server);
+  const secondUser = await createRecipient(server);
+  for (const { client } of [firstUser, secondUser]) {
+    await client
+      .post('/device-tokens')
+      .send({ token: 'phone', platform: 'ios' });
+  }
+
+  await postSighting(await createUser(server));
+
+  const pushesToPhone = pushGateway.sentPushes.filter((push) =>
+    push.deviceTokens.includes('phone')
+  );
+  expect(pushesToPhone).toMatchObject([{ userId: secondUser.id }]);
+});

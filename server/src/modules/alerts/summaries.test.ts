@@ -1,0 +1,138 @@
+import { eq } from 'drizzle-orm';
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import {
+  createRecipient,
+  publishSighting,
+  usePushGateway,
+} from '../../../test/alerts.ts';
+import { useTestServer } from '../../../test/test-server.ts';
+import { sightings } from '../../db/schema/sightings.ts';
+import { deferredAlertsJob } from './jobs.ts';
+
+const pushGateway = usePushGateway();
+const server = useTestServer({ pushGateway });
+const secondServer = useTestServer({ pushGateway }, server.databaseUrl);
+
+async function publishSightings(count) {
+  const published = [];
+  while (published.length < count)
+    published.push(await publishSighting(server));
+  return published;
+}
+
+async function advanceAndSendDeferred(duration) {
+  pushGateway.sentPushes.length = 0;
+  server.clock.advance(duration);
+  await deferredAlertsJob.run(server.dependencies);
+}
+
+function publishOnBothServers(count) {
+  return Promise.all(
+    range(count).map((index) =>
+      publishSighting(index % 2 ? server : secondServer)
+    )
+  );
+}
+
+test('sends 6 of 20 sightings that arrive at once on two servers', async () => {
+  await createRecipient(server);
+
+  await publishOnBothServers(20);
+
+  expect(pushGateway.sentPushes).toHaveLength(6);
+});
+
+test('two servers send one summary of the other 14 an hour later', async () => {
+  await createRecipient(server);
+  await publishOnBothServers(20);
+  pushGateway.sentPushes.length = 0;
+
+  await Promise.all(
+    [server, secondServer].map(({ clock, dependencies }) => {
+      clock.advance({ hours: 1 });
+      return deferredAlertsJob.run(dependencies);
+    })
+  );
+
+  expect(pushGateway.getTitles()).toEqual(['14 more sightings nearby']);
+});
+
+test('holds the summary while the hour is full', async () => {
+  await createRecipient(server);
+  await publishSightings(7);
+
+  await advanceAndSendDeferred({ minutes: 59 });
+
+  expect(pushGateway.sentPushes).toEqual([]);
+});
+
+test('counts the summary toward the 6', async () => {
+  await createRecipient(server);
+  await publishSightings(7);
+  await advanceAndSendDeferred({ hours: 1 });
+
+  await publishSightings(6);
+
+  expect(pushGateway.getTitles()).toEqual([
+    '1 more sighting nearby',
+    ...Array(5).fill('NS 8099 eastbound'),
+  ]);
+});
+
+test('gives a free slot to the summary before a new sighting', async () => {
+  await createRecipient(server);
+  await publishSightings(1);
+  server.clock.advance({ minutes: 30 });
+  await publishSightings(7);
+  pushGateway.sentPushes.length = 0;
+  server.clock.advance({ minutes: 30 });
+
+  await publishSightings(1);
+
+  expect(pushGateway.getTitles()).toEqual(['2 more sightings nearby']);
+});
+
+test('leaves a sighting that was since hidden out of the count', async () => {
+  await createRecipient(server);
+  const published = await publishSightings(9);
+  await server.database
+    .update(sightings)
+    .set({ status: 'hidden' })
+    .where(eq(sightings.id, published[8].id));
+
+  await advanceAndSendDeferred({ hours: 1 });
+
+  expect(pushGateway.getTitles()).toEqual(['2 more sightings nearby']);
+});
+
+test('sends no summary after alerts are turned off', async () => {
+  const recipient = await createRecipient(server);
+  await publishSightings(7);
+  await recipient.client.patch('/me').send({ alertsOn: false }).expect(200);
+
+  await advanceAndSendDeferred({ hours: 1 });
+
+  expect(pushGateway.sentPushes).toEqual([]);
+});
+
+test.each([
+  { hours: 1, expectedTitles: [] },
+  { hours: 3, expectedTitles: ['1 more sighting nearby'] },
+])(
+  'with quiet hours from +1 h to +3 h, +$hours h sends $expectedTitles',
+  async ({ hours, expectedTitles }) => {
+    server.clock.set('2027-01-10T18:00Z');
+    await createRecipient(server, {
+      quietStart: '19:00',
+      quietEnd: '21:00',
+      timeZone: 'UTC',
+    });
+    await publishSightings(7);
+
+    await advanceAndSendDeferred({ hours });
+
+    expect(pushGateway.getTitles()).toEqual(expectedTitles);
+  }
+);
