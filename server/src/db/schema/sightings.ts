@@ -73,6 +73,7 @@ export const sightings = pgTable(
       .on(table.observedAt, table.id, table.lat, table.lng, table.railroadId)
       .where(sql`${table.status} = 'published'`),
     index().on(table.userId, table.observedAt, table.id),
+    index().on(table.railroadId, table.observedAt, table.id),
     index().on(table.trainSymbolId, table.observedAt, table.id),
     index().on(table.updatedAt, table.id),
     index('sightings_hidden_index')

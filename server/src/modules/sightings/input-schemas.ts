@@ -10,15 +10,9 @@ import {
   uuidSchema,
 } from '../../http/schemas.ts';
 import { storageKeySchema } from '../photos/schemas.ts';
+import { locomotiveNumberSchema } from '../roster/field-schemas.ts';
 import { SIGHTING_LIMITS } from './limits.ts';
 import { directionSchema, sourceSchema, visibilitySchema } from './schemas.ts';
-
-export const locomotiveNumberSchema = z
-  .string()
-  .trim()
-  .max(SIGHTING_LIMITS.maxLocomotiveNumberLength)
-  .regex(/^[A-Za-z0-9]+$/, 'Expected only letters and digits')
-  .toUpperCase();
 
 /** `railroadId` is the unit's owner, and defaults to the sighting's railroad. */
 const locomotiveInputSchema = z.object({

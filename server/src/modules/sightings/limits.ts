@@ -1,6 +1,8 @@
+import { ROSTER_LIMITS } from '../roster/limits.ts';
+
 export const SIGHTING_LIMITS = {
   maxLocomotiveCount: 10,
-  maxLocomotiveNumberLength: 6,
+  maxLocomotiveNumberLength: ROSTER_LIMITS.maxNumberLength,
   maxSymbolLength: 30,
   maxRailcamNameLength: 80,
   maxNoteLength: 500,

@@ -15,9 +15,10 @@ import {
   uuidSchema,
 } from '../../http/schemas.ts';
 import type { Viewer } from '../../http/sessions.ts';
+import { locomotiveNumberSchema } from '../roster/field-schemas.ts';
 import { matchesSightingFilter, sightingFilterSchema } from './filter.ts';
-import { locomotiveNumberSchema } from './input-schemas.ts';
 import { SIGHTING_LIMITS } from './limits.ts';
+import { matchesSightingRailroads } from './railroad-filter.ts';
 import type { Sighting } from './schemas.ts';
 import { selectSightings } from './select.ts';
 
@@ -55,11 +56,12 @@ function hasLocomotive(number: string, railroadId: number | undefined): SQL {
 export async function listSightings(
   { database, clock }: Dependencies,
   viewer: Viewer | null,
-  query: SightingListQuery
+  { railroadId, ...query }: SightingListQuery
 ): Promise<Page<Sighting>> {
   const { ids, userId, trainSymbolId, locomotiveNumber, cursor, limit } = query;
   const condition = and(
     matchesSightingFilter(query, viewer, clock.now()),
+    await matchesSightingRailroads(database, railroadId),
     ids && inArray(sightings.id, ids),
     userId ? eq(sightings.userId, userId) : undefined,
     trainSymbolId ? eq(sightings.trainSymbolId, trainSymbolId) : undefined,

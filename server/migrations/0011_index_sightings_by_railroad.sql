@@ -1,0 +1,1 @@
+CREATE INDEX "sightings_railroad_id_observed_at_id_index" ON "sightings" USING btree ("railroad_id","observed_at","id");
