@@ -46,7 +46,10 @@ function createProject(displayName, preset) {
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/jest-setup.ts',
+      '<rootDir>/test/network-mocks.ts',
+    ],
     testEnvironmentOptions: {
       ...preset.testEnvironmentOptions,
       globalsCleanup: 'off',

@@ -3,6 +3,7 @@ export const LIGHT_COLORS = {
   surface: '#FFFFFF',
   surfaceTranslucent: 'rgba(255, 255, 255, 0.82)',
   surfaceRaised: '#FFFFFF',
+  surfaceFloating: '#FFFFFF',
   field: '#ECEFEB',
   border: '#E1E5E0',
   text: '#111815',
@@ -26,7 +27,7 @@ export const LIGHT_COLORS = {
   mapLand: '#F3F1EA',
   mapWater: '#CFE3EC',
   numberBoard: '#14181A',
-  numberBoardBorder: '#14181A',
+  numberBoardBorder: 'transparent',
   scrim: 'rgba(8, 12, 10, 0.5)',
   white: '#FFFFFF',
   black: '#000000',
@@ -42,6 +43,7 @@ export const DARK_COLORS: Colors = {
   surface: '#171C1A',
   surfaceTranslucent: 'rgba(34, 41, 39, 0.86)',
   surfaceRaised: '#343D39',
+  surfaceFloating: '#222927',
   field: '#222927',
   border: '#2A322F',
   text: '#F1F5F2',
@@ -96,3 +98,6 @@ export const AVATAR_COLORS = [
 
 /** For a railroad that has no colour in the catalog. */
 export const DEFAULT_RAILROAD_COLOR = '#55626D';
+
+/** Stands in for a black livery. */
+export const BLACK_LIVERY_COLOR = '#363D42';

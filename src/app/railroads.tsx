@@ -1,0 +1,1 @@
+export { RailroadPickerScreen as default } from '@/features/railroads/presentation/screens/railroad-picker-screen';

@@ -1,0 +1,86 @@
+import { create } from 'axios';
+
+import { type ApiError, toApiError } from './api-error';
+import { ENDPOINTS } from './generated/endpoints';
+import type { Input, OperationId, Output } from './types';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+interface CallOptions {
+  readonly signal?: AbortSignal;
+  readonly timeoutMs?: number;
+}
+
+export interface ApiClient {
+  /** @throws ApiError */
+  readonly call: <Id extends OperationId>(
+    operationId: Id,
+    input: Input<Id>,
+    options?: CallOptions
+  ) => Promise<Output<Id>>;
+}
+
+interface ApiClientOptions {
+  readonly apiUrl: string;
+  readonly token?: string;
+  /** Not called for a request that its caller aborted. */
+  readonly onError?: (error: ApiError) => void;
+}
+
+interface RequestParts {
+  readonly path?: Readonly<Record<string, string | number>>;
+  readonly query?: object;
+  readonly body?: unknown;
+}
+
+function fillPath(template: string, { path }: RequestParts): string {
+  return template.replace(/\{(\w+)\}/g, (_placeholder, name: string) =>
+    encodeURIComponent(path?.[name] ?? '')
+  );
+}
+
+export function getAuthorizationHeaders(
+  token: string | undefined
+): Record<string, string> | undefined {
+  return token ? { Authorization: `Bearer ${token}` } : undefined;
+}
+
+/** A client is bound to one token, so a request never changes accounts. */
+export function createApiClient({
+  apiUrl,
+  token,
+  onError,
+}: ApiClientOptions): ApiClient {
+  const http = create({
+    baseURL: apiUrl,
+    headers: getAuthorizationHeaders(token),
+    // Express reads `a=1&a=2` as a list, and ignores axios's default `a[]=1`.
+    paramsSerializer: { indexes: null },
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  return {
+    async call<Id extends OperationId>(
+      operationId: Id,
+      input: RequestParts,
+      options?: CallOptions
+    ) {
+      const { method, path } = ENDPOINTS[operationId];
+      try {
+        const response = await http.request<Output<Id>>({
+          method,
+          url: fillPath(path, input),
+          params: input.query,
+          data: input.body,
+          signal: options?.signal,
+          timeout: options?.timeoutMs ?? REQUEST_TIMEOUT_MS,
+        });
+        return response.data;
+      } catch (error) {
+        const apiError = toApiError(error);
+        if (!options?.signal?.aborted) onError?.(apiError);
+        throw apiError;
+      }
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+import type { OperationId } from './types';
+
+/**
+ * Every key holds the account, so no response reaches another account.
+ *
+ * @param shape - `single` for one response, `pages` for a paged list.
+ * @param input - Omit it for a prefix that matches every input.
+ */
+export function createQueryKey(
+  operationId: OperationId,
+  accountId: string,
+  shape: 'single' | 'pages',
+  input: object = {}
+): QueryKey {
+  return [operationId, accountId, shape, input];
+}
+
+export function isAccountQuery(
+  query: { readonly queryKey: QueryKey },
+  accountId: string
+): boolean {
+  return query.queryKey[1] === accountId;
+}

@@ -1,0 +1,87 @@
+import { focusManager, type Query, QueryClient } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '../services/services-context';
+import { useSession } from '../session/session-context';
+import type { ApiError } from './api-error';
+import { createCachePersister } from './query-cache-persistence';
+import { isAccountQuery } from './query-keys';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: {
+      /** The log form needs it offline, so the stored cache never drops it. */
+      readonly isEssential?: boolean;
+      /** Never stored, such as the result of each keystroke. */
+      readonly isTransient?: boolean;
+    };
+  }
+}
+
+const STALE_TIME_MS = 30_000;
+const GARBAGE_COLLECTION_TIME_MS = 24 * 60 * 60 * 1000;
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        gcTime: GARBAGE_COLLECTION_TIME_MS,
+        retry: (failureCount, error) => error.isTransient && failureCount < 1,
+      },
+      // A write fails at once while offline. Only sightings queue, in the outbox.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+function shouldStoreQuery(query: Query): boolean {
+  const isRefused = query.state.error?.isTransient === false;
+  return (
+    query.state.data !== undefined && !isRefused && !query.meta?.isTransient
+  );
+}
+
+export function QueryProvider({ children }: PropsWithChildren): ReactNode {
+  const { files } = useServices();
+  const { accountId } = useSession();
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => ({
+    persister: createCachePersister(files),
+    maxAge: Infinity,
+    // Another app version may expect other response shapes.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: { shouldDehydrateQuery: shouldStoreQuery },
+  }));
+
+  useEffect(() => {
+    queryClient.removeQueries({
+      predicate: (query) => !isAccountQuery(query, accountId),
+    });
+  }, [queryClient, accountId]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active')
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

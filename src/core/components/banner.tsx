@@ -1,0 +1,61 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+import { useIsOnline } from '../connectivity/connectivity-store';
+import { strings } from '../i18n/strings';
+import { type Tone, TONES } from '../theme/colors';
+import { useTheme } from '../theme/theme';
+import { RADII } from '../theme/tokens';
+import { Button } from './button';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+
+interface BannerProps {
+  readonly message: string;
+  readonly tone?: Tone;
+  readonly icon?: LucideIcon;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
+/** An inline notice. With the default tone, it shows a refusal. */
+export function Banner({
+  message,
+  tone = 'error',
+  icon = CircleAlert,
+  action,
+}: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <Row
+      gap="sm"
+      paddingX="md"
+      paddingY={action ? 'xs' : 'sm'}
+      style={{ borderRadius: RADII.field, backgroundColor: colors[background] }}
+    >
+      <Icon icon={icon} size="sm" color={foreground} />
+      <Text
+        role="alert"
+        aria-live="polite"
+        variant="captionStrong"
+        color={foreground}
+        isFlexible
+      >
+        {message}
+      </Text>
+      {action && <Button {...action} variant="plain" isCompact />}
+    </Row>
+  );
+}
+
+/** Renders nothing while online. */
+export function OfflineBanner({
+  message = strings.offlineBanner,
+}: Partial<Pick<BannerProps, 'message'>>): ReactNode {
+  return (
+    !useIsOnline() && <Banner tone="warning" icon={WifiOff} message={message} />
+  );
+}

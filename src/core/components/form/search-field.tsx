@@ -1,0 +1,43 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import { strings } from '../../i18n/strings';
+import { IconButton } from '../icon-button';
+import { Input } from './input';
+
+const MAX_SEARCH_LENGTH = 60;
+
+interface SearchFieldProps {
+  /** Also the accessibility label. */
+  readonly placeholder: string;
+  readonly value: string;
+  readonly onChangeText: (text: string) => void;
+  readonly autoFocus?: boolean;
+}
+
+export function SearchField(props: SearchFieldProps): ReactNode {
+  return (
+    <Input
+      {...props}
+      role="searchbox"
+      aria-label={props.placeholder}
+      icon={Search}
+      maxLength={MAX_SEARCH_LENGTH}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        props.value !== '' && (
+          <IconButton
+            icon={X}
+            color="textSecondary"
+            background="transparent"
+            accessibilityLabel={strings.clearSearch}
+            onPress={() => props.onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type { QueryObserverResult } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+import { getErrorMessage } from '../api/error-message';
+import { strings } from '../i18n/strings';
+import { EmptyState } from './empty-state';
+
+interface QueryFallbackProps {
+  readonly query: Pick<
+    QueryObserverResult,
+    'error' | 'isPaused' | 'isFetching'
+  > & {
+    readonly refetch: () => unknown;
+  };
+  readonly skeleton: ReactNode;
+}
+
+/** What a query without data shows: offline, an error with retry, or `skeleton`. */
+export function QueryFallback({
+  query,
+  skeleton,
+}: QueryFallbackProps): ReactNode {
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        title={strings.offlineTitle}
+        message={strings.offlineMessage}
+      />
+    );
+  }
+  if (query.error && !query.isFetching) {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        title={strings.errorTitle}
+        message={getErrorMessage(query.error)}
+        action={{ label: strings.retry, onPress: () => void query.refetch() }}
+      />
+    );
+  }
+  return skeleton;
+}

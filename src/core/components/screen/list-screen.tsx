@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { SPACING } from '../../theme/tokens';
+import { Column } from '../layout';
+import { QueryList, type QueryListProps } from './query-list';
+import { Screen } from './screen';
+import { type ScrollFrameProps, useScrollFrame } from './use-scroll-frame';
+
+interface ListScreenProps<Item> extends ScrollFrameProps, QueryListProps<Item> {
+  /** Fixed below the list, without a frame, such as an ad. */
+  readonly children?: ReactNode;
+}
+
+export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
+  const { barTitle, largeTitle, paddingBottom, onScroll } =
+    useScrollFrame(props);
+  return (
+    <Screen {...props} title={barTitle}>
+      <QueryList
+        {...props}
+        header={
+          <Column
+            gap="lg"
+            style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.sm }}
+          >
+            {largeTitle}
+            {props.header}
+          </Column>
+        }
+        listProps={{
+          ...props.listProps,
+          onScroll,
+          contentContainerStyle: [
+            { paddingBottom },
+            props.listProps?.contentContainerStyle,
+          ],
+        }}
+      />
+      {props.children}
+    </Screen>
+  );
+}

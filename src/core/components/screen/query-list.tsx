@@ -1,0 +1,100 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '../../api/error-message';
+import type { ApiList } from '../../api/use-api-list';
+import { strings } from '../../i18n/strings';
+import { SPACING } from '../../theme/tokens';
+import { Banner } from '../banner';
+import { Column, Divider } from '../layout';
+import { QueryFallback } from '../query-fallback';
+import { SkeletonRows } from '../skeleton';
+import { Spinner } from '../spinner';
+import { useRefreshControl } from './use-refresh-control';
+
+function Gap(): ReactNode {
+  return <View style={{ height: SPACING.md }} />;
+}
+
+const SEPARATORS = { divider: Divider, gap: Gap };
+
+function ListFooter({ list }: { readonly list: ApiList<unknown> }): ReactNode {
+  return (
+    <Column paddingY="md">
+      {list.isFetchingNextPage && <Spinner />}
+      {list.isFetchNextPageError && !list.isFetching && (
+        <Banner
+          message={getErrorMessage(list.error)}
+          action={{
+            label: strings.retry,
+            onPress: () => void list.fetchNextPage(),
+          }}
+        />
+      )}
+    </Column>
+  );
+}
+
+export interface QueryListProps<Item> {
+  /** A `useApiList` result pages as the user scrolls. */
+  readonly query: ApiList<unknown> | UseQueryResult;
+  /** Undefined while the query has no data. */
+  readonly items: readonly Item[] | undefined;
+  readonly getKey: (item: Item) => string;
+  readonly renderItem: (item: Item, index: number) => ReactElement;
+  readonly empty: ReactElement;
+  readonly skeleton?: ReactElement;
+  /** Scrolls with the list, in every state. */
+  readonly header?: ReactNode;
+  readonly separator?: keyof typeof SEPARATORS;
+  /** Runs on pull to refresh, besides the query's own refetch. */
+  readonly onRefresh?: () => Promise<unknown>;
+  readonly listProps?: Partial<FlashListProps<Item>>;
+}
+
+/** A list with paging, pull to refresh, and its loading, error and empty states. */
+export function QueryList<Item>({
+  query,
+  items,
+  getKey,
+  renderItem,
+  empty,
+  skeleton = <SkeletonRows />,
+  header,
+  separator = 'divider',
+  onRefresh,
+  listProps,
+}: QueryListProps<Item>): ReactNode {
+  const list = 'fetchNextPage' in query ? query : null;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ItemSeparatorComponent={SEPARATORS[separator]}
+      ListHeaderComponent={<>{header}</>}
+      ListEmptyComponent={
+        items ? empty : <QueryFallback query={query} skeleton={skeleton} />
+      }
+      ListFooterComponent={list && <ListFooter list={list} />}
+      refreshControl={useRefreshControl(() =>
+        Promise.all([query.refetch(), onRefresh?.()])
+      )}
+      onEndReached={() => {
+        if (list?.hasNextPage && !list.isFetchNextPageError) {
+          void list.fetchNextPage({ cancelRefetch: false });
+        }
+      }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...listProps}
+      contentContainerStyle={[
+        { paddingHorizontal: SPACING.lg },
+        listProps?.contentContainerStyle,
+      ]}
+    />
+  );
+}

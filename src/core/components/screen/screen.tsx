@@ -1,0 +1,106 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { strings } from '../../i18n/strings';
+import { goBack } from '../../navigation/go-back';
+import { useTheme } from '../../theme/theme';
+import { MAX_CHROME_FONT_SCALE, SIZES } from '../../theme/tokens';
+import { OfflineBanner } from '../banner';
+import { IconButton } from '../icon-button';
+import { Column, Divider, Row } from '../layout';
+import { Text } from '../text';
+
+const TITLE_VARIANTS = {
+  tab: 'largeTitle',
+  modal: 'headline',
+  pushed: 'button',
+} as const;
+
+export interface ScreenProps {
+  readonly title?: string;
+  /** `pushed` has a back button, `modal` a close button, `tab` neither. */
+  readonly kind?: keyof typeof TITLE_VARIANTS;
+  /** Controls at the end of the top bar. */
+  readonly actions?: ReactNode;
+  /** Fixed below the top bar, such as a search field or filters. */
+  readonly toolbar?: ReactNode;
+  /** Fixed at the foot, and above the keyboard. */
+  readonly footer?: ReactNode;
+  /** Replaces the offline banner's text. Null hides the banner. */
+  readonly offlineMessage?: string | null;
+  readonly onClose?: () => void;
+}
+
+/** The frame of a screen: safe areas, top bar, offline banner and footer. */
+export function Screen({
+  title,
+  kind = 'pushed',
+  actions,
+  toolbar,
+  footer,
+  offlineMessage,
+  onClose = goBack,
+  children,
+}: PropsWithChildren<ScreenProps>): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Column
+      isFlexible
+      style={{ paddingTop: insets.top, backgroundColor: colors.background }}
+    >
+      <Column gap="sm" paddingX="lg" paddingY="sm">
+        <Row gap="md" style={{ minHeight: SIZES.touchTarget }}>
+          {kind === 'pushed' && (
+            <IconButton
+              icon={ChevronLeft}
+              accessibilityLabel={strings.back}
+              onPress={onClose}
+            />
+          )}
+          <Column isFlexible>
+            {title !== undefined && (
+              <Text
+                role="heading"
+                variant={TITLE_VARIANTS[kind]}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              >
+                {title}
+              </Text>
+            )}
+          </Column>
+          {actions}
+          {kind === 'modal' && (
+            <IconButton
+              icon={X}
+              background="field"
+              accessibilityLabel={strings.close}
+              onPress={onClose}
+            />
+          )}
+        </Row>
+        {offlineMessage !== null && <OfflineBanner message={offlineMessage} />}
+        {toolbar}
+      </Column>
+      {children}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={{
+            paddingBottom: insets.bottom,
+            backgroundColor: colors.surface,
+          }}
+        >
+          <Divider />
+          <Column gap="sm" paddingX="lg" paddingY="md">
+            {footer}
+          </Column>
+        </KeyboardStickyView>
+      )}
+    </Column>
+  );
+}

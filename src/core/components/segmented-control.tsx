@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+
+import { useTheme } from '../theme/theme';
+import { RADII, SHADOWS, SIZES, SPACING } from '../theme/tokens';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface SegmentedControlProps<Value> {
+  readonly accessibilityLabel: string;
+  readonly options: readonly {
+    readonly value: Value;
+    readonly label: string;
+  }[];
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  const selectedStyle = {
+    borderRadius: RADII.field - SPACING.xs,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: SHADOWS.raised,
+  };
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      align="stretch"
+      style={{ borderRadius: RADII.field, backgroundColor: colors.field }}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={{
+              flex: 1,
+              minHeight: SIZES.touchTarget,
+              padding: SPACING.xs,
+            }}
+          >
+            <Column
+              justify="center"
+              style={[{ flexGrow: 1 }, isSelected && selectedStyle]}
+            >
+              <Text
+                variant="calloutStrong"
+                color={isSelected ? 'text' : 'textSecondary'}
+                isCentered
+              >
+                {option.label}
+              </Text>
+            </Column>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}

@@ -1,0 +1,98 @@
+import { range } from 'es-toolkit';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { type DimensionValue, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { strings } from '../i18n/strings';
+import { useTheme } from '../theme/theme';
+import { DURATIONS_MS, RADII, SIZES, SPACING } from '../theme/tokens';
+import { Column, Row } from './layout';
+
+const PULSE_STYLE = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+  animationDuration: DURATIONS_MS.pulse,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} as const;
+
+/** Pulses the {@link SkeletonBlock}s within it, and announces the wait. */
+export function Skeleton({ children }: PropsWithChildren): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={strings.loading}
+      style={[{ gap: SPACING.lg }, !isMotionReduced && PULSE_STYLE]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+interface SkeletonBlockProps {
+  readonly width?: DimensionValue;
+  readonly height?: number;
+  readonly radius?: keyof typeof RADII;
+}
+
+export function SkeletonBlock({
+  width = '100%',
+  height = SPACING.lg,
+  radius = 'chip',
+}: SkeletonBlockProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{
+        width,
+        height,
+        borderRadius: RADII[radius],
+        backgroundColor: colors.border,
+      }}
+    />
+  );
+}
+
+interface SkeletonRowsProps {
+  readonly count?: number;
+  readonly leading?: 'thumbnail' | 'avatar';
+}
+
+export function SkeletonRows({
+  count = 6,
+  leading = 'avatar',
+}: SkeletonRowsProps): ReactNode {
+  const size = leading === 'avatar' ? SIZES.touchTarget : SIZES.thumbnail;
+  return (
+    <Skeleton>
+      {range(count).map((index) => (
+        <Row key={index} gap="md">
+          <SkeletonBlock
+            width={size}
+            height={size}
+            radius={leading === 'avatar' ? 'full' : 'field'}
+          />
+          <Column gap="sm" isFlexible>
+            <SkeletonBlock width="45%" />
+            <SkeletonBlock width="75%" height={SPACING.md} />
+          </Column>
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
+
+export function SkeletonCards({
+  height,
+}: {
+  readonly height: number;
+}): ReactNode {
+  return (
+    <Skeleton>
+      {range(3).map((index) => (
+        <SkeletonBlock key={index} height={height} radius="card" />
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,20 @@
+import { defineStore } from '../stores/define-store';
+import { useStoreState } from '../stores/use-store';
+
+interface Connectivity {
+  readonly hasNetwork: boolean;
+  /** A phone can report a network that carries nothing, so failures count too. */
+  readonly isServerReachable: boolean;
+}
+
+export const connectivityStore = defineStore<Connectivity>({
+  scope: 'device',
+  initialState: { hasNetwork: true, isServerReachable: true },
+});
+
+export function useIsOnline(): boolean {
+  return useStoreState(
+    connectivityStore,
+    (state) => state.hasNetwork && state.isServerReachable
+  );
+}

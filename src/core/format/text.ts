@@ -1,0 +1,21 @@
+import { compact } from 'es-toolkit';
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
+/** "1 unit", "1,200 units". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`
+): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that are present: "Eastbound · 21M · 3 units". */
+export function joinDetails(
+  parts: readonly (string | false | null | undefined)[]
+): string {
+  return compact(parts).join(' · ');
+}

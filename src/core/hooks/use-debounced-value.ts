@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react';
+
+const TYPING_DELAY_MS = 250;
+
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), TYPING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}

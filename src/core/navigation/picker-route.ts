@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { defineStore } from '../stores/define-store';
+import { useStoreApi, useStoreState } from '../stores/use-store';
+import { goBack } from './go-back';
+
+interface PickerRequest<Input, Result> {
+  readonly input: Input;
+  readonly onResult: (result: Result) => void;
+}
+
+interface PickerRoute<Input, Result> {
+  /** `onResult` is not called when the user leaves without choosing. */
+  readonly useOpen: () => (
+    input: Input,
+    onResult: (result: Result) => void
+  ) => void;
+  /** For the picker's screen. A deep link has no request, and closes it. */
+  readonly useRequest: () => {
+    readonly input: Input;
+    readonly finish: (result: Result) => void;
+  } | null;
+}
+
+/** Declares a screen that another screen opens to get a value back. */
+export function definePickerRoute<Input, Result>(
+  path: string
+): PickerRoute<Input, Result> {
+  const requestStore = defineStore<{
+    readonly request: PickerRequest<Input, Result> | null;
+  }>({
+    scope: 'device',
+    initialState: { request: null },
+  });
+
+  return {
+    useOpen() {
+      const store = useStoreApi(requestStore);
+      return (input, onResult) => {
+        store.setState({ request: { input, onResult } });
+        router.navigate(path);
+      };
+    },
+    useRequest() {
+      const request = useStoreState(requestStore, (state) => state.request);
+      useEffect(() => {
+        if (!request) goBack();
+      }, [request]);
+      return (
+        request && {
+          input: request.input,
+          finish(result) {
+            goBack();
+            request.onResult(result);
+          },
+        }
+      );
+    },
+  };
+}

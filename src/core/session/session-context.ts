@@ -1,0 +1,24 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '../required-context';
+
+export interface Session {
+  readonly token: string;
+  readonly userId: string;
+}
+
+export interface SessionControls {
+  /** Null for a guest. */
+  readonly session: Session | null;
+  /** The user id, or `guest`. It separates each account's cache and stores. */
+  readonly accountId: string;
+  readonly startSession: (session: Session) => Promise<void>;
+  /** Forgets the session on this device. It sends no request. */
+  readonly endSession: () => Promise<void>;
+}
+
+export const SessionContext = createContext<SessionControls | null>(null);
+
+export function useSession(): SessionControls {
+  return useRequiredContext(SessionContext);
+}

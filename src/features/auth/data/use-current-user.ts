@@ -1,0 +1,24 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Schemas } from '@/core/api/types';
+import { useApiQuery } from '@/core/api/use-api-query';
+import type { Position } from '@/core/geography/position';
+import { useSession } from '@/core/session/session-context';
+
+export type CurrentUser = Schemas['CurrentUser'];
+
+/** `data` is undefined for a guest, and while the account loads. */
+export function useCurrentUser(): UseQueryResult<CurrentUser> {
+  const { session } = useSession();
+  return useApiQuery(
+    'getCurrentUser',
+    {},
+    { enabled: session !== null, meta: { isEssential: true } }
+  );
+}
+
+export function useHomePosition(): Position | null {
+  const { homeLat: lat = null, homeLng: lng = null } =
+    useCurrentUser().data ?? {};
+  return lat === null || lng === null ? null : { lat, lng };
+}

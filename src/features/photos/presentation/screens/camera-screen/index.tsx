@@ -1,0 +1,72 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from '@/core/components/banner';
+import { Column } from '@/core/components/layout';
+import { Screen } from '@/core/components/screen/screen';
+import { SegmentedControl } from '@/core/components/segmented-control';
+import type { CameraHandle } from '@/core/services/photos';
+import { useServices } from '@/core/services/services-context';
+import { ThemeContext, THEMES } from '@/core/theme/theme';
+
+import { strings } from '../../../strings';
+import { cameraPicker } from '../../camera-picker';
+import { CameraShutter } from './_camera-shutter';
+
+const ZOOM_OPTIONS = [
+  { value: 0, label: strings.camera.zoomLevels.wide },
+  { value: 0.15, label: strings.camera.zoomLevels.medium },
+  { value: 0.35, label: strings.camera.zoomLevels.tele },
+];
+
+export function CameraScreen(): ReactNode {
+  const { Preview } = useServices().camera;
+  const insets = useSafeAreaInsets();
+  const request = cameraPicker.useRequest();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [status, setStatus] = useState<'busy' | 'ready' | 'failed'>('busy');
+  const [zoom, setZoom] = useState(0);
+  if (!request) return null;
+
+  const takePicture = async (): Promise<void> => {
+    setStatus('busy');
+    const result = await cameraRef.current?.takePicture();
+    // The ref is empty if the user closed the screen during the capture.
+    if (cameraRef.current)
+      result?.match(request.finish, () => setStatus('failed'));
+  };
+
+  return (
+    <ThemeContext value={THEMES.dark}>
+      <StatusBar style="light" />
+      <Screen kind="modal" title={strings.takePhoto} offlineMessage={null}>
+        <Column isFlexible>
+          <Preview
+            ref={cameraRef}
+            zoom={zoom}
+            onReady={() => setStatus('ready')}
+            onError={() => setStatus('failed')}
+          />
+        </Column>
+        <Column gap="lg" padding="lg">
+          {status === 'failed' && (
+            <Banner message={strings.camera.unavailable} />
+          )}
+          <SegmentedControl
+            accessibilityLabel={strings.camera.zoom}
+            options={ZOOM_OPTIONS}
+            value={zoom}
+            onChange={setZoom}
+          />
+          <CameraShutter
+            isDisabled={status !== 'ready'}
+            onPress={takePicture}
+          />
+        </Column>
+        <View style={{ height: insets.bottom }} />
+      </Screen>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,92 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { useState } from 'react';
+
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { strings as coreStrings } from '@/core/i18n/strings';
+import type { LibraryImage, LocalImage } from '@/core/services/photos';
+import { useServices } from '@/core/services/services-context';
+
+import { compressPhoto } from '../domain/compress-photo';
+import { type PhotoOrigin, readPhotoOrigin } from '../domain/exif';
+import { strings } from '../strings';
+import { cameraPicker } from './camera-picker';
+
+/** A compressed JPEG in a temporary file. */
+export interface PickedPhoto extends LocalImage {
+  readonly origin: PhotoOrigin;
+}
+
+interface PhotoPicker {
+  readonly takePhoto: () => Promise<void>;
+  readonly choosePhotos: (maxCount: number) => Promise<void>;
+  /** Asks whether to use the camera or the library, for one photo. */
+  readonly showSourceMenu: () => void;
+  /** Finishes a library selection during which Android ended the app. */
+  readonly resumeSelection: () => Promise<void>;
+  readonly isProcessing: boolean;
+}
+
+/** Handles permissions and compression, then calls `onPhoto` for each photo. */
+export function usePhotoPicker(
+  onPhoto: (photo: PickedPhoto) => void | Promise<void>
+): PhotoPicker {
+  const { camera, photoLibrary, encodeJpeg, openSystemSettings } =
+    useServices();
+  const { confirm, showErrorToast, showMenu } = useOverlays();
+  const openCamera = cameraPicker.useOpen();
+  const [isProcessing, setIsProcessing] = useState(false);
+
+  function offerSettings(prompt: { title: string; message: string }): void {
+    confirm({
+      ...prompt,
+      confirmLabel: coreStrings.openSettings,
+      cancelLabel: strings.notNow,
+      onConfirm: openSystemSettings,
+    });
+  }
+
+  async function processImages(images: readonly LibraryImage[]): Promise<void> {
+    setIsProcessing(images.length > 0);
+    for (const image of images) {
+      const result = await compressPhoto(image.uri, encodeJpeg);
+      if (result.isErr()) showErrorToast(strings.unreadable);
+      else
+        await onPhoto({ ...result.value, origin: readPhotoOrigin(image.exif) });
+    }
+    setIsProcessing(false);
+  }
+
+  async function takePhoto(): Promise<void> {
+    if (!(await camera.requestPermission()))
+      return offerSettings(strings.cameraDenied);
+    openCamera(null, (image) => void processImages([{ ...image, exif: {} }]));
+  }
+
+  async function choosePhotos(maxCount: number): Promise<void> {
+    const result = await photoLibrary.pickImages(maxCount);
+    if (result.isOk()) await processImages(result.value.slice(0, maxCount));
+    else if (result.error === 'permission_denied')
+      offerSettings(strings.libraryDenied);
+    else showErrorToast(strings.unreadable);
+  }
+
+  return {
+    takePhoto,
+    choosePhotos,
+    isProcessing,
+    resumeSelection: () =>
+      photoLibrary.getInterruptedSelection().then(processImages),
+    showSourceMenu: () =>
+      showMenu({
+        items: [
+          { label: strings.takePhoto, icon: Camera, onPress: takePhoto },
+          {
+            label: strings.choosePhoto,
+            icon: ImagePlus,
+            onPress: () => choosePhotos(1),
+          },
+        ],
+      }),
+  };
+}

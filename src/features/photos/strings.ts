@@ -1,0 +1,23 @@
+export const strings = {
+  takePhoto: 'Take a photo',
+  choosePhoto: 'Choose from library',
+  unreadable: 'That photo can’t be read. Try another one.',
+  libraryDenied: {
+    title: 'Photos access is off',
+    message:
+      'Allow Rollby to see your photos in Settings, or carry on without one.',
+  },
+  cameraDenied: {
+    title: 'Camera access is off',
+    message:
+      'Allow Rollby to use the camera in Settings, or carry on without a photo.',
+  },
+  notNow: 'Not now',
+  camera: {
+    shutter: 'Take picture',
+    zoom: 'Zoom',
+    zoomLevels: { wide: 'Wide', medium: 'Closer', tele: 'Tele' },
+    unavailable:
+      'The camera isn’t available. Choose a photo from your library instead.',
+  },
+} as const;

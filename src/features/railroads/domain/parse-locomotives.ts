@@ -1,0 +1,116 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+import { err, ok, Result } from 'neverthrow';
+
+import { LIMITS } from '@/core/api/generated/limits';
+
+import { findRailroad, type Railroad } from './railroad';
+
+export interface TypedLocomotive {
+  /** Null when the text names no owner. */
+  readonly railroadId: number | null;
+  readonly number: string;
+  readonly isDpu: boolean;
+}
+
+export interface LocomotiveParseError {
+  readonly reason: 'invalid_number' | 'missing_number' | 'unknown_railroad';
+  /** The part of the text that is wrong, in upper case. */
+  readonly entry: string;
+}
+
+interface ParsedUnit extends TypedLocomotive {
+  readonly isLeader: boolean;
+}
+
+const GROUP_SEPARATOR = /[,;\n]|\bAND\b|\s&\s/;
+const WORD_SEPARATOR = /[\s/+#()–—-]+|\.(?:\s|$)/;
+const NUMBER_PATTERN = new RegExp(
+  `^[A-Z0-9]{1,${LIMITS.sightings.maxLocomotiveNumberLength}}$`
+);
+const ROLE_WORDS: Readonly<Record<string, Partial<ParsedUnit>>> = {
+  L: { isLeader: true },
+  LEAD: { isLeader: true },
+  LEADER: { isLeader: true },
+  LEADING: { isLeader: true },
+  TRAILING: {},
+  DP: { isDpu: true },
+  DPU: { isDpu: true },
+};
+
+/** Splits "UP4014" too, but leaves a number such as "F40" whole. */
+function splitWords(group: string, railroads: readonly Railroad[]): string[] {
+  return group
+    .split(WORD_SEPARATOR)
+    .filter((word) => word !== '')
+    .flatMap((word) => {
+      const [, prefix, number] = /^(\D+)(\d.*)$/.exec(word) ?? [];
+      return prefix && number && findRailroad(railroads, prefix)
+        ? [prefix, number]
+        : [word];
+    });
+}
+
+/** Within a group, an owner also applies to the numbers that follow it. */
+function parseGroup(
+  group: string,
+  railroads: readonly Railroad[]
+): Result<ParsedUnit[], LocomotiveParseError> {
+  const words = splitWords(group, railroads);
+  const isLetterNumber = !/\d/.test(group) && !findRailroad(railroads, group);
+  const units: ParsedUnit[] = [];
+  let ownerWords: string[] = [];
+
+  for (const [index, word] of words.entries()) {
+    const previousUnit = units.at(-1);
+    const isNumber =
+      /\d/.test(word) || (isLetterNumber && index === words.length - 1);
+    if (previousUnit && ownerWords.length === 0 && word in ROLE_WORDS) {
+      units[units.length - 1] = { ...previousUnit, ...ROLE_WORDS[word] };
+    } else if (!isNumber) {
+      ownerWords.push(word);
+    } else {
+      const entry = [...ownerWords, word].join(' ');
+      const owner = findRailroad(railroads, ownerWords.join(' '));
+      if (ownerWords.length > 0 && !owner)
+        return err({ reason: 'unknown_railroad', entry });
+      if (!NUMBER_PATTERN.test(word))
+        return err({ reason: 'invalid_number', entry });
+      const railroadId = owner?.id ?? previousUnit?.railroadId ?? null;
+      units.push({ railroadId, number: word, isDpu: false, isLeader: false });
+      ownerWords = [];
+    }
+  }
+  return ownerWords.length > 0
+    ? err({ reason: 'missing_number', entry: ownerWords.join(' ') })
+    : ok(units);
+}
+
+/** Parses a consist as railfans type it: "NS 8099 (L), BNSF 6500/7401 DPU". */
+export function parseLocomotives(
+  text: string,
+  railroads: readonly Railroad[]
+): Result<TypedLocomotive[], LocomotiveParseError> {
+  const groups = text.normalize('NFKC').toUpperCase().split(GROUP_SEPARATOR);
+  return Result.combine(
+    groups.map((group) => parseGroup(group, railroads))
+  ).map((units) =>
+    sortBy(units.flat(), [(unit) => !unit.isLeader]).map(
+      ({ railroadId, number, isDpu }) => ({
+        railroadId,
+        number,
+        isDpu,
+      })
+    )
+  );
+}
+
+/** @param defaultRailroadId - The owner of a unit that names none. */
+export function removeDuplicateLocomotives(
+  locomotives: readonly TypedLocomotive[],
+  defaultRailroadId: number | null
+): TypedLocomotive[] {
+  return uniqBy(
+    locomotives,
+    ({ railroadId, number }) => `${railroadId ?? defaultRailroadId} ${number}`
+  );
+}

@@ -1,0 +1,59 @@
+import { sortBy } from 'es-toolkit';
+
+import type { Schemas } from '@/core/api/types';
+
+export type Railroad = Schemas['Railroad'];
+
+function toSearchKey(text: string): string {
+  return text.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}
+
+function getSearchKeys(railroad: Railroad): string[] {
+  return [railroad.reportingMark, railroad.name, ...railroad.aliases].map(
+    toSearchKey
+  );
+}
+
+/** Finds by mark, else by name or alias, ignoring case and punctuation. */
+export function findRailroad(
+  railroads: readonly Railroad[],
+  text: string
+): Railroad | undefined {
+  const key = toSearchKey(text);
+  return (
+    railroads.find((railroad) => railroad.reportingMark === key) ??
+    railroads.find((railroad) => getSearchKeys(railroad).includes(key))
+  );
+}
+
+/** Keeps the order of `railroads`, except that an exact match comes first. */
+export function searchRailroads(
+  railroads: readonly Railroad[],
+  text: string
+): Railroad[] {
+  const key = toSearchKey(text);
+  const exactMatch = findRailroad(railroads, text);
+  const matches = railroads.filter((railroad) =>
+    getSearchKeys(railroad).some((railroadKey) => railroadKey.includes(key))
+  );
+  return sortBy(matches, [(railroad) => railroad !== exactMatch]);
+}
+
+/** A railroad filter also matches the subsidiaries of `railroadIds`. */
+export function includeSubsidiaries(
+  railroads: readonly Railroad[],
+  railroadIds: readonly number[]
+): Set<number> {
+  const subsidiaries = railroads.filter(
+    ({ parentId }) => parentId !== null && railroadIds.includes(parentId)
+  );
+  return new Set([...railroadIds, ...subsidiaries.map(({ id }) => id)]);
+}
+
+/** "NS 1069", or the number alone while the railroad is unknown. */
+export function formatLocomotive(
+  railroad: Railroad | undefined,
+  number: string
+): string {
+  return railroad ? `${railroad.reportingMark} ${number}` : number;
+}

@@ -1,0 +1,63 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+
+import { Icon } from '@/core/components/icon';
+import { ListRow } from '@/core/components/list-row';
+import { Touchable } from '@/core/components/touchable';
+import { joinDetails } from '@/core/format/text';
+import { RADII } from '@/core/theme/tokens';
+
+import { useRailroads } from '../../../data/use-railroads';
+import type { Railroad } from '../../../domain/railroad';
+import { strings } from '../../../strings';
+import { ReportingMark } from '../../components/reporting-mark';
+
+const MARK_STYLE = { minWidth: 54, minHeight: 30, borderRadius: RADII.chip };
+
+interface RailroadOptionProps {
+  readonly railroad: Railroad;
+  readonly isMultiple: boolean;
+  readonly isSelected: boolean;
+  readonly onPress: () => void;
+}
+
+export function RailroadOption({
+  railroad,
+  isMultiple,
+  isSelected,
+  onPress,
+}: RailroadOptionProps): ReactNode {
+  const subsidiaryMarks = useRailroads()
+    .filter(({ parentId }) => parentId === railroad.id)
+    .map(({ reportingMark }) => reportingMark)
+    .join(', ');
+  return (
+    <Touchable
+      role={isMultiple ? 'checkbox' : 'radio'}
+      aria-checked={isSelected}
+      aria-label={railroad.name}
+      onPress={onPress}
+    >
+      <ListRow
+        leading={<ReportingMark railroad={railroad} style={MARK_STYLE} />}
+        title={railroad.name}
+        subtitle={joinDetails([
+          strings.categories[railroad.category],
+          isMultiple &&
+            subsidiaryMarks &&
+            strings.picker.includes(subsidiaryMarks),
+        ])}
+        trailing={
+          (isSelected || isMultiple) && (
+            <Icon
+              icon={isSelected ? CircleCheck : Circle}
+              size="lg"
+              color={isSelected ? 'primary' : 'trackOther'}
+            />
+          )
+        }
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,72 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { refuse } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+
+import { RailroadFilterChip } from '../../components/railroad-filter-chip';
+import { RailroadPickerScreen } from '.';
+
+function FilterScreen() {
+  const [railroadIds, setRailroadIds] = useState([]);
+  return (
+    <RailroadFilterChip railroadIds={railroadIds} onChange={setRailroadIds} />
+  );
+}
+
+async function openPicker(options) {
+  const app = await renderScreen(FilterScreen, {
+    routes: { railroads: RailroadPickerScreen },
+    ...options,
+  });
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'All railroads' })
+  );
+  return app;
+}
+
+test('returns the chosen railroads to the screen that opened it', async () => {
+  await openPicker();
+
+  await userEvent.press(
+    await screen.findByRole('checkbox', { name: 'BNSF Railway' })
+  );
+  await userEvent.press(
+    screen.getByRole('checkbox', { name: 'Union Pacific Railroad' })
+  );
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Show 2 railroads' })
+  );
+
+  expect(
+    await screen.findByRole('button', { name: '2 railroads' })
+  ).toBeOnTheScreen();
+});
+
+test('says so when no railroad matches the search', async () => {
+  await openPicker();
+
+  await userEvent.type(await screen.findByRole('searchbox'), 'zzzz');
+
+  expect(await screen.findByText('No railroad matches')).toBeOnTheScreen();
+});
+
+test('offers a retry when the railroads do not load', async () => {
+  await openPicker({
+    api: { listRailroads: () => refuse(500, 'internal_error') },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Try again' })
+  ).toBeOnTheScreen();
+});
+
+test('shows the offline banner when the network goes', async () => {
+  const app = await openPicker();
+
+  await app.setOnline(false);
+
+  expect(
+    await screen.findByText('You’re offline. Showing saved results.')
+  ).toBeOnTheScreen();
+});

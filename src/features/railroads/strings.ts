@@ -1,0 +1,26 @@
+export const strings = {
+  heritage: 'Heritage',
+  allRailroads: 'All railroads',
+  railroadCount: (count: number): string => `${count} railroads`,
+  picker: {
+    singleTitle: 'Railroad',
+    multipleTitle: 'Railroads',
+    search: 'Name or reporting mark',
+    clear: 'Clear',
+    includes: (marks: string): string => `Includes ${marks}`,
+    apply: (selection: string): string => `Show ${selection}`,
+    applyAll: 'Show all railroads',
+    emptyTitle: 'No railroad matches',
+    emptyMessage: 'Try its reporting mark, such as BNSF or WE.',
+  },
+  categories: {
+    class_1: 'Class I',
+    passenger: 'Passenger',
+    regional: 'Regional',
+    short_line: 'Short line',
+    terminal: 'Terminal',
+    tourist: 'Tourist',
+    lessor: 'Lessor',
+    predecessor: 'Fallen flag',
+  },
+} as const;

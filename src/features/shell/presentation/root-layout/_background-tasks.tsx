@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { AlertListener } from '@/features/alerts/presentation/components/alert-listener';
+import { AccountGate } from '@/features/auth/presentation/components/account-gate';
+import { BadgeCelebration } from '@/features/badges/presentation/components/badge-celebration';
+import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
+import { MessageListener } from '@/features/messages/presentation/components/message-listener';
+import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
+
+/** What runs whichever screen is open. */
+export function BackgroundTasks(): ReactNode {
+  return (
+    <>
+      <SightingSync />
+      <VisibilityListener />
+      <AlertListener />
+      <MessageListener />
+      <BadgeCelebration />
+      <AccountGate />
+    </>
+  );
+}

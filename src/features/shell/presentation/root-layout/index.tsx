@@ -1,0 +1,53 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+
+import { OverlayHost } from '@/core/components/overlays';
+import { useTheme } from '@/core/theme/theme';
+
+import { BackgroundTasks } from './_background-tasks';
+
+/**
+ * These rise like a modal but stay cards, because a native iOS modal would
+ * cover the dialogs, menus and toasts of {@link OverlayHost}.
+ */
+const MODAL_ROUTES = [
+  'log/index',
+  'log/location',
+  'log/railcam',
+  'camera',
+  'railroads',
+  'sign-in',
+  'report',
+  'edits/new',
+];
+
+export function RootLayout(): ReactNode {
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigationColors = {
+    ...baseTheme.colors,
+    background: colors.background,
+    card: colors.surface,
+  };
+
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <OverlayHost>
+        <Stack
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            animation: MODAL_ROUTES.includes(route.name)
+              ? 'slide_from_bottom'
+              : 'default',
+          })}
+        />
+        <BackgroundTasks />
+      </OverlayHost>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,45 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+
+import { EmptyState } from '@/core/components/empty-state';
+import { Column } from '@/core/components/layout';
+import { useServices } from '@/core/services/services-context';
+import { useTheme } from '@/core/theme/theme';
+
+import { strings } from '../../strings';
+
+/** Replaces the whole layout after a render error. */
+export function RecoveryScreen({
+  error,
+  retry,
+}: ErrorBoundaryProps): ReactNode {
+  const { colors } = useTheme();
+  const { reportError } = useServices();
+  const queryClient = useQueryClient();
+  const { title, message, action } = strings.crash;
+
+  useEffect(() => {
+    hideSplashScreen();
+    reportError(error);
+  }, [error, reportError]);
+
+  function recover(): void {
+    // A cached response may have caused the error.
+    queryClient.removeQueries({
+      predicate: (query) => !query.meta?.isEssential,
+    });
+    void retry();
+  }
+
+  return (
+    <Column isFlexible style={{ backgroundColor: colors.background }}>
+      <EmptyState
+        title={title}
+        message={message}
+        action={{ label: action, onPress: recover }}
+      />
+    </Column>
+  );
+}

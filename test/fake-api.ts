@@ -1,0 +1,50 @@
+import type { ApiClient } from '@/core/api/api-client';
+import { ApiError, type ErrorCode } from '@/core/api/api-error';
+import type { Input, OperationId, Output, Page } from '@/core/api/types';
+
+export type ApiHandlers = {
+  [Id in OperationId]?: (input: Input<Id>) => Output<Id> | Promise<Output<Id>>;
+};
+
+export function refuse(
+  status: number | null,
+  code: ErrorCode,
+  fields?: Record<string, string>
+): never {
+  throw new ApiError(code, status, fields);
+}
+
+/** A response that never arrives, for a loading state. */
+export function neverRespond(): Promise<never> {
+  return new Promise(() => {});
+}
+
+export function createPage<Item>(
+  items: Item[],
+  nextCursor: string | null = null
+): Page<Item> & { items: Item[] } {
+  return { items, nextCursor };
+}
+
+export interface FakeApi extends ApiClient {
+  /** A test may replace a handler at any time. */
+  readonly handlers: ApiHandlers;
+  readonly getInputs: (operationId: OperationId) => unknown[];
+}
+
+/** An operation without a handler never responds. */
+export function createFakeApi(handlers: ApiHandlers = {}): FakeApi {
+  const calls: { operationId: OperationId; input: unknown }[] = [];
+  return {
+    handlers,
+    async call(operationId, input) {
+      calls.push({ operationId, input });
+      const handler: ApiHandlers[typeof operationId] = handlers[operationId];
+      return handler ? handler(input) : neverRespond();
+    },
+    getInputs: (operationId) =>
+      calls
+        .filter((call) => call.operationId === operationId)
+        .map((call) => call.input),
+  };
+}

@@ -1,0 +1,104 @@
+import { act } from '@testing-library/react-native';
+import { Stack } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import type { ComponentType } from 'react';
+import { io } from 'socket.io-client';
+
+import { createApiClient } from '@/core/api/api-client';
+import type { Schemas } from '@/core/api/types';
+import { OverlayHost } from '@/core/components/overlays';
+import { CoreProviders } from '@/core/core-providers';
+import { saveSession } from '@/core/session/session-storage';
+
+import { type ApiHandlers, createFakeApi, createPage } from './fake-api';
+import { createFakeServices, type FakeServices } from './fake-services';
+import { FakeSocket } from './fake-socket';
+import { RAILROADS } from './railroads';
+
+interface RenderOptions {
+  /** The screen's route file, such as `user/[id]`. */
+  readonly route?: string;
+  readonly url?: string;
+  /** Further real screens. Any other path renders an empty one. */
+  readonly routes?: Record<string, ComponentType>;
+  /** Signs this user in. Without it, the viewer is a guest. */
+  readonly user?: Schemas['CurrentUser'];
+  readonly api?: ApiHandlers;
+  readonly services?: FakeServices;
+  /** Mounted beside the navigator, as a background task is. */
+  readonly Background?: ComponentType;
+}
+
+/**
+ * Renders a screen with the real router, stores and query cache, under Jest's
+ * fake timers. Rendering again with the same `services` is an app restart.
+ */
+export async function renderScreen(
+  Screen: ComponentType,
+  options: RenderOptions = {}
+) {
+  const {
+    route = 'index',
+    url = '/',
+    user,
+    services = createFakeServices(),
+    Background,
+  } = options;
+  const api = createFakeApi({
+    listRailroads: () => createPage(Object.values(RAILROADS)),
+    getCurrentUser: user && (() => user),
+    ...options.api,
+  });
+  jest.mocked(createApiClient).mockImplementation(({ onError }) => ({
+    call: (operationId, input) =>
+      api.call(operationId, input).catch((error) => {
+        onError?.(error);
+        throw error;
+      }),
+  }));
+  const socket = new FakeSocket();
+  jest.mocked<() => unknown>(io).mockReturnValue(socket);
+  if (user)
+    await saveSession(services.secureStorage, {
+      token: `token-${user.id}`,
+      userId: user.id,
+    });
+
+  const result = await renderRouter(
+    {
+      _layout: () => (
+        <OverlayHost>
+          <Stack screenOptions={{ headerShown: false }} />
+          {Background && <Background />}
+        </OverlayHost>
+      ),
+      '[...otherPath]': () => null,
+      index: () => null,
+      ...options.routes,
+      [route]: () => <Screen />,
+    },
+    {
+      initialUrl: url,
+      wrapper: ({ children }) => (
+        <CoreProviders services={services}>{children}</CoreProviders>
+      ),
+    }
+  );
+
+  return {
+    api,
+    services,
+    socket,
+    unmount: result.unmount,
+    getPathname: result.getPathname,
+    getSearchParams: result.getSearchParams,
+    emit: <Name extends keyof Schemas['ServerEvents']>(
+      name: Name,
+      payload: Schemas['ServerEvents'][Name]
+    ) => act(() => void socket.emit(name, payload)),
+    setOnline: (isOnline: boolean) =>
+      act(() => services.network.setConnected(isOnline)),
+    advanceTime: (durationMs: number) =>
+      act(() => jest.advanceTimersByTimeAsync(durationMs)),
+  };
+}
