@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns';
 
+import { userBadges } from '../../src/db/schema/badges.ts';
 import { awardBadges } from '../../src/modules/badges/award.ts';
 import type { SeedContext } from './context.ts';
 
@@ -10,4 +11,6 @@ export async function seedBadges(context: SeedContext): Promise<void> {
   for (const user of [railfan, moderator, ...members]) {
     await awardBadges(transaction, user.id, subDays(now, BADGE_AGE_DAYS));
   }
+  // The app celebrates every badge that its owner has not seen.
+  await transaction.update(userBadges).set({ seenAt: now });
 }

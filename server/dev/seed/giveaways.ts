@@ -75,14 +75,12 @@ export async function seedGiveaways(context: SeedContext): Promise<void> {
       createdAt: min([startsAt, now]),
     });
     if (entrants.length === 0) continue;
-    await transaction
-      .insert(giveawayEntries)
-      .values(
-        entrants.map((user) => ({
-          giveawayId: id,
-          userId: user.id,
-          createdAt: startsAt,
-        }))
-      );
+    await transaction.insert(giveawayEntries).values(
+      entrants.map((user) => ({
+        giveawayId: id,
+        userId: user.id,
+        createdAt: startsAt,
+      }))
+    );
   }
 }

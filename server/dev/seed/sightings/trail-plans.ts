@@ -1,8 +1,11 @@
 import { findTrainSymbolId } from '../../../src/modules/roster/symbol-matching.ts';
 import type { SeedContext } from '../context.ts';
 import type { SightingPlan } from './plan.ts';
-import { findNearestSite, type Site } from './sites.ts';
+import { findNearestSite, getPositionPast, type Site } from './sites.ts';
 import { TRAILS } from './trails.ts';
+
+/** Off a junction, so that the nearest track is the train's own. */
+const JUNCTION_OFFSET_MI = 0.3;
 
 export async function createTrailPlans(
   { transaction, getRailroadId, getUser }: SeedContext,
@@ -16,12 +19,16 @@ export async function createTrailPlans(
       railroadId,
       train.symbol
     );
+    // A passenger train runs on other railroads' track.
+    const routeSites = sites.filter(
+      (site) =>
+        train.trainType === 'passenger' || site.reportingMark === reportingMark
+    );
     for (const [handle, lat, lng, ageMinutes, photoCount, note] of stops) {
-      const site = findNearestSite(sites, { lat, lng });
+      const site = findNearestSite(routeSites, { lat, lng });
       plans.push({
         ...train,
-        lat: site.lat,
-        lng: site.lng,
+        ...getPositionPast(site, JUNCTION_OFFSET_MI),
         userId: getUser(handle).id,
         railroadId,
         trainSymbolId,
