@@ -9,7 +9,6 @@ import { parseSettings } from '../../src/config.ts';
 import type { Database } from '../../src/db/client.ts';
 import { railroads } from '../../src/db/schema/railroads.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
-import { importTowns } from '../../src/modules/geography/import-towns.ts';
 import { importTracks } from '../../src/modules/geography/tracks/import-tracks.ts';
 import { importCatalog } from '../../src/modules/roster/import-catalog.ts';
 import { seedBadges } from './badges.ts';
@@ -85,7 +84,6 @@ export async function seedDevDatabase({
     }
 
     await importCatalog(transaction);
-    await importTowns(transaction);
     await importTracks(transaction, settings.SEED_TRACK_FILE);
     await transaction.execute(sql`analyze`);
 
