@@ -5,6 +5,8 @@ import pretty from 'pino-pretty';
 import { runCommand, waitForShutdownSignal } from '../src/cli/run-command.ts';
 import { systemClock } from '../src/clock.ts';
 import { parseSettings, serverSettingsSchema } from '../src/config.ts';
+import { createDatabase } from '../src/db/client.ts';
+import { withClient } from '../src/db/connect.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 import { createDiskPhotoStorage } from '../src/gateways/photo-storage/disk.ts';
 import { createLogger } from '../src/logger.ts';
@@ -12,6 +14,7 @@ import { startServer } from '../src/server.ts';
 import { createDatabaseIfAbsent, DEV_DATABASE_URL } from './database.ts';
 import { createDevApp } from './dev-app.ts';
 import { createRecordingMailer } from './recording-mailer.ts';
+import { seedDevDatabase } from './seed/index.ts';
 
 const DEFAULT_PHOTO_DIRECTORY = fileURLToPath(
   new URL('../.data/photos', import.meta.url)
@@ -25,12 +28,23 @@ const devSettingsSchema = serverSettingsSchema.pick({
 
 await runCommand(async () => {
   const settings = parseSettings(devSettingsSchema, process.env);
+  const photoStorage = createDiskPhotoStorage(
+    settings.PHOTO_DIRECTORY ?? DEFAULT_PHOTO_DIRECTORY
+  );
   const mailer = createRecordingMailer(({ to, subject }) =>
     console.log(`Mail to ${to}: ${subject}`)
   );
 
   await createDatabaseIfAbsent(new URL(DEV_DATABASE_URL).pathname.slice(1));
   await migrateDatabase(DEV_DATABASE_URL);
+  await withClient(DEV_DATABASE_URL, (client) =>
+    seedDevDatabase({
+      database: createDatabase(client),
+      clock: systemClock,
+      photoStorage,
+    })
+  );
+
   const server = await startServer({
     databaseUrl: DEV_DATABASE_URL,
     host: settings.HOST,
@@ -39,9 +53,7 @@ await runCommand(async () => {
       clock: systemClock,
       logger: createLogger('warn', pretty()),
       mailer,
-      photoStorage: createDiskPhotoStorage(
-        settings.PHOTO_DIRECTORY ?? DEFAULT_PHOTO_DIRECTORY
-      ),
+      photoStorage,
       identityProviders: [],
     },
     createRequestListener: (dependencies) => createDevApp(dependencies, mailer),
