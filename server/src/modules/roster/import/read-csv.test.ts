@@ -64,8 +64,9 @@ describe('readCsv', () => {
     expect(() => readLocomotive('NS,8099-05')).toThrow('Line 2, column number');
   });
 
-  test("reads a spreadsheet's spelling of years and booleans", () => {
-    expect(readLocomotive('NS,1069,2012.0,TRUE')).toMatchObject({
+  test("reads a spreadsheet's spelling of numbers and booleans", () => {
+    expect(readLocomotive('NS,1069.00,2012.0,TRUE')).toMatchObject({
+      number: ['1069'],
       buildYear: 2012,
       isHeritage: true,
     });

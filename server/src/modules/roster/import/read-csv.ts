@@ -9,6 +9,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW = 20;
 /** What decoding leaves of text in a legacy encoding. */
 const UNDECODED_PATTERN = /[\uFFFD\0]/;
+/** A column formatted as a number saves unit 1069 as `1069.00`. */
+const INTEGER_WITH_DECIMALS_PATTERN = /^(\d+)\.0+$/;
 
 interface CsvLine {
   readonly lineNumber: number;
@@ -40,7 +42,7 @@ function parseLines(bytes: Buffer, delimiter: string, to?: number): CsvLine[] {
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
-      ltrim: true,
+      trim: true,
       skip_records_with_empty_values: true,
       on_record: (cells, context) => {
         lines.push({
@@ -95,7 +97,7 @@ function parseRow<Schema extends z.ZodObject>(
     if (UNDECODED_PATTERN.test(cell)) {
       throw createCellError(lineNumber, field, 'Save the file as "CSV UTF-8"');
     }
-    input[field] = cell;
+    input[field] = cell.replace(INTEGER_WITH_DECIMALS_PATTERN, '$1');
   }
   const result = schema.safeParse(input);
   if (result.success) return result.data;
