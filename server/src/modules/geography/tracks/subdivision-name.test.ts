@@ -10,6 +10,7 @@ test.each([
   ['UP', 'MCHENRY', 'McHenry Subdivision'],
   ['UP', 'DFW', 'DFW Subdivision'],
   ['CSXT', 'ST LOUIS BR', 'St. Louis Branch'],
+  ['UP', 'Overland Route', 'Overland Route'],
   ['CSXT', '', null],
 ])('formats %s "%s" as %s', (ownerMark, name, expected) => {
   expect(formatSubdivisionName(name, { ownerMark, isMain: true })).toBe(

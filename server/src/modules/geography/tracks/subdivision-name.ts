@@ -38,6 +38,7 @@ function formatWord(word: string): string {
 
 /**
  * Turns a `SUBDIV` value such as "SEATTLE (BNSF)" into "Seattle Subdivision".
+ * A mixed-case name is already formatted.
  *
  * @returns Null when `name` is blank.
  */
@@ -45,8 +46,8 @@ export function formatSubdivisionName(
   name: string,
   track: { readonly ownerMark: string; readonly isMain: boolean }
 ): string | null {
+  if (name !== name.toUpperCase()) return name;
   const title = name
-    .toUpperCase()
     .replace(/\(.*?\)|#\d+|\./g, '')
     .trim()
     .replace(/[\w&']+/g, formatWord);
