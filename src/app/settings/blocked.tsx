@@ -1,0 +1,1 @@
+export { BlockedUsersScreen as default } from '@/features/follows/presentation/screens/blocked-users-screen';

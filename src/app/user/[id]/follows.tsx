@@ -1,0 +1,1 @@
+export { FollowListScreen as default } from '@/features/follows/presentation/screens/follow-list-screen';

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import type { Schemas } from '@/core/api/types';
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { Avatar } from '@/features/photos/presentation/components/avatar';
+
+import { strings } from '../../strings';
+
+interface UserRowProps {
+  readonly user: Schemas['ListedUser'];
+}
+
+/** A link to the user's profile, with `children` as its actions. */
+export function UserRow({
+  user,
+  children,
+}: PropsWithChildren<UserRowProps>): ReactNode {
+  return (
+    <Row gap="sm" paddingY="md">
+      <Touchable
+        role="link"
+        aria-label={strings.openProfile(user.handle)}
+        onPress={() => router.push(`/user/${user.id}`)}
+        style={{ flex: 1 }}
+      >
+        <Row gap="md">
+          <Avatar user={user} />
+          <Column isFlexible>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              @{user.handle}
+            </Text>
+            {user.bio !== '' && (
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {user.bio}
+              </Text>
+            )}
+          </Column>
+        </Row>
+      </Touchable>
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import type { Schemas } from '@/core/api/types';
+import { useApiMutation } from '@/core/api/use-api-mutation';
+import { Button } from '@/core/components/button';
+import { ListRow } from '@/core/components/list-row';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { Avatar } from '@/features/photos/presentation/components/avatar';
+
+import { VISIBILITY_OPERATIONS } from '../../../data/visibility-operations';
+import { strings } from '../../../strings';
+
+interface BlockedUserRowProps {
+  readonly user: Schemas['UserSummary'];
+}
+
+export function BlockedUserRow({ user }: BlockedUserRowProps): ReactNode {
+  const { showApiError, showToast } = useOverlays();
+  const { mutate, isPending } = useApiMutation('unblockUser', {
+    invalidates: VISIBILITY_OPERATIONS,
+    onSuccess: () => showToast(strings.blocked.done(user.handle)),
+    onError: (error) => showApiError(error),
+  });
+  return (
+    <ListRow
+      title={`@${user.handle}`}
+      leading={<Avatar user={user} />}
+      trailing={
+        <Button
+          label={strings.blocked.unblock}
+          accessibilityLabel={strings.blocked.unblockLabel(user.handle)}
+          variant="neutral"
+          isCompact
+          isLoading={isPending}
+          requiresNetwork
+          onPress={() => mutate({ path: { id: user.id } })}
+        />
+      }
+    />
+  );
+}

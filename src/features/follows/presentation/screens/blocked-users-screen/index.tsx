@@ -1,0 +1,29 @@
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
+
+import { useApiList } from '@/core/api/use-api-list';
+import { EmptyState } from '@/core/components/empty-state';
+import { ListScreen } from '@/core/components/screen/list-screen';
+
+import { strings } from '../../../strings';
+import { BlockedUserRow } from './_blocked-user-row';
+
+export function BlockedUsersScreen(): ReactNode {
+  const blockedUsers = useApiList('listBlockedUsers', {});
+  return (
+    <ListScreen
+      title={strings.blocked.title}
+      query={blockedUsers}
+      items={blockedUsers.data}
+      getKey={(user) => user.id}
+      renderItem={(user) => <BlockedUserRow key={user.id} user={user} />}
+      empty={
+        <EmptyState
+          icon={Ban}
+          title={strings.blocked.emptyTitle}
+          message={strings.blocked.emptyMessage}
+        />
+      }
+    />
+  );
+}
