@@ -15,6 +15,8 @@ export interface Canvas {
   readonly terrain: Terrain;
 }
 
+// Shapes use fill-opacity, which renders twice as fast as opacity.
+
 export function repeatShape(
   count: number,
   drawShape: (index: number) => string

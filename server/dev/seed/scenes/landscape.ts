@@ -17,9 +17,9 @@ const CONIFER =
 const SAGUARO =
   '<path d="M-5 0v-70a5 5 0 0 1 10 0v26h9v-16a4 4 0 0 1 8 0v24H5V0zM-5-24h-17v-24a4 4 0 0 1 8 0v16h9z"/>';
 const GRAIN_ELEVATOR = `<path d="M0 0v-190h14v-16h140v-54l20-14 20 14V0z"/>
-  <path d="M26-190h12V0H26zM64-190h12V0H64zM102-190h12V0h-12zM140-190h14V0h-14zM178-260h16V0h-16zM168-244h8v12h-8z" fill="#000" opacity=".11"/>`;
+  <path d="M26-190h12V0H26zM64-190h12V0H64zM102-190h12V0h-12zM140-190h14V0h-14zM178-260h16V0h-16zM168-244h8v12h-8z" fill="#000" fill-opacity=".11"/>`;
 const WATER_TOWER = `<path d="M-46-232L0-258l46 26v44q-46 36-92 0zM-40-186h5L-53 0h-5zM35-186h5L58 0h-5zM-4-176h8V0h-8zM-45-120h90v4h-90zM-50-60H50v4H-50z"/>
-  <path d="M-46-214h92v12h-92z" fill="#000" opacity=".14"/>`;
+  <path d="M-46-214h92v12h-92z" fill="#000" fill-opacity=".14"/>`;
 const WIND_TURBINE = `<path d="M-5 0l3-240h4L5 0z"/><g transform="translate(0 -240)"><circle r="6"/>${repeatShape(
   3,
   (index) =>

@@ -11,13 +11,13 @@ import {
 const CLOUD =
   '<path d="M0 0a22 22 0 0 1 26-26a38 38 0 0 1 68-18a30 30 0 0 1 50 16a22 22 0 0 1 34 28z"/>';
 const CLOUD_BAND =
-  '<rect width="230" height="13" rx="6.5"/><rect x="70" y="-11" width="120" height="13" rx="6.5"/>';
+  '<rect width="230" height="13" rx="6.5"/><rect x="70" y="-13" width="120" height="13" rx="6.5"/>';
 
 function drawDots({ random }: Canvas, bottom: number, radius: number): string {
   return repeatShape(
     110,
     () =>
-      `<circle cx="${random.getNumber(0, WIDTH)}" cy="${random.getNumber(0, bottom)}" r="${random.getNumber(0.3, 1) * radius}" fill="#FFF" opacity="${random.getNumber(0.4, 0.95)}"/>`
+      `<circle cx="${random.getNumber(0, WIDTH)}" cy="${random.getNumber(0, bottom)}" r="${random.getNumber(0.3, 1) * radius}" fill="#FFF" fill-opacity="${random.getNumber(0.4, 0.95)}"/>`
   );
 }
 
@@ -34,7 +34,7 @@ function drawClouds({ random, palette }: Canvas): string {
   const shape = palette.darkness > 0 ? CLOUD_BAND : CLOUD;
   return repeatShape(4, (index) =>
     positionShape(
-      `<g fill="${palette.cloud}" opacity="${random.getNumber(0.45, 0.9)}">${shape}</g>`,
+      `<g fill="${palette.cloud}" fill-opacity="${random.getNumber(0.45, 0.9)}">${shape}</g>`,
       {
         x: index * 320 + random.getNumber(-120, 80),
         y: random.getNumber(90, 290),

@@ -21,7 +21,7 @@ export function drawSignal({ random }: Canvas, x: number): string {
   const heads = colors.map((color, index) =>
     positionShape(
       `<rect x="-18" y="-32" width="36" height="64" rx="18" fill="${STEEL}"/>
-      <circle cy="-12" r="19" fill="${color}" opacity=".25"/><circle cy="-12" r="8" fill="${color}"/><circle cy="12" r="8" fill="#161A19"/>`,
+      <circle cy="-12" r="19" fill="${color}" fill-opacity=".25"/><circle cy="-12" r="8" fill="${color}"/><circle cy="12" r="8" fill="#161A19"/>`,
       { x: 0, y: -290 + index * 80 }
     )
   );
@@ -35,7 +35,7 @@ export function drawPoleLine({ random }: Canvas): string {
   const offset = random.getNumber(-300, -20);
   return repeatShape(5, (index) =>
     positionShape(
-      `<g fill="none" stroke="${STEEL}" opacity=".55"><path d="M0 0v-250M-26-236h52M-26-216h52" stroke-width="5"/>
+      `<g fill="none" stroke="${STEEL}" stroke-opacity=".55"><path d="M0 0v-250M-26-236h52M-26-216h52" stroke-width="5"/>
       <path d="M0-238q190 44 380 0M0-218q190 44 380 0" stroke-width="1.2"/></g>`,
       { x: offset + index * 380, y: RAIL_Y - 20 }
     )
@@ -67,21 +67,21 @@ export function drawEmbankment({ random, palette }: Canvas): string {
     ? positionShape(CROSSBUCK, { x: 1080, y: 740, scale: 1.35 })
     : '';
   return `<rect y="${RAIL_Y + 6}" width="${WIDTH}" height="42" fill="${palette.ballast}"/>
-    <path d="${stones}" opacity=".16"/>${drawRail()}
-    <path d="M0 730q300-70 640-10t560-30V${HEIGHT}H0z" opacity=".09"/>
-    <g fill="${palette.foliage}" opacity=".7">${grass}</g>${crossbuck}`;
+    <path d="${stones}" fill-opacity=".16"/>${drawRail()}
+    <path d="M0 730q300-70 640-10t560-30V${HEIGHT}H0z" fill-opacity=".09"/>
+    <g fill="${palette.foliage}" fill-opacity=".7">${grass}</g>${crossbuck}`;
 }
 
 export function drawViaduct({ random, palette }: Canvas): string {
   const ripples = repeatShape(
     34,
     () =>
-      `<rect x="${random.getNumber(-40, WIDTH)}" y="${random.getNumber(700, HEIGHT)}" width="${random.getNumber(30, 130)}" height="3" rx="1.5" fill="#FFF" opacity=".3"/>`
+      `<rect x="${random.getNumber(-40, WIDTH)}" y="${random.getNumber(700, HEIGHT)}" width="${random.getNumber(30, 130)}" height="3" rx="1.5" fill="#FFF" fill-opacity=".3"/>`
   );
   const arches = repeatShape(6, () => 'h-22v-34a88 78 0 0 0-176 0v34h-22');
   const wall = `M-60 ${RAIL_Y + 12}H1260V752${arches}z`;
   return `${drawGradient('river', palette.sky.toReversed(), { top: 660, bottom: HEIGHT + 60 })}
-    <path d="${wall}" opacity=".16" transform="matrix(1 0 0 -.6 0 1203)"/>${ripples}
+    <path d="${wall}" fill-opacity=".16" transform="matrix(1 0 0 -.6 0 1203)"/>${ripples}
     <path d="${wall}" fill="${palette.ballast}"/>
-    <rect y="${RAIL_Y + 24}" width="${WIDTH}" height="6" opacity=".18"/>${drawRail()}`;
+    <rect y="${RAIL_Y + 24}" width="${WIDTH}" height="6" fill-opacity=".18"/>${drawRail()}`;
 }

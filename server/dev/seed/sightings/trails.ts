@@ -30,7 +30,7 @@ export const TRAILS: readonly Trail[] = [
     reportingMark: 'NS', symbol: '22K', direction: 'E', trainType: 'intermodal', leaderColor: '#F2C200',
     units: [['NS', '1069'], ['BNSF', '5225'], ['UP', '5432', true]],
     stops: [
-      ['windy_city_rails', 41.78, -87.627, 540, 1, 'The Virginian is leading out of Chicago. Heads up, Indiana.'],
+      ['windy_city_rails', 41.86, -87.637, 540, 1, 'The Virginian is leading out of Chicago. Heads up, Indiana.'],
       ['heritage_hunter', 41.1306, -85.1289, 190, 1, 'Number 17 for me! Quick crew change and gone.'],
       ['deshler_diamond', 41.0984, -83.9847, 75, 0, 'Through Leipsic at track speed.'],
       ['iron_triangle', 41.153, -83.409, 4, 3, 'Virginian on the point, holding for a CSX stack train at the diamond.'],
