@@ -11,10 +11,12 @@ import { railroads } from '../../src/db/schema/railroads.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { importTracks } from '../../src/modules/geography/tracks/import-tracks.ts';
 import { importCatalog } from '../../src/modules/roster/import-catalog.ts';
+import { seedAlerts } from './alerts.ts';
 import { seedBadges } from './badges.ts';
 import { createLookup, type SeedContext } from './context.ts';
 import { seedGiveaways } from './giveaways.ts';
 import { seedMessages } from './messages.ts';
+import { seedModeration } from './moderation.ts';
 import { seedPhotos } from './photos.ts';
 import { createRandom } from './random.ts';
 import { shiftDemoTimes } from './shift-times.ts';
@@ -98,6 +100,8 @@ export async function seedDevDatabase({
     );
     await seedGiveaways(context);
     await seedMessages(context);
+    await seedModeration(context);
+    await seedAlerts(context, sightings);
     await seedBadges(context);
   });
 }

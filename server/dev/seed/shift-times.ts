@@ -2,8 +2,11 @@ import { and, eq, getTableColumns, like, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../src/db/client.ts';
+import { alerts } from '../../src/db/schema/alerts.ts';
 import { giveaways } from '../../src/db/schema/giveaways.ts';
+import { moderationLog } from '../../src/db/schema/moderation-log.ts';
 import { photos } from '../../src/db/schema/photos.ts';
+import { reports } from '../../src/db/schema/reports.ts';
 import { sightings } from '../../src/db/schema/sightings.ts';
 import { DEMO_ID_PREFIX } from './random.ts';
 
@@ -18,6 +21,9 @@ const SHIFTED_TABLES: readonly ShiftedTable[] = [
   { table: sightings, condition: eq(sightings.updatedAt, sightings.createdAt) },
   { table: photos },
   { table: giveaways },
+  { table: alerts },
+  { table: reports },
+  { table: moderationLog },
 ];
 
 /** Adds `offsetMs` to every timestamp of the demo rows. */

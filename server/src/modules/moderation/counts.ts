@@ -1,31 +1,39 @@
-import { and, countDistinct, eq, isNull, lte, not } from 'drizzle-orm';
+import { and, countDistinct, eq, lte, ne } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { getOnlyRow } from '../../db/results.ts';
 import { giveaways } from '../../db/schema/giveaways.ts';
 import { messages } from '../../db/schema/messages.ts';
-import { proposals } from '../../db/schema/proposals.ts';
 import { reports } from '../../db/schema/reports.ts';
+import { isUnreadBy } from '../messages/unread.ts';
+import { countQueuedProposals } from '../proposals/queue.ts';
 import type { ModerationCounts } from './schemas.ts';
 
-async function countUnreadThreads(database: Database): Promise<number> {
+/** The inbox leaves out the moderator's own thread. */
+async function countUnreadThreads(
+  database: Database,
+  moderatorId: string
+): Promise<number> {
   const rows = await database
     .select({ threadCount: countDistinct(messages.userId) })
     .from(messages)
-    .where(and(not(messages.isFromTeam), isNull(messages.readAt)));
+    .where(
+      and(
+        isUnreadBy({ userId: messages.userId, isTeam: true }),
+        ne(messages.userId, moderatorId)
+      )
+    );
   return getOnlyRow(rows).threadCount;
 }
 
 export async function getModerationCounts(
   database: Database,
+  moderatorId: string,
   now: Date
 ): Promise<ModerationCounts> {
   return {
-    unreadThreadCount: await countUnreadThreads(database),
-    queuedProposalCount: await database.$count(
-      proposals,
-      eq(proposals.status, 'queued')
-    ),
+    unreadThreadCount: await countUnreadThreads(database, moderatorId),
+    queuedProposalCount: await countQueuedProposals(database),
     openReportCount: await database.$count(reports, eq(reports.status, 'open')),
     awaitingDrawCount: await database.$count(
       giveaways,

@@ -43,12 +43,14 @@ test('counts the threads with an unread message from their user', async () => {
 });
 
 test('counts the queued proposals', async () => {
+  const proposer = await createUser(server);
   const now = server.clock.now();
   await server.database.insert(proposals).values(
     (['open', 'queued', 'approved'] as const).map((status) => ({
       status,
       targetType: 'locomotive' as const,
       railroadId: RAILROADS.NS.id,
+      proposerId: proposer.id,
       entryKey: '8099',
       changes: { model: 'ES44AC' },
       previousValues: {},

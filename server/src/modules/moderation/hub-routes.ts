@@ -12,8 +12,8 @@ export const hubRoutes = [
     path: '/moderation/counts',
     access: 'moderator',
     response: moderationCountsSchema,
-    handler: (_input, { database, clock }) =>
-      getModerationCounts(database, clock.now()),
+    handler: ({ viewer }, { database, clock }) =>
+      getModerationCounts(database, viewer.id, clock.now()),
   }),
 
   defineRoute({
