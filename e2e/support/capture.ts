@@ -1,0 +1,62 @@
+import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { type ScreenSize, setScreenSize } from './screen-sizes';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const RELAYOUT_DURATION_MS = 500;
+
+/** Ordered so that each step changes either the size or the scheme. */
+const VARIANTS: readonly (readonly [ScreenSize, 'light' | 'dark'])[] = [
+  ['regular', 'light'],
+  ['regular', 'dark'],
+  ['small', 'dark'],
+  ['small', 'light'],
+];
+
+/** Draws a phone's clock and home indicator in the safe-area insets. */
+const SYSTEM_BARS_CSS = `
+  html::before, html::after { position: fixed; z-index: 9999; color: #111; }
+  html::before {
+    content: '9:41';
+    top: 0;
+    left: 11%;
+    font: 15px/env(safe-area-inset-top) Inter_600SemiBold, sans-serif;
+  }
+  html::after {
+    content: '';
+    left: 33%;
+    right: 33%;
+    bottom: 8px;
+    height: min(5px, env(safe-area-inset-bottom));
+    border-radius: 3px;
+    background: currentColor;
+  }
+  @media (prefers-color-scheme: dark) {
+    html::before, html::after { color: #fff; }
+  }
+`;
+
+async function waitUntilDrawn(page: Page): Promise<void> {
+  await page.waitForTimeout(RELAYOUT_DURATION_MS);
+  await page.waitForFunction(() => {
+    const busyMaps = document.querySelectorAll('[data-testid=map]:not([aria-busy=false])');
+    const loadingImages = [...document.images].filter((image) => !image.complete && image.loading !== 'lazy');
+    return [...busyMaps, ...loadingImages].every((element) => !element.checkVisibility());
+  });
+}
+
+/** Writes `screenshots/<name>.<size>-<scheme>.png` for both sizes and schemes. */
+export async function capture(page: Page, name: string): Promise<void> {
+  for (const [size, colorScheme] of VARIANTS) {
+    await setScreenSize(page, size);
+    await page.emulateMedia({ colorScheme });
+    await waitUntilDrawn(page);
+    await page.screenshot({
+      path: join(OUTPUT_DIRECTORY, `${name}.${size}-${colorScheme}.png`),
+      style: SYSTEM_BARS_CSS,
+    });
+  }
+  await setScreenSize(page, 'regular');
+}

@@ -1,0 +1,37 @@
+import { expect, type Page, test as baseTest } from '@playwright/test';
+
+import { createDevicePage, type DeviceOptions } from './device';
+
+/** Chromium logs these itself when a request is refused or the device is offline. */
+const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+interface Fixtures {
+  /** Each call makes another device. Call `goto` on it to launch the app. */
+  readonly createDevice: (options?: DeviceOptions) => Promise<Page>;
+}
+
+/** A test also fails when the app throws or logs an error. */
+export const test = baseTest.extend<Fixtures>({
+  createDevice: async ({ browser }, runTest) => {
+    const pages: Page[] = [];
+    const appErrors: string[] = [];
+
+    await runTest(async (options = {}) => {
+      const page = await createDevicePage(browser, options);
+      page.on('pageerror', (error) => appErrors.push(error.stack ?? error.message));
+      page.on('console', (message) => {
+        const text = message.text();
+        if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(text)) appErrors.push(text);
+      });
+      pages.push(page);
+      return page;
+    });
+
+    for (const page of pages) {
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await page.context().unrouteAll({ behavior: 'ignoreErrors' });
+      await page.context().close();
+    }
+    expect(appErrors).toEqual([]);
+  },
+});

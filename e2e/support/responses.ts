@@ -1,0 +1,44 @@
+import type { Page, Route } from '@playwright/test';
+
+import { getServerUrl } from './environment';
+
+/** A whole API path without its query, or a pattern for one. */
+type ApiPath = string | RegExp;
+
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
+
+async function interceptRequests(page: Page, path: ApiPath, handleRoute: (route: Route) => Promise<void>): Promise<void> {
+  await page.route(
+    ({ origin, pathname }) =>
+      origin === getServerUrl('API') && (typeof path === 'string' ? pathname === path : path.test(pathname)),
+    handleRoute
+  );
+}
+
+/** Never answers, for a loading state. */
+export function holdResponse(page: Page, path: ApiPath): Promise<void> {
+  return interceptRequests(page, path, async () => {});
+}
+
+export function failResponse(
+  page: Page,
+  path: ApiPath,
+  { status = 500, code = 'internal_error', message = 'Simulated failure' } = {}
+): Promise<void> {
+  return interceptRequests(page, path, (route) =>
+    route.fulfill({ status, headers: CORS_HEADERS, json: { code, message } })
+  );
+}
+
+/** Answers with `json`, which defaults to an empty list. */
+export function replaceResponse(page: Page, path: ApiPath, json: object = { items: [], nextCursor: null }): Promise<void> {
+  return interceptRequests(page, path, (route) => route.fulfill({ headers: CORS_HEADERS, json }));
+}
+
+/** Answers with a changed copy of the server's response. */
+export function transformResponse<Body>(page: Page, path: ApiPath, transform: (body: Body) => Body): Promise<void> {
+  return interceptRequests(page, path, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: transform(await response.json()) });
+  });
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { openAsBlob } from 'node:fs';
+import { join } from 'node:path';
+
+import type { components } from '@/core/api/generated/schema';
+import type { Position } from '@/core/geography/position';
+
+import type { Account } from './accounts';
+import { createApiClient } from './api';
+
+type Schemas = components['schemas'];
+
+export const PHOTO_PATH = join(__dirname, 'train.jpg');
+
+/** The demo railfan's home, where the demo sightings are densest. */
+export const FOSTORIA: Position = { lat: 41.157, lng: -83.417 };
+
+const MILES_PER_LATITUDE_DEGREE = 69.09;
+
+export function getPositionNorthOf({ lat, lng }: Position, distanceMi: number): Position {
+  return { lat: lat + distanceMi / MILES_PER_LATITUDE_DEGREE, lng };
+}
+
+export async function getRailroadId(reportingMark: string): Promise<number> {
+  const { data } = await createApiClient().get<{ items: Schemas['Railroad'][] }>('/railroads', {
+    params: { q: reportingMark },
+  });
+  const railroad = data.items.find((item) => item.reportingMark === reportingMark);
+  if (!railroad) throw new Error(`No railroad has the mark ${reportingMark}`);
+  return railroad.id;
+}
+
+/** @returns The photo's storage key. */
+export async function uploadPhoto({ api }: Account): Promise<string> {
+  const body = new FormData();
+  body.append('file', await openAsBlob(PHOTO_PATH, { type: 'image/jpeg' }), 'train.jpg');
+  const { data } = await api.post<{ storageKey: string }>('/photos', body);
+  return data.storageKey;
+}
+
+/**
+ * Posts a public sighting of NS 8099, eastbound at Fostoria now.
+ *
+ * @returns The sighting's ID.
+ */
+export async function logSighting({ api }: Account, overrides: Partial<Schemas['NewSighting']> = {}): Promise<string> {
+  const sighting: Schemas['NewSighting'] = {
+    id: randomUUID(),
+    railroadId: await getRailroadId('NS'),
+    locomotives: [{ number: '8099' }],
+    direction: 'E',
+    source: 'trackside',
+    ...FOSTORIA,
+    observedAt: new Date().toISOString(),
+    visibility: 'public',
+    ...overrides,
+  };
+  await api.post('/sightings', sighting);
+  return sighting.id;
+}

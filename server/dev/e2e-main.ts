@@ -1,0 +1,45 @@
+// The entry point of the end-to-end tests. It runs the dev server on a
+// temporary copy of a seeded database, and serves the app's web export.
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import express from 'express';
+
+import { runCommand, waitForShutdownSignal } from '../src/cli/run-command.ts';
+import { createDatabaseIfAbsent, dropDatabase, getSiblingDatabaseUrl } from './database.ts';
+import { prepareSeedTemplate } from './seed-template.ts';
+import { spawnDevServer } from './spawn-dev-server.ts';
+
+async function serveWebExport(directory: string): Promise<string> {
+  const listener = express()
+    .use(express.static(directory))
+    .use((_request, response) => response.sendFile('index.html', { root: directory }))
+    .listen(0, '127.0.0.1')
+    .unref();
+  await once(listener, 'listening');
+  const address = listener.address();
+  if (typeof address !== 'object' || !address) throw new Error('The web server has no port');
+  return `http://127.0.0.1:${address.port}`;
+}
+
+await runCommand(async () => {
+  const shutdownSignal = waitForShutdownSignal();
+  const template = await prepareSeedTemplate();
+  const databaseName = `rollby_e2e_${randomUUID().slice(0, 8)}`;
+  const photoDirectory = await mkdtemp(join(tmpdir(), 'rollby-photos-'));
+  try {
+    await createDatabaseIfAbsent(databaseName, template.databaseName);
+    await cp(template.photoDirectory, photoDirectory, { recursive: true });
+    const server = await spawnDevServer(databaseName, photoDirectory);
+    const webUrl = await serveWebExport(resolve(process.argv[2] ?? '.'));
+    console.log(`api=${server.url} web=${webUrl} database=${getSiblingDatabaseUrl(databaseName)}`);
+    await shutdownSignal;
+    await server.stop();
+  } finally {
+    await dropDatabase(databaseName);
+    await rm(photoDirectory, { recursive: true });
+  }
+});
