@@ -14,7 +14,7 @@ const PURPOSE_STRINGS = {
   camera: 'Rollby uses the camera to photograph the trains you log.',
   photos: 'Rollby attaches the photos you choose to your sightings.',
   location:
-    'Rollby uses your location to place your sightings and to centre the map.',
+    'Rollby uses your location to place your sightings and to center the map.',
 };
 
 function getSetting(name: string): string | undefined {
@@ -53,6 +53,7 @@ function getPermissionPlugins(): Plugins {
         locationWhenInUsePermission: PURPOSE_STRINGS.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: PURPOSE_STRINGS.location,
         motionUsagePermission: false,
       },
     ],

@@ -7,7 +7,9 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string | undefined {
   const directories = process.env.PATH?.split(delimiter) ?? [];
-  return CHROMIUM_NAMES.flatMap((name) => directories.map((directory) => join(directory, name))).find(existsSync);
+  return CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => join(directory, name))
+  ).find(existsSync);
 }
 
 export default defineConfig({
@@ -35,7 +37,10 @@ export default defineConfig({
     cwd: 'server',
     command: 'node --import tsx dev/e2e-main.ts ../dev/dist',
     // Playwright stores each named group as an environment variable.
-    wait: { stdout: /api=(?<e2e_api_url>\S+) web=(?<e2e_web_url>\S+) database=(?<e2e_database_url>\S+)/ },
+    wait: {
+      stdout:
+        /api=(?<e2e_api_url>\S+) web=(?<e2e_web_url>\S+) database=(?<e2e_database_url>\S+)/,
+    },
     timeout: 600_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
   },

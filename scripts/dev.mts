@@ -33,11 +33,15 @@ function startServer(onReady: () => void): void {
 
 function startExpo(): void {
   trackChild(
-    spawn(process.execPath, [EXPO_CLI_PATH, 'start', ...process.argv.slice(2)], {
-      cwd: 'dev',
-      stdio: 'inherit',
-      env: { EXPO_OFFLINE: '1', ...process.env },
-    })
+    spawn(
+      process.execPath,
+      [EXPO_CLI_PATH, 'start', ...process.argv.slice(2)],
+      {
+        cwd: 'dev',
+        stdio: 'inherit',
+        env: { EXPO_OFFLINE: '1', ...process.env },
+      }
+    )
   );
 }
 

@@ -2,7 +2,8 @@ jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/src/mock')
 );
 
-jest.mock('react-native-reanimated', () => {
+// expo-router's testing library installs this module too, so it holds the fixes.
+jest.mock('react-native-reanimated/mock', () => {
   const { makeMutable } = jest.requireActual('react-native-reanimated');
   return {
     ...jest.requireActual('react-native-reanimated/mock'),
@@ -11,6 +12,10 @@ jest.mock('react-native-reanimated', () => {
     useReducedMotion: () => false,
   };
 });
+
+jest.mock('react-native-reanimated', () =>
+  jest.requireMock('react-native-reanimated/mock')
+);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(

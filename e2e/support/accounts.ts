@@ -29,13 +29,17 @@ export function createEmail(): string {
 
 /** The code in the last mail to `email`. */
 export async function getEmailCode(email: string): Promise<string> {
-  const { data } = await createApiClient().get<{ subject: string }>('/dev/mail', { params: { to: email } });
+  const { data } = await createApiClient().get<{ subject: string }>(
+    '/dev/mail',
+    { params: { to: email } }
+  );
   return data.subject.replace(/\D/g, '');
 }
 
 async function loadAccount(token: string): Promise<Account> {
   const api = createApiClient(token);
-  const { data } = await api.get<Pick<Account, 'id' | 'email' | 'handle'>>('/me');
+  const { data } =
+    await api.get<Pick<Account, 'id' | 'email' | 'handle'>>('/me');
   return { id: data.id, email: data.email, handle: data.handle, token, api };
 }
 
@@ -47,22 +51,40 @@ export async function createUser({
   const email = createEmail();
   const guestApi = createApiClient();
   await guestApi.post('/auth/email-code', { email });
-  const { data } = await guestApi.post<{ token: string }>('/auth/verify', { email, code: await getEmailCode(email) });
-  await createApiClient(data.token).patch('/me', { handle, homeLat: home?.lat, homeLng: home?.lng });
+  const { data } = await guestApi.post<{ token: string }>('/auth/verify', {
+    email,
+    code: await getEmailCode(email),
+  });
+  await createApiClient(data.token).patch('/me', {
+    handle,
+    homeLat: home?.lat,
+    homeLng: home?.lng,
+  });
   return loadAccount(data.token);
 }
 
-export async function createModerator(options?: AccountOptions): Promise<Account> {
+export async function createModerator(
+  options?: AccountOptions
+): Promise<Account> {
   const account = await createUser(options);
-  await promisify(execFile)('npm', ['run', 'grant-moderator', '--', account.email], {
-    cwd: 'server',
-    env: { ...process.env, DATABASE_URL: getServerUrl('DATABASE') },
-  });
+  await promisify(execFile)(
+    'npm',
+    ['run', 'grant-moderator', '--', account.email],
+    {
+      cwd: 'server',
+      env: { ...process.env, DATABASE_URL: getServerUrl('DATABASE') },
+    }
+  );
   return account;
 }
 
 /** The seeded railfan or moderator, whom all tests of a run share. */
-export async function getDemoAccount(role: 'user' | 'moderator' = 'user'): Promise<Account> {
-  const { data } = await createApiClient().post<{ token: string }>('/dev/login', { role });
+export async function getDemoAccount(
+  role: 'user' | 'moderator' = 'user'
+): Promise<Account> {
+  const { data } = await createApiClient().post<{ token: string }>(
+    '/dev/login',
+    { role }
+  );
   return loadAccount(data.token);
 }

@@ -13,7 +13,9 @@ export function createApiClient(token?: string): AxiosInstance {
   client.interceptors.response.use(undefined, (error: unknown) => {
     if (!isAxiosError(error) || !error.response) throw error;
     const { config, status, data } = error.response;
-    throw new Error(`${config.method} ${config.url} returned ${status}: ${JSON.stringify(data)}`);
+    throw new Error(
+      `${config.method} ${config.url} returned ${status}: ${JSON.stringify(data)}`
+    );
   });
   return client;
 }

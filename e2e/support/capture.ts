@@ -41,9 +41,15 @@ const SYSTEM_BARS_CSS = `
 async function waitUntilDrawn(page: Page): Promise<void> {
   await page.waitForTimeout(RELAYOUT_DURATION_MS);
   await page.waitForFunction(() => {
-    const busyMaps = document.querySelectorAll('[data-testid=map]:not([aria-busy=false])');
-    const loadingImages = [...document.images].filter((image) => !image.complete && image.loading !== 'lazy');
-    return [...busyMaps, ...loadingImages].every((element) => !element.checkVisibility());
+    const busyMaps = document.querySelectorAll(
+      '[data-testid=map]:not([aria-busy=false])'
+    );
+    const loadingImages = [...document.images].filter(
+      (image) => !image.complete && image.loading !== 'lazy'
+    );
+    return [...busyMaps, ...loadingImages].every(
+      (element) => !element.checkVisibility()
+    );
   });
 }
 

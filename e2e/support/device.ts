@@ -19,7 +19,10 @@ export interface DeviceOptions {
   readonly deniedPermissions?: readonly (typeof PERMISSIONS)[number][];
 }
 
-function toGeolocation({ lat, lng }: Position): { latitude: number; longitude: number } {
+function toGeolocation({ lat, lng }: Position): {
+  latitude: number;
+  longitude: number;
+} {
   return { latitude: lat, longitude: lng };
 }
 
@@ -29,7 +32,8 @@ export async function createDevicePage(
   { account, position = FOSTORIA, deniedPermissions = [] }: DeviceOptions
 ): Promise<Page> {
   const localStorage = [{ name: 'dev.apiUrl', value: getServerUrl('API') }];
-  if (account) localStorage.push({ name: SESSION_TOKEN_KEY, value: account.token });
+  if (account)
+    localStorage.push({ name: SESSION_TOKEN_KEY, value: account.token });
 
   const context = await browser.newContext({
     baseURL: getServerUrl('WEB'),
@@ -39,32 +43,50 @@ export async function createDevicePage(
     timezoneId: 'America/New_York',
     reducedMotion: 'reduce',
     geolocation: toGeolocation(position),
-    permissions: PERMISSIONS.filter((name) => !deniedPermissions.includes(name)),
-    storageState: { cookies: [], origins: [{ origin: getServerUrl('WEB'), localStorage }] },
+    permissions: PERMISSIONS.filter(
+      (name) => !deniedPermissions.includes(name)
+    ),
+    storageState: {
+      cookies: [],
+      origins: [{ origin: getServerUrl('WEB'), localStorage }],
+    },
   });
   const page = await context.newPage();
   await setScreenSize(page, 'regular');
   return page;
 }
 
-export async function setPosition(page: Page, position: Position): Promise<void> {
+export async function setPosition(
+  page: Page,
+  position: Position
+): Promise<void> {
   await page.context().setGeolocation(toGeolocation(position));
 }
 
 /** Airplane mode. The app's own files still load, as they do on a phone. */
-export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
+export async function setOffline(
+  page: Page,
+  isOffline: boolean
+): Promise<void> {
   const context = page.context();
   const appFiles = `${getServerUrl('WEB')}/**`;
   if (isOffline) {
-    await context.route(appFiles, async (route) => route.fulfill({ response: await route.fetch() }));
+    await context.route(appFiles, async (route) =>
+      route.fulfill({ response: await route.fetch() })
+    );
   }
   await context.setOffline(isOffline);
   if (!isOffline) await context.unroute(appFiles);
 }
 
 /** Presses the control that opens the photo library, and picks photos. */
-export async function pickPhotos(control: Locator, photoCount = 1): Promise<void> {
+export async function pickPhotos(
+  control: Locator,
+  photoCount = 1
+): Promise<void> {
   const chooser = control.page().waitForEvent('filechooser');
   await control.click();
-  await (await chooser).setFiles(Array.from({ length: photoCount }, () => PHOTO_PATH));
+  await (
+    await chooser
+  ).setFiles(Array.from({ length: photoCount }, () => PHOTO_PATH));
 }

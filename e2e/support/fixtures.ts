@@ -3,7 +3,8 @@ import { expect, type Page, test as baseTest } from '@playwright/test';
 import { createDevicePage, type DeviceOptions } from './device';
 
 /** Chromium logs these itself when a request is refused or the device is offline. */
-const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_ERROR_PATTERN =
+  /^(Failed to load resource|WebSocket connection to)/;
 
 interface Fixtures {
   /** Each call makes another device. Call `goto` on it to launch the app. */
@@ -18,10 +19,13 @@ export const test = baseTest.extend<Fixtures>({
 
     await runTest(async (options = {}) => {
       const page = await createDevicePage(browser, options);
-      page.on('pageerror', (error) => appErrors.push(error.stack ?? error.message));
+      page.on('pageerror', (error) =>
+        appErrors.push(error.stack ?? error.message)
+      );
       page.on('console', (message) => {
         const text = message.text();
-        if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(text)) appErrors.push(text);
+        if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(text))
+          appErrors.push(text);
       });
       pages.push(page);
       return page;

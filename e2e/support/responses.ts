@@ -7,10 +7,15 @@ type ApiPath = string | RegExp;
 
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
-async function interceptRequests(page: Page, path: ApiPath, handleRoute: (route: Route) => Promise<void>): Promise<void> {
+async function interceptRequests(
+  page: Page,
+  path: ApiPath,
+  handleRoute: (route: Route) => Promise<void>
+): Promise<void> {
   await page.route(
     ({ origin, pathname }) =>
-      origin === getServerUrl('API') && (typeof path === 'string' ? pathname === path : path.test(pathname)),
+      origin === getServerUrl('API') &&
+      (typeof path === 'string' ? pathname === path : path.test(pathname)),
     handleRoute
   );
 }
@@ -31,12 +36,22 @@ export function failResponse(
 }
 
 /** Answers with `json`, which defaults to an empty list. */
-export function replaceResponse(page: Page, path: ApiPath, json: object = { items: [], nextCursor: null }): Promise<void> {
-  return interceptRequests(page, path, (route) => route.fulfill({ headers: CORS_HEADERS, json }));
+export function replaceResponse(
+  page: Page,
+  path: ApiPath,
+  json: object = { items: [], nextCursor: null }
+): Promise<void> {
+  return interceptRequests(page, path, (route) =>
+    route.fulfill({ headers: CORS_HEADERS, json })
+  );
 }
 
 /** Answers with a changed copy of the server's response. */
-export function transformResponse<Body>(page: Page, path: ApiPath, transform: (body: Body) => Body): Promise<void> {
+export function transformResponse<Body>(
+  page: Page,
+  path: ApiPath,
+  transform: (body: Body) => Body
+): Promise<void> {
   return interceptRequests(page, path, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: transform(await response.json()) });

@@ -17,15 +17,22 @@ export const FOSTORIA: Position = { lat: 41.157, lng: -83.417 };
 
 const MILES_PER_LATITUDE_DEGREE = 69.09;
 
-export function getPositionNorthOf({ lat, lng }: Position, distanceMi: number): Position {
+export function getPositionNorthOf(
+  { lat, lng }: Position,
+  distanceMi: number
+): Position {
   return { lat: lat + distanceMi / MILES_PER_LATITUDE_DEGREE, lng };
 }
 
 export async function getRailroadId(reportingMark: string): Promise<number> {
-  const { data } = await createApiClient().get<{ items: Schemas['Railroad'][] }>('/railroads', {
+  const { data } = await createApiClient().get<{
+    items: Schemas['Railroad'][];
+  }>('/railroads', {
     params: { q: reportingMark },
   });
-  const railroad = data.items.find((item) => item.reportingMark === reportingMark);
+  const railroad = data.items.find(
+    (item) => item.reportingMark === reportingMark
+  );
   if (!railroad) throw new Error(`No railroad has the mark ${reportingMark}`);
   return railroad.id;
 }
@@ -33,7 +40,11 @@ export async function getRailroadId(reportingMark: string): Promise<number> {
 /** @returns The photo's storage key. */
 export async function uploadPhoto({ api }: Account): Promise<string> {
   const body = new FormData();
-  body.append('file', await openAsBlob(PHOTO_PATH, { type: 'image/jpeg' }), 'train.jpg');
+  body.append(
+    'file',
+    await openAsBlob(PHOTO_PATH, { type: 'image/jpeg' }),
+    'train.jpg'
+  );
   const { data } = await api.post<{ storageKey: string }>('/photos', body);
   return data.storageKey;
 }
@@ -43,7 +54,10 @@ export async function uploadPhoto({ api }: Account): Promise<string> {
  *
  * @returns The sighting's ID.
  */
-export async function logSighting({ api }: Account, overrides: Partial<Schemas['NewSighting']> = {}): Promise<string> {
+export async function logSighting(
+  { api }: Account,
+  overrides: Partial<Schemas['NewSighting']> = {}
+): Promise<string> {
   const sighting: Schemas['NewSighting'] = {
     id: randomUUID(),
     railroadId: await getRailroadId('NS'),

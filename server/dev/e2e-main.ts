@@ -9,19 +9,26 @@ import { join, resolve } from 'node:path';
 import express from 'express';
 
 import { runCommand, waitForShutdownSignal } from '../src/cli/run-command.ts';
-import { createDatabaseIfAbsent, dropDatabase, getSiblingDatabaseUrl } from './database.ts';
+import {
+  createDatabaseIfAbsent,
+  dropDatabase,
+  getSiblingDatabaseUrl,
+} from './database.ts';
 import { prepareSeedTemplate } from './seed-template.ts';
 import { spawnDevServer } from './spawn-dev-server.ts';
 
 async function serveWebExport(directory: string): Promise<string> {
   const listener = express()
     .use(express.static(directory))
-    .use((_request, response) => response.sendFile('index.html', { root: directory }))
+    .use((_request, response) =>
+      response.sendFile('index.html', { root: directory })
+    )
     .listen(0, '127.0.0.1')
     .unref();
   await once(listener, 'listening');
   const address = listener.address();
-  if (typeof address !== 'object' || !address) throw new Error('The web server has no port');
+  if (typeof address !== 'object' || !address)
+    throw new Error('The web server has no port');
   return `http://127.0.0.1:${address.port}`;
 }
 
@@ -35,7 +42,9 @@ await runCommand(async () => {
     await cp(template.photoDirectory, photoDirectory, { recursive: true });
     const server = await spawnDevServer(databaseName, photoDirectory);
     const webUrl = await serveWebExport(resolve(process.argv[2] ?? '.'));
-    console.log(`api=${server.url} web=${webUrl} database=${getSiblingDatabaseUrl(databaseName)}`);
+    console.log(
+      `api=${server.url} web=${webUrl} database=${getSiblingDatabaseUrl(databaseName)}`
+    );
     await shutdownSignal;
     await server.stop();
   } finally {

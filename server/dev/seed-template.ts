@@ -18,9 +18,14 @@ export interface SeedTemplate {
 
 async function hashSeedInputs(): Promise<string> {
   const { SEED_TRACK_FILE, SEED_PHOTO_DIRECTORY } = process.env;
-  const hash = createHash('sha256').update(`${SEED_TRACK_FILE} ${SEED_PHOTO_DIRECTORY}`);
+  const hash = createHash('sha256').update(
+    `${SEED_TRACK_FILE} ${SEED_PHOTO_DIRECTORY}`
+  );
   for (const directory of INPUT_DIRECTORIES) {
-    const entries = await readdir(join(SERVER_DIRECTORY, directory), { recursive: true, withFileTypes: true });
+    const entries = await readdir(join(SERVER_DIRECTORY, directory), {
+      recursive: true,
+      withFileTypes: true,
+    });
     for (const entry of entries.filter((each) => each.isFile())) {
       hash.update(await readFile(join(entry.parentPath, entry.name)));
     }
@@ -30,7 +35,9 @@ async function hashSeedInputs(): Promise<string> {
 
 /** This checkout's seeded database, which is rebuilt when its inputs change. */
 export async function prepareSeedTemplate(): Promise<SeedTemplate> {
-  const checkoutHash = createHash('sha256').update(SERVER_DIRECTORY).digest('hex');
+  const checkoutHash = createHash('sha256')
+    .update(SERVER_DIRECTORY)
+    .digest('hex');
   const databaseName = `rollby_e2e_template_${checkoutHash.slice(0, 8)}`;
   const photoDirectory = join(TEMPLATE_DIRECTORY, 'photos');
   const stampPath = join(TEMPLATE_DIRECTORY, await hashSeedInputs());

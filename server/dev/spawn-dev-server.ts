@@ -15,7 +15,10 @@ export interface DevServerProcess {
 }
 
 /** Starts the dev entry on a free port, and resolves once it has seeded. */
-export function spawnDevServer(databaseName: string, photoDirectory: string): Promise<DevServerProcess> {
+export function spawnDevServer(
+  databaseName: string,
+  photoDirectory: string
+): Promise<DevServerProcess> {
   const child = spawn(process.execPath, [...process.execArgv, MAIN_PATH], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
@@ -34,7 +37,9 @@ export function spawnDevServer(databaseName: string, photoDirectory: string): Pr
   }
 
   return new Promise((resolve, reject) => {
-    void exit.then(() => reject(new OperatorError('The dev server exited during start-up')));
+    void exit.then(() =>
+      reject(new OperatorError('The dev server exited during start-up'))
+    );
     createInterface(child.stdout).on('line', (line) => {
       const port = READY_PATTERN.exec(line)?.[1];
       if (port) resolve({ url: `http://127.0.0.1:${port}`, stop });
