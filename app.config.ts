@@ -127,6 +127,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     experiments: { typedRoutes: false },
     extra: {
       apiUrl: getSetting('API_URL'),
+      supportEmail: getSetting('SUPPORT_EMAIL'),
       sentryDsn: getSetting('SENTRY_DSN'),
       googleWebClientId: getSetting('GOOGLE_WEB_CLIENT_ID'),
       googleIosClientId: getSetting('GOOGLE_IOS_CLIENT_ID'),

@@ -35,6 +35,7 @@ export default defineConfig({
   webServer: {
     name: 'server',
     cwd: 'server',
+    env: { FORCE_COLOR: '0' },
     command: 'node --import tsx dev/e2e-main.ts ../dev/dist',
     // Playwright stores each named group as an environment variable.
     wait: {

@@ -1,13 +1,13 @@
 import type { Browser, Locator, Page } from '@playwright/test';
 
 import type { Position } from '@/core/geography/position';
+import type { Session } from '@/core/session/session-context';
 
 import type { Account } from './accounts';
 import { getServerUrl } from './environment';
 import { SCREEN_SIZES, setScreenSize } from './screen-sizes';
 import { FOSTORIA, PHOTO_PATH } from './sightings';
 
-const SESSION_TOKEN_KEY = 'session-token';
 const PERMISSIONS = ['geolocation', 'camera', 'notifications'] as const;
 
 export interface DeviceOptions {
@@ -32,8 +32,10 @@ export async function createDevicePage(
   { account, position = FOSTORIA, deniedPermissions = [] }: DeviceOptions
 ): Promise<Page> {
   const localStorage = [{ name: 'dev.apiUrl', value: getServerUrl('API') }];
-  if (account)
-    localStorage.push({ name: SESSION_TOKEN_KEY, value: account.token });
+  if (account) {
+    const session: Session = { token: account.token, userId: account.id };
+    localStorage.push({ name: 'session', value: JSON.stringify(session) });
+  }
 
   const context = await browser.newContext({
     baseURL: getServerUrl('WEB'),

@@ -6,6 +6,7 @@ const buildSettingsSchema = z.object({
     .url()
     .transform((url) => url.replace(/\/+$/, ''))
     .optional(),
+  supportEmail: z.email().optional(),
   sentryDsn: z.string().optional(),
   googleWebClientId: z.string().optional(),
   googleIosClientId: z.string().optional(),

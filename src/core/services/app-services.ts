@@ -38,6 +38,8 @@ export interface ShareService {
 export interface AppServices {
   /** The server's address, without a trailing slash. */
   readonly apiUrl: string;
+  /** Where people who cannot sign in reach the team. */
+  readonly supportEmail?: string;
   readonly secureStorage: SecureStorage;
   readonly files: FileStorage;
   readonly network: NetworkService;
