@@ -1,0 +1,93 @@
+import { useCallback, useEffect, useEffectEvent } from 'react';
+
+import type { OperationId } from '@/core/api/types';
+import { type ApiCache, useApiCache } from '@/core/api/use-api-cache';
+import { useSession } from '@/core/session/session-context';
+import { defineStore } from '@/core/stores/define-store';
+import { useStoreApi } from '@/core/stores/use-store';
+
+import { mergeChange, mergeChanges, removesPhoto } from '../domain/changes';
+import { isPublished, type SightingChange } from '../domain/sighting';
+import { recordDeletions, tombstoneStore } from './deleted-sightings';
+
+export type SightingChangeListener = (
+  changes: readonly SightingChange[]
+) => void;
+
+/** What adding, editing or deleting an own sighting changes besides its pin. */
+export const OWN_SIGHTING_QUERIES: readonly OperationId[] = [
+  'listSightings',
+  'listGalleryPhotos',
+  'getProfile',
+  'getLocomotive',
+  'listBadges',
+];
+
+const changeBatchStore = defineStore<{
+  readonly changes: readonly SightingChange[];
+}>({ scope: 'account', initialState: { changes: [] } });
+
+function updateCache(
+  cache: ApiCache,
+  changes: readonly SightingChange[]
+): void {
+  cache.update('getSighting', (sighting) =>
+    changes.reduce(mergeChange, sighting)
+  );
+  cache.update('listSightings', (page) => ({
+    ...page,
+    items: mergeChanges(page.items, changes),
+  }));
+  cache.updateItems('listSightings', (items) => mergeChanges(items, changes));
+  cache.updateItems('listGalleryPhotos', (photos) =>
+    photos.filter(
+      (photo) => !changes.some((change) => removesPhoto(change, photo))
+    )
+  );
+}
+
+/**
+ * Returns the one function through which a change enters the app, whether it
+ * comes from the socket, the catch-up query or the response to a write.
+ */
+export function useApplySightingChanges(): SightingChangeListener {
+  const cache = useApiCache();
+  const tombstones = useStoreApi(tombstoneStore);
+  const changeBatch = useStoreApi(changeBatchStore);
+  const { accountId } = useSession();
+
+  return useCallback(
+    (receivedChanges) => {
+      const { deletedIds } = tombstones.getState();
+      const changes = receivedChanges.filter(
+        (change) => !isPublished(change) || !deletedIds.includes(change.id)
+      );
+      if (changes.length === 0) return;
+
+      const newDeletedIds = changes
+        .filter((change) => change.status === 'deleted')
+        .map((change) => change.id);
+      if (newDeletedIds.length > 0) {
+        void recordDeletions(tombstones, newDeletedIds);
+      }
+      updateCache(cache, changes);
+      if (
+        changes.filter(isPublished).some(({ userId }) => userId === accountId)
+      ) {
+        void cache.invalidate(OWN_SIGHTING_QUERIES);
+      }
+      changeBatch.setState({ changes });
+    },
+    [cache, tombstones, changeBatch, accountId]
+  );
+}
+
+/** Calls `listener` with each batch of changes. A change can arrive twice. */
+export function useSightingChanges(listener: SightingChangeListener): void {
+  const changeBatch = useStoreApi(changeBatchStore);
+  const handleChanges = useEffectEvent(listener);
+  useEffect(
+    () => changeBatch.subscribe(({ changes }) => handleChanges(changes)),
+    [changeBatch]
+  );
+}

@@ -1,0 +1,61 @@
+import { useIsRestoring, useQuery } from '@tanstack/react-query';
+
+import { useApi } from '@/core/api/api-provider';
+import { createQueryKey } from '@/core/api/query-keys';
+import type { OperationId } from '@/core/api/types';
+import { useApiCache } from '@/core/api/use-api-cache';
+import { useServerEvent } from '@/core/realtime/use-realtime';
+import { useSession } from '@/core/session/session-context';
+import { defineStore } from '@/core/stores/define-store';
+import { useStoreApi } from '@/core/stores/use-store';
+
+import { useApplySightingChanges } from './sighting-changes';
+
+const CATCH_UP_INTERVAL_MS = 60_000;
+const MAX_CHANGE_COUNT = 200;
+
+/** Every query whose result depends on which sightings the viewer may see. */
+export const SIGHTING_QUERIES: readonly OperationId[] = [
+  'listPins',
+  'listSightings',
+  'getSighting',
+  'listGalleryPhotos',
+];
+
+/** `since` is a server time, so the phone's clock does not matter. */
+const catchUpStore = defineStore<{ readonly since?: string }>({
+  scope: 'account',
+  initialState: {},
+  persistence: { name: 'sighting-catch-up', version: 1 },
+});
+
+/** Fetches missed changes on reconnect, on foreground and once a minute. */
+export function useCatchUp(): void {
+  const api = useApi();
+  const cache = useApiCache();
+  const store = useStoreApi(catchUpStore);
+  const applyChanges = useApplySightingChanges();
+  const isRestoringCache = useIsRestoring();
+  const { accountId } = useSession();
+
+  const { refetch } = useQuery({
+    queryKey: createQueryKey('listSightingChanges', accountId, 'single'),
+    async queryFn({ signal }) {
+      await store.hydration;
+      const query = { since: store.getState().since, limit: MAX_CHANGE_COUNT };
+      const page = await api.call('listSightingChanges', { query }, { signal });
+      // After a long gap, reloading costs less than paging through the changes.
+      if (page.nextCursor) void cache.invalidate(SIGHTING_QUERIES);
+      else applyChanges(page.items);
+      await store.save(() => ({ since: page.nextSince }));
+      return page.nextSince;
+    },
+    staleTime: 0,
+    refetchInterval: CATCH_UP_INTERVAL_MS,
+    meta: { isTransient: true },
+  });
+
+  useServerEvent('connect', () => {
+    if (!isRestoringCache) void refetch();
+  });
+}

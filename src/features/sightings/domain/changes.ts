@@ -1,0 +1,33 @@
+import { isPublished, type Sighting, type SightingChange } from './sighting';
+
+/** Keeps the newer version, because responses and events arrive in any order. */
+export function mergeChange(
+  sighting: Sighting,
+  change: SightingChange
+): Sighting {
+  if (change.id !== sighting.id) return sighting;
+  if (!isPublished(change)) return { ...sighting, status: change.status };
+  return change.updatedAt >= sighting.updatedAt ? change : sighting;
+}
+
+/** Replaces and removes items by id. It adds none. */
+export function mergeChanges(
+  sightings: readonly Sighting[],
+  changes: readonly SightingChange[]
+): Sighting[] {
+  return sightings
+    .map((sighting) => changes.reduce(mergeChange, sighting))
+    .filter(isPublished);
+}
+
+/** True when `change` removes the photo, or the whole of its sighting. */
+export function removesPhoto(
+  change: SightingChange,
+  photo: { readonly sightingId: string; readonly storageKey: string }
+): boolean {
+  if (change.id !== photo.sightingId) return false;
+  return (
+    !isPublished(change) ||
+    change.photos.every(({ storageKey }) => storageKey !== photo.storageKey)
+  );
+}

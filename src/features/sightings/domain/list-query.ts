@@ -1,0 +1,32 @@
+import type { Input } from '@/core/api/types';
+
+import type { Sighting } from './sighting';
+
+export type SightingListQuery = Pick<
+  NonNullable<Input<'listSightings'>['query']>,
+  | 'ids'
+  | 'userId'
+  | 'trainSymbolId'
+  | 'locomotiveRailroadId'
+  | 'locomotiveNumber'
+  | 'limit'
+>;
+
+export function matchesListQuery(
+  sighting: Sighting,
+  query: SightingListQuery
+): boolean {
+  const { ids, userId, trainSymbolId, locomotiveNumber, locomotiveRailroadId } =
+    query;
+  const hasLocomotive = sighting.locomotives.some(
+    ({ number, railroadId }) =>
+      number === locomotiveNumber?.toUpperCase() &&
+      (!locomotiveRailroadId || railroadId === locomotiveRailroadId)
+  );
+  return (
+    (!ids || ids.includes(sighting.id)) &&
+    (!userId || userId === sighting.userId) &&
+    (!trainSymbolId || trainSymbolId === sighting.trainSymbolId) &&
+    (!locomotiveNumber || hasLocomotive)
+  );
+}

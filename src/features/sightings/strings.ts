@@ -1,0 +1,73 @@
+import type { Schemas } from '@/core/api/types';
+import { formatCount, formatNumber } from '@/core/format/text';
+
+export const strings = {
+  directions: {
+    N: 'Northbound',
+    NE: 'Northeastbound',
+    E: 'Eastbound',
+    SE: 'Southeastbound',
+    S: 'Southbound',
+    SW: 'Southwestbound',
+    W: 'Westbound',
+    NW: 'Northwestbound',
+    unknown: null,
+  } satisfies Record<Schemas['Direction'], string | null>,
+  sources: { trackside: 'Trackside', railcam: 'Railcam' },
+  sighting: 'Sighting',
+  train: 'train',
+  unknownLocality: 'Pinned location',
+  followersOnly: 'Followers only',
+  unitCount: (count: number): string => formatCount(count, 'unit'),
+  showOnMap: 'Show on the map',
+  detail: {
+    distanceFromHome: (distanceMi: number): string =>
+      distanceMi < 1
+        ? 'Under 1 mi from home'
+        : `${formatNumber(Math.round(distanceMi))} mi from home`,
+    leader: 'Leader',
+    dpu: 'DPU',
+    notInRoster: 'Not in the roster yet',
+    symbol: (symbol: string): string => `Train ${symbol}`,
+    symbolHint: 'Route and recent sightings',
+    railroad: 'Railroad',
+    sightingCount: (count: number): string => formatCount(count, 'sighting'),
+    openProfile: (handle: string): string => `Open @${handle}’s profile`,
+  },
+  actions: {
+    share: 'Share',
+    shareText: (title: string, details: string, url: string): string =>
+      `${title}\n${details}\nSee it on Rollby: ${url}`,
+    shareFailed: 'Sharing didn’t open. Try again.',
+    more: 'More options',
+    edit: 'Edit sighting',
+    delete: 'Delete sighting',
+    report: 'Report sighting',
+    deleteConfirmation: {
+      title: 'Delete this sighting?',
+      message:
+        'Its pin and photos are removed for everyone. This can’t be undone.',
+      confirmLabel: 'Delete',
+    },
+    deleted: 'Sighting deleted',
+  },
+  unavailable: {
+    missing: {
+      title: 'This sighting isn’t available',
+      message: 'It was deleted, or only its author’s followers can see it.',
+    },
+    hidden: {
+      title: 'This sighting is hidden',
+      message: 'The Rollby team hid it for breaking the community rules.',
+    },
+    openMap: 'Go to the map',
+  },
+  photos: {
+    label: (position: number, count: number): string =>
+      `Photo ${position} of ${count}`,
+    position: (position: number, count: number): string =>
+      `${position} of ${count}`,
+    previous: 'Previous photo',
+    next: 'Next photo',
+  },
+} as const;

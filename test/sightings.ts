@@ -1,0 +1,55 @@
+import type { Schemas } from '@/core/api/types';
+
+import { RAILROADS } from './railroads';
+
+export function createSightingLocomotive(
+  values: Partial<Schemas['SightingLocomotive']> = {}
+): Schemas['SightingLocomotive'] {
+  return {
+    railroadId: RAILROADS.NS.id,
+    reportingMark: 'NS',
+    number: '8099',
+    isDpu: false,
+    model: null,
+    scheme: null,
+    isHeritage: false,
+    ...values,
+  };
+}
+
+/** NS 8099, eastbound at Fostoria just now, by `iron_triangle`. */
+export function createSighting(
+  values: Partial<Schemas['Sighting']> = {}
+): Schemas['Sighting'] {
+  const now = new Date().toISOString();
+  const {
+    locomotives = [createSightingLocomotive()],
+    userId = '00000000-0000-4000-8000-000000000002',
+  } = values;
+  return {
+    id: '00000000-0000-4000-9000-000000000001',
+    userId,
+    author: { id: userId, handle: 'iron_triangle', avatarUrl: null },
+    railroadId: RAILROADS.NS.id,
+    locoNumbers: locomotives.map((locomotive) => locomotive.number),
+    locomotives,
+    symbol: null,
+    trainSymbolId: null,
+    direction: 'E',
+    source: 'trackside',
+    railcamName: null,
+    lat: 41.153,
+    lng: -83.409,
+    locality: 'Fostoria, OH',
+    subdivision: null,
+    timeZone: 'America/New_York',
+    observedAt: now,
+    note: null,
+    visibility: 'public',
+    status: 'published',
+    photos: [],
+    createdAt: now,
+    updatedAt: now,
+    ...values,
+  };
+}
