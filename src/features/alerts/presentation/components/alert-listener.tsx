@@ -1,5 +1,31 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
+import { useApiCache } from '@/core/api/use-api-cache';
+import { useServerEvent } from '@/core/realtime/use-realtime';
+import { useServices } from '@/core/services/services-context';
+
+import { useDeviceSync } from '../../data/use-device-sync';
+import { usePushPermission } from '../../data/use-push-permission';
+import { openAlertPath } from '../open-alert-path';
+
+/** Shows each alert as a notification, and opens its screen on a tap. */
 export function AlertListener(): ReactNode {
+  const { push, reportError } = useServices();
+  const cache = useApiCache();
+  const isBlocked = usePushPermission().status === 'denied';
+  useDeviceSync();
+
+  function reloadAlerts(): void {
+    void cache.invalidate(['countUnreadAlerts', 'listAlerts', 'listWatches']);
+  }
+
+  useServerEvent('connect', reloadAlerts);
+  useServerEvent('alert:new', (payload) => {
+    reloadAlerts();
+    if (!isBlocked) push.showNotification(payload).catch(reportError);
+  });
+
+  useEffect(() => push.subscribeToTaps(openAlertPath), [push]);
+
   return null;
 }

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+
+import { useApiQuery } from '@/core/api/use-api-query';
+import { CountBadge } from '@/core/components/count-badge';
+import { FloatingSurface } from '@/core/components/floating-surface';
+import { Icon } from '@/core/components/icon';
+import { Touchable } from '@/core/components/touchable';
+import { SIZES } from '@/core/theme/tokens';
+import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
+
+import { useMember } from '../../data/use-member';
+import { strings } from '../../strings';
+
+export function AlertBellButton(): ReactNode {
+  const enabled = useMember() !== undefined;
+  const { data } = useApiQuery('countUnreadAlerts', {}, { enabled });
+  const unreadCount = data?.unreadCount ?? 0;
+  const openAlerts = useRequireSignIn(() => router.navigate('/alerts'));
+  return (
+    <Touchable aria-label={strings.bellLabel(unreadCount)} onPress={openAlerts}>
+      <FloatingSurface
+        radius="card"
+        style={{
+          width: SIZES.control,
+          height: SIZES.control,
+          alignItems: 'center',
+          justifyContent: 'center',
+        }}
+      >
+        <Icon icon={Bell} />
+      </FloatingSurface>
+      <CountBadge count={unreadCount} isOverlaid />
+    </Touchable>
+  );
+}

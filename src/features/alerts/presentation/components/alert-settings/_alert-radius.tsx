@@ -1,0 +1,59 @@
+import Slider from '@react-native-community/slider';
+import Radar from 'lucide-react-native/icons/radar';
+import { type ReactNode, useState } from 'react';
+
+import { LIMITS } from '@/core/api/generated/limits';
+import { Column } from '@/core/components/layout';
+import { ListRow } from '@/core/components/list-row';
+import { useIsOnline } from '@/core/connectivity/connectivity-store';
+import { useTheme } from '@/core/theme/theme';
+import { SIZES, SPACING } from '@/core/theme/tokens';
+import type { CurrentUser } from '@/features/auth/data/use-current-user';
+
+import { strings } from '../../../strings';
+import { useAlertSettings } from '../../hooks/use-alert-settings';
+
+const RADIUS_STEP_MI = 5;
+
+export function AlertRadius({
+  user,
+}: {
+  readonly user: CurrentUser;
+}): ReactNode {
+  const { colors } = useTheme();
+  const { settings, saveSettings } = useAlertSettings(user);
+  const isOnline = useIsOnline();
+  const [draggedRadiusMi, setDraggedRadiusMi] = useState<number | null>(null);
+  const radiusText = strings.settings.miles(
+    draggedRadiusMi ?? settings.alertRadiusMi
+  );
+  return (
+    <Column>
+      <ListRow
+        icon={Radar}
+        tone="blue"
+        title={strings.settings.radius}
+        value={radiusText}
+      />
+      <Slider
+        aria-label={strings.settings.radius}
+        aria-valuetext={radiusText}
+        minimumValue={LIMITS.accounts.minAlertRadiusMi}
+        maximumValue={LIMITS.accounts.maxAlertRadiusMi}
+        step={RADIUS_STEP_MI}
+        value={settings.alertRadiusMi}
+        disabled={!isOnline}
+        tapToSeek
+        onValueChange={setDraggedRadiusMi}
+        onSlidingComplete={(alertRadiusMi) => {
+          setDraggedRadiusMi(null);
+          saveSettings({ alertRadiusMi });
+        }}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.trackOther}
+        thumbTintColor={colors.primary}
+        style={{ height: SIZES.touchTarget, marginTop: -SPACING.sm }}
+      />
+    </Column>
+  );
+}

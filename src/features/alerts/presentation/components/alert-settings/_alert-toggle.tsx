@@ -1,0 +1,52 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+
+import { LIMITS } from '@/core/api/generated/limits';
+import { Toggle } from '@/core/components/form/toggle';
+import { ListRow } from '@/core/components/list-row';
+import { useIsOnline } from '@/core/connectivity/connectivity-store';
+import type { CurrentUser } from '@/features/auth/data/use-current-user';
+
+import { usePushPermission } from '../../../data/use-push-permission';
+import { strings } from '../../../strings';
+import { useAlertSettings } from '../../hooks/use-alert-settings';
+
+interface AlertToggleProps {
+  readonly user: CurrentUser;
+  readonly hasHome: boolean;
+}
+
+export function AlertToggle({ user, hasHome }: AlertToggleProps): ReactNode {
+  const { nearbyAlerts, nearbyDetail, blocked } = strings.settings;
+  const { settings, saveSettings } = useAlertSettings(user);
+  const permission = usePushPermission();
+  const isOnline = useIsOnline();
+  const isBlocked = permission.status === 'denied';
+  const isOn = settings.alertsOn && hasHome;
+  const canChange = isOn || (hasHome && !isBlocked);
+
+  async function setAlertsOn(alertsOn: boolean): Promise<void> {
+    if (alertsOn && (await permission.request()) !== 'granted') return;
+    saveSettings({ alertsOn });
+  }
+
+  return (
+    <ListRow
+      icon={isBlocked ? BellOff : Bell}
+      tone={isBlocked ? 'neutral' : 'primary'}
+      title={nearbyAlerts}
+      subtitle={
+        isBlocked ? blocked : nearbyDetail(LIMITS.alerts.maxNearbyAlertsPerHour)
+      }
+      trailing={
+        <Toggle
+          accessibilityLabel={nearbyAlerts}
+          value={isOn}
+          isDisabled={!isOnline || !canChange}
+          onChange={(alertsOn) => void setAlertsOn(alertsOn)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { formatCount, formatNumber } from '@/core/format/text';
+
+export const strings = {
+  title: 'Alerts',
+  bellLabel: (unreadCount: number): string =>
+    unreadCount === 0 ? 'Alerts' : `Alerts, ${unreadCount} unread`,
+  watchlist: 'Watchlist',
+  alertSettings: 'Alert settings',
+  unread: 'New',
+  kinds: {
+    nearby: 'Nearby',
+    watchlist: 'Watchlist',
+    summary: 'Nearby',
+    giveaway: 'Giveaway',
+  },
+  distanceFromHome: (distanceMi: number): string =>
+    distanceMi < 1
+      ? 'Under 1 mi from home'
+      : `${formatNumber(Math.round(distanceMi))} mi from home`,
+  summaryTitle: (count: number): string =>
+    `${formatCount(count, 'more sighting')} nearby`,
+  summaryMessage: 'Open the map to see what came through.',
+  giveawayTitle: 'You won the giveaway!',
+  empty: {
+    on: {
+      title: 'All quiet on the line',
+      message:
+        'Trains near your home and units on your watchlist show up here.',
+      action: 'Find a unit to watch',
+    },
+    off: {
+      title: 'No alerts yet',
+      message:
+        'Turn on nearby alerts to hear when a train is logged near your home.',
+      action: 'Set up alerts',
+    },
+  },
+  permission: {
+    denied: 'Notifications are blocked for Rollby on this phone.',
+    undetermined: 'Rollby can’t notify you on this phone yet.',
+    allow: 'Allow',
+  },
+  settings: {
+    nearbyAlerts: 'Nearby alerts',
+    nearbyDetail: (maxCount: number): string => `Up to ${maxCount} an hour`,
+    blocked: 'Blocked',
+    noHome: 'Set a home location to get nearby alerts.',
+    setHome: 'Set home',
+    radius: 'Radius from home',
+    miles: (radiusMi: number): string => `${radiusMi} mi`,
+    quietHours: 'Quiet hours',
+    quietDetail: 'No nearby or watchlist alerts',
+    quietStart: 'From',
+    quietEnd: 'Until',
+    quietStartLabel: 'Quiet hours start',
+    quietEndLabel: 'Quiet hours end',
+    delivery:
+      'Notifications arrive only while Rollby is open. Alerts you miss wait under the bell on the map.',
+  },
+} as const;

@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { sum } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
+
+import type { Schemas } from '@/core/api/types';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { useCurrentUser } from '@/features/auth/data/use-current-user';
+
+/** Reloads whenever the screen regains focus, such as on leaving a queue. */
+export function useModerationCounts(): UseQueryResult<
+  Schemas['ModerationCounts']
+> {
+  const isModerator = useCurrentUser().data?.role === 'moderator';
+  const isFocused = useIsFocused();
+  return useApiQuery(
+    'getModerationCounts',
+    {},
+    { enabled: isModerator && isFocused, staleTime: 0 }
+  );
+}
+
+/** How many items await a moderator. 0 for every other user. */
+export function useModerationTotal(): number {
+  return sum(Object.values(useModerationCounts().data ?? {}));
+}

@@ -1,0 +1,32 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { ApiError } from '@/core/api/api-error';
+import { useApi } from '@/core/api/api-provider';
+import type { Input } from '@/core/api/types';
+import { useApiCache } from '@/core/api/use-api-cache';
+
+export type WatchedUnit = Input<'watchLocomotive'>['path'];
+
+interface WatchChange {
+  readonly unit: WatchedUnit;
+  readonly isWatched: boolean;
+}
+
+/** Stays pending until the watchlist is reloaded, so `variables` can stand in. */
+export function useWatchMutation(): UseMutationResult<
+  undefined,
+  ApiError,
+  WatchChange
+> {
+  const api = useApi();
+  const cache = useApiCache();
+  return useMutation({
+    // One scope sends the changes in the order of the taps.
+    scope: { id: 'watch' },
+    mutationFn: ({ unit, isWatched }) =>
+      api.call(isWatched ? 'watchLocomotive' : 'unwatchLocomotive', {
+        path: unit,
+      }),
+    onSuccess: () => cache.invalidate(['listWatches']),
+  });
+}

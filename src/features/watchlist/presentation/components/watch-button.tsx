@@ -1,0 +1,63 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactNode } from 'react';
+
+import { useApiQuery } from '@/core/api/use-api-query';
+import { Button } from '@/core/components/button';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { useMember } from '@/features/alerts/data/use-member';
+import { usePushPermission } from '@/features/alerts/data/use-push-permission';
+import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
+import { useRailroad } from '@/features/railroads/data/use-railroads';
+import { formatLocomotive } from '@/features/railroads/domain/railroad';
+
+import {
+  useWatchMutation,
+  type WatchedUnit,
+} from '../../data/use-watch-mutation';
+import { strings } from '../../strings';
+
+export function WatchButton({ railroadId, number }: WatchedUnit): ReactNode {
+  const { showToast, showApiError } = useOverlays();
+  const permission = usePushPermission();
+  const unitName = formatLocomotive(useRailroad(railroadId), number);
+  const enabled = useMember() !== undefined;
+  const watches = useApiQuery('listWatches', {}, { enabled }).data?.items ?? [];
+  const { mutate, isPending, variables } = useWatchMutation();
+  const isWatched = isPending
+    ? variables.isWatched
+    : watches.some(
+        (watch) => watch.railroadId === railroadId && watch.number === number
+      );
+
+  function confirmWatch(): void {
+    showToast(strings.watchedToast(unitName));
+    if (permission.status === 'undetermined') void permission.request();
+  }
+
+  const setWatched = useRequireSignIn((shouldWatch: boolean) =>
+    mutate(
+      { unit: { railroadId, number }, isWatched: shouldWatch },
+      {
+        onSuccess: shouldWatch ? confirmWatch : undefined,
+        onError: (error) => showApiError(error, strings.errors),
+      }
+    )
+  );
+
+  return (
+    <Button
+      label={isWatched ? strings.watching : strings.watch}
+      accessibilityLabel={
+        isWatched
+          ? strings.unwatchLabel(unitName)
+          : strings.watchLabel(unitName)
+      }
+      icon={isWatched ? BellRing : Bell}
+      variant={isWatched ? 'primary' : 'tinted'}
+      isCompact
+      requiresNetwork
+      onPress={() => setWatched(!isWatched)}
+    />
+  );
+}
