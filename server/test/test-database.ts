@@ -20,12 +20,12 @@ export function useTestDatabase() {
   return getSiblingDatabaseUrl(name);
 }
 
-/** Leaves only the railroads of {@link RAILROADS}. */
+/** Leaves only the migrated badges and the railroads of {@link RAILROADS}. */
 export async function resetDatabase(database: Database) {
   // For tables this small, DELETE is many times faster than TRUNCATE. One
   // statement deletes from all of them, so foreign keys need no order.
   const { rows } = await database.execute<{ name: string }>(
-    sql`select tablename as name from pg_tables where schemaname = 'public'`
+    sql`select tablename as name from pg_tables where schemaname = 'public' and tablename <> 'badges'`
   );
   const deletions = rows.map(
     ({ name }) =>

@@ -1,4 +1,11 @@
-import { pgEnum, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import {
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant } from '../columns.ts';
 import { users } from './users.ts';
@@ -11,6 +18,16 @@ export const badgeCodeEnum = pgEnum('badge_code', [
 ]);
 
 export type BadgeCode = (typeof badgeCodeEnum.enumValues)[number];
+
+/** A migration inserts one row for each code. */
+export const badges = pgTable('badges', {
+  id: integer().primaryKey().generatedByDefaultAsIdentity(),
+  code: badgeCodeEnum().notNull().unique(),
+  name: text().notNull(),
+  criteria: text().notNull(),
+  /** The progress count that earns the badge. */
+  threshold: integer().notNull(),
+});
 
 export const userBadges = pgTable(
   'user_badges',
