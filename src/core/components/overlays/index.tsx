@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { UiKitProvider } from '../../theme/ui-kit-provider';
 import { ActionMenu } from './_action-menu';
@@ -11,14 +12,16 @@ import { Toast } from './_toast';
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <KeyboardProvider>
-        <UiKitProvider>
-          {children}
-          <ActionMenu />
-          <ConfirmationDialog />
-          <Toast />
-        </UiKitProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <UiKitProvider>
+            {children}
+            <ActionMenu />
+            <ConfirmationDialog />
+            <Toast />
+          </UiKitProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
