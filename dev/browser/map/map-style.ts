@@ -3,6 +3,7 @@ import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
 import type { MapPolyline } from '@/core/services/map-view';
 import type { Colors } from '@/core/theme/colors';
+import { FONTS } from '@/core/theme/tokens';
 
 const POLYLINE_SOURCE_ID = 'polylines';
 
@@ -60,8 +61,8 @@ function createLayers(colors: Colors): LayerSpecification[] {
       filter: ['>=', ['zoom'], ['get', 'minZoom']],
       layout: {
         'text-field': ['get', 'name'],
-        'text-font': ['sans-serif'],
-        'text-size': ['step', ['get', 'population'], 11, 100_000, 12.5],
+        'text-font': [FONTS.regular, 'sans-serif'],
+        'text-size': ['step', ['get', 'population'], 11, 100_000, 12],
         'text-padding': 16,
         'symbol-sort-key': ['-', ['get', 'population']],
       },
