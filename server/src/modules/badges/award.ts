@@ -1,13 +1,9 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
-import {
-  type BadgeCode,
-  badgeCodeEnum,
-  userBadges,
-} from '../../db/schema/badges.ts';
+import { type BadgeCode, badges, userBadges } from '../../db/schema/badges.ts';
 import { users } from '../../db/schema/users.ts';
-import { BADGE_THRESHOLDS, getBadgeProgress } from './progress.ts';
+import { getBadgeProgress } from './progress.ts';
 
 /**
  * Awards each badge whose threshold the user has reached. Call it in the
@@ -28,14 +24,15 @@ export async function awardBadges(
     .for('no key update');
 
   const progress = await getBadgeProgress(transaction, userId);
-  const reachedCodes = badgeCodeEnum.enumValues.filter(
-    (code) => progress[code] >= BADGE_THRESHOLDS[code]
+  const allBadges = await transaction.select().from(badges).orderBy(badges.id);
+  const reachedBadges = allBadges.filter(
+    ({ code, threshold }) => progress[code] >= threshold
   );
-  if (reachedCodes.length === 0) return [];
+  if (reachedBadges.length === 0) return [];
 
   const insertedRows = await transaction
     .insert(userBadges)
-    .values(reachedCodes.map((code) => ({ userId, code, earnedAt: now })))
+    .values(reachedBadges.map(({ code }) => ({ userId, code, earnedAt: now })))
     .onConflictDoNothing()
     .returning({ code: userBadges.code });
   return insertedRows.map((row) => row.code);

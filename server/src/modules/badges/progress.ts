@@ -6,21 +6,11 @@ import type { BadgeCode } from '../../db/schema/badges.ts';
 import { proposals } from '../../db/schema/proposals.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 
-export type BadgeCounts = Readonly<Record<BadgeCode, number>>;
-
-/** The count of {@link getBadgeProgress} that earns each badge. */
-export const BADGE_THRESHOLDS: BadgeCounts = {
-  first_sighting: 1,
-  century: 100,
-  ten_railroads: 10,
-  editor: 5,
-};
-
 /** Includes followers-only sightings, so only `userId` may see the result. */
 export async function getBadgeProgress(
   database: Database,
   userId: string
-): Promise<BadgeCounts> {
+): Promise<Record<BadgeCode, number>> {
   const { sightingCount, railroadCount } = getOnlyRow(
     await database
       .select({

@@ -10,6 +10,8 @@ export const badgeCodeSchema = z
 export const badgeSchema = z
   .object({
     code: badgeCodeSchema,
+    name: z.string(),
+    criteria: z.string(),
     threshold: z.int(),
     /** From 0 to `threshold`. */
     progress: z.int(),

@@ -1,4 +1,4 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { photos } from '../../db/schema/photos.ts';
@@ -11,7 +11,7 @@ import {
 } from '../../http/nested-pagination.ts';
 import type { Page } from '../../http/pagination.ts';
 import { isFollowing } from '../follows/user-visibility.ts';
-import { matchesRailroadFilter } from '../railroads/service.ts';
+import { matchesSightingRailroads } from '../sightings/railroad-filter.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { GalleryPhoto, GalleryQuery } from './schemas.ts';
 
@@ -23,32 +23,15 @@ const CURSOR_COLUMNS = {
   position: photos.order,
 };
 
-/**
- * Resolves subsidiaries in a query of its own: only with literal ids can the
- * planner tell a common railroad from a rare one and choose the right index.
- */
-async function createRailroadCondition(
-  database: Database,
-  railroadIds: readonly number[] | undefined
-): Promise<SQL | undefined> {
-  const filter = matchesRailroadFilter(railroads.id, railroadIds);
-  if (!filter) return undefined;
-  const rows = await database
-    .select({ id: railroads.id })
-    .from(railroads)
-    .where(filter);
-  return inArray(
-    sightings.railroadId,
-    rows.map((row) => row.id)
-  );
-}
-
 export async function listGalleryPhotos(
   database: Database,
   viewerId: string | null,
   { railroadId, followingOnly, cursor, limit }: GalleryQuery
 ): Promise<Page<GalleryPhoto>> {
-  const railroadCondition = await createRailroadCondition(database, railroadId);
+  const railroadCondition = await matchesSightingRailroads(
+    database,
+    railroadId
+  );
   const rows = await database
     .select({
       storageKey: photos.storageKey,

@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
-import { userBadges } from '../../db/schema/badges.ts';
+import { badges, userBadges } from '../../db/schema/badges.ts';
 import { follows } from '../../db/schema/follows.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
@@ -48,10 +48,15 @@ export async function getProfile(
     .where(and(eq(users.id, userId), isProfileVisible(viewerId)));
   if (!profile) throw createUserNotFoundError(userId);
 
-  const badges = await database
-    .select()
+  const earnedBadges = await database
+    .select({
+      code: badges.code,
+      name: badges.name,
+      earnedAt: userBadges.earnedAt,
+    })
     .from(userBadges)
+    .innerJoin(badges, eq(badges.code, userBadges.code))
     .where(eq(userBadges.userId, userId))
-    .orderBy(userBadges.code);
-  return { ...profile, badges };
+    .orderBy(badges.id);
+  return { ...profile, badges: earnedBadges };
 }

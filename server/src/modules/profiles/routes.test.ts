@@ -78,7 +78,11 @@ describe('GET /users/{id}', () => {
     await awardBadges(server.database, user.id, server.clock.now());
 
     expect((await getProfile(user)).badges).toEqual([
-      { code: 'first_sighting', earnedAt: '2027-01-10T18:00:00.000Z' },
+      {
+        code: 'first_sighting',
+        name: 'First Sighting',
+        earnedAt: '2027-01-10T18:00:00.000Z',
+      },
     ]);
   });
 

@@ -16,7 +16,11 @@ export const profileSchema = z
     followerCount: z.int(),
     followingCount: z.int(),
     badges: z.array(
-      z.object({ code: badgeCodeSchema, earnedAt: timestampSchema })
+      z.object({
+        code: badgeCodeSchema,
+        name: z.string(),
+        earnedAt: timestampSchema,
+      })
     ),
   })
   .meta({ id: 'Profile' });

@@ -1646,6 +1646,7 @@ export interface components {
             followingCount: number;
             badges: {
                 code: components["schemas"]["BadgeCode"];
+                name: string;
                 /** Format: date-time */
                 earnedAt: string;
             }[];
@@ -1696,6 +1697,8 @@ export interface components {
         };
         Badge: {
             code: components["schemas"]["BadgeCode"];
+            name: string;
+            criteria: string;
             threshold: number;
             progress: number;
             earnedAt: string | null;
