@@ -101,3 +101,12 @@ export const DEFAULT_RAILROAD_COLOR = '#55626D';
 
 /** Stands in for a black livery. */
 export const BLACK_LIVERY_COLOR = '#363D42';
+
+/** The gradients of earned badges, and the highlight around each. */
+export const MEDAL_COLORS = {
+  green: ['#22B873', '#0B7A4B'],
+  gold: ['#F0AC2F', '#C77700'],
+  blue: ['#4C9AFF', '#0B55BA'],
+  violet: ['#9B7CFF', '#5B38D6'],
+  rim: 'rgba(255, 255, 255, 0.3)',
+} as const;
