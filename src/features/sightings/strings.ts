@@ -27,12 +27,12 @@ export const strings = {
         : `${formatNumber(Math.round(distanceMi))} mi from home`,
     leader: 'Leader',
     dpu: 'DPU',
+    trailing: 'Trailing',
     notInRoster: 'Not in the roster yet',
     symbol: (symbol: string): string => `Train ${symbol}`,
     symbolHint: 'Route and recent sightings',
     railroad: 'Railroad',
     sightingCount: (count: number): string => formatCount(count, 'sighting'),
-    openProfile: (handle: string): string => `Open @${handle}’s profile`,
   },
   actions: {
     share: 'Share',

@@ -14,8 +14,7 @@ import { useApplySightingChanges } from './sighting-changes';
 const CATCH_UP_INTERVAL_MS = 60_000;
 const MAX_CHANGE_COUNT = 200;
 
-/** Every query whose result depends on which sightings the viewer may see. */
-export const SIGHTING_QUERIES: readonly OperationId[] = [
+const SIGHTING_QUERIES: readonly OperationId[] = [
   'listPins',
   'listSightings',
   'getSighting',

@@ -7,6 +7,18 @@ export type SightingChange = Schemas['SightingChange'];
 
 export type Direction = Schemas['Direction'];
 
+/** What a row needs, which a sighting in the outbox has too. */
+export interface SightingSummary
+  extends
+    Pick<Sighting, 'id' | 'direction' | 'source' | 'observedAt'>,
+    Partial<Pick<Sighting, 'symbol' | 'locality' | 'visibility' | 'photos'>> {
+  readonly locomotives: readonly {
+    readonly railroadId: number | null;
+    readonly number: string;
+    readonly isHeritage?: boolean;
+  }[];
+}
+
 export function isPublished(
   change: SightingChange
 ): change is Sighting & { status: 'published' } {

@@ -1,8 +1,11 @@
+import { tz } from '@date-fns/tz';
+import { isSameDay, isSameYear } from 'date-fns';
 import { compact } from 'es-toolkit';
 
+import { joinDetails } from '@/core/format/text';
 import { formatTimeAgo } from '@/core/format/time';
 
-import type { Direction, Sighting } from '../domain/sighting';
+import type { Direction, Sighting, SightingSummary } from '../domain/sighting';
 import { strings } from '../strings';
 
 /** "Eastbound". Null for an unknown direction. */
@@ -21,6 +24,36 @@ export function formatSightingTitle(
   return compact([!repeatsMark && reportingMark, ...words]).join(' ');
 }
 
+/** "Railcam · Eastbound · 21M · 3 units". */
+export function formatSightingCaption(sighting: SightingSummary): string {
+  const unitCount = sighting.locomotives.length;
+  const details = joinDetails([
+    sighting.source === 'railcam' && strings.sources.railcam,
+    formatDirection(sighting.direction),
+    sighting.symbol,
+    unitCount > 1 && strings.unitCount(unitCount),
+  ]);
+  return details || strings.sources.trackside;
+}
+
+/** "9:37 AM EST" in the train's zone, with the date if that is not today there. */
+export function formatObservedTime(
+  { observedAt, timeZone }: Pick<Sighting, 'observedAt' | 'timeZone'>,
+  now: Date
+): string {
+  const inZone = { in: tz(timeZone) };
+  const showsDate = !isSameDay(observedAt, now, inZone);
+  return new Date(observedAt).toLocaleString('en-US', {
+    timeZone,
+    year: isSameYear(observedAt, now, inZone) ? undefined : 'numeric',
+    month: showsDate ? 'short' : undefined,
+    day: showsDate ? 'numeric' : undefined,
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  });
+}
+
 /** "Sighting, Eastbound, 4 min ago", for a screen reader. */
 export function formatPinLabel(
   pin: Pick<Sighting, 'direction' | 'source'> & {
@@ -34,4 +67,22 @@ export function formatPinLabel(
     formatDirection(pin.direction),
     formatTimeAgo(pin.observedAt, now),
   ]).join(', ');
+}
+
+export function formatShareText(
+  sighting: Sighting,
+  reportingMark: string | undefined,
+  url: string
+): string {
+  const units = sighting.locomotives.map(
+    (unit) => `${unit.reportingMark} ${unit.number}`
+  );
+  return strings.actions.shareText(
+    joinDetails([
+      formatSightingTitle(sighting, reportingMark),
+      sighting.locality,
+    ]),
+    units.join(', '),
+    url
+  );
 }

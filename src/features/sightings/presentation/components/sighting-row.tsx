@@ -7,7 +7,6 @@ import { Column, Row } from '@/core/components/layout';
 import { SkeletonRows } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
-import { joinDetails } from '@/core/format/text';
 import { formatAge } from '@/core/format/time';
 import { useNow } from '@/core/hooks/use-now';
 import {
@@ -18,23 +17,11 @@ import { HeritageTag } from '@/features/railroads/presentation/components/herita
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 
 import { getAgeBand } from '../../domain/age';
-import type { Sighting } from '../../domain/sighting';
+import type { Sighting, SightingSummary } from '../../domain/sighting';
 import { strings } from '../../strings';
-import { formatDirection } from '../wording';
+import { formatSightingCaption } from '../wording';
 import { AgeDot } from './age-dot';
 import { SightingThumbnail } from './sighting-thumbnail';
-
-/** What a row needs, which a sighting in the outbox has too. */
-export interface SightingSummary
-  extends
-    Pick<Sighting, 'id' | 'direction' | 'source' | 'observedAt'>,
-    Partial<Pick<Sighting, 'symbol' | 'locality' | 'visibility' | 'photos'>> {
-  readonly locomotives: readonly {
-    readonly railroadId: number | null;
-    readonly number: string;
-    readonly isHeritage?: boolean;
-  }[];
-}
 
 interface SightingRowProps {
   readonly sighting: SightingSummary;
@@ -44,6 +31,10 @@ interface SightingRowProps {
   readonly photo?: ReactNode;
   /** Replaces the age. */
   readonly status?: ReactNode;
+  /** Replaces the heritage tag. */
+  readonly tag?: ReactNode;
+  /** Replaces the line with the direction, symbol and unit count. */
+  readonly caption?: string;
 }
 
 function Age({ observedAt }: Pick<Sighting, 'observedAt'>): ReactNode {
@@ -61,15 +52,11 @@ export const SightingRow = memo(function SightingRow({
   onPress = () => router.push(`/sighting/${sighting.id}`),
   photo,
   status = <Age observedAt={sighting.observedAt} />,
+  tag = sighting.locomotives.some((unit) => unit.isHeritage) && <HeritageTag />,
+  caption = formatSightingCaption(sighting),
 }: SightingRowProps): ReactNode {
-  const { locomotives, photos: [firstPhoto] = [] } = sighting;
-  const [leader] = locomotives;
-  const details = joinDetails([
-    sighting.source === 'railcam' && strings.sources.railcam,
-    formatDirection(sighting.direction),
-    sighting.symbol,
-    locomotives.length > 1 && strings.unitCount(locomotives.length),
-  ]);
+  const [leader] = sighting.locomotives;
+  const firstPhoto = sighting.photos?.[0];
   return (
     <Touchable onPress={onPress}>
       <Row gap="md" paddingY="md">
@@ -92,7 +79,7 @@ export const SightingRow = memo(function SightingRow({
                   number={leader.number}
                 />
               )}
-              {locomotives.some((unit) => unit.isHeritage) && <HeritageTag />}
+              {tag}
             </Row>
             <Column paddingY="xxs">{status}</Column>
           </Row>
@@ -107,7 +94,7 @@ export const SightingRow = memo(function SightingRow({
             )}
           </Row>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {details || strings.sources.trackside}
+            {caption}
           </Text>
         </Column>
       </Row>

@@ -1,0 +1,1 @@
+export { SightingScreen as default } from '@/features/sightings/presentation/screens/sighting-screen';

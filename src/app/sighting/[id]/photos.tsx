@@ -1,0 +1,1 @@
+export { PhotoViewerScreen as default } from '@/features/sightings/presentation/screens/photo-viewer-screen';

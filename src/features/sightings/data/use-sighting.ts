@@ -1,0 +1,81 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { createQueryKey } from '@/core/api/query-keys';
+import type { Page } from '@/core/api/types';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { useSession } from '@/core/session/session-context';
+
+import { isPublished, type Sighting } from '../domain/sighting';
+import { useDeletedSightingIds } from './deleted-sightings';
+import { useSightingChanges } from './sighting-changes';
+
+export type Unavailability = 'missing' | 'hidden';
+
+export interface SightingResult {
+  readonly query: UseQueryResult<Sighting>;
+  /** When set, `query.data` is a copy that must no longer be shown. */
+  readonly unavailability: Unavailability | null;
+}
+
+function findListedSighting(
+  queryClient: QueryClient,
+  accountId: string,
+  id: string
+): Sighting | undefined {
+  const pagedLists = queryClient.getQueriesData<InfiniteData<Page<Sighting>>>({
+    queryKey: createQueryKey('listSightings', accountId, 'pages'),
+  });
+  const singlePages = queryClient.getQueriesData<Page<Sighting>>({
+    queryKey: createQueryKey('listSightings', accountId, 'single'),
+  });
+  return [
+    ...pagedLists.flatMap(([, list]) => list?.pages ?? []),
+    ...singlePages.map(([, page]) => page),
+  ]
+    .flatMap((page) => page?.items ?? [])
+    .find((sighting) => sighting.id === id);
+}
+
+function getUnavailability({
+  data,
+  error,
+}: UseQueryResult<Sighting>): Unavailability | null {
+  if (error?.code === 'sighting_hidden') return 'hidden';
+  // A damaged link holds a malformed id.
+  const isRefused =
+    error?.code === 'not_found' || error?.code === 'invalid_input';
+  return isRefused || (data && !isPublished(data)) ? 'missing' : null;
+}
+
+/** Starts from a cached list's copy, so a row opens at once and offline. */
+export function useSighting(id: string): SightingResult {
+  const queryClient = useQueryClient();
+  const { accountId } = useSession();
+  const isDeleted = useDeletedSightingIds().has(id);
+  const query = useApiQuery(
+    'getSighting',
+    { path: { id } },
+    {
+      initialData: () => findListedSighting(queryClient, accountId, id),
+      initialDataUpdatedAt: 0,
+    }
+  );
+
+  useSightingChanges((changes) => {
+    // Only the refusal tells whether a moderator or the author hid it.
+    const isHidden = changes.some(
+      (change) => change.id === id && change.status === 'hidden'
+    );
+    if (isHidden) void query.refetch();
+  });
+
+  return {
+    query,
+    unavailability: isDeleted ? 'missing' : getUnavailability(query),
+  };
+}

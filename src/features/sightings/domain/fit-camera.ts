@@ -1,0 +1,41 @@
+import { clamp } from 'es-toolkit';
+
+import type { Position } from '@/core/geography/position';
+import type { MapCamera } from '@/core/services/map-view';
+
+const WORLD_WIDTH_PT = 256;
+const MIN_ZOOM = 1;
+const MAX_ZOOM = 11;
+
+interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** The nearest camera at which `positions` lie within `size` points. */
+export function fitCamera(
+  positions: readonly Position[],
+  size: Size
+): MapCamera {
+  // In Web Mercator, where the world is 2π wide.
+  const xs = positions.map(({ lng }) => toRadians(lng));
+  const ys = positions.map(({ lat }) => Math.asinh(Math.tan(toRadians(lat))));
+  const [west, east] = [Math.min(...xs), Math.max(...xs)];
+  const [south, north] = [Math.min(...ys), Math.max(...ys)];
+  const pointsPerUnit = Math.min(
+    size.width / (east - west),
+    size.height / (north - south)
+  );
+  const zoom = Math.log2((2 * Math.PI * pointsPerUnit) / WORLD_WIDTH_PT);
+  return {
+    center: {
+      lat: Math.atan(Math.sinh((south + north) / 2)) / toRadians(1),
+      lng: (west + east) / 2 / toRadians(1),
+    },
+    zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM),
+  };
+}

@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Touchable } from '@/core/components/touchable';
+import { useNow } from '@/core/hooks/use-now';
+import type { MapMarker } from '@/core/services/map-view';
+import { useTheme } from '@/core/theme/theme';
+import { SIZES, SPACING } from '@/core/theme/tokens';
+import { TrackMap } from '@/features/tracks/presentation/components/track-map';
+
+import { getAgeBand } from '../../domain/age';
+import { fitCamera } from '../../domain/fit-camera';
+import type { Sighting } from '../../domain/sighting';
+import { strings } from '../../strings';
+import { formatPinLabel } from '../wording';
+import { SightingPin } from './sighting-pin';
+
+const DEFAULT_HEIGHT = 160;
+const TRAIL_WIDTH = 3;
+/** Keeps a pin and its halo inside the map. */
+const PIN_CLEARANCE = SIZES.touchTarget + SPACING.xl;
+
+type MapSighting = Pick<
+  Sighting,
+  'id' | 'lat' | 'lng' | 'direction' | 'source' | 'observedAt'
+>;
+
+interface SightingMiniMapProps {
+  /** The newest first. */
+  readonly sightings: readonly MapSighting[];
+  readonly height?: number;
+  /** Joins the pins with a line. */
+  readonly isTrail?: boolean;
+  /** Replaces opening the Map tab on the newest pin. */
+  readonly onPress?: () => void;
+}
+
+function createMarker(
+  sighting: MapSighting,
+  index: number,
+  now: Date
+): MapMarker {
+  const { id, lat, lng, direction, source } = sighting;
+  const ageBand = getAgeBand(sighting.observedAt, now);
+  const pin = { ageBand, direction, source, hasHalo: index === 0 };
+  return {
+    id,
+    position: { lat, lng },
+    content: <SightingPin {...pin} />,
+    appearanceKey: JSON.stringify(pin),
+    accessibilityLabel: formatPinLabel(sighting, now),
+    zIndex: pin.hasHalo ? 1 : 0,
+  };
+}
+
+function showOnMap({ id, lat, lng }: MapSighting): void {
+  router.dismissTo({
+    pathname: '/',
+    params: { focusId: id, focusLat: lat, focusLng: lng },
+  });
+}
+
+/** A still map as wide as a card. It has no frame of its own. */
+export function SightingMiniMap({
+  sightings,
+  height = DEFAULT_HEIGHT,
+  isTrail,
+  onPress,
+}: SightingMiniMapProps): ReactNode {
+  const { colors } = useTheme();
+  const now = useNow();
+  const width = useWindowDimensions().width - 2 * SPACING.lg;
+  const [newestSighting] = sightings;
+  if (!newestSighting) return null;
+
+  const markers = sightings.map((sighting, index) =>
+    createMarker(sighting, index, now)
+  );
+  const camera = fitCamera(sightings, {
+    width: width - PIN_CLEARANCE,
+    height: height - PIN_CLEARANCE,
+  });
+  const trail = {
+    id: 'trail',
+    positions: markers.map((marker) => marker.position),
+    color: colors.pinFresh,
+    width: TRAIL_WIDTH,
+  };
+  return (
+    <Touchable
+      aria-label={strings.showOnMap}
+      onPress={onPress ?? (() => showOnMap(newestSighting))}
+    >
+      <View aria-hidden style={{ height, pointerEvents: 'none' }}>
+        <TrackMap
+          key={JSON.stringify(camera)}
+          initialCamera={camera}
+          isInteractive={false}
+          markers={markers}
+          polylines={isTrail && markers.length > 1 ? [trail] : undefined}
+        />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,76 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FloatingSurface } from '@/core/components/floating-surface';
+import { IconButton } from '@/core/components/icon-button';
+import { Column } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { strings as coreStrings } from '@/core/i18n/strings';
+import { goBack } from '@/core/navigation/go-back';
+import { SPACING } from '@/core/theme/tokens';
+
+import { strings } from '../../../strings';
+
+interface ViewerControlsProps {
+  readonly index: number;
+  readonly photoCount: number;
+  readonly onIndexChange: (index: number) => void;
+}
+
+/** The arrows serve users who cannot swipe, such as those of a screen reader. */
+export function ViewerControls({
+  index,
+  photoCount,
+  onIndexChange,
+}: ViewerControlsProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <Column style={[styles.close, { top: insets.top + SPACING.sm }]}>
+        <IconButton
+          icon={X}
+          accessibilityLabel={coreStrings.close}
+          onPress={goBack}
+        />
+      </Column>
+      {photoCount > 1 && (
+        <FloatingSurface
+          style={[styles.pager, { bottom: insets.bottom + SPACING.lg }]}
+        >
+          <IconButton
+            icon={ChevronLeft}
+            background="transparent"
+            accessibilityLabel={strings.photos.previous}
+            isDisabled={index === 0}
+            onPress={() => onIndexChange(index - 1)}
+          />
+          <Text variant="number" aria-live="polite">
+            {strings.photos.position(index + 1, photoCount)}
+          </Text>
+          <IconButton
+            icon={ChevronRight}
+            background="transparent"
+            accessibilityLabel={strings.photos.next}
+            isDisabled={index === photoCount - 1}
+            onPress={() => onIndexChange(index + 1)}
+          />
+        </FloatingSurface>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  close: { position: 'absolute', right: SPACING.lg },
+  pager: {
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+});

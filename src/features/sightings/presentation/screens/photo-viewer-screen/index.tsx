@@ -1,0 +1,27 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Spinner } from '@/core/components/spinner';
+
+import { useSighting } from '../../../data/use-sighting';
+import { SightingFallback } from '../../components/sighting-fallback';
+import { PhotoViewer } from './_photo-viewer';
+
+export function PhotoViewerScreen(): ReactNode {
+  const { id, index } = useLocalSearchParams<{ id: string; index?: string }>();
+  const result = useSighting(id);
+  const photos = result.query.data?.photos;
+  if (!photos || result.unavailability) {
+    return <SightingFallback {...result} skeleton={<Spinner />} />;
+  }
+  if (photos.length === 0) return <Redirect href={`/sighting/${id}`} />;
+
+  const requestedIndex = Number(index);
+  return (
+    <PhotoViewer
+      key={photos.length}
+      photos={photos}
+      initialIndex={photos[requestedIndex] ? requestedIndex : 0}
+    />
+  );
+}

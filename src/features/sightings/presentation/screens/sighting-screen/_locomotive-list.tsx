@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+
+import { RowGroup } from '@/core/components/card';
+import { Icon } from '@/core/components/icon';
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { joinDetails } from '@/core/format/text';
+import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
+import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { LocomotiveIllustration } from '@/features/railroads/presentation/components/locomotive-illustration';
+
+import type { Sighting } from '../../../domain/sighting';
+import { strings } from '../../../strings';
+
+const ILLUSTRATION_WIDTH = '27%';
+
+interface LocomotiveRowProps {
+  readonly locomotive: Sighting['locomotives'][number];
+  readonly isLeader: boolean;
+}
+
+function LocomotiveRow({
+  locomotive,
+  isLeader,
+}: LocomotiveRowProps): ReactNode {
+  const { railroadId, reportingMark, number, model, scheme } = locomotive;
+  const details = joinDetails([
+    isLeader && strings.detail.leader,
+    locomotive.isDpu && strings.detail.dpu,
+    model,
+  ]);
+  return (
+    <Touchable
+      role="link"
+      onPress={() => router.push(`/locomotive/${reportingMark}/${number}`)}
+    >
+      <Row gap="md" paddingY="md">
+        <LocomotiveIllustration
+          railroadId={railroadId}
+          width={ILLUSTRATION_WIDTH}
+        />
+        <Column gap="xxs" isFlexible>
+          <Row gap="xs" isWrapping>
+            <LocomotiveChip railroadId={railroadId} number={number} />
+            {locomotive.isHeritage && (
+              <HeritageTag label={scheme ?? undefined} />
+            )}
+          </Row>
+          <Text variant="caption" color="textSecondary">
+            {details || strings.detail.trailing}
+          </Text>
+        </Column>
+        <Icon icon={ChevronRight} color="textSecondary" />
+      </Row>
+    </Touchable>
+  );
+}
+
+export function LocomotiveList({
+  locomotives,
+}: Pick<Sighting, 'locomotives'>): ReactNode {
+  return (
+    <RowGroup>
+      {locomotives.map((locomotive, index) => (
+        <LocomotiveRow
+          key={`${locomotive.railroadId} ${locomotive.number}`}
+          locomotive={locomotive}
+          isLeader={index === 0}
+        />
+      ))}
+    </RowGroup>
+  );
+}

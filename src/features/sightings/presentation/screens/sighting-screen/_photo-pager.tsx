@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import { Row } from '@/core/components/layout';
+import { Touchable } from '@/core/components/touchable';
+import { useTheme } from '@/core/theme/theme';
+import { RADII, SPACING } from '@/core/theme/tokens';
+
+import type { Sighting } from '../../../domain/sighting';
+import { strings } from '../../../strings';
+import { ProgressivePhoto } from '../../components/progressive-photo';
+
+const DOT_SIZE = 6;
+const INACTIVE_DOT_OPACITY = 0.45;
+
+interface PhotoPagerProps {
+  readonly sighting: Sighting;
+  readonly height: number;
+}
+
+export function PhotoPager({ sighting, height }: PhotoPagerProps): ReactNode {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const [activeIndex, setActiveIndex] = useState(0);
+  const { id, photos } = sighting;
+  return (
+    <View style={{ height, backgroundColor: colors.field }}>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setActiveIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
+      >
+        {photos.map(({ storageKey }, index) => (
+          <Touchable
+            key={storageKey}
+            aria-label={strings.photos.label(index + 1, photos.length)}
+            onPress={() => router.push(`/sighting/${id}/photos?index=${index}`)}
+          >
+            <ProgressivePhoto
+              storageKey={storageKey}
+              size={{ width, height }}
+            />
+          </Touchable>
+        ))}
+      </ScrollView>
+      {photos.length > 1 && (
+        <Row
+          gap="xs"
+          paddingX="sm"
+          paddingY="xs"
+          style={[styles.dots, { backgroundColor: colors.scrim }]}
+        >
+          {photos.map(({ storageKey }, index) => (
+            <View
+              key={storageKey}
+              style={[
+                styles.dot,
+                { backgroundColor: colors.white },
+                index !== activeIndex && { opacity: INACTIVE_DOT_OPACITY },
+              ]}
+            />
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dots: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: RADII.sheet + SPACING.sm,
+    borderRadius: RADII.full,
+    pointerEvents: 'none',
+  },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADII.full },
+});

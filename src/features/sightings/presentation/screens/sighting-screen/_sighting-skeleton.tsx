@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { Column } from '@/core/components/layout';
+import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { SPACING } from '@/core/theme/tokens';
+
+const HEIGHTS = { hero: 180, locomotives: 140, author: 70, map: 160 };
+
+export function SightingSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={HEIGHTS.hero} radius="card" />
+      <Column gap="sm">
+        <SkeletonBlock width="55%" height={SPACING.md} />
+        <SkeletonBlock width="70%" height={SPACING.xl} />
+        <SkeletonBlock width="85%" />
+      </Column>
+      <SkeletonBlock height={HEIGHTS.locomotives} radius="card" />
+      <SkeletonBlock height={HEIGHTS.author} radius="card" />
+      <SkeletonBlock height={HEIGHTS.map} radius="card" />
+    </Skeleton>
+  );
+}

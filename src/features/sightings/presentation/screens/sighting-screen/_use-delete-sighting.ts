@@ -1,0 +1,41 @@
+import { useNavigation } from 'expo-router';
+
+import { useApiMutation } from '@/core/api/use-api-mutation';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { goBack } from '@/core/navigation/go-back';
+
+import {
+  OWN_SIGHTING_QUERIES,
+  useApplySightingChanges,
+} from '../../../data/sighting-changes';
+import { strings } from '../../../strings';
+
+interface SightingDeletion {
+  readonly confirmDelete: () => void;
+  /** True from the confirmation on, unless the request fails. */
+  readonly isDeleting: boolean;
+}
+
+export function useDeleteSighting(id: string): SightingDeletion {
+  const navigation = useNavigation();
+  const applyChanges = useApplySightingChanges();
+  const { confirm, showToast, showApiError } = useOverlays();
+  const { mutate, isPending, isSuccess } = useApiMutation('deleteSighting', {
+    invalidates: OWN_SIGHTING_QUERIES,
+    onSuccess() {
+      applyChanges([{ id, status: 'deleted' }]);
+      showToast(strings.actions.deleted);
+      if (navigation.isFocused()) goBack();
+    },
+    onError: (error) => showApiError(error),
+  });
+  return {
+    confirmDelete: () =>
+      confirm({
+        ...strings.actions.deleteConfirmation,
+        isDestructive: true,
+        onConfirm: () => mutate({ path: { id } }),
+      }),
+    isDeleting: isPending || isSuccess,
+  };
+}
