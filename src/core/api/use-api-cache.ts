@@ -1,4 +1,5 @@
 import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useSession } from '../session/session-context';
@@ -35,6 +36,14 @@ export interface ApiCache {
   ) => void;
 }
 
+/** A write marks a query as fresh, so an unchanged one must not be written. */
+function discardIfUnchanged<Data>(
+  data: Data,
+  nextData: Data
+): Data | undefined {
+  return isEqual(data, nextData) ? undefined : nextData;
+}
+
 export function useApiCache(): ApiCache {
   const queryClient = useQueryClient();
   const { accountId } = useSession();
@@ -57,7 +66,7 @@ export function useApiCache(): ApiCache {
       update(operationId, updateData) {
         queryClient.setQueriesData<Output<typeof operationId>>(
           { queryKey: createQueryKey(operationId, accountId, 'single') },
-          (data) => data && updateData(data)
+          (data) => data && discardIfUnchanged(data, updateData(data))
         );
       },
       updateItems(operationId, updatePage) {
@@ -66,13 +75,14 @@ export function useApiCache(): ApiCache {
         >(
           { queryKey: createQueryKey(operationId, accountId, 'pages') },
           (data) =>
-            data && {
+            data &&
+            discardIfUnchanged(data, {
               ...data,
               pages: data.pages.map((page, index) => ({
                 ...page,
                 items: updatePage(page.items, index),
               })),
-            }
+            })
         );
       },
     }),
