@@ -20,7 +20,18 @@ function Gap(): ReactNode {
 
 const SEPARATORS = { divider: Divider, gap: Gap };
 
-function ListFooter({ list }: { readonly list: ApiList<unknown> }): ReactNode {
+/** After a failed page, only the footer's retry button requests it again. */
+export function handleEndReached(list: ApiList<unknown>): void {
+  if (list.hasNextPage && !list.isFetchNextPageError) {
+    void list.fetchNextPage({ cancelRefetch: false });
+  }
+}
+
+export function ListFooter({
+  list,
+}: {
+  readonly list: ApiList<unknown>;
+}): ReactNode {
   return (
     <Column paddingY="md">
       {list.isFetchingNextPage && <Spinner />}
@@ -82,11 +93,7 @@ export function QueryList<Item>({
       refreshControl={useRefreshControl(() =>
         Promise.all([query.refetch(), onRefresh?.()])
       )}
-      onEndReached={() => {
-        if (list?.hasNextPage && !list.isFetchNextPageError) {
-          void list.fetchNextPage({ cancelRefetch: false });
-        }
-      }}
+      onEndReached={() => list && handleEndReached(list)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
