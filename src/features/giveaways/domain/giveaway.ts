@@ -23,3 +23,10 @@ export function isOpen(giveaway: Giveaway, now: Date): boolean {
 export function getMissingSightingCount(giveaway: Giveaway): number {
   return Math.max(0, giveaway.minSightings - giveaway.viewerSightingCount);
 }
+
+const MANAGER_PHASE_ORDER = ['ended', 'draft', 'open', 'upcoming', 'closed'];
+
+/** Those that wait for a moderator come first. */
+export function sortForManager(giveaways: readonly Giveaway[]): Giveaway[] {
+  return sortBy(giveaways, [({ phase }) => MANAGER_PHASE_ORDER.indexOf(phase)]);
+}

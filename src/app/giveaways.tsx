@@ -1,0 +1,1 @@
+export { GiveawaysScreen as default } from '@/features/giveaways/presentation/screens/giveaways-screen';

@@ -1,0 +1,1 @@
+export { GiveawayManagerScreen as default } from '@/features/giveaways/presentation/screens/giveaway-manager-screen';

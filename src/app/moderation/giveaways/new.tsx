@@ -1,0 +1,1 @@
+export { NewGiveawayScreen as default } from '@/features/giveaways/presentation/screens/giveaway-form-screen';

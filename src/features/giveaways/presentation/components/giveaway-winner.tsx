@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/core/components/list-row';
+import { Text } from '@/core/components/text';
+import { Avatar } from '@/features/photos/presentation/components/avatar';
+
+import type { Giveaway } from '../../domain/giveaway';
+import { strings } from '../../strings';
+
+/** The result of a closed giveaway. */
+export function GiveawayWinner({
+  giveaway: { winner, hasWinner },
+}: {
+  readonly giveaway: Giveaway;
+}): ReactNode {
+  if (!winner) {
+    return (
+      <Text variant="callout" color="textSecondary">
+        {hasWinner ? strings.result.hiddenWinner : strings.result.noWinner}
+      </Text>
+    );
+  }
+  return (
+    <ListRow
+      leading={<Avatar user={winner} />}
+      title={strings.result.handle(winner.handle)}
+      subtitle={strings.result.winner}
+      onPress={() => router.push(`/user/${winner.id}`)}
+    />
+  );
+}

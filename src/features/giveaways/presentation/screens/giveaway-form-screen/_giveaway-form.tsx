@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { getErrorMessage } from '@/core/api/error-message';
+import { useApiMutation } from '@/core/api/use-api-mutation';
+import { Banner } from '@/core/components/banner';
+import { Button } from '@/core/components/button';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { useNow } from '@/core/hooks/use-now';
+import { useDiscardGuard } from '@/core/navigation/use-discard-guard';
+
+import { GIVEAWAY_OPERATIONS } from '../../../data/giveaway-operations';
+import type { Giveaway } from '../../../domain/giveaway';
+import {
+  createFormValues,
+  giveawayFormSchema,
+} from '../../../domain/giveaway-form';
+import { strings } from '../../../strings';
+import { GiveawayFields } from './_giveaway-fields';
+
+export function GiveawayForm({
+  draft,
+}: {
+  readonly draft?: Giveaway;
+}): ReactNode {
+  const { showToast } = useOverlays();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(giveawayFormSchema),
+    defaultValues: createFormValues(draft, useNow()),
+  });
+  const leaveForm = useDiscardGuard(formState.isDirty);
+
+  const options = {
+    invalidates: GIVEAWAY_OPERATIONS,
+    onSuccess(): void {
+      showToast(strings.form.saved);
+      leaveForm();
+    },
+  };
+  const creation = useApiMutation('createGiveaway', options);
+  const update = useApiMutation('updateGiveaway', options);
+  const { error, isPending } = draft ? update : creation;
+  const saveDraft = handleSubmit((body) =>
+    draft
+      ? update.mutate({ path: { id: draft.id }, body })
+      : creation.mutate({ body })
+  );
+
+  return (
+    <ScrollScreen
+      title={draft ? strings.form.editTitle : strings.form.createTitle}
+      offlineMessage={strings.form.offline}
+      footer={
+        <>
+          {error && <Banner message={getErrorMessage(error, strings.errors)} />}
+          <Button
+            label={strings.form.save}
+            requiresNetwork
+            isLoading={isPending}
+            onPress={saveDraft}
+          />
+        </>
+      }
+    >
+      <GiveawayFields control={control} />
+    </ScrollScreen>
+  );
+}

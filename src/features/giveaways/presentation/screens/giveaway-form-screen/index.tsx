@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useApiQuery } from '@/core/api/use-api-query';
+import { QueryFallback } from '@/core/components/query-fallback';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { SkeletonCards } from '@/core/components/skeleton';
+import { SIZES } from '@/core/theme/tokens';
+
+import { strings } from '../../../strings';
+import { GiveawayForm } from './_giveaway-form';
+
+export function NewGiveawayScreen(): ReactNode {
+  return <GiveawayForm />;
+}
+
+export function EditGiveawayScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // Never cached: saving an older copy would undo another moderator's edit.
+  const query = useApiQuery(
+    'getManagedGiveaway',
+    { path: { id } },
+    { gcTime: 0, meta: { isTransient: true } }
+  );
+
+  if (query.data) return <GiveawayForm draft={query.data} />;
+  return (
+    <ScrollScreen title={strings.form.editTitle}>
+      <QueryFallback
+        query={query}
+        skeleton={<SkeletonCards height={SIZES.thumbnail} />}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { useApiList } from '@/core/api/use-api-list';
+import { EmptyState } from '@/core/components/empty-state';
+import { IconButton } from '@/core/components/icon-button';
+import { ListScreen } from '@/core/components/screen/list-screen';
+
+import { sortForManager } from '../../../domain/giveaway';
+import { strings } from '../../../strings';
+import { GiveawaySkeleton } from '../../components/giveaway-card';
+import { ManagedGiveawayCard } from './_managed-giveaway-card';
+
+function openNewGiveaway(): void {
+  router.push('/moderation/giveaways/new');
+}
+
+export function GiveawayManagerScreen(): ReactNode {
+  const query = useApiList(
+    'listManagedGiveaways',
+    {},
+    { refetchOnMount: 'always' }
+  );
+  return (
+    <ListScreen
+      title={strings.manager.title}
+      actions={
+        <IconButton
+          icon={Plus}
+          accessibilityLabel={strings.manager.create}
+          onPress={openNewGiveaway}
+        />
+      }
+      query={query}
+      items={query.data && sortForManager(query.data)}
+      getKey={(giveaway) => giveaway.id}
+      separator="gap"
+      skeleton={<GiveawaySkeleton />}
+      empty={
+        <EmptyState
+          title={strings.manager.emptyTitle}
+          message={strings.manager.emptyMessage}
+          action={{ label: strings.manager.create, onPress: openNewGiveaway }}
+        />
+      }
+      renderItem={(giveaway) => (
+        <ManagedGiveawayCard key={giveaway.id} giveaway={giveaway} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useApiList } from '@/core/api/use-api-list';
+import { EmptyState } from '@/core/components/empty-state';
+import { Column } from '@/core/components/layout';
+import { ListScreen } from '@/core/components/screen/list-screen';
+import { SectionHeader } from '@/core/components/section-header';
+import { SPACING } from '@/core/theme/tokens';
+import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
+
+import { isFinished, sortGiveaways } from '../../../domain/giveaway';
+import { strings } from '../../../strings';
+import { GiveawayCard, GiveawaySkeleton } from '../../components/giveaway-card';
+import { EntryPanel } from './_entry-panel';
+import { OfficialRules } from './_official-rules';
+import { ResultPanel } from './_result-panel';
+
+export function GiveawaysScreen(): ReactNode {
+  // Eligibility changes with each sighting that the viewer logs.
+  const query = useApiList('listGiveaways', {}, { refetchOnMount: 'always' });
+  const openLog = useRequireSignIn(() => router.navigate('/log'));
+  const giveaways = query.data && sortGiveaways(query.data);
+  const firstFinished = giveaways?.find(isFinished);
+
+  return (
+    <ListScreen
+      title={strings.title}
+      query={query}
+      items={giveaways}
+      getKey={(giveaway) => giveaway.id}
+      separator="gap"
+      skeleton={<GiveawaySkeleton />}
+      empty={
+        <EmptyState
+          title={strings.emptyTitle}
+          message={strings.emptyMessage}
+          action={{ label: strings.logSighting, onPress: openLog }}
+        />
+      }
+      renderItem={(giveaway) => (
+        <Column key={giveaway.id} gap="md">
+          {giveaway === firstFinished && (
+            <Column style={{ paddingTop: SPACING.md }}>
+              <SectionHeader title={strings.pastTitle} />
+            </Column>
+          )}
+          <GiveawayCard giveaway={giveaway}>
+            {isFinished(giveaway) ? (
+              <ResultPanel giveaway={giveaway} />
+            ) : (
+              <EntryPanel giveaway={giveaway} />
+            )}
+            <OfficialRules giveaway={giveaway} />
+          </GiveawayCard>
+        </Column>
+      )}
+    />
+  );
+}
