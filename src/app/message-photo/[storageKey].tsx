@@ -1,0 +1,1 @@
+export { MessagePhotoScreen as default } from '@/features/messages/presentation/screens/message-photo-screen';

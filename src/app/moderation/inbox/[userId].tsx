@@ -1,0 +1,1 @@
+export { InboxThreadScreen as default } from '@/features/messages/presentation/screens/inbox-thread-screen';

@@ -1,0 +1,101 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import { LIMITS } from '@/core/api/generated/limits';
+import { Banner } from '@/core/components/banner';
+import { BareInput } from '@/core/components/form/input';
+import { IconButton } from '@/core/components/icon-button';
+import { Row } from '@/core/components/layout';
+import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { useIsStoreHydrated } from '@/core/stores/use-store';
+import { useTheme } from '@/core/theme/theme';
+import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
+import {
+  getPhotoPath,
+  RemotePhoto,
+} from '@/features/photos/presentation/components/remote-photo';
+
+import { unsentStore } from '../../../data/message-stores';
+import type { ThreadSide } from '../../../domain/message';
+import { strings } from '../../../strings';
+import { useComposer } from './_use-composer';
+
+const MAX_INPUT_HEIGHT = 132;
+const PHOTO_SIZE = { width: SIZES.thumbnail, height: SIZES.thumbnail };
+
+export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
+  const { composer } = strings;
+  const { colors } = useTheme();
+  const isHydrated = useIsStoreHydrated(unsentStore);
+  const { draft, isAddingPhoto, updateDraft, pickPhoto, sendDraft } =
+    useComposer(side);
+  const textLength = draft.text.trim().length;
+  const excessCount = textLength - LIMITS.messages.maxTextLength;
+  const isEmpty = textLength === 0 && !draft.photo;
+
+  return (
+    <>
+      {isAddingPhoto && (
+        <Skeleton>
+          <SkeletonBlock {...PHOTO_SIZE} radius="field" />
+        </Skeleton>
+      )}
+      {draft.photo && (
+        <Row gap="sm">
+          <RemotePhoto
+            path={getPhotoPath(draft.photo.storageKey)}
+            isThumbnail
+            accessibilityLabel={strings.photo}
+            style={{ ...PHOTO_SIZE, borderRadius: RADII.field }}
+          />
+          <IconButton
+            icon={X}
+            background="field"
+            accessibilityLabel={composer.removePhoto}
+            onPress={() => updateDraft({ photo: null })}
+          />
+        </Row>
+      )}
+      {excessCount > 0 && <Banner message={composer.tooLong(excessCount)} />}
+      <Row gap="sm" align="flex-end">
+        <IconButton
+          icon={ImagePlus}
+          background="field"
+          accessibilityLabel={composer.addPhoto}
+          requiresNetwork
+          isDisabled={isAddingPhoto || draft.photo !== null}
+          onPress={pickPhoto}
+        />
+        <BareInput
+          multiline
+          aria-label={composer.label}
+          placeholder={
+            side.isTeam ? composer.replyPlaceholder : composer.placeholder
+          }
+          readOnly={!isHydrated}
+          value={draft.text}
+          onChangeText={(text) => updateDraft({ text })}
+          style={{
+            minHeight: SIZES.touchTarget,
+            maxHeight: MAX_INPUT_HEIGHT,
+            paddingHorizontal: SPACING.lg,
+            paddingVertical: SPACING.md,
+            borderRadius: SIZES.touchTarget / 2,
+            backgroundColor: colors.field,
+          }}
+        />
+        <IconButton
+          icon={ArrowUp}
+          color="onPrimary"
+          background="primary"
+          accessibilityLabel={composer.send}
+          requiresNetwork
+          isDisabled={isEmpty || isAddingPhoto || excessCount > 0}
+          onPress={sendDraft}
+        />
+      </Row>
+    </>
+  );
+}

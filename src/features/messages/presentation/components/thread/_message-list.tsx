@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, ScrollView } from 'react-native';
+
+import type { ApiList } from '@/core/api/use-api-list';
+import { Column } from '@/core/components/layout';
+import { QueryFallback } from '@/core/components/query-fallback';
+import {
+  handleEndReached,
+  ListFooter,
+} from '@/core/components/screen/query-list';
+import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { useStoreState } from '@/core/stores/use-store';
+import { SIZES, SPACING } from '@/core/theme/tokens';
+
+import { unsentStore } from '../../../data/message-stores';
+import {
+  createThreadRows,
+  type Message,
+  type ThreadSide,
+} from '../../../domain/message';
+import { MessageRow } from './_message-row';
+import { useReadMarker } from './_use-read-marker';
+
+const SKELETON_ALIGNMENTS = [
+  'flex-end',
+  'flex-start',
+  'flex-end',
+  'flex-start',
+] as const;
+
+function ThreadSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {SKELETON_ALIGNMENTS.map((alignment, index) => (
+        <Column key={index} align={alignment}>
+          <SkeletonBlock width="68%" height={SIZES.thumbnail} radius="card" />
+        </Column>
+      ))}
+    </Skeleton>
+  );
+}
+
+interface MessageListProps {
+  readonly query: ApiList<Message>;
+  readonly side: ThreadSide;
+  readonly empty: ReactElement;
+}
+
+export function MessageList({
+  query,
+  side,
+  empty,
+}: MessageListProps): ReactNode {
+  const { data: sentMessages = [] } = query;
+  const unsentMessages = useStoreState(unsentStore, (state) => state.messages);
+  const firstUnreadId = useReadMarker(sentMessages, side);
+  const rows = createThreadRows(sentMessages, unsentMessages, side);
+
+  if (!query.data || rows.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={{ flexGrow: 1, padding: SPACING.lg }}>
+        {query.data ? (
+          empty
+        ) : (
+          <QueryFallback query={query} skeleton={<ThreadSkeleton />} />
+        )}
+      </ScrollView>
+    );
+  }
+  // An inverted list stays at the newest message when the keyboard resizes it.
+  return (
+    <FlatList
+      inverted
+      data={rows}
+      keyExtractor={(row) => row.message.id}
+      renderItem={({ item }) => (
+        <MessageRow
+          {...item}
+          startsUnread={item.message.id === firstUnreadId}
+        />
+      )}
+      ListFooterComponent={<ListFooter list={query} />}
+      onEndReached={() => handleEndReached(query)}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ gap: SPACING.md, padding: SPACING.lg }}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { useApiMutation } from '@/core/api/use-api-mutation';
+
+import { MESSAGE_OPERATIONS } from '../../../data/use-message-cache';
+import {
+  getUnreadMessages,
+  type Message,
+  type ThreadSide,
+} from '../../../domain/message';
+
+/**
+ * Marks the other side's messages as read while the thread has the focus.
+ *
+ * @returns The id of the oldest message that was unread on this visit.
+ */
+export function useReadMarker(
+  messages: readonly Message[],
+  side: ThreadSide
+): string | undefined {
+  const { userId } = side;
+  const isFocused = useIsFocused();
+  const { mutate } = useApiMutation('markMessagesRead', {
+    invalidates: MESSAGE_OPERATIONS,
+  });
+  const unreadMessages = getUnreadMessages(messages, side);
+  const until = unreadMessages[0]?.createdAt;
+  const oldestUnreadId = unreadMessages.at(-1)?.id;
+
+  const [firstUnreadId, setFirstUnreadId] = useState(oldestUnreadId);
+  if (!firstUnreadId && oldestUnreadId) setFirstUnreadId(oldestUnreadId);
+
+  useEffect(() => {
+    if (isFocused && until) mutate({ path: { userId }, body: { until } });
+  }, [isFocused, mutate, until, userId]);
+
+  return firstUnreadId;
+}

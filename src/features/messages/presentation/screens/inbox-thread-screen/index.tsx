@@ -1,0 +1,51 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+
+import { useApiQuery } from '@/core/api/use-api-query';
+import { Banner } from '@/core/components/banner';
+import { EmptyState } from '@/core/components/empty-state';
+import { Touchable } from '@/core/components/touchable';
+import { useSession } from '@/core/session/session-context';
+import { Avatar } from '@/features/photos/presentation/components/avatar';
+
+import { strings } from '../../../strings';
+import { Thread } from '../../components/thread';
+
+export function InboxThreadScreen(): ReactNode {
+  const { inbox } = strings;
+  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const { accountId } = useSession();
+  const { data: thread } = useApiQuery('getThread', { path: { userId } });
+
+  return (
+    <Thread
+      title={thread && strings.handle(thread.user.handle)}
+      side={{ userId, isTeam: userId !== accountId }}
+      actions={
+        thread &&
+        !thread.isSuspended && (
+          <Touchable
+            aria-label={inbox.openProfile}
+            onPress={() => router.push(`/user/${userId}`)}
+          >
+            <Avatar user={thread.user} />
+          </Touchable>
+        )
+      }
+      toolbar={
+        thread?.isSuspended && (
+          <Banner tone="warning" icon={Ban} message={inbox.suspendedNotice} />
+        )
+      }
+      empty={
+        <EmptyState
+          icon={MessageCircle}
+          title={inbox.emptyTitle}
+          message={inbox.emptyThreadMessage}
+        />
+      }
+    />
+  );
+}
