@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { LIMITS } from '@/core/api/generated/limits';
+
+import { strings } from '../strings';
+
+const { minHandleLength, maxHandleLength, handlePattern } = LIMITS.accounts;
+
+/** Accepts the leading `@` that handles are shown with. */
+export const handleSchema = z
+  .string()
+  .trim()
+  .overwrite((text) => text.replace(/^@/, ''))
+  .regex(new RegExp(handlePattern), strings.handle.wrongCharacters)
+  .min(minHandleLength, strings.handle.wrongLength)
+  .max(maxHandleLength, strings.handle.wrongLength);

@@ -1,0 +1,33 @@
+import type { ErrorMessages } from '@/core/api/error-message';
+import { LIMITS } from '@/core/api/generated/limits';
+
+const { minHandleLength, maxHandleLength } = LIMITS.accounts;
+
+export const strings = {
+  handle: {
+    wrongLength: `Use ${minHandleLength} to ${maxHandleLength} characters.`,
+    wrongCharacters: 'Use only letters, digits and underscores.',
+    errors: {
+      handle_taken: 'Another railfan has that handle. Try a different one.',
+    } satisfies ErrorMessages,
+  },
+  home: {
+    title: 'Home location',
+    purpose: 'For nearby alerts and distance filters. Only you can see it.',
+    pin: 'Home',
+    noPin: 'Tap the map to drop a pin',
+    pinDropped: 'Pin dropped',
+    adjustPin: 'Tap the map or drag the pin to move it',
+    useCurrent: 'Use current location',
+    locating: 'Finding you…',
+    save: 'Save home location',
+    offline: 'You’re offline. Reconnect to save your home location.',
+    locationErrors: {
+      permission_denied: 'Location is off for Rollby. Tap the map instead.',
+      unavailable: 'Your location isn’t available. Tap the map instead.',
+    },
+    errors: {
+      invalid_input: 'Rollby covers the United States. Move the pin inside it.',
+    } satisfies ErrorMessages,
+  },
+} as const;
