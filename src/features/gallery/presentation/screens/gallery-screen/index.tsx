@@ -1,5 +1,67 @@
-import type { ReactNode } from 'react';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { type ReactNode, useState } from 'react';
+
+import { useApiList } from '@/core/api/use-api-list';
+import { Chip, ChipRow } from '@/core/components/chip';
+import { ListScreen } from '@/core/components/screen/list-screen';
+import { useServices } from '@/core/services/services-context';
+import { useSession } from '@/core/session/session-context';
+import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
+import { RailroadFilterChip } from '@/features/railroads/presentation/components/railroad-filter-chip';
+import { useDeletedSightingIds } from '@/features/sightings/data/deleted-sightings';
+
+import { strings } from '../../../strings';
+import { GalleryEmptyState } from './_gallery-empty-state';
+import { COLUMN_COUNT, GallerySkeleton, GalleryTile } from './_gallery-tile';
 
 export function GalleryScreen(): ReactNode {
-  return null;
+  const { AdSlot } = useServices();
+  const { session } = useSession();
+  const [railroadIds, setRailroadIds] = useState<readonly number[]>([]);
+  const [isFollowingSelected, setIsFollowingSelected] = useState(false);
+  const selectFollowing = useRequireSignIn(setIsFollowingSelected);
+  const followingOnly = isFollowingSelected && session !== null;
+  const query = { railroadId: [...railroadIds], followingOnly };
+  const photos = useApiList('listGalleryPhotos', { query });
+  const deletedIds = useDeletedSightingIds();
+
+  return (
+    <ListScreen
+      kind="tab"
+      title={strings.title}
+      toolbar={
+        <ChipRow>
+          <RailroadFilterChip
+            railroadIds={railroadIds}
+            onChange={setRailroadIds}
+          />
+          <Chip
+            icon={UsersRound}
+            label={strings.following}
+            isSelected={followingOnly}
+            onPress={() => selectFollowing(!followingOnly)}
+          />
+        </ChipRow>
+      }
+      query={photos}
+      items={photos.data?.filter((photo) => !deletedIds.has(photo.sightingId))}
+      getKey={(photo) => photo.storageKey}
+      renderItem={(photo, index) => <GalleryTile photo={photo} index={index} />}
+      separator="gap"
+      skeleton={<GallerySkeleton />}
+      empty={
+        <GalleryEmptyState
+          hasRailroadFilter={railroadIds.length > 0}
+          followingOnly={followingOnly}
+          onClearFilters={() => {
+            setRailroadIds([]);
+            setIsFollowingSelected(false);
+          }}
+        />
+      }
+      listProps={{ numColumns: COLUMN_COUNT }}
+    >
+      <AdSlot />
+    </ListScreen>
+  );
 }

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/core/components/empty-state';
+import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
+
+import { strings } from '../../../strings';
+
+interface GalleryEmptyStateProps {
+  readonly hasRailroadFilter: boolean;
+  readonly followingOnly: boolean;
+  readonly onClearFilters: () => void;
+}
+
+export function GalleryEmptyState({
+  hasRailroadFilter,
+  followingOnly,
+  onClearFilters,
+}: GalleryEmptyStateProps): ReactNode {
+  const openLog = useRequireSignIn(() => router.push('/log'));
+
+  function getContent(): Record<'title' | 'message' | 'label', string> & {
+    onPress: () => void;
+  } {
+    if (hasRailroadFilter)
+      return { ...strings.emptyRailroads, onPress: onClearFilters };
+    if (followingOnly)
+      return {
+        ...strings.emptyFollowing,
+        onPress: () => router.push('/people'),
+      };
+    return { ...strings.empty, onPress: openLog };
+  }
+
+  const { title, message, ...action } = getContent();
+  return <EmptyState title={title} message={message} action={action} />;
+}

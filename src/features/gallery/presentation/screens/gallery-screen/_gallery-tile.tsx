@@ -1,0 +1,102 @@
+import { range } from 'es-toolkit';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { Schemas } from '@/core/api/types';
+import { Icon } from '@/core/components/icon';
+import { Column, Row } from '@/core/components/layout';
+import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { joinDetails } from '@/core/format/text';
+import { RADII, SPACING } from '@/core/theme/tokens';
+import {
+  getPhotoPath,
+  RemotePhoto,
+} from '@/features/photos/presentation/components/remote-photo';
+import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+
+import { getTownName } from '../../../domain/town-name';
+import { strings } from '../../../strings';
+
+export const COLUMN_COUNT = 2;
+
+const PHOTO_ASPECT_RATIO = 10 / 7;
+const SKELETON_ROW_COUNT = 4;
+
+interface GalleryTileProps {
+  readonly photo: Schemas['GalleryPhoto'];
+  readonly index: number;
+}
+
+export function GalleryTile({ photo, index }: GalleryTileProps): ReactNode {
+  const { leader, locality } = photo;
+  const isFirstColumn = index % COLUMN_COUNT === 0;
+  const isFollowersOnly = photo.visibility === 'followers';
+  return (
+    <Touchable
+      role="link"
+      aria-label={joinDetails([
+        strings.photoLabel(
+          `${leader.reportingMark} ${leader.number}`,
+          locality
+        ),
+        isFollowersOnly && strings.followersOnly,
+      ])}
+      onPress={() => router.push(`/sighting/${photo.sightingId}`)}
+      style={[
+        { gap: SPACING.sm },
+        isFirstColumn ? { marginEnd: SPACING.xs } : { marginStart: SPACING.xs },
+      ]}
+    >
+      <RemotePhoto
+        path={getPhotoPath(photo.storageKey)}
+        isThumbnail
+        style={{
+          width: '100%',
+          aspectRatio: PHOTO_ASPECT_RATIO,
+          borderRadius: RADII.field,
+        }}
+      />
+      <Row gap="xs" style={{ overflow: 'hidden', padding: 1 }}>
+        <LocomotiveChip railroadId={leader.railroadId} number={leader.number} />
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          isFlexible
+          style={{ marginStart: SPACING.xxs }}
+        >
+          {locality && getTownName(locality)}
+        </Text>
+        {isFollowersOnly && (
+          <Icon icon={Lock} size="xs" color="textSecondary" />
+        )}
+      </Row>
+    </Touchable>
+  );
+}
+
+export function GallerySkeleton(): ReactNode {
+  const tileWidth =
+    (useWindowDimensions().width - 2 * SPACING.lg - SPACING.sm) / COLUMN_COUNT;
+  return (
+    <Skeleton>
+      {range(SKELETON_ROW_COUNT).map((rowIndex) => (
+        <Row key={rowIndex} gap="sm">
+          {range(COLUMN_COUNT).map((columnIndex) => (
+            <Column key={columnIndex} gap="sm" isFlexible>
+              <SkeletonBlock
+                height={tileWidth / PHOTO_ASPECT_RATIO}
+                radius="field"
+              />
+              <SkeletonBlock width="70%" height={SPACING.xl} />
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
