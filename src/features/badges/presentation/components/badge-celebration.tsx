@@ -1,5 +1,0 @@
-import type { ReactNode } from 'react';
-
-export function BadgeCelebration(): ReactNode {
-  return null;
-}

@@ -1,0 +1,77 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FloatingSurface } from '@/core/components/floating-surface';
+import { IconButton } from '@/core/components/icon-button';
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { strings as coreStrings } from '@/core/i18n/strings';
+import { SPACING } from '@/core/theme/tokens';
+
+import type { Badge } from '../../../data/use-badges';
+import { strings } from '../../../strings';
+import { BadgeMedal } from '../badge-medal';
+import { CelebrationSparks } from './_celebration-sparks';
+
+const DISPLAY_DURATION_MS = 5000;
+
+interface CelebrationCardProps {
+  readonly badge: Badge;
+  readonly onDismiss: () => void;
+}
+
+export function CelebrationCard({
+  badge,
+  onDismiss,
+}: CelebrationCardProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const dismissCard = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    void notificationAsync(NotificationFeedbackType.Success);
+    AccessibilityInfo.announceForAccessibility(
+      strings.celebration.announcement(badge.name)
+    );
+    const timer = setTimeout(() => dismissCard(), DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [badge.name]);
+
+  return (
+    <Animated.View
+      entering={FadeInUp}
+      exiting={FadeOutUp}
+      style={{
+        position: 'absolute',
+        top: insets.top + SPACING.sm,
+        left: SPACING.lg,
+        right: SPACING.lg,
+      }}
+    >
+      <FloatingSurface radius="sheet">
+        <Row gap="lg" padding="lg">
+          <Column align="center" justify="center">
+            <CelebrationSparks />
+            <BadgeMedal badge={badge} />
+          </Column>
+          <Column isFlexible>
+            <Text variant="captionStrong" color="primary">
+              {strings.celebration.title}
+            </Text>
+            <Text variant="title">{badge.name}</Text>
+          </Column>
+          <IconButton
+            icon={X}
+            color="textSecondary"
+            background="transparent"
+            accessibilityLabel={coreStrings.close}
+            onPress={onDismiss}
+          />
+        </Row>
+      </FloatingSurface>
+    </Animated.View>
+  );
+}

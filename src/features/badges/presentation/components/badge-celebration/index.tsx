@@ -1,0 +1,36 @@
+import { type ReactNode, useState } from 'react';
+
+import { useApiMutation } from '@/core/api/use-api-mutation';
+import { useSession } from '@/core/session/session-context';
+
+import { type Badge, useBadges } from '../../../data/use-badges';
+import { CelebrationCard } from './_celebration-card';
+
+function AccountCelebration(): ReactNode {
+  const { mutate: markSeen } = useApiMutation('markBadgeSeen', {
+    invalidates: ['listBadges'],
+  });
+  // Held here too, so that a failed request does not repeat the celebration.
+  const [shownCodes, setShownCodes] = useState<readonly Badge['code'][]>([]);
+  const badge = useBadges().data?.find(
+    ({ code, isNew }) => isNew && !shownCodes.includes(code)
+  );
+  if (!badge) return null;
+
+  const { code } = badge;
+  return (
+    <CelebrationCard
+      key={code}
+      badge={badge}
+      onDismiss={() => {
+        setShownCodes([...shownCodes, code]);
+        markSeen({ path: { code } });
+      }}
+    />
+  );
+}
+
+/** Shows each newly earned badge once, above whichever screen is open. */
+export function BadgeCelebration(): ReactNode {
+  return <AccountCelebration key={useSession().accountId} />;
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Card } from '@/core/components/card';
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { MAX_CHROME_FONT_SCALE, SPACING } from '@/core/theme/tokens';
+
+import type { Badge } from '../../data/use-badges';
+import { strings } from '../../strings';
+import { BadgeMedal } from './badge-medal';
+
+/** A profile lists only earned badges, which need no progress. */
+type StripBadge =
+  Badge | (Pick<Badge, 'code' | 'name'> & { readonly earnedAt: string });
+
+interface BadgeStripProps {
+  readonly badges: readonly StripBadge[];
+}
+
+export function BadgeStrip({ badges }: BadgeStripProps): ReactNode {
+  const hasLargeText = useWindowDimensions().fontScale > MAX_CHROME_FONT_SCALE;
+  return (
+    <Card paddingX="xs" paddingY="lg">
+      <Row
+        align="flex-start"
+        justify="center"
+        isWrapping
+        style={{ rowGap: SPACING.lg }}
+      >
+        {badges.map((badge) => (
+          <Column
+            key={badge.code}
+            accessible
+            align="center"
+            gap="sm"
+            style={{ width: hasLargeText ? '50%' : '25%' }}
+          >
+            <BadgeMedal badge={badge} />
+            <Column gap="xxs">
+              <Text variant="micro" isCentered>
+                {badge.name}
+              </Text>
+              <Text variant="caption" color="textSecondary" isCentered>
+                {badge.earnedAt === null
+                  ? strings.progress(badge.progress, badge.threshold)
+                  : strings.earned}
+              </Text>
+            </Column>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import Gift from 'lucide-react-native/icons/gift';
+import type { ReactNode } from 'react';
+
+import { RowGroup } from '@/core/components/card';
+import { Column } from '@/core/components/layout';
+import { ListRow } from '@/core/components/list-row';
+import { QueryFallback } from '@/core/components/query-fallback';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { SkeletonCards } from '@/core/components/skeleton';
+import { Text } from '@/core/components/text';
+
+import { useBadges } from '../../../data/use-badges';
+import { strings } from '../../../strings';
+import { BadgeCard } from './_badge-card';
+
+const CARD_HEIGHT = 100;
+
+export function BadgesScreen(): ReactNode {
+  const query = useBadges();
+  const badges = query.data;
+  return (
+    <ScrollScreen title={strings.title} onRefresh={query.refetch}>
+      {badges ? (
+        <Column gap="md">
+          <Text variant="callout" color="textSecondary">
+            {strings.summary(
+              badges.filter((badge) => badge.earnedAt).length,
+              badges.length
+            )}
+          </Text>
+          {badges.map((badge) => (
+            <BadgeCard key={badge.code} badge={badge} />
+          ))}
+        </Column>
+      ) : (
+        <QueryFallback
+          query={query}
+          skeleton={<SkeletonCards height={CARD_HEIGHT} />}
+        />
+      )}
+      <RowGroup>
+        <ListRow
+          {...strings.giveaways}
+          icon={Gift}
+          tone="pink"
+          onPress={() => router.push('/giveaways')}
+        />
+      </RowGroup>
+    </ScrollScreen>
+  );
+}
