@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import Star from 'lucide-react-native/icons/star';
+import { type ReactNode, useState } from 'react';
+
+import { useApiList } from '@/core/api/use-api-list';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { Chip } from '@/core/components/chip';
+import { EmptyState } from '@/core/components/empty-state';
+import { Row } from '@/core/components/layout';
+import { ListScreen } from '@/core/components/screen/list-screen';
+import { SkeletonCards } from '@/core/components/skeleton';
+import { Text } from '@/core/components/text';
+
+import { strings } from '../../../strings';
+import { LogbookChart } from './_logbook-chart';
+import { LogbookExportButton } from './_logbook-export-button';
+import { LogbookStats } from './_logbook-stats';
+import { LogbookUnitRow } from './_logbook-unit-row';
+
+const SKELETON_CARD_HEIGHT = 140;
+
+export function LogbookScreen(): ReactNode {
+  const [heritageOnly, setHeritageOnly] = useState(false);
+  const summaryQuery = useApiQuery('getLogbookSummary', {});
+  const units = useApiList('listLogbookUnits', { query: { heritageOnly } });
+  const summary = summaryQuery.data;
+  const hasUnits = summary !== undefined && summary.unitCount > 0;
+  const { action, ...emptyText } = heritageOnly
+    ? strings.emptyHeritage
+    : strings.empty;
+
+  return (
+    <ListScreen
+      title={strings.title}
+      actions={hasUnits && <LogbookExportButton />}
+      header={
+        hasUnits && (
+          <>
+            <LogbookStats summary={summary} />
+            <LogbookChart summary={summary} />
+            <Row gap="md">
+              <Text role="heading" variant="sectionTitle" isFlexible>
+                {strings.units.title}
+              </Text>
+              <Chip
+                icon={Star}
+                label={strings.units.heritageOnly}
+                isSelected={heritageOnly}
+                onPress={() => setHeritageOnly(!heritageOnly)}
+              />
+            </Row>
+          </>
+        )
+      }
+      query={summary ? units : summaryQuery}
+      items={summary && units.data}
+      onRefresh={summaryQuery.refetch}
+      getKey={(unit) => `${unit.railroadId} ${unit.number}`}
+      renderItem={(unit) => <LogbookUnitRow unit={unit} />}
+      skeleton={
+        summary ? undefined : <SkeletonCards height={SKELETON_CARD_HEIGHT} />
+      }
+      empty={
+        <EmptyState
+          {...emptyText}
+          action={{
+            label: action,
+            onPress: () => router.navigate(heritageOnly ? '/roster' : '/log'),
+          }}
+        />
+      }
+    />
+  );
+}
