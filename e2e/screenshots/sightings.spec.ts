@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  capture,
+  createUser,
+  expect,
+  failResponse,
+  getDemoAccount,
+  getPositionNorthOf,
+  getRailroadId,
+  FOSTORIA,
+  holdResponse,
+  logSighting,
+  setOffline,
+  test,
+  uploadPhoto,
+} from '../support';
+
+const SIGHTING_PATH = /^\/sightings\/[\da-f-]{36}$/;
+
+test('sighting', async ({ createDevice }) => {
+  const author = await createUser({ handle: 'diamond_watcher' });
+  const id = await logSighting(author, {
+    ...getPositionNorthOf(FOSTORIA, 0.1),
+    symbol: '21M',
+    locomotives: [
+      { number: '1069' },
+      { number: '5225', railroadId: await getRailroadId('BNSF') },
+      { number: '5432', railroadId: await getRailroadId('UP'), isDpu: true },
+    ],
+    note: 'Virginian on the point, holding for a CSX stack train at the diamond.',
+    photoKeys: [await uploadPhoto(author), await uploadPhoto(author)],
+  });
+  const page = await createDevice({ account: await getDemoAccount() });
+  await page.goto(`/sighting/${id}`);
+  await expect(page.getByText('1 sighting', { exact: true })).toBeVisible();
+  await capture(page, 'sighting');
+
+  await page.getByRole('button', { name: 'Photo 1 of 2' }).click();
+  await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
+  await capture(page, 'sighting-photos');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'More options' }).click();
+  await capture(page, 'sighting-offline-menu');
+});
+
+test('sighting without a photo, as a guest', async ({ createDevice }) => {
+  const id = await logSighting(await createUser(), {
+    railroadId: await getRailroadId('BNSF'),
+    locomotives: [{ number: '6500' }],
+    source: 'railcam',
+    railcamName: 'Fostoria Iron Triangle',
+  });
+  const page = await createDevice();
+  await page.goto(`/sighting/${id}`);
+  await expect(page.getByText('BNSF eastbound')).toBeVisible();
+  await capture(page, 'sighting-guest');
+});
+
+test('own sighting with the longest text', async ({ createDevice }) => {
+  const account = await createUser({
+    handle: 'W'.repeat(20),
+    home: { lat: 34, lng: -118 },
+  });
+  const id = await logSighting(account, {
+    ...getPositionNorthOf(FOSTORIA, 7),
+    symbol: 'Z-WSPLAC9-10L SECOND SECTION 2',
+    direction: 'NE',
+    source: 'railcam',
+    railcamName: 'Northwest Ohio Railroad Preservation east camera '
+      .repeat(2)
+      .slice(0, 80),
+    locomotives: Array.from({ length: 10 }, (_, index) => ({
+      number: index === 0 ? '8114' : `WWWWW${index}`,
+      isDpu: index > 7,
+    })),
+    note: 'Held at the home signal for a meet. '.repeat(14).slice(0, 500),
+    visibility: 'followers',
+    observedAt: new Date(Date.now() - 3 * 86_400_000).toISOString(),
+    photoKeys: await Promise.all([1, 2, 3, 4].map(() => uploadPhoto(account))),
+  });
+  await account.api.post('/me/badges/seen');
+  const page = await createDevice({ account });
+  await page.goto(`/sighting/${id}`);
+  await expect(page.getByText('Followers only')).toBeVisible();
+  await capture(page, 'sighting-longest');
+
+  await page.getByText('Railroad', { exact: true }).scrollIntoViewIfNeeded();
+  await capture(page, 'sighting-longest-end');
+
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Delete sighting' }).click();
+  await capture(page, 'sighting-delete');
+});
+
+test('sighting while it loads', async ({ createDevice }) => {
+  const page = await createDevice();
+  await holdResponse(page, SIGHTING_PATH);
+  await page.goto(`/sighting/${randomUUID()}`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'sighting-loading');
+});
+
+for (const [state, status, code, title] of [
+  ['missing', 404, 'not_found', 'This sighting isn’t available'],
+  ['hidden', 404, 'sighting_hidden', 'This sighting is hidden'],
+  ['error', 500, 'internal_error', 'That didn’t load'],
+] as const) {
+  test(`sighting in the ${state} state`, async ({ createDevice }) => {
+    const page = await createDevice();
+    await failResponse(page, SIGHTING_PATH, { status, code });
+    await page.goto(`/sighting/${randomUUID()}`);
+    await expect(page.getByText(title)).toBeVisible();
+    await capture(page, `sighting-${state}`);
+  });
+}

@@ -1,0 +1,149 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { Text } from '@/core/components/text';
+import { createPage, neverRespond } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createSighting } from '@/test/sightings';
+
+import { SightingListScreen } from './sighting-list-screen';
+import { SightingSync } from './sighting-sync';
+
+const NEXT_SINCE = '2027-01-10T18:00:00.000Z';
+const fostoria = createSighting({ id: 'a', locality: 'Fostoria, OH' });
+const deshler = createSighting({ id: 'b', locality: 'Deshler, OH' });
+const deletion = { id: 'a', status: 'deleted' };
+
+function ListScreen() {
+  return (
+    <SightingListScreen
+      query={{ userId: fostoria.userId }}
+      empty={<Text>Empty</Text>}
+    />
+  );
+}
+
+function respondWithChanges(items, nextCursor = null) {
+  return () => ({ items, nextCursor, nextSince: NEXT_SINCE });
+}
+
+function renderApp(listSightings, services) {
+  return renderScreen(ListScreen, {
+    Background: SightingSync,
+    services,
+    api: { listSightings, listSightingChanges: respondWithChanges([]) },
+  });
+}
+
+async function renderList() {
+  const app = await renderApp(() => createPage([fostoria]));
+  await screen.findByText('Fostoria, OH');
+  return app;
+}
+
+test('an edit changes the row', async () => {
+  const app = await renderList();
+
+  await app.emit('sighting:update', { ...fostoria, locality: 'Tiffin, OH' });
+
+  expect(await screen.findByText('Tiffin, OH')).toBeOnTheScreen();
+});
+
+test.each(['deleted', 'hidden'])(
+  'a %s sighting loses its row',
+  async (status) => {
+    const app = await renderList();
+
+    await app.emit('sighting:update', { id: 'a', status });
+
+    expect(await screen.findByText('Empty')).toBeOnTheScreen();
+  }
+);
+
+test('a new sighting joins the list that it matches', async () => {
+  const app = await renderList();
+  app.api.handlers.listSightings = () => createPage([deshler, fostoria]);
+
+  await app.emit('sighting:new', deshler);
+
+  expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
+});
+
+test("another author's sighting causes no request", async () => {
+  const app = await renderList();
+
+  await app.emit('sighting:new', { ...deshler, userId: 'other' });
+
+  expect(app.api.getInputs('listSightings')).toHaveLength(1);
+});
+
+async function receiveListAfterDelete() {
+  let respond;
+  const app = await renderApp(
+    () => new Promise((resolve) => (respond = resolve))
+  );
+  await app.advanceTime(100);
+  await app.emit('sighting:update', deletion);
+  await act(async () => respond(createPage([fostoria, deshler])));
+  await screen.findByText('Deshler, OH');
+  return app;
+}
+
+test('a slow list response does not undo a delete', async () => {
+  await receiveListAfterDelete();
+
+  expect(screen.queryByText('Fostoria, OH')).toBeNull();
+});
+
+test('a slow list response does not undo a delete after a restart', async () => {
+  const app = await receiveListAfterDelete();
+  await app.advanceTime(5000);
+  await app.unmount();
+
+  await renderApp(neverRespond, app.services);
+
+  expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
+  expect(screen.queryByText('Fostoria, OH')).toBeNull();
+});
+
+function setAppState(state) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  return act(() => calls.forEach(([, listener]) => listener(state)));
+}
+
+test.each([
+  ['on reconnect', (app) => act(() => app.socket.connect())],
+  ['after a minute', (app) => app.advanceTime(60_000)],
+  [
+    'on foreground',
+    () => setAppState('background').then(() => setAppState('active')),
+  ],
+])('a missed delete takes effect %s', async (_name, triggerCatchUp) => {
+  const app = await renderList();
+  app.api.handlers.listSightings = neverRespond;
+  app.api.handlers.listSightingChanges = respondWithChanges([deletion]);
+
+  await triggerCatchUp(app);
+
+  expect(await screen.findByText('Empty')).toBeOnTheScreen();
+});
+
+test("catch-up continues from the server's last time", async () => {
+  const app = await renderList();
+
+  await app.advanceTime(60_000);
+
+  expect(app.api.getInputs('listSightingChanges').at(-1)).toMatchObject({
+    query: { since: NEXT_SINCE },
+  });
+});
+
+test('more than a page of missed changes reloads the list', async () => {
+  const app = await renderList();
+  app.api.handlers.listSightings = () => createPage([deshler]);
+  app.api.handlers.listSightingChanges = respondWithChanges([], 'cursor');
+
+  await act(() => app.socket.connect());
+
+  expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
+});

@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderScreen } from '@/test/render-screen';
+import { pressButton } from '@/test/sighting-screen';
+import { createSighting } from '@/test/sightings';
+
+import { PhotoViewerScreen } from '.';
+
+function renderViewer(index, storageKeys = ['k1', 'k2', 'k3']) {
+  const photos = storageKeys.map((storageKey) => ({
+    storageKey,
+    width: 4,
+    height: 3,
+  }));
+  return renderScreen(PhotoViewerScreen, {
+    route: 'sighting/[id]/photos',
+    url: `/sighting/a/photos?index=${index}`,
+    api: { getSighting: () => createSighting({ id: 'a', photos }) },
+  });
+}
+
+test.each([
+  ['1', '2 of 3'],
+  ['9', '1 of 3'],
+  ['x', '1 of 3'],
+])('index %s opens on photo %s', async (index, position) => {
+  await renderViewer(index);
+
+  expect(await screen.findByText(position)).toBeOnTheScreen();
+});
+
+test('steps to the next photo without a swipe', async () => {
+  await renderViewer(0);
+
+  await pressButton('Next photo');
+
+  expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
+});
+
+test('goes to the sighting when it has no photos any more', async () => {
+  const app = await renderViewer(0, []);
+
+  await app.advanceTime(1000);
+
+  expect(app.getPathname()).toBe('/sighting/a');
+});

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import { refuse } from '@/test/fake-api';
+import { pressButton, renderSighting } from '@/test/sighting-screen';
+import { createSighting } from '@/test/sightings';
+import { createCurrentUser } from '@/test/users';
+
+const sighting = createSighting({ id: 'a' });
+const author = createCurrentUser({ id: sighting.userId });
+
+async function openMenu(user, api) {
+  const app = await renderSighting(sighting, { user, api });
+  await pressButton('More options');
+  return app;
+}
+
+test('shares the train, its units and a link', async () => {
+  const app = await renderSighting(sighting);
+  await screen.findByText('NS eastbound');
+
+  await pressButton('Share');
+
+  expect(app.services.share.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(
+      /^NS eastbound · Fostoria, OH\nNS 8099\nSee it on Rollby: \S+sighting\/a$/
+    )
+  );
+});
+
+test.each([
+  ['Edit sighting', '/log', author],
+  ['Report sighting', '/report', createCurrentUser()],
+])('"%s" opens %s for the sighting', async (label, pathname, user) => {
+  const app = await openMenu(user);
+
+  await pressButton(label);
+
+  expect(app.getPathname()).toBe(pathname);
+  expect(app.getSearchParams()).toMatchObject({ sightingId: 'a' });
+});
+
+test('asks a guest to sign in before a report', async () => {
+  const app = await openMenu();
+
+  await pressButton('Report sighting');
+
+  expect(app.getPathname()).toBe('/sign-in');
+});
+
+test('offers no delete to another user', async () => {
+  await openMenu(createCurrentUser());
+
+  await screen.findByText('Report sighting');
+
+  expect(screen.queryByText('Delete sighting')).toBeNull();
+});
+
+test('deletes after a confirmation, and leaves the screen', async () => {
+  const app = await openMenu(author, { deleteSighting: () => undefined });
+
+  await pressButton('Delete sighting');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Sighting deleted')).toBeOnTheScreen();
+  expect(app.getPathname()).toBe('/');
+});
+
+test('sends nothing when the confirmation is cancelled', async () => {
+  const app = await openMenu(author);
+
+  await pressButton('Delete sighting');
+  await pressButton('Cancel');
+
+  expect(app.api.getInputs('deleteSighting')).toEqual([]);
+});
+
+test('keeps the sighting and says why when the delete fails', async () => {
+  await openMenu(author, { deleteSighting: () => refuse(null, 'timeout') });
+
+  await pressButton('Delete sighting');
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
+  expect(screen.getByText('NS eastbound')).toBeOnTheScreen();
+});
+
+test('disables the delete while offline', async () => {
+  const app = await openMenu(author);
+
+  await app.setOnline(false);
+
+  expect(
+    screen.getByRole('button', { name: 'Delete sighting' })
+  ).toBeDisabled();
+});

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+
+import { createPage, neverRespond, refuse } from '@/test/fake-api';
+import { pressButton, renderSighting } from '@/test/sighting-screen';
+import { createSighting } from '@/test/sightings';
+
+import { SightingListScreen } from '../../components/sighting-list-screen';
+
+const sighting = createSighting();
+const MISSING_TITLE = 'This sighting isn’t available';
+const HIDDEN_TITLE = 'This sighting is hidden';
+
+test('shows a skeleton while it loads', async () => {
+  await renderSighting(sighting, { api: { getSighting: neverRespond } });
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+});
+
+test.each([
+  [404, 'not_found', MISSING_TITLE],
+  [400, 'invalid_input', MISSING_TITLE],
+  [404, 'sighting_hidden', HIDDEN_TITLE],
+])('answers %i %s with "%s"', async (status, code, title) => {
+  const getSighting = () => refuse(status, code);
+
+  await renderSighting(sighting, { api: { getSighting } });
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('loads on a retry after a failure', async () => {
+  const getSighting = () => refuse(500, 'internal_error');
+  const app = await renderSighting(sighting, { api: { getSighting } });
+  await app.advanceTime(5000);
+  app.api.handlers.getSighting = () => sighting;
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('NS eastbound')).toBeOnTheScreen();
+});
+
+test.each([
+  ['deleted', MISSING_TITLE],
+  ['hidden', HIDDEN_TITLE],
+])('says so when the open sighting is %s', async (status, title) => {
+  const app = await renderSighting(sighting);
+  await screen.findByText('NS eastbound');
+  app.api.handlers.getSighting = () => refuse(404, 'sighting_hidden');
+
+  await app.emit('sighting:update', { id: sighting.id, status });
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('opens from a cached list while offline', async () => {
+  const app = await renderSighting(sighting, {
+    url: '/',
+    routes: { index: () => <SightingListScreen query={{}} /> },
+    api: {
+      listSightings: () => createPage([sighting]),
+      getSighting: neverRespond,
+    },
+  });
+  await screen.findByText('Fostoria, OH');
+  await app.setOnline(false);
+
+  await pressButton(/Fostoria, OH/);
+
+  expect(await screen.findByText('NS eastbound')).toBeOnTheScreen();
+});
