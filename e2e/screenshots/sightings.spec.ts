@@ -81,7 +81,7 @@ test('own sighting with the longest text', async ({ createDevice }) => {
     observedAt: new Date(Date.now() - 3 * 86_400_000).toISOString(),
     photoKeys: await Promise.all([1, 2, 3, 4].map(() => uploadPhoto(account))),
   });
-  await account.api.post('/me/badges/seen');
+  await account.api.post('/badges/first_sighting/seen');
   const page = await createDevice({ account });
   await page.goto(`/sighting/${id}`);
   await expect(page.getByText('Followers only')).toBeVisible();

@@ -106,18 +106,17 @@ test('a slow list response does not undo a delete after a restart', async () => 
   expect(screen.queryByText('Fostoria, OH')).toBeNull();
 });
 
-function setAppState(state) {
+async function returnToForeground() {
   const { calls } = jest.mocked(AppState.addEventListener).mock;
-  return act(() => calls.forEach(([, listener]) => listener(state)));
+  for (const state of ['background', 'active']) {
+    await act(() => calls.forEach(([, listener]) => listener(state)));
+  }
 }
 
 test.each([
   ['on reconnect', (app) => act(() => app.socket.connect())],
   ['after a minute', (app) => app.advanceTime(60_000)],
-  [
-    'on foreground',
-    () => setAppState('background').then(() => setAppState('active')),
-  ],
+  ['on foreground', returnToForeground],
 ])('a missed delete takes effect %s', async (_name, triggerCatchUp) => {
   const app = await renderList();
   app.api.handlers.listSightings = neverRespond;
