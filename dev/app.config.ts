@@ -1,15 +1,22 @@
 // Expo compiles only the config file itself; tsx compiles what it imports.
 import 'tsx/cjs';
 
-import type { ExpoConfig } from 'expo/config';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { createAppConfig } from '../app.config';
 
-const baseConfig = createAppConfig('../assets');
+export default function createDevConfig({
+  projectRoot,
+}: ConfigContext): ExpoConfig {
+  const environmentFile = join(projectRoot, '../.env');
+  if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
 
-export default {
-  ...baseConfig,
-  platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/splash-icon.png' },
-  extra: { ...baseConfig.extra, devServerPort: process.env.PORT ?? '3000' },
-} satisfies ExpoConfig;
+  return {
+    ...createAppConfig('../assets'),
+    platforms: ['ios', 'android', 'web'],
+    web: { output: 'single', favicon: '../assets/splash-icon.png' },
+  };
+}

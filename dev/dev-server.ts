@@ -1,8 +1,6 @@
 import axios from 'axios';
-import Constants from 'expo-constants';
 
 import type { TestLogin } from '@/core/services/sign-in';
-import { getBuildSettings } from '@/native/build-settings';
 
 const DEMO_ACCOUNTS = [
   { label: 'Demo railfan', role: 'user' },
@@ -11,8 +9,7 @@ const DEMO_ACCOUNTS = [
 
 /** @param hostname The computer that serves the bundle also runs the server. */
 export function getDevApiUrl(hostname: string): string {
-  const port = Constants.expoConfig?.extra?.devServerPort;
-  return getBuildSettings().apiUrl ?? `http://${hostname}:${port}`;
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT ?? 3000}`;
 }
 
 export function createTestLogins(apiUrl: string): TestLogin[] {

@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { createInterface } from 'node:readline';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const READY_PATTERN = /ready at http:\/\/localhost:(\d+)/;
 
 const children: ChildProcess[] = [];
 
@@ -19,7 +20,7 @@ function trackChild(child: ChildProcess): void {
   });
 }
 
-function startServer(onReady: () => void): void {
+function startServer(onReady: (port: string) => void): void {
   const server = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
     cwd: 'server',
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -27,11 +28,12 @@ function startServer(onReady: () => void): void {
   trackChild(server);
   createInterface(server.stdout).on('line', (line) => {
     console.log(line);
-    if (line.includes('API is ready')) onReady();
+    const port = READY_PATTERN.exec(line)?.[1];
+    if (port) onReady(port);
   });
 }
 
-function startExpo(): void {
+function startExpo(apiPort: string): void {
   trackChild(
     spawn(
       process.execPath,
@@ -39,7 +41,11 @@ function startExpo(): void {
       {
         cwd: 'dev',
         stdio: 'inherit',
-        env: { EXPO_OFFLINE: '1', ...process.env },
+        env: {
+          EXPO_OFFLINE: '1',
+          ...process.env,
+          EXPO_PUBLIC_DEV_API_PORT: apiPort,
+        },
       }
     )
   );

@@ -102,9 +102,6 @@ export function MapView({
           onRegionChangeComplete={reportViewport}
           onPress={handlePress}
           onMarkerPress={({ nativeEvent }) => onMarkerPress?.(nativeEvent.id)}
-          onMarkerDragEnd={({ nativeEvent: { id, coordinate } }) => {
-            if (id) onMarkerDragEnd?.(id, toPosition(coordinate));
-          }}
         >
           {polylines.map((polyline, index) => (
             <PolylineOverlay
@@ -117,6 +114,7 @@ export function MapView({
             <MarkerOverlay
               key={`${marker.id}:${marker.appearanceKey}`}
               marker={marker}
+              onDragEnd={marker.isDraggable ? onMarkerDragEnd : undefined}
             />
           ))}
         </NativeMap>

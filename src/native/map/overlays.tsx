@@ -1,9 +1,13 @@
 import { memo, type ReactElement, useEffect, useState } from 'react';
 import { Marker, Polyline } from 'react-native-maps';
 
-import type { MapMarker, MapPolyline } from '@/core/services/map-view';
+import type {
+  MapMarker,
+  MapPolyline,
+  MapViewProps,
+} from '@/core/services/map-view';
 
-import { toLatLng } from './conversions';
+import { toLatLng, toPosition } from './conversions';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** The time that a marker's content gets to draw before its bitmap is final. */
@@ -11,11 +15,14 @@ const DRAW_DURATION_MS = 500;
 
 interface MarkerOverlayProps {
   readonly marker: MapMarker;
+  /** Google's map-level drag event does not identify the marker. */
+  readonly onDragEnd: MapViewProps['onMarkerDragEnd'];
 }
 
-/** The map receives the marker's events, with `identifier` as their `id`. */
+/** The map receives a press on the marker, with `identifier` as its `id`. */
 export const MarkerOverlay = memo(function MarkerOverlay({
   marker,
+  onDragEnd,
 }: MarkerOverlayProps): ReactElement {
   const [isDrawing, setIsDrawing] = useState(true);
   useEffect(() => {
@@ -32,6 +39,9 @@ export const MarkerOverlay = memo(function MarkerOverlay({
       draggable={marker.isDraggable}
       accessibilityLabel={marker.accessibilityLabel}
       tracksViewChanges={isDrawing}
+      onDragEnd={({ nativeEvent }) =>
+        onDragEnd?.(marker.id, toPosition(nativeEvent.coordinate))
+      }
     >
       {marker.content}
     </Marker>

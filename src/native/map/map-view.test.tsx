@@ -1,0 +1,191 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { Platform, View } from 'react-native';
+
+import { ThemeContext, THEMES } from '@/core/theme/theme';
+
+import { MapView } from './map-view';
+
+const mockMap = {
+  animateCamera: jest.fn(),
+  getCamera: jest.fn(),
+  getMapBoundaries: jest.fn(),
+};
+
+jest.mock('../build-settings', () => ({
+  getBuildSettings: () => ({ hasIosMapsKey: false }),
+}));
+jest.mock('react-native-maps', () => {
+  const { View: HostView } = jest.requireActual('react-native');
+  return {
+    __esModule: true,
+    PROVIDER_GOOGLE: 'google',
+    default: ({ ref, ...props }) => {
+      ref.current = mockMap;
+      return <HostView testID="native-map" {...props} />;
+    },
+    Marker: (props) => <HostView {...props} />,
+    Polyline: (props) => <HostView testID="polyline" {...props} />,
+  };
+});
+
+const POSITION = { lat: 41, lng: -83 };
+const COORDINATE = { latitude: 41, longitude: -83 };
+const MARKER = {
+  id: 'pin-1',
+  position: POSITION,
+  content: <View />,
+  appearanceKey: 'fresh',
+  accessibilityLabel: 'NS 8099',
+};
+
+function createMap(props, theme = THEMES.light) {
+  return (
+    <ThemeContext value={theme}>
+      <MapView
+        initialCamera={{ center: POSITION, zoom: 8 }}
+        polylines={[]}
+        markers={[MARKER]}
+        {...props}
+      />
+    </ThemeContext>
+  );
+}
+
+async function renderMap(props, theme) {
+  await render(createMap(props, theme));
+  await fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 844 } },
+  });
+  return screen.getByTestId('native-map');
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('uses Google Maps on Android only, when iOS has no key', async () => {
+  const map = await renderMap();
+
+  expect(map.props.provider).toBe(
+    Platform.select({ ios: undefined, android: 'google' })
+  );
+});
+
+test('draws dark land in the dark theme', async () => {
+  const map = await renderMap({}, THEMES.dark);
+
+  expect(map.props.customMapStyle).toContainEqual({
+    elementType: 'geometry',
+    stylers: [{ color: '#161C1B' }],
+  });
+});
+
+test('reports the viewport when the map is ready', async () => {
+  mockMap.getCamera.mockResolvedValue({ center: COORDINATE, zoom: 8 });
+  mockMap.getMapBoundaries.mockResolvedValue({
+    southWest: COORDINATE,
+    northEast: COORDINATE,
+  });
+  const onViewportChange = jest.fn();
+
+  await fireEvent(await renderMap({ onViewportChange }), 'mapReady');
+
+  expect(onViewportChange).toHaveBeenCalledWith(
+    expect.objectContaining({ center: POSITION, zoom: 8 })
+  );
+});
+
+test('defers a camera movement until the map is ready', async () => {
+  const ref = createRef();
+  const map = await renderMap({ ref });
+  ref.current.moveCamera({ center: POSITION, zoom: 12 });
+  expect(mockMap.animateCamera).not.toHaveBeenCalled();
+
+  await fireEvent(map, 'mapReady');
+
+  expect(mockMap.animateCamera).toHaveBeenCalledWith(
+    expect.objectContaining({ center: COORDINATE, zoom: 12 })
+  );
+});
+
+test.each([
+  ['press', [[POSITION]]],
+  ['marker-press', []],
+])(
+  'reports the action %s as the map presses %j',
+  async (action, expectedCalls) => {
+    const onPress = jest.fn();
+    const map = await renderMap({ onPress });
+
+    await fireEvent(map, 'press', {
+      nativeEvent: { action, coordinate: COORDINATE },
+    });
+
+    expect(onPress.mock.calls).toEqual(expectedCalls);
+  }
+);
+
+test('reports a pressed marker by its ID', async () => {
+  const onMarkerPress = jest.fn();
+  const map = await renderMap({ onMarkerPress });
+
+  await fireEvent(map, 'markerPress', {
+    nativeEvent: { id: screen.getByLabelText('NS 8099').props.identifier },
+  });
+
+  expect(onMarkerPress).toHaveBeenCalledWith('pin-1');
+});
+
+test('reports where a marker was dropped', async () => {
+  const onMarkerDragEnd = jest.fn();
+  await renderMap({
+    onMarkerDragEnd,
+    markers: [{ ...MARKER, isDraggable: true }],
+  });
+
+  await fireEvent(screen.getByLabelText('NS 8099'), 'dragEnd', {
+    nativeEvent: { coordinate: COORDINATE },
+  });
+
+  expect(onMarkerDragEnd).toHaveBeenCalledWith('pin-1', POSITION);
+});
+
+test('stops redrawing a marker once it is drawn', async () => {
+  await renderMap();
+
+  await act(() => jest.advanceTimersByTime(500));
+
+  expect(screen.getByLabelText('NS 8099')).toHaveProp(
+    'tracksViewChanges',
+    false
+  );
+});
+
+test('redraws a marker whose appearance changed', async () => {
+  await renderMap();
+  await act(() => jest.advanceTimersByTime(500));
+
+  await screen.rerender(
+    createMap({ markers: [{ ...MARKER, appearanceKey: 'old' }] })
+  );
+
+  expect(screen.getByLabelText('NS 8099')).toHaveProp(
+    'tracksViewChanges',
+    true
+  );
+});
+
+test('draws later polylines above earlier ones', async () => {
+  const line = { positions: [POSITION], color: 'gray', width: 2 };
+
+  await renderMap({
+    polylines: [
+      { ...line, id: 'yard' },
+      { ...line, id: 'main' },
+    ],
+  });
+
+  expect(
+    screen.getAllByTestId('polyline').map(({ props }) => props.zIndex)
+  ).toEqual([0, 1]);
+});

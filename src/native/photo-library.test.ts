@@ -1,0 +1,81 @@
+import * as ImagePicker from 'expo-image-picker';
+import { err, ok } from 'neverthrow';
+
+import { photoLibrary } from './photo-library';
+
+jest.mock('expo-image-picker');
+const sdk = jest.mocked(ImagePicker);
+
+const ASSET = { uri: 'file:///cache/a.jpg', width: 4032, height: 3024 };
+
+function selectAssets(...assets) {
+  sdk.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
+}
+
+test('returns an image without EXIF with no tags', async () => {
+  selectAssets({ ...ASSET, exif: null });
+
+  expect(await photoLibrary.pickImages(4)).toEqual(
+    ok([{ ...ASSET, exif: {} }])
+  );
+});
+
+test.each([
+  ['iOS', 83.417],
+  ['Android', -83.417],
+])(
+  'gives the GPS tags of %s as magnitude and hemisphere',
+  async (_platform, GPSLongitude) => {
+    const exif = {
+      GPSLatitude: 41.157,
+      GPSLatitudeRef: 'N',
+      GPSLongitudeRef: 'W',
+    };
+    selectAssets({ ...ASSET, exif: { ...exif, GPSLongitude } });
+
+    expect(await photoLibrary.pickImages(1)).toEqual(
+      ok([{ ...ASSET, exif: { ...exif, GPSLongitude: 83.417 } }])
+    );
+  }
+);
+
+test('returns at most maxCount images', async () => {
+  selectAssets(ASSET, ASSET, ASSET);
+
+  expect((await photoLibrary.pickImages(2)).unwrapOr([])).toHaveLength(2);
+});
+
+test('returns no images when the user cancels', async () => {
+  sdk.launchImageLibraryAsync.mockResolvedValue({
+    canceled: true,
+    assets: null,
+  });
+
+  expect(await photoLibrary.pickImages(4)).toEqual(ok([]));
+});
+
+test('is unavailable when the picker fails', async () => {
+  sdk.launchImageLibraryAsync.mockRejectedValue(new Error('Unreadable file'));
+
+  expect(await photoLibrary.pickImages(4)).toEqual(err('unavailable'));
+});
+
+test('recovers a selection that was interrupted', async () => {
+  sdk.getPendingResultAsync.mockResolvedValue({
+    canceled: false,
+    assets: [ASSET],
+  });
+
+  expect(await photoLibrary.getInterruptedSelection()).toEqual([
+    { ...ASSET, exif: {} },
+  ]);
+});
+
+test.each([null, { code: 'E_FAILED', message: 'Failed' }])(
+  'recovers nothing from the pending result %j',
+  async (result) => {
+    sdk.getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await photoLibrary.getInterruptedSelection()).toEqual([]);
+  }
+);

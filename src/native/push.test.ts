@@ -1,0 +1,120 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { createPushService } from './push';
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+}));
+jest.mock('expo-notifications');
+const sdk = jest.mocked(Notifications);
+
+function createResponse(data) {
+  return { notification: { request: { content: { data } } } };
+}
+
+beforeEach(() => {
+  sdk.getLastNotificationResponse.mockReturnValue(null);
+  sdk.addNotificationResponseReceivedListener.mockReturnValue({
+    remove: jest.fn(),
+  });
+});
+
+test('shows a banner while the app is open', async () => {
+  createPushService();
+
+  const [handler] = sdk.setNotificationHandler.mock.lastCall;
+  expect(await handler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
+});
+
+test.each([
+  [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: false, canAskAgain: true }, 'undetermined'],
+  [{ granted: false, canAskAgain: false }, 'denied'],
+])('reads the permission %j as %s', async (permission, expectedStatus) => {
+  sdk.getPermissionsAsync.mockResolvedValue(permission);
+
+  expect(await createPushService().getPermissionStatus()).toBe(expectedStatus);
+});
+
+test('creates a channel for the prompt on Android only', async () => {
+  sdk.requestPermissionsAsync.mockResolvedValue({ granted: true });
+
+  await createPushService().requestPermission();
+
+  expect(sdk.setNotificationChannelAsync).toHaveBeenCalledTimes(
+    Platform.select({ ios: 0, android: 1 })
+  );
+});
+
+test('returns the device token with its platform', async () => {
+  sdk.getDevicePushTokenAsync.mockResolvedValue({
+    type: Platform.OS,
+    data: 'abc',
+  });
+
+  expect(await createPushService().getDeviceToken()).toEqual({
+    platform: Platform.OS,
+    token: 'abc',
+  });
+});
+
+test('has no device token in a build without push credentials', async () => {
+  sdk.getDevicePushTokenAsync.mockRejectedValue(new Error('No Firebase app'));
+
+  expect(await createPushService().getDeviceToken()).toBeNull();
+});
+
+test('shows a notification at once, with its path', async () => {
+  await createPushService().showNotification({
+    id: 'alert-1',
+    title: 'NS 8099',
+    body: 'Fostoria, OH',
+    path: '/sighting/1',
+  });
+
+  expect(sdk.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'alert-1',
+    content: {
+      title: 'NS 8099',
+      body: 'Fostoria, OH',
+      data: { path: '/sighting/1' },
+      sound: true,
+    },
+    trigger: Platform.select({ ios: null, android: { channelId: 'alerts' } }),
+  });
+});
+
+test.each([
+  [{ path: '/sighting/1' }, [['/sighting/1']]],
+  [{}, []],
+])('reports a tap with the data %j as %j', (data, expectedCalls) => {
+  const listener = jest.fn();
+  createPushService().subscribeToTaps(listener);
+
+  sdk.addNotificationResponseReceivedListener.mock.lastCall[0](
+    createResponse(data)
+  );
+
+  expect(listener.mock.calls).toEqual(expectedCalls);
+});
+
+test('reports the tap that launched the app once', () => {
+  sdk.getLastNotificationResponse.mockReturnValue(
+    createResponse({ path: '/sighting/1' })
+  );
+  sdk.clearLastNotificationResponse.mockImplementationOnce(() =>
+    sdk.getLastNotificationResponse.mockReturnValue(null)
+  );
+  const push = createPushService();
+  const listener = jest.fn();
+
+  push.subscribeToTaps(listener)();
+  push.subscribeToTaps(listener);
+
+  expect(listener.mock.calls).toEqual([['/sighting/1']]);
+});
