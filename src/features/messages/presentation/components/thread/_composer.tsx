@@ -9,7 +9,6 @@ import { BareInput } from '@/core/components/form/input';
 import { IconButton } from '@/core/components/icon-button';
 import { Row } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
-import { useIsStoreHydrated } from '@/core/stores/use-store';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
 import {
@@ -17,7 +16,6 @@ import {
   RemotePhoto,
 } from '@/features/photos/presentation/components/remote-photo';
 
-import { unsentStore } from '../../../data/message-stores';
 import type { ThreadSide } from '../../../domain/message';
 import { strings } from '../../../strings';
 import { useComposer } from './_use-composer';
@@ -28,7 +26,6 @@ const PHOTO_SIZE = { width: SIZES.thumbnail, height: SIZES.thumbnail };
 export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
   const { composer } = strings;
   const { colors } = useTheme();
-  const isHydrated = useIsStoreHydrated(unsentStore);
   const { draft, isAddingPhoto, updateDraft, pickPhoto, sendDraft } =
     useComposer(side);
   const textLength = draft.text.trim().length;
@@ -74,7 +71,6 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
           placeholder={
             side.isTeam ? composer.replyPlaceholder : composer.placeholder
           }
-          readOnly={!isHydrated}
           value={draft.text}
           onChangeText={(text) => updateDraft({ text })}
           style={{

@@ -1,0 +1,42 @@
+import {
+  createUser,
+  expect,
+  getDemoAccount,
+  pickPhotos,
+  test,
+} from '../support';
+
+test("a message reaches the inbox, and the reply reaches the user's thread", async ({
+  createDevice,
+}) => {
+  const account = await createUser();
+  const userPage = await createDevice({ account });
+  const moderatorPage = await createDevice({
+    account: await getDemoAccount('moderator'),
+  });
+  await moderatorPage.goto('/moderation/inbox');
+  await userPage.goto('/messages');
+
+  await userPage
+    .getByRole('textbox', { name: 'Message' })
+    .fill('Which unit is this?');
+  await userPage.getByRole('button', { name: 'Add a photo' }).click();
+  await pickPhotos(userPage.getByText('Choose from library'));
+  await expect(
+    userPage.getByRole('button', { name: 'Remove photo' })
+  ).toBeVisible();
+  await userPage.getByRole('button', { name: 'Send' }).click();
+
+  await moderatorPage
+    .getByRole('button', { name: `@${account.handle} · 1 unread` })
+    .click();
+  await expect(
+    moderatorPage.getByRole('button', { name: 'Open photo' })
+  ).toBeVisible();
+  await moderatorPage
+    .getByRole('textbox', { name: 'Message' })
+    .fill('That is an SD70ACe.');
+  await moderatorPage.getByRole('button', { name: 'Send' }).click();
+
+  await expect(userPage.getByText('That is an SD70ACe.')).toBeVisible();
+});

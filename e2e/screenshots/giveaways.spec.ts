@@ -1,0 +1,101 @@
+import type { components } from '../../src/core/api/generated/schema';
+import {
+  capture,
+  expect,
+  failResponse,
+  getDemoAccount,
+  holdResponse,
+  replaceResponse,
+  setOffline,
+  test,
+  transformResponse,
+} from '../support';
+
+type Giveaway = components['schemas']['Giveaway'];
+
+const SCREENS = [
+  { name: 'giveaways', path: '/giveaways', role: 'user' },
+  {
+    name: 'giveaway-manager',
+    path: '/moderation/giveaways',
+    role: 'moderator',
+  },
+] as const;
+
+const STATES = [
+  { state: 'loading', intercept: holdResponse, text: /^Giveaway/ },
+  { state: 'empty', intercept: replaceResponse, text: /^No giveaways/ },
+  { state: 'error', intercept: failResponse, text: 'That didn’t load' },
+];
+
+for (const { name, path, role } of SCREENS) {
+  test(`${name} loaded and offline`, async ({ createDevice }) => {
+    const page = await createDevice({ account: await getDemoAccount(role) });
+    await page.goto(path);
+    await expect(page.getByText('Win a steam calendar')).toBeVisible();
+    await capture(page, name);
+
+    await page.getByText('Win a steam calendar').hover();
+    await page.mouse.wheel(0, 5000);
+    await capture(page, `${name}-past`);
+
+    await page.mouse.wheel(0, -5000);
+    await setOffline(page, true);
+    await capture(page, `${name}-offline`);
+  });
+
+  for (const { state, intercept, text } of STATES) {
+    test(`${name} ${state}`, async ({ createDevice }) => {
+      const page = await createDevice({ account: await getDemoAccount(role) });
+      await intercept(page, path);
+      await page.goto(path);
+      await expect(page.getByText(text).first()).toBeVisible();
+      await capture(page, `${name}-${state}`);
+    });
+  }
+}
+
+test('giveaways as a guest, with the rules open', async ({ createDevice }) => {
+  const page = await createDevice();
+  await page.goto('/giveaways');
+  await page.getByRole('button', { name: 'Official rules' }).first().click();
+  await capture(page, 'giveaways-guest');
+});
+
+test('giveaways with the longest text', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await transformResponse<{ items: Giveaway[] }>(
+    page,
+    '/giveaways',
+    (body) => ({
+      ...body,
+      items: body.items.map((giveaway) => ({
+        ...giveaway,
+        title: 'Win a weekend for two at the Horseshoe Curve with a cab ride',
+        description: 'Two nights trackside, with breakfast and a tour. '.repeat(
+          10
+        ),
+        entryCount: 12_480,
+        hasEntered: true,
+      })),
+    })
+  );
+  await page.goto('/giveaways');
+  await expect(page.getByText('12,480 entries').first()).toBeVisible();
+  await capture(page, 'giveaways-longest');
+});
+
+test('giveaway form', async ({ createDevice }) => {
+  const page = await createDevice({
+    account: await getDemoAccount('moderator'),
+  });
+  await page.goto('/moderation/giveaways');
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
+  await capture(page, 'giveaway-form');
+
+  await page.goto('/moderation/giveaways/new');
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(page.getByText('Enter a title.')).toBeVisible();
+  await capture(page, 'giveaway-form-invalid');
+});

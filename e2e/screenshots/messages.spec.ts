@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  capture,
+  createUser,
+  expect,
+  failResponse,
+  getDemoAccount,
+  holdResponse,
+  pickPhotos,
+  replaceResponse,
+  setOffline,
+  test,
+  uploadPhoto,
+} from '../support';
+
+const MESSAGES_PATH = /^\/threads\/.+\/messages$/;
+
+const SCREENS = [
+  {
+    name: 'messages',
+    path: '/messages',
+    apiPath: MESSAGES_PATH,
+    role: 'user',
+    emptyText: 'Talk to the Rollby team',
+  },
+  {
+    name: 'inbox',
+    path: '/moderation/inbox',
+    apiPath: '/moderation/threads',
+    role: 'moderator',
+    emptyText: 'No messages yet',
+  },
+] as const;
+
+for (const { name, path, apiPath, role, emptyText } of SCREENS) {
+  test(`${name} loaded and offline`, async ({ createDevice }) => {
+    const page = await createDevice({ account: await getDemoAccount(role) });
+    await page.goto(path);
+    await expect(page.getByText('Good idea')).toBeVisible();
+    await capture(page, name);
+
+    await setOffline(page, true);
+    await capture(page, `${name}-offline`);
+  });
+
+  const states = [
+    {
+      state: 'loading',
+      intercept: holdResponse,
+      text: /^(Messages|Support inbox)$/,
+    },
+    { state: 'empty', intercept: replaceResponse, text: emptyText },
+    { state: 'error', intercept: failResponse, text: 'That didn’t load' },
+  ];
+  for (const { state, intercept, text } of states) {
+    test(`${name} ${state}`, async ({ createDevice }) => {
+      const page = await createDevice({ account: await getDemoAccount(role) });
+      await intercept(page, apiPath);
+      await page.goto(path);
+      await expect(page.getByText(text)).toBeVisible();
+      await capture(page, `${name}-${state}`);
+    });
+  }
+}
+
+test('messages as a guest', async ({ createDevice }) => {
+  const page = await createDevice();
+  await page.goto('/messages');
+  await expect(page.getByText('Sign in to message the team')).toBeVisible();
+  await capture(page, 'messages-guest');
+});
+
+test('messages with a failed send and an overlong draft', async ({
+  createDevice,
+}) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  const composer = page.getByRole('textbox', { name: 'Message' });
+  await page.goto('/messages');
+  await composer.fill('Will do, thanks.');
+  await failResponse(page, MESSAGES_PATH);
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture(page, 'messages-failed');
+
+  await composer.fill('The signal at the diamond was dark. '.repeat(57));
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await pickPhotos(page.getByText('Choose from library'));
+  await expect(
+    page.getByRole('button', { name: 'Remove photo' })
+  ).toBeVisible();
+  await capture(page, 'messages-longest');
+});
+
+test('inbox thread with a photo', async ({ createDevice }) => {
+  const account = await createUser({ handle: 'pennsylvania_railfan' });
+  await account.api.post(`/threads/${account.id}/messages`, {
+    id: randomUUID(),
+    text: 'The roster lists this unit as retired, but it came through today.',
+    photoKey: await uploadPhoto(account),
+  });
+  const page = await createDevice({
+    account: await getDemoAccount('moderator'),
+  });
+  await page.goto(`/moderation/inbox/${account.id}`);
+  await expect(page.getByText('@pennsylvania_railfan')).toBeVisible();
+  await capture(page, 'inbox-thread');
+
+  await page.getByRole('button', { name: 'Open photo' }).click();
+  await capture(page, 'message-photo');
+});

@@ -1,0 +1,98 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { refuse } from '@/test/fake-api';
+import { createGiveaway } from '@/test/giveaways';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { EditGiveawayScreen, NewGiveawayScreen } from '.';
+
+const user = createCurrentUser({ role: 'moderator' });
+
+function renderDraft(api) {
+  return renderScreen(EditGiveawayScreen, {
+    user,
+    route: 'moderation/giveaways/[id]',
+    url: '/moderation/giveaways/draft',
+    api: { getManagedGiveaway: () => createGiveaway({ id: 'draft' }), ...api },
+  });
+}
+
+async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function saveDraft() {
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Save draft' })
+  );
+}
+
+test('creates a draft from the typed terms', async () => {
+  const { api } = await renderScreen(NewGiveawayScreen, { user });
+  await fillField('Title', ' Win a scanner ');
+  await fillField('Prize', 'A handheld scanner.');
+  await fillField('Sightings needed to enter', '12');
+
+  await saveDraft();
+
+  expect(api.getInputs('createGiveaway')).toMatchObject([
+    {
+      body: {
+        title: 'Win a scanner',
+        description: 'A handheld scanner.',
+        minSightings: 12,
+      },
+    },
+  ]);
+});
+
+test('returns from an edited draft once it is saved', async () => {
+  const app = await renderDraft({ updateGiveaway: () => undefined });
+  await fillField('Title', 'Win a lantern');
+
+  await saveDraft();
+
+  await screen.findByText('Draft saved.');
+  expect(app.getPathname()).toBe('/');
+});
+
+test.each([
+  ['Title', ' ', 'Enter a title.'],
+  ['Title', 'a'.repeat(61), 'Use at most 60 characters.'],
+  ['Sightings needed to enter', '2.5', 'Enter a whole number from 0 to 1,000.'],
+])('refuses %s %j', async (label, text, expected) => {
+  await renderDraft();
+  await fillField(label, text);
+
+  await saveDraft();
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('refuses an end before the start', async () => {
+  await renderDraft();
+  await fireEvent(
+    await screen.findByLabelText('Ends'),
+    'change',
+    new Date('2019-01-01')
+  );
+
+  await saveDraft();
+
+  expect(
+    await screen.findByText('The end must be after the start.')
+  ).toBeOnTheScreen();
+});
+
+test('keeps the typed text when the server refuses', async () => {
+  await renderDraft({
+    updateGiveaway: () => refuse(409, 'giveaway_not_draft'),
+  });
+  await fillField('Title', 'Win a lantern');
+
+  await saveDraft();
+
+  await screen.findByText('This giveaway is already open, so it can’t change.');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Win a lantern');
+});

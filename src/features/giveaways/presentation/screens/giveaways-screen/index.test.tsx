@@ -1,0 +1,104 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createPage, refuse } from '@/test/fake-api';
+import { createGiveaway } from '@/test/giveaways';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { GiveawaysScreen } from '.';
+
+const user = createCurrentUser();
+
+function renderGiveaway(values, options = { user }) {
+  return renderScreen(GiveawaysScreen, {
+    ...options,
+    api: { listGiveaways: () => createPage([createGiveaway(values)]) },
+  });
+}
+
+function findEnterButton() {
+  return screen.findByRole('button', { name: 'Enter' });
+}
+
+test('disables Enter and explains when the user has too few sightings', async () => {
+  await renderGiveaway({ minSightings: 3, viewerSightingCount: 2 });
+
+  expect(await findEnterButton()).toBeDisabled();
+  expect(screen.getByText('Log 1 more sighting to enter.')).toBeOnTheScreen();
+});
+
+test('disables Enter before the start', async () => {
+  await renderGiveaway({ phase: 'upcoming' });
+
+  expect(await findEnterButton()).toBeDisabled();
+});
+
+test('disables Enter while offline', async () => {
+  const app = await renderGiveaway();
+  await findEnterButton();
+
+  await app.setOnline(false);
+
+  expect(await findEnterButton()).toBeDisabled();
+});
+
+test('confirms an entry', async () => {
+  const { api } = await renderGiveaway();
+  const button = await findEnterButton();
+  api.handlers.listGiveaways = undefined;
+  api.handlers.enterGiveaway = () => createGiveaway({ hasEntered: true });
+
+  await userEvent.press(button);
+
+  expect(
+    await screen.findByText('You’re entered. Good luck!')
+  ).toBeOnTheScreen();
+});
+
+test('shows why an entry was refused', async () => {
+  const { api } = await renderGiveaway();
+  api.handlers.enterGiveaway = () => refuse(409, 'giveaway_not_open');
+
+  await userEvent.press(await findEnterButton());
+
+  expect(
+    await screen.findByText('This giveaway isn’t taking entries.')
+  ).toBeOnTheScreen();
+});
+
+test('sends a guest to sign in', async () => {
+  const app = await renderGiveaway({}, {});
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Sign in to enter' })
+  );
+
+  expect(app.getPathname()).toBe('/sign-in');
+});
+
+test('shows the official rules on request', async () => {
+  await renderGiveaway();
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Official rules' })
+  );
+
+  expect(screen.getByText(/No purchase is necessary/)).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    '@berea_ben',
+    {
+      hasWinner: true,
+      winner: { id: 'ben', handle: 'berea_ben', avatarUrl: null },
+    },
+  ],
+  ['You won!', { hasWinner: true, winner: user }],
+  ['The winner’s profile isn’t available.', { hasWinner: true }],
+  ['No winner: there were no eligible entries.', { hasWinner: false }],
+])('shows the result "%s"', async (expected, values) => {
+  await renderGiveaway({ phase: 'closed', ...values });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});

@@ -1,0 +1,73 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createPage } from '@/test/fake-api';
+import { createMessage } from '@/test/messages';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { MessageListener } from '../../components/message-listener';
+import { MessagesScreen } from '.';
+
+const user = createCurrentUser();
+
+function renderThread(messages, options) {
+  return renderScreen(MessagesScreen, {
+    user,
+    route: 'messages',
+    url: '/messages',
+    Background: MessageListener,
+    api: { listMessages: () => createPage(messages) },
+    ...options,
+  });
+}
+
+test('invites a guest to sign in', async () => {
+  const app = await renderThread([], { user: undefined });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
+
+  expect(app.getPathname()).toBe('/sign-in');
+});
+
+test('shows a reply from the socket once, even if it arrives twice', async () => {
+  const app = await renderThread([]);
+  await screen.findByText('Talk to the Rollby team');
+  app.api.handlers.listMessages = undefined;
+
+  await app.emit('message:new', createMessage());
+  await app.emit('message:new', createMessage());
+
+  expect(await screen.findAllByText('How can we help?')).toHaveLength(1);
+});
+
+test('announces a reply while another screen is open', async () => {
+  const app = await renderThread([], { url: '/' });
+  await app.advanceTime(1000);
+
+  await app.emit('message:new', createMessage());
+
+  expect(
+    await screen.findByText('New message from the Rollby team.')
+  ).toBeOnTheScreen();
+});
+
+test('marks replies as read up to the newest', async () => {
+  const { api } = await renderThread([
+    createMessage({ id: 'newer', createdAt: '2027-01-10T13:00:00.000Z' }),
+    createMessage({ id: 'older' }),
+  ]);
+
+  await screen.findByText('New');
+
+  expect(api.getInputs('markMessagesRead')).toEqual([
+    { path: { userId: user.id }, body: { until: '2027-01-10T13:00:00.000Z' } },
+  ]);
+});
+
+test('shows that the team has read a message', async () => {
+  await renderThread([
+    createMessage({ isFromTeam: false, readAt: '2027-01-10T13:00:00.000Z' }),
+  ]);
+
+  expect(await screen.findByText(/· Read$/)).toBeOnTheScreen();
+});

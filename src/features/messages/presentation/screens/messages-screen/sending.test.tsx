@@ -1,0 +1,124 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { createPage, refuse } from '@/test/fake-api';
+import { createMessage } from '@/test/messages';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { MessageListener } from '../../components/message-listener';
+import { MessagesScreen } from '.';
+
+async function renderThread(api, services) {
+  const app = await renderScreen(MessagesScreen, {
+    user: createCurrentUser(),
+    Background: MessageListener,
+    services,
+    api: { listMessages: () => createPage([]), ...api },
+  });
+  await screen.findByLabelText('Message');
+  return app;
+}
+
+function typeMessage(text) {
+  return fireEvent.changeText(screen.getByLabelText('Message'), text);
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function sendFailingMessage() {
+  const app = await renderThread({
+    sendMessage: () => refuse(500, 'internal_error'),
+  });
+  await typeMessage('Hello');
+  await pressButton('Send');
+  await screen.findByText(/^Not sent/);
+  return app;
+}
+
+test('moves the text from the composer to the thread at once', async () => {
+  await renderThread();
+  await typeMessage('Hello');
+
+  await pressButton('Send');
+
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test.each([
+  ['blank text', ' \n'],
+  ['2,001 characters', 'a'.repeat(2001)],
+])('disables Send for %s', async (_name, text) => {
+  await renderThread();
+
+  await typeMessage(text);
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('disables Send while offline', async () => {
+  const app = await renderThread();
+  await typeMessage('Hello');
+
+  await app.setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('sends a photo without text', async () => {
+  const { api } = await renderThread({
+    uploadPhoto: () => ({ storageKey: 'key', width: 4, height: 3 }),
+  });
+  await pressButton('Add a photo');
+  await userEvent.press(await screen.findByText('Choose from library'));
+  await screen.findByRole('button', { name: 'Remove photo' });
+
+  await pressButton('Send');
+
+  expect(api.getInputs('sendMessage')).toMatchObject([
+    { body: { text: '', photoKey: 'key' } },
+  ]);
+});
+
+test('retries a failed message with the same id', async () => {
+  const { api } = await sendFailingMessage();
+
+  await pressButton('Retry');
+
+  const [first, retry] = api.getInputs('sendMessage');
+  expect(first.body.id).toEqual(expect.any(String));
+  expect(retry).toEqual(first);
+});
+
+test('clears the failure when the message turns out to have arrived', async () => {
+  const app = await sendFailingMessage();
+  const [{ body }] = app.api.getInputs('sendMessage');
+  app.api.handlers.listMessages = undefined;
+
+  await app.emit('message:new', createMessage({ ...body, isFromTeam: false }));
+  await app.advanceTime(1000);
+
+  expect(screen.getAllByText('Hello')).toHaveLength(1);
+  expect(screen.queryByText(/^Not sent/)).toBeNull();
+});
+
+test('keeps a failed message through a restart', async () => {
+  const app = await sendFailingMessage();
+  await app.unmount();
+
+  await renderThread({}, app.services);
+
+  expect(await screen.findByText('Hello')).toBeOnTheScreen();
+});
+
+test('keeps a draft through a restart', async () => {
+  const app = await renderThread();
+  await typeMessage('Half a thought');
+  await app.unmount();
+
+  await renderThread({}, app.services);
+
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
