@@ -16,7 +16,8 @@ export async function listPins(
 ): Promise<PinSet> {
   const { rows } = await database.execute<PinSet>(sql`
     with match as (
-      select id, lat, lng, observed_at, direction, source from ${sightings}
+      select id, railroad_id, lat, lng, observed_at, direction, source
+      from ${sightings}
       where ${condition}
       order by observed_at desc, id desc
       limit ${maxPinCount + 1}
@@ -24,6 +25,7 @@ export async function listPins(
     select
       json_build_object(
         'id', coalesce(array_agg(id), '{}'),
+        'railroadId', coalesce(array_agg(railroad_id), '{}'),
         'lat', coalesce(array_agg(lat), '{}'),
         'lng', coalesce(array_agg(lng), '{}'),
         'observedAtMs', coalesce(array_agg((date_part('epoch', observed_at) * 1000)::bigint), '{}'),

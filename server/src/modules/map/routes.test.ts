@@ -42,6 +42,7 @@ describe('GET /map/pins', () => {
       isTruncated: false,
       pins: {
         id: [id],
+        railroadId: [RAILROADS.NS.id],
         lat: [41.153],
         lng: [-83.409],
         observedAtMs: [1_799_582_400_123],

@@ -6,6 +6,7 @@ import { directionSchema, sourceSchema } from '../sightings/schemas.ts';
 export const pinColumnsSchema = z
   .object({
     id: z.array(z.string()),
+    railroadId: z.array(z.number()),
     lat: z.array(z.number()),
     lng: z.array(z.number()),
     observedAtMs: z.array(z.number()),
