@@ -1492,6 +1492,7 @@ export interface components {
         };
         PinColumns: {
             id: string[];
+            railroadId: number[];
             lat: number[];
             lng: number[];
             observedAtMs: number[];

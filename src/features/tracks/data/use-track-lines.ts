@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Schemas } from '@/core/api/types';
 import { useApiQuery } from '@/core/api/use-api-query';
 
-import type { TrackRequest } from '../domain/track-request';
+import type { GridViewport } from '../domain/grid-viewport';
 
 export type TrackLine = Schemas['TrackLine'];
 
@@ -15,7 +15,7 @@ const EMPTY_REQUEST = { zoom: 0, west: 0, south: 0, east: 0, north: 0 };
 
 /** Keeps the last loaded lines while a request is pending, paused or failed. */
 export function useTrackLines(
-  request: TrackRequest | undefined
+  request: GridViewport | undefined
 ): readonly TrackLine[] {
   const { data } = useApiQuery(
     'listTracks',

@@ -4,7 +4,7 @@ import { LIMITS } from '@/core/api/generated/limits';
 import type { Bounds } from '@/core/geography/position';
 import type { MapViewport } from '@/core/services/map-view';
 
-export interface TrackRequest extends Bounds {
+export interface GridViewport extends Bounds {
   readonly zoom: number;
 }
 
@@ -12,10 +12,10 @@ export interface TrackRequest extends Bounds {
  * Widens a viewport to whole cells of its zoom's grid, so that nearby
  * viewports share one cached response.
  */
-export function toTrackRequest({
+export function snapToGrid({
   bounds,
   zoom: exactZoom,
-}: Pick<MapViewport, 'bounds' | 'zoom'>): TrackRequest {
+}: Pick<MapViewport, 'bounds' | 'zoom'>): GridViewport {
   const zoom = clamp(Math.floor(exactZoom), 0, LIMITS.geography.maxTrackZoom);
   const cellDegrees = 360 / 2 ** zoom;
   // The bounds exclude the strips of map behind floating controls.

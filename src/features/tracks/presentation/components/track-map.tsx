@@ -1,18 +1,25 @@
 import { isEqual } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import type { MapViewport, MapViewProps } from '@/core/services/map-view';
+import type {
+  MapPolyline,
+  MapViewport,
+  MapViewProps,
+} from '@/core/services/map-view';
 import { useServices } from '@/core/services/services-context';
 import { useTheme } from '@/core/theme/theme';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
 
 import { useTrackLines } from '../../data/use-track-lines';
-import { toTrackRequest, type TrackRequest } from '../../domain/track-request';
+import { snapToGrid, type GridViewport } from '../../domain/grid-viewport';
 import { toTrackPolylines } from '../track-polylines';
 
 const NO_RAILROAD_IDS: readonly number[] = [];
+const NO_POLYLINES: readonly MapPolyline[] = [];
 
 interface TrackMapProps extends Omit<MapViewProps, 'polylines'> {
+  /** Drawn above the track. */
+  readonly polylines?: readonly MapPolyline[];
   /** Their track, and their subsidiaries', takes the railroad's colour. */
   readonly highlightedRailroadIds?: readonly number[];
 }
@@ -20,16 +27,17 @@ interface TrackMapProps extends Omit<MapViewProps, 'polylines'> {
 /** The device's map with the track overlay. It fills its parent. */
 export function TrackMap({
   highlightedRailroadIds = NO_RAILROAD_IDS,
+  polylines = NO_POLYLINES,
   onViewportChange,
   ...props
 }: TrackMapProps): ReactNode {
   const { MapView } = useServices();
   const theme = useTheme();
   const railroads = useRailroads();
-  const [request, setRequest] = useState<TrackRequest>();
+  const [request, setRequest] = useState<GridViewport>();
   const lines = useTrackLines(request);
   const zoom = request?.zoom ?? 0;
-  const polylines = useMemo(
+  const trackPolylines = useMemo(
     () =>
       toTrackPolylines(lines, {
         ...theme,
@@ -39,9 +47,13 @@ export function TrackMap({
       }),
     [lines, theme, zoom, railroads, highlightedRailroadIds]
   );
+  const allPolylines = useMemo(
+    () => [...trackPolylines, ...polylines],
+    [trackPolylines, polylines]
+  );
 
   function handleViewportChange(viewport: MapViewport): void {
-    const nextRequest = toTrackRequest(viewport);
+    const nextRequest = snapToGrid(viewport);
     if (!isEqual(nextRequest, request)) setRequest(nextRequest);
     onViewportChange?.(viewport);
   }
@@ -49,7 +61,7 @@ export function TrackMap({
   return (
     <MapView
       {...props}
-      polylines={polylines}
+      polylines={allPolylines}
       onViewportChange={handleViewportChange}
     />
   );
