@@ -1,0 +1,71 @@
+import { openURL } from 'expo-linking';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/core/components/button';
+import { RowGroup } from '@/core/components/card';
+import { InfoRow } from '@/core/components/info-row';
+import { Row } from '@/core/components/layout';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { Text } from '@/core/components/text';
+import { useServices } from '@/core/services/services-context';
+import { SPACING } from '@/core/theme/tokens';
+
+import { strings } from '../../strings';
+import {
+  createEmailSection,
+  LEGAL_PAGES,
+  type LegalSection,
+} from '../legal-pages';
+
+function Section({ links, ...props }: LegalSection): ReactNode {
+  const { showErrorToast } = useOverlays();
+
+  function openLink(href: string): void {
+    if (href.startsWith('/')) router.navigate(href);
+    else openURL(href).catch(() => showErrorToast(strings.linkFailed));
+  }
+
+  return (
+    <InfoRow {...props}>
+      {links && (
+        <Row
+          isWrapping
+          style={{ columnGap: SPACING.xl, marginBottom: -SPACING.md }}
+        >
+          {links.map(({ label, href }) => (
+            <Button
+              key={href}
+              label={label}
+              variant="plain"
+              isCompact
+              onPress={() => openLink(href)}
+            />
+          ))}
+        </Row>
+      )}
+    </InfoRow>
+  );
+}
+
+export function LegalScreen(): ReactNode {
+  const { page: pageId } = useLocalSearchParams<{ page: string }>();
+  const { supportEmail } = useServices();
+  const page = LEGAL_PAGES.find(({ id }) => id === pageId);
+  if (!page) return <Redirect href="/settings" />;
+
+  return (
+    <ScrollScreen title={page.title} offlineMessage={null}>
+      <Text color="textSecondary">{page.introduction}</Text>
+      <RowGroup>
+        {page.id === 'contact' && supportEmail && (
+          <Section {...createEmailSection(supportEmail)} />
+        )}
+        {page.sections.map((section) => (
+          <Section key={section.title} {...section} />
+        ))}
+      </RowGroup>
+    </ScrollScreen>
+  );
+}
