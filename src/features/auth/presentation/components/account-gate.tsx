@@ -1,5 +1,34 @@
-import type { ReactNode } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
-export function AccountGate(): ReactNode {
+import { useCurrentUser } from '../../data/use-current-user';
+import { useThemeSync } from '../../data/use-theme-sync';
+import { getAccountRestriction } from '../../domain/account';
+
+/**
+ * Opens `/sign-in`, which explains and resolves each restriction. A suspended
+ * user sees it once per launch, and may then browse.
+ */
+function useRestrictionRedirect(): void {
+  const { data: user } = useCurrentUser();
+  const pathname = usePathname();
+  const restriction = user && getAccountRestriction(user);
+  const hasShownSuspension = useRef(false);
+
+  useEffect(() => {
+    const isSuspended = restriction === 'suspended';
+    const mayBrowse =
+      !restriction || (isSuspended && hasShownSuspension.current);
+    hasShownSuspension.current = isSuspended;
+    const isExemptPath =
+      pathname === '/sign-in' || pathname.startsWith('/legal/');
+    if (!mayBrowse && !isExemptPath) router.navigate('/sign-in');
+  }, [restriction, pathname]);
+}
+
+/** Keeps the app in step with the signed-in account. */
+export function AccountGate(): null {
+  useRestrictionRedirect();
+  useThemeSync();
   return null;
 }

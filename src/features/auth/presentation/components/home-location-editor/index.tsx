@@ -1,0 +1,108 @@
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactNode, useState } from 'react';
+
+import { getErrorMessage } from '@/core/api/error-message';
+import { Banner } from '@/core/components/banner';
+import { Button } from '@/core/components/button';
+import { IconCircle } from '@/core/components/icon';
+import { Column, Row } from '@/core/components/layout';
+import { Screen, type ScreenProps } from '@/core/components/screen/screen';
+import { Text } from '@/core/components/text';
+import type { Position } from '@/core/geography/position';
+
+import { useHomePosition } from '../../../data/use-current-user';
+import { useLocalityName } from '../../../data/use-locality-name';
+import { useUpdateCurrentUser } from '../../../data/use-update-current-user';
+import { strings } from '../../../strings';
+import { HomeMap } from './_home-map';
+
+function PinSummary({
+  position,
+}: {
+  readonly position: Position | null;
+}): ReactNode {
+  const localityName = useLocalityName(position);
+  return (
+    <Row gap="md" paddingY="xs">
+      <IconCircle
+        icon={position ? House : MapPin}
+        tone={position ? 'primary' : 'neutral'}
+        size="md"
+      />
+      <Column isFlexible aria-live="polite">
+        <Text variant="bodyStrong">
+          {position
+            ? (localityName ?? strings.home.pinDropped)
+            : strings.home.noPin}
+        </Text>
+        {position && (
+          <Text variant="caption" color="textSecondary">
+            {strings.home.adjustPin}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+interface HomeLocationEditorProps extends Pick<
+  ScreenProps,
+  'title' | 'kind' | 'actions'
+> {
+  readonly onSaved: () => void;
+}
+
+/** A whole screen. Mount it once the account has loaded. */
+export function HomeLocationEditor({
+  onSaved,
+  ...screenProps
+}: HomeLocationEditorProps): ReactNode {
+  const [position, setPosition] = useState(useHomePosition());
+  const update = useUpdateCurrentUser();
+
+  function movePin(nextPosition: Position): void {
+    setPosition(nextPosition);
+    if (update.isError) update.reset();
+  }
+
+  function saveHome(): void {
+    if (!position) return;
+    update.mutate(
+      { body: { homeLat: position.lat, homeLng: position.lng } },
+      { onSuccess: onSaved }
+    );
+  }
+
+  return (
+    <Screen
+      title={strings.home.title}
+      {...screenProps}
+      offlineMessage={strings.home.offline}
+      toolbar={
+        <Text variant="callout" color="textSecondary">
+          {strings.home.purpose}
+        </Text>
+      }
+      footer={
+        <>
+          <PinSummary position={position} />
+          {update.error && (
+            <Banner
+              message={getErrorMessage(update.error, strings.home.errors)}
+            />
+          )}
+          <Button
+            label={strings.home.save}
+            isDisabled={!position}
+            isLoading={update.isPending}
+            requiresNetwork
+            onPress={saveHome}
+          />
+        </>
+      }
+    >
+      <HomeMap position={position} onChange={movePin} />
+    </Screen>
+  );
+}
