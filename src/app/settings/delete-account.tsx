@@ -1,0 +1,1 @@
+export { DeleteAccountScreen as default } from '@/features/settings/presentation/screens/delete-account-screen';

@@ -1,0 +1,1 @@
+export { HomeLocationScreen as default } from '@/features/settings/presentation/screens/home-location-screen';

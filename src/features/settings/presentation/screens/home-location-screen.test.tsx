@@ -1,0 +1,87 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { err } from 'neverthrow';
+
+import { refuse } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { HomeLocationScreen } from './home-location-screen';
+
+const HOME = { homeLat: 40, homeLng: -90 };
+
+function renderHome(values) {
+  const user = createCurrentUser(values);
+  return renderScreen(HomeLocationScreen, {
+    route: 'settings/home',
+    url: '/settings/home',
+    user,
+    api: { updateCurrentUser: ({ body }) => ({ ...user, ...body }) },
+  });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function expectSaved({ api }, body) {
+  return waitFor(() =>
+    expect(api.getInputs('updateCurrentUser')).toEqual([{ body }])
+  );
+}
+
+test('saves the current location', async () => {
+  const app = await renderHome();
+  await pressButton('Use current location');
+  await pressButton('Save home location');
+  await expectSaved(app, { homeLat: 41.157, homeLng: -83.417 });
+});
+
+test('saves a pin dropped on the map', async () => {
+  const app = await renderHome();
+  await fireEvent(await screen.findByTestId('map'), 'mapPress', {
+    lat: 35,
+    lng: -111,
+  });
+  await pressButton('Save home location');
+  await expectSaved(app, { homeLat: 35, homeLng: -111 });
+});
+
+test('saves a dragged pin', async () => {
+  const app = await renderHome(HOME);
+  await fireEvent(
+    await screen.findByRole('button', { name: 'Home' }),
+    'dragEnd',
+    { lat: 41, lng: -91 }
+  );
+  await pressButton('Save home location');
+  await expectSaved(app, { homeLat: 41, homeLng: -91 });
+});
+
+test('removes the home after a confirmation', async () => {
+  const app = await renderHome(HOME);
+  await pressButton('Remove');
+  await pressButton('Remove home location');
+  await expectSaved(app, { homeLat: null, homeLng: null });
+});
+
+test('links to the system settings when location is denied', async () => {
+  const { services } = await renderHome();
+  services.location.getCurrentPosition.mockResolvedValue(
+    err('permission_denied')
+  );
+  await pressButton('Use current location');
+  await pressButton('Open Settings');
+  expect(services.openSystemSettings).toHaveBeenCalled();
+});
+
+test('explains a pin outside the service area', async () => {
+  const { api } = await renderHome(HOME);
+  api.handlers.updateCurrentUser = () => refuse(400, 'invalid_input');
+  await pressButton('Save home location');
+  expect(await screen.findByText(/covers the United States/)).toBeOnTheScreen();
+});

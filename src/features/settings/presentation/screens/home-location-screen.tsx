@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/core/components/button';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { goBack } from '@/core/navigation/go-back';
+import { useCurrentUser } from '@/features/auth/data/use-current-user';
+import { useUpdateCurrentUser } from '@/features/auth/data/use-update-current-user';
+import { HomeLocationEditor } from '@/features/auth/presentation/components/home-location-editor';
+
+import { strings } from '../../strings';
+import { AccountFallback } from '../components/account-fallback';
+
+export function HomeLocationScreen(): ReactNode {
+  const { data: user } = useCurrentUser();
+  const { confirm, showToast, showApiError } = useOverlays();
+  const update = useUpdateCurrentUser();
+
+  function removeHome(): void {
+    update.mutate(
+      { body: { homeLat: null, homeLng: null } },
+      { onSuccess: goBack, onError: (error) => showApiError(error) }
+    );
+  }
+
+  if (!user) {
+    return (
+      <ScrollScreen title={strings.account.home}>
+        <AccountFallback />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <HomeLocationEditor
+      actions={
+        user.homeLat !== null && (
+          <Button
+            label={strings.removeHome.label}
+            variant="plain"
+            isCompact
+            isLoading={update.isPending}
+            requiresNetwork
+            onPress={() =>
+              confirm({
+                ...strings.removeHome,
+                isDestructive: true,
+                onConfirm: removeHome,
+              })
+            }
+          />
+        )
+      }
+      onSaved={() => {
+        goBack();
+        showToast(strings.homeSaved);
+      }}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import { RowGroup } from '@/core/components/card';
+import { ListRow } from '@/core/components/list-row';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { useSignOut } from '@/features/auth/data/use-sign-out';
+
+import { strings } from '../../../strings';
+
+export function SessionRows(): ReactNode {
+  const text = strings.signOut;
+  const { confirm, showToast } = useOverlays();
+  const signOut = useSignOut();
+
+  async function leaveAccount(): Promise<void> {
+    await signOut();
+    router.dismissTo('/');
+    showToast(text.done);
+  }
+
+  function confirmSignOut(): void {
+    const wording = {
+      title: text.title,
+      message: text.message,
+      confirmLabel: text.confirm,
+    };
+    confirm({ ...wording, onConfirm: () => void leaveAccount() });
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        title={text.label}
+        icon={LogOut}
+        tone="neutral"
+        trailing={null}
+        onPress={confirmSignOut}
+      />
+      <ListRow
+        title={strings.deletion.title}
+        icon={Trash}
+        tone="error"
+        onPress={() => router.navigate('/settings/delete-account')}
+      />
+    </RowGroup>
+  );
+}

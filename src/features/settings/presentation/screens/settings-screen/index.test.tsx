@@ -1,0 +1,93 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { AccountGate } from '@/features/auth/presentation/components/account-gate';
+import { refuse } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { SettingsScreen } from '.';
+
+const user = createCurrentUser();
+
+function renderSettings(options) {
+  return renderScreen(SettingsScreen, {
+    route: 'settings',
+    url: '/settings',
+    Background: AccountGate,
+    api: { updateCurrentUser: ({ body }) => ({ ...user, ...body }) },
+    ...options,
+  });
+}
+
+async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+describe('theme', () => {
+  test('a guest can choose it', async () => {
+    const { services } = await renderSettings();
+    await pressControl('radio', 'Dark');
+    expect(services.setSystemColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+
+  test("the account's theme applies to this device", async () => {
+    await renderSettings({ user: { ...user, theme: 'dark' } });
+    expect(
+      await screen.findByRole('radio', { name: 'Dark', checked: true })
+    ).toBeOnTheScreen();
+  });
+
+  test('a choice made offline is saved on reconnection', async () => {
+    const app = await renderSettings({ user });
+    await screen.findByText('@railfan');
+    await app.setOnline(false);
+    await pressControl('radio', 'Dark');
+    await app.setOnline(true);
+    await waitFor(() =>
+      expect(app.api.getInputs('updateCurrentUser')).toEqual([
+        { body: { theme: 'dark' } },
+      ])
+    );
+  });
+
+  test('an unsaved choice survives a restart', async () => {
+    const api = { updateCurrentUser: () => refuse(500, 'internal_error') };
+    const { services, unmount } = await renderSettings({ user, api });
+    await pressControl('radio', 'Dark');
+    await unmount();
+
+    await renderSettings({ user, api, services });
+
+    await screen.findByText('@railfan');
+    expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  });
+});
+
+describe('sign-out', () => {
+  async function signOut() {
+    await pressControl('button', 'Sign out');
+    await pressControl('button', 'Yes, sign out');
+    await screen.findByText('You’re signed out.');
+  }
+
+  test('ends the session on the server', async () => {
+    const { api } = await renderSettings({ user });
+    await signOut();
+    expect(api.getInputs('endSession')).toHaveLength(1);
+  });
+
+  test('removes the token when the server is unreachable', async () => {
+    const { services } = await renderSettings({
+      user,
+      api: { endSession: () => refuse(null, 'network_error') },
+    });
+    await signOut();
+    expect(await services.secureStorage.getItem('session')).toBeNull();
+  });
+});
+
+test('a guest can open the privacy notice', async () => {
+  const app = await renderSettings();
+  await pressControl('button', 'Privacy notice');
+  expect(app.getPathname()).toBe('/legal/privacy');
+});
