@@ -47,13 +47,14 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasTopBar = kind !== 'tab' || title !== undefined;
   return (
     <Column
       isFlexible
       style={{ paddingTop: insets.top, backgroundColor: colors.background }}
     >
-      <Column gap="sm" paddingX="lg" paddingY="sm">
-        <Row gap="md" style={{ minHeight: SIZES.touchTarget }}>
+      <Column gap="sm" paddingX="lg" paddingY={hasTopBar ? 'sm' : 'xs'}>
+        <Row gap="md" style={hasTopBar && { minHeight: SIZES.touchTarget }}>
           {kind === 'pushed' && (
             <IconButton
               icon={ChevronLeft}
