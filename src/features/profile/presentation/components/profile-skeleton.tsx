@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Column, Row } from '@/core/components/layout';
+import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { SPACING } from '@/core/theme/tokens';
+
+export const BLOCK_HEIGHTS = { avatar: 72, stats: 72, badges: 136, links: 180 };
+
+export function ProfileSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Row gap="lg">
+        <SkeletonBlock
+          width={BLOCK_HEIGHTS.avatar}
+          height={BLOCK_HEIGHTS.avatar}
+          radius="full"
+        />
+        <Column gap="sm" isFlexible>
+          <SkeletonBlock width="55%" height={SPACING.xl} />
+          <SkeletonBlock width="80%" />
+        </Column>
+      </Row>
+      <SkeletonBlock height={BLOCK_HEIGHTS.stats} radius="card" />
+      <SkeletonBlock height={BLOCK_HEIGHTS.badges} radius="card" />
+      <SkeletonBlock height={BLOCK_HEIGHTS.links} radius="card" />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { ApiError } from '@/core/api/api-error';
+import { getErrorMessage } from '@/core/api/error-message';
+import { LIMITS } from '@/core/api/generated/limits';
+import { Banner } from '@/core/components/banner';
+import { Button } from '@/core/components/button';
+import { FormTextField } from '@/core/components/form/form-text-field';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { useDiscardGuard } from '@/core/navigation/use-discard-guard';
+import type { CurrentUser } from '@/features/auth/data/use-current-user';
+import { strings as authStrings } from '@/features/auth/strings';
+import { usePhotoPicker } from '@/features/photos/presentation/use-photo-picker';
+
+import { useSaveProfile } from '../../../data/use-save-profile';
+import {
+  type ProfileForm,
+  profileFormSchema,
+} from '../../../domain/profile-form';
+import { strings } from '../../../strings';
+import { EditProfileAvatar } from './_edit-profile-avatar';
+
+const { edit } = strings;
+
+export function EditProfileForm({
+  user,
+}: {
+  readonly user: CurrentUser;
+}): ReactNode {
+  const { showToast } = useOverlays();
+  const save = useSaveProfile();
+  const { control, handleSubmit, setError, formState } = useForm<ProfileForm>({
+    resolver: zodResolver(profileFormSchema),
+    defaultValues: {
+      handle: user.handle ?? '',
+      bio: user.bio,
+      avatar: { kind: 'unchanged' },
+    },
+  });
+  const { field: avatar } = useController({ control, name: 'avatar' });
+  const photoPicker = usePhotoPicker(({ uri }) =>
+    avatar.onChange({ kind: 'picked', uri })
+  );
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+
+  function showFailure(error: Error): void {
+    if (error instanceof ApiError && error.code === 'handle_taken') {
+      setError('handle', { message: authStrings.handle.errors.handle_taken });
+    } else {
+      setError('root', { message: getErrorMessage(error, edit.errors) });
+    }
+  }
+
+  const submitForm = handleSubmit((values) =>
+    save.mutate(values, {
+      onSuccess() {
+        showToast(edit.saved);
+        leaveScreen();
+      },
+      onError: showFailure,
+    })
+  );
+  const failureMessage = formState.errors.root?.message;
+
+  return (
+    <ScrollScreen
+      title={edit.title}
+      offlineMessage={edit.offline}
+      footer={
+        <>
+          {failureMessage && <Banner message={failureMessage} />}
+          <Button
+            label={edit.save}
+            isDisabled={photoPicker.isProcessing}
+            isLoading={save.isPending}
+            requiresNetwork
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <EditProfileAvatar
+        user={user}
+        change={avatar.value}
+        isProcessing={photoPicker.isProcessing}
+        onPick={photoPicker.showSourceMenu}
+        onRemove={() =>
+          avatar.onChange({ kind: user.avatarUrl ? 'removed' : 'unchanged' })
+        }
+      />
+      <FormTextField
+        control={control}
+        name="handle"
+        label={edit.handle}
+        icon={AtSign}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="bio"
+        label={edit.bio}
+        placeholder={edit.bioPlaceholder}
+        characterLimit={LIMITS.accounts.maxBioLength}
+        multiline
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,88 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { refuse } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+import { ok } from 'neverthrow';
+
+import { EditProfileScreen } from '.';
+
+const user = createCurrentUser({ avatarUrl: '/photos/old' });
+
+function renderEditor(api = {}) {
+  return renderScreen(EditProfileScreen, { user, api });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function getSavedBody(app) {
+  return app.api.getInputs('updateCurrentUser')[0].body;
+}
+
+test('saves a trimmed bio and keeps the avatar', async () => {
+  const app = await renderEditor();
+
+  await userEvent.paste(await screen.findByLabelText('Bio'), ' Trackside. ');
+  await pressButton('Save');
+
+  expect(getSavedBody(app)).toEqual({ handle: 'railfan', bio: 'Trackside.' });
+});
+
+test('uploads a picked photo as the avatar', async () => {
+  const app = await renderEditor({
+    uploadPhoto: () => ({ storageKey: 'new', width: 1, height: 1 }),
+  });
+  app.services.photoLibrary.pickImages.mockResolvedValue(
+    ok([{ uri: 'file:///me.jpg', width: 800, height: 600, exif: {} }])
+  );
+
+  await pressButton('Change photo');
+  await userEvent.press(await screen.findByText(/^Choose/));
+  await pressButton('Save');
+
+  await waitFor(() => expect(getSavedBody(app).avatarKey).toBe('new'));
+});
+
+test('removes the avatar', async () => {
+  const app = await renderEditor();
+
+  await pressButton('Remove photo');
+  await pressButton('Save');
+
+  expect(getSavedBody(app).avatarKey).toBeNull();
+});
+
+test('refuses a bio over 160 characters', async () => {
+  await renderEditor();
+
+  await userEvent.paste(await screen.findByLabelText('Bio'), 'x'.repeat(161));
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Keep your bio to 160 characters.')
+  ).toBeOnTheScreen();
+});
+
+test('shows a taken handle beside its field', async () => {
+  await renderEditor({ updateCurrentUser: () => refuse(409, 'handle_taken') });
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText(/Another railfan has that handle/)
+  ).toBeOnTheScreen();
+});
+
+test('shows a failed save and keeps the text', async () => {
+  await renderEditor({
+    updateCurrentUser: () => refuse(500, 'internal_error'),
+  });
+
+  await userEvent.paste(await screen.findByLabelText('Bio'), 'Trackside.');
+  await pressButton('Save');
+
+  await screen.findByText('Something went wrong on our side. Try again.');
+  expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Trackside.');
+});

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { QueryFallback } from '@/core/components/query-fallback';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { useCurrentUser } from '@/features/auth/data/use-current-user';
+
+import { strings } from '../../../strings';
+import { ProfileSkeleton } from '../../components/profile-skeleton';
+import { EditProfileForm } from './_edit-profile-form';
+
+export function EditProfileScreen(): ReactNode {
+  const currentUser = useCurrentUser();
+  if (currentUser.data) return <EditProfileForm user={currentUser.data} />;
+  return (
+    <ScrollScreen title={strings.edit.title}>
+      <QueryFallback query={currentUser} skeleton={<ProfileSkeleton />} />
+    </ScrollScreen>
+  );
+}

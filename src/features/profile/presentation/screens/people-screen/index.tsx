@@ -1,0 +1,62 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { type ReactNode, useState } from 'react';
+
+import { useApiList } from '@/core/api/use-api-list';
+import { EmptyState } from '@/core/components/empty-state';
+import { SearchField } from '@/core/components/form/search-field';
+import { ListScreen } from '@/core/components/screen/list-screen';
+import { SectionHeader } from '@/core/components/section-header';
+import { useDebouncedValue } from '@/core/hooks/use-debounced-value';
+import { FollowButton } from '@/features/follows/presentation/components/follow-button';
+import { UserRow } from '@/features/follows/presentation/components/user-row';
+
+import { strings } from '../../../strings';
+
+const { people } = strings;
+
+export function PeopleScreen(): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(searchText.trim());
+  const isSearching = q !== '';
+  const users = useApiList(
+    'searchUsers',
+    { query: { q } },
+    { placeholderData: keepPreviousData, meta: { isTransient: isSearching } }
+  );
+  // Offline, the previous results would stay on screen under the new text.
+  const items =
+    users.isPaused && users.isPlaceholderData ? undefined : users.data;
+
+  return (
+    <ListScreen
+      title={people.title}
+      toolbar={
+        <SearchField
+          placeholder={people.search}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+      header={
+        !isSearching &&
+        Boolean(items?.length) && <SectionHeader title={people.recent} />
+      }
+      query={users}
+      items={items}
+      getKey={(user) => user.id}
+      renderItem={(user) => (
+        <UserRow user={user}>
+          <FollowButton user={user} />
+        </UserRow>
+      )}
+      empty={
+        <EmptyState
+          icon={UserSearch}
+          title={isSearching ? people.emptyTitle : people.noRecentTitle}
+          message={isSearching ? people.emptyMessage : people.noRecentMessage}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+
+import { FloatingSurface } from '@/core/components/floating-surface';
+import { Icon } from '@/core/components/icon';
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { SPACING } from '@/core/theme/tokens';
+import type { CurrentUser } from '@/features/auth/data/use-current-user';
+import { Avatar } from '@/features/photos/presentation/components/avatar';
+
+import { strings } from '../../../strings';
+import { ProfileHandle } from '../../components/profile-handle';
+import { SettingsButton } from './_settings-button';
+
+export function OwnProfileHeader({
+  user,
+}: {
+  readonly user: CurrentUser;
+}): ReactNode {
+  const openEditor = (): void => router.push('/edit-profile');
+  return (
+    <Row gap="md">
+      <Touchable aria-label={strings.edit.title} onPress={openEditor}>
+        <Avatar user={user} size="lg" />
+        <FloatingSurface
+          style={{
+            position: 'absolute',
+            right: -SPACING.xxs,
+            bottom: -SPACING.xxs,
+            padding: SPACING.xs + SPACING.xxs,
+          }}
+        >
+          <Icon icon={Pencil} size="xs" />
+        </FloatingSurface>
+      </Touchable>
+      <Column isFlexible>
+        <ProfileHandle handle={user.handle ?? ''} />
+        {user.bio === '' ? (
+          <Touchable hitSlop={SPACING.md} onPress={openEditor}>
+            <Text variant="calloutStrong" color="primary">
+              {strings.addBio}
+            </Text>
+          </Touchable>
+        ) : (
+          <Text variant="callout" color="textSecondary" numberOfLines={3}>
+            {user.bio}
+          </Text>
+        )}
+      </Column>
+      <SettingsButton />
+    </Row>
+  );
+}

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Gift from 'lucide-react-native/icons/gift';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Shield from 'lucide-react-native/icons/shield';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+
+import { useApiQuery } from '@/core/api/use-api-query';
+import { RowGroup } from '@/core/components/card';
+import { Icon } from '@/core/components/icon';
+import { Row } from '@/core/components/layout';
+import { ListRow } from '@/core/components/list-row';
+import { Tag } from '@/core/components/tag';
+import { useOpenGiveaways } from '@/features/giveaways/data/use-open-giveaways';
+import { useUnreadMessageCount } from '@/features/messages/data/use-unread-message-count';
+import { useModerationTotal } from '@/features/moderation/data/use-moderation-counts';
+
+import { strings } from '../../../strings';
+
+const { links } = strings;
+
+function LinkNotice({ label }: { readonly label: string | false }): ReactNode {
+  return (
+    <Row gap="md">
+      {label && <Tag tone="error" label={label} />}
+      <Icon icon={ChevronRight} color="textSecondary" />
+    </Row>
+  );
+}
+
+export function OwnProfileLinks({
+  isModerator,
+}: {
+  readonly isModerator: boolean;
+}): ReactNode {
+  const logbook = useApiQuery('getLogbookSummary', {}).data;
+  const giveawayCount = useOpenGiveaways().length;
+  const unreadCount = useUnreadMessageCount();
+  const waitingCount = useModerationTotal();
+  return (
+    <RowGroup>
+      {isModerator && (
+        <ListRow
+          title={links.moderation}
+          icon={Shield}
+          tone="neutral"
+          trailing={
+            <LinkNotice
+              label={waitingCount > 0 && links.waitingCount(waitingCount)}
+            />
+          }
+          onPress={() => router.push('/moderation')}
+        />
+      )}
+      <ListRow
+        title={links.logbook}
+        value={logbook && links.unitCount(logbook.unitCount)}
+        icon={BookOpen}
+        tone="blue"
+        onPress={() => router.push('/logbook')}
+      />
+      <ListRow
+        title={links.giveaways}
+        value={giveawayCount > 0 ? links.openCount(giveawayCount) : undefined}
+        icon={Gift}
+        tone="pink"
+        onPress={() => router.push('/giveaways')}
+      />
+      <ListRow
+        title={links.messages}
+        icon={MessageCircle}
+        trailing={
+          <LinkNotice
+            label={unreadCount > 0 && links.unreadCount(unreadCount)}
+          />
+        }
+        onPress={() => router.push('/messages')}
+      />
+      <ListRow
+        title={links.watchlist}
+        icon={BellRing}
+        tone="warning"
+        onPress={() => router.push('/watchlist')}
+      />
+      <ListRow
+        title={links.edits}
+        icon={Pencil}
+        tone="blue"
+        onPress={() => router.push('/edits')}
+      />
+      <ListRow
+        title={links.people}
+        icon={UserSearch}
+        onPress={() => router.push('/people')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { OperationId } from '@/core/api/types';
+import { useApiCache } from '@/core/api/use-api-cache';
+import { EmptyState } from '@/core/components/empty-state';
+import { Column } from '@/core/components/layout';
+import { SectionHeader } from '@/core/components/section-header';
+import type { CurrentUser } from '@/features/auth/data/use-current-user';
+import { SightingListScreen } from '@/features/sightings/presentation/components/sighting-list-screen';
+
+import { strings } from '../../../strings';
+import { OwnProfileHeader } from './_own-profile-header';
+import { OwnProfileLinks } from './_own-profile-links';
+import { OwnProfileSummary } from './_own-profile-summary';
+
+const HEADER_OPERATIONS: readonly OperationId[] = [
+  'getCurrentUser',
+  'getProfile',
+  'listBadges',
+  'getLogbookSummary',
+  'listGiveaways',
+  'getThread',
+  'getModerationCounts',
+];
+
+export function OwnProfile({
+  user,
+}: {
+  readonly user: CurrentUser;
+}): ReactNode {
+  const cache = useApiCache();
+  const { action, ...emptyText } = strings.ownEmpty;
+  return (
+    <SightingListScreen
+      kind="tab"
+      query={{ userId: user.id }}
+      onRefresh={() => cache.invalidate(HEADER_OPERATIONS)}
+      header={
+        <>
+          <OwnProfileHeader user={user} />
+          <OwnProfileSummary userId={user.id} />
+          <OwnProfileLinks isModerator={user.role === 'moderator'} />
+          <Column>
+            <SectionHeader title={strings.sightings} />
+          </Column>
+        </>
+      }
+      empty={
+        <EmptyState
+          {...emptyText}
+          action={{ label: action, onPress: () => router.push('/log') }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createProfile } from '@/test/community';
+import { createPage, refuse } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
+import { createSighting } from '@/test/sightings';
+
+import { UserScreen } from '.';
+
+const profile = createProfile();
+
+function renderUser(api = {}, user = createCurrentUser()) {
+  return renderScreen(UserScreen, {
+    route: 'user/[id]',
+    url: `/user/${profile.id}`,
+    user,
+    Background: VisibilityListener,
+    api: {
+      getProfile: () => profile,
+      listSightings: () => createPage([]),
+      ...api,
+    },
+  });
+}
+
+async function pressFollow() {
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Follow @iron_triangle' })
+  );
+}
+
+async function pressMenuItem(label) {
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'More options' })
+  );
+  await userEvent.press(await screen.findByText(label));
+}
+
+test('counts a new follower before the server answers', async () => {
+  await renderUser();
+
+  await pressFollow();
+
+  expect(
+    await screen.findByRole('button', { name: '87 Followers' })
+  ).toBeOnTheScreen();
+});
+
+test('shows followers-only sightings after a follow', async () => {
+  const app = await renderUser({ followUser: () => undefined });
+  await screen.findByText('No sightings to show');
+  app.api.handlers.listSightings = () =>
+    createPage([createSighting({ visibility: 'followers' })]);
+
+  await pressFollow();
+
+  expect(await screen.findByText('Fostoria, OH')).toBeOnTheScreen();
+});
+
+test('blocks the user after a confirmation', async () => {
+  const app = await renderUser();
+
+  await pressMenuItem('Block');
+  await screen.findByText('Block @iron_triangle?');
+  await userEvent.press(
+    screen.getAllByRole('button', { name: 'Block' }).at(-1)
+  );
+
+  expect(app.api.getInputs('blockUser')).toEqual([
+    { body: { blockedId: profile.id } },
+  ]);
+});
+
+test('opens the report form for the user', async () => {
+  const app = await renderUser();
+
+  await pressMenuItem('Report');
+
+  expect(app.getSearchParams()).toMatchObject({ userId: profile.id });
+});
+
+test('hides an open profile once its user blocks the viewer', async () => {
+  const app = await renderUser();
+  await screen.findByText(profile.bio);
+  app.api.handlers.getProfile = () => refuse(404, 'not_found');
+
+  await app.emit('visibility:changed', { userId: profile.id });
+
+  expect(
+    await screen.findByText('This profile isn’t available')
+  ).toBeOnTheScreen();
+});
+
+test("offers Edit profile on the viewer's own profile", async () => {
+  await renderUser({}, createCurrentUser({ id: profile.id }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Edit profile' })
+  ).toBeOnTheScreen();
+});

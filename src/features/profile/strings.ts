@@ -1,0 +1,75 @@
+import type { ErrorMessages } from '@/core/api/error-message';
+import { formatCount } from '@/core/format/text';
+
+export const strings = {
+  title: 'Profile',
+  settings: 'Settings',
+  addBio: 'Add a bio',
+  sightings: 'Sightings',
+  followers: 'Followers',
+  following: 'Following',
+  followsYou: 'Follows you',
+  joined: (month: string): string => `Joined ${month}`,
+  more: 'More options',
+  report: 'Report',
+  links: {
+    logbook: 'Logbook',
+    unitCount: (count: number): string => formatCount(count, 'unit'),
+    giveaways: 'Giveaways',
+    openCount: (count: number): string => `${count} open`,
+    messages: 'Messages',
+    unreadCount: (count: number): string => `${count} unread`,
+    watchlist: 'Watchlist',
+    edits: 'Community edits',
+    people: 'Find people',
+    moderation: 'Moderation',
+    waitingCount: (count: number): string => `${count} waiting`,
+  },
+  ownEmpty: {
+    title: 'No sightings yet',
+    message: 'Log the next train you see and earn your first badge.',
+    action: 'Log a sighting',
+  },
+  otherEmpty: {
+    title: 'No sightings to show',
+    message: 'Follow this railfan to also see what they post for followers.',
+    followedMessage: 'Their next sighting will show up here.',
+  },
+  unavailable: {
+    title: 'This profile isn’t available',
+    message: 'The account may have been closed, or it’s hidden from you.',
+  },
+  guest: {
+    title: 'Keep a record of every train',
+    message:
+      'Sign in to log sightings, fill your logbook, earn badges and follow other railfans.',
+    signIn: 'Sign in',
+  },
+  people: {
+    title: 'Find people',
+    search: 'Search by handle',
+    recent: 'Recently trackside',
+    emptyTitle: 'No one has that handle',
+    emptyMessage: 'Check the spelling, or try part of the handle.',
+    noRecentTitle: 'Search for a railfan',
+    noRecentMessage: 'Type a handle, or part of one.',
+  },
+  edit: {
+    title: 'Edit profile',
+    addPhoto: 'Add photo',
+    changePhoto: 'Change photo',
+    removePhoto: 'Remove photo',
+    handle: 'Handle',
+    bio: 'Bio',
+    bioPlaceholder: 'Where do you watch trains?',
+    bioTooLong: (maxLength: number): string =>
+      `Keep your bio to ${maxLength} characters.`,
+    save: 'Save',
+    saved: 'Profile saved',
+    offline: 'You’re offline. Reconnect to save your profile.',
+    errors: {
+      photo_invalid: 'That photo can’t be used. Choose another one.',
+      photo_too_large: 'That photo is too large. Choose another one.',
+    } satisfies ErrorMessages,
+  },
+} as const;
