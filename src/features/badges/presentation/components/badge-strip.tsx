@@ -11,8 +11,7 @@ import { strings } from '../../strings';
 import { BadgeMedal } from './badge-medal';
 
 /** A profile lists only earned badges, which need no progress. */
-type StripBadge =
-  Badge | (Pick<Badge, 'code' | 'name'> & { readonly earnedAt: string });
+type StripBadge = Badge | Pick<Badge, 'code' | 'name' | 'earnedAt'>;
 
 interface BadgeStripProps {
   readonly badges: readonly StripBadge[];
@@ -42,7 +41,7 @@ export function BadgeStrip({ badges }: BadgeStripProps): ReactNode {
                 {badge.name}
               </Text>
               <Text variant="caption" color="textSecondary" isCentered>
-                {badge.earnedAt === null
+                {'progress' in badge && badge.earnedAt === null
                   ? strings.progress(badge.progress, badge.threshold)
                   : strings.earned}
               </Text>

@@ -1,0 +1,64 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createBadge } from '@/test/community';
+import { createPage, refuse } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+import { notificationAsync } from 'expo-haptics';
+
+import { BadgeCelebration } from '.';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(),
+}));
+
+const newBadge = createBadge({ earnedAt: '2027-01-10T12:00:00Z', isNew: true });
+
+async function renderCelebration(badges, api = {}) {
+  const app = await renderScreen(() => null, {
+    user: createCurrentUser(),
+    Background: BadgeCelebration,
+    api: { listBadges: () => createPage(badges), ...api },
+  });
+  await screen.findByText('Badge earned');
+  return app;
+}
+
+test('plays a success haptic for a new badge', async () => {
+  await renderCelebration([newBadge]);
+
+  expect(notificationAsync).toHaveBeenCalledWith('success');
+});
+
+test('marks the badge as seen after 5 seconds', async () => {
+  const app = await renderCelebration([newBadge]);
+
+  await app.advanceTime(5000);
+
+  expect(app.api.getInputs('markBadgeSeen')).toEqual([
+    { path: { code: 'century' } },
+  ]);
+});
+
+test('does not repeat when marking the badge fails', async () => {
+  const app = await renderCelebration([newBadge], {
+    markBadgeSeen: () => refuse(500, 'internal_error'),
+  });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await app.advanceTime(1000);
+
+  expect(screen.queryByText('Badge earned')).toBeNull();
+});
+
+test('shows the next new badge after the first', async () => {
+  await renderCelebration([
+    newBadge,
+    { ...newBadge, code: 'editor', name: 'Editor' },
+  ]);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.getByText('Editor')).toBeOnTheScreen();
+});

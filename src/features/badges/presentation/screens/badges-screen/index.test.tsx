@@ -1,0 +1,36 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createBadge } from '@/test/community';
+import { createPage } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { BadgesScreen } from '.';
+
+function renderBadges(badge = createBadge()) {
+  return renderScreen(BadgesScreen, {
+    user: createCurrentUser(),
+    api: { listBadges: () => createPage([badge]) },
+  });
+}
+
+test('shows the criteria and progress of a locked badge', async () => {
+  await renderBadges();
+
+  expect(await screen.findByText('Log 100 sightings.')).toBeOnTheScreen();
+  expect(screen.getByText('7 of 100')).toBeOnTheScreen();
+});
+
+test('shows the date of an earned badge', async () => {
+  await renderBadges(createBadge({ earnedAt: '2027-01-05T12:00:00' }));
+
+  expect(await screen.findByText('Earned Jan 5, 2027')).toBeOnTheScreen();
+});
+
+test('links to the giveaways', async () => {
+  const app = await renderBadges();
+
+  await userEvent.press(await screen.findByText('Giveaways'));
+
+  expect(app.getPathname()).toBe('/giveaways');
+});

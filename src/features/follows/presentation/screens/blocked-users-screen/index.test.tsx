@@ -1,0 +1,27 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createProfile } from '@/test/community';
+import { createPage } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { BlockedUsersScreen } from '.';
+
+test('removes an unblocked user from the list', async () => {
+  let blockedUsers = [createProfile()];
+  await renderScreen(BlockedUsersScreen, {
+    user: createCurrentUser(),
+    api: {
+      listBlockedUsers: () => createPage(blockedUsers),
+      unblockUser: () => void (blockedUsers = []),
+    },
+  });
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Unblock @iron_triangle' })
+  );
+
+  expect(
+    await screen.findByText('You haven’t blocked anyone')
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,69 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createProfile } from '@/test/community';
+import { createPage } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { FollowListScreen } from '.';
+
+const user = createCurrentUser();
+const follower = createProfile();
+
+function renderList(ownerId) {
+  return renderScreen(FollowListScreen, {
+    route: 'user/[id]/follows',
+    url: `/user/${ownerId}/follows`,
+    user,
+    api: {
+      listFollowers: () => createPage([follower]),
+      listFollowing: () => createPage([]),
+    },
+  });
+}
+
+test('switches to the Following list', async () => {
+  await renderList(user.id);
+
+  await userEvent.press(
+    await screen.findByRole('radio', { name: 'Following' })
+  );
+
+  expect(await screen.findByText('Not following anyone yet')).toBeOnTheScreen();
+});
+
+test('removes a follower after a confirmation', async () => {
+  const app = await renderList(user.id);
+
+  await userEvent.press(
+    await screen.findByRole('button', {
+      name: 'More options for @iron_triangle',
+    })
+  );
+  await userEvent.press(await screen.findByText('Remove follower'));
+  await userEvent.press(await screen.findByRole('button', { name: 'Remove' }));
+
+  expect(app.api.getInputs('removeFollower')).toEqual([
+    { path: { id: follower.id } },
+  ]);
+});
+
+test("offers no removal in another user's list", async () => {
+  await renderList('other-user');
+
+  await screen.findByText('@iron_triangle');
+
+  expect(screen.queryByRole('button', { name: /More options/ })).toBeNull();
+});
+
+test('follows a listed user optimistically', async () => {
+  await renderList(user.id);
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Follow @iron_triangle' })
+  );
+
+  expect(
+    await screen.findByRole('button', { name: 'Unfollow @iron_triangle' })
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,85 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { createGalleryPhoto } from '@/test/community';
+import { createPage } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
+
+import { GalleryScreen } from '.';
+
+const PHOTO_LINK = { name: 'Photo of UP 844, Cheyenne, WY' };
+
+function renderGallery(
+  listGalleryPhotos = () => createPage([createGalleryPhoto()]),
+  options = {}
+) {
+  return renderScreen(GalleryScreen, {
+    user: createCurrentUser(),
+    api: { listGalleryPhotos },
+    ...options,
+  });
+}
+
+test("opens a photo's sighting", async () => {
+  const app = await renderGallery();
+
+  await userEvent.press(await screen.findByRole('link', PHOTO_LINK));
+
+  expect(app.getPathname()).toBe('/sighting/sighting-1');
+});
+
+test('invites the first photo when there is none', async () => {
+  await renderGallery(() => createPage([]));
+
+  expect(
+    await screen.findByText('No photos yet — log the first')
+  ).toBeOnTheScreen();
+});
+
+test('filters to the people whom the viewer follows', async () => {
+  await renderGallery(({ query }) =>
+    createPage(query.followingOnly ? [] : [createGalleryPhoto()])
+  );
+
+  await userEvent.press(
+    await screen.findByRole('checkbox', { name: 'Following' })
+  );
+
+  expect(
+    await screen.findByText('No photos from people you follow')
+  ).toBeOnTheScreen();
+});
+
+test('sends a guest to sign in for the Following filter', async () => {
+  const app = await renderGallery(undefined, { user: undefined });
+
+  await userEvent.press(
+    await screen.findByRole('checkbox', { name: 'Following' })
+  );
+
+  expect(app.getPathname()).toBe('/sign-in');
+});
+
+test('keeps its photos while offline', async () => {
+  const app = await renderGallery();
+  await screen.findByRole('link', PHOTO_LINK);
+
+  await app.setOnline(false);
+
+  expect(screen.getByRole('link', PHOTO_LINK)).toBeOnTheScreen();
+});
+
+test('drops a photo when visibility:changed hides it', async () => {
+  const app = await renderGallery(undefined, {
+    Background: VisibilityListener,
+  });
+  await screen.findByRole('link', PHOTO_LINK);
+  app.api.handlers.listGalleryPhotos = () => createPage([]);
+
+  await app.emit('visibility:changed', { userId: 'author' });
+
+  await waitFor(() =>
+    expect(screen.queryByRole('link', PHOTO_LINK)).toBeNull()
+  );
+});

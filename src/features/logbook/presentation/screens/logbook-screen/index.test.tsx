@@ -1,0 +1,100 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createPage } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+import { RAILROADS } from '@/test/railroads';
+
+import { LogbookScreen } from '.';
+
+const SUMMARY = {
+  unitCount: 3,
+  heritageUnitCount: 1,
+  rosterHeritageUnitCount: 20,
+  railroadTotals: [{ railroadId: RAILROADS.NS.id, unitCount: 3 }],
+  modelTotals: [{ model: 'SD70ACe', unitCount: 2 }],
+};
+
+const UNIT = {
+  railroadId: RAILROADS.NS.id,
+  reportingMark: 'NS',
+  number: '1069',
+  model: 'SD70ACe',
+  scheme: 'Virginian',
+  isHeritage: true,
+  firstSeenAt: '2027-01-06T03:00:00.000Z',
+  timeZone: 'America/Chicago',
+  sightingCount: 2,
+};
+
+function renderLogbook(api = {}) {
+  return renderScreen(LogbookScreen, {
+    user: createCurrentUser(),
+    api: {
+      getLogbookSummary: () => SUMMARY,
+      listLogbookUnits: () => createPage([UNIT]),
+      ...api,
+    },
+  });
+}
+
+async function pressExport() {
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Export CSV' })
+  );
+}
+
+test('dates a unit in the zone where it was first seen', async () => {
+  await renderLogbook();
+
+  expect(
+    await screen.findByText('First seen Jan 5, 2027 · 2 sightings')
+  ).toBeOnTheScreen();
+});
+
+test('charts the totals by railroad', async () => {
+  await renderLogbook();
+
+  expect(await screen.findByLabelText('NS: 3 units')).toBeOnTheScreen();
+});
+
+test('charts the totals by model', async () => {
+  await renderLogbook();
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'By model' }));
+
+  expect(screen.getByLabelText('SD70ACe: 2 units')).toBeOnTheScreen();
+});
+
+test('invites a first sighting when it is empty', async () => {
+  await renderLogbook({
+    getLogbookSummary: () => ({ ...SUMMARY, unitCount: 0 }),
+    listLogbookUnits: () => createPage([]),
+  });
+
+  expect(await screen.findByText('Your logbook is empty')).toBeOnTheScreen();
+});
+
+test.each([
+  ['dropped', 'Cañon'],
+  ['kept', '\uFEFFCañon'],
+])('shares one byte order mark when decoding %s it', async (_result, csv) => {
+  const app = await renderLogbook({ exportLogbook: () => csv });
+
+  await pressExport();
+
+  expect(app.services.share.shareFile).toHaveBeenCalledWith(
+    expect.objectContaining({ mimeType: 'text/csv', text: '\uFEFFCañon' })
+  );
+});
+
+test('says so when the share sheet fails', async () => {
+  const app = await renderLogbook({ exportLogbook: () => 'Date' });
+  app.services.share.shareFile.mockRejectedValue(new Error('Disk full'));
+
+  await pressExport();
+
+  expect(
+    await screen.findByText('The export couldn’t be shared. Try again.')
+  ).toBeOnTheScreen();
+});
