@@ -14,6 +14,13 @@ export const strings = {
   offlineMessage:
     'This isn’t saved on your phone yet. It loads when you’re back online.',
   errorTitle: 'That didn’t load',
+  signIn: 'Sign in',
+  guestTitle: 'Sign in to continue',
+  moderatorsOnly: {
+    title: 'Moderators only',
+    message: 'This part of Rollby is for the team.',
+    action: 'Go back',
+  },
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here will be lost.',

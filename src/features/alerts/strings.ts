@@ -7,16 +7,12 @@ export const strings = {
   watchlist: 'Watchlist',
   alertSettings: 'Alert settings',
   unread: 'New',
-  kinds: {
-    nearby: 'Nearby',
-    watchlist: 'Watchlist',
-    summary: 'Nearby',
-    giveaway: 'Giveaway',
-  },
-  distanceFromHome: (distanceMi: number): string =>
+  guestMessage:
+    'Sign in to hear when a train is logged near your home, or a unit you watch turns up.',
+  distance: (distanceMi: number): string =>
     distanceMi < 1
-      ? 'Under 1 mi from home'
-      : `${formatNumber(Math.round(distanceMi))} mi from home`,
+      ? 'Under 1 mi away'
+      : `${formatNumber(Math.round(distanceMi))} mi away`,
   summaryTitle: (count: number): string =>
     `${formatCount(count, 'more sighting')} nearby`,
   summaryMessage: 'Open the map to see what came through.',

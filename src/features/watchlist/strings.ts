@@ -5,6 +5,8 @@ export const strings = {
   title: 'Watchlist',
   intro:
     'You get an alert when one of these units is logged anywhere, at most once an hour each.',
+  guestMessage:
+    'Sign in to hear when your favorite units are logged, anywhere in the country.',
   watch: 'Watch',
   watching: 'Watching',
   watchLabel: (unit: string): string => `Watch ${unit}`,
@@ -18,6 +20,7 @@ export const strings = {
   },
   notSeen: 'No sightings yet',
   findUnit: 'Find a unit to watch',
+  addUnit: 'Add a unit',
   empty: {
     title: 'No units watched',
     message:

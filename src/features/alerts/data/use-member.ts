@@ -2,11 +2,10 @@ import {
   type CurrentUser,
   useCurrentUser,
 } from '@/features/auth/data/use-current-user';
+import { getAccountRestriction } from '@/features/auth/domain/account';
 
 /** The signed-in user, unless the account is new, suspended or being deleted. */
 export function useMember(): CurrentUser | undefined {
   const user = useCurrentUser().data;
-  const isMember =
-    user?.handle && !user.suspendedAt && !user.deletionRequestedAt;
-  return isMember ? user : undefined;
+  return user && !getAccountRestriction(user) ? user : undefined;
 }

@@ -4,7 +4,7 @@ import { useApiCache } from '@/core/api/use-api-cache';
 import { useServerEvent } from '@/core/realtime/use-realtime';
 import { useServices } from '@/core/services/services-context';
 
-import { useDeviceSync } from '../../data/use-device-sync';
+import { useDeviceRegistration } from '../../data/use-device-registration';
 import { usePushPermission } from '../../data/use-push-permission';
 import { openAlertPath } from '../open-alert-path';
 
@@ -13,7 +13,7 @@ export function AlertListener(): ReactNode {
   const { push, reportError } = useServices();
   const cache = useApiCache();
   const isBlocked = usePushPermission().status === 'denied';
-  useDeviceSync();
+  useDeviceRegistration();
 
   function reloadAlerts(): void {
     void cache.invalidate(['countUnreadAlerts', 'listAlerts', 'listWatches']);

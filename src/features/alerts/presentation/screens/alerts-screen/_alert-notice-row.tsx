@@ -1,0 +1,72 @@
+import Gift from 'lucide-react-native/icons/gift';
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactNode } from 'react';
+
+import { Icon } from '@/core/components/icon';
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { formatAge } from '@/core/format/time';
+import { useNow } from '@/core/hooks/use-now';
+import { TONES } from '@/core/theme/colors';
+import { useTheme } from '@/core/theme/theme';
+import { RADII, SIZES } from '@/core/theme/tokens';
+
+import type { Alert } from '../../../data/use-alerts';
+import { strings } from '../../../strings';
+import { openAlertPath } from '../../open-alert-path';
+
+interface AlertNoticeRowProps {
+  readonly alert: Alert;
+  readonly tag: ReactNode;
+}
+
+/** An alert without a sighting: a summary or a giveaway win. */
+export function AlertNoticeRow({ alert, tag }: AlertNoticeRowProps): ReactNode {
+  const { colors } = useTheme();
+  const now = useNow();
+  const { icon, tone, title, message, path } =
+    alert.kind === 'giveaway'
+      ? {
+          icon: Gift,
+          tone: TONES.pink,
+          title: strings.giveawayTitle,
+          message: alert.giveawayTitle,
+          path: '/giveaways',
+        }
+      : {
+          icon: Layers,
+          tone: TONES.blue,
+          title: strings.summaryTitle(alert.sightingCount ?? 0),
+          message: strings.summaryMessage,
+          path: '/',
+        };
+  return (
+    <Touchable onPress={() => openAlertPath(path)}>
+      <Row gap="md" paddingY="md">
+        <Column
+          align="center"
+          justify="center"
+          style={{
+            width: SIZES.thumbnail,
+            height: SIZES.thumbnail,
+            borderRadius: RADII.field,
+            backgroundColor: colors[tone.background],
+          }}
+        >
+          <Icon icon={icon} size="xl" color={tone.foreground} />
+        </Column>
+        <Column gap="xxs" align="flex-start" isFlexible>
+          {tag}
+          <Text variant="calloutStrong">{title}</Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {message}
+          </Text>
+        </Column>
+        <Column paddingY="xs" style={{ alignSelf: 'flex-start' }}>
+          <Text variant="captionStrong">{formatAge(alert.createdAt, now)}</Text>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { Tag } from '@/core/components/tag';
+import { joinDetails } from '@/core/format/text';
+import { SightingRow } from '@/features/sightings/presentation/components/sighting-row';
+import { formatDirection } from '@/features/sightings/presentation/wording';
+
+import type { Alert } from '../../../data/use-alerts';
+import { strings } from '../../../strings';
+import { AlertNoticeRow } from './_alert-notice-row';
+
+export function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
+  const { sighting, locomotive, distanceMi } = alert;
+  const newTag = !alert.isRead && <Tag tone="primary" label={strings.unread} />;
+  if (!sighting || !locomotive) {
+    return <AlertNoticeRow alert={alert} tag={newTag} />;
+  }
+  return (
+    <SightingRow
+      sighting={{ ...sighting, locomotives: [locomotive] }}
+      tag={newTag}
+      caption={joinDetails([
+        alert.kind === 'watchlist' && strings.watchlist,
+        formatDirection(sighting.direction),
+        distanceMi !== null && strings.distance(distanceMi),
+      ])}
+    />
+  );
+}

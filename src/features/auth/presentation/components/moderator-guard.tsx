@@ -1,0 +1,34 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { EmptyState } from '@/core/components/empty-state';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { strings } from '@/core/i18n/strings';
+import { goBack } from '@/core/navigation/go-back';
+
+import { useCurrentUser } from '../../data/use-current-user';
+import { SignInGuard } from './sign-in-guard';
+
+/** Replaces a whole screen for anyone else whom a link brings to it. */
+export function ModeratorGuard({
+  title,
+  children,
+}: PropsWithChildren<{ readonly title: string }>): ReactNode {
+  const { moderatorsOnly } = strings;
+  if (useCurrentUser().data?.role === 'user') {
+    return (
+      <ScrollScreen title={title} offlineMessage={null}>
+        <EmptyState
+          icon={ShieldAlert}
+          {...moderatorsOnly}
+          action={{ label: moderatorsOnly.action, onPress: goBack }}
+        />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <SignInGuard title={title} message={moderatorsOnly.message}>
+      {children}
+    </SignInGuard>
+  );
+}

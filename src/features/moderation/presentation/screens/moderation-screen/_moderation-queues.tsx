@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Flag from 'lucide-react-native/icons/flag';
+import Gift from 'lucide-react-native/icons/gift';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+
+import type { Schemas } from '@/core/api/types';
+import { RowGroup } from '@/core/components/card';
+import { Icon } from '@/core/components/icon';
+import { ListRow } from '@/core/components/list-row';
+import { Tag } from '@/core/components/tag';
+
+import { strings } from '../../../strings';
+
+const { hub } = strings;
+
+const QUEUES = [
+  {
+    name: 'inbox',
+    icon: Inbox,
+    tone: 'primary',
+    countName: 'unreadThreadCount',
+    formatCount: hub.unread,
+  },
+  {
+    name: 'edits',
+    icon: Pencil,
+    tone: 'blue',
+    countName: 'queuedProposalCount',
+    formatCount: hub.toReview,
+  },
+  {
+    name: 'reports',
+    icon: Flag,
+    tone: 'warning',
+    countName: 'openReportCount',
+    formatCount: hub.toReview,
+  },
+  {
+    name: 'giveaways',
+    icon: Gift,
+    tone: 'pink',
+    countName: 'awaitingDrawCount',
+    formatCount: hub.toDraw,
+  },
+] as const;
+
+interface ModerationQueuesProps {
+  readonly counts: Schemas['ModerationCounts'] | undefined;
+}
+
+export function ModerationQueues({ counts }: ModerationQueuesProps): ReactNode {
+  return (
+    <RowGroup>
+      {QUEUES.map(({ name, icon, tone, countName, formatCount }) => {
+        const count = counts?.[countName];
+        return (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone={tone}
+            title={hub[name]}
+            trailing={
+              <>
+                {count !== undefined && (
+                  <Tag
+                    tone={count > 0 ? 'primary' : 'neutral'}
+                    label={count > 0 ? formatCount(count) : hub.allClear}
+                  />
+                )}
+                <Icon icon={ChevronRight} color="textSecondary" />
+              </>
+            }
+            onPress={() => router.navigate(`/moderation/${name}`)}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}

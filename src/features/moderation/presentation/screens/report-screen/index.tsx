@@ -1,0 +1,26 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
+
+import { strings } from '../../../strings';
+import { ReportForm } from './_report-form';
+
+export function ReportScreen(): ReactNode {
+  const { sightingId, userId } = useLocalSearchParams<{
+    sightingId?: string;
+    userId?: string;
+  }>();
+  if (!sightingId && !userId) return <Redirect href="/" />;
+
+  const { sightingTitle, userTitle, guestMessage } = strings.report;
+  const title = sightingId ? sightingTitle : userTitle;
+  return (
+    <SignInGuard title={title} message={guestMessage}>
+      <ReportForm
+        title={title}
+        target={sightingId ? { sightingId } : { userId }}
+      />
+    </SignInGuard>
+  );
+}

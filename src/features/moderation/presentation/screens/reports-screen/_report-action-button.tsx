@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+
+import type { OperationId } from '@/core/api/types';
+import { useApiMutation } from '@/core/api/use-api-mutation';
+import { Button } from '@/core/components/button';
+import { Column } from '@/core/components/layout';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operations';
+
+import { strings } from '../../../strings';
+
+const ACTION_VARIANTS = {
+  dismissReport: 'neutral',
+  hideSighting: 'destructive',
+  restoreSighting: 'tinted',
+  suspendUser: 'destructive',
+  reinstateUser: 'tinted',
+} as const;
+
+const AFFECTED_OPERATIONS: readonly OperationId[] = [
+  'listOpenReports',
+  'listHiddenSightings',
+  'listSuspendedUsers',
+  ...VISIBILITY_OPERATIONS,
+];
+
+interface ReportActionButtonProps {
+  readonly action: keyof typeof ACTION_VARIANTS;
+  /** The id of the report, sighting or user that `action` names. */
+  readonly id: string;
+}
+
+export function ReportActionButton({
+  action,
+  id,
+}: ReportActionButtonProps): ReactNode {
+  const { label, done, ...confirmation } = strings.actions[action];
+  const variant = ACTION_VARIANTS[action];
+  const { confirm, showToast, showApiError } = useOverlays();
+  const { mutate, isPending } = useApiMutation(action, {
+    invalidates: AFFECTED_OPERATIONS,
+    onSuccess: () => showToast(done),
+    onError: (error) => showApiError(error, strings.errors),
+  });
+  return (
+    <Column style={{ flexGrow: 1 }}>
+      <Button
+        label={label}
+        variant={variant}
+        isCompact
+        isDisabled={isPending}
+        requiresNetwork
+        onPress={() =>
+          confirm({
+            ...confirmation,
+            isDestructive: variant === 'destructive',
+            onConfirm: () => mutate({ path: { id } }),
+          })
+        }
+      />
+    </Column>
+  );
+}

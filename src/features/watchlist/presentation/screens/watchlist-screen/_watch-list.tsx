@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { useApiQuery } from '@/core/api/use-api-query';
+import { EmptyState } from '@/core/components/empty-state';
+import { IconButton } from '@/core/components/icon-button';
+import { ListScreen } from '@/core/components/screen/list-screen';
+import { Text } from '@/core/components/text';
+import { PushPermissionBanner } from '@/features/alerts/presentation/components/push-permission-banner';
+import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
+
+import { strings } from '../../../strings';
+import { WatchRow } from './_watch-row';
+
+function openRoster(): void {
+  router.dismissTo('/roster');
+}
+
+export function WatchList(): ReactNode {
+  const query = useApiQuery('listWatches', {});
+  const watches = query.data?.items;
+  return (
+    <ListScreen
+      title={strings.title}
+      actions={
+        <IconButton
+          icon={Plus}
+          accessibilityLabel={strings.addUnit}
+          onPress={openRoster}
+        />
+      }
+      header={
+        Boolean(watches?.length) && (
+          <>
+            <Text variant="callout" color="textSecondary">
+              {strings.intro}
+            </Text>
+            <PushPermissionBanner />
+          </>
+        )
+      }
+      query={query}
+      items={watches}
+      getKey={({ railroadId, number }) => `${railroadId}/${number}`}
+      renderItem={(watch) => <WatchRow watch={watch} />}
+      skeleton={<SightingRowsSkeleton />}
+      empty={
+        <EmptyState
+          {...strings.empty}
+          action={{ label: strings.findUnit, onPress: openRoster }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+
+import type { Schemas } from '@/core/api/types';
+import { IconButton } from '@/core/components/icon-button';
+import { Column, Row } from '@/core/components/layout';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { joinDetails } from '@/core/format/text';
+import { formatTimeAgo } from '@/core/format/time';
+import { useNow } from '@/core/hooks/use-now';
+import { useRailroad } from '@/features/railroads/data/use-railroads';
+import { formatLocomotive } from '@/features/railroads/domain/railroad';
+import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
+import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { getAgeBand } from '@/features/sightings/domain/age';
+import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
+import { SightingThumbnail } from '@/features/sightings/presentation/components/sighting-thumbnail';
+
+import { useWatchMutation } from '../../../data/use-watch-mutation';
+import { strings } from '../../../strings';
+
+type Watch = Schemas['Watch'];
+
+function WatchLastSighting({
+  lastSighting,
+}: Pick<Watch, 'lastSighting'>): ReactNode {
+  const now = useNow();
+  return (
+    <Row gap="xs">
+      {lastSighting && (
+        <AgeDot ageBand={getAgeBand(lastSighting.observedAt, now)} />
+      )}
+      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        {lastSighting
+          ? joinDetails([
+              formatTimeAgo(lastSighting.observedAt, now),
+              lastSighting.locality,
+            ])
+          : strings.notSeen}
+      </Text>
+    </Row>
+  );
+}
+
+export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
+  const { railroadId, number } = watch;
+  const { confirm, showApiError } = useOverlays();
+  const { mutate } = useWatchMutation();
+  const railroad = useRailroad(railroadId);
+  const unitName = formatLocomotive(railroad, number);
+
+  function confirmUnwatch(): void {
+    confirm({
+      ...strings.unwatch,
+      title: strings.unwatch.title(unitName),
+      isDestructive: true,
+      onConfirm: () =>
+        mutate(
+          { unit: { railroadId, number }, isWatched: false },
+          { onError: (error) => showApiError(error) }
+        ),
+    });
+  }
+
+  return (
+    <Row gap="sm" paddingY="md">
+      <Touchable
+        role="link"
+        isDisabled={!railroad}
+        onPress={() =>
+          router.push(`/locomotive/${railroad?.reportingMark}/${number}`)
+        }
+        style={{ flex: 1 }}
+      >
+        <Row gap="md">
+          <SightingThumbnail railroadId={railroadId} />
+          <Column gap="xxs" isFlexible>
+            <Row gap="xs" isWrapping>
+              <LocomotiveChip railroadId={railroadId} number={number} />
+              {watch.isHeritage && <HeritageTag />}
+            </Row>
+            <Text variant="calloutStrong" numberOfLines={1}>
+              {joinDetails([watch.model, watch.scheme]) || railroad?.name}
+            </Text>
+            <WatchLastSighting lastSighting={watch.lastSighting} />
+          </Column>
+        </Row>
+      </Touchable>
+      <IconButton
+        icon={BellOff}
+        color="textSecondary"
+        background="field"
+        accessibilityLabel={strings.unwatchLabel(unitName)}
+        requiresNetwork
+        onPress={confirmUnwatch}
+      />
+    </Row>
+  );
+}
