@@ -75,7 +75,7 @@ function createLayers(colors: Colors): LayerSpecification[] {
   ];
 }
 
-/** The GeoJSON files come from `scripts/prepare-browser-map.mts`. */
+/** The GeoJSON files come from `dev/prepare-browser-map.mts`. */
 export function createMapStyle(
   colors: Colors,
   polylines: FeatureCollection

@@ -16,7 +16,7 @@ interface City {
   readonly loc: Point;
 }
 
-const OUTPUT_DIRECTORY = new URL('../dev/public/map/', import.meta.url);
+const OUTPUT_DIRECTORY = new URL('public/map/', import.meta.url);
 const WORKER_FILE = 'maplibre-gl-worker.mjs';
 /** ISO 3166 numbers of Canada, Mexico, Cuba and the Bahamas. */
 const NEIGHBOR_IDS = ['124', '484', '192', '044'];
@@ -29,13 +29,13 @@ const LABEL_LEVELS = [
   { minPopulation: 1_500, minZoom: 9 },
 ];
 
-const requireDevPackage = createRequire(new URL('../dev/', import.meta.url));
+const require = createRequire(import.meta.url);
 const requireServerPackage = createRequire(
   new URL('../server/', import.meta.url)
 );
 
 function getNeighborCountries(): FeatureCollection {
-  const world: Atlas<'countries'> = requireDevPackage(
+  const world: Atlas<'countries'> = require(
     'world-atlas/countries-50m.json'
   );
   const { features } = feature(world, world.objects.countries);
@@ -70,7 +70,7 @@ async function writeLayer(name: string, geoJson: object): Promise<void> {
   );
 }
 
-const us: Atlas<'states' | 'nation'> = requireDevPackage(
+const us: Atlas<'states' | 'nation'> = require(
   'us-atlas/states-10m.json'
 );
 
@@ -83,10 +83,10 @@ await writeLayer(
 );
 await writeLayer('towns', getTowns());
 await copyFile(
-  new URL('../dev/browser/map/great-lakes.geojson', import.meta.url),
+  new URL('browser/map/great-lakes.geojson', import.meta.url),
   new URL('lakes.json', OUTPUT_DIRECTORY)
 );
 await copyFile(
-  requireDevPackage.resolve(`maplibre-gl/dist/${WORKER_FILE}`),
+  require.resolve(`maplibre-gl/dist/${WORKER_FILE}`),
   new URL(WORKER_FILE, OUTPUT_DIRECTORY)
 );
