@@ -5,8 +5,8 @@ import {
 } from '@tanstack/react-query';
 
 import { useSession } from '../session/session-context';
-import { useApi } from './api-provider';
 import type { ApiError } from './api-error';
+import { useApi } from './api-provider';
 import { createQueryKey } from './query-keys';
 import type { Input, OperationId, Output } from './types';
 

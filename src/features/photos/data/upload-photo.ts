@@ -11,13 +11,14 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 export async function uploadPhoto(
   api: ApiClient,
   files: FileStorage,
-  uri: string
+  uri: string,
+  signal?: AbortSignal
 ): Promise<string> {
   const body = await files.createUploadBody(uri);
   const { storageKey } = await api.call(
     'uploadPhoto',
     { body },
-    { timeoutMs: UPLOAD_TIMEOUT_MS }
+    { signal, timeoutMs: UPLOAD_TIMEOUT_MS }
   );
   return storageKey;
 }

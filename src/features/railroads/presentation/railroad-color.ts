@@ -1,6 +1,6 @@
 import {
-  DEFAULT_RAILROAD_COLOR,
   BLACK_LIVERY_COLOR,
+  DEFAULT_RAILROAD_COLOR,
 } from '@/core/theme/colors';
 import { getLuminance } from '@/core/theme/contrast';
 

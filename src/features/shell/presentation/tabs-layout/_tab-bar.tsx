@@ -8,10 +8,11 @@ import type { ReactNode } from 'react';
 import { Row } from '@/core/components/layout';
 import { useTheme } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
+import { usePendingSightings } from '@/features/logging/presentation/hooks/use-pending-sightings';
 
 import { strings } from '../../strings';
-import { TabLogButton } from './_tab-log-button';
 import { TabItem, type TabItemProps } from './_tab-item';
+import { TabLogButton } from './_tab-log-button';
 
 export function TabBar({
   state,
@@ -20,6 +21,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
+  const pendingCount = usePendingSightings().length;
 
   function getTabProps(
     routeName: string
@@ -71,6 +73,12 @@ export function TabBar({
         {...getTabProps('profile')}
         icon={CircleUserRound}
         label={strings.tabs.profile}
+        badgeCount={pendingCount}
+        accessibilityLabel={
+          pendingCount > 0
+            ? strings.profileWithPending(pendingCount)
+            : undefined
+        }
       />
     </Row>
   );

@@ -1,0 +1,1 @@
+export { LogScreen as default } from '@/features/logging/presentation/screens/log-screen';

@@ -1,0 +1,1 @@
+export { LocationPickerScreen as default } from '@/features/logging/presentation/screens/location-picker-screen';

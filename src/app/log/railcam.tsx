@@ -1,0 +1,1 @@
+export { RailcamPickerScreen as default } from '@/features/logging/presentation/screens/railcam-picker-screen';

@@ -1,0 +1,46 @@
+import { uniq } from 'es-toolkit';
+
+import { defineStore, type Store } from '@/core/stores/define-store';
+
+import {
+  type Draft,
+  type DraftDefaults,
+  getNextDefaults,
+  INITIAL_DEFAULTS,
+  type ValidDraft,
+} from '../domain/draft';
+
+const MAX_RECENT_RAILROAD_COUNT = 4;
+
+interface DraftState {
+  /** A new sighting that the user has begun and not submitted. */
+  readonly draft: Draft | null;
+  readonly defaults: DraftDefaults;
+  /** The most recent first. */
+  readonly recentRailroadIds: readonly number[];
+}
+
+export const draftStore = defineStore<DraftState>({
+  scope: 'account',
+  initialState: {
+    draft: null,
+    defaults: INITIAL_DEFAULTS,
+    recentRailroadIds: [],
+  },
+  persistence: { name: 'draft', version: 1 },
+});
+
+/** Clears the draft, and remembers its railroad and railcam for the next one. */
+export function recordSubmission(
+  store: Store<DraftState>,
+  draft: ValidDraft
+): Promise<void> {
+  return store.save(({ recentRailroadIds }) => ({
+    draft: null,
+    defaults: getNextDefaults(draft),
+    recentRailroadIds: uniq([draft.railroadId, ...recentRailroadIds]).slice(
+      0,
+      MAX_RECENT_RAILROAD_COUNT
+    ),
+  }));
+}

@@ -1,0 +1,44 @@
+import { defineStore, type Store } from '@/core/stores/define-store';
+
+import type { OutboxItem } from '../domain/outbox-item';
+
+export interface OutboxState {
+  readonly items: readonly OutboxItem[];
+}
+
+export const outboxStore = defineStore<OutboxState>({
+  scope: 'account',
+  initialState: { items: [] },
+  persistence: { name: 'outbox', version: 1 },
+});
+
+export interface OutboxActivity {
+  readonly sendingId: string | null;
+  /** The item that is open in the form, and is not sent meanwhile. */
+  readonly editingId: string | null;
+}
+
+export const outboxActivityStore = defineStore<OutboxActivity>({
+  scope: 'account',
+  initialState: { sendingId: null, editingId: null },
+});
+
+export function findItem(
+  { items }: OutboxState,
+  id: string
+): OutboxItem | undefined {
+  return items.find((item) => item.draft.id === id);
+}
+
+/** @param update - Returns the item's replacement, or null to remove it. */
+export function updateItem(
+  outbox: Store<OutboxState>,
+  id: string,
+  update: (item: OutboxItem) => OutboxItem | null
+): Promise<void> {
+  return outbox.save(({ items }) => ({
+    items: items.flatMap((item) =>
+      item.draft.id === id ? (update(item) ?? []) : item
+    ),
+  }));
+}

@@ -1,0 +1,82 @@
+import type { ApiClient } from '@/core/api/api-client';
+import { ApiError } from '@/core/api/api-error';
+import type { Schemas } from '@/core/api/types';
+import type { FileStorage } from '@/core/services/storage';
+import type { Store } from '@/core/stores/define-store';
+import { uploadPhoto } from '@/features/photos/data/upload-photo';
+
+import { type DraftPhoto, toRequestFields } from '../domain/draft';
+import { type OutboxItem, recordUpload } from '../domain/outbox-item';
+import { type OutboxState, updateItem } from './outbox-store';
+
+export interface SendContext {
+  readonly api: ApiClient;
+  readonly files: FileStorage;
+  readonly outbox: Store<OutboxState>;
+  readonly signal: AbortSignal;
+}
+
+export type SendResult = Schemas['CreatedSighting'] | Schemas['SightingChange'];
+
+/** Records the upload at once, so that a retry does not repeat it. */
+async function getStorageKey(
+  id: string,
+  photo: DraftPhoto,
+  context: SendContext
+): Promise<string> {
+  const { api, files, outbox, signal } = context;
+  const { fileName } = photo;
+  if (photo.storageKey) return photo.storageKey;
+  const uri = fileName && (await files.getUri(fileName));
+  if (!fileName || !uri) throw new ApiError('photo_invalid', 400);
+  const storageKey = await uploadPhoto(api, files, uri, signal);
+  await updateItem(outbox, id, (item) =>
+    recordUpload(item, fileName, storageKey)
+  );
+  return storageKey;
+}
+
+async function deleteIfPublished(
+  id: string,
+  { api, signal }: SendContext
+): Promise<SendResult> {
+  await api
+    .call('deleteSighting', { path: { id } }, { signal })
+    .catch((error: ApiError) => {
+      if (error.status !== 404) throw error;
+    });
+  return { id, status: 'deleted' };
+}
+
+/**
+ * Uploads the item's photos, then performs its operation. It is idempotent.
+ *
+ * @throws ApiError
+ */
+export async function sendItem(
+  { draft, operation }: OutboxItem,
+  context: SendContext
+): Promise<SendResult> {
+  const { api, outbox, signal } = context;
+  const { id } = draft;
+  if (operation === 'delete') return deleteIfPublished(id, context);
+
+  const photoKeys = [];
+  for (const photo of draft.photos)
+    photoKeys.push(await getStorageKey(id, photo, context));
+  const body = toRequestFields(draft, photoKeys);
+
+  if (operation !== 'update') {
+    await updateItem(outbox, id, (item) => ({
+      ...item,
+      wasPostAttempted: true,
+    }));
+    const sighting = await api.call(
+      'createSighting',
+      { body: { ...body, id } },
+      { signal }
+    );
+    if (operation === 'create') return sighting;
+  }
+  return api.call('updateSighting', { path: { id }, body }, { signal });
+}

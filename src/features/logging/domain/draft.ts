@@ -1,0 +1,142 @@
+import type { Schemas } from '@/core/api/types';
+import type { Position } from '@/core/geography/position';
+import type { TypedLocomotive } from '@/features/railroads/domain/parse-locomotives';
+
+type Sighting = Schemas['Sighting'];
+
+/** On the phone (`fileName`), on the server (`storageKey`), or both. */
+export interface DraftPhoto {
+  readonly fileName: string | null;
+  readonly storageKey: string | null;
+}
+
+/** The log form's values. They are stored, so a change needs a migration. */
+export interface Draft {
+  /** Becomes the sighting's id. */
+  readonly id: string;
+  readonly source: Sighting['source'];
+  readonly railcamName: string;
+  readonly railroadId: number | null;
+  readonly locomotives: TypedLocomotive[];
+  /** What is typed in the locomotive field and is not yet a chip. */
+  readonly locomotiveText: string;
+  readonly direction: Sighting['direction'];
+  readonly symbol: string;
+  readonly observedAt: string;
+  readonly position: Position | null;
+  readonly photos: DraftPhoto[];
+  readonly note: string;
+  readonly visibility: Sighting['visibility'];
+}
+
+export interface ValidDraft extends Draft {
+  readonly railroadId: number;
+  readonly position: Position;
+}
+
+export type DraftDefaults = Pick<
+  Draft,
+  'source' | 'railcamName' | 'railroadId' | 'position' | 'visibility'
+>;
+
+export const INITIAL_DEFAULTS: DraftDefaults = {
+  source: 'trackside',
+  railcamName: '',
+  railroadId: null,
+  position: null,
+  visibility: 'public',
+};
+
+/** What the next sighting starts from. Only a railcam stays where it was. */
+export function getNextDefaults(draft: ValidDraft): DraftDefaults {
+  const { source, railcamName, railroadId, position, visibility } = draft;
+  return {
+    source,
+    railcamName,
+    railroadId,
+    visibility,
+    position: source === 'railcam' ? position : null,
+  };
+}
+
+export function createDraft(
+  id: string,
+  defaults: DraftDefaults,
+  now: Date
+): Draft {
+  return {
+    ...defaults,
+    id,
+    locomotives: [],
+    locomotiveText: '',
+    direction: 'unknown',
+    symbol: '',
+    observedAt: now.toISOString(),
+    photos: [],
+    note: '',
+  };
+}
+
+/** False for a form that holds only its defaults, which is not worth keeping. */
+export function hasContent(draft: Draft): boolean {
+  const { locomotives, locomotiveText, symbol, photos, note } = draft;
+  return [locomotives, locomotiveText, symbol, photos, note].some(
+    (value) => value.length > 0
+  );
+}
+
+export function createDraftFromSighting(sighting: Sighting): Draft {
+  return {
+    id: sighting.id,
+    source: sighting.source,
+    railcamName: sighting.railcamName ?? '',
+    railroadId: sighting.railroadId,
+    locomotives: sighting.locomotives.map(({ railroadId, number, isDpu }) => ({
+      railroadId: railroadId === sighting.railroadId ? null : railroadId,
+      number,
+      isDpu,
+    })),
+    locomotiveText: '',
+    direction: sighting.direction,
+    symbol: sighting.symbol ?? '',
+    observedAt: sighting.observedAt,
+    position: { lat: sighting.lat, lng: sighting.lng },
+    photos: sighting.photos.map(({ storageKey }) => ({
+      fileName: null,
+      storageKey,
+    })),
+    note: sighting.note ?? '',
+    visibility: sighting.visibility,
+  };
+}
+
+export function toRequestFields(
+  draft: ValidDraft,
+  photoKeys: string[]
+): Omit<Schemas['NewSighting'], 'id'> {
+  const {
+    railroadId,
+    symbol,
+    direction,
+    source,
+    observedAt,
+    note,
+    visibility,
+  } = draft;
+  return {
+    railroadId,
+    locomotives: draft.locomotives.map((locomotive) => ({
+      ...locomotive,
+      railroadId: locomotive.railroadId ?? railroadId,
+    })),
+    symbol,
+    direction,
+    source,
+    railcamName: source === 'railcam' ? draft.railcamName : null,
+    ...draft.position,
+    observedAt,
+    note,
+    visibility,
+    photoKeys,
+  };
+}

@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/core/components/button';
+import { Screen } from '@/core/components/screen/screen';
+import { Text } from '@/core/components/text';
+import { joinDetails } from '@/core/format/text';
+import type { Position } from '@/core/geography/position';
+import { useHomePosition } from '@/features/auth/data/use-current-user';
+import { PinMap } from '@/features/tracks/presentation/components/pin-map';
+
+import { useLocality } from '../../../data/use-locality';
+import { strings } from '../../../strings';
+import { createDraftMarker, DRAFT_MAP_ZOOM } from '../../draft-marker';
+import type { LocationPickerInput } from '../../pickers';
+
+const HOME_REGION_ZOOM = 8;
+
+interface LocationPickerProps {
+  readonly input: LocationPickerInput;
+  readonly finish: (position: Position) => void;
+}
+
+export function LocationPicker({
+  input,
+  finish,
+}: LocationPickerProps): ReactNode {
+  const [position, setPosition] = useState(input.position);
+  const locality = useLocality(position);
+  const home = useHomePosition();
+  const isTrackside = input.source === 'trackside';
+
+  return (
+    <Screen
+      kind="modal"
+      title={strings.location.pickerTitle}
+      footer={
+        <>
+          <Text variant="callout" color="textSecondary" isCentered>
+            {joinDetails([locality?.locality, locality?.subdivision]) ||
+              strings.location.pickerHelp}
+          </Text>
+          <Button
+            label={strings.location.confirm}
+            isDisabled={!position}
+            onPress={() => position && finish(position)}
+          />
+        </>
+      }
+    >
+      <PinMap
+        position={position}
+        onChange={setPosition}
+        marker={createDraftMarker(input)}
+        pinZoom={DRAFT_MAP_ZOOM}
+        emptyCamera={
+          home && isTrackside
+            ? { center: home, zoom: HOME_REGION_ZOOM }
+            : undefined
+        }
+        canUseDeviceLocation={isTrackside}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,128 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { Banner } from '@/core/components/banner';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { formatTimeAgo } from '@/core/format/time';
+import { useNow } from '@/core/hooks/use-now';
+import { goBack } from '@/core/navigation/go-back';
+import { useServices } from '@/core/services/services-context';
+import { useStoreApi } from '@/core/stores/use-store';
+
+import { draftStore, recordSubmission } from '../../../data/draft-store';
+import { removePhotoFiles } from '../../../data/photo-files';
+import { useOutboxActions } from '../../../data/use-outbox';
+import {
+  createDraft,
+  type Draft,
+  hasContent,
+  type ValidDraft,
+} from '../../../domain/draft';
+import { strings } from '../../../strings';
+import { SightingFormScreen } from './_sighting-form';
+import { useSightingForm } from './_use-sighting-form';
+
+interface DraftFormProps {
+  readonly initialDraft: Draft;
+  readonly onStartOver: () => void;
+}
+
+function DraftForm({ initialDraft, onStartOver }: DraftFormProps): ReactNode {
+  const { files } = useServices();
+  const { confirm, showMenu } = useOverlays();
+  const outbox = useOutboxActions();
+  const store = useStoreApi(draftStore);
+  const form = useSightingForm(initialDraft);
+  const now = useNow();
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) =>
+          store.setState({ draft: hasContent(values) ? values : null }),
+      }),
+    [form, store]
+  );
+
+  function discardDraft(onDiscarded: () => void): void {
+    void removePhotoFiles(files, form.getValues('photos'));
+    store.setState({ draft: null });
+    onDiscarded();
+  }
+
+  function closeForm(): void {
+    if (!hasContent(form.getValues())) return goBack();
+    showMenu({
+      title: strings.draft.closeTitle,
+      items: [
+        { label: strings.draft.keep, icon: FileClock, onPress: goBack },
+        {
+          label: strings.draft.discard,
+          icon: Trash,
+          isDestructive: true,
+          onPress: () => discardDraft(goBack),
+        },
+      ],
+    });
+  }
+
+  async function submitDraft(draft: ValidDraft): Promise<void> {
+    await outbox.submit(draft, 'create');
+    await recordSubmission(store, draft);
+    const { id, position } = draft;
+    router.dismissTo({
+      pathname: '/',
+      params: { focusId: id, focusLat: position.lat, focusLng: position.lng },
+    });
+  }
+
+  const confirmStartOver = (): void =>
+    confirm({
+      ...strings.draft.startOverConfirmation,
+      isDestructive: true,
+      onConfirm: () => discardDraft(onStartOver),
+    });
+
+  return (
+    <SightingFormScreen
+      form={form}
+      mode="new"
+      onSubmit={submitDraft}
+      onClose={closeForm}
+    >
+      {hasContent(initialDraft) && (
+        <Banner
+          tone="primary"
+          icon={FileClock}
+          message={strings.draft.restored(
+            formatTimeAgo(initialDraft.observedAt, now)
+          )}
+          action={{ label: strings.draft.startOver, onPress: confirmStartOver }}
+        />
+      )}
+    </SightingFormScreen>
+  );
+}
+
+/** Resumes the stored draft, or else starts one at the current time. */
+export function NewSighting(): ReactNode {
+  const store = useStoreApi(draftStore);
+
+  function loadDraft(): Draft {
+    const { draft, defaults } = store.getState();
+    return draft ?? createDraft(randomUUID(), defaults, new Date());
+  }
+
+  const [draft, setDraft] = useState(loadDraft);
+  return (
+    <DraftForm
+      key={draft.id}
+      initialDraft={draft}
+      onStartOver={() => setDraft(loadDraft())}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+
+import type { DeviceError } from '@/core/services/permission';
+import { useServices } from '@/core/services/services-context';
+
+import { useDraftField } from '../../_use-sighting-form';
+
+/**
+ * Gives a trackside draft without a position a new GPS fix. A fix that arrives
+ * after the user chose Railcam or dropped a pin is discarded.
+ *
+ * @returns Why there is no fix, or null.
+ */
+export function useGpsPosition(): DeviceError | null {
+  const { location } = useServices();
+  const { value: position, onChange } = useDraftField('position');
+  const needsFix =
+    useDraftField('source').value === 'trackside' && position === null;
+  const [error, setError] = useState<DeviceError | null>(null);
+
+  useEffect(() => {
+    if (!needsFix) return;
+    let isCurrent = true;
+    void location.getCurrentPosition().then((result) => {
+      if (isCurrent) result.match(onChange, setError);
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [needsFix, location, onChange]);
+
+  return error;
+}

@@ -1,0 +1,97 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/core/components/button';
+import { Card } from '@/core/components/card';
+import { Field } from '@/core/components/form/field';
+import { IconCircle } from '@/core/components/icon';
+import { Column, Row } from '@/core/components/layout';
+import { Spinner } from '@/core/components/spinner';
+import { Text } from '@/core/components/text';
+import { strings as coreStrings } from '@/core/i18n/strings';
+import { useServices } from '@/core/services/services-context';
+import { TrackMap } from '@/features/tracks/presentation/components/track-map';
+
+import { useLocality } from '../../../../../data/use-locality';
+import { strings } from '../../../../../strings';
+import { createDraftMarker, DRAFT_MAP_ZOOM } from '../../../../draft-marker';
+import { formatPosition } from '../../../../format-position';
+import { locationPicker } from '../../../../pickers';
+import { useDraftField } from '../../_use-sighting-form';
+import { useGpsPosition } from './_use-gps-position';
+
+const MAP_HEIGHT = 104;
+
+export function LocationField(): ReactNode {
+  const { openSystemSettings } = useServices();
+  const { value: position, onChange, error } = useDraftField('position');
+  const source = useDraftField('source').value;
+  const direction = useDraftField('direction').value;
+  const locality = useLocality(position);
+  const gpsError = useGpsPosition();
+  const openPicker = locationPicker.useOpen();
+  const choosePosition = (): void =>
+    openPicker({ position, source, direction }, onChange);
+  const status = source === 'railcam' ? 'railcam' : (gpsError ?? 'locating');
+
+  return (
+    <Field label={strings.location.label} error={error}>
+      {position ? (
+        <Card>
+          <View style={{ height: MAP_HEIGHT }}>
+            <TrackMap
+              key={formatPosition(position)}
+              initialCamera={{ center: position, zoom: DRAFT_MAP_ZOOM }}
+              markers={[
+                { ...createDraftMarker({ direction, source }), position },
+              ]}
+              isInteractive={false}
+            />
+          </View>
+          <Row gap="md" paddingX="lg">
+            <Text variant="calloutStrong" isFlexible>
+              {locality?.locality ?? formatPosition(position)}
+            </Text>
+            <Button
+              variant="plain"
+              isCompact
+              label={strings.location.adjust}
+              accessibilityLabel={strings.location.adjustLabel}
+              onPress={choosePosition}
+            />
+          </Row>
+        </Card>
+      ) : (
+        <Card gap="md" padding="md">
+          <Row gap="md">
+            {status === 'locating' ? (
+              <Spinner />
+            ) : (
+              <IconCircle icon={MapPin} size="md" />
+            )}
+            <Column isFlexible>
+              <Text variant="callout">{strings.location.statuses[status]}</Text>
+            </Column>
+          </Row>
+          <Row gap="sm" isWrapping>
+            <Button
+              variant="tinted"
+              isCompact
+              label={strings.location.dropPin}
+              onPress={choosePosition}
+            />
+            {status === 'permission_denied' && (
+              <Button
+                variant="neutral"
+                isCompact
+                label={coreStrings.openSettings}
+                onPress={openSystemSettings}
+              />
+            )}
+          </Row>
+        </Card>
+      )}
+    </Field>
+  );
+}

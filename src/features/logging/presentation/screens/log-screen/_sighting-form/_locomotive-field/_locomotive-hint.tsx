@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { useApiQuery } from '@/core/api/use-api-query';
+import { Tag } from '@/core/components/tag';
+import { joinDetails } from '@/core/format/text';
+import { useRailroad } from '@/features/railroads/data/use-railroads';
+import { formatLocomotive } from '@/features/railroads/domain/railroad';
+import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
+
+import { strings } from '../../../../../strings';
+
+interface LocomotiveHintProps {
+  readonly railroadId: number | null;
+  readonly number: string;
+}
+
+/** What the roster knows of a unit. Renders nothing for one that it lacks. */
+export function LocomotiveHint({
+  railroadId,
+  number,
+}: LocomotiveHintProps): ReactNode {
+  const name = formatLocomotive(useRailroad(railroadId), number);
+  const entry = useApiQuery(
+    'getLocomotive',
+    { path: { railroadId: railroadId ?? 0, number } },
+    { enabled: railroadId !== null, meta: { isTransient: true } }
+  ).data?.entry;
+
+  if (entry?.isHeritage)
+    return (
+      <HeritageTag label={strings.locomotives.heritage(name, entry.scheme)} />
+    );
+  return entry?.model ? <Tag label={joinDetails([name, entry.model])} /> : null;
+}

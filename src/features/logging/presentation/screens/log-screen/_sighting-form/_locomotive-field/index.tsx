@@ -1,0 +1,113 @@
+import { type ReactNode, useState } from 'react';
+
+import { Field } from '@/core/components/form/field';
+import { BareInput, InputFrame } from '@/core/components/form/input';
+import { Row } from '@/core/components/layout';
+import { SIZES } from '@/core/theme/tokens';
+import { useRailroads } from '@/features/railroads/data/use-railroads';
+
+import { readConsist } from '../../../../../domain/consist';
+import { strings } from '../../../../../strings';
+import {
+  useDraftField,
+  useSightingFormContext,
+} from '../../_use-sighting-form';
+import { LocomotiveHint } from './_locomotive-hint';
+import { LocomotiveToken } from './_locomotive-token';
+
+const INPUT_STYLE = { minWidth: 96, minHeight: SIZES.touchTarget };
+
+/** Typed text becomes chips on a comma, on return, and on leaving the field. */
+export function LocomotiveField(): ReactNode {
+  const form = useSightingFormContext();
+  const railroads = useRailroads();
+  const railroadId = useDraftField('railroadId').value;
+  const chips = useDraftField('locomotives');
+  const text = useDraftField('locomotiveText');
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRepeatSighting] = useState(
+    railroadId !== null && chips.value.length === 0
+  );
+  const consist = readConsist(
+    { railroadId, locomotives: chips.value, locomotiveText: text.value },
+    railroads
+  );
+
+  function commitText(): void {
+    if (form.getValues('locomotiveText').trim() === '') return;
+    const result = readConsist(form.getValues(), railroads);
+    if (result.isOk()) {
+      chips.onChange(result.value);
+      text.onChange('');
+    }
+    void form.trigger('locomotiveText');
+  }
+
+  function changeText(nextText: string): void {
+    form.clearErrors('locomotiveText');
+    text.onChange(nextText);
+    if (/,\s*$/.test(nextText)) commitText();
+  }
+
+  function changeChips(nextChips: typeof chips.value): void {
+    chips.onChange(nextChips);
+    if (text.error) void form.trigger('locomotiveText');
+  }
+
+  return (
+    <Field
+      label={strings.locomotives.label}
+      hint={strings.locomotives.hint(consist.unwrapOr(chips.value).length)}
+      error={text.error}
+    >
+      <InputFrame
+        isFocused={isFocused}
+        isInvalid={text.error !== undefined}
+        isWrapping
+      >
+        {chips.value.map((unit) => (
+          <LocomotiveToken
+            key={`${unit.railroadId} ${unit.number}`}
+            unit={unit}
+            consist={chips.value}
+            defaultRailroadId={railroadId}
+            onChange={changeChips}
+          />
+        ))}
+        <BareInput
+          aria-label={strings.locomotives.label}
+          placeholder={
+            chips.value.length > 0
+              ? strings.locomotives.nextPlaceholder
+              : strings.locomotives.placeholder
+          }
+          value={text.value}
+          onChangeText={changeText}
+          onSubmitEditing={commitText}
+          submitBehavior={text.value === '' ? 'blurAndSubmit' : 'submit'}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            commitText();
+          }}
+          autoFocus={isRepeatSighting}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          keyboardType="numbers-and-punctuation"
+          style={INPUT_STYLE}
+        />
+      </InputFrame>
+      <Row gap="xs" isWrapping>
+        {consist
+          .unwrapOr(chips.value)
+          .map(({ railroadId: ownerId, number }) => (
+            <LocomotiveHint
+              key={`${ownerId} ${number}`}
+              railroadId={ownerId ?? railroadId}
+              number={number}
+            />
+          ))}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,56 @@
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+
+import { Field } from '@/core/components/form/field';
+import { SegmentedControl } from '@/core/components/segmented-control';
+
+import type { Draft } from '../../../../domain/draft';
+import { strings } from '../../../../strings';
+import { railcamPicker } from '../../../pickers';
+import { useDraftField } from '../_use-sighting-form';
+import { ValueButton } from './_value-button';
+
+const SOURCE_OPTIONS = [
+  { value: 'trackside', label: strings.form.sources.trackside },
+  { value: 'railcam', label: strings.form.sources.railcam },
+] as const;
+
+export function SourceField(): ReactNode {
+  const source = useDraftField('source');
+  const railcamName = useDraftField('railcamName');
+  const position = useDraftField('position');
+  const openRailcamPicker = railcamPicker.useOpen();
+
+  function setRailcam(railcam: Pick<Draft, 'railcamName' | 'position'>): void {
+    railcamName.onChange(railcam.railcamName);
+    position.onChange(railcam.position);
+  }
+
+  // A GPS position must never carry over: a railcam's viewer is at home.
+  function changeSource(nextSource: Draft['source']): void {
+    if (nextSource === source.value) return;
+    source.onChange(nextSource);
+    setRailcam({ railcamName: '', position: null });
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        accessibilityLabel={strings.form.source}
+        options={SOURCE_OPTIONS}
+        value={source.value}
+        onChange={changeSource}
+      />
+      {source.value === 'railcam' && (
+        <Field label={strings.railcam.label} error={railcamName.error}>
+          <ValueButton
+            icon={Video}
+            label={railcamName.value || strings.railcam.choose}
+            isInvalid={railcamName.error !== undefined}
+            onPress={() => openRailcamPicker(null, setRailcam)}
+          />
+        </Field>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { type ReactNode, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { Banner } from '@/core/components/banner';
+import { Button } from '@/core/components/button';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { useIsOnline } from '@/core/connectivity/connectivity-store';
+import { getDistanceMi } from '@/core/geography/position';
+import { useServices } from '@/core/services/services-context';
+import { useHomePosition } from '@/features/auth/data/use-current-user';
+
+import type { Draft, ValidDraft } from '../../../../domain/draft';
+import { strings } from '../../../../strings';
+import { useSightingFormContext } from '../_use-sighting-form';
+
+const HOME_RADIUS_MI = 0.25;
+
+interface SubmitButtonProps {
+  readonly label: string;
+  readonly onSubmit: (draft: ValidDraft) => Promise<void>;
+}
+
+/** Repeats the first error, whose field may be scrolled out of view. */
+export function SubmitButton({
+  label,
+  onSubmit,
+}: SubmitButtonProps): ReactNode {
+  const { handleSubmit } = useSightingFormContext();
+  const { errors, isSubmitted } = useFormState<Draft>();
+  const { confirm, showToast, showErrorToast } = useOverlays();
+  const { reportError } = useServices();
+  const isOnline = useIsOnline();
+  const home = useHomePosition();
+  const [isSaving, setIsSaving] = useState(false);
+  const firstError = Object.values(errors)[0]?.message;
+
+  async function saveDraft(draft: ValidDraft): Promise<void> {
+    setIsSaving(true);
+    try {
+      await onSubmit(draft);
+      if (!isOnline) showToast(strings.outbox.savedOffline);
+    } catch (error) {
+      reportError(error);
+      showErrorToast(strings.form.saveFailed);
+      setIsSaving(false);
+    }
+  }
+
+  async function confirmPosition(draft: ValidDraft): Promise<void> {
+    const isNearHome =
+      home && getDistanceMi(home, draft.position) <= HOME_RADIUS_MI;
+    if (isNearHome)
+      confirm({
+        ...strings.location.nearHome,
+        onConfirm: () => saveDraft(draft),
+      });
+    else await saveDraft(draft);
+  }
+
+  return (
+    <>
+      {isSubmitted && firstError && <Banner message={firstError} />}
+      <Button
+        label={label}
+        isLoading={isSaving}
+        onPress={handleSubmit(confirmPosition)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { LIMITS } from '@/core/api/generated/limits';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { Chip, ChipRow } from '@/core/components/chip';
+import { joinDetails } from '@/core/format/text';
+import { useDebouncedValue } from '@/core/hooks/use-debounced-value';
+
+import { useDraftField } from '../../_use-sighting-form';
+
+const SUGGESTION_COUNT = 5;
+
+/** The roster's symbols for the railroad that match what is typed. */
+export function SymbolSuggestions(): ReactNode {
+  const railroadId = useDraftField('railroadId').value;
+  const symbol = useDraftField('symbol');
+  const q = useDebouncedValue(
+    symbol.value.trim().slice(0, LIMITS.sightings.maxSymbolLength)
+  );
+  const suggestions = useApiQuery(
+    'searchTrainSymbols',
+    {
+      query: {
+        q,
+        railroadId: railroadId === null ? [] : [railroadId],
+        limit: SUGGESTION_COUNT,
+      },
+    },
+    { enabled: q !== '', meta: { isTransient: true } }
+  ).data?.items;
+
+  if (!suggestions?.length) return null;
+  return (
+    <ChipRow>
+      {suggestions.map(({ id, code, name, destination }) => (
+        <Chip
+          key={id}
+          label={joinDetails([code, name ?? destination])}
+          onPress={() => symbol.onChange(code)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,46 @@
+import { subMinutes } from 'date-fns';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/core/components/card';
+import { Chip } from '@/core/components/chip';
+import { Row } from '@/core/components/layout';
+import { useServices } from '@/core/services/services-context';
+
+import { strings } from '../../../../../strings';
+import {
+  useDraftField,
+  useSightingFormContext,
+} from '../../_use-sighting-form';
+
+const SHORTCUT_MINUTES = [0, 5, 15];
+
+export function TimePanel(): ReactNode {
+  const { DateTimePicker } = useServices();
+  const { trigger } = useSightingFormContext();
+  const { value, onChange } = useDraftField('observedAt');
+
+  function changeTime(time: Date): void {
+    onChange(time.toISOString());
+    void trigger('observedAt');
+  }
+
+  return (
+    <Card gap="sm" padding="md">
+      <DateTimePicker
+        mode="datetime"
+        accessibilityLabel={strings.time.picker}
+        value={new Date(value)}
+        onChange={changeTime}
+      />
+      <Row gap="sm" isWrapping>
+        {SHORTCUT_MINUTES.map((minutes) => (
+          <Chip
+            key={minutes}
+            label={strings.time.minutesAgo(minutes)}
+            onPress={() => changeTime(subMinutes(new Date(), minutes))}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { getCodeMessage } from '@/core/api/error-message';
+import { Banner } from '@/core/components/banner';
+import { Button } from '@/core/components/button';
+import { Card } from '@/core/components/card';
+import { Row } from '@/core/components/layout';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+
+import { useOutboxActions } from '../../../data/use-outbox';
+import type { OutboxItem } from '../../../domain/outbox-item';
+import { strings } from '../../../strings';
+import { OutboxRow } from '../../components/outbox-row';
+
+export function OutboxCard({ item }: { readonly item: OutboxItem }): ReactNode {
+  const { retry, discard } = useOutboxActions();
+  const { confirm } = useOverlays();
+  const { outbox } = strings;
+
+  const openForm = (): void =>
+    router.push({ pathname: '/log', params: { sightingId: item.draft.id } });
+  const confirmDiscard = (): void =>
+    confirm({
+      ...(item.operation === 'update'
+        ? outbox.discardEditConfirmation
+        : outbox.discardConfirmation),
+      isDestructive: true,
+      onConfirm: () => discard(item),
+    });
+
+  return (
+    <Card paddingX="md">
+      <OutboxRow item={item} onPress={openForm} />
+      {item.state.status === 'refused' && (
+        <Banner message={getCodeMessage(item.state.code, strings.errors)} />
+      )}
+      <Row gap="sm" paddingY="md" isWrapping>
+        <Button
+          isCompact
+          variant="tinted"
+          label={outbox.retry}
+          requiresNetwork
+          onPress={() => retry(item)}
+        />
+        <Button
+          isCompact
+          variant="neutral"
+          label={outbox.edit}
+          onPress={openForm}
+        />
+        <Button
+          isCompact
+          variant="destructive"
+          label={outbox.discard}
+          onPress={confirmDiscard}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,180 @@
+import type { ErrorMessages } from '@/core/api/error-message';
+import { LIMITS } from '@/core/api/generated/limits';
+import { formatCount } from '@/core/format/text';
+
+const {
+  maxLocomotiveCount,
+  maxLocomotiveNumberLength,
+  maxAgeDays,
+  maxPhotoCount,
+} = LIMITS.sightings;
+
+export const strings = {
+  form: {
+    newTitle: 'Log a sighting',
+    editTitle: 'Edit sighting',
+    post: 'Post sighting',
+    save: 'Save changes',
+    offline: 'You’re offline. Log away: it posts when you’re back.',
+    saveFailed:
+      'Your phone couldn’t save this. Free up some space and try again.',
+    source: 'Source',
+    sources: { trackside: 'Trackside', railcam: 'Railcam' },
+    railroad: 'Railroad',
+    moreRailroads: 'More',
+    direction: 'Direction',
+    unknownDirection: 'Direction unknown',
+    symbol: 'Symbol',
+    optional: 'Optional',
+    note: 'Note',
+    notePlaceholder: 'What made this one worth the wait?',
+    visibility: 'Who can see it',
+    visibilities: { public: 'Public', followers: 'Followers' },
+    signInTitle: 'Sign in to log a sighting',
+    signInMessage: 'Your sightings go on the live map and into your logbook.',
+    signIn: 'Sign in',
+  },
+  draft: {
+    restored: (timeAgo: string): string =>
+      `Draft from ${timeAgo.toLowerCase()}`,
+    startOver: 'Start over',
+    closeTitle: 'Finish this sighting later?',
+    keep: 'Save draft',
+    discard: 'Discard sighting',
+    startOverConfirmation: {
+      title: 'Discard this draft?',
+      message: 'Its units, photos and note will be lost.',
+      confirmLabel: 'Discard draft',
+    },
+  },
+  locomotives: {
+    label: 'Locomotives',
+    hint: (count: number): string =>
+      `Leader first · ${count} of ${maxLocomotiveCount}`,
+    placeholder: '8099, BNSF 5225',
+    nextPlaceholder: 'Add',
+    options: (unit: string): string => `Options for ${unit}`,
+    dpu: 'DPU',
+    makeLeader: 'Make it the leader',
+    markDpu: 'Mark as DPU',
+    unmarkDpu: 'Not a DPU',
+    remove: 'Remove',
+    heritage: (unit: string, scheme: string | null): string =>
+      `${unit} is ${scheme ? `the ${scheme.replace(/ heritage$/i, '')}` : 'a'} heritage unit`,
+  },
+  time: {
+    label: 'Seen',
+    change: (time: string): string => `Seen ${time}. Change time`,
+    picker: 'Time seen',
+    minutesAgo: (minutes: number): string =>
+      minutes === 0 ? 'Now' : `${minutes} min ago`,
+  },
+  location: {
+    label: 'Location',
+    statuses: {
+      locating: 'Finding your location…',
+      permission_denied: 'Location is off. Drop a pin where you saw the train.',
+      unavailable: 'No GPS fix. Drop a pin where you saw the train.',
+      railcam: 'Pick a railcam, or drop a pin where its camera is.',
+    },
+    dropPin: 'Drop a pin',
+    adjust: 'Adjust',
+    adjustLabel: 'Adjust location',
+    pickerTitle: 'Where was it?',
+    pickerHelp: 'Tap the map or drag the pin.',
+    pin: 'Sighting location',
+    confirm: 'Use this spot',
+    nearHome: {
+      title: 'This pin is near your home',
+      message:
+        'Anyone who can see this sighting will see the spot. Post it here anyway?',
+      confirmLabel: 'Post anyway',
+      cancelLabel: 'Go back',
+    },
+  },
+  railcam: {
+    label: 'Railcam',
+    choose: 'Choose a railcam',
+    search: 'Railcam or town',
+    useOther: (name: string): string => `Use “${name}”`,
+    otherHelp: 'You’ll drop the pin yourself',
+    emptyTitle: 'Not in our list',
+    emptyMessage: 'You can still use any railcam by its name.',
+  },
+  photos: {
+    label: 'Photos',
+    hint: (count: number): string => `${count} of ${maxPhotoCount}`,
+    remove: (position: number): string => `Remove photo ${position}`,
+    offerTime: (time: string): string => `Use the photo’s time, ${time}?`,
+    offerPosition: 'Use the photo’s location?',
+    offerBoth: (time: string): string =>
+      `Use the photo’s location and time, ${time}?`,
+    accept: 'Use',
+  },
+  validation: {
+    railroad: 'Pick the railroad.',
+    noLocomotives: 'Add at least one locomotive number.',
+    tooManyLocomotives: `A sighting holds up to ${maxLocomotiveCount} locomotives.`,
+    invalid_number: (entry: string): string =>
+      `“${entry}” isn’t a road number. Use 1 to ${maxLocomotiveNumberLength} letters or digits.`,
+    missing_number: (entry: string): string =>
+      `“${entry}” needs a road number.`,
+    unknown_railroad: (entry: string): string =>
+      `We don’t know the railroad in “${entry}”. Check its reporting mark.`,
+    railcam: 'Choose the railcam you were watching.',
+    position: 'Drop a pin where you saw the train.',
+    outsideServiceArea: 'Rollby covers the US. Move the pin inside it.',
+    future: 'That time hasn’t happened yet.',
+    tooOld: `Sightings can be up to ${maxAgeDays} days old.`,
+    tooLong: (maxLength: number): string =>
+      `Keep it to ${maxLength} characters.`,
+  },
+  outbox: {
+    title: 'Outbox',
+    pending: 'Pending',
+    refused: 'Not posted',
+    sending: 'Sending…',
+    waitingForNetwork: 'Sends when you are back online',
+    retrying: 'Didn’t go through. Trying again soon',
+    needsAttention: 'Edit or discard it',
+    offline: 'You’re offline. These post when you’re back.',
+    retry: 'Retry',
+    edit: 'Edit',
+    discard: 'Discard',
+    discardConfirmation: {
+      title: 'Discard this sighting?',
+      message: 'It won’t be posted, and its photos leave Rollby.',
+      confirmLabel: 'Discard sighting',
+    },
+    discardEditConfirmation: {
+      title: 'Discard your changes?',
+      message: 'The sighting stays as it was posted.',
+      confirmLabel: 'Discard changes',
+    },
+    emptyTitle: 'All posted',
+    emptyMessage:
+      'Sightings you log without a signal wait here until you’re back online.',
+    openMap: 'Open the map',
+    savedOffline: 'Saved. It posts when you’re back online.',
+    posted: 'Sighting posted',
+    updated: 'Changes saved',
+    postedFirst: (unit: string): string =>
+      `Posted. ${unit} is new to your logbook!`,
+    postedFirsts: (count: number): string =>
+      `Posted. ${formatCount(count, 'unit')} are new to your logbook!`,
+    refusedToast: (reason: string): string =>
+      `Not posted. ${reason} It’s in your outbox, on your profile.`,
+  },
+  errors: {
+    observed_too_long_ago: `It’s more than ${maxAgeDays} days old. Edit its time or discard it.`,
+    observed_in_future: 'Its time is in the future. Check your phone’s clock.',
+    outside_service_area: 'Its pin is outside the US.',
+    photo_invalid:
+      'One of its photos can’t be read. Edit it to remove the photo.',
+    photo_missing: 'One of its photos is gone. Edit it to remove the photo.',
+    photo_too_large:
+      'One of its photos is too large. Edit it to remove the photo.',
+    sighting_hidden: 'A moderator hid this sighting.',
+    not_found: 'This sighting was deleted.',
+  } satisfies ErrorMessages,
+} as const;

@@ -1,0 +1,66 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '@/core/components/banner';
+import { Chip } from '@/core/components/chip';
+import { Column } from '@/core/components/layout';
+import type { Position } from '@/core/geography/position';
+import { strings as coreStrings } from '@/core/i18n/strings';
+import type { DeviceError } from '@/core/services/permission';
+import { useServices } from '@/core/services/services-context';
+
+import { strings } from './strings';
+
+export function LocateControl({
+  onLocated,
+}: {
+  readonly onLocated: (position: Position) => void;
+}): ReactNode {
+  const { location, openSystemSettings } = useServices();
+  const [status, setStatus] = useState<'idle' | 'locating' | DeviceError>(
+    'idle'
+  );
+
+  async function locateDevice(): Promise<void> {
+    setStatus('locating');
+    const result = await location.getCurrentPosition();
+    setStatus(result.isOk() ? 'idle' : result.error);
+    if (result.isOk()) onLocated(result.value);
+  }
+
+  return (
+    <Column
+      gap="sm"
+      padding="md"
+      style={[StyleSheet.absoluteFill, { pointerEvents: 'box-none' }]}
+    >
+      <Column style={{ alignSelf: 'center' }}>
+        <Chip
+          icon={LocateFixed}
+          label={
+            status === 'locating'
+              ? strings.locating
+              : strings.useCurrentLocation
+          }
+          isFloating
+          isDisabled={status === 'locating'}
+          onPress={locateDevice}
+        />
+      </Column>
+      {status === 'unavailable' && (
+        <Banner tone="warning" message={strings.locationErrors[status]} />
+      )}
+      {status === 'permission_denied' && (
+        <Banner
+          tone="warning"
+          message={strings.locationErrors[status]}
+          action={{
+            label: coreStrings.openSettings,
+            onPress: openSystemSettings,
+          }}
+        />
+      )}
+    </Column>
+  );
+}
