@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useCurrentUser } from '../../data/use-current-user';
 import { useThemeSync } from '../../data/use-theme-sync';
+import { useTimeZoneSync } from '../../data/use-time-zone-sync';
 import { getAccountRestriction } from '../../domain/account';
 
 /**
@@ -30,5 +31,6 @@ function useRestrictionRedirect(): void {
 export function AccountGate(): null {
   useRestrictionRedirect();
   useThemeSync();
+  useTimeZoneSync();
   return null;
 }

@@ -18,13 +18,13 @@ import { formatDate } from '@/core/format/time';
 import { useNow } from '@/core/hooks/use-now';
 import { useSession } from '@/core/session/session-context';
 import { getPurgeDate } from '@/features/auth/domain/account';
+import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { strings } from '../../strings';
-import { AccountFallback } from '../components/account-fallback';
 
-export function DeleteAccountScreen(): ReactNode {
+function DeletionRequest(): ReactNode {
   const text = strings.deletion;
-  const { session, endSession } = useSession();
+  const { endSession } = useSession();
   const { confirm, showToast } = useOverlays();
   const purgeDate = formatDate(getPurgeDate(useNow()));
   const deletion = useApiMutation('requestAccountDeletion', {
@@ -35,13 +35,6 @@ export function DeleteAccountScreen(): ReactNode {
     },
   });
 
-  if (!session) {
-    return (
-      <ScrollScreen title={text.title}>
-        <AccountFallback />
-      </ScrollScreen>
-    );
-  }
   return (
     <ScrollScreen
       title={text.title}
@@ -86,5 +79,13 @@ export function DeleteAccountScreen(): ReactNode {
         />
       </RowGroup>
     </ScrollScreen>
+  );
+}
+
+export function DeleteAccountScreen(): ReactNode {
+  return (
+    <SignInGuard title={strings.deletion.title}>
+      <DeletionRequest />
+    </SignInGuard>
   );
 }

@@ -7,7 +7,8 @@ import { createCurrentUser } from '@/test/users';
 
 import { SettingsScreen } from '.';
 
-const user = createCurrentUser();
+const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+const user = createCurrentUser({ timeZone });
 
 function renderSettings(options) {
   return renderScreen(SettingsScreen, {

@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+
+import { useCurrentUser } from './use-current-user';
+import { useUpdateCurrentUser } from './use-update-current-user';
+
+/**
+ * Keeps the zone of the user's quiet hours equal to the device's. It checks
+ * each time the account is fetched, which includes a return to the foreground.
+ */
+export function useTimeZoneSync(): void {
+  const { data: user, isFetching } = useCurrentUser();
+  const { mutate: updateUser } = useUpdateCurrentUser();
+  const storedTimeZone = user?.timeZone;
+
+  useEffect(() => {
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    if (isFetching || !storedTimeZone || storedTimeZone === timeZone) return;
+    updateUser({ body: { timeZone } });
+  }, [isFetching, storedTimeZone, updateUser]);
+}
