@@ -14,7 +14,7 @@ const FEATURE_LAYERS = [
   ['watchlist', 'proposals', 'badges', 'messages', 'giveaways'],
   ['roster', 'ads'],
   ['logging'],
-  ['map', 'gallery', 'logbook', 'moderation'],
+  ['map', 'gallery', 'logbook', 'moderation', 'sign-in'],
   ['profile', 'settings'],
   ['shell'],
 ];

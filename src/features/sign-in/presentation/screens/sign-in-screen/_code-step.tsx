@@ -1,0 +1,100 @@
+import { usePreventRemove } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { LIMITS } from '@/core/api/generated/limits';
+import { useApiMutation } from '@/core/api/use-api-mutation';
+import { Button } from '@/core/components/button';
+import { Column, Row } from '@/core/components/layout';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { Spinner } from '@/core/components/spinner';
+import { Text } from '@/core/components/text';
+
+import { useCompleteSignIn } from '../../../data/use-complete-sign-in';
+import { strings } from '../../../strings';
+import { CodeInput } from './_code-input';
+import { RequestError } from './_request-error';
+import { useResendCountdown } from './_use-resend-countdown';
+
+interface CodeStepProps {
+  readonly email: string;
+  readonly onBack: () => void;
+}
+
+export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
+  const { showToast } = useOverlays();
+  const [code, setCode] = useState('');
+  const { remainingSeconds, restart } = useResendCountdown();
+  usePreventRemove(true, onBack);
+
+  const verify = useApiMutation('verifyEmailCode', {
+    onSuccess: useCompleteSignIn(),
+    onError(error) {
+      if (!error.isTransient) setCode('');
+    },
+  });
+  const resend = useApiMutation('sendEmailCode', {
+    onSuccess() {
+      verify.reset();
+      setCode('');
+      restart();
+      showToast(strings.code.resent);
+    },
+  });
+  const verifyCode = (digits: string): void =>
+    verify.mutate({ body: { email, code: digits } });
+
+  function changeCode(digits: string): void {
+    if (verify.isPending || digits === code) return;
+    setCode(digits);
+    if (digits.length === LIMITS.auth.codeLength) verifyCode(digits);
+    else verify.reset();
+  }
+
+  return (
+    <ScrollScreen
+      title={strings.code.title}
+      offlineMessage={null}
+      onClose={onBack}
+    >
+      <Text color="textSecondary">
+        {strings.code.sentTo}
+        <Text variant="bodyStrong">{email}</Text>
+        {strings.code.lifetime}
+      </Text>
+      <CodeInput
+        value={code}
+        isInvalid={verify.error?.isTransient === false}
+        onChange={changeCode}
+      />
+      {verify.isPending && (
+        <Row gap="sm" justify="center">
+          <Spinner />
+          <Text variant="callout" color="textSecondary">
+            {strings.code.verifying}
+          </Text>
+        </Row>
+      )}
+      <RequestError error={verify.error} onRetry={() => verifyCode(code)} />
+      <RequestError error={resend.error} />
+      <Column gap="xs">
+        <Button
+          label={
+            remainingSeconds > 0
+              ? strings.code.resendIn(remainingSeconds)
+              : strings.code.resend
+          }
+          variant="tinted"
+          isDisabled={remainingSeconds > 0}
+          isLoading={resend.isPending}
+          onPress={() => resend.mutate({ body: { email } })}
+        />
+        <Button
+          label={strings.code.changeEmail}
+          variant="plain"
+          onPress={onBack}
+        />
+      </Column>
+    </ScrollScreen>
+  );
+}

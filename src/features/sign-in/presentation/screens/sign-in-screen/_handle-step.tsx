@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, usePreventRemove } from 'expo-router';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { getErrorMessage } from '@/core/api/error-message';
+import { Button } from '@/core/components/button';
+import { RowGroup } from '@/core/components/card';
+import { Field } from '@/core/components/form/field';
+import { FormTextField } from '@/core/components/form/form-text-field';
+import { ListRow } from '@/core/components/list-row';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { Text } from '@/core/components/text';
+import { useStoreState } from '@/core/stores/use-store';
+import { themePreferenceStore } from '@/core/theme/theme-preference';
+import { useSignOut } from '@/features/auth/data/use-sign-out';
+import { useUpdateCurrentUser } from '@/features/auth/data/use-update-current-user';
+import { handleSchema } from '@/features/auth/domain/handle';
+import { strings as authStrings } from '@/features/auth/strings';
+import { MAIN_RULES } from '@/features/legal/presentation/legal-pages';
+
+import { strings } from '../../../strings';
+
+const formSchema = z.object({ handle: handleSchema });
+
+export function HandleStep(): ReactNode {
+  const signOut = useSignOut();
+  const update = useUpdateCurrentUser();
+  const theme = useStoreState(
+    themePreferenceStore,
+    (state) => state.preference
+  );
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { handle: '' },
+  });
+  usePreventRemove(true, signOut);
+
+  const saveHandle = handleSubmit(({ handle }) =>
+    update.mutate(
+      { body: { handle, theme } },
+      {
+        onError: (error) =>
+          setError('handle', {
+            message: getErrorMessage(error, authStrings.handle.errors),
+          }),
+      }
+    )
+  );
+
+  return (
+    <ScrollScreen
+      title={strings.handle.title}
+      offlineMessage={strings.handle.offline}
+      onClose={() => void signOut()}
+      footer={
+        <Button
+          label={strings.handle.submit}
+          isLoading={update.isPending}
+          requiresNetwork
+          onPress={() => void saveHandle()}
+        />
+      }
+    >
+      <Text color="textSecondary">{strings.handle.introduction}</Text>
+      <FormTextField
+        control={control}
+        name="handle"
+        label={strings.handle.label}
+        hint={strings.handle.hint}
+        placeholder={strings.handle.placeholder}
+        icon={AtSign}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <Field label={strings.handle.rules}>
+        <RowGroup>
+          {MAIN_RULES.map(({ title, icon }) => (
+            <ListRow key={title} title={title} icon={icon} />
+          ))}
+          <ListRow
+            title={strings.handle.readRules}
+            icon={ScrollText}
+            tone="neutral"
+            onPress={() => router.navigate('/legal/rules')}
+          />
+        </RowGroup>
+      </Field>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import { router, usePreventRemove } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
+
+import { useApiCache } from '@/core/api/use-api-cache';
+import { useApiMutation } from '@/core/api/use-api-mutation';
+import { Button } from '@/core/components/button';
+import { EmptyState } from '@/core/components/empty-state';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { formatDate } from '@/core/format/time';
+import { goBack } from '@/core/navigation/go-back';
+import { useSignOut } from '@/features/auth/data/use-sign-out';
+import { getPurgeDate } from '@/features/auth/domain/account';
+import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operations';
+
+import { strings } from '../../../strings';
+import { RequestError } from './_request-error';
+
+export function DeletionPendingStep({
+  requestedAt,
+}: {
+  readonly requestedAt: string;
+}): ReactNode {
+  const text = strings.deletionPending;
+  const cache = useApiCache();
+  const signOut = useSignOut();
+  const { showToast } = useOverlays();
+  const cancel = useApiMutation('cancelAccountDeletion', {
+    invalidates: VISIBILITY_OPERATIONS,
+    onSuccess(user) {
+      cache.set('getCurrentUser', {}, user);
+      showToast(text.cancelled);
+    },
+  });
+  usePreventRemove(true, signOut);
+
+  return (
+    <ScrollScreen
+      offlineMessage={text.offline}
+      onClose={() => void signOut()}
+      footer={
+        <>
+          <RequestError error={cancel.error} />
+          <Button
+            label={text.cancel}
+            isLoading={cancel.isPending}
+            requiresNetwork
+            onPress={() => cancel.mutate({})}
+          />
+          <Button
+            label={text.confirm}
+            variant="neutral"
+            onPress={() => void signOut()}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        icon={CalendarClock}
+        title={text.title}
+        message={text.message(formatDate(getPurgeDate(requestedAt)))}
+      />
+    </ScrollScreen>
+  );
+}
+
+export function SuspendedStep(): ReactNode {
+  const text = strings.suspended;
+  return (
+    <ScrollScreen
+      kind="modal"
+      offlineMessage={null}
+      footer={
+        <>
+          <Button
+            label={text.appeal}
+            onPress={() => router.navigate('/messages')}
+          />
+          <Button label={text.browse} variant="neutral" onPress={goBack} />
+        </>
+      }
+    >
+      <EmptyState
+        icon={ShieldAlert}
+        title={text.title}
+        message={text.message}
+      />
+    </ScrollScreen>
+  );
+}

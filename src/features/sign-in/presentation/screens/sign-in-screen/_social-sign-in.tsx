@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+
+import { useApiMutation } from '@/core/api/use-api-mutation';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { Banner } from '@/core/components/banner';
+import { Text } from '@/core/components/text';
+import { useServices } from '@/core/services/services-context';
+import type { SocialSignInProvider } from '@/core/services/sign-in';
+
+import { useCompleteSignIn } from '../../../data/use-complete-sign-in';
+import { strings } from '../../../strings';
+import { ProviderButton } from './_provider-button';
+import { RequestError } from './_request-error';
+
+/** The providers that both this device and the server are configured for. */
+function useAvailableProviders(): SocialSignInProvider[] {
+  const { socialSignInProviders } = useServices();
+  const { data } = useApiQuery('listSignInProviders', {});
+  return socialSignInProviders.filter(({ name }) =>
+    data?.providers.includes(name)
+  );
+}
+
+export function SocialSignIn(): ReactNode {
+  const providers = useAvailableProviders();
+  const verify = useApiMutation('verifySocialCredential', {
+    onSuccess: useCompleteSignIn(),
+  });
+  const [status, setStatus] = useState<'idle' | 'prompting' | 'unavailable'>(
+    'idle'
+  );
+
+  async function signInWith(provider: SocialSignInProvider): Promise<void> {
+    verify.reset();
+    setStatus('prompting');
+    const result = await provider.requestCredential();
+    setStatus(
+      result.isErr() && result.error === 'unavailable' ? 'unavailable' : 'idle'
+    );
+    if (result.isOk())
+      verify.mutate({ body: { provider: provider.name, ...result.value } });
+  }
+
+  if (providers.length === 0) return null;
+  return (
+    <>
+      <Text variant="caption" color="textSecondary" isCentered>
+        {strings.welcome.or}
+      </Text>
+      {providers.map((provider) => (
+        <ProviderButton
+          key={provider.name}
+          name={provider.name}
+          isDisabled={status === 'prompting' || verify.isPending}
+          onPress={() => void signInWith(provider)}
+        />
+      ))}
+      {status === 'unavailable' && (
+        <Banner message={strings.welcome.providerUnavailable} />
+      )}
+      <RequestError error={verify.error} />
+    </>
+  );
+}

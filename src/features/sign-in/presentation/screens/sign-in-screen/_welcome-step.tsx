@@ -1,0 +1,92 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/core/components/button';
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { goBack } from '@/core/navigation/go-back';
+import { useTheme } from '@/core/theme/theme';
+import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
+import { LEGAL_PAGES } from '@/features/legal/presentation/legal-pages';
+
+import { strings } from '../../../strings';
+import { EmailForm, type EmailFormProps } from './_email-form';
+import { MapBackdrop } from './_map-backdrop';
+import { SocialSignIn } from './_social-sign-in';
+import { TestLogins } from './_test-logins';
+
+const APP_ICON = require('@/assets/icon.png');
+
+/** Keeps the button below the email field above the keyboard. */
+const KEYBOARD_CLEARANCE = 2 * SIZES.control;
+
+function LegalLinks(): ReactNode {
+  return (
+    <Row isWrapping justify="center" style={{ columnGap: SPACING.md }}>
+      {LEGAL_PAGES.map(({ id, title, shortTitle }) => (
+        <Touchable
+          key={id}
+          role="link"
+          aria-label={title}
+          onPress={() => router.navigate(`/legal/${id}`)}
+          style={{
+            minHeight: SIZES.touchTarget,
+            justifyContent: 'center',
+            paddingHorizontal: SPACING.sm,
+          }}
+        >
+          <Text variant="caption" color="textSecondary">
+            {shortTitle}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+export function WelcomeStep(props: EmailFormProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      bounces={false}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      style={{ backgroundColor: colors.background }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
+    >
+      <MapBackdrop />
+      <Column gap="md" paddingX="xl" style={{ marginTop: -SIZES.control }}>
+        <Image
+          source={APP_ICON}
+          style={{
+            width: SIZES.thumbnail,
+            height: SIZES.thumbnail,
+            borderRadius: RADII.field,
+          }}
+        />
+        <Column gap="xs" style={{ paddingBottom: SPACING.sm }}>
+          <Text role="heading" variant="largeTitle">
+            {strings.welcome.appName}
+          </Text>
+          <Text color="textSecondary">{strings.welcome.tagline}</Text>
+        </Column>
+        <EmailForm {...props} />
+        <SocialSignIn />
+        <TestLogins />
+        <Column>
+          <Button
+            label={strings.welcome.browse}
+            variant="plain"
+            onPress={goBack}
+          />
+          <LegalLinks />
+        </Column>
+      </Column>
+    </KeyboardAwareScrollView>
+  );
+}

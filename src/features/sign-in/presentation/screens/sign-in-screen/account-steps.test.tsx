@@ -1,0 +1,116 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { AccountGate } from '@/features/auth/presentation/components/account-gate';
+import { refuse } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { SignInScreen } from '.';
+
+/** Launches on the map, from which the gate opens the sign-in screen. */
+function launchAs(values, api) {
+  const user = createCurrentUser(values);
+  return renderScreen(SignInScreen, {
+    route: 'sign-in',
+    Background: AccountGate,
+    user,
+    api: {
+      updateCurrentUser: ({ body }) => ({ ...user, ...body }),
+      cancelAccountDeletion: () => createCurrentUser(),
+      ...api,
+    },
+  });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function submitHandle(handle) {
+  await fireEvent.changeText(await screen.findByLabelText('Handle'), handle);
+  await pressButton('Agree and continue');
+}
+
+describe('an account without a handle', () => {
+  test.each([
+    ['ab', 'Use 3 to 20 characters.'],
+    ['iron triangle', 'Use only letters, digits and underscores.'],
+  ])('is told why %j is invalid', async (handle, message) => {
+    await launchAs({ handle: null });
+    await submitHandle(handle);
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('is told that a handle is taken', async () => {
+    await launchAs(
+      { handle: null },
+      { updateCurrentUser: () => refuse(409, 'handle_taken') }
+    );
+    await submitHandle('casey');
+    expect(await screen.findByText(/has that handle/)).toBeOnTheScreen();
+  });
+
+  test('may type the handle with its @', async () => {
+    const { api } = await launchAs({ handle: null });
+    await submitHandle(' @casey ');
+    await screen.findByText('Where’s home?');
+    expect(api.getInputs('updateCurrentUser')).toContainEqual({
+      body: { handle: 'casey', theme: 'system' },
+    });
+  });
+
+  test('may skip the home location', async () => {
+    const app = await launchAs({ handle: null });
+    await submitHandle('casey');
+    await pressButton('Skip');
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test('may read the rules first', async () => {
+    const app = await launchAs({ handle: null });
+    await pressButton('Read the community rules');
+    expect(app.getPathname()).toBe('/legal/rules');
+  });
+
+  test('is signed out by the system back action', async () => {
+    await launchAs({ handle: null });
+    await screen.findByText('Pick your handle');
+    await act(() => router.back());
+    expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+  });
+});
+
+describe('an account with a pending deletion', () => {
+  const deletionRequestedAt = '2027-01-10T12:00:00.000Z';
+
+  test('is told the purge date', async () => {
+    await launchAs({ deletionRequestedAt });
+    expect(await screen.findByText(/Jan 24, 2027/)).toBeOnTheScreen();
+  });
+
+  test('returns to the app after cancelling', async () => {
+    const app = await launchAs({ deletionRequestedAt });
+    await pressButton('Keep my account');
+    await waitFor(() => expect(app.getPathname()).toBe('/'));
+  });
+
+  test('is signed out when it continues with the deletion', async () => {
+    await launchAs({ deletionRequestedAt });
+    await pressButton('Continue with deletion');
+    expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+  });
+});
+
+test('a suspended account may browse after the notice', async () => {
+  const app = await launchAs({ suspendedAt: '2027-01-10T12:00:00.000Z' });
+  await pressButton('Keep browsing');
+  await app.advanceTime(1000);
+  expect(app.getPathname()).toBe('/');
+});

@@ -1,0 +1,167 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { err, ok } from 'neverthrow';
+
+import { refuse } from '@/test/fake-api';
+import { createFakeServices } from '@/test/fake-services';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { SignInScreen } from '.';
+
+const EMAIL = 'casey@example.com';
+const SIGN_IN_RESULT = { token: 'token', user: createCurrentUser() };
+
+function renderSignIn({ api, ...options } = {}) {
+  return renderScreen(SignInScreen, {
+    route: 'sign-in',
+    url: '/sign-in',
+    api: {
+      sendEmailCode: () => undefined,
+      verifyEmailCode: () => SIGN_IN_RESULT,
+      listSignInProviders: () => ({ providers: ['google'] }),
+      ...api,
+    },
+    ...options,
+  });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function submitEmail(email = EMAIL) {
+  await fireEvent.changeText(
+    await screen.findByLabelText('Email address'),
+    email
+  );
+  await pressButton('Email me a code');
+}
+
+async function submitCode(code = '481516') {
+  await submitEmail();
+  await fireEvent.changeText(
+    await screen.findByLabelText('Sign-in code'),
+    code
+  );
+}
+
+describe('email', () => {
+  test('an invalid address gets an inline error', async () => {
+    await renderSignIn();
+    await submitEmail('casey');
+    expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
+  });
+
+  test('an unreachable server offers a retry', async () => {
+    const { api } = await renderSignIn({
+      api: { sendEmailCode: () => refuse(null, 'network_error') },
+    });
+    await submitEmail();
+    await screen.findByText(/Can’t reach Rollby/);
+    api.handlers.sendEmailCode = () => undefined;
+    await pressButton('Try again');
+    expect(await screen.findByText('Check your email')).toBeOnTheScreen();
+  });
+
+  test('going back from the code keeps the address', async () => {
+    await renderSignIn();
+    await submitEmail();
+    await pressButton('Use a different email');
+    expect(await screen.findByLabelText('Email address')).toHaveDisplayValue(
+      EMAIL
+    );
+  });
+});
+
+describe('code', () => {
+  test('a pasted code is sent as its digits', async () => {
+    const { api } = await renderSignIn();
+    await submitCode(' 481 516 ');
+    await waitFor(() =>
+      expect(api.getInputs('verifyEmailCode')).toEqual([
+        { body: { email: EMAIL, code: '481516' } },
+      ])
+    );
+  });
+
+  test('a returning user leaves the screen without further steps', async () => {
+    const app = await renderSignIn();
+    await submitCode();
+    await waitFor(() => expect(app.getPathname()).toBe('/'));
+  });
+
+  test.each([
+    ['code_incorrect', /isn’t right/],
+    ['code_expired', /has expired/],
+    ['code_attempts_exceeded', /Too many wrong tries/],
+  ])('%s is explained inline', async (code, message) => {
+    await renderSignIn({ api: { verifyEmailCode: () => refuse(400, code) } });
+    await submitCode();
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('a timeout can be retried without typing the code again', async () => {
+    const app = await renderSignIn({
+      api: { verifyEmailCode: () => refuse(null, 'timeout') },
+    });
+    await submitCode();
+    await screen.findByText(/took too long/);
+    await pressButton('Try again');
+    expect(app.api.getInputs('verifyEmailCode')[1].body.code).toBe('481516');
+  });
+
+  test('a new code can be sent after 30 seconds', async () => {
+    const app = await renderSignIn();
+    await submitEmail();
+    expect(
+      await screen.findByRole('button', { name: /Send a new code in/ })
+    ).toBeDisabled();
+    await app.advanceTime(30_000);
+    await pressButton('Send a new code');
+    expect(
+      await screen.findByText('A new code is on its way.')
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('social sign-in', () => {
+  function renderWithProviders(result) {
+    const socialSignInProviders = ['apple', 'google'].map((name) => ({
+      name,
+      requestCredential: async () => result,
+    }));
+    return renderSignIn({
+      services: createFakeServices({ socialSignInProviders }),
+      api: { verifySocialCredential: () => SIGN_IN_RESULT },
+    });
+  }
+
+  test('a provider that the server lacks has no button', async () => {
+    await renderWithProviders();
+    await screen.findByText('Continue with Google');
+    expect(screen.queryByText('Continue with Apple')).toBeNull();
+  });
+
+  test('a verified credential signs in', async () => {
+    const app = await renderWithProviders(ok({ idToken: 'id-token' }));
+    await pressButton('Continue with Google');
+    await waitFor(() => expect(app.getPathname()).toBe('/'));
+  });
+
+  test('cancelling shows no error', async () => {
+    await renderWithProviders(err('cancelled'));
+    await pressButton('Continue with Google');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('a provider failure is explained inline', async () => {
+    await renderWithProviders(err('unavailable'));
+    await pressButton('Continue with Google');
+    expect(await screen.findByText(/didn’t work/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,78 @@
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/core/components/button';
+import { QueryFallback } from '@/core/components/query-fallback';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { SkeletonRows } from '@/core/components/skeleton';
+import { goBack } from '@/core/navigation/go-back';
+import { useSession } from '@/core/session/session-context';
+import {
+  type CurrentUser,
+  useCurrentUser,
+} from '@/features/auth/data/use-current-user';
+import { HomeLocationEditor } from '@/features/auth/presentation/components/home-location-editor';
+
+import { strings } from '../../../strings';
+import { CodeStep } from './_code-step';
+import { HandleStep } from './_handle-step';
+import { DeletionPendingStep, SuspendedStep } from './_restriction-steps';
+import { WelcomeStep } from './_welcome-step';
+
+function GuestSteps(): ReactNode {
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  if (isCodeSent)
+    return <CodeStep email={email} onBack={() => setIsCodeSent(false)} />;
+  return (
+    <WelcomeStep
+      initialEmail={email}
+      onCodeSent={(recipient) => {
+        setEmail(recipient);
+        setIsCodeSent(true);
+      }}
+    />
+  );
+}
+
+function FinishedStep(): ReactNode {
+  useFocusEffect(goBack);
+  return null;
+}
+
+function AccountSteps({ user }: { readonly user: CurrentUser }): ReactNode {
+  const [isNewAccount] = useState(user.handle === null);
+  if (user.deletionRequestedAt)
+    return <DeletionPendingStep requestedAt={user.deletionRequestedAt} />;
+  if (user.suspendedAt) return <SuspendedStep />;
+  if (user.handle === null) return <HandleStep />;
+  if (!isNewAccount) return <FinishedStep />;
+  return (
+    <HomeLocationEditor
+      kind="tab"
+      title={strings.home.title}
+      actions={
+        <Button
+          label={strings.home.skip}
+          variant="plain"
+          isCompact
+          onPress={goBack}
+        />
+      }
+      onSaved={goBack}
+    />
+  );
+}
+
+/** Every step is part of this one route, so leaving it resumes the guest's task. */
+export function SignInScreen(): ReactNode {
+  const { session } = useSession();
+  const userQuery = useCurrentUser();
+  if (!session) return <GuestSteps />;
+  if (userQuery.data) return <AccountSteps user={userQuery.data} />;
+  return (
+    <ScrollScreen kind="modal">
+      <QueryFallback query={userQuery} skeleton={<SkeletonRows count={2} />} />
+    </ScrollScreen>
+  );
+}
