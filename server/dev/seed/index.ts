@@ -18,6 +18,7 @@ import { seedGiveaways } from './giveaways.ts';
 import { seedMessages } from './messages.ts';
 import { seedModeration } from './moderation.ts';
 import { seedPhotos } from './photos.ts';
+import { seedProposals } from './proposals.ts';
 import { createRandom } from './random.ts';
 import { shiftDemoTimes } from './shift-times.ts';
 import { seedSightings } from './sightings/index.ts';
@@ -102,6 +103,7 @@ export async function seedDevDatabase({
     await seedMessages(context);
     await seedModeration(context);
     await seedAlerts(context, sightings);
+    await seedProposals(context);
     await seedBadges(context);
   });
 }

@@ -6,6 +6,7 @@ import { alerts } from '../../src/db/schema/alerts.ts';
 import { giveaways } from '../../src/db/schema/giveaways.ts';
 import { moderationLog } from '../../src/db/schema/moderation-log.ts';
 import { photos } from '../../src/db/schema/photos.ts';
+import { proposals } from '../../src/db/schema/proposals.ts';
 import { reports } from '../../src/db/schema/reports.ts';
 import { sightings } from '../../src/db/schema/sightings.ts';
 import { DEMO_ID_PREFIX } from './random.ts';
@@ -21,6 +22,7 @@ const SHIFTED_TABLES: readonly ShiftedTable[] = [
   { table: sightings, condition: eq(sightings.updatedAt, sightings.createdAt) },
   { table: photos },
   { table: giveaways },
+  { table: proposals },
   { table: alerts },
   { table: reports },
   { table: moderationLog },

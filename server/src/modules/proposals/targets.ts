@@ -13,6 +13,8 @@ export interface EntryIdentity {
 }
 
 export interface Entry extends EntryIdentity {
+  /** Absent from an entry that is only proposed. */
+  readonly id?: number;
   readonly values: EntryValues;
 }
 
@@ -29,6 +31,7 @@ export async function findEntry(
   const { table, keyColumn } = TARGETS[targetType];
   const [entry] = await database
     .select({
+      id: table.id,
       railroadId: table.railroadId,
       entryKey: keyColumn,
       values: table,

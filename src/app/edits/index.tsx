@@ -1,0 +1,1 @@
+export { EditsScreen as default } from '@/features/proposals/presentation/screens/edits-screen';

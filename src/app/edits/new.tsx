@@ -1,0 +1,1 @@
+export { SuggestScreen as default } from '@/features/proposals/presentation/screens/suggest-screen';

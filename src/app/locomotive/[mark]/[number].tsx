@@ -1,0 +1,1 @@
+export { LocomotiveScreen as default } from '@/features/roster/presentation/screens/locomotive-screen';

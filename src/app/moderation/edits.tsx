@@ -1,0 +1,1 @@
+export { EditQueueScreen as default } from '@/features/proposals/presentation/screens/edit-queue-screen';

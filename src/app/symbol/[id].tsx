@@ -1,0 +1,1 @@
+export { SymbolScreen as default } from '@/features/roster/presentation/screens/symbol-screen';

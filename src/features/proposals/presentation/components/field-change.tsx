@@ -1,0 +1,77 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+
+import { Icon } from '@/core/components/icon';
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { TONES } from '@/core/theme/colors';
+import { useTheme } from '@/core/theme/theme';
+import { RADII } from '@/core/theme/tokens';
+
+import type { EntryField, EntryValues } from '../../domain/entry';
+import { strings } from '../../strings';
+import { formatValue } from '../format-value';
+
+const LABEL_MIN_WIDTH = 56;
+
+interface FieldChangeProps {
+  readonly field: EntryField;
+  readonly oldValues: EntryValues;
+  readonly newValues: EntryValues;
+}
+
+/** One line of a diff: the old value struck out, then the new one. */
+export function FieldChange({
+  field,
+  oldValues,
+  newValues,
+}: FieldChangeProps): ReactNode {
+  const { colors } = useTheme();
+  const label = strings.fields[field];
+  const oldText = oldValues[field] ? formatValue(oldValues[field]) : null;
+  const newText = formatValue(newValues[field]);
+  const tone = TONES[newValues[field] === null ? 'neutral' : 'primary'];
+  return (
+    <Row
+      accessible
+      aria-label={strings.describeChange(label, oldText, newText)}
+      gap="sm"
+      align="baseline"
+    >
+      <Text
+        variant="caption"
+        color="textSecondary"
+        style={{ minWidth: LABEL_MIN_WIDTH, flexShrink: 0 }}
+      >
+        {label}
+      </Text>
+      <Row gap="sm" isFlexible isWrapping>
+        {oldText !== null && (
+          <Row gap="sm" style={{ flexShrink: 1 }}>
+            <Text
+              variant="callout"
+              color="textSecondary"
+              style={{ textDecorationLine: 'line-through' }}
+            >
+              {oldText}
+            </Text>
+            <Icon icon={ArrowRight} size="xs" color="textSecondary" />
+          </Row>
+        )}
+        <Column
+          paddingX="sm"
+          paddingY="xxs"
+          style={{
+            flexShrink: 1,
+            borderRadius: RADII.chip,
+            backgroundColor: colors[tone.background],
+          }}
+        >
+          <Text variant="calloutStrong" color={tone.foreground}>
+            {newText}
+          </Text>
+        </Column>
+      </Row>
+    </Row>
+  );
+}

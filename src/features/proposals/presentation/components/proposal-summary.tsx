@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { SPACING } from '@/core/theme/tokens';
+import { useRailroad } from '@/features/railroads/data/use-railroads';
+import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+
+import type { EntryValues } from '../../domain/entry';
+import { getChangedFields, type Proposal } from '../../domain/proposal';
+import { strings } from '../../strings';
+import { FieldChange } from './field-change';
+
+function EntryLink({ proposal }: { readonly proposal: Proposal }): ReactNode {
+  const { targetType, targetId, railroadId, entryKey } = proposal;
+  const railroad = useRailroad(railroadId);
+  const chip = <LocomotiveChip railroadId={railroadId} number={entryKey} />;
+  const path =
+    targetType === 'locomotive'
+      ? railroad && `/locomotive/${railroad.reportingMark}/${entryKey}`
+      : targetId && `/symbol/${targetId}`;
+  if (!path) return chip;
+  return (
+    <Touchable
+      role="link"
+      hitSlop={SPACING.md}
+      onPress={() => router.push(path)}
+    >
+      {chip}
+    </Touchable>
+  );
+}
+
+interface ProposalSummaryProps {
+  readonly proposal: Proposal;
+  /** The values that the diff strikes out. */
+  readonly oldValues: EntryValues;
+  /** At the end of the first line. */
+  readonly detail: string;
+}
+
+/** A proposal's entry, diff, reason and proposer. */
+export function ProposalSummary({
+  proposal,
+  oldValues,
+  detail,
+}: ProposalSummaryProps): ReactNode {
+  return (
+    <Column gap="md">
+      <Row gap="sm" isWrapping>
+        <EntryLink proposal={proposal} />
+        <Text variant="caption" color="textSecondary" style={{ flexGrow: 1 }}>
+          {proposal.targetId
+            ? strings.correction
+            : strings.newEntries[proposal.targetType]}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+      </Row>
+      <Column gap="sm">
+        {getChangedFields(proposal).map((field) => (
+          <FieldChange
+            key={field}
+            field={field}
+            oldValues={oldValues}
+            newValues={proposal.changes}
+          />
+        ))}
+      </Column>
+      <Text variant="callout">
+        {proposal.reason}{' '}
+        <Text
+          role="link"
+          variant="callout"
+          color="textSecondary"
+          onPress={() => router.push(`/user/${proposal.proposer.id}`)}
+        >
+          {strings.proposer(proposal.proposer.handle)}
+        </Text>
+      </Text>
+    </Column>
+  );
+}

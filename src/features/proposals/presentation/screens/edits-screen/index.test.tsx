@@ -1,0 +1,116 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createPage, neverRespond, refuse } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createProposal } from '@/test/roster';
+import { createCurrentUser } from '@/test/users';
+
+import { EditsScreen } from '.';
+
+const user = createCurrentUser();
+
+function renderEdits(proposal, api = {}) {
+  return renderScreen(EditsScreen, {
+    user,
+    api: { listOpenProposals: () => createPage([proposal]), ...api },
+  });
+}
+
+function findVoteUp() {
+  return screen.findByRole('button', { name: 'Vote up' });
+}
+
+test('shows the diff, the votes needed and the time left', async () => {
+  await renderEdits(createProposal());
+
+  expect(
+    await screen.findByLabelText('Model: from C40-9 to AC44C6M')
+  ).toBeOnTheScreen();
+  expect(screen.getByText('3 more to reach the moderators')).toBeOnTheScreen();
+  expect(screen.getByText('9 days left')).toBeOnTheScreen();
+});
+
+test('shows a vote before the server answers', async () => {
+  await renderEdits(createProposal(), { castVote: neverRespond });
+
+  await userEvent.press(await findVoteUp());
+
+  expect(screen.getByLabelText('Score +3')).toBeOnTheScreen();
+});
+
+test('moves the score by two when the vote changes sides', async () => {
+  await renderEdits(createProposal({ viewerVote: -1 }));
+
+  await userEvent.press(await findVoteUp());
+
+  expect(screen.getByLabelText('Score +4')).toBeOnTheScreen();
+});
+
+test('withdraws a vote that is pressed again', async () => {
+  const app = await renderEdits(createProposal({ viewerVote: 1 }));
+
+  await userEvent.press(await findVoteUp());
+
+  expect(app.api.getInputs('castVote')).toMatchObject([{ body: { value: 0 } }]);
+});
+
+test('restores the score when the vote is refused', async () => {
+  await renderEdits(createProposal(), {
+    castVote: () => refuse(409, 'voting_closed'),
+  });
+
+  await userEvent.press(await findVoteUp());
+
+  expect(
+    await screen.findByText('Voting on this edit has closed.')
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Score +2')).toBeOnTheScreen();
+});
+
+test('closes voting when the vote queues the edit', async () => {
+  await renderEdits(createProposal({ score: 4 }), {
+    castVote: () =>
+      createProposal({ score: 5, viewerVote: 1, status: 'queued' }),
+  });
+
+  await userEvent.press(await findVoteUp());
+
+  expect(await screen.findByText('With the moderators')).toBeOnTheScreen();
+  expect(await findVoteUp()).toBeDisabled();
+});
+
+test("disables voting on the viewer's own edit", async () => {
+  await renderEdits(createProposal({ proposer: user }));
+
+  expect(await findVoteUp()).toBeDisabled();
+});
+
+test('disables voting offline', async () => {
+  const app = await renderEdits(createProposal());
+  await findVoteUp();
+
+  await app.setOnline(false);
+
+  expect(await findVoteUp()).toBeDisabled();
+});
+
+test('sends a guest who votes to sign in', async () => {
+  const app = await renderScreen(EditsScreen, {
+    api: { listOpenProposals: () => createPage([createProposal()]) },
+  });
+
+  await userEvent.press(await findVoteUp());
+
+  expect(app.getPathname()).toBe('/sign-in');
+});
+
+test("shows the outcome of the viewer's edits under Mine", async () => {
+  await renderEdits(createProposal(), {
+    listOwnProposals: () =>
+      createPage([createProposal({ proposer: user, status: 'approved' })]),
+  });
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Mine' }));
+
+  expect(await screen.findByText('Approved')).toBeOnTheScreen();
+});

@@ -1,0 +1,122 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { refuse } from '@/test/fake-api';
+import { RAILROADS } from '@/test/railroads';
+import { renderScreen } from '@/test/render-screen';
+import { createLocomotiveDetail, createProposal } from '@/test/roster';
+import { createCurrentUser } from '@/test/users';
+
+import { SuggestScreen } from '.';
+
+const REASON = 'Read it on the cab side.';
+const CORRECTION = `targetType=locomotive&targetId=1&railroadId=${RAILROADS.NS.id}&entryKey=1069`;
+
+function renderForm(searchParameters, api = {}) {
+  return renderScreen(SuggestScreen, {
+    route: 'edits/new',
+    url: `/edits/new?${searchParameters}`,
+    user: createCurrentUser(),
+    api: {
+      getLocomotive: () => createLocomotiveDetail(),
+      createProposal: () => createProposal(),
+      ...api,
+    },
+  });
+}
+
+async function submitForm(values) {
+  for (const [label, text] of Object.entries({ Reason: REASON, ...values })) {
+    await userEvent.paste(await screen.findByLabelText(label), text);
+  }
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Submit for voting' })
+  );
+}
+
+describe('a correction', () => {
+  test("is prefilled with the entry's values", async () => {
+    await renderForm(CORRECTION);
+
+    expect(await screen.findByLabelText('Model')).toHaveDisplayValue('SD70ACe');
+  });
+
+  test('sends only the changed fields', async () => {
+    const app = await renderForm(CORRECTION);
+
+    await submitForm({ 'Build year': '2011', Builder: '' });
+
+    expect(app.api.getInputs('createProposal')).toEqual([
+      {
+        body: {
+          targetType: 'locomotive',
+          targetId: 1,
+          changes: {
+            railroadId: RAILROADS.NS.id,
+            number: '1069',
+            buildYear: 2011,
+            builder: null,
+          },
+          reason: REASON,
+        },
+      },
+    ]);
+  });
+
+  test('closes the form once it is posted', async () => {
+    const app = await renderForm(CORRECTION);
+
+    await submitForm({ Model: 'SD70ACC' });
+
+    await waitFor(() => expect(app.getPathname()).toBe('/'));
+  });
+
+  test.each([
+    [{ Model: ' SD70ACe ' }, 'Change at least one detail.'],
+    [{ 'Build year': '12' }, 'Enter a year from 1825 to 2100.'],
+    [{ 'Build year': 'old' }, 'Enter a year from 1825 to 2100.'],
+    [{ Reason: 'Trust me' }, 'Give a reason of at least 10 characters.'],
+    [{ Reason: 'x'.repeat(301) }, 'Keep it to 300 characters.'],
+  ])('is refused inline (case %#)', async (values, expectedMessage) => {
+    await renderForm(CORRECTION);
+
+    await submitForm(values);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('keeps the typed text when the server refuses it', async () => {
+    await renderForm(CORRECTION, {
+      createProposal: () => refuse(409, 'duplicate_proposal'),
+    });
+
+    await submitForm({ Model: 'SD70ACC' });
+
+    expect(
+      await screen.findByText('You’ve already suggested this change.')
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Model')).toHaveDisplayValue('SD70ACC');
+  });
+});
+
+describe('a new entry', () => {
+  test('sends the code without its separators', async () => {
+    const app = await renderForm(
+      `targetType=symbol&railroadId=${RAILROADS.BNSF.id}`
+    );
+
+    await submitForm({ Symbol: 'z-wsplac', 'Typical days': 'Daily' });
+
+    expect(app.api.getInputs('createProposal')).toMatchObject([
+      { body: { changes: { code: 'ZWSPLAC', days: 'Daily' } } },
+    ]);
+  });
+
+  test('needs a railroad and a number', async () => {
+    await renderForm('targetType=locomotive');
+
+    await submitForm({ Model: 'GP9' });
+
+    expect(await screen.findByText('Which railroad is it?')).toBeOnTheScreen();
+    expect(screen.getByText('Use 1 to 6 letters or digits.')).toBeOnTheScreen();
+  });
+});

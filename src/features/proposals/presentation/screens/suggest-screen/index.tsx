@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { useApiQuery } from '@/core/api/use-api-query';
+import { QueryFallback } from '@/core/components/query-fallback';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { SkeletonCards } from '@/core/components/skeleton';
+import { SIZES } from '@/core/theme/tokens';
+
+import type { SuggestionTarget } from '../../../domain/entry';
+import { strings } from '../../../strings';
+import { SuggestForm } from './_suggest-form';
+
+const idParameterSchema = z.coerce.number().int().optional().catch(undefined);
+
+const targetSchema = z.object({
+  targetType: z.enum(['locomotive', 'symbol']).catch('locomotive'),
+  targetId: idParameterSchema,
+  railroadId: idParameterSchema,
+  entryKey: z.string().optional().catch(undefined),
+});
+
+function CorrectionForm({
+  target,
+}: {
+  readonly target: SuggestionTarget;
+}): ReactNode {
+  const { targetId = 0, railroadId = 0, entryKey = '' } = target;
+  const isSymbol = target.targetType === 'symbol';
+  const symbolQuery = useApiQuery(
+    'getTrainSymbol',
+    { path: { id: targetId } },
+    { enabled: isSymbol }
+  );
+  const locomotiveQuery = useApiQuery(
+    'getLocomotive',
+    { path: { railroadId, number: entryKey } },
+    { enabled: !isSymbol, select: ({ entry }) => entry ?? {} }
+  );
+  const query = isSymbol ? symbolQuery : locomotiveQuery;
+  if (query.data) {
+    return <SuggestForm target={target} initialEntry={query.data} />;
+  }
+  return (
+    <ScrollScreen kind="modal" title={strings.suggestCorrection}>
+      <QueryFallback
+        query={query}
+        skeleton={<SkeletonCards height={SIZES.thumbnail} />}
+      />
+    </ScrollScreen>
+  );
+}
+
+export function SuggestScreen(): ReactNode {
+  const target = targetSchema.parse(useLocalSearchParams());
+  return target.targetId ? (
+    <CorrectionForm target={target} />
+  ) : (
+    <SuggestForm target={target} initialEntry={{}} />
+  );
+}

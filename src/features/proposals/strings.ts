@@ -1,0 +1,138 @@
+import type { ErrorMessages } from '@/core/api/error-message';
+import { formatCount } from '@/core/format/text';
+
+export const strings = {
+  fields: {
+    model: 'Model',
+    builder: 'Builder',
+    buildYear: 'Built',
+    scheme: 'Paint',
+    isHeritage: 'Heritage',
+    name: 'Name',
+    origin: 'From',
+    destination: 'To',
+    trainType: 'Type',
+    days: 'Days',
+  },
+  yes: 'Yes',
+  no: 'No',
+  blank: 'Blank',
+  correction: 'Correction',
+  newEntries: { locomotive: 'New unit', symbol: 'New symbol' },
+  suggestCorrection: 'Suggest correction',
+  suggestNew: 'Suggest new',
+  describeChange: (field: string, from: string | null, to: string): string =>
+    from === null ? `${field}: ${to}` : `${field}: from ${from} to ${to}`,
+  proposer: (handle: string): string => `@${handle}`,
+  edits: {
+    title: 'Community edits',
+    lists: { open: 'Open', mine: 'Mine' },
+    daysLeft: (count: number): string => `${formatCount(count, 'day')} left`,
+    hoursLeft: (count: number): string => `${formatCount(count, 'hour')} left`,
+    votesNeeded: (count: number): string =>
+      count > 0
+        ? `${count} more to reach the moderators`
+        : 'Off to the moderators',
+    ownEdit: 'You can’t vote on your own edit',
+    progress: 'Progress to the moderators',
+    voteUp: 'Vote up',
+    voteDown: 'Vote down',
+    score: (score: string): string => `Score ${score}`,
+    offline: 'You’re offline. Voting is paused.',
+    statuses: {
+      queued: 'With the moderators',
+      approved: 'Approved',
+      rejected: 'Rejected',
+      expired: 'Expired',
+    },
+    empty: {
+      open: {
+        title: 'No edits to vote on',
+        message: 'Spot a mistake in the roster? Suggest a correction.',
+      },
+      mine: {
+        title: 'No suggestions yet',
+        message: 'Open any unit or symbol to suggest a correction.',
+      },
+    },
+    browseRoster: 'Browse the roster',
+    guestTitle: 'Your edits live here',
+    guestMessage: 'Sign in to suggest corrections and follow their votes.',
+    signIn: 'Sign in',
+  },
+  form: {
+    newTitles: { locomotive: 'New locomotive', symbol: 'New symbol' },
+    railroad: 'Railroad',
+    chooseRailroad: 'Choose a railroad',
+    railroadMissing: 'Which railroad is it?',
+    keyLabels: { locomotive: 'Road number', symbol: 'Symbol' },
+    keyPlaceholders: { locomotive: 'e.g. 8099', symbol: 'e.g. ZWSPLAC' },
+    labels: {
+      model: 'Model',
+      builder: 'Builder',
+      buildYear: 'Build year',
+      scheme: 'Paint scheme',
+      name: 'Train name',
+      origin: 'Origin',
+      destination: 'Destination',
+      trainType: 'Train type',
+      days: 'Typical days',
+    },
+    placeholders: {
+      model: 'e.g. ES44AC',
+      builder: 'e.g. GE',
+      buildYear: 'e.g. 2012',
+      scheme: 'e.g. Warbonnet',
+      name: 'e.g. Southwest Chief',
+      origin: 'e.g. Chicago, IL',
+      destination: 'e.g. Los Angeles, CA',
+      trainType: 'e.g. Intermodal',
+      days: 'e.g. Mon/Wed/Sat',
+    },
+    previousValue: (value: string): string => `Was ${value}`,
+    heritage: 'Heritage unit',
+    heritageHint: 'Heritage, commemorative or steam',
+    reason: 'Reason',
+    reasonPlaceholder: 'How do you know? Voters will read this.',
+    process: (score: number, days: number): string =>
+      `Other railfans vote for up to ${days} days. At +${score}, a moderator reviews it.`,
+    submit: 'Submit for voting',
+    submitted: 'Posted to community edits',
+    offline: 'You’re offline. You can submit once you’re back.',
+    invalidKey: (max: number): string => `Use 1 to ${max} letters or digits.`,
+    invalidYear: (min: number, max: number): string =>
+      `Enter a year from ${min} to ${max}.`,
+    tooLong: (max: number): string => `Keep it to ${max} characters.`,
+    reasonTooShort: (min: number): string =>
+      `Give a reason of at least ${min} characters.`,
+    noChanges: 'Change at least one detail.',
+    noDetails: 'Fill in at least one detail.',
+  },
+  queue: {
+    title: 'Edit queue',
+    approve: 'Approve',
+    reject: 'Reject',
+    approved: 'Approved. The roster is updated.',
+    rejected: 'Edit rejected',
+    stale: (previousValues: string): string =>
+      `The entry has changed since this was suggested. Voters saw ${previousValues}.`,
+    rejectConfirmation: {
+      title: 'Reject this edit?',
+      message: 'The roster stays as it is, and the edit can’t be reopened.',
+      confirmLabel: 'Reject edit',
+    },
+    emptyTitle: 'The queue is clear',
+    emptyMessage: (score: number): string =>
+      `Edits arrive here when their score reaches +${score}.`,
+    seeOpenEdits: 'See open edits',
+  },
+  errors: {
+    no_changes: 'The roster already says that.',
+    entry_exists:
+      'That one is already in the roster. Open it to suggest a correction.',
+    duplicate_proposal: 'You’ve already suggested this change.',
+    own_proposal: 'You can’t vote on your own edit.',
+    voting_closed: 'Voting on this edit has closed.',
+    proposal_not_queued: 'Another moderator has already decided this edit.',
+  } satisfies ErrorMessages,
+} as const;

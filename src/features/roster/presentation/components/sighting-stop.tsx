@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { formatAge } from '@/core/format/time';
+import { getDistanceMi } from '@/core/geography/position';
+import { useNow } from '@/core/hooks/use-now';
+import { getAgeBand } from '@/features/sightings/domain/age';
+import type { Sighting } from '@/features/sightings/domain/sighting';
+import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
+import { strings as sightingStrings } from '@/features/sightings/strings';
+
+import { strings } from '../../strings';
+import { TimelineStop } from './timeline-stop';
+
+interface SightingStopProps {
+  readonly sighting: Sighting;
+  readonly caption: string;
+  /** Shows how far the train has come from this earlier sighting. */
+  readonly origin?: Sighting;
+  readonly isLast: boolean;
+}
+
+export function SightingStop({
+  sighting,
+  caption,
+  origin,
+  isLast,
+}: SightingStopProps): ReactNode {
+  const now = useNow();
+  const distanceMi = origin ? Math.round(getDistanceMi(origin, sighting)) : 0;
+  return (
+    <Touchable onPress={() => router.push(`/sighting/${sighting.id}`)}>
+      <TimelineStop
+        marker={<AgeDot ageBand={getAgeBand(sighting.observedAt, now)} />}
+        isLast={isLast}
+      >
+        <Row gap="sm" align="baseline">
+          <Text variant="bodyStrong" isFlexible>
+            {sighting.locality ?? sightingStrings.unknownLocality}
+          </Text>
+          <Text variant="captionStrong">
+            {formatAge(sighting.observedAt, now)}
+          </Text>
+        </Row>
+        <Row gap="sm" align="baseline">
+          <Text variant="caption" color="textSecondary" isFlexible>
+            {caption}
+          </Text>
+          {distanceMi > 0 && (
+            <Text variant="caption" color="textSecondary">
+              {strings.sightings.distance(distanceMi)}
+            </Text>
+          )}
+        </Row>
+      </TimelineStop>
+    </Touchable>
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+
+import type { Schemas } from '@/core/api/types';
+import { Icon } from '@/core/components/icon';
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { joinDetails } from '@/core/format/text';
+import { useRailroad } from '@/features/railroads/data/use-railroads';
+import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
+import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { SightingThumbnail } from '@/features/sightings/presentation/components/sighting-thumbnail';
+
+import { strings } from '../../../strings';
+
+interface LocomotiveRowProps {
+  readonly locomotive: Schemas['Locomotive'];
+  /** Replaces the model, builder and year. */
+  readonly caption?: string;
+  /** Beside the chip, in place of the heritage tag. */
+  readonly status?: ReactNode;
+}
+
+export function LocomotiveRow({
+  locomotive,
+  caption,
+  status = locomotive.isHeritage && <HeritageTag />,
+}: LocomotiveRowProps): ReactNode {
+  const { railroadId, number, model, builder, buildYear, scheme } = locomotive;
+  const railroad = useRailroad(railroadId);
+  const title = scheme ?? model ?? strings.noDetails;
+  const details = joinDetails([
+    scheme && model,
+    builder,
+    buildYear?.toString(),
+  ]);
+  return (
+    <Touchable
+      isDisabled={!railroad}
+      onPress={() =>
+        router.push(`/locomotive/${railroad?.reportingMark}/${number}`)
+      }
+    >
+      <Row gap="md" paddingY="md">
+        <SightingThumbnail railroadId={railroadId} />
+        <Column gap="xxs" isFlexible>
+          <Row gap="sm" isWrapping>
+            <LocomotiveChip railroadId={railroadId} number={number} />
+            {status}
+          </Row>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {caption ?? (details || railroad?.name)}
+          </Text>
+        </Column>
+        <Icon icon={ChevronRight} color="textSecondary" />
+      </Row>
+    </Touchable>
+  );
+}

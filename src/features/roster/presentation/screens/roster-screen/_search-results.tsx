@@ -1,0 +1,86 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { useApiList } from '@/core/api/use-api-list';
+import { EmptyState } from '@/core/components/empty-state';
+import { QueryList } from '@/core/components/screen/query-list';
+import { SectionHeader } from '@/core/components/section-header';
+import { SkeletonRows } from '@/core/components/skeleton';
+import type { TargetType } from '@/features/proposals/domain/entry';
+import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-suggest-edit';
+import { strings as proposalStrings } from '@/features/proposals/strings';
+import { useRailroads } from '@/features/railroads/data/use-railroads';
+
+import { createNewEntryTarget } from '../../../domain/new-entry';
+import { strings } from '../../../strings';
+import { BrowseHeader } from './_browse-header';
+import { LocomotiveRow } from './_locomotive-row';
+import { SymbolRow } from './_symbol-row';
+
+const OPERATIONS = {
+  locomotive: 'searchLocomotives',
+  symbol: 'searchTrainSymbols',
+} as const;
+
+interface SearchResultsProps {
+  readonly targetType: TargetType;
+  /** Empty lists every symbol. */
+  readonly searchText: string;
+}
+
+export function SearchResults({
+  targetType,
+  searchText,
+}: SearchResultsProps): ReactNode {
+  const railroads = useRailroads();
+  const suggestEdit = useSuggestEdit();
+  const query = useApiList(
+    OPERATIONS[targetType],
+    { query: { q: searchText } },
+    {
+      placeholderData: keepPreviousData,
+      meta: { isTransient: searchText !== '' },
+    }
+  );
+  // Offline, the previous search's results would pass for this one's.
+  const items =
+    query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  const suggestNew = {
+    label: proposalStrings.suggestNew,
+    onPress: () =>
+      suggestEdit(createNewEntryTarget(targetType, searchText, railroads)),
+  };
+  return (
+    <QueryList
+      // A new search starts at the top.
+      key={searchText}
+      query={query}
+      items={items}
+      header={
+        searchText === '' ? (
+          <BrowseHeader title={strings.allSymbols} />
+        ) : (
+          items?.length !== 0 && (
+            <SectionHeader title={strings.results} action={suggestNew} />
+          )
+        )
+      }
+      getKey={({ id }) => String(id)}
+      renderItem={(entry) =>
+        'code' in entry ? (
+          <SymbolRow symbol={entry} />
+        ) : (
+          <LocomotiveRow locomotive={entry} />
+        )
+      }
+      skeleton={<SkeletonRows leading="thumbnail" />}
+      empty={
+        <EmptyState
+          title={strings.noResults}
+          message={strings.noResultsMessages[targetType]}
+          action={suggestNew}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createPage } from '@/test/fake-api';
+import { RAILROADS } from '@/test/railroads';
+import { renderScreen } from '@/test/render-screen';
+import { createLocomotive, createTrainSymbol } from '@/test/roster';
+import { createCurrentUser } from '@/test/users';
+
+import { RosterScreen } from '.';
+
+async function search(text) {
+  await userEvent.paste(await screen.findByRole('searchbox'), text);
+}
+
+test('shows the heritage units seen lately before a search', async () => {
+  const unit = {
+    locomotive: createLocomotive(),
+    lastSeenAt: new Date().toISOString(),
+    lastLocality: 'Fostoria, OH',
+  };
+  await renderScreen(RosterScreen, {
+    api: { listHeritageUnits: () => createPage([unit]) },
+  });
+
+  expect(await screen.findByText('Fostoria, OH · SD70ACe')).toBeOnTheScreen();
+});
+
+test("opens a result's page", async () => {
+  const app = await renderScreen(RosterScreen, {
+    api: { searchLocomotives: () => createPage([createLocomotive()]) },
+  });
+
+  await search('virginian');
+  await userEvent.press(await screen.findByText('Virginian'));
+
+  expect(app.getPathname()).toBe('/locomotive/NS/1069');
+});
+
+test('keeps the search when the segment changes', async () => {
+  await renderScreen(RosterScreen, {
+    api: {
+      searchTrainSymbols: ({ query }) =>
+        createPage(query?.q === 'chief' ? [createTrainSymbol()] : []),
+    },
+  });
+
+  await search('chief');
+  await userEvent.press(screen.getByRole('radio', { name: 'Symbols' }));
+
+  expect(
+    await screen.findByText('Chicago, IL to Los Angeles, CA')
+  ).toBeOnTheScreen();
+});
+
+test('prefills a new entry from a search without results', async () => {
+  const app = await renderScreen(RosterScreen, {
+    user: createCurrentUser(),
+    api: { searchLocomotives: () => createPage([]) },
+  });
+
+  await search('we 7016');
+  await screen.findByText('No results — suggest a new entry');
+  await userEvent.press(screen.getByRole('button', { name: 'Suggest new' }));
+
+  expect(app.getSearchParams()).toMatchObject({
+    targetType: 'locomotive',
+    railroadId: String(RAILROADS.WE.id),
+    entryKey: '7016',
+  });
+});
+
+test("does not pass off the last search's results as an offline search's", async () => {
+  const app = await renderScreen(RosterScreen, {
+    api: { searchLocomotives: () => createPage([createLocomotive()]) },
+  });
+  await search('virginian');
+  await screen.findByText('Virginian');
+  await app.setOnline(false);
+
+  await search('4014');
+
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+});

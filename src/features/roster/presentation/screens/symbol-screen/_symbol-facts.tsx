@@ -1,0 +1,49 @@
+import { upperFirst } from 'es-toolkit';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+
+import type { Schemas } from '@/core/api/types';
+import { Card } from '@/core/components/card';
+import { Icon } from '@/core/components/icon';
+import { Column, Divider } from '@/core/components/layout';
+import { SPACING } from '@/core/theme/tokens';
+import { strings as proposalStrings } from '@/features/proposals/strings';
+
+import { Fact, FactList } from '../../components/fact-list';
+import { TimelineStop } from '../../components/timeline-stop';
+
+const { labels } = proposalStrings.form;
+
+export function SymbolFacts({
+  symbol,
+}: {
+  readonly symbol: Schemas['TrainSymbol'];
+}): ReactNode {
+  const { origin, destination, trainType, days } = symbol;
+  return (
+    <Card paddingX="lg">
+      <Column style={{ paddingTop: SPACING.lg }}>
+        <TimelineStop
+          marker={<Icon icon={CircleDot} color="primary" />}
+          isLast={false}
+        >
+          <Fact label={labels.origin} value={origin} />
+        </TimelineStop>
+        <TimelineStop marker={<Icon icon={MapPin} color="primary" />} isLast>
+          <Fact label={labels.destination} value={destination} />
+        </TimelineStop>
+      </Column>
+      <Divider />
+      <Column paddingY="md">
+        <FactList>
+          <Fact
+            label={labels.trainType}
+            value={trainType && upperFirst(trainType)}
+          />
+          <Fact label={labels.days} value={days} />
+        </FactList>
+      </Column>
+    </Card>
+  );
+}
