@@ -13,6 +13,7 @@ interface SegmentedControlProps<Value> {
     readonly label: string;
   }[];
   readonly value: Value;
+  readonly isDisabled?: boolean;
   readonly onChange: (value: Value) => void;
 }
 
@@ -20,6 +21,7 @@ export function SegmentedControl<Value>({
   accessibilityLabel,
   options,
   value,
+  isDisabled,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
@@ -42,6 +44,7 @@ export function SegmentedControl<Value>({
             key={option.label}
             role="radio"
             aria-checked={isSelected}
+            isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={{
               flex: 1,

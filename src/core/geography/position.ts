@@ -16,3 +16,10 @@ export interface Bounds {
 export function getDistanceMi(from: Position, to: Position): number {
   return distance([from.lng, from.lat], [to.lng, to.lat], { units: 'miles' });
 }
+
+export function containsPosition(
+  { west, south, east, north }: Bounds,
+  { lat, lng }: Position
+): boolean {
+  return lng >= west && lng <= east && lat >= south && lat <= north;
+}

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import type { Schemas } from '@/core/api/types';
 import { useApiQuery } from '@/core/api/use-api-query';
@@ -20,5 +21,8 @@ export function useCurrentUser(): UseQueryResult<CurrentUser> {
 export function useHomePosition(): Position | null {
   const { homeLat: lat = null, homeLng: lng = null } =
     useCurrentUser().data ?? {};
-  return lat === null || lng === null ? null : { lat, lng };
+  return useMemo(
+    () => (lat === null || lng === null ? null : { lat, lng }),
+    [lat, lng]
+  );
 }

@@ -5,7 +5,7 @@ import type { MapCamera } from '@/core/services/map-view';
 
 const WORLD_WIDTH_PT = 256;
 const MIN_ZOOM = 1;
-const MAX_ZOOM = 11;
+const TOWN_ZOOM = 11;
 
 interface Size {
   readonly width: number;
@@ -19,7 +19,8 @@ function toRadians(degrees: number): number {
 /** The nearest camera at which `positions` lie within `size` points. */
 export function fitCamera(
   positions: readonly Position[],
-  size: Size
+  size: Size,
+  maxZoom = TOWN_ZOOM
 ): MapCamera {
   // In Web Mercator, where the world is 2π wide.
   const xs = positions.map(({ lng }) => toRadians(lng));
@@ -36,6 +37,6 @@ export function fitCamera(
       lat: Math.atan(Math.sinh((south + north) / 2)) / toRadians(1),
       lng: (west + east) / 2 / toRadians(1),
     },
-    zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM),
+    zoom: clamp(zoom, MIN_ZOOM, maxZoom),
   };
 }
