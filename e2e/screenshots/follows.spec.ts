@@ -1,0 +1,42 @@
+import { capture, createUser, expect, getDemoAccount, test } from '../support';
+
+test('followers', async ({ createDevice }) => {
+  const account = await getDemoAccount();
+  const page = await createDevice({ account });
+  await page.goto(`/user/${account.id}/follows`);
+  await expect(page.getByRole('link').first()).toBeVisible();
+  await capture(page, 'followers');
+});
+
+test('no followers', async ({ createDevice }) => {
+  const account = await createUser();
+  const page = await createDevice({ account });
+  await page.goto(`/user/${account.id}/follows`);
+  await expect(page.getByText('No followers yet')).toBeVisible();
+  await capture(page, 'followers-empty');
+});
+
+test('people search', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await page.goto('/people');
+  await expect(page.getByText('Recently trackside')).toBeVisible();
+  await capture(page, 'people');
+
+  await page.getByRole('searchbox').fill('zzz');
+  await expect(page.getByText('No one has that handle')).toBeVisible();
+  await capture(page, 'people-empty');
+});
+
+test('blocked people', async ({ createDevice }) => {
+  const account = await createUser();
+  const blockedUser = await createUser({ handle: 'wrong_side_of_tracks' });
+  await account.api.post('/blocks', { blockedId: blockedUser.id });
+  const page = await createDevice({ account });
+  await page.goto('/settings/blocked');
+  await expect(page.getByText('@wrong_side_of_tracks')).toBeVisible();
+  await capture(page, 'blocked');
+
+  await page.getByRole('button', { name: 'Unblock' }).click();
+  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
+  await capture(page, 'blocked-empty');
+});

@@ -1,0 +1,108 @@
+import {
+  capture,
+  createUser,
+  expect,
+  failResponse,
+  getDemoAccount,
+  holdResponse,
+  logSighting,
+  pickPhotos,
+  setOffline,
+  test,
+} from '../support';
+
+const LONGEST_BIO =
+  'Fourth-generation railroader turned railfan. Chasing Wheeling & Lake Erie tunnel motors, Norfolk Southern heritage units and anything in Conrail blue since 1987';
+
+test('own profile', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await page.goto('/profile');
+  await expect(page.getByText('Ten Railroads')).toBeVisible();
+  await capture(page, 'profile');
+
+  await setOffline(page, true);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await capture(page, 'profile-offline');
+});
+
+test('guest profile', async ({ createDevice }) => {
+  const page = await createDevice();
+  await page.goto('/profile');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await capture(page, 'profile-guest');
+});
+
+test('moderator profile while loading', async ({ createDevice }) => {
+  const page = await createDevice({
+    account: await getDemoAccount('moderator'),
+  });
+  await holdResponse(page, '/badges');
+  await page.goto('/profile');
+  await expect(page.getByText('Moderation')).toBeVisible();
+  await capture(page, 'profile-loading');
+});
+
+test('editing a new profile to the longest text', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/profile');
+  await expect(page.getByText('0 of 100')).toBeVisible();
+  await capture(page, 'profile-empty');
+
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await pickPhotos(page.getByText(/^Choose/), 1);
+  await page
+    .getByRole('textbox', { name: 'Handle' })
+    .fill('wheeling_and_lake_er');
+  await page.getByRole('textbox', { name: 'Bio' }).fill(LONGEST_BIO);
+  await expect(
+    page.getByRole('button', { name: 'Remove photo' })
+  ).toBeVisible();
+  await capture(page, 'profile-edit');
+
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(
+    page.getByRole('heading', { name: '@wheeling_and_lake_er' })
+  ).toBeVisible();
+  await capture(page, 'profile-longest');
+});
+
+test("another user's profile", async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto(`/user/${(await getDemoAccount()).id}`);
+  await expect(page.getByRole('button', { name: 'Follow @' })).toBeVisible();
+  await capture(page, 'user');
+
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByText('Block', { exact: true }).click();
+  await expect(page.getByText('Block @iron_triangle?')).toBeVisible();
+  await capture(page, 'user-block');
+});
+
+test("a follower's profile with the longest text", async ({ createDevice }) => {
+  const viewer = await createUser();
+  const follower = await createUser({ handle: 'MMMM_WWWW_heritage_1' });
+  await follower.api.patch('/me', { bio: LONGEST_BIO });
+  await follower.api.post('/follows', { followeeId: viewer.id });
+  await logSighting(follower);
+  const page = await createDevice({ account: viewer });
+  await page.goto(`/user/${follower.id}`);
+  await expect(page.getByText('Follows you')).toBeVisible();
+  await capture(page, 'user-longest');
+});
+
+test('an unavailable profile', async ({ createDevice }) => {
+  const page = await createDevice();
+  await failResponse(page, /^\/users\//, { status: 404, code: 'not_found' });
+  await page.goto(`/user/${(await getDemoAccount()).id}`);
+  await expect(page.getByText('This profile isn’t available')).toBeVisible();
+  await capture(page, 'user-unavailable');
+});
+
+test('a loading profile', async ({ createDevice }) => {
+  const page = await createDevice();
+  await holdResponse(page, /^\/users\//);
+  await page.goto(`/user/${(await getDemoAccount()).id}`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'user-loading');
+});
