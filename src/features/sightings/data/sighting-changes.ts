@@ -21,6 +21,9 @@ export const OWN_SIGHTING_QUERIES: readonly OperationId[] = [
   'getProfile',
   'getLocomotive',
   'listBadges',
+  'getLogbookSummary',
+  'listLogbookUnits',
+  'listGiveaways',
 ];
 
 const changeBatchStore = defineStore<{

@@ -4,27 +4,18 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '@/core/components/touchable';
 import { useNow } from '@/core/hooks/use-now';
-import type { MapMarker } from '@/core/services/map-view';
 import { useTheme } from '@/core/theme/theme';
 import { SIZES, SPACING } from '@/core/theme/tokens';
 import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 
-import { getAgeBand } from '../../domain/age';
 import { fitCamera } from '../../domain/fit-camera';
-import type { Sighting } from '../../domain/sighting';
 import { strings } from '../../strings';
-import { formatPinLabel } from '../wording';
-import { SightingPin } from './sighting-pin';
+import { createSightingMarker, type MapSighting } from '../sighting-marker';
 
 const DEFAULT_HEIGHT = 160;
 const TRAIL_WIDTH = 3;
 /** Keeps a pin and its halo inside the map. */
 const PIN_CLEARANCE = SIZES.touchTarget + SPACING.xl;
-
-type MapSighting = Pick<
-  Sighting,
-  'id' | 'lat' | 'lng' | 'direction' | 'source' | 'observedAt'
->;
 
 interface SightingMiniMapProps {
   /** The newest first. */
@@ -34,24 +25,6 @@ interface SightingMiniMapProps {
   readonly isTrail?: boolean;
   /** Replaces opening the Map tab on the newest pin. */
   readonly onPress?: () => void;
-}
-
-function createMarker(
-  sighting: MapSighting,
-  index: number,
-  now: Date
-): MapMarker {
-  const { id, lat, lng, direction, source } = sighting;
-  const ageBand = getAgeBand(sighting.observedAt, now);
-  const pin = { ageBand, direction, source, hasHalo: index === 0 };
-  return {
-    id,
-    position: { lat, lng },
-    content: <SightingPin {...pin} />,
-    appearanceKey: JSON.stringify(pin),
-    accessibilityLabel: formatPinLabel(sighting, now),
-    zIndex: pin.hasHalo ? 1 : 0,
-  };
 }
 
 function showOnMap({ id, lat, lng }: MapSighting): void {
@@ -75,7 +48,7 @@ export function SightingMiniMap({
   if (!newestSighting) return null;
 
   const markers = sightings.map((sighting, index) =>
-    createMarker(sighting, index, now)
+    createSightingMarker(sighting, index, now)
   );
   const camera = fitCamera(sightings, {
     width: width - PIN_CLEARANCE,
