@@ -28,6 +28,7 @@ export function ActionMenu(): ReactNode {
     <Actionsheet isOpen onClose={closeMenu}>
       <ActionsheetBackdrop />
       <ActionsheetContent
+        height="auto"
         shadowColor={colors.black}
         paddingBottom={insets.bottom + SPACING.md}
       >
