@@ -42,8 +42,7 @@ test('sighting', async ({ createDevice }) => {
 
   await page.getByRole('button', { name: 'Close' }).click();
   await setOffline(page, true);
-  await page.getByRole('button', { name: 'More options' }).click();
-  await capture(page, 'sighting-offline-menu');
+  await capture(page, 'sighting-offline');
 });
 
 test('sighting without a photo, as a guest', async ({ createDevice }) => {
@@ -91,6 +90,8 @@ test('own sighting with the longest text', async ({ createDevice }) => {
   await capture(page, 'sighting-longest-end');
 
   await page.getByRole('button', { name: 'More options' }).click();
+  await capture(page, 'sighting-menu');
+
   await page.getByRole('button', { name: 'Delete sighting' }).click();
   await capture(page, 'sighting-delete');
 });

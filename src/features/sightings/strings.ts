@@ -43,6 +43,7 @@ export const strings = {
     edit: 'Edit sighting',
     delete: 'Delete sighting',
     report: 'Report sighting',
+    block: (handle: string): string => `Block @${handle}`,
     deleteConfirmation: {
       title: 'Delete this sighting?',
       message:

@@ -29,8 +29,6 @@ interface SightingRowProps {
   readonly onPress?: () => void;
   /** Replaces the first photo, and fills the thumbnail. */
   readonly photo?: ReactNode;
-  /** Replaces the age. */
-  readonly status?: ReactNode;
   /** Replaces the heritage tag. */
   readonly tag?: ReactNode;
   /** Replaces the line with the direction, symbol and unit count. */
@@ -40,7 +38,7 @@ interface SightingRowProps {
 function Age({ observedAt }: Pick<Sighting, 'observedAt'>): ReactNode {
   const now = useNow();
   return (
-    <Row gap="xs">
+    <Row gap="xs" paddingY="xxs">
       <AgeDot ageBand={getAgeBand(observedAt, now)} />
       <Text variant="captionStrong">{formatAge(observedAt, now)}</Text>
     </Row>
@@ -51,7 +49,6 @@ export const SightingRow = memo(function SightingRow({
   sighting,
   onPress = () => router.push(`/sighting/${sighting.id}`),
   photo,
-  status = <Age observedAt={sighting.observedAt} />,
   tag = sighting.locomotives.some((unit) => unit.isHeritage) && <HeritageTag />,
   caption = formatSightingCaption(sighting),
 }: SightingRowProps): ReactNode {
@@ -81,7 +78,7 @@ export const SightingRow = memo(function SightingRow({
               )}
               {tag}
             </Row>
-            <Column paddingY="xxs">{status}</Column>
+            <Age observedAt={sighting.observedAt} />
           </Row>
           <Row gap="xs">
             <Text variant="calloutStrong" numberOfLines={1}>

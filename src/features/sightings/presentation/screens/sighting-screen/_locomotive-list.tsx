@@ -14,6 +14,7 @@ import { LocomotiveIllustration } from '@/features/railroads/presentation/compon
 
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
+import { formatHeritageName } from '../../wording';
 
 const ILLUSTRATION_WIDTH = '27%';
 
@@ -46,7 +47,9 @@ function LocomotiveRow({
           <Row gap="xs" isWrapping>
             <LocomotiveChip railroadId={railroadId} number={number} />
             {locomotive.isHeritage && (
-              <HeritageTag label={scheme ?? undefined} />
+              <HeritageTag
+                label={scheme ? formatHeritageName(scheme) : undefined}
+              />
             )}
           </Row>
           <Text variant="caption" color="textSecondary">

@@ -35,7 +35,10 @@ function useMenuItems({
 }: SightingActionsProps): MenuItem[] {
   const params = { sightingId: sighting.id };
   const isAuthor = useSession().session?.userId === sighting.userId;
-  const blockItem = useBlockMenuItem(sighting.author);
+  const blockItem = {
+    ...useBlockMenuItem(sighting.author),
+    label: strings.actions.block(sighting.author.handle),
+  };
   const openReport = useRequireSignIn(() => {
     if (!isAuthor) router.push({ pathname: '/report', params });
   });

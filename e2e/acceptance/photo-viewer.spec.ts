@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+
+import { createUser, expect, logSighting, test, uploadPhoto } from '../support';
+
+const CENTER = { x: 195, y: 422 };
+
+async function openViewer(page: Page): Promise<void> {
+  const author = await createUser();
+  const photoKeys = [await uploadPhoto(author), await uploadPhoto(author)];
+  const id = await logSighting(author, { lat: 45.6, lng: -107.5, photoKeys });
+  await page.goto(`/sighting/${id}`);
+  await page.getByRole('button', { name: 'Photo 1 of 2' }).click();
+  await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
+}
+
+async function drag(page: Page, from: typeof CENTER, to: typeof CENTER) {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(to.x, to.y, { steps: 10 });
+  await page.mouse.up();
+}
+
+test('a swipe shows the next photo', async ({ createDevice }) => {
+  const page = await createDevice();
+  await openViewer(page);
+
+  await drag(page, { ...CENTER, x: 360 }, { ...CENTER, x: 20 });
+
+  await expect(page.getByText('2 of 2', { exact: true })).toBeVisible();
+});
+
+test('a double tap zooms the photo', async ({ createDevice }) => {
+  const page = await createDevice();
+  await openViewer(page);
+  const photo = page.getByTestId('child-0').locator('img').last();
+
+  await page.mouse.dblclick(CENTER.x, CENTER.y);
+
+  await expect
+    .poll(async () => (await photo.boundingBox())?.width)
+    .toBeGreaterThan(2 * 390);
+});
+
+test('a downward pull closes the viewer', async ({ createDevice }) => {
+  const page = await createDevice();
+  await openViewer(page);
+
+  await drag(page, CENTER, { ...CENTER, y: 700 });
+
+  await expect(page.getByText('NS eastbound')).toBeVisible();
+});
