@@ -1,5 +1,123 @@
-import type { ReactNode } from 'react';
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { type ReactNode, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { Column } from '@/core/components/layout';
+import type { Bounds, Position } from '@/core/geography/position';
+import { useNow } from '@/core/hooks/use-now';
+import { fitCamera } from '@/features/sightings/domain/fit-camera';
+
+import { getBounds, getCircleCorners, ZOOMS } from '../../../domain/camera';
+import type { Cluster } from '../../../domain/clusters';
+import type { MapFilters } from '../../../domain/filters';
+import { type FocusTarget, useFocusParams } from '../../hooks/use-focus-params';
+import { useMapCamera } from '../../hooks/use-map-camera';
+import { useMapFilters } from '../../hooks/use-map-filters';
+import { useMapPins } from '../../hooks/use-map-pins';
+import { BottomControls } from './_bottom-controls';
+import { FilterSheet } from './_filters/filter-sheet';
+import { PinMap } from './_pin-map';
+import { Search } from './_search';
+import { SightingsSheet } from './_sightings-sheet';
+import { TopControls } from './_top-controls';
+import { SHEET_INDEXES, useMapLayout } from './_use-map-layout';
+
+/** One sighting that stands out, or a spot whose sightings the sheet lists. */
+interface Selection {
+  readonly focusId?: string;
+  readonly spot?: Bounds;
+}
 
 export function MapScreen(): ReactNode {
-  return null;
+  const now = useNow();
+  const layout = useMapLayout();
+  const camera = useMapCamera();
+  const { home, saveFilters } = useMapFilters();
+  const [selection, setSelection] = useState<Selection>({});
+  const [openPanel, setOpenPanel] = useState<'search' | 'filters'>();
+  const mapPins = useMapPins(camera.viewport, selection.focusId, now);
+  const sheetRef = useRef<BottomSheet>(null);
+  const sheetTop = useSharedValue(useWindowDimensions().height);
+
+  function showTarget({ id, lat, lng }: FocusTarget): void {
+    setSelection({ focusId: id });
+    setOpenPanel(undefined);
+    if (layout.sheetIndex === SHEET_INDEXES.expanded)
+      sheetRef.current?.snapToIndex(SHEET_INDEXES.half);
+    camera.moveCamera({
+      center: { lat, lng },
+      zoom: id ? ZOOMS.sighting : ZOOMS.town,
+    });
+  }
+  useFocusParams(showTarget);
+
+  function showPositions(positions: readonly Position[]): void {
+    camera.moveCamera(fitCamera(positions, layout.fitSize));
+  }
+
+  function openCluster({ pins }: Cluster): void {
+    const { center, zoom } = fitCamera(pins, layout.fitSize, Infinity);
+    const nextZoom = Math.max(zoom, Math.floor(camera.viewport?.zoom ?? 0) + 1);
+    const isOneSpot = nextZoom > ZOOMS.spot;
+    setSelection({ spot: isOneSpot ? getBounds(pins) : undefined });
+    if (isOneSpot) sheetRef.current?.snapToIndex(SHEET_INDEXES.expanded);
+    else camera.moveCamera({ center, zoom: nextZoom });
+  }
+
+  function changeFilters(changes: Partial<MapFilters>): void {
+    saveFilters(changes);
+    setSelection({});
+    if (home && changes.distanceMi)
+      showPositions(getCircleCorners(home, changes.distanceMi));
+  }
+
+  return (
+    <Column isFlexible style={{ overflow: 'hidden' }}>
+      <PinMap
+        camera={camera}
+        mapPins={mapPins}
+        focusId={selection.focusId}
+        now={now}
+        padding={layout.padding}
+        onPress={() => setSelection({})}
+        onClusterPress={openCluster}
+      />
+      <TopControls
+        pinQuery={mapPins.query}
+        onHeightChange={layout.setTopControlsHeight}
+        onSearchPress={() => setOpenPanel('search')}
+        onFiltersPress={() => setOpenPanel('filters')}
+        onFiltersChange={changeFilters}
+      />
+      <BottomControls
+        sheetTop={sheetTop}
+        topControlsHeight={layout.topControlsHeight}
+        onLocate={(position) => {
+          setSelection({});
+          camera.showLocation(position);
+        }}
+      />
+      <SightingsSheet
+        ref={sheetRef}
+        layout={layout}
+        sheetTop={sheetTop}
+        mapPins={mapPins}
+        viewport={camera.viewport}
+        spot={selection.spot}
+        onSpotClear={() => setSelection({})}
+        onShowPins={showPositions}
+        onFiltersChange={changeFilters}
+      />
+      {openPanel === 'search' && (
+        <Search onSelect={showTarget} onClose={() => setOpenPanel(undefined)} />
+      )}
+      {openPanel === 'filters' && (
+        <FilterSheet
+          onChange={changeFilters}
+          onClose={() => setOpenPanel(undefined)}
+        />
+      )}
+    </Column>
+  );
 }

@@ -1,0 +1,80 @@
+import type { Bounds, Position } from '@/core/geography/position';
+import type { MapCamera, MapViewport } from '@/core/services/map-view';
+
+export const TILE_SIZE_PT = 256;
+
+export const ZOOMS = {
+  region: 8,
+  town: 11,
+  sighting: 12,
+  /** Pins that need a nearer zoom to come apart are at one spot. */
+  spot: 17,
+} as const;
+
+const MILES_PER_DEGREE = 69.1;
+/** A change of the map's padding can move its centre by this much. */
+const CENTER_TOLERANCE_PT = 100;
+
+function getLatitudeScale(lat: number): number {
+  return Math.cos((lat * Math.PI) / 180);
+}
+
+function getDegreesPerPoint({ center, zoom }: MapCamera): Position {
+  const lng = 360 / (TILE_SIZE_PT * 2 ** zoom);
+  return { lng, lat: lng * getLatitudeScale(center.lat) };
+}
+
+export function getBounds(positions: readonly Position[]): Bounds {
+  return positions.reduce(
+    ({ west, south, east, north }, { lat, lng }) => ({
+      west: Math.min(west, lng),
+      south: Math.min(south, lat),
+      east: Math.max(east, lng),
+      north: Math.max(north, lat),
+    }),
+    { west: 180, south: 90, east: -180, north: -90 }
+  );
+}
+
+/** Two opposite corners of the square around a circle. */
+export function getCircleCorners(
+  { lat, lng }: Position,
+  radiusMi: number
+): Position[] {
+  const latRadius = radiusMi / MILES_PER_DEGREE;
+  const lngRadius = latRadius / getLatitudeScale(lat);
+  return [
+    { lat: lat - latRadius, lng: lng - lngRadius },
+    { lat: lat + latRadius, lng: lng + lngRadius },
+  ];
+}
+
+/** The viewport's bounds, moved outward by distances in screen points. */
+export function extendViewport(
+  viewport: MapViewport,
+  {
+    top = 0,
+    bottom = 0,
+    side = 0,
+  }: Partial<Record<'top' | 'bottom' | 'side', number>>
+): Bounds {
+  const { lat, lng } = getDegreesPerPoint(viewport);
+  const { west, south, east, north } = viewport.bounds;
+  return {
+    west: west - side * lng,
+    south: south - bottom * lat,
+    east: east + side * lng,
+    north: north + top * lat,
+  };
+}
+
+export function isSameCamera(first: MapCamera, second: MapCamera): boolean {
+  const { lat, lng } = getDegreesPerPoint(first);
+  const distancePt = Math.hypot(
+    (first.center.lat - second.center.lat) / lat,
+    (first.center.lng - second.center.lng) / lng
+  );
+  return (
+    Math.abs(first.zoom - second.zoom) < 0.5 && distancePt < CENTER_TOLERANCE_PT
+  );
+}

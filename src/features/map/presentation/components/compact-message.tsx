@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/core/components/button';
+import type { EmptyStateProps } from '@/core/components/empty-state';
+import { IconCircle } from '@/core/components/icon';
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+
+/** An empty state that fits a half-open sheet or the search panel. */
+export function CompactMessage({
+  icon,
+  title,
+  message,
+  action,
+}: EmptyStateProps & { readonly icon: LucideIcon }): ReactNode {
+  return (
+    <Row gap="md" paddingY="lg" align="flex-start">
+      <IconCircle icon={icon} size="md" tone="neutral" />
+      <Column gap="md" align="flex-start" isFlexible>
+        <Column gap="xxs">
+          <Text variant="bodyStrong">{title}</Text>
+          {message !== undefined && (
+            <Text variant="callout" color="textSecondary">
+              {message}
+            </Text>
+          )}
+        </Column>
+        {action && <Button {...action} variant="tinted" isCompact />}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,89 @@
+import { isEqual, omit } from 'es-toolkit';
+
+import type { MapMarker } from '@/core/services/map-view';
+import type { Theme } from '@/core/theme/theme';
+import { getAgeBand } from '@/features/sightings/domain/age';
+import { SightingPin } from '@/features/sightings/presentation/components/sighting-pin';
+import { formatPinLabel } from '@/features/sightings/presentation/wording';
+
+import type { Cluster } from '../domain/clusters';
+import type { Pin } from '../domain/pins';
+import { strings } from '../strings';
+import { ClusterMarker } from './components/cluster-marker';
+
+const Z_INDEXES = { old: 1, recent: 2, fresh: 3, pending: 4, halo: 5 };
+
+export interface MarkerContext {
+  readonly now: Date;
+  readonly scheme: Theme['scheme'];
+  readonly haloId: string | undefined;
+}
+
+export function createPinMarker(
+  pin: Pin,
+  { now, scheme, haloId }: MarkerContext,
+  isPending = false
+): MapMarker {
+  const { id, lat, lng, direction, source, observedAtMs } = pin;
+  const ageBand = getAgeBand(observedAtMs, now);
+  const hasHalo = id === haloId;
+  const look = { ageBand, direction, source, hasHalo, isPending };
+  const observedAt = new Date(observedAtMs);
+  return {
+    id,
+    position: { lat, lng },
+    content: <SightingPin {...look} />,
+    appearanceKey: [scheme, ...Object.values(look)].join(),
+    accessibilityLabel: isPending
+      ? strings.markers.pending
+      : formatPinLabel({ direction, source, observedAt }, now),
+    zIndex: hasHalo
+      ? Z_INDEXES.halo
+      : Z_INDEXES[isPending ? 'pending' : ageBand],
+  };
+}
+
+/** A cluster is named for its oldest pin, which a live pin does not change. */
+export function getClusterMarkerId({ pins }: Cluster): string {
+  return `cluster-${pins.at(-1)?.id}`;
+}
+
+export function createClusterMarker(
+  cluster: Cluster,
+  context: MarkerContext
+): MapMarker {
+  const { pins, position } = cluster;
+  const [newestPin] = pins;
+  if (pins.length === 1) return createPinMarker(newestPin, context);
+
+  const ageBand = getAgeBand(newestPin.observedAtMs, context.now);
+  return {
+    id: getClusterMarkerId(cluster),
+    position,
+    content: <ClusterMarker count={pins.length} ageBand={ageBand} />,
+    appearanceKey: [context.scheme, ageBand, pins.length].join(),
+    accessibilityLabel: strings.markers.cluster(pins.length),
+    zIndex: Z_INDEXES[ageBand],
+  };
+}
+
+/**
+ * Returns a function that replaces each unchanged marker with the object from
+ * its previous call, so that the map does not re-render it.
+ */
+export function createMarkerCache(): (
+  markers: readonly MapMarker[]
+) => MapMarker[] {
+  let markersById = new Map<string, MapMarker>();
+  return (markers) => {
+    const stableMarkers = markers.map((marker) => {
+      const previous = markersById.get(marker.id);
+      return previous &&
+        isEqual(omit(previous, ['content']), omit(marker, ['content']))
+        ? previous
+        : marker;
+    });
+    markersById = new Map(stableMarkers.map((marker) => [marker.id, marker]));
+    return stableMarkers;
+  };
+}

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+
+import { FloatingSurface } from '@/core/components/floating-surface';
+import { Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
+import type { Position } from '@/core/geography/position';
+import { MAX_CHROME_FONT_SCALE, SPACING } from '@/core/theme/tokens';
+import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
+
+import { strings } from '../../../strings';
+import { LocateButton } from './_locate-button';
+import { BOTTOM_CONTROLS_HEIGHT } from './_use-map-layout';
+
+const AGE_BANDS = ['fresh', 'recent', 'old'] as const;
+
+interface BottomControlsProps {
+  readonly sheetTop: SharedValue<number>;
+  readonly topControlsHeight: number;
+  readonly onLocate: (position: Position) => void;
+}
+
+function Legend(): ReactNode {
+  return (
+    <FloatingSurface accessible role="img" aria-label={strings.legend.label}>
+      <Row gap="md" paddingX="md" paddingY="sm">
+        {AGE_BANDS.map((ageBand) => (
+          <Row key={ageBand} gap="xs">
+            <AgeDot ageBand={ageBand} />
+            <Text
+              variant="captionStrong"
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            >
+              {strings.legend[ageBand]}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+    </FloatingSurface>
+  );
+}
+
+/** Rides on the sheet's top edge, and slides under it as the sheet expands. */
+export function BottomControls({
+  sheetTop,
+  topControlsHeight,
+  onLocate,
+}: BottomControlsProps): ReactNode {
+  const positionStyle = useAnimatedStyle(() => {
+    const top = sheetTop.get() - BOTTOM_CONTROLS_HEIGHT;
+    return {
+      transform: [
+        { translateY: Math.max(top, topControlsHeight + SPACING.xl) },
+      ],
+    };
+  });
+  return (
+    <Animated.View style={[styles.container, positionStyle]}>
+      <Legend />
+      <LocateButton onLocate={onLocate} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    top: 0,
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,44 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactNode, useState } from 'react';
+
+import { IconButton } from '@/core/components/icon-button';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
+import type { Position } from '@/core/geography/position';
+import { strings as coreStrings } from '@/core/i18n/strings';
+import { useServices } from '@/core/services/services-context';
+
+import { strings } from '../../../strings';
+
+interface LocateButtonProps {
+  readonly onLocate: (position: Position) => void;
+}
+
+export function LocateButton({ onLocate }: LocateButtonProps): ReactNode {
+  const { location, openSystemSettings } = useServices();
+  const { confirm, showErrorToast } = useOverlays();
+  const [isLocating, setIsLocating] = useState(false);
+
+  async function locateDevice(): Promise<void> {
+    setIsLocating(true);
+    const result = await location.getCurrentPosition();
+    setIsLocating(false);
+    if (result.isOk()) return onLocate(result.value);
+    if (result.error !== 'permission_denied')
+      return showErrorToast(strings.locate.unavailable);
+    confirm({
+      title: strings.locate.deniedTitle,
+      message: strings.locate.deniedMessage,
+      confirmLabel: coreStrings.openSettings,
+      onConfirm: openSystemSettings,
+    });
+  }
+
+  return (
+    <IconButton
+      icon={LocateFixed}
+      accessibilityLabel={strings.locate.label}
+      isDisabled={isLocating}
+      onPress={() => void locateDevice()}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { Schemas } from '@/core/api/types';
+import { Column } from '@/core/components/layout';
+import { ListRow } from '@/core/components/list-row';
+import { Text } from '@/core/components/text';
+import { SPACING } from '@/core/theme/tokens';
+import { useRailroad } from '@/features/railroads/data/use-railroads';
+import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { SightingRow } from '@/features/sightings/presentation/components/sighting-row';
+
+import type { MapSearch } from '../../../../data/use-map-search';
+import { strings } from '../../../../strings';
+import type { FocusTarget } from '../../../hooks/use-focus-params';
+
+interface LocomotiveResultsProps {
+  readonly search: MapSearch;
+  readonly onSelect: (target: FocusTarget) => void;
+}
+
+function Heading({ title }: { readonly title: string }): ReactNode {
+  return (
+    <Text
+      role="heading"
+      variant="captionStrong"
+      color="textSecondary"
+      style={{ paddingTop: SPACING.md }}
+    >
+      {title}
+    </Text>
+  );
+}
+
+function RosterResult({
+  entry,
+}: {
+  readonly entry: Schemas['Locomotive'];
+}): ReactNode {
+  const { railroadId, number, model, scheme } = entry;
+  const railroad = useRailroad(railroadId);
+  return (
+    <ListRow
+      leading={<LocomotiveChip railroadId={railroadId} number={number} />}
+      title={model ?? railroad?.name ?? number}
+      subtitle={scheme ?? undefined}
+      onPress={() =>
+        router.navigate(`/locomotive/${railroad?.reportingMark}/${number}`)
+      }
+    />
+  );
+}
+
+/** Where the unit was last seen, then its roster entries. */
+export function LocomotiveResults({
+  search: { sightings, rosterEntries },
+  onSelect,
+}: LocomotiveResultsProps): ReactNode {
+  return (
+    <Column>
+      <Heading
+        title={
+          sightings.length > 0
+            ? strings.search.lastSeen
+            : strings.search.notSeen
+        }
+      />
+      {sightings.map((sighting) => (
+        <SightingRow
+          key={sighting.id}
+          sighting={sighting}
+          onPress={() => onSelect(sighting)}
+        />
+      ))}
+      {sightings.length > 0 && rosterEntries.length > 0 && (
+        <Heading title={strings.search.roster} />
+      )}
+      {rosterEntries.map((entry) => (
+        <RosterResult key={entry.id} entry={entry} />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,90 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+import { getErrorMessage } from '@/core/api/error-message';
+import { Column } from '@/core/components/layout';
+import { ListRow } from '@/core/components/list-row';
+import { SkeletonRows } from '@/core/components/skeleton';
+import { Text } from '@/core/components/text';
+import { useIsOnline } from '@/core/connectivity/connectivity-store';
+import { strings as coreStrings } from '@/core/i18n/strings';
+import { strings as loggingStrings } from '@/features/logging/strings';
+
+import type { MapSearch } from '../../../../data/use-map-search';
+import { strings } from '../../../../strings';
+import { CompactMessage } from '../../../components/compact-message';
+import type { FocusTarget } from '../../../hooks/use-focus-params';
+import { LocomotiveResults } from './locomotive-results';
+
+export interface SearchResultsProps {
+  readonly search: MapSearch;
+  readonly onSelect: (target: FocusTarget) => void;
+}
+
+export function SearchResults({
+  search,
+  onSelect,
+}: SearchResultsProps): ReactNode {
+  const { text, towns, sightings, rosterEntries, parseError, error } = search;
+  const isOnline = useIsOnline();
+
+  if (towns.length > 0) {
+    return towns.map(({ id, name, state, lat, lng }) => (
+      <ListRow
+        key={id}
+        icon={MapPin}
+        title={strings.search.town(name, state)}
+        trailing={null}
+        onPress={() => onSelect({ lat, lng })}
+      />
+    ));
+  }
+  if (sightings.length > 0 || (search.isCurrent && rosterEntries.length > 0))
+    return <LocomotiveResults search={search} onSelect={onSelect} />;
+  if (!isOnline)
+    return (
+      <CompactMessage
+        icon={WifiOff}
+        title={coreStrings.offlineTitle}
+        message={strings.search.offline}
+      />
+    );
+  if (text === '') {
+    return (
+      <Column paddingY="lg">
+        <Text variant="callout" color="textSecondary">
+          {strings.search.hint}
+        </Text>
+      </Column>
+    );
+  }
+  if (!search.isCurrent) {
+    return (
+      <Column paddingY="md">
+        <SkeletonRows count={2} />
+      </Column>
+    );
+  }
+  if (error)
+    return (
+      <CompactMessage
+        icon={CircleAlert}
+        title={coreStrings.errorTitle}
+        message={getErrorMessage(error)}
+      />
+    );
+  return (
+    <CompactMessage
+      icon={SearchX}
+      title={strings.search.noResults(text)}
+      message={
+        parseError
+          ? loggingStrings.validation[parseError.reason](parseError.entry)
+          : strings.search.hint
+      }
+    />
+  );
+}

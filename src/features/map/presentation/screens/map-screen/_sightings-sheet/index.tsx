@@ -1,0 +1,127 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { compact } from 'es-toolkit';
+import { type ReactNode, type RefObject, useMemo } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { joinDetails } from '@/core/format/text';
+import { type Bounds, containsPosition } from '@/core/geography/position';
+import type { MapViewport } from '@/core/services/map-view';
+
+import { extendViewport } from '../../../../domain/camera';
+import type { MapFilters } from '../../../../domain/filters';
+import type { Pin } from '../../../../domain/pins';
+import { strings } from '../../../../strings';
+import { MapSheet, SHEET_HANDLE_HEIGHT } from '../../../components/map-sheet';
+import { useMapFilters } from '../../../hooks/use-map-filters';
+import type { MapPins } from '../../../hooks/use-map-pins';
+import {
+  BOTTOM_CONTROLS_HEIGHT,
+  type MapLayout,
+  SHEET_INDEXES,
+} from '../_use-map-layout';
+import { PinList } from './pin-list';
+import { SheetFallback } from './sheet-fallback';
+import { SheetHeader } from './sheet-header';
+
+interface SightingsSheetProps {
+  readonly ref: RefObject<BottomSheet | null>;
+  readonly layout: MapLayout;
+  readonly sheetTop: SharedValue<number>;
+  readonly mapPins: MapPins;
+  readonly viewport: MapViewport | undefined;
+  /** Replaces the viewport as the area whose sightings are listed. */
+  readonly spot: Bounds | undefined;
+  readonly onSpotClear: () => void;
+  readonly onShowPins: (pins: readonly Pin[]) => void;
+  readonly onFiltersChange: (changes: Partial<MapFilters>) => void;
+}
+
+export function SightingsSheet({
+  ref,
+  layout,
+  sheetTop,
+  mapPins: { query, pins, focusedPin, pendingPins },
+  viewport,
+  spot,
+  onSpotClear,
+  onShowPins,
+  onFiltersChange,
+}: SightingsSheetProps): ReactNode {
+  const { distanceMi } = useMapFilters().filters;
+  const { collapsed, half } = layout.sheetHeights;
+  const snapPoints = useMemo(
+    () => [collapsed, half, '100%'],
+    [collapsed, half]
+  );
+
+  const area =
+    spot ??
+    (viewport && extendViewport(viewport, { bottom: BOTTOM_CONTROLS_HEIGHT }));
+  const allPins = compact([focusedPin, ...pins]);
+  const listedPins = area
+    ? allPins.filter((pin) => containsPosition(area, pin))
+    : [];
+  const isLoaded = query.data !== undefined && area !== undefined;
+  const isAllNearHome =
+    distanceMi !== null && listedPins.length === pins.length && !focusedPin;
+  const areaLabel = isAllNearHome
+    ? strings.sheet.nearHome(distanceMi)
+    : strings.sheet.inView;
+  const isExpanded = layout.sheetIndex === SHEET_INDEXES.expanded;
+
+  return (
+    <MapSheet
+      ref={ref}
+      index={SHEET_INDEXES.half}
+      snapPoints={snapPoints}
+      topInset={layout.topControlsHeight}
+      animatedPosition={sheetTop}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      onChange={layout.setSheetIndex}
+    >
+      <SheetHeader
+        title={
+          isLoaded
+            ? strings.sheet.count(listedPins.length)
+            : strings.sheet.title
+        }
+        subtitle={joinDetails([
+          spot ? strings.sheet.atSpot : areaLabel,
+          pendingPins.length > 0 &&
+            strings.sheet.pendingCount(pendingPins.length),
+        ])}
+        isLoading={query.isPlaceholderData && query.isFetching}
+        onPress={() =>
+          ref.current?.snapToIndex(
+            isExpanded ? SHEET_INDEXES.collapsed : layout.sheetIndex + 1
+          )
+        }
+        onClose={
+          spot &&
+          (() => {
+            onSpotClear();
+            ref.current?.snapToIndex(SHEET_INDEXES.half);
+          })
+        }
+        onHeightChange={(height) =>
+          layout.setSheetHeaderHeight(SHEET_HANDLE_HEIGHT + height)
+        }
+      />
+      <PinList
+        pins={listedPins}
+        fallback={
+          !(isLoaded && pendingPins.length > 0) && (
+            <SheetFallback
+              query={query}
+              isLoaded={isLoaded}
+              pinsElsewhere={allPins}
+              onShowPins={onShowPins}
+              onFiltersChange={onFiltersChange}
+            />
+          )
+        }
+      />
+    </MapSheet>
+  );
+}

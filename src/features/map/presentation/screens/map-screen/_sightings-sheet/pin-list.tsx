@@ -1,0 +1,85 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
+import { memo, type ReactNode, useCallback, useMemo } from 'react';
+
+import { useApi } from '@/core/api/api-provider';
+import { Column, Divider } from '@/core/components/layout';
+import { SPACING } from '@/core/theme/tokens';
+import { PendingSightingRows } from '@/features/logging/presentation/components/pending-sighting-rows';
+import {
+  SightingRow,
+  SightingRowsSkeleton,
+} from '@/features/sightings/presentation/components/sighting-row';
+
+import {
+  createSightingLoader,
+  type SightingLoader,
+} from '../../../../data/sighting-loader';
+import { usePinSighting } from '../../../../data/use-pin-sighting';
+import type { Pin } from '../../../../domain/pins';
+import { strings } from '../../../../strings';
+
+interface PinRowProps extends Pin {
+  readonly loadSighting: SightingLoader;
+}
+
+/** Takes the pin's fields singly, so that an equal pin does not re-render it. */
+const PinRow = memo(function PinRow({
+  loadSighting,
+  ...pin
+}: PinRowProps): ReactNode {
+  const { data: sighting, isFetching } = usePinSighting(pin.id, loadSighting);
+  if (sighting) return <SightingRow sighting={sighting} />;
+  if (isFetching) return <SightingRowsSkeleton count={1} />;
+  return (
+    <SightingRow
+      sighting={{
+        ...pin,
+        observedAt: new Date(pin.observedAtMs).toISOString(),
+        locality: strings.sheet.detailsMissing,
+        locomotives: [],
+      }}
+    />
+  );
+});
+
+interface PinListProps {
+  readonly pins: readonly Pin[];
+  /** Shown when `pins` is empty. */
+  readonly fallback: ReactNode;
+}
+
+export function PinList({ pins, fallback }: PinListProps): ReactNode {
+  const api = useApi();
+  const loadSighting = useMemo(() => createSightingLoader(api), [api]);
+  const SheetScrollView = useBottomSheetScrollableCreator();
+  const renderItem = useCallback(
+    ({ item }: { readonly item: Pin }) => (
+      <PinRow {...item} loadSighting={loadSighting} />
+    ),
+    [loadSighting]
+  );
+
+  return (
+    <Column isFlexible>
+      <Column paddingX="lg">
+        <Divider />
+      </Column>
+      <FlashList
+        data={pins}
+        keyExtractor={(pin) => pin.id}
+        renderItem={renderItem}
+        renderScrollComponent={SheetScrollView}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={PendingSightingRows}
+        ListEmptyComponent={<>{fallback}</>}
+        // Otherwise a live row is inserted above the top edge, out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: SPACING.lg,
+          paddingBottom: SPACING.xl,
+        }}
+      />
+    </Column>
+  );
+}

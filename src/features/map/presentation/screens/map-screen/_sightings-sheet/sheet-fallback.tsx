@@ -1,0 +1,98 @@
+import { isEqual } from 'es-toolkit';
+import { router } from 'expo-router';
+import Binoculars from 'lucide-react-native/icons/binoculars';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+import { getErrorMessage } from '@/core/api/error-message';
+import { strings as coreStrings } from '@/core/i18n/strings';
+import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
+import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
+
+import { type MapFilters, WIDEST_FILTERS } from '../../../../domain/filters';
+import type { Pin } from '../../../../domain/pins';
+import { strings } from '../../../../strings';
+import { CompactMessage } from '../../../components/compact-message';
+import { useMapFilters } from '../../../hooks/use-map-filters';
+import type { MapPins } from '../../../hooks/use-map-pins';
+
+interface NoSightingsProps {
+  readonly pinsElsewhere: readonly Pin[];
+  readonly onShowPins: (pins: readonly Pin[]) => void;
+  readonly onFiltersChange: (changes: Partial<MapFilters>) => void;
+}
+
+interface SheetFallbackProps extends NoSightingsProps {
+  readonly query: MapPins['query'];
+  readonly isLoaded: boolean;
+}
+
+function NoSightings({
+  pinsElsewhere,
+  onShowPins,
+  onFiltersChange,
+}: NoSightingsProps): ReactNode {
+  const { filters } = useMapFilters();
+  const openLog = useRequireSignIn(() => router.navigate('/log'));
+  const { empty } = strings;
+
+  function getNextStep(): readonly [
+    message: string,
+    label: string,
+    onPress: () => void,
+  ] {
+    if (pinsElsewhere.length > 0)
+      return [
+        empty.elsewhere(pinsElsewhere.length),
+        empty.showElsewhere,
+        () => onShowPins(pinsElsewhere),
+      ];
+    if (isEqual(filters, WIDEST_FILTERS))
+      return [empty.none, empty.log, openLog];
+    return [empty.filtered, empty.widen, () => onFiltersChange(WIDEST_FILTERS)];
+  }
+
+  const [message, label, onPress] = getNextStep();
+  return (
+    <CompactMessage
+      icon={Binoculars}
+      title={empty.title}
+      message={message}
+      action={{ label, onPress }}
+    />
+  );
+}
+
+/** What the sheet shows in place of rows: empty, offline, failed or loading. */
+export function SheetFallback({
+  query,
+  isLoaded,
+  ...props
+}: SheetFallbackProps): ReactNode {
+  const isLoadingOtherWindow = query.isPlaceholderData && query.isFetching;
+  if (isLoaded && !isLoadingOtherWindow) return <NoSightings {...props} />;
+  if (query.isPaused) {
+    return (
+      <CompactMessage
+        icon={WifiOff}
+        title={coreStrings.offlineTitle}
+        message={coreStrings.offlineMessage}
+      />
+    );
+  }
+  if (query.error && !query.isFetching) {
+    return (
+      <CompactMessage
+        icon={CircleAlert}
+        title={coreStrings.errorTitle}
+        message={getErrorMessage(query.error)}
+        action={{
+          label: coreStrings.retry,
+          onPress: () => void query.refetch(),
+        }}
+      />
+    );
+  }
+  return <SightingRowsSkeleton count={3} />;
+}

@@ -1,0 +1,98 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/core/components/icon-button';
+import { Column, Row } from '@/core/components/layout';
+import { Spinner } from '@/core/components/spinner';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { useIsOnline } from '@/core/connectivity/connectivity-store';
+import { useIsRealtimeConnected } from '@/core/realtime/use-realtime';
+import { useTheme } from '@/core/theme/theme';
+import { RADII, SPACING } from '@/core/theme/tokens';
+
+import { strings } from '../../../../strings';
+
+const STATUS_COLORS = {
+  live: 'primary',
+  reconnecting: 'warning',
+  offline: 'textSecondary',
+} as const;
+
+interface SheetHeaderProps {
+  readonly title: string;
+  readonly subtitle: string;
+  readonly isLoading: boolean;
+  readonly onPress: () => void;
+  readonly onClose: (() => void) | undefined;
+  readonly onHeightChange: (height: number) => void;
+}
+
+function ConnectionStatus(): ReactNode {
+  const { colors } = useTheme();
+  const onlineStatus = useIsRealtimeConnected() ? 'live' : 'reconnecting';
+  const status = useIsOnline() ? onlineStatus : 'offline';
+  const color = STATUS_COLORS[status];
+  return (
+    <Row gap="sm">
+      <View
+        style={{
+          width: SPACING.sm,
+          height: SPACING.sm,
+          borderRadius: RADII.full,
+          backgroundColor: colors[color],
+        }}
+      />
+      <Text variant="captionStrong" color={color} aria-live="polite">
+        {strings.sheet[status]}
+      </Text>
+    </Row>
+  );
+}
+
+export function SheetHeader({
+  title,
+  subtitle,
+  isLoading,
+  onPress,
+  onClose,
+  onHeightChange,
+}: SheetHeaderProps): ReactNode {
+  return (
+    <Row
+      gap="md"
+      paddingX="lg"
+      style={{ paddingTop: SPACING.xxs, paddingBottom: SPACING.md }}
+      // A screen under another one can report no height.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && onHeightChange(layout.height)
+      }
+    >
+      <Touchable
+        accessibilityHint={strings.sheet.toggleHint}
+        onPress={onPress}
+        style={{ flex: 1 }}
+      >
+        <Column>
+          <Text role="heading" variant="title" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </Column>
+      </Touchable>
+      {isLoading && <Spinner />}
+      <ConnectionStatus />
+      {onClose && (
+        <IconButton
+          icon={X}
+          background="field"
+          accessibilityLabel={strings.sheet.clearSpot}
+          onPress={onClose}
+        />
+      )}
+    </Row>
+  );
+}
