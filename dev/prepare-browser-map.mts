@@ -35,9 +35,7 @@ const requireServerPackage = createRequire(
 );
 
 function getNeighborCountries(): FeatureCollection {
-  const world: Atlas<'countries'> = require(
-    'world-atlas/countries-50m.json'
-  );
+  const world: Atlas<'countries'> = require('world-atlas/countries-50m.json');
   const { features } = feature(world, world.objects.countries);
   return {
     type: 'FeatureCollection',
@@ -70,9 +68,7 @@ async function writeLayer(name: string, geoJson: object): Promise<void> {
   );
 }
 
-const us: Atlas<'states' | 'nation'> = require(
-  'us-atlas/states-10m.json'
-);
+const us: Atlas<'states' | 'nation'> = require('us-atlas/states-10m.json');
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 await writeLayer('countries', getNeighborCountries());

@@ -72,7 +72,7 @@ export async function createModerator(
     ['run', 'grant-moderator', '--', account.email],
     {
       cwd: 'server',
-      env: { ...process.env, DATABASE_URL: getServerUrl('DATABASE') },
+      env: { ...process.env, DATABASE_URL: getServerUrl('database') },
     }
   );
   return account;

@@ -5,7 +5,7 @@ import { getServerUrl } from './environment';
 /** A client of the test server, whose errors include the response body. */
 export function createApiClient(token?: string): AxiosInstance {
   const client = axios.create({
-    baseURL: getServerUrl('API'),
+    baseURL: getServerUrl('api'),
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     paramsSerializer: { indexes: null },
     proxy: false,

@@ -31,14 +31,14 @@ export async function createDevicePage(
   browser: Browser,
   { account, position = FOSTORIA, deniedPermissions = [] }: DeviceOptions
 ): Promise<Page> {
-  const localStorage = [{ name: 'dev.apiUrl', value: getServerUrl('API') }];
+  const localStorage = [{ name: 'dev.apiUrl', value: getServerUrl('api') }];
   if (account) {
     const session: Session = { token: account.token, userId: account.id };
     localStorage.push({ name: 'session', value: JSON.stringify(session) });
   }
 
   const context = await browser.newContext({
-    baseURL: getServerUrl('WEB'),
+    baseURL: getServerUrl('web'),
     viewport: SCREEN_SIZES.regular.viewport,
     deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
     locale: 'en-US',
@@ -50,7 +50,7 @@ export async function createDevicePage(
     ),
     storageState: {
       cookies: [],
-      origins: [{ origin: getServerUrl('WEB'), localStorage }],
+      origins: [{ origin: getServerUrl('web'), localStorage }],
     },
   });
   const page = await context.newPage();
@@ -71,7 +71,7 @@ export async function setOffline(
   isOffline: boolean
 ): Promise<void> {
   const context = page.context();
-  const appFiles = `${getServerUrl('WEB')}/**`;
+  const appFiles = `${getServerUrl('web')}/**`;
   if (isOffline) {
     await context.route(appFiles, async (route) =>
       route.fulfill({ response: await route.fetch() })

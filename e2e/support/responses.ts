@@ -14,7 +14,7 @@ async function interceptRequests(
 ): Promise<void> {
   await page.route(
     ({ origin, pathname }) =>
-      origin === getServerUrl('API') &&
+      origin === getServerUrl('api') &&
       (typeof path === 'string' ? pathname === path : path.test(pathname)),
     handleRoute
   );
