@@ -21,7 +21,10 @@ async function validateImage(content: Buffer): Promise<void> {
   // sharp picks its decoder by content, and would also open SVG or TIFF.
   const signature = content.subarray(0, JPEG_SIGNATURE.length);
   if (!signature.equals(JPEG_SIGNATURE)) throwInvalidPhoto();
-  const { width, height } = await sharp(content, { limitInputPixels: false })
+  const { width, height } = await sharp(content, {
+    limitInputPixels: false,
+    failOn: 'error',
+  })
     .metadata()
     .catch(throwInvalidPhoto);
   if (width * height <= PHOTO_LIMITS.maxUploadPixelCount) return;
@@ -53,7 +56,8 @@ export async function processImage(content: Buffer): Promise<ProcessedImage> {
   const { maxLongSidePx, thumbnailShortSidePx, jpegQualityPercent } =
     PHOTO_LIMITS;
   await validateImage(content);
-  const scaledImage = sharp(content)
+  // Some cameras write JPEGs that decode whole, but with a warning.
+  const scaledImage = sharp(content, { failOn: 'error' })
     .autoOrient()
     .resize(maxLongSidePx, maxLongSidePx, {
       fit: 'inside',

@@ -65,6 +65,20 @@ test('makes a thumbnail with a 400 px short side', async () => {
   expect(metadata).toMatchObject({ width: 800, height: 400 });
 });
 
+test('accepts a JPEG with stray bytes between its segments', async () => {
+  const jpeg = await createImage().jpeg().toBuffer();
+  const scanOffset = jpeg.indexOf(Buffer.from([0xff, 0xda]));
+  const content = Buffer.concat([
+    jpeg.subarray(0, scanOffset),
+    Buffer.from([1, 2, 3]),
+    jpeg.subarray(scanOffset),
+  ]);
+
+  const { photo } = await roundTripPhoto(content);
+
+  expect(photo).toMatchObject({ width: 640, height: 480 });
+});
+
 test.each([
   ['a PNG', () => createImage().png().toBuffer()],
   ['an SVG', () => Buffer.from('<svg width="9" height="9"/>')],
