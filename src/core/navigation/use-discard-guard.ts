@@ -1,4 +1,5 @@
 import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
 
 import { useOverlays } from '../components/overlays/use-overlays';
 import { strings } from '../i18n/strings';
@@ -11,14 +12,22 @@ import { goBack } from './go-back';
  */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const { confirm } = useOverlays();
-  const disablePrevention = usePreventRemove(hasChanges, ({ repeat }) =>
-    confirm({
-      ...strings.discardChanges,
-      isDestructive: true,
-      onConfirm: repeat,
-    })
+  // expo-router warns if prevention is lifted while its argument stays true.
+  const [isLeaving, setIsLeaving] = useState(false);
+  const disablePrevention = usePreventRemove(
+    hasChanges && !isLeaving,
+    ({ repeat }) =>
+      confirm({
+        ...strings.discardChanges,
+        isDestructive: true,
+        onConfirm() {
+          setIsLeaving(true);
+          repeat();
+        },
+      })
   );
   return () => {
+    setIsLeaving(true);
     disablePrevention();
     goBack();
   };
