@@ -9,6 +9,10 @@ export function formatDate(time: Date | string): string {
   return format(time, 'MMM d, yyyy');
 }
 
+export function formatTime(time: Date | string): string {
+  return format(time, 'h:mm a');
+}
+
 export function formatDateTime(time: Date | string): string {
   return format(time, 'MMM d, h:mm a');
 }
