@@ -67,7 +67,7 @@ for (const { name, path, apiPath, role, emptyText } of SCREENS) {
 test('messages as a guest', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/messages');
-  await expect(page.getByText('Sign in to message the team')).toBeVisible();
+  await expect(page.getByText('Message the Rollby team')).toBeVisible();
   await capture(page, 'messages-guest');
 });
 

@@ -1,4 +1,4 @@
-import { addDays, min } from 'date-fns';
+import { addDays, min, startOfHour } from 'date-fns';
 
 import { giveawayEntries, giveaways } from '../../src/db/schema/giveaways.ts';
 import type { SeedContext } from './context.ts';
@@ -61,7 +61,8 @@ export async function seedGiveaways(context: SeedContext): Promise<void> {
   const { transaction, now, random, members } = context;
   for (const { endsInDays, entryCount, ...giveaway } of GIVEAWAYS) {
     const id = random.createId();
-    const startsAt = addDays(now, endsInDays - DURATION_DAYS);
+    const endsAt = addDays(startOfHour(now), endsInDays);
+    const startsAt = addDays(endsAt, -DURATION_DAYS);
     const entrants = random.pickItems(members, entryCount);
     const winner = giveaway.status === 'closed' ? entrants[0] : undefined;
     await transaction.insert(giveaways).values({
@@ -69,7 +70,7 @@ export async function seedGiveaways(context: SeedContext): Promise<void> {
       id,
       rules: RULES,
       startsAt,
-      endsAt: addDays(now, endsInDays),
+      endsAt,
       winnerId: winner?.id,
       hasWinner: winner !== undefined,
       createdAt: min([startsAt, now]),

@@ -49,7 +49,7 @@ export const strings = {
   rules: {
     title: 'Official rules',
     period: (start: string, end: string): string =>
-      `Entries are accepted from ${start} to ${end}.`,
+      `Entries are accepted from ${start} to ${end}, your local time.`,
     sponsor:
       'Rollby is the sponsor. Apple and Google are not sponsors and are not involved in any way.',
   },

@@ -7,9 +7,7 @@ export const strings = {
   emptyTitle: 'Talk to the Rollby team',
   emptyMessage:
     'Ask a question, report a problem or suggest a feature. Only you and the team see this.',
-  guestTitle: 'Sign in to message the team',
-  guestMessage: 'Our replies arrive right here.',
-  signIn: 'Sign in',
+  guestMessage: 'Message the Rollby team and get our replies right here.',
   offline: 'You’re offline. Messages can’t be sent.',
   newReply: 'New message from the Rollby team.',
   newMessages: 'New',

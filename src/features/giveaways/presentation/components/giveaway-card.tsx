@@ -9,17 +9,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Card } from '@/core/components/card';
 import { IconCircle } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
-import { SkeletonCards } from '@/core/components/skeleton';
 import { Tag } from '@/core/components/tag';
 import { Text } from '@/core/components/text';
-import { joinDetails } from '@/core/format/text';
 import { formatDate, formatDateTime } from '@/core/format/time';
 import type { Tone } from '@/core/theme/colors';
 
 import { type Giveaway, isFinished } from '../../domain/giveaway';
 import { strings } from '../../strings';
-
-const SKELETON_HEIGHT = 240;
 
 const PHASE_STYLES: Readonly<
   Record<Giveaway['phase'], { icon: LucideIcon; tone: Tone }>
@@ -34,10 +30,9 @@ const PHASE_STYLES: Readonly<
 function formatSchedule(giveaway: Giveaway): string {
   const { phase, startsAt, endsAt } = giveaway;
   if (isFinished(giveaway)) return strings.ended(formatDate(endsAt));
-  return joinDetails([
-    phase !== 'open' && strings.starts(formatDateTime(startsAt)),
-    strings.ends(formatDateTime(endsAt)),
-  ]);
+  const end = strings.ends(formatDateTime(endsAt));
+  if (phase === 'open') return end;
+  return `${strings.starts(formatDateTime(startsAt))}\n${end}`;
 }
 
 interface GiveawayCardProps {
@@ -72,8 +67,4 @@ export function GiveawayCard({
       {children}
     </Card>
   );
-}
-
-export function GiveawaySkeleton(): ReactNode {
-  return <SkeletonCards height={SKELETON_HEIGHT} />;
 }

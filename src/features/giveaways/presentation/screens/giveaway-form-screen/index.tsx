@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
@@ -10,11 +11,7 @@ import { SIZES } from '@/core/theme/tokens';
 import { strings } from '../../../strings';
 import { GiveawayForm } from './_giveaway-form';
 
-export function NewGiveawayScreen(): ReactNode {
-  return <GiveawayForm />;
-}
-
-export function EditGiveawayScreen(): ReactNode {
+function DraftEditor(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   // Never cached: saving an older copy would undo another moderator's edit.
   const query = useApiQuery(
@@ -31,5 +28,21 @@ export function EditGiveawayScreen(): ReactNode {
         skeleton={<SkeletonCards height={SIZES.thumbnail} />}
       />
     </ScrollScreen>
+  );
+}
+
+export function EditGiveawayScreen(): ReactNode {
+  return (
+    <ModeratorGuard title={strings.form.editTitle}>
+      <DraftEditor />
+    </ModeratorGuard>
+  );
+}
+
+export function NewGiveawayScreen(): ReactNode {
+  return (
+    <ModeratorGuard title={strings.form.createTitle}>
+      <GiveawayForm />
+    </ModeratorGuard>
   );
 }

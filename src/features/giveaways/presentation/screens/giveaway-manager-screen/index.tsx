@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
+import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { IconButton } from '@/core/components/icon-button';
@@ -9,14 +10,14 @@ import { ListScreen } from '@/core/components/screen/list-screen';
 
 import { sortForManager } from '../../../domain/giveaway';
 import { strings } from '../../../strings';
-import { GiveawaySkeleton } from '../../components/giveaway-card';
+import { GiveawaySkeleton } from '../../components/giveaway-skeleton';
 import { ManagedGiveawayCard } from './_managed-giveaway-card';
 
 function openNewGiveaway(): void {
   router.push('/moderation/giveaways/new');
 }
 
-export function GiveawayManagerScreen(): ReactNode {
+function GiveawayManager(): ReactNode {
   const query = useApiList(
     'listManagedGiveaways',
     {},
@@ -48,5 +49,13 @@ export function GiveawayManagerScreen(): ReactNode {
         <ManagedGiveawayCard key={giveaway.id} giveaway={giveaway} />
       )}
     />
+  );
+}
+
+export function GiveawayManagerScreen(): ReactNode {
+  return (
+    <ModeratorGuard title={strings.manager.title}>
+      <GiveawayManager />
+    </ModeratorGuard>
   );
 }

@@ -11,7 +11,8 @@ import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require
 
 import { isFinished, sortGiveaways } from '../../../domain/giveaway';
 import { strings } from '../../../strings';
-import { GiveawayCard, GiveawaySkeleton } from '../../components/giveaway-card';
+import { GiveawayCard } from '../../components/giveaway-card';
+import { GiveawaySkeleton } from '../../components/giveaway-skeleton';
 import { EntryPanel } from './_entry-panel';
 import { OfficialRules } from './_official-rules';
 import { ResultPanel } from './_result-panel';

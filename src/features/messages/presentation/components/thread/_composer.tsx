@@ -67,6 +67,7 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
         />
         <BareInput
           multiline
+          numberOfLines={draft.text === '' ? 1 : undefined}
           aria-label={composer.label}
           placeholder={
             side.isTeam ? composer.replyPlaceholder : composer.placeholder

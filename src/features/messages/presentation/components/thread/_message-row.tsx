@@ -1,10 +1,10 @@
-import { format, isToday, isYesterday } from 'date-fns';
+import { isToday, isYesterday } from 'date-fns';
 import type { ReactNode } from 'react';
 
 import { Column, Divider, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
-import { formatDate } from '@/core/format/time';
+import { formatDate, formatTime } from '@/core/format/time';
 
 import type { ThreadRow } from '../../../domain/message';
 import { strings } from '../../../strings';
@@ -65,7 +65,7 @@ export function MessageRow({
           <Text variant="caption" color="textSecondary">
             {joinDetails([
               message.isFromTeam && strings.teamName,
-              format(message.createdAt, 'h:mm a'),
+              formatTime(message.createdAt),
               isOutgoing && message.readAt && strings.read,
             ])}
           </Text>

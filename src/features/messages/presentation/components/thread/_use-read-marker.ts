@@ -1,5 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useApiMutation } from '@/core/api/use-api-mutation';
 
@@ -11,7 +12,7 @@ import {
 } from '../../../domain/message';
 
 /**
- * Marks the other side's messages as read while the thread has the focus.
+ * Marks the other side's messages as read while the thread is visible.
  *
  * @returns The id of the oldest message that was unread on this visit.
  */
@@ -20,7 +21,10 @@ export function useReadMarker(
   side: ThreadSide
 ): string | undefined {
   const { userId } = side;
-  const isFocused = useIsFocused();
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused()
+  );
+  const isVisible = useIsFocused() && isInForeground;
   const { mutate } = useApiMutation('markMessagesRead', {
     invalidates: MESSAGE_OPERATIONS,
   });
@@ -32,8 +36,8 @@ export function useReadMarker(
   if (!firstUnreadId && oldestUnreadId) setFirstUnreadId(oldestUnreadId);
 
   useEffect(() => {
-    if (isFocused && until) mutate({ path: { userId }, body: { until } });
-  }, [isFocused, mutate, until, userId]);
+    if (isVisible && until) mutate({ path: { userId }, body: { until } });
+  }, [isVisible, mutate, until, userId]);
 
   return firstUnreadId;
 }

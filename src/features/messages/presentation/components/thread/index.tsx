@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApiList } from '@/core/api/use-api-list';
-import { Column } from '@/core/components/layout';
+import { Column, Divider } from '@/core/components/layout';
 import { Screen, type ScreenProps } from '@/core/components/screen/screen';
 
 import type { ThreadSide } from '../../../domain/message';
@@ -47,6 +47,7 @@ export function Thread({
       offlineMessage={strings.offline}
       footer={query.data && <Composer side={side} />}
     >
+      <Divider />
       <Column isFlexible>
         <MessageList query={query} side={side} empty={empty} />
       </Column>

@@ -1,6 +1,7 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 
+import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
@@ -8,7 +9,7 @@ import { ListScreen } from '@/core/components/screen/list-screen';
 import { strings } from '../../../strings';
 import { InboxRow } from './_inbox-row';
 
-export function InboxScreen(): ReactNode {
+function InboxList(): ReactNode {
   const query = useApiList('listInboxThreads', {});
   return (
     <ListScreen
@@ -25,5 +26,13 @@ export function InboxScreen(): ReactNode {
         />
       }
     />
+  );
+}
+
+export function InboxScreen(): ReactNode {
+  return (
+    <ModeratorGuard title={strings.inbox.title}>
+      <InboxList />
+    </ModeratorGuard>
   );
 }

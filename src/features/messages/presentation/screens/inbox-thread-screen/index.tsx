@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 
+import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { Banner } from '@/core/components/banner';
 import { EmptyState } from '@/core/components/empty-state';
@@ -13,7 +14,7 @@ import { Avatar } from '@/features/photos/presentation/components/avatar';
 import { strings } from '../../../strings';
 import { Thread } from '../../components/thread';
 
-export function InboxThreadScreen(): ReactNode {
+function InboxThread(): ReactNode {
   const { inbox } = strings;
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const { accountId } = useSession();
@@ -47,5 +48,13 @@ export function InboxThreadScreen(): ReactNode {
         />
       }
     />
+  );
+}
+
+export function InboxThreadScreen(): ReactNode {
+  return (
+    <ModeratorGuard title={strings.inbox.title}>
+      <InboxThread />
+    </ModeratorGuard>
   );
 }

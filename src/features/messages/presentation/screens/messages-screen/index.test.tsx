@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
 import { createMessage } from '@/test/messages';
@@ -9,6 +10,8 @@ import { MessageListener } from '../../components/message-listener';
 import { MessagesScreen } from '.';
 
 const user = createCurrentUser();
+
+afterEach(() => act(() => focusManager.setFocused(undefined)));
 
 function renderThread(messages, options) {
   return renderScreen(MessagesScreen, {
@@ -62,6 +65,18 @@ test('marks replies as read up to the newest', async () => {
   expect(api.getInputs('markMessagesRead')).toEqual([
     { path: { userId: user.id }, body: { until: '2027-01-10T13:00:00.000Z' } },
   ]);
+});
+
+test('leaves a reply unread while the app is in the background', async () => {
+  const app = await renderThread([]);
+  await screen.findByText('Talk to the Rollby team');
+  app.api.handlers.listMessages = undefined;
+  await act(() => focusManager.setFocused(false));
+
+  await app.emit('message:new', createMessage());
+
+  await screen.findByText('How can we help?');
+  expect(app.api.getInputs('markMessagesRead')).toEqual([]);
 });
 
 test('shows that the team has read a message', async () => {
