@@ -1,3 +1,4 @@
+const typescriptParser = require('@typescript-eslint/parser');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
@@ -56,6 +57,10 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   prettierConfig,
+  {
+    files: ['**/*.mts'],
+    languageOptions: { parser: typescriptParser },
+  },
   {
     plugins: { 'simple-import-sort': simpleImportSort },
     settings: { 'import/resolver': { typescript: true } },

@@ -29,22 +29,25 @@ export function createPage<Item>(
 export interface FakeApi extends ApiClient {
   /** A test may replace a handler at any time. */
   readonly handlers: ApiHandlers;
-  readonly getInputs: (operationId: OperationId) => unknown[];
+  readonly getInputs: <Id extends OperationId>(operationId: Id) => Input<Id>[];
 }
+
+type InputLog<Ids extends OperationId> = { [Id in Ids]?: Input<Id>[] };
 
 /** An operation without a handler never responds. */
 export function createFakeApi(handlers: ApiHandlers = {}): FakeApi {
-  const calls: { operationId: OperationId; input: unknown }[] = [];
+  const inputs: InputLog<OperationId> = {};
+  function getInputs<Id extends OperationId>(operationId: Id): Input<Id>[] {
+    const log: InputLog<Id> = inputs;
+    return (log[operationId] ??= []);
+  }
   return {
     handlers,
+    getInputs,
     async call(operationId, input) {
-      calls.push({ operationId, input });
+      getInputs(operationId).push(input);
       const handler: ApiHandlers[typeof operationId] = handlers[operationId];
       return handler ? handler(input) : neverRespond();
     },
-    getInputs: (operationId) =>
-      calls
-        .filter((call) => call.operationId === operationId)
-        .map((call) => call.input),
   };
 }

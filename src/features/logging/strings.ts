@@ -59,8 +59,8 @@ export const strings = {
     markDpu: 'Mark as DPU',
     unmarkDpu: 'Not a DPU',
     remove: 'Remove',
-    heritage: (unit: string, scheme: string | null): string =>
-      `${unit} is ${scheme ? `the ${scheme.replace(/ heritage$/i, '')}` : 'a'} heritage unit`,
+    heritage: (unit: string, name: string | null): string =>
+      `${unit} is ${name ? `the ${name}` : 'a'} heritage unit`,
   },
   time: {
     label: 'Seen',

@@ -4,6 +4,7 @@ import { ApiError, type ErrorCode } from '@/core/api/api-error';
 import type { Store } from '@/core/stores/define-store';
 
 import {
+  canUploadAgain,
   forgetUploads,
   getDueTime,
   type OutboxItem,
@@ -26,7 +27,7 @@ async function recordFailure(
   options: RunnerOptions
 ): Promise<void> {
   const { outbox, onRefused, reportError } = options;
-  const { id, photos } = item.draft;
+  const { id } = item.draft;
   if (!(error instanceof ApiError)) reportError(error);
 
   // After a 401 the session ends, and the item waits for the next sign-in.
@@ -37,11 +38,10 @@ async function recordFailure(
   ) {
     return updateItem(outbox, id, (stored) => postponeItem(stored, Date.now()));
   }
-  const hasEarlierUpload = photos.some(
-    (photo) => photo.fileName && photo.storageKey
-  );
-  if (error.code === 'photo_missing' && hasEarlierUpload) {
-    return updateItem(outbox, id, forgetUploads);
+  if (error.code === 'photo_missing' && canUploadAgain(item)) {
+    return updateItem(outbox, id, (stored) =>
+      postponeItem(forgetUploads(stored), Date.now())
+    );
   }
   const { code } = error;
   onRefused(code);

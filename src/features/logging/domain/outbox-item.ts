@@ -86,6 +86,19 @@ export function postponeItem(item: OutboxItem, now: number): OutboxItem {
   };
 }
 
+/**
+ * False when a retry's own fresh uploads were refused: the missing photo is
+ * then one that the phone does not hold.
+ *
+ * @param item - As it was before the attempt.
+ */
+export function canUploadAgain({ draft, state }: OutboxItem): boolean {
+  const isFirstAttempt = state.status === 'queued' && state.failureCount === 0;
+  return draft.photos.some(
+    (photo) => photo.fileName && (photo.storageKey || isFirstAttempt)
+  );
+}
+
 /** Makes the photos that are on the phone upload again. */
 export function forgetUploads(item: OutboxItem): OutboxItem {
   const photos = item.draft.photos.map((photo) =>

@@ -6,6 +6,7 @@ import { joinDetails } from '@/core/format/text';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
+import { formatHeritageName } from '@/features/sightings/presentation/wording';
 
 import { strings } from '../../../../../strings';
 
@@ -28,7 +29,12 @@ export function LocomotiveHint({
 
   if (entry?.isHeritage)
     return (
-      <HeritageTag label={strings.locomotives.heritage(name, entry.scheme)} />
+      <HeritageTag
+        label={strings.locomotives.heritage(
+          name,
+          entry.scheme && formatHeritageName(entry.scheme)
+        )}
+      />
     );
   return entry?.model ? <Tag label={joinDetails([name, entry.model])} /> : null;
 }

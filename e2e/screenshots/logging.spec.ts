@@ -1,0 +1,114 @@
+import {
+  capture,
+  createUser,
+  expect,
+  getDemoAccount,
+  pickPhotos,
+  setOffline,
+  test,
+} from '../support';
+import { startSighting } from '../support/log-form';
+
+test('log form', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await page.goto('/');
+  await startSighting(page, '1069, BNSF 5225');
+  await page.getByRole('radio', { name: 'Eastbound', exact: true }).click();
+  await expect(page.getByText(/Virginian heritage unit/)).toBeVisible();
+  await capture(page, 'log');
+
+  await page.getByRole('button', { name: 'Options for BNSF 5225' }).click();
+  await capture(page, 'log-unit-menu');
+  await page.getByRole('button', { name: 'Mark as DPU' }).click();
+
+  await page.getByRole('button', { name: /Change time/ }).click();
+  await page
+    .getByLabel('Locomotives')
+    .fill('UP 1/2/3/4, CSX 1776/1827/1850/1869,');
+  await capture(page, 'log-ten-units');
+
+  await pickPhotos(
+    page.getByRole('button', { name: 'Choose from library' }),
+    4
+  );
+  await expect(
+    page.getByRole('button', { name: 'Remove photo 4' })
+  ).toBeVisible();
+  await page.getByRole('radio', { name: 'Followers' }).click();
+  await capture(page, 'log-photos');
+
+  await page.getByRole('button', { name: 'Post sighting' }).click();
+  await expect(page.getByText('This pin is near your home')).toBeVisible();
+  await capture(page, 'log-near-home');
+});
+
+test('log form without permissions, and its pickers', async ({
+  createDevice,
+}) => {
+  const page = await createDevice({
+    account: await createUser(),
+    deniedPermissions: ['geolocation', 'camera'],
+  });
+  await page.goto('/log');
+  await expect(page.getByText(/Location is off/)).toBeVisible();
+  await capture(page, 'log-location-denied');
+
+  await page.getByRole('button', { name: 'Post sighting' }).click();
+  await capture(page, 'log-invalid');
+
+  await page.getByRole('button', { name: 'More' }).click();
+  await capture(page, 'log-railroad-picker');
+  await page.getByRole('radio', { name: 'BNSF Railway' }).click();
+
+  await page.getByRole('radio', { name: 'Railcam' }).click();
+  await page.getByRole('button', { name: 'Choose a railcam' }).click();
+  await capture(page, 'log-railcam-picker');
+  await page.getByRole('button', { name: /^Iron Triangle/ }).click();
+
+  await page.getByRole('button', { name: 'Adjust location' }).click();
+  await capture(page, 'log-location-picker');
+  await page.getByRole('button', { name: 'Use this spot' }).click();
+
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await capture(page, 'log-camera-denied');
+});
+
+test('outbox', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/outbox');
+  await expect(page.getByText('All posted')).toBeVisible();
+  await capture(page, 'outbox-empty');
+
+  await page.getByRole('button', { name: 'Open the map' }).click();
+  await startSighting(page, '1069');
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Post sighting' }).click();
+  await page.getByRole('tab', { name: /Profile/ }).click();
+  await page.getByText('Pending', { exact: true }).last().click();
+  await capture(page, 'outbox-offline');
+
+  await page.route('**/sightings', (route) =>
+    route.fulfill({
+      status: 400,
+      json: { code: 'observed_too_long_ago' },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    })
+  );
+  await setOffline(page, false);
+  await expect(
+    page.getByRole('alert').getByText(/more than 7 days old/)
+  ).toBeVisible();
+  await capture(page, 'outbox-refused');
+});
+
+test('guest and unknown link', async ({ createDevice }) => {
+  const page = await createDevice();
+  await page.goto('/log');
+  await expect(page.getByText('Sign in to log a sighting')).toBeVisible();
+  await capture(page, 'log-guest');
+
+  await page.goto('/unknown');
+  await expect(page.getByText('End of track')).toBeVisible();
+  await capture(page, 'not-found');
+});

@@ -1,0 +1,74 @@
+import axios, { AxiosError } from 'axios';
+
+import { createApiClient } from './api-client';
+
+jest.unmock('./api-client');
+
+const adapter = jest.fn();
+axios.defaults.adapter = adapter;
+
+function createClient(options) {
+  return createApiClient({ apiUrl: 'https://api.test', ...options });
+}
+
+function failWith(code, response) {
+  adapter.mockRejectedValue(
+    new AxiosError('failed', code, undefined, undefined, response)
+  );
+}
+
+async function captureRequest(operationId, input, options) {
+  adapter.mockResolvedValue({ status: 200, data: {} });
+  await createClient(options).call(operationId, input);
+  return adapter.mock.lastCall[0];
+}
+
+test('sends the token as a Bearer header', async () => {
+  const request = await captureRequest('getHealth', {}, { token: 'secret' });
+
+  expect(request.headers.Authorization).toBe('Bearer secret');
+});
+
+test('escapes a path parameter', async () => {
+  const request = await captureRequest('getSighting', {
+    path: { id: '../me?x' },
+  });
+
+  expect(request.url).toBe('/sightings/..%2Fme%3Fx');
+});
+
+test('repeats a list parameter without brackets', async () => {
+  const request = await captureRequest('listSightings', {
+    query: { railroadId: [1, 2] },
+  });
+
+  expect(axios.getUri(request)).toBe(
+    'https://api.test/sightings?railroadId=1&railroadId=2'
+  );
+});
+
+test.each([
+  [
+    'a refusal',
+    'ERR_BAD_REQUEST',
+    { status: 404, data: { code: 'not_found' } },
+    'not_found',
+    false,
+  ],
+  [
+    'a proxy error page',
+    'ERR_BAD_RESPONSE',
+    { status: 502, data: '<html>' },
+    'internal_error',
+    true,
+  ],
+  ['a timeout', 'ETIMEDOUT', undefined, 'timeout', true],
+  ['a lost connection', 'ERR_NETWORK', undefined, 'network_error', true],
+])('classifies %s', async (_name, axiosCode, response, code, isTransient) => {
+  failWith(axiosCode, response);
+
+  await expect(createClient().call('getHealth', {})).rejects.toMatchObject({
+    code,
+    isTransient,
+  });
+});

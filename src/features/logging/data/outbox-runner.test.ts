@@ -1,0 +1,213 @@
+import { delay } from 'es-toolkit';
+
+import { createValidDraft } from '@/test/drafts';
+import { refuse } from '@/test/fake-api';
+import { createFakeFileStorage } from '@/test/fake-services/storage';
+import { createAcceptingHandlers, openOutbox } from '@/test/outbox';
+
+import { discardItem, reviseItem } from '../domain/outbox-item';
+import { updateItem } from './outbox-store';
+
+const PHOTOS = [
+  { fileName: 'a.jpg', storageKey: null },
+  { fileName: 'b.jpg', storageKey: null },
+];
+const MINUTE_MS = 60_000;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+/** Refuses the first POST, and accepts later ones. */
+function failFirstPost(status, code) {
+  const createSighting = jest
+    .fn(createAcceptingHandlers().createSighting)
+    .mockImplementationOnce(() => refuse(status, code));
+  return { createSighting };
+}
+
+async function runOutbox(drafts, handlers, durationMs = MINUTE_MS) {
+  const app = await openOutbox(handlers);
+  for (const draft of drafts) await app.enqueue(draft);
+  app.start();
+  await jest.advanceTimersByTimeAsync(durationMs);
+  return app;
+}
+
+function getPostedBodies(app) {
+  return app.api.getInputs('createSighting').map(({ body }) => body);
+}
+
+describe('a sighting with photos', () => {
+  test('is posted with the keys of its uploads, in order', async () => {
+    const app = await runOutbox([createValidDraft({ photos: PHOTOS })]);
+
+    expect(getPostedBodies(app)[0].photoKeys).toEqual(['key-1', 'key-2']);
+  });
+
+  test('leaves no file behind once posted', async () => {
+    const app = await runOutbox([createValidDraft({ photos: PHOTOS })]);
+
+    expect([...app.files.contents.keys()]).toEqual([]);
+  });
+
+  test('does not repeat its uploads when the POST is retried', async () => {
+    const app = await runOutbox(
+      [createValidDraft({ photos: PHOTOS })],
+      failFirstPost(503, 'service_unavailable')
+    );
+
+    expect(app.api.getInputs('uploadPhoto')).toHaveLength(2);
+  });
+
+  test('uploads again when the server has purged an upload', async () => {
+    const app = await runOutbox(
+      [createValidDraft({ photos: PHOTOS })],
+      failFirstPost(409, 'photo_missing')
+    );
+
+    expect(getPostedBodies(app)[1].photoKeys).toEqual(['key-3', 'key-4']);
+  });
+
+  test('uploads after a restart that moved the app container', async () => {
+    const firstLaunch = await openOutbox();
+    await firstLaunch.enqueue(createValidDraft({ photos: PHOTOS }));
+    const movedFiles = createFakeFileStorage('file:///moved');
+    firstLaunch.files.contents.forEach((content, name) =>
+      movedFiles.contents.set(name, content)
+    );
+
+    const secondLaunch = await openOutbox({}, movedFiles);
+    secondLaunch.start();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(
+      secondLaunch.api
+        .getInputs('uploadPhoto')
+        .map(({ body }) => body.getAll('file')[0])
+    ).toEqual(['file:///moved/a.jpg', 'file:///moved/b.jpg']);
+  });
+
+  test('does not hold up the next sighting when its upload times out', async () => {
+    const uploadPhoto = () =>
+      delay(MINUTE_MS).then(() => refuse(null, 'timeout'));
+    const drafts = [
+      createValidDraft({ photos: PHOTOS }),
+      createValidDraft({ id: 'second' }),
+    ];
+
+    const app = await runOutbox(drafts, { uploadPhoto }, MINUTE_MS + 1000);
+
+    expect(app.getSentIds()).toEqual(['second']);
+  });
+});
+
+describe('a failed POST', () => {
+  test.each([
+    [null, 'network_error'],
+    [null, 'timeout'],
+    [401, 'unauthenticated'],
+    [429, 'rate_limited'],
+    [500, 'internal_error'],
+  ])(
+    'with status %s (%s) is repeated with the same id',
+    async (status, code) => {
+      const app = await runOutbox(
+        [createValidDraft()],
+        failFirstPost(status, code)
+      );
+
+      expect(getPostedBodies(app).map(({ id }) => id)).toEqual([
+        'first',
+        'first',
+      ]);
+    }
+  );
+
+  test('is not repeated before its backoff ends', async () => {
+    const app = await runOutbox(
+      [createValidDraft()],
+      failFirstPost(500, 'internal_error'),
+      1900
+    );
+
+    expect(getPostedBodies(app)).toHaveLength(1);
+  });
+
+  test('that is refused stays in the outbox with the reason', async () => {
+    const app = await runOutbox(
+      [createValidDraft()],
+      failFirstPost(400, 'observed_too_long_ago')
+    );
+
+    expect(app.outbox.getState().items.map(({ state }) => state)).toEqual([
+      { status: 'refused', code: 'observed_too_long_ago' },
+    ]);
+  });
+
+  test('that is refused does not hold up later items', async () => {
+    const drafts = [createValidDraft(), createValidDraft({ id: 'second' })];
+
+    const app = await runOutbox(
+      drafts,
+      failFirstPost(400, 'outside_service_area')
+    );
+
+    expect(app.getSentIds()).toEqual(['second']);
+  });
+});
+
+describe('a POST that completes late', () => {
+  function startSlowPost() {
+    const createSighting = (input) =>
+      delay(5000).then(() => createAcceptingHandlers().createSighting(input));
+    return runOutbox([createValidDraft()], { createSighting }, 1000);
+  }
+
+  test('is followed by a delete when the user discarded the item', async () => {
+    const app = await startSlowPost();
+
+    await updateItem(app.outbox, 'first', (item) =>
+      discardItem(item, Date.now())
+    );
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(app.api.getInputs('deleteSighting')).toEqual([
+      { path: { id: 'first' } },
+    ]);
+  });
+
+  test('is followed by an update when the user edited the item', async () => {
+    const app = await startSlowPost();
+
+    await updateItem(app.outbox, 'first', (item) =>
+      reviseItem(item, createValidDraft({ note: 'Edited' }), Date.now())
+    );
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(
+      app.api.getInputs('updateSighting').map(({ body }) => body.note)
+    ).toEqual(['Edited']);
+  });
+});
+
+test('an item is not sent while it is open in the form', async () => {
+  const app = await openOutbox();
+  await app.enqueue(createValidDraft());
+  app.activity.setState({ editingId: 'first' });
+
+  app.start();
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(getPostedBodies(app)).toEqual([]);
+});
+
+test('a stopped runner sends nothing more', async () => {
+  const app = await openOutbox();
+  const stopRunner = app.start();
+
+  stopRunner();
+  await app.enqueue(createValidDraft());
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(getPostedBodies(app)).toEqual([]);
+});

@@ -1,0 +1,147 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { err, ok } from 'neverthrow';
+
+import { createFakeServices, DEVICE_POSITION } from '@/test/fake-services';
+import {
+  BEREA_RAILCAM,
+  fillRequiredFields,
+  postSighting,
+  pressControl,
+  renderLogging,
+} from '@/test/log-form';
+import { createCurrentUser } from '@/test/users';
+
+const TEN_MILES_NORTH = { lat: 41.302, lng: -83.417 };
+
+describe('a trackside sighting', () => {
+  test('is posted at the GPS position', async () => {
+    const app = await renderLogging();
+    await fillRequiredFields();
+
+    expect(await postSighting(app)).toMatchObject(DEVICE_POSITION);
+  });
+
+  test('takes a new fix each time the form opens', async () => {
+    const app = await renderLogging();
+    await fillRequiredFields();
+    await postSighting(app);
+    app.services.location.getCurrentPosition.mockResolvedValue(
+      ok(TEN_MILES_NORTH)
+    );
+
+    await act(() => router.push('/log'));
+    await fillRequiredFields();
+
+    expect(await postSighting(app)).toMatchObject(TEN_MILES_NORTH);
+  });
+
+  test('starts with the railroad that owns the track', async () => {
+    await renderLogging({
+      api: {
+        getLocality: () => ({ locality: 'Fostoria, OH', trackRailroadId: 3 }),
+      },
+    });
+
+    expect(
+      await screen.findByRole('checkbox', { name: 'CSXT', checked: true })
+    ).toBeOnTheScreen();
+  });
+
+  test('takes a manual pin when location is denied', async () => {
+    const services = createFakeServices();
+    services.location.getCurrentPosition.mockResolvedValue(
+      err('permission_denied')
+    );
+    const app = await renderLogging({ services });
+    await fillRequiredFields();
+
+    await pressControl('Drop a pin');
+    await fireEvent(
+      await screen.findByTestId('map'),
+      'mapPress',
+      TEN_MILES_NORTH
+    );
+    await pressControl('Use this spot');
+
+    expect(await postSighting(app)).toMatchObject(TEN_MILES_NORTH);
+  });
+
+  test('near home asks before it posts', async () => {
+    await renderLogging({
+      user: createCurrentUser({ homeLat: 41.159, homeLng: -83.417 }),
+    });
+    await fillRequiredFields();
+
+    await pressControl('Post sighting');
+
+    expect(
+      await screen.findByText('This pin is near your home')
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a railcam sighting', () => {
+  async function chooseRailcam(searchText, rowName) {
+    await pressControl('Railcam', 'radio');
+    await pressControl('Choose a railcam');
+    await fireEvent.changeText(
+      await screen.findByRole('searchbox'),
+      searchText
+    );
+    await pressControl(rowName);
+  }
+
+  test('is posted at the railcam, not at the GPS position', async () => {
+    const app = await renderLogging();
+    await fillRequiredFields();
+
+    await chooseRailcam('berea', /^Berea depot/);
+
+    const { name, lat, lng } = BEREA_RAILCAM;
+    expect(await postSighting(app)).toMatchObject({
+      railcamName: name,
+      lat,
+      lng,
+    });
+  });
+
+  test('needs a manual pin for a railcam outside the catalog', async () => {
+    await renderLogging();
+
+    await chooseRailcam('Depot cam', /^Use “Depot cam”/);
+
+    expect(
+      await screen.findByRole('button', { name: 'Drop a pin' })
+    ).toBeOnTheScreen();
+  });
+
+  test('ignores a GPS fix that arrives late', async () => {
+    const services = createFakeServices();
+    let deliverFix;
+    services.location.getCurrentPosition.mockReturnValue(
+      new Promise((resolve) => (deliverFix = resolve))
+    );
+    await renderLogging({ services });
+    await pressControl('Railcam', 'radio');
+
+    await act(() => deliverFix(ok(DEVICE_POSITION)));
+
+    expect(
+      screen.getByRole('button', { name: 'Drop a pin' })
+    ).toBeOnTheScreen();
+  });
+
+  test('is remembered for the next train', async () => {
+    const app = await renderLogging();
+    await fillRequiredFields();
+    await chooseRailcam('berea', /^Berea depot/);
+    await postSighting(app);
+
+    await act(() => router.push('/log'));
+
+    expect(
+      await screen.findByRole('button', { name: 'Berea depot' })
+    ).toBeOnTheScreen();
+  });
+});

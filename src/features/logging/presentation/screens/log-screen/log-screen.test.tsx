@@ -1,0 +1,190 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
+import { router } from 'expo-router';
+
+import { createPage } from '@/test/fake-api';
+import {
+  fillRequiredFields,
+  postSighting,
+  pressControl,
+  renderLogging,
+  typeLocomotives,
+} from '@/test/log-form';
+import { RAILROADS } from '@/test/railroads';
+import { createSighting, createSightingLocomotive } from '@/test/sightings';
+
+const { NS, BNSF } = RAILROADS;
+
+describe('posting', () => {
+  test('sends each unit with its owner, in order', async () => {
+    const app = await renderLogging();
+    await fillRequiredFields('1069, BNSF 5225 DPU');
+
+    expect((await postSighting(app)).locomotives).toEqual([
+      { railroadId: NS.id, number: '1069', isDpu: false },
+      { railroadId: BNSF.id, number: '5225', isDpu: true },
+    ]);
+  });
+
+  test('returns to the map, focused on the new pin', async () => {
+    const app = await renderLogging();
+    await fillRequiredFields();
+
+    const { id } = await postSighting(app);
+
+    expect([app.getPathname(), app.getSearchParams().focusId]).toEqual([
+      '/',
+      id,
+    ]);
+  });
+
+  test('says when a unit is new to the logbook', async () => {
+    const createdSighting = {
+      ...createSighting(),
+      firstSeenLocomotives: [createSightingLocomotive()],
+    };
+    const app = await renderLogging({
+      api: { createSighting: () => createdSighting },
+    });
+    await fillRequiredFields();
+
+    await postSighting(app);
+
+    expect(
+      await screen.findByText('Posted. NS 8099 is new to your logbook!')
+    ).toBeOnTheScreen();
+  });
+
+  test('is blocked for a time 8 days ago', async () => {
+    const app = await renderLogging();
+    await fillRequiredFields();
+    await pressControl(/Change time/);
+    await fireEvent(
+      screen.getByLabelText('Time seen'),
+      'change',
+      subDays(new Date(), 8)
+    );
+
+    await pressControl('Post sighting');
+    await app.advanceTime(1000);
+
+    expect(app.api.getInputs('createSighting')).toEqual([]);
+  });
+
+  test('makes the next form start with the same railroad', async () => {
+    const app = await renderLogging();
+    await fillRequiredFields();
+    await postSighting(app);
+
+    await act(() => router.push('/log'));
+
+    expect(await screen.findByRole('checkbox', { name: 'NS' })).toBeChecked();
+  });
+});
+
+describe('the locomotive field', () => {
+  test('turns text into a chip at a comma', async () => {
+    await renderLogging();
+
+    await typeLocomotives('up4014,');
+
+    expect(
+      screen.getByRole('button', { name: 'Options for UP 4014' })
+    ).toBeOnTheScreen();
+  });
+
+  test('names an invalid entry', async () => {
+    await renderLogging();
+
+    await typeLocomotives('93??,');
+
+    expect(
+      await screen.findByText(/^“93\?\?” isn’t a road number/)
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps invalid text in the field', async () => {
+    await renderLogging();
+
+    await typeLocomotives('ZZZZ 12,');
+
+    expect(screen.getByLabelText('Locomotives')).toHaveDisplayValue('ZZZZ 12,');
+  });
+
+  test('recognises a heritage unit as it is typed', async () => {
+    const entry = { isHeritage: true, scheme: 'Virginian', model: 'SD70ACe' };
+    await renderLogging({ api: { getLocomotive: () => ({ entry }) } });
+
+    await fillRequiredFields('1069');
+
+    expect(
+      await screen.findByText('NS 1069 is the Virginian heritage unit')
+    ).toBeOnTheScreen();
+  });
+});
+
+test('a suggested symbol fills the symbol field', async () => {
+  const symbol = { id: 1, code: '21M', name: null, destination: 'Chicago, IL' };
+  await renderLogging({
+    api: { searchTrainSymbols: () => createPage([symbol]) },
+  });
+
+  await fireEvent.changeText(screen.getByLabelText('Symbol'), '21');
+  await pressControl('21M · Chicago, IL');
+
+  expect(screen.getByLabelText('Symbol')).toHaveDisplayValue('21M');
+});
+
+describe('a draft', () => {
+  test('survives an app restart', async () => {
+    const app = await renderLogging();
+    await fillRequiredFields('1069');
+    await app.unmount();
+
+    await renderLogging({ services: app.services });
+
+    expect(await screen.findByLabelText('Locomotives')).toHaveDisplayValue(
+      '1069'
+    );
+  });
+
+  test('is gone after the user discards it', async () => {
+    await renderLogging();
+    await fillRequiredFields('1069');
+    await pressControl('Close');
+    await pressControl('Discard sighting');
+
+    await act(() => router.push('/log'));
+
+    expect(await screen.findByLabelText('Locomotives')).toHaveDisplayValue('');
+  });
+});
+
+test('an edit of a published sighting is sent as an update', async () => {
+  const sighting = createSighting({
+    observedAt: subDays(new Date(), 30).toISOString(),
+  });
+  const app = await renderLogging({
+    url: `/log?sightingId=${sighting.id}`,
+    api: { getSighting: () => sighting },
+  });
+
+  await fireEvent.changeText(
+    await screen.findByLabelText('Note'),
+    'Fresh paint'
+  );
+  await pressControl('Save changes');
+  await app.advanceTime(1000);
+
+  expect(app.api.getInputs('updateSighting')).toMatchObject([
+    { path: { id: sighting.id }, body: { note: 'Fresh paint' } },
+  ]);
+});
+
+test('a guest is invited to sign in', async () => {
+  await renderLogging({ user: undefined });
+
+  expect(
+    await screen.findByText('Sign in to log a sighting')
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { format, startOfMinute, subHours } from 'date-fns';
+import { err, ok } from 'neverthrow';
+
+import { LIBRARY_IMAGE } from '@/test/fake-services';
+import {
+  fillRequiredFields,
+  postSighting,
+  pressControl,
+  renderLogging,
+} from '@/test/log-form';
+
+const TAKEN_AT = startOfMinute(subHours(new Date(), 20));
+const GEOTAGGED_IMAGE = {
+  ...LIBRARY_IMAGE,
+  exif: {
+    DateTimeOriginal: format(TAKEN_AT, 'yyyy:MM:dd HH:mm:ss'),
+    GPSLatitude: 40.498,
+    GPSLongitude: 78.485,
+    GPSLongitudeRef: 'W',
+  },
+};
+
+async function choosePhotos(app, result) {
+  app.services.photoLibrary.pickImages.mockResolvedValue(result);
+  await pressControl('Choose from library');
+}
+
+test('a photo from the camera is posted with the sighting', async () => {
+  const app = await renderLogging();
+  await fillRequiredFields();
+
+  await pressControl('Take a photo');
+  await pressControl('Take picture');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+
+  expect((await postSighting(app)).photoKeys).toEqual(['key-1']);
+});
+
+test('no more than 4 photos are added', async () => {
+  const app = await renderLogging();
+
+  await choosePhotos(app, ok(Array(5).fill(LIBRARY_IMAGE)));
+
+  expect(
+    await screen.findAllByRole('button', { name: /^Remove photo/ })
+  ).toHaveLength(4);
+});
+
+test('a library photo offers its time and position', async () => {
+  const app = await renderLogging();
+  await fillRequiredFields();
+
+  await choosePhotos(app, ok([GEOTAGGED_IMAGE]));
+  await pressControl('Use');
+
+  expect(await postSighting(app)).toMatchObject({
+    observedAt: TAKEN_AT.toISOString(),
+    lat: 40.498,
+    lng: -78.485,
+  });
+});
+
+test('a railcam sighting is not offered the photo’s position', async () => {
+  const app = await renderLogging();
+  await pressControl('Railcam', 'radio');
+
+  await choosePhotos(app, ok([GEOTAGGED_IMAGE]));
+
+  expect(await screen.findByText(/^Use the photo’s time, /)).toBeOnTheScreen();
+});
+
+test('a denied library links to the system settings', async () => {
+  const app = await renderLogging();
+
+  await choosePhotos(app, err('permission_denied'));
+  await pressControl('Open Settings');
+
+  expect(app.services.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a denied camera explains that a photo is optional', async () => {
+  const app = await renderLogging();
+  app.services.camera.requestPermission.mockResolvedValue(false);
+
+  await pressControl('Take a photo');
+
+  expect(await screen.findByText(/carry on without a photo/)).toBeOnTheScreen();
+});

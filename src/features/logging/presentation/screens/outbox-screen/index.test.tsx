@@ -1,0 +1,114 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createValidDraft } from '@/test/drafts';
+import { refuse } from '@/test/fake-api';
+import { createFakeServices } from '@/test/fake-services';
+import { createFakeNetwork } from '@/test/fake-services/network';
+import { pressControl, renderLogging } from '@/test/log-form';
+import { createCurrentUser } from '@/test/users';
+
+import { createItem } from '../../../domain/outbox-item';
+
+/** Opens the outbox offline, with a queued sighting of the default user per id. */
+async function openOfflineOutbox(ids, options) {
+  const items = ids.map((id) =>
+    createItem(createValidDraft({ id }), 'create', 0)
+  );
+  await AsyncStorage.setItem(
+    `${createCurrentUser().id}.outbox`,
+    JSON.stringify({ version: 1, state: { items } })
+  );
+  const services = createFakeServices({ network: createFakeNetwork(false) });
+  return renderLogging({ url: '/outbox', services, ...options });
+}
+
+async function reconnect(app) {
+  await app.setOnline(true);
+  await app.advanceTime(1000);
+}
+
+async function discardFirstItem() {
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Discard' })[0]);
+  await pressControl('Discard sighting');
+}
+
+test('an item is pending while offline', async () => {
+  await openOfflineOutbox(['first']);
+
+  expect(
+    await screen.findByText('Sends when you are back online')
+  ).toBeOnTheScreen();
+});
+
+test('the outbox empties when the network returns', async () => {
+  await reconnect(await openOfflineOutbox(['first', 'second']));
+
+  expect(screen.getByText('All posted')).toBeOnTheScreen();
+});
+
+test('items that are discarded offline send no request', async () => {
+  const app = await openOfflineOutbox(['first', 'second']);
+
+  await discardFirstItem();
+  await discardFirstItem();
+  await reconnect(app);
+
+  expect([
+    ...app.api.getInputs('createSighting'),
+    ...app.api.getInputs('deleteSighting'),
+  ]).toEqual([]);
+});
+
+test('an item that passed 7 days shows the reason', async () => {
+  const api = { createSighting: () => refuse(400, 'observed_too_long_ago') };
+
+  await reconnect(await openOfflineOutbox(['first'], { api }));
+
+  expect(
+    screen.getByText('It’s more than 7 days old. Edit its time or discard it.')
+  ).toBeOnTheScreen();
+});
+
+test('Retry sends a refused item again', async () => {
+  const app = await openOfflineOutbox(['first'], {
+    api: { createSighting: () => refuse(403, 'account_suspended') },
+  });
+  await reconnect(app);
+
+  await pressControl('Retry');
+  await app.advanceTime(1000);
+
+  expect(app.api.getInputs('createSighting')).toHaveLength(2);
+});
+
+test('an edited item is posted with its changes', async () => {
+  const app = await openOfflineOutbox(['first']);
+
+  await pressControl('Edit');
+  await fireEvent.changeText(await screen.findByLabelText('Symbol'), '21M');
+  await pressControl('Save changes');
+  await reconnect(app);
+
+  expect(app.api.getInputs('createSighting')).toMatchObject([
+    { body: { id: 'first', symbol: '21M' } },
+  ]);
+});
+
+describe('another account on the same phone', () => {
+  const user = createCurrentUser({ id: 'other-user' });
+
+  test('sees none of the items', async () => {
+    await openOfflineOutbox(['first'], { user });
+
+    expect(await screen.findByText('All posted')).toBeOnTheScreen();
+  });
+
+  test('sends none of the items', async () => {
+    const app = await openOfflineOutbox(['first'], { user });
+
+    await reconnect(app);
+
+    expect(app.api.getInputs('createSighting')).toEqual([]);
+  });
+});

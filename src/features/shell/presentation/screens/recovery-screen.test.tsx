@@ -1,0 +1,27 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderScreen } from '@/test/render-screen';
+
+import { RecoveryScreen } from './recovery-screen';
+
+const error = new Error('Render failed');
+
+test('reports the error', async () => {
+  const app = await renderScreen(() => (
+    <RecoveryScreen error={error} retry={jest.fn()} />
+  ));
+  await screen.findByText('Rollby derailed');
+
+  expect(app.services.reportError).toHaveBeenCalledWith(error);
+});
+
+test('renders the app again on request', async () => {
+  const retry = jest.fn();
+  await renderScreen(() => <RecoveryScreen error={error} retry={retry} />);
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Try again' })
+  );
+
+  expect(retry).toHaveBeenCalledTimes(1);
+});

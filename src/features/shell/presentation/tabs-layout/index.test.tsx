@@ -1,0 +1,67 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { Button } from '@/core/components/button';
+import { goBack } from '@/core/navigation/go-back';
+import { useSession } from '@/core/session/session-context';
+import { renderScreen } from '@/test/render-screen';
+
+import { TabsLayout } from '.';
+
+function SignInScreen() {
+  const { startSession } = useSession();
+  return (
+    <>
+      <Button
+        label="Sign in"
+        onPress={() =>
+          startSession({ token: 'token', userId: 'user' }).then(goBack)
+        }
+      />
+      <Button label="Look around" onPress={goBack} />
+    </>
+  );
+}
+
+function renderTabs() {
+  const tabs = ['index', 'gallery', 'roster', 'profile'].map((name) => [
+    `(tabs)/${name}`,
+    () => null,
+  ]);
+  return renderScreen(TabsLayout, {
+    route: '(tabs)/_layout',
+    url: '/gallery',
+    routes: { ...Object.fromEntries(tabs), 'sign-in': SignInScreen },
+  });
+}
+
+async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+test('a tab opens its screen', async () => {
+  const app = await renderTabs();
+
+  await pressControl('tab', 'Roster');
+
+  expect(app.getPathname()).toBe('/roster');
+});
+
+test('a guest who signs in from the Log button continues to the form', async () => {
+  const app = await renderTabs();
+
+  await pressControl('button', 'Log a sighting');
+  await pressControl('button', 'Sign in');
+  await app.advanceTime(100);
+
+  expect(app.getPathname()).toBe('/log');
+});
+
+test('a guest who does not sign in returns to their tab', async () => {
+  const app = await renderTabs();
+
+  await pressControl('button', 'Log a sighting');
+  await pressControl('button', 'Look around');
+  await app.advanceTime(100);
+
+  expect(app.getPathname()).toBe('/gallery');
+});

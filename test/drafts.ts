@@ -1,0 +1,18 @@
+import {
+  createDraft,
+  INITIAL_DEFAULTS,
+  type ValidDraft,
+} from '@/features/logging/domain/draft';
+
+import { RAILROADS } from './railroads';
+
+/** NS 8099, trackside at Fostoria just now. */
+export function createValidDraft(values: Partial<ValidDraft> = {}): ValidDraft {
+  return {
+    ...createDraft('first', INITIAL_DEFAULTS, new Date()),
+    railroadId: RAILROADS.NS.id,
+    locomotives: [{ railroadId: null, number: '8099', isDpu: false }],
+    position: { lat: 41.153, lng: -83.409 },
+    ...values,
+  };
+}

@@ -1,0 +1,81 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+
+import type { Schemas } from '@/core/api/types';
+import { OutboxProcessor } from '@/features/logging/presentation/components/outbox-processor';
+import { LocationPickerScreen } from '@/features/logging/presentation/screens/location-picker-screen';
+import { LogScreen } from '@/features/logging/presentation/screens/log-screen';
+import { OutboxScreen } from '@/features/logging/presentation/screens/outbox-screen';
+import { RailcamPickerScreen } from '@/features/logging/presentation/screens/railcam-picker-screen';
+import { CameraScreen } from '@/features/photos/presentation/screens/camera-screen';
+
+import { createPage } from './fake-api';
+import { createAcceptingHandlers } from './outbox';
+import { renderScreen } from './render-screen';
+import { createCurrentUser } from './users';
+
+export const BEREA_RAILCAM = {
+  id: 1,
+  name: 'Berea depot',
+  town: 'Berea',
+  state: 'OH',
+  lat: 41.381,
+  lng: -81.854,
+};
+
+/** Renders the logging screens and the outbox processor, signed in, at `/log`. */
+export async function renderLogging(
+  options: Parameters<typeof renderScreen>[1] = {}
+) {
+  const app = await renderScreen(LogScreen, {
+    route: 'log/index',
+    url: '/log',
+    user: createCurrentUser(),
+    Background: OutboxProcessor,
+    routes: {
+      'log/location': LocationPickerScreen,
+      'log/railcam': RailcamPickerScreen,
+      camera: CameraScreen,
+      outbox: OutboxScreen,
+    },
+    ...options,
+    api: {
+      ...createAcceptingHandlers(),
+      listRailcams: () => createPage([BEREA_RAILCAM]),
+      ...options.api,
+    },
+  });
+  await app.advanceTime(100);
+  return app;
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function typeLocomotives(text: string) {
+  await fireEvent.changeText(await screen.findByLabelText('Locomotives'), text);
+}
+
+/** The least that the form needs: NS, and one unit. */
+export async function fillRequiredFields(locomotiveText = '8099') {
+  await pressControl('NS', 'checkbox');
+  await typeLocomotives(locomotiveText);
+}
+
+/** Presses Post, and resolves to the body that reaches the server. */
+export async function postSighting({
+  api,
+}: Awaited<ReturnType<typeof renderLogging>>) {
+  const earlierCount = api.getInputs('createSighting').length;
+  await pressControl('Post sighting');
+  return waitFor((): Schemas['NewSighting'] => {
+    const input = api.getInputs('createSighting')[earlierCount];
+    if (!input) throw new Error('No createSighting request was sent');
+    return input.body;
+  });
+}
