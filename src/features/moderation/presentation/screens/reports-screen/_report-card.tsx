@@ -26,7 +26,7 @@ export function ReportCard({
   const isActive = user.suspendedAt === null;
   const canOpenSighting = isActive && sighting?.visibility === 'public';
   return (
-    <Card padding="lg" gap="md">
+    <Card role="article" padding="lg" gap="md">
       <Row gap="sm" justify="space-between">
         <Tag
           tone="warning"

@@ -68,7 +68,7 @@ export function HiddenSightingList(): ReactNode {
       list={useApiList('listHiddenSightings', {}, LIST_OPTIONS)}
       empty={{ icon: Eye, ...strings.queue.empty.hidden }}
       renderCard={(sighting) => (
-        <Card padding="lg" gap="md">
+        <Card role="article" padding="lg" gap="md">
           <ReportUser user={sighting.author} />
           <ReportSighting sighting={sighting} />
           <ReportActionButton action="restoreSighting" id={sighting.id} />
@@ -84,7 +84,7 @@ export function SuspendedUserList(): ReactNode {
       list={useApiList('listSuspendedUsers', {}, LIST_OPTIONS)}
       empty={{ icon: UserCheck, ...strings.queue.empty.suspended }}
       renderCard={(user) => (
-        <Card padding="lg" gap="md">
+        <Card role="article" padding="lg" gap="md">
           <ReportUser user={user} bio={user.bio} />
           <ReportActionButton action="reinstateUser" id={user.id} />
         </Card>

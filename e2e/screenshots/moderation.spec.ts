@@ -1,0 +1,105 @@
+import { range } from 'es-toolkit';
+
+import type { Page, Schemas } from '@/core/api/types';
+
+import { capture, createUser, expect, failResponse, getDemoAccount, holdResponse, replaceResponse, setOffline, test, transformResponse, uploadPhoto } from '../support';
+
+const SCREENS = [
+  { name: 'moderation', path: '/moderation', apiPath: /^\/moderation\/(log|counts)$/ },
+  { name: 'moderation-reports', path: '/moderation/reports', apiPath: '/moderation/reports' },
+];
+
+for (const { name, path, apiPath } of SCREENS) {
+  test(`${name} loading`, async ({ createDevice }) => {
+    const page = await createDevice({ account: await getDemoAccount('moderator') });
+    await holdResponse(page, apiPath);
+    await page.goto(path);
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await capture(page, `${name}-loading`);
+  });
+
+  test(`${name} error`, async ({ createDevice }) => {
+    const page = await createDevice({ account: await getDemoAccount('moderator') });
+    await failResponse(page, apiPath);
+    await page.goto(path);
+    await expect(page.getByText('That didn’t load')).toBeVisible();
+    await capture(page, `${name}-error`);
+  });
+}
+
+test('moderation hub', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount('moderator') });
+  await page.goto('/moderation');
+  await expect(page.getByText('Suspended @free_rail_passes')).toBeVisible();
+  await capture(page, 'moderation');
+});
+
+test('moderation hub without the role', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/moderation');
+  await expect(page.getByText('Moderators only')).toBeVisible();
+  await capture(page, 'moderation-forbidden');
+});
+
+test('reports queue', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount('moderator') });
+  await page.goto('/moderation/reports');
+  await expect(page.getByText('Reported by @deshler_diamond')).toBeVisible();
+  await capture(page, 'moderation-reports');
+
+  await page.getByRole('radio', { name: 'Hidden' }).click();
+  await expect(page.getByText('@toledo_terminal')).toBeVisible();
+  await capture(page, 'moderation-reports-hidden');
+
+  await page.getByRole('radio', { name: 'Suspended' }).click();
+  await expect(page.getByText('@free_rail_passes')).toBeVisible();
+  await setOffline(page, true);
+  await capture(page, 'moderation-reports-suspended-offline');
+});
+
+test('reports queue empty', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount('moderator') });
+  await replaceResponse(page, '/moderation/reports');
+  await page.goto('/moderation/reports');
+  await expect(page.getByText('Clear signal')).toBeVisible();
+  await capture(page, 'moderation-reports-empty');
+});
+
+test('reports queue with the longest content', async ({ createDevice }) => {
+  const account = await getDemoAccount('moderator');
+  const photos = await Promise.all(
+    range(4).map(async () => ({ storageKey: await uploadPhoto(account), width: 3, height: 2 }))
+  );
+  const page = await createDevice({ account });
+  await transformResponse<Page<Schemas['Report']>>(page, '/moderation/reports', (body) => ({
+    ...body,
+    items: body.items.map(({ sighting, ...report }) => ({
+      ...report,
+      reason: 'Something else: '.padEnd(500, 'the pin is inside the yard. '),
+      user: { ...report.user, handle: 'W'.repeat(20) },
+      sighting: sighting && {
+        ...sighting,
+        photos,
+        locomotives: range(10).map((index) => ({ ...sighting.locomotives[0], number: `99999${index}` })),
+      },
+    })),
+  }));
+  await page.goto('/moderation/reports');
+  await expect(page.getByText('Reported by @deshler_diamond')).toBeVisible();
+  await capture(page, 'moderation-reports-longest');
+});
+
+test('report form', async ({ createDevice }) => {
+  const account = await createUser();
+  const page = await createDevice({ account });
+  await page.goto(`/report?userId=${account.id}`);
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Choose a reason.')).toBeVisible();
+  await capture(page, 'report-invalid');
+
+  await page.getByRole('radio', { name: 'Impersonation' }).click();
+  await page.getByLabel('Details').fill('Posts as the railroad’s own account.');
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText(/can’t report yourself/)).toBeVisible();
+  await capture(page, 'report-refused');
+});

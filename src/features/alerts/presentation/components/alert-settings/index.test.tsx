@@ -1,0 +1,110 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { refuse } from '@/test/fake-api';
+import { createFakeServices } from '@/test/fake-services';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { AlertSettings } from '.';
+
+async function renderSettings(values = {}, services = createFakeServices()) {
+  const user = createCurrentUser({ homeLat: 41.15, homeLng: -83.41, ...values });
+  const result = await renderScreen(AlertSettings, {
+    user,
+    services,
+    api: { updateCurrentUser: ({ body }) => ({ ...user, ...body }) },
+  });
+  await screen.findByText('Nearby alerts');
+  await result.advanceTime(100);
+  return result;
+}
+
+function getToggle(name = 'Nearby alerts') {
+  return screen.getByRole('switch', { name });
+}
+
+function waitForSavedChange(api, body) {
+  return waitFor(() => expect(api.getInputs('updateCurrentUser')).toEqual([{ body }]));
+}
+
+function createBlockedServices() {
+  const services = createFakeServices();
+  services.push.getPermissionStatus.mockResolvedValue('denied');
+  return services;
+}
+
+test('turns nearby alerts on', async () => {
+  const { api } = await renderSettings();
+
+  await fireEvent(getToggle(), 'valueChange', true);
+
+  await waitForSavedChange(api, { alertsOn: true });
+});
+
+test('stays off and shows Blocked when the user denies the prompt', async () => {
+  const { api, services } = await renderSettings();
+  services.push.requestPermission.mockResolvedValue('denied');
+  services.push.getPermissionStatus.mockResolvedValue('denied');
+
+  await fireEvent(getToggle(), 'valueChange', true);
+
+  expect(await screen.findByText('Blocked')).toBeOnTheScreen();
+  expect(api.getInputs('updateCurrentUser')).toEqual([]);
+});
+
+test("links to the phone's settings while blocked", async () => {
+  const { services } = await renderSettings({}, createBlockedServices());
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+
+  expect(services.openSystemSettings).toHaveBeenCalled();
+});
+
+test('can be turned off while blocked', async () => {
+  const { api } = await renderSettings({ alertsOn: true }, createBlockedServices());
+
+  await fireEvent(getToggle(), 'valueChange', false);
+
+  await waitForSavedChange(api, { alertsOn: false });
+});
+
+test('is disabled, with a prompt, without a home', async () => {
+  await renderSettings({ homeLat: null, homeLng: null });
+
+  expect(getToggle()).toHaveProp('disabled', true);
+  expect(screen.getByRole('button', { name: 'Set home' })).toBeOnTheScreen();
+});
+
+test('reverts the toggle and says why when the save fails', async () => {
+  const { api } = await renderSettings();
+  api.handlers.updateCurrentUser = () => refuse(500, 'internal_error');
+
+  await fireEvent(getToggle(), 'valueChange', true);
+
+  await screen.findByText('Something went wrong on our side. Try again.');
+  await waitFor(() => expect(getToggle()).not.toBeChecked());
+});
+
+test('saves the radius when the slider is released', async () => {
+  const { api } = await renderSettings({ alertsOn: true });
+
+  await fireEvent(screen.getByLabelText('Radius from home'), 'slidingComplete', 60);
+
+  await waitForSavedChange(api, { alertRadiusMi: 60 });
+});
+
+test('starts quiet hours at 22:00-07:00', async () => {
+  const { api } = await renderSettings();
+
+  await fireEvent(getToggle('Quiet hours'), 'valueChange', true);
+
+  await waitForSavedChange(api, { quietStart: '22:00', quietEnd: '07:00' });
+});
+
+test('saves both quiet times when one changes', async () => {
+  const { api } = await renderSettings({ quietStart: '22:00', quietEnd: '07:00' });
+
+  await fireEvent(screen.getByLabelText('Quiet hours end'), 'change', new Date(2000, 0, 1, 6, 30));
+
+  await waitForSavedChange(api, { quietStart: '22:00', quietEnd: '06:30' });
+});

@@ -1,0 +1,92 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createAlert } from '@/test/alerts';
+import { createPage } from '@/test/fake-api';
+import { RAILROADS } from '@/test/railroads';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { AlertsScreen } from '.';
+
+const NO_SIGHTING = { sighting: null, locomotive: null, distanceMi: null };
+
+function renderAlerts(alerts) {
+  return renderScreen(AlertsScreen, {
+    route: 'alerts',
+    url: '/alerts',
+    user: createCurrentUser(),
+    api: { listAlerts: () => createPage(alerts), markAlertsRead: () => undefined },
+  });
+}
+
+test('shows the direction and distance of a nearby train', async () => {
+  await renderAlerts([createAlert()]);
+
+  expect(await screen.findByText('Eastbound · 10 mi away')).toBeOnTheScreen();
+});
+
+test('shows the watched unit instead of the leader', async () => {
+  const locomotive = { railroadId: RAILROADS.NS.id, number: '1069' };
+
+  await renderAlerts([createAlert({ kind: 'watchlist', locomotive })]);
+
+  expect(await screen.findByRole('img', { name: 'NS 1069' })).toBeOnTheScreen();
+});
+
+test('opens the sighting', async () => {
+  const alert = createAlert();
+  const { getPathname } = await renderAlerts([alert]);
+
+  await fireEvent.press(await screen.findByText('Fostoria, OH'));
+
+  expect(getPathname()).toBe(`/sighting/${alert.sighting.id}`);
+});
+
+test('shows how many sightings a summary stands for', async () => {
+  await renderAlerts([createAlert({ ...NO_SIGHTING, kind: 'summary', sightingCount: 14 })]);
+
+  expect(await screen.findByText('14 more sightings nearby')).toBeOnTheScreen();
+});
+
+test('opens the giveaways from a win', async () => {
+  const { getPathname } = await renderAlerts([
+    createAlert({ ...NO_SIGHTING, kind: 'giveaway', giveawayTitle: 'Steam calendar' }),
+  ]);
+
+  await fireEvent.press(await screen.findByText('Steam calendar'));
+
+  expect(getPathname()).toBe('/giveaways');
+});
+
+test('marks the alerts read up to the newest one shown', async () => {
+  const { api } = await renderAlerts([
+    createAlert({ id: 'newer', createdAt: '2027-01-10T18:00:00.000Z' }),
+    createAlert({ id: 'older', createdAt: '2027-01-10T17:00:00.000Z' }),
+  ]);
+
+  await waitFor(() =>
+    expect(api.getInputs('markAlertsRead')).toEqual([
+      { body: { createdUntil: '2027-01-10T18:00:00.000Z' } },
+    ])
+  );
+});
+
+test('tags only the unread alerts as new', async () => {
+  await renderAlerts([createAlert(), createAlert({ id: 'read', isRead: true })]);
+
+  expect(await screen.findAllByText('New')).toHaveLength(1);
+});
+
+test('leads a user without alerts to the settings', async () => {
+  const { getPathname } = await renderAlerts([]);
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Set up alerts' }));
+
+  expect(getPathname()).toBe('/settings');
+});
+
+test('asks a guest to sign in', async () => {
+  await renderScreen(AlertsScreen);
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});

@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createPage } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { ModerationScreen } from '.';
+
+const COUNTS = {
+  unreadThreadCount: 3,
+  queuedProposalCount: 0,
+  openReportCount: 2,
+  awaitingDrawCount: 1,
+};
+const LOG_ENTRY = {
+  id: 'entry-1',
+  action: 'suspend_user',
+  moderatorHandle: 'dispatcher',
+  targetId: 'user-1',
+  targetUserHandle: 'spammer',
+  createdAt: '2027-01-10T18:00:00.000Z',
+} as const;
+
+function renderHub(user = createCurrentUser({ role: 'moderator' })) {
+  return renderScreen(ModerationScreen, {
+    user,
+    api: {
+      getModerationCounts: () => COUNTS,
+      listModerationLog: () => createPage([LOG_ENTRY]),
+    },
+  });
+}
+
+test.each([
+  [/Support inbox.*3 unread/, '/moderation/inbox'],
+  [/Edit queue.*All clear/, '/moderation/edits'],
+  [/Reports.*2 to review/, '/moderation/reports'],
+  [/Giveaways.*1 to draw/, '/moderation/giveaways'],
+])('the row %s opens %s', async (name, pathname) => {
+  const { getPathname } = await renderHub();
+
+  await fireEvent.press(await screen.findByRole('button', { name }));
+
+  expect(getPathname()).toBe(pathname);
+});
+
+test('reloads the counts on return from a queue', async () => {
+  const { api } = await renderHub();
+  await fireEvent.press(await screen.findByText('2 to review'));
+  api.handlers.getModerationCounts = () => ({ ...COUNTS, openReportCount: 1 });
+
+  await act(() => router.back());
+
+  expect(await screen.findByText('1 to review')).toBeOnTheScreen();
+});
+
+test('lists who did what', async () => {
+  await renderHub();
+
+  expect(await screen.findByText('Suspended @spammer')).toBeOnTheScreen();
+  expect(screen.getByText(/^@dispatcher/)).toBeOnTheScreen();
+});
+
+test('turns away a user who is not a moderator', async () => {
+  await renderHub(createCurrentUser());
+
+  expect(await screen.findByText('Moderators only')).toBeOnTheScreen();
+});

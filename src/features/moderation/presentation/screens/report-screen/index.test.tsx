@@ -1,0 +1,78 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { refuse } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { ReportScreen } from '.';
+
+async function renderReport(query = 'sightingId=sighting-1') {
+  const result = await renderScreen(ReportScreen, {
+    route: 'report',
+    url: `/report?${query}`,
+    user: createCurrentUser(),
+    api: { createReport: () => undefined },
+  });
+  await screen.findByText('What’s wrong?');
+  return result;
+}
+
+async function submitReport(choice, details = '') {
+  if (choice) await fireEvent.press(screen.getByRole('radio', { name: choice }));
+  await fireEvent.changeText(screen.getByLabelText('Details'), details);
+  await fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
+}
+
+test('reports a sighting with the reason and details', async () => {
+  const { api } = await renderReport();
+
+  await submitReport('Stolen photo', ' It is mine. ');
+
+  await waitFor(() =>
+    expect(api.getInputs('createReport')).toEqual([
+      { body: { sightingId: 'sighting-1', reason: 'Stolen photo: It is mine.' } },
+    ])
+  );
+});
+
+test('reports a user', async () => {
+  const { api } = await renderReport('userId=user-1');
+
+  await submitReport('Impersonation');
+
+  await waitFor(() =>
+    expect(api.getInputs('createReport')).toEqual([
+      { body: { userId: 'user-1', reason: 'Impersonation' } },
+    ])
+  );
+});
+
+test('closes once the report is sent', async () => {
+  const { getPathname } = await renderReport();
+
+  await submitReport('Stolen photo', 'It is mine.');
+
+  await waitFor(() => expect(getPathname()).toBe('/'));
+});
+
+test.each([
+  [undefined, '', 'Choose a reason.'],
+  ['Something else', ' ', 'Tell us what’s wrong.'],
+  ['Stolen photo', 'a'.repeat(451), 'Keep it to 450 characters.'],
+])('with the choice %s, shows its validation error', async (choice, details, message) => {
+  await renderReport();
+
+  await submitReport(choice, details);
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('shows a refusal and keeps the text', async () => {
+  const { api } = await renderReport();
+  api.handlers.createReport = () => refuse(404, 'not_found');
+
+  await submitReport('Stolen photo', 'It is mine.');
+
+  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Details')).toHaveDisplayValue('It is mine.');
+});

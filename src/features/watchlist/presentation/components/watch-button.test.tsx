@@ -1,0 +1,67 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createWatch } from '@/test/alerts';
+import { createPage, refuse } from '@/test/fake-api';
+import { createFakeServices } from '@/test/fake-services';
+import { RAILROADS } from '@/test/railroads';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { WatchButton } from './watch-button';
+
+const UNIT = { railroadId: RAILROADS.NS.id, number: '1069' };
+
+function renderButton({ api = {}, ...options } = {}) {
+  return renderScreen(() => <WatchButton {...UNIT} />, {
+    user: createCurrentUser(),
+    api: { listWatches: () => createPage([]), ...api },
+    ...options,
+  });
+}
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('shows Watching before the server answers', async () => {
+  await renderButton();
+
+  await pressButton('Watch NS 1069');
+
+  expect(await screen.findByText('Watching')).toBeOnTheScreen();
+});
+
+test('stops watching a watched unit', async () => {
+  const { api } = await renderButton({ api: { listWatches: () => createPage([createWatch()]) } });
+
+  await pressButton('Stop watching NS 1069');
+
+  await waitFor(() => expect(api.getInputs('unwatchLocomotive')).toEqual([{ path: UNIT }]));
+});
+
+test('reverts and says why when the watchlist is full', async () => {
+  await renderButton({ api: { watchLocomotive: () => refuse(409, 'watchlist_full') } });
+
+  await pressButton('Watch NS 1069');
+
+  await screen.findByText('Your watchlist is full at 200 units. Remove one first.');
+  expect(await screen.findByText('Watch')).toBeOnTheScreen();
+});
+
+test('asks for notification permission after the first watch', async () => {
+  const services = createFakeServices();
+  services.push.getPermissionStatus.mockResolvedValue('undetermined');
+  await renderButton({ services, api: { watchLocomotive: () => undefined } });
+
+  await pressButton('Watch NS 1069');
+
+  await waitFor(() => expect(services.push.requestPermission).toHaveBeenCalled());
+});
+
+test('sends a guest to sign in', async () => {
+  const { getPathname } = await renderButton({ user: undefined });
+
+  await pressButton('Watch NS 1069');
+
+  expect(getPathname()).toBe('/sign-in');
+});
