@@ -4,7 +4,9 @@ import { RAILROADS } from './railroads';
 import { createSighting } from './sightings';
 
 /** An unread nearby alert for NS 8099, 10 mi from home. */
-export function createAlert(values: Partial<Schemas['Alert']> = {}): Schemas['Alert'] {
+export function createAlert(
+  values: Partial<Schemas['Alert']> = {}
+): Schemas['Alert'] {
   return {
     id: 'alert-1',
     kind: 'nearby',
@@ -20,7 +22,9 @@ export function createAlert(values: Partial<Schemas['Alert']> = {}): Schemas['Al
 }
 
 /** A watch of NS 1069. */
-export function createWatch(values: Partial<Schemas['Watch']> = {}): Schemas['Watch'] {
+export function createWatch(
+  values: Partial<Schemas['Watch']> = {}
+): Schemas['Watch'] {
   return {
     railroadId: RAILROADS.NS.id,
     number: '1069',

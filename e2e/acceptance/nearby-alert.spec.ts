@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { createUser, expect, getPositionNorthOf, logSighting, test } from '../support';
+import {
+  createUser,
+  expect,
+  getPositionNorthOf,
+  logSighting,
+  test,
+} from '../support';
 
 const HOME = { lat: 46.877, lng: -96.79 };
 
@@ -17,28 +23,45 @@ async function openRecipientMap(createDevice): Promise<Page> {
 // The tests share a home, so their sightings must not overlap in time.
 test.describe.configure({ mode: 'default' });
 
-test('9. a sighting 10 mi from home sends a push, and one at 60 mi sends nothing', async ({ createDevice }) => {
+test('9. a sighting 10 mi from home sends a push, and one at 60 mi sends nothing', async ({
+  createDevice,
+}) => {
   const page = await openRecipientMap(createDevice);
   const author = await createUser();
 
   // Jobs run in order, so a push for the first would precede the second's.
-  await logSighting(author, { ...getPositionNorthOf(HOME, 60), locomotives: [{ number: '6060' }] });
-  await logSighting(author, { ...getPositionNorthOf(HOME, 10), locomotives: [{ number: '1010' }] });
+  await logSighting(author, {
+    ...getPositionNorthOf(HOME, 60),
+    locomotives: [{ number: '6060' }],
+  });
+  await logSighting(author, {
+    ...getPositionNorthOf(HOME, 10),
+    locomotives: [{ number: '1010' }],
+  });
 
-  await expect(page.getByTestId('system-banner')).toHaveText([/NS 1010 eastbound.*10 mi from home/]);
-  await expect(page.getByRole('button', { name: 'Alerts, 1 unread' })).toBeVisible();
+  await expect(page.getByTestId('system-banner')).toHaveText([
+    /NS 1010 eastbound.*10 mi from home/,
+  ]);
+  await expect(
+    page.getByRole('button', { name: 'Alerts, 1 unread' })
+  ).toBeVisible();
 });
 
 test('a tap on the push opens the sighting', async ({ createDevice }) => {
   const page = await openRecipientMap(createDevice);
-  const sightingId = await logSighting(await createUser(), getPositionNorthOf(HOME, 5));
+  const sightingId = await logSighting(
+    await createUser(),
+    getPositionNorthOf(HOME, 5)
+  );
 
   await page.getByTestId('system-banner').click();
 
   await expect(page).toHaveURL(`/sighting/${sightingId}`);
 });
 
-test("opening the alert list clears the bell's count", async ({ createDevice }) => {
+test("opening the alert list clears the bell's count", async ({
+  createDevice,
+}) => {
   const page = await openRecipientMap(createDevice);
   await logSighting(await createUser(), getPositionNorthOf(HOME, 5));
   await page.getByTestId('system-banner').evaluate((banner) => banner.remove());
@@ -47,5 +70,7 @@ test("opening the alert list clears the bell's count", async ({ createDevice }) 
   await expect(page.getByText('Eastbound · 5 mi away')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(page.getByRole('button', { name: 'Alerts', exact: true })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Alerts', exact: true })
+  ).toBeVisible();
 });

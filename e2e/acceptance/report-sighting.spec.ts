@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { createModerator, createUser, expect, logSighting, test } from '../support';
+import {
+  createModerator,
+  createUser,
+  expect,
+  logSighting,
+  test,
+} from '../support';
 
 const POSITION = { lat: 45.783, lng: -108.5 };
 
-test('a moderator hides a reported sighting, and it leaves the open screen', async ({ createDevice }) => {
+test('a moderator hides a reported sighting, and it leaves the open screen', async ({
+  createDevice,
+}) => {
   const sightingId = await logSighting(await createUser(), POSITION);
   const details = `Photo ${randomUUID()}`;
   const reporterPage = await createDevice({ account: await createUser() });
@@ -16,13 +24,19 @@ test('a moderator hides a reported sighting, and it leaves the open screen', asy
   await reporterPage.getByRole('button', { name: 'Send report' }).click();
   await expect(reporterPage).toHaveURL(`/sighting/${sightingId}`);
 
-  const moderatorPage = await createDevice({ account: await createModerator() });
+  const moderatorPage = await createDevice({
+    account: await createModerator(),
+  });
   await moderatorPage.goto('/moderation');
   await moderatorPage.getByRole('button', { name: /^Reports/ }).click();
-  const reportCard = moderatorPage.getByRole('article').filter({ hasText: details });
+  const reportCard = moderatorPage
+    .getByRole('article')
+    .filter({ hasText: details });
   await reportCard.getByRole('button', { name: 'Hide' }).click();
   await moderatorPage.getByRole('button', { name: 'Hide sighting' }).click();
 
   await expect(reportCard).toBeHidden();
-  await expect(reporterPage.getByText('This sighting isn’t available')).toBeVisible();
+  await expect(
+    reporterPage.getByText('This sighting isn’t available')
+  ).toBeVisible();
 });

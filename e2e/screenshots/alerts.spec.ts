@@ -1,6 +1,18 @@
 import type { Page, Schemas } from '@/core/api/types';
 
-import { capture, createUser, expect, failResponse, FOSTORIA, getDemoAccount, holdResponse, replaceResponse, setOffline, test, transformResponse } from '../support';
+import {
+  capture,
+  createUser,
+  expect,
+  failResponse,
+  FOSTORIA,
+  getDemoAccount,
+  holdResponse,
+  replaceResponse,
+  setOffline,
+  test,
+  transformResponse,
+} from '../support';
 
 const LISTS = [
   { name: 'alerts', loadedText: /mi away/, emptyText: 'No alerts yet' },
@@ -52,7 +64,9 @@ for (const { name, loadedText, emptyText } of LISTS) {
   });
 }
 
-test('alerts of every kind, with notifications blocked', async ({ createDevice }) => {
+test('alerts of every kind, with notifications blocked', async ({
+  createDevice,
+}) => {
   const page = await createDevice({
     account: await getDemoAccount(),
     deniedPermissions: ['notifications'],
@@ -61,9 +75,11 @@ test('alerts of every kind, with notifications blocked', async ({ createDevice }
   await transformResponse<Page<Schemas['Alert']>>(page, '/alerts', (body) => ({
     ...body,
     items: body.items.map((alert, index) => {
-      if (index === 1) return { ...alert, kind: 'summary', sighting: null, sightingCount: 14 };
+      if (index === 1)
+        return { ...alert, kind: 'summary', sighting: null, sightingCount: 14 };
       if (index !== 3) return alert;
-      const giveawayTitle = 'A signed print of Big Boy 4014 crossing the Keddie Wye, framed in oak';
+      const giveawayTitle =
+        'A signed print of Big Boy 4014 crossing the Keddie Wye, framed in oak';
       return { ...alert, kind: 'giveaway', sighting: null, giveawayTitle };
     }),
   }));
@@ -73,9 +89,17 @@ test('alerts of every kind, with notifications blocked', async ({ createDevice }
 });
 
 const SETTINGS_STATES = [
-  { name: 'on', home: FOSTORIA, changes: { alertsOn: true, quietStart: '22:00', quietEnd: '07:00' } },
+  {
+    name: 'on',
+    home: FOSTORIA,
+    changes: { alertsOn: true, quietStart: '22:00', quietEnd: '07:00' },
+  },
   { name: 'no-home' },
-  { name: 'blocked', home: FOSTORIA, deniedPermissions: ['notifications'] as const },
+  {
+    name: 'blocked',
+    home: FOSTORIA,
+    deniedPermissions: ['notifications'] as const,
+  },
 ];
 
 for (const { name, home, changes, deniedPermissions } of SETTINGS_STATES) {
@@ -84,7 +108,9 @@ for (const { name, home, changes, deniedPermissions } of SETTINGS_STATES) {
     if (changes) await account.api.patch('/me', changes);
     const page = await createDevice({ account, deniedPermissions });
     await page.goto('/settings');
-    await page.getByRole('heading', { name: 'Alerts' }).evaluate((heading) => heading.scrollIntoView());
+    await page
+      .getByRole('heading', { name: 'Alerts' })
+      .evaluate((heading) => heading.scrollIntoView());
     await capture(page, `alert-settings-${name}`);
   });
 }

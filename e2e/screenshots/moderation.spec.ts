@@ -2,16 +2,38 @@ import { range } from 'es-toolkit';
 
 import type { Page, Schemas } from '@/core/api/types';
 
-import { capture, createUser, expect, failResponse, getDemoAccount, holdResponse, replaceResponse, setOffline, test, transformResponse, uploadPhoto } from '../support';
+import {
+  capture,
+  createUser,
+  expect,
+  failResponse,
+  getDemoAccount,
+  holdResponse,
+  replaceResponse,
+  setOffline,
+  test,
+  transformResponse,
+  uploadPhoto,
+} from '../support';
 
 const SCREENS = [
-  { name: 'moderation', path: '/moderation', apiPath: /^\/moderation\/(log|counts)$/ },
-  { name: 'moderation-reports', path: '/moderation/reports', apiPath: '/moderation/reports' },
+  {
+    name: 'moderation',
+    path: '/moderation',
+    apiPath: /^\/moderation\/(log|counts)$/,
+  },
+  {
+    name: 'moderation-reports',
+    path: '/moderation/reports',
+    apiPath: '/moderation/reports',
+  },
 ];
 
 for (const { name, path, apiPath } of SCREENS) {
   test(`${name} loading`, async ({ createDevice }) => {
-    const page = await createDevice({ account: await getDemoAccount('moderator') });
+    const page = await createDevice({
+      account: await getDemoAccount('moderator'),
+    });
     await holdResponse(page, apiPath);
     await page.goto(path);
     await expect(page.getByRole('progressbar')).toBeVisible();
@@ -19,7 +41,9 @@ for (const { name, path, apiPath } of SCREENS) {
   });
 
   test(`${name} error`, async ({ createDevice }) => {
-    const page = await createDevice({ account: await getDemoAccount('moderator') });
+    const page = await createDevice({
+      account: await getDemoAccount('moderator'),
+    });
     await failResponse(page, apiPath);
     await page.goto(path);
     await expect(page.getByText('That didn’t load')).toBeVisible();
@@ -28,7 +52,9 @@ for (const { name, path, apiPath } of SCREENS) {
 }
 
 test('moderation hub', async ({ createDevice }) => {
-  const page = await createDevice({ account: await getDemoAccount('moderator') });
+  const page = await createDevice({
+    account: await getDemoAccount('moderator'),
+  });
   await page.goto('/moderation');
   await expect(page.getByText('Suspended @free_rail_passes')).toBeVisible();
   await capture(page, 'moderation');
@@ -42,7 +68,9 @@ test('moderation hub without the role', async ({ createDevice }) => {
 });
 
 test('reports queue', async ({ createDevice }) => {
-  const page = await createDevice({ account: await getDemoAccount('moderator') });
+  const page = await createDevice({
+    account: await getDemoAccount('moderator'),
+  });
   await page.goto('/moderation/reports');
   await expect(page.getByText('Reported by @deshler_diamond')).toBeVisible();
   await capture(page, 'moderation-reports');
@@ -58,7 +86,9 @@ test('reports queue', async ({ createDevice }) => {
 });
 
 test('reports queue empty', async ({ createDevice }) => {
-  const page = await createDevice({ account: await getDemoAccount('moderator') });
+  const page = await createDevice({
+    account: await getDemoAccount('moderator'),
+  });
   await replaceResponse(page, '/moderation/reports');
   await page.goto('/moderation/reports');
   await expect(page.getByText('Clear signal')).toBeVisible();
@@ -68,22 +98,33 @@ test('reports queue empty', async ({ createDevice }) => {
 test('reports queue with the longest content', async ({ createDevice }) => {
   const account = await getDemoAccount('moderator');
   const photos = await Promise.all(
-    range(4).map(async () => ({ storageKey: await uploadPhoto(account), width: 3, height: 2 }))
+    range(4).map(async () => ({
+      storageKey: await uploadPhoto(account),
+      width: 3,
+      height: 2,
+    }))
   );
   const page = await createDevice({ account });
-  await transformResponse<Page<Schemas['Report']>>(page, '/moderation/reports', (body) => ({
-    ...body,
-    items: body.items.map(({ sighting, ...report }) => ({
-      ...report,
-      reason: 'Something else: '.padEnd(500, 'the pin is inside the yard. '),
-      user: { ...report.user, handle: 'W'.repeat(20) },
-      sighting: sighting && {
-        ...sighting,
-        photos,
-        locomotives: range(10).map((index) => ({ ...sighting.locomotives[0], number: `99999${index}` })),
-      },
-    })),
-  }));
+  await transformResponse<Page<Schemas['Report']>>(
+    page,
+    '/moderation/reports',
+    (body) => ({
+      ...body,
+      items: body.items.map(({ sighting, ...report }) => ({
+        ...report,
+        reason: 'Something else: '.padEnd(500, 'the pin is inside the yard. '),
+        user: { ...report.user, handle: 'W'.repeat(20) },
+        sighting: sighting && {
+          ...sighting,
+          photos,
+          locomotives: range(10).map((index) => ({
+            ...sighting.locomotives[0],
+            number: `99999${index}`,
+          })),
+        },
+      })),
+    })
+  );
   await page.goto('/moderation/reports');
   await expect(page.getByText('Reported by @deshler_diamond')).toBeVisible();
   await capture(page, 'moderation-reports-longest');

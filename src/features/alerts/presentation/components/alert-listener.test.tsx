@@ -50,7 +50,9 @@ test("raises the bell's count when an alert arrives", async () => {
 
   await emit('alert:new', PAYLOAD);
 
-  expect(await screen.findByRole('button', { name: 'Alerts, 2 unread' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Alerts, 2 unread' })
+  ).toBeOnTheScreen();
 });
 
 test('counts the alerts that arrived while disconnected', async () => {
@@ -61,7 +63,9 @@ test('counts the alerts that arrived while disconnected', async () => {
 
   await act(() => socket.connect());
 
-  expect(await screen.findByRole('button', { name: 'Alerts, 4 unread' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Alerts, 4 unread' })
+  ).toBeOnTheScreen();
 });
 
 test('opens the sighting on a tap', async () => {
@@ -72,17 +76,22 @@ test('opens the sighting on a tap', async () => {
   expect(getPathname()).toBe('/sighting/abc');
 });
 
-test('opens the sighting whose tap launched the app', async () => {
-  const services = createFakeServices();
-  jest.spyOn(services.push, 'subscribeToTaps').mockImplementationOnce((listener) => {
-    listener('/sighting/abc');
-    return () => {};
-  });
+test.each(['/sighting/abc', '/'])(
+  'opens %s when its tap launched the app',
+  async (path) => {
+    const services = createFakeServices();
+    jest
+      .spyOn(services.push, 'subscribeToTaps')
+      .mockImplementationOnce((listener) => {
+        listener(path);
+        return () => {};
+      });
 
-  const { getPathname } = await renderListener({ services });
+    const { getPathname } = await renderListener({ services });
 
-  await waitFor(() => expect(getPathname()).toBe('/sighting/abc'));
-});
+    await waitFor(() => expect(getPathname()).toBe(path));
+  }
+);
 
 test('returns to the map on the tap of a summary', async () => {
   const { services, getPathname } = await renderListener();
@@ -100,7 +109,9 @@ test("registers the phone's token", async () => {
   const { api } = await renderListener({ services });
 
   await waitFor(() =>
-    expect(api.getInputs('registerDeviceToken')).toEqual([{ body: DEVICE_TOKEN }])
+    expect(api.getInputs('registerDeviceToken')).toEqual([
+      { body: DEVICE_TOKEN },
+    ])
   );
 });
 
@@ -108,7 +119,10 @@ test('registers no token for a guest', async () => {
   const services = createFakeServices();
   services.push.getDeviceToken.mockResolvedValue(DEVICE_TOKEN);
 
-  const { api, advanceTime } = await renderListener({ services, user: undefined });
+  const { api, advanceTime } = await renderListener({
+    services,
+    user: undefined,
+  });
   await advanceTime(100);
 
   expect(api.getInputs('registerDeviceToken')).toEqual([]);

@@ -6,13 +6,14 @@ import { useServices } from '@/core/services/services-context';
 
 import { useDeviceRegistration } from '../../data/use-device-registration';
 import { usePushPermission } from '../../data/use-push-permission';
-import { openAlertPath } from '../open-alert-path';
+import { useOpenAlertPath } from '../hooks/use-open-alert-path';
 
 /** Shows each alert as a notification, and opens its screen on a tap. */
 export function AlertListener(): ReactNode {
   const { push, reportError } = useServices();
   const cache = useApiCache();
   const isBlocked = usePushPermission().status === 'denied';
+  const openAlertPath = useOpenAlertPath();
   useDeviceRegistration();
 
   function reloadAlerts(): void {
@@ -25,7 +26,7 @@ export function AlertListener(): ReactNode {
     if (!isBlocked) push.showNotification(payload).catch(reportError);
   });
 
-  useEffect(() => push.subscribeToTaps(openAlertPath), [push]);
+  useEffect(() => push.subscribeToTaps(openAlertPath), [push, openAlertPath]);
 
   return null;
 }

@@ -32,19 +32,27 @@ test('shows Watching before the server answers', async () => {
 });
 
 test('stops watching a watched unit', async () => {
-  const { api } = await renderButton({ api: { listWatches: () => createPage([createWatch()]) } });
+  const { api } = await renderButton({
+    api: { listWatches: () => createPage([createWatch()]) },
+  });
 
   await pressButton('Stop watching NS 1069');
 
-  await waitFor(() => expect(api.getInputs('unwatchLocomotive')).toEqual([{ path: UNIT }]));
+  await waitFor(() =>
+    expect(api.getInputs('unwatchLocomotive')).toEqual([{ path: UNIT }])
+  );
 });
 
 test('reverts and says why when the watchlist is full', async () => {
-  await renderButton({ api: { watchLocomotive: () => refuse(409, 'watchlist_full') } });
+  await renderButton({
+    api: { watchLocomotive: () => refuse(409, 'watchlist_full') },
+  });
 
   await pressButton('Watch NS 1069');
 
-  await screen.findByText('Your watchlist is full at 200 units. Remove one first.');
+  await screen.findByText(
+    'Your watchlist is full at 200 units. Remove one first.'
+  );
   expect(await screen.findByText('Watch')).toBeOnTheScreen();
 });
 
@@ -55,7 +63,9 @@ test('asks for notification permission after the first watch', async () => {
 
   await pressButton('Watch NS 1069');
 
-  await waitFor(() => expect(services.push.requestPermission).toHaveBeenCalled());
+  await waitFor(() =>
+    expect(services.push.requestPermission).toHaveBeenCalled()
+  );
 });
 
 test('sends a guest to sign in', async () => {

@@ -8,7 +8,11 @@ import { createCurrentUser } from '@/test/users';
 import { AlertSettings } from '.';
 
 async function renderSettings(values = {}, services = createFakeServices()) {
-  const user = createCurrentUser({ homeLat: 41.15, homeLng: -83.41, ...values });
+  const user = createCurrentUser({
+    homeLat: 41.15,
+    homeLng: -83.41,
+    ...values,
+  });
   const result = await renderScreen(AlertSettings, {
     user,
     services,
@@ -24,7 +28,9 @@ function getToggle(name = 'Nearby alerts') {
 }
 
 function waitForSavedChange(api, body) {
-  return waitFor(() => expect(api.getInputs('updateCurrentUser')).toEqual([{ body }]));
+  return waitFor(() =>
+    expect(api.getInputs('updateCurrentUser')).toEqual([{ body }])
+  );
 }
 
 function createBlockedServices() {
@@ -61,7 +67,10 @@ test("links to the phone's settings while blocked", async () => {
 });
 
 test('can be turned off while blocked', async () => {
-  const { api } = await renderSettings({ alertsOn: true }, createBlockedServices());
+  const { api } = await renderSettings(
+    { alertsOn: true },
+    createBlockedServices()
+  );
 
   await fireEvent(getToggle(), 'valueChange', false);
 
@@ -88,7 +97,11 @@ test('reverts the toggle and says why when the save fails', async () => {
 test('saves the radius when the slider is released', async () => {
   const { api } = await renderSettings({ alertsOn: true });
 
-  await fireEvent(screen.getByLabelText('Radius from home'), 'slidingComplete', 60);
+  await fireEvent(
+    screen.getByLabelText('Radius from home'),
+    'slidingComplete',
+    60
+  );
 
   await waitForSavedChange(api, { alertRadiusMi: 60 });
 });
@@ -102,9 +115,16 @@ test('starts quiet hours at 22:00-07:00', async () => {
 });
 
 test('saves both quiet times when one changes', async () => {
-  const { api } = await renderSettings({ quietStart: '22:00', quietEnd: '07:00' });
+  const { api } = await renderSettings({
+    quietStart: '22:00',
+    quietEnd: '07:00',
+  });
 
-  await fireEvent(screen.getByLabelText('Quiet hours end'), 'change', new Date(2000, 0, 1, 6, 30));
+  await fireEvent(
+    screen.getByLabelText('Quiet hours end'),
+    'change',
+    new Date(2000, 0, 1, 6, 30)
+  );
 
   await waitForSavedChange(api, { quietStart: '22:00', quietEnd: '06:30' });
 });

@@ -14,7 +14,7 @@ import { RADII, SIZES } from '@/core/theme/tokens';
 
 import type { Alert } from '../../../data/use-alerts';
 import { strings } from '../../../strings';
-import { openAlertPath } from '../../open-alert-path';
+import { useOpenAlertPath } from '../../hooks/use-open-alert-path';
 
 interface AlertNoticeRowProps {
   readonly alert: Alert;
@@ -25,6 +25,7 @@ interface AlertNoticeRowProps {
 export function AlertNoticeRow({ alert, tag }: AlertNoticeRowProps): ReactNode {
   const { colors } = useTheme();
   const now = useNow();
+  const openAlertPath = useOpenAlertPath();
   const { icon, tone, title, message, path } =
     alert.kind === 'giveaway'
       ? {

@@ -15,7 +15,10 @@ function renderAlerts(alerts) {
     route: 'alerts',
     url: '/alerts',
     user: createCurrentUser(),
-    api: { listAlerts: () => createPage(alerts), markAlertsRead: () => undefined },
+    api: {
+      listAlerts: () => createPage(alerts),
+      markAlertsRead: () => undefined,
+    },
   });
 }
 
@@ -43,14 +46,20 @@ test('opens the sighting', async () => {
 });
 
 test('shows how many sightings a summary stands for', async () => {
-  await renderAlerts([createAlert({ ...NO_SIGHTING, kind: 'summary', sightingCount: 14 })]);
+  await renderAlerts([
+    createAlert({ ...NO_SIGHTING, kind: 'summary', sightingCount: 14 }),
+  ]);
 
   expect(await screen.findByText('14 more sightings nearby')).toBeOnTheScreen();
 });
 
 test('opens the giveaways from a win', async () => {
   const { getPathname } = await renderAlerts([
-    createAlert({ ...NO_SIGHTING, kind: 'giveaway', giveawayTitle: 'Steam calendar' }),
+    createAlert({
+      ...NO_SIGHTING,
+      kind: 'giveaway',
+      giveawayTitle: 'Steam calendar',
+    }),
   ]);
 
   await fireEvent.press(await screen.findByText('Steam calendar'));
@@ -72,7 +81,10 @@ test('marks the alerts read up to the newest one shown', async () => {
 });
 
 test('tags only the unread alerts as new', async () => {
-  await renderAlerts([createAlert(), createAlert({ id: 'read', isRead: true })]);
+  await renderAlerts([
+    createAlert(),
+    createAlert({ id: 'read', isRead: true }),
+  ]);
 
   expect(await screen.findAllByText('New')).toHaveLength(1);
 });
@@ -80,7 +92,9 @@ test('tags only the unread alerts as new', async () => {
 test('leads a user without alerts to the settings', async () => {
   const { getPathname } = await renderAlerts([]);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Set up alerts' }));
+  await fireEvent.press(
+    await screen.findByRole('button', { name: 'Set up alerts' })
+  );
 
   expect(getPathname()).toBe('/settings');
 });
@@ -88,5 +102,7 @@ test('leads a user without alerts to the settings', async () => {
 test('asks a guest to sign in', async () => {
   await renderScreen(AlertsScreen);
 
-  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Sign in' })
+  ).toBeOnTheScreen();
 });

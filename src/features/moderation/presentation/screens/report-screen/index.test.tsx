@@ -18,7 +18,8 @@ async function renderReport(query = 'sightingId=sighting-1') {
 }
 
 async function submitReport(choice, details = '') {
-  if (choice) await fireEvent.press(screen.getByRole('radio', { name: choice }));
+  if (choice)
+    await fireEvent.press(screen.getByRole('radio', { name: choice }));
   await fireEvent.changeText(screen.getByLabelText('Details'), details);
   await fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
 }
@@ -30,7 +31,9 @@ test('reports a sighting with the reason and details', async () => {
 
   await waitFor(() =>
     expect(api.getInputs('createReport')).toEqual([
-      { body: { sightingId: 'sighting-1', reason: 'Stolen photo: It is mine.' } },
+      {
+        body: { sightingId: 'sighting-1', reason: 'Stolen photo: It is mine.' },
+      },
     ])
   );
 });
@@ -59,13 +62,16 @@ test.each([
   [undefined, '', 'Choose a reason.'],
   ['Something else', ' ', 'Tell us what’s wrong.'],
   ['Stolen photo', 'a'.repeat(451), 'Keep it to 450 characters.'],
-])('with the choice %s, shows its validation error', async (choice, details, message) => {
-  await renderReport();
+])(
+  'with the choice %s, shows its validation error',
+  async (choice, details, message) => {
+    await renderReport();
 
-  await submitReport(choice, details);
+    await submitReport(choice, details);
 
-  expect(await screen.findByText(message)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  }
+);
 
 test('shows a refusal and keeps the text', async () => {
   const { api } = await renderReport();
@@ -73,6 +79,8 @@ test('shows a refusal and keeps the text', async () => {
 
   await submitReport('Stolen photo', 'It is mine.');
 
-  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This is no longer available.')
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Details')).toHaveDisplayValue('It is mine.');
 });

@@ -73,7 +73,9 @@ test.each([
     await pressButton(label);
     await pressButton(confirmLabel);
 
-    await waitFor(() => expect(api.getInputs(operationId)).toEqual([{ path: { id } }]));
+    await waitFor(() =>
+      expect(api.getInputs(operationId)).toEqual([{ path: { id } }])
+    );
   }
 );
 

@@ -11,7 +11,10 @@ import { WatchlistScreen } from '.';
 async function renderWatchlist(watch = createWatch()) {
   const result = await renderScreen(WatchlistScreen, {
     user: createCurrentUser(),
-    api: { listWatches: () => createPage([watch]), unwatchLocomotive: () => undefined },
+    api: {
+      listWatches: () => createPage([watch]),
+      unwatchLocomotive: () => undefined,
+    },
   });
   await screen.findByRole('img', { name: 'NS 1069' });
   return result;
@@ -20,7 +23,9 @@ async function renderWatchlist(watch = createWatch()) {
 test('shows when and where a unit was last seen', async () => {
   const observedAt = subMinutes(new Date(), 90).toISOString();
 
-  await renderWatchlist(createWatch({ lastSighting: { observedAt, locality: 'Lima, OH' } }));
+  await renderWatchlist(
+    createWatch({ lastSighting: { observedAt, locality: 'Lima, OH' } })
+  );
 
   expect(screen.getByText('1 h ago · Lima, OH')).toBeOnTheScreen();
 });
@@ -35,10 +40,14 @@ test("opens the unit's page", async () => {
 
 test('removes a unit after a confirmation', async () => {
   const { api } = await renderWatchlist();
-  await fireEvent.press(screen.getByRole('button', { name: 'Stop watching NS 1069' }));
+  await fireEvent.press(
+    screen.getByRole('button', { name: 'Stop watching NS 1069' })
+  );
   api.handlers.listWatches = () => createPage([]);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Stop watching' }));
+  await fireEvent.press(
+    await screen.findByRole('button', { name: 'Stop watching' })
+  );
 
   expect(await screen.findByText('No units watched')).toBeOnTheScreen();
 });
