@@ -47,6 +47,9 @@ export const users = pgTable(
       table.handle.op('gin_trgm_ops')
     ),
     index('users_avatar_key_index').on(table.avatarKey),
+    index('users_moderator_index')
+      .on(table.id)
+      .where(sql`${table.role} = 'moderator'`),
     index('users_inactive_index')
       .on(table.id)
       .where(
