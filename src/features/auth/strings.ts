@@ -18,14 +18,8 @@ export const strings = {
     noPin: 'Tap the map to drop a pin',
     pinDropped: 'Pin dropped',
     adjustPin: 'Tap the map or drag the pin to move it',
-    useCurrent: 'Use current location',
-    locating: 'Finding you…',
     save: 'Save home location',
     offline: 'You’re offline. Reconnect to save your home location.',
-    locationErrors: {
-      permission_denied: 'Location is off for Rollby. Tap the map instead.',
-      unavailable: 'Your location isn’t available. Tap the map instead.',
-    },
     errors: {
       invalid_input: 'Rollby covers the United States. Move the pin inside it.',
     } satisfies ErrorMessages,

@@ -24,7 +24,8 @@ export const strings = {
     label: 'Sign-in code',
     verifying: 'Signing you in…',
     resend: 'Send a new code',
-    resendIn: (seconds: number): string => `Send a new code in ${seconds} s`,
+    resendIn: (seconds: number): string =>
+      `Not there? Check spam, or resend in ${seconds} s`,
     resent: 'A new code is on its way.',
     changeEmail: 'Use a different email',
   },

@@ -10,19 +10,23 @@ import { Column, Row } from '@/core/components/layout';
 import { Screen, type ScreenProps } from '@/core/components/screen/screen';
 import { Text } from '@/core/components/text';
 import type { Position } from '@/core/geography/position';
+import { useTheme } from '@/core/theme/theme';
+import { useLocality } from '@/features/tracks/data/use-locality';
+import { PinMap } from '@/features/tracks/presentation/components/pin-map';
 
-import { useHomePosition } from '../../../data/use-current-user';
-import { useLocalityName } from '../../../data/use-locality-name';
-import { useUpdateCurrentUser } from '../../../data/use-update-current-user';
-import { strings } from '../../../strings';
-import { HomeMap } from './_home-map';
+import { useHomePosition } from '../../data/use-current-user';
+import { useUpdateCurrentUser } from '../../data/use-update-current-user';
+import { strings } from '../../strings';
+import { HomePin } from './home-pin';
+
+const HOME_ZOOM = 9;
 
 function PinSummary({
   position,
 }: {
   readonly position: Position | null;
 }): ReactNode {
-  const localityName = useLocalityName(position);
+  const localityName = useLocality(position)?.locality;
   return (
     <Row gap="md" paddingY="xs">
       <IconCircle
@@ -59,6 +63,7 @@ export function HomeLocationEditor({
   ...screenProps
 }: HomeLocationEditorProps): ReactNode {
   const [position, setPosition] = useState(useHomePosition());
+  const { scheme } = useTheme();
   const update = useUpdateCurrentUser();
 
   function movePin(nextPosition: Position): void {
@@ -102,7 +107,17 @@ export function HomeLocationEditor({
         </>
       }
     >
-      <HomeMap position={position} onChange={movePin} />
+      <PinMap
+        position={position}
+        onChange={movePin}
+        pinZoom={HOME_ZOOM}
+        marker={{
+          id: 'home',
+          content: <HomePin />,
+          appearanceKey: scheme,
+          accessibilityLabel: strings.home.pin,
+        }}
+      />
     </Screen>
   );
 }

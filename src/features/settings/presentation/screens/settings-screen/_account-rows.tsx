@@ -6,14 +6,14 @@ import type { ReactNode } from 'react';
 import { RowGroup } from '@/core/components/card';
 import { ListRow } from '@/core/components/list-row';
 import { useHomePosition } from '@/features/auth/data/use-current-user';
-import { useLocalityName } from '@/features/auth/data/use-locality-name';
+import { useLocality } from '@/features/tracks/data/use-locality';
 
 import { strings } from '../../../strings';
 
 export function AccountRows(): ReactNode {
   const { home, homeSet, homeNotSet, blocked } = strings.account;
   const homePosition = useHomePosition();
-  const localityName = useLocalityName(homePosition);
+  const localityName = useLocality(homePosition)?.locality;
   return (
     <RowGroup>
       <ListRow

@@ -7,6 +7,7 @@ import { RowGroup } from '@/core/components/card';
 import { ListRow } from '@/core/components/list-row';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { useSignOut } from '@/features/auth/data/use-sign-out';
+import { usePendingSightings } from '@/features/logging/presentation/hooks/use-pending-sightings';
 
 import { strings } from '../../../strings';
 
@@ -14,6 +15,7 @@ export function SessionRows(): ReactNode {
   const text = strings.signOut;
   const { confirm, showToast } = useOverlays();
   const signOut = useSignOut();
+  const pendingCount = usePendingSightings().length;
 
   async function leaveAccount(): Promise<void> {
     await signOut();
@@ -22,11 +24,19 @@ export function SessionRows(): ReactNode {
   }
 
   function confirmSignOut(): void {
-    const wording = {
-      title: text.title,
-      message: text.message,
-      confirmLabel: text.confirm,
-    };
+    const wording =
+      pendingCount > 0
+        ? {
+            title: text.pendingTitle(pendingCount),
+            message: text.pendingMessage,
+            confirmLabel: text.pendingConfirm,
+            isDestructive: true,
+          }
+        : {
+            title: text.title,
+            message: text.message,
+            confirmLabel: text.confirm,
+          };
     confirm({ ...wording, onConfirm: () => void leaveAccount() });
   }
 

@@ -1,14 +1,16 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { AccountGate } from '@/features/auth/presentation/components/account-gate';
+import { outboxStore } from '@/features/logging/data/outbox-store';
+import { createItem } from '@/features/logging/domain/outbox-item';
+import { createValidDraft } from '@/test/drafts';
 import { refuse } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
 import { SettingsScreen } from '.';
 
-const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-const user = createCurrentUser({ timeZone });
+const user = createCurrentUser();
 
 function renderSettings(options) {
   return renderScreen(SettingsScreen, {
@@ -70,6 +72,16 @@ describe('sign-out', () => {
     await pressControl('button', 'Yes, sign out');
     await screen.findByText('You’re signed out.');
   }
+
+  test('warns about pending sightings', async () => {
+    const items = [createItem(createValidDraft(), 'create', Date.now())];
+    await outboxStore.getStore({ keyPrefix: user.id }).save(() => ({ items }));
+    await renderSettings({ user });
+    await pressControl('button', 'Sign out');
+    expect(
+      await screen.findByText('1 sighting not sent yet')
+    ).toBeOnTheScreen();
+  });
 
   test('ends the session on the server', async () => {
     const { api } = await renderSettings({ user });

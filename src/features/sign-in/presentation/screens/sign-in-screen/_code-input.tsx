@@ -6,7 +6,7 @@ import { LIMITS } from '@/core/api/generated/limits';
 import { BareInput, InputFrame } from '@/core/components/form/input';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
-import { MAX_CHROME_FONT_SCALE } from '@/core/theme/tokens';
+import { MAX_CHROME_FONT_SCALE, SPACING } from '@/core/theme/tokens';
 
 import { strings } from '../../../strings';
 
@@ -40,6 +40,7 @@ export function CodeInput({
                 variant="title"
                 isCentered
                 isFlexible
+                style={{ marginHorizontal: -SPACING.sm }}
                 maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
               >
                 {value[index]}

@@ -78,17 +78,20 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
       <RequestError error={verify.error} onRetry={() => verifyCode(code)} />
       <RequestError error={resend.error} />
       <Column gap="xs">
-        <Button
-          label={
-            remainingSeconds > 0
-              ? strings.code.resendIn(remainingSeconds)
-              : strings.code.resend
-          }
-          variant="tinted"
-          isDisabled={remainingSeconds > 0}
-          isLoading={resend.isPending}
-          onPress={() => resend.mutate({ body: { email } })}
-        />
+        {remainingSeconds > 0 ? (
+          <Column paddingY="lg">
+            <Text variant="callout" color="textSecondary" isCentered>
+              {strings.code.resendIn(remainingSeconds)}
+            </Text>
+          </Column>
+        ) : (
+          <Button
+            label={strings.code.resend}
+            variant="tinted"
+            isLoading={resend.isPending}
+            onPress={() => resend.mutate({ body: { email } })}
+          />
+        )}
         <Button
           label={strings.code.changeEmail}
           variant="plain"

@@ -6,13 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { getDistanceMi } from '@/core/geography/position';
 import { useNow } from '@/core/hooks/use-now';
-import type { MapMarker } from '@/core/services/map-view';
 import { useTheme } from '@/core/theme/theme';
 import { SIZES } from '@/core/theme/tokens';
-import { getAgeBand } from '@/features/sightings/domain/age';
-import type { Sighting } from '@/features/sightings/domain/sighting';
-import { SightingPin } from '@/features/sightings/presentation/components/sighting-pin';
-import { formatPinLabel } from '@/features/sightings/presentation/wording';
+import { createSightingMarker } from '@/features/sightings/presentation/sighting-marker';
 import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 
 /** The rail hub around Chicago, and the part of it that every phone shows. */
@@ -22,27 +18,6 @@ const MIN_PIN_DISTANCE_MI = 130;
 const MIN_HEIGHT = 150;
 /** The map's attribution must stay visible, so it sits above the fade. */
 const PADDING = { top: SIZES.touchTarget, bottom: SIZES.thumbnail };
-
-function createSightingMarker(
-  sighting: Sighting,
-  index: number,
-  now: Date
-): MapMarker {
-  const { id, lat, lng, direction, source, observedAt } = sighting;
-  const pin = {
-    ageBand: getAgeBand(observedAt, now),
-    direction,
-    source,
-    hasHalo: index === 0,
-  };
-  return {
-    id,
-    position: { lat, lng },
-    content: <SightingPin {...pin} />,
-    appearanceKey: JSON.stringify(pin),
-    accessibilityLabel: formatPinLabel(sighting, now),
-  };
-}
 
 /** The live map with a few of the newest sightings, fading into the page. */
 export function MapBackdrop(): ReactNode {

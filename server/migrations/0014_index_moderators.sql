@@ -1,0 +1,1 @@
+CREATE INDEX "users_moderator_index" ON "users" USING btree ("id") WHERE "users"."role" = 'moderator';
