@@ -1,6 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../../api/error-message';
@@ -62,7 +66,9 @@ export interface QueryListProps<Item> {
   readonly separator?: keyof typeof SEPARATORS;
   /** Runs on pull to refresh, besides the query's own refetch. */
   readonly onRefresh?: () => Promise<unknown>;
-  readonly listProps?: Partial<FlashListProps<Item>>;
+  readonly listProps?: Partial<FlashListProps<Item>> & {
+    readonly ref?: Ref<FlashListRef<Item>>;
+  };
 }
 
 /** A list with paging, pull to refresh, and its loading, error and empty states. */
