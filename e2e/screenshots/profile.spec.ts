@@ -20,6 +20,11 @@ test('own profile', async ({ createDevice }) => {
   await expect(page.getByText('Ten Railroads')).toBeVisible();
   await capture(page, 'profile');
 
+  await page.getByText('Ten Railroads').hover();
+  await page.mouse.wheel(0, 600);
+  await capture(page, 'profile-sightings');
+
+  await page.mouse.wheel(0, -600);
   await setOffline(page, true);
   await expect(page.getByText('You’re offline')).toBeVisible();
   await capture(page, 'profile-offline');

@@ -1,5 +1,6 @@
 export const strings = {
   title: 'Badges',
+  guestMessage: 'Earn badges by logging trains and improving the roster.',
   seeAll: 'See all',
   earned: 'Earned',
   earnedOn: (date: string): string => `Earned ${date}`,
@@ -7,10 +8,10 @@ export const strings = {
     `${count} of ${threshold}`,
   progressLabel: (name: string): string => `Progress toward ${name}`,
   summary: (earnedCount: number, badgeCount: number): string =>
-    `${earnedCount} of ${badgeCount} earned. Once you earn a badge, it’s yours to keep.`,
+    `${earnedCount} of ${badgeCount} earned. Each is yours to keep.`,
   giveaways: {
     title: 'Giveaways',
-    subtitle: 'Your sightings qualify you to enter',
+    subtitle: 'Log sightings to qualify',
   },
   celebration: {
     title: 'Badge earned',

@@ -6,7 +6,7 @@ export const strings = {
     locality ? `Photo of ${locomotive}, ${locality}` : `Photo of ${locomotive}`,
   empty: {
     title: 'No photos yet — log the first',
-    message: 'Add a photo to a sighting and it shows up here.',
+    message: 'Photos added to sightings show up here.',
     label: 'Log a sighting',
   },
   emptyRailroads: {

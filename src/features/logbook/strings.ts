@@ -2,6 +2,7 @@ import { formatCount, formatNumber } from '@/core/format/text';
 
 export const strings = {
   title: 'Logbook',
+  guestMessage: 'Your logbook keeps every locomotive you’ve seen.',
   export: 'Export CSV',
   exportFileName: (date: string): string => `rollby-sightings-${date}.csv`,
   shareFailed: 'The export couldn’t be shared. Try again.',

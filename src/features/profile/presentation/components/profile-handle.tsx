@@ -1,19 +1,26 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/core/components/text';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 
 const MAX_TITLE_HANDLE_LENGTH = 14;
+const MIN_FONT_SCALE = 0.6;
 
-/** A long handle takes a smaller style, so that it fits beside the avatar. */
+/** A handle has no spaces to wrap at, so it shrinks to fit beside the avatar. */
 export function ProfileHandle({
   handle,
 }: {
   readonly handle: string;
 }): ReactNode {
+  const isCompact =
+    useIsNarrowLayout() || handle.length > MAX_TITLE_HANDLE_LENGTH;
   return (
     <Text
       role="heading"
-      variant={handle.length > MAX_TITLE_HANDLE_LENGTH ? 'button' : 'title'}
+      variant={isCompact ? 'button' : 'title'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      minimumFontScale={MIN_FONT_SCALE}
     >
       @{handle}
     </Text>

@@ -1,10 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
 
 import { createBadge } from '@/test/community';
 import { createPage, refuse } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
-import { notificationAsync } from 'expo-haptics';
 
 import { BadgeCelebration } from '.';
 

@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
 import { useApiMutation } from '@/core/api/use-api-mutation';
+import { overlayStore } from '@/core/components/overlays/use-overlays';
 import { useSession } from '@/core/session/session-context';
+import { useStoreState } from '@/core/stores/use-store';
 
 import { type Badge, useBadges } from '../../../data/use-badges';
 import { CelebrationCard } from './_celebration-card';
@@ -15,7 +17,9 @@ function AccountCelebration(): ReactNode {
   const badge = useBadges().data?.find(
     ({ code, isNew }) => isNew && !shownCodes.includes(code)
   );
-  if (!badge) return null;
+  // Posting a sighting also shows a toast, in the same position.
+  const hasToast = useStoreState(overlayStore, ({ toast }) => toast !== null);
+  if (!badge || hasToast) return null;
 
   const { code } = badge;
   return (

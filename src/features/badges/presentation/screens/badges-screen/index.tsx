@@ -9,6 +9,7 @@ import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { SkeletonCards } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
+import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { useBadges } from '../../../data/use-badges';
 import { strings } from '../../../strings';
@@ -16,7 +17,7 @@ import { BadgeCard } from './_badge-card';
 
 const CARD_HEIGHT = 100;
 
-export function BadgesScreen(): ReactNode {
+function BadgeList(): ReactNode {
   const query = useBadges();
   const badges = query.data;
   return (
@@ -48,5 +49,13 @@ export function BadgesScreen(): ReactNode {
         />
       </RowGroup>
     </ScrollScreen>
+  );
+}
+
+export function BadgesScreen(): ReactNode {
+  return (
+    <SignInGuard title={strings.title} message={strings.guestMessage}>
+      <BadgeList />
+    </SignInGuard>
   );
 }

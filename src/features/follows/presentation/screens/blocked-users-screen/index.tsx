@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
+import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { strings } from '../../../strings';
 import { BlockedUserRow } from './_blocked-user-row';
 
-export function BlockedUsersScreen(): ReactNode {
+function BlockedUserList(): ReactNode {
   const blockedUsers = useApiList('listBlockedUsers', {});
   return (
     <ListScreen
@@ -25,5 +26,13 @@ export function BlockedUsersScreen(): ReactNode {
         />
       }
     />
+  );
+}
+
+export function BlockedUsersScreen(): ReactNode {
+  return (
+    <SignInGuard title={strings.blocked.title}>
+      <BlockedUserList />
+    </SignInGuard>
   );
 }

@@ -6,6 +6,7 @@ import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { useSession } from '@/core/session/session-context';
 
 import { useProfile } from '../../../data/use-profile';
@@ -30,6 +31,9 @@ export function FollowListScreen(): ReactNode {
   const isOwnList = useSession().session?.userId === id;
   const handle = useProfile(id).data?.handle;
   const users = useApiList(LIST_OPERATIONS[listName], { path: { id } });
+  const hasMenu = isOwnList && listName === 'followers';
+  // Both controls together would leave no width for the handle.
+  const hasFollowButton = !useIsNarrowLayout() || !hasMenu;
   const text = strings.lists[listName];
 
   return (
@@ -48,10 +52,8 @@ export function FollowListScreen(): ReactNode {
       getKey={(user) => user.id}
       renderItem={(user) => (
         <UserRow user={user}>
-          <FollowButton user={user} />
-          {isOwnList && listName === 'followers' && (
-            <FollowerMenuButton key={user.id} follower={user} />
-          )}
+          {hasFollowButton && <FollowButton user={user} />}
+          {hasMenu && <FollowerMenuButton key={user.id} follower={user} />}
         </UserRow>
       )}
       empty={

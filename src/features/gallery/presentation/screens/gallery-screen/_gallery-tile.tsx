@@ -11,6 +11,7 @@ import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { RADII, SPACING } from '@/core/theme/tokens';
 import {
   getPhotoPath,
@@ -33,6 +34,7 @@ interface GalleryTileProps {
 
 export function GalleryTile({ photo, index }: GalleryTileProps): ReactNode {
   const { leader, locality } = photo;
+  const isNarrow = useIsNarrowLayout();
   const isFirstColumn = index % COLUMN_COUNT === 0;
   const isFollowersOnly = photo.visibility === 'followers';
   return (
@@ -60,20 +62,26 @@ export function GalleryTile({ photo, index }: GalleryTileProps): ReactNode {
           borderRadius: RADII.field,
         }}
       />
-      <Row gap="xs" style={{ overflow: 'hidden', padding: 1 }}>
+      <Row gap="xs" isWrapping={isNarrow}>
         <LocomotiveChip railroadId={leader.railroadId} number={leader.number} />
-        <Text
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          isFlexible
-          style={{ marginStart: SPACING.xxs }}
+        <Row
+          gap="xs"
+          style={
+            isNarrow ? { width: '100%' } : { flex: 1, marginStart: SPACING.xxs }
+          }
         >
-          {locality && getTownName(locality)}
-        </Text>
-        {isFollowersOnly && (
-          <Icon icon={Lock} size="xs" color="textSecondary" />
-        )}
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            isFlexible
+          >
+            {locality && getTownName(locality)}
+          </Text>
+          {isFollowersOnly && (
+            <Icon icon={Lock} size="xs" color="textSecondary" />
+          )}
+        </Row>
       </Row>
     </Touchable>
   );

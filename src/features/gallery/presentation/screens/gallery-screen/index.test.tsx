@@ -1,10 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { createGalleryPhoto } from '@/test/community';
 import { createPage } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
-import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 
 import { GalleryScreen } from '.';
 

@@ -1,6 +1,8 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
+import type { Schemas } from '@/core/api/types';
 import { useApiList } from '@/core/api/use-api-list';
 import { Chip, ChipRow } from '@/core/components/chip';
 import { ListScreen } from '@/core/components/screen/list-screen';
@@ -24,6 +26,11 @@ export function GalleryScreen(): ReactNode {
   const query = { railroadId: [...railroadIds], followingOnly };
   const photos = useApiList('listGalleryPhotos', { query });
   const deletedIds = useDeletedSightingIds();
+
+  const listRef = useRef<FlashListRef<Schemas['GalleryPhoto']>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [railroadIds, followingOnly]);
 
   return (
     <ListScreen
@@ -59,7 +66,7 @@ export function GalleryScreen(): ReactNode {
           }}
         />
       }
-      listProps={{ numColumns: COLUMN_COUNT }}
+      listProps={{ ref: listRef, numColumns: COLUMN_COUNT }}
     >
       <AdSlot />
     </ListScreen>

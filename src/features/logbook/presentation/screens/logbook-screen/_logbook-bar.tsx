@@ -4,7 +4,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { formatNumber } from '@/core/format/text';
-import { useTheme } from '@/core/theme/theme';
 import { RADII } from '@/core/theme/tokens';
 
 import { strings } from '../../../strings';
@@ -28,7 +27,6 @@ export function LogbookBar({
   maxUnitCount,
   hasWideLabel,
 }: LogbookBarProps): ReactNode {
-  const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const labelWidth = COLUMN_WIDTHS[hasWideLabel ? 'wideLabel' : 'label'];
   return (
@@ -45,10 +43,7 @@ export function LogbookBar({
       >
         {label}
       </Text>
-      <Column
-        isFlexible
-        style={{ borderRadius: RADII.full, backgroundColor: colors.field }}
-      >
+      <Column isFlexible>
         <View
           style={{
             width: `${(100 * unitCount) / maxUnitCount}%`,

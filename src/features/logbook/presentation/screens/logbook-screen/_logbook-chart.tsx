@@ -3,9 +3,11 @@ import { type ReactNode, useState } from 'react';
 import type { Schemas } from '@/core/api/types';
 import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
+import { Column } from '@/core/components/layout';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { Text } from '@/core/components/text';
 import { useTheme } from '@/core/theme/theme';
+import { SPACING } from '@/core/theme/tokens';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { getRailroadColor } from '@/features/railroads/presentation/railroad-color';
 
@@ -70,16 +72,18 @@ export function LogbookChart({ summary }: LogbookChartProps): ReactNode {
         </Text>
       )}
       {bars.length > COLLAPSED_BAR_COUNT && (
-        <Button
-          label={
-            isExpanded
-              ? strings.chart.showFewer
-              : strings.chart.showAll(bars.length)
-          }
-          variant="plain"
-          isCompact
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
+        <Column style={{ marginVertical: -SPACING.sm }}>
+          <Button
+            label={
+              isExpanded
+                ? strings.chart.showFewer
+                : strings.chart.showAll(bars.length)
+            }
+            variant="plain"
+            isCompact
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </Column>
       )}
     </Card>
   );

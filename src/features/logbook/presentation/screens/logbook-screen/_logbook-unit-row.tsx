@@ -12,6 +12,7 @@ import { joinDetails } from '@/core/format/text';
 import { formatDate } from '@/core/format/time';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { formatHeritageName } from '@/features/sightings/presentation/wording';
 
 import { strings } from '../../../strings';
 
@@ -34,7 +35,11 @@ export function LogbookUnitRow({ unit }: LogbookUnitRowProps): ReactNode {
             <LocomotiveChip railroadId={unit.railroadId} number={unit.number} />
             {unit.model && <Text variant="calloutStrong">{unit.model}</Text>}
             {unit.isHeritage && (
-              <HeritageTag label={unit.scheme ?? undefined} />
+              <HeritageTag
+                label={
+                  unit.scheme ? formatHeritageName(unit.scheme) : undefined
+                }
+              />
             )}
           </Row>
           <Text variant="caption" color="textSecondary">

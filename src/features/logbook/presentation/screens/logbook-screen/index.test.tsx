@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
+import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
-import { RAILROADS } from '@/test/railroads';
 
 import { LogbookScreen } from '.';
 

@@ -10,6 +10,7 @@ import { Row } from '@/core/components/layout';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { SkeletonCards } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
+import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { strings } from '../../../strings';
 import { LogbookChart } from './_logbook-chart';
@@ -19,7 +20,7 @@ import { LogbookUnitRow } from './_logbook-unit-row';
 
 const SKELETON_CARD_HEIGHT = 140;
 
-export function LogbookScreen(): ReactNode {
+function Logbook(): ReactNode {
   const [heritageOnly, setHeritageOnly] = useState(false);
   const summaryQuery = useApiQuery('getLogbookSummary', {});
   const units = useApiList('listLogbookUnits', { query: { heritageOnly } });
@@ -70,5 +71,13 @@ export function LogbookScreen(): ReactNode {
         />
       }
     />
+  );
+}
+
+export function LogbookScreen(): ReactNode {
+  return (
+    <SignInGuard title={strings.title} message={strings.guestMessage}>
+      <Logbook />
+    </SignInGuard>
   );
 }

@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import Camera from 'lucide-react-native/icons/camera';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +44,7 @@ export function EditProfileAvatar({
       </View>
       <Button
         label={hasPhoto ? strings.edit.changePhoto : strings.edit.addPhoto}
-        icon={Camera}
+
         variant="tinted"
         isCompact
         isLoading={isProcessing}

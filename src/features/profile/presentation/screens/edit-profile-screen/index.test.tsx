@@ -1,9 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ok } from 'neverthrow';
 
 import { refuse } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
-import { ok } from 'neverthrow';
 
 import { EditProfileScreen } from '.';
 

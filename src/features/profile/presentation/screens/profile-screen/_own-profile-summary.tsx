@@ -50,7 +50,7 @@ export function OwnProfileSummary({
       </Skeleton>
     );
   }
-  const error = profile.error ?? badges.error;
+  const error = badges.error ?? profile.error;
   return (
     error && (
       <Banner

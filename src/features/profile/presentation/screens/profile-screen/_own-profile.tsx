@@ -7,6 +7,8 @@ import { EmptyState } from '@/core/components/empty-state';
 import { Column } from '@/core/components/layout';
 import { SectionHeader } from '@/core/components/section-header';
 import type { CurrentUser } from '@/features/auth/data/use-current-user';
+import { PendingSightingRows } from '@/features/logging/presentation/components/pending-sighting-rows';
+import { usePendingSightings } from '@/features/logging/presentation/hooks/use-pending-sightings';
 import { SightingListScreen } from '@/features/sightings/presentation/components/sighting-list-screen';
 
 import { strings } from '../../../strings';
@@ -30,6 +32,7 @@ export function OwnProfile({
   readonly user: CurrentUser;
 }): ReactNode {
   const cache = useApiCache();
+  const hasPendingSightings = usePendingSightings().length > 0;
   const { action, ...emptyText } = strings.ownEmpty;
   return (
     <SightingListScreen
@@ -43,14 +46,19 @@ export function OwnProfile({
           <OwnProfileLinks isModerator={user.role === 'moderator'} />
           <Column>
             <SectionHeader title={strings.sightings} />
+            <PendingSightingRows />
           </Column>
         </>
       }
       empty={
-        <EmptyState
-          {...emptyText}
-          action={{ label: action, onPress: () => router.push('/log') }}
-        />
+        hasPendingSightings ? (
+          <></>
+        ) : (
+          <EmptyState
+            {...emptyText}
+            action={{ label: action, onPress: () => router.push('/log') }}
+          />
+        )
       }
     />
   );

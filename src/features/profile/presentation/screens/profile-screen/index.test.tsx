@@ -69,6 +69,17 @@ test.each([
   expect(screen.queryAllByText('Moderation')).toHaveLength(expectedCount);
 });
 
+test('tells a suspended user why the counts are missing', async () => {
+  await renderOwnProfile({
+    getProfile: () => refuse(404, 'not_found'),
+    listBadges: () => refuse(403, 'account_suspended'),
+  });
+
+  expect(
+    await screen.findByText(/Your account is suspended/)
+  ).toBeOnTheScreen();
+});
+
 test('offers a retry when the counts do not load', async () => {
   await renderOwnProfile({ getProfile: () => refuse(403, 'forbidden') });
 

@@ -1,11 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { createProfile } from '@/test/community';
 import { createPage, refuse } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
-import { createCurrentUser } from '@/test/users';
-import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { createSighting } from '@/test/sightings';
+import { createCurrentUser } from '@/test/users';
 
 import { UserScreen } from '.';
 
