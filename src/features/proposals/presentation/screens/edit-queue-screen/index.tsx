@@ -6,13 +6,14 @@ import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { SkeletonCards } from '@/core/components/skeleton';
+import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 
 import { strings } from '../../../strings';
 import { QueuedProposalCard } from './_queued-proposal-card';
 
 const CARD_HEIGHT = 200;
 
-export function EditQueueScreen(): ReactNode {
+function EditQueue(): ReactNode {
   const query = useApiList('listQueuedProposals', {}, { staleTime: 0 });
   return (
     <ListScreen
@@ -37,5 +38,13 @@ export function EditQueueScreen(): ReactNode {
         />
       }
     />
+  );
+}
+
+export function EditQueueScreen(): ReactNode {
+  return (
+    <ModeratorGuard title={strings.queue.title}>
+      <EditQueue />
+    </ModeratorGuard>
   );
 }
