@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { SkeletonCards } from '@/core/components/skeleton';
 import { SIZES } from '@/core/theme/tokens';
+import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 
 import { strings } from '../../../strings';
 import { GiveawayForm } from './_giveaway-form';

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { IconButton } from '@/core/components/icon-button';
 import { ListScreen } from '@/core/components/screen/list-screen';
+import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 
 import { sortForManager } from '../../../domain/giveaway';
 import { strings } from '../../../strings';

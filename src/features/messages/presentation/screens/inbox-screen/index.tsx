@@ -1,10 +1,10 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 
-import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
+import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 
 import { strings } from '../../../strings';
 import { InboxRow } from './_inbox-row';

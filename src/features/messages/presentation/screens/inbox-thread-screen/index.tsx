@@ -3,12 +3,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 
-import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { Banner } from '@/core/components/banner';
 import { EmptyState } from '@/core/components/empty-state';
 import { Touchable } from '@/core/components/touchable';
 import { useSession } from '@/core/session/session-context';
+import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
 import { strings } from '../../../strings';
