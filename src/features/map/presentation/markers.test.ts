@@ -1,0 +1,47 @@
+import { createSighting } from '@/test/sightings';
+
+import { toPin } from '../domain/pins';
+import {
+  createClusterMarker,
+  createMarkerCache,
+  createPinMarker,
+} from './markers';
+
+const context = {
+  now: new Date('2027-01-10T12:00:00Z'),
+  scheme: 'light',
+  haloId: undefined,
+} as const;
+
+function createPin(id, observedAt = '2027-01-10T11:30:00Z') {
+  return toPin(createSighting({ id, observedAt }));
+}
+
+test('a live pin leaves the other marker objects as they are', () => {
+  const reuseMarkers = createMarkerCache();
+  const [before] = reuseMarkers([createPinMarker(createPin('a'), context)]);
+
+  const [, after] = reuseMarkers(
+    ['b', 'a'].map((id) => createPinMarker(createPin(id), context))
+  );
+
+  expect(after).toBe(before);
+});
+
+test('a change of theme redraws a marker', () => {
+  const light = createPinMarker(createPin('a'), context);
+  const dark = createPinMarker(createPin('a'), { ...context, scheme: 'dark' });
+
+  expect(dark.appearanceKey).not.toBe(light.appearanceKey);
+});
+
+test("a cluster takes its newest sighting's color", () => {
+  const pins = [
+    createPin('a'),
+    createPin('b', '2027-01-09T12:00:00Z'),
+  ] as const;
+
+  const marker = createClusterMarker({ position: pins[0], pins }, context);
+
+  expect(marker.content.props).toEqual({ count: 2, ageBand: 'fresh' });
+});

@@ -1,0 +1,91 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createPage } from '@/test/fake-api';
+import {
+  createMapSighting,
+  getCamera,
+  pressButton,
+  renderMap,
+} from '@/test/map';
+import { RAILROADS } from '@/test/railroads';
+
+const BELEN = { lat: 34.66, lng: -106.77 };
+
+async function searchFor(text, api = {}) {
+  const app = await renderMap([], {
+    api: {
+      searchTowns: () => createPage([]),
+      searchLocomotives: () => createPage([]),
+      ...api,
+    },
+  });
+  await pressButton('Town or locomotive');
+  await fireEvent.changeText(screen.getByRole('searchbox'), text);
+  await app.advanceTime(500);
+  return app;
+}
+
+test('a town moves the map to it', async () => {
+  await searchFor('belen', {
+    searchTowns: () =>
+      createPage([{ id: 1, name: 'Belen', state: 'NM', ...BELEN }]),
+  });
+
+  await fireEvent.press(await screen.findByText('Belen, NM'));
+
+  expect(getCamera().center).toEqual(BELEN);
+});
+
+test('a locomotive moves the map to its last sighting', async () => {
+  await searchFor('8099', {
+    listSightings: () => createPage([createMapSighting(1, BELEN)]),
+  });
+
+  await fireEvent.press(await screen.findByText('Town 1'));
+
+  expect(getCamera().center).toEqual(BELEN);
+});
+
+test('reads a unit as the log form does', async () => {
+  const app = await searchFor('csx #1776');
+
+  expect(app.api.getInputs('listSightings')).toMatchObject([
+    {
+      query: {
+        locomotiveRailroadId: RAILROADS.CSXT.id,
+        locomotiveNumber: '1776',
+      },
+    },
+  ]);
+});
+
+test('an unseen locomotive opens its roster page', async () => {
+  const entry = {
+    id: 1,
+    railroadId: RAILROADS.UP.id,
+    number: '4014',
+    model: 'Big Boy',
+    scheme: null,
+  };
+  const app = await searchFor('UP4014', {
+    searchLocomotives: () => createPage([entry]),
+  });
+
+  await fireEvent.press(await screen.findByText('Big Boy'));
+
+  expect(app.getPathname()).toBe('/locomotive/UP/4014');
+});
+
+test('names an entry that it cannot read', async () => {
+  await searchFor('ZZZZ 12');
+
+  expect(screen.getByText(/railroad in “ZZZZ 12”/)).toBeOnTheScreen();
+});
+
+test('says when nothing matches', async () => {
+  await searchFor('atlantis');
+
+  expect(
+    await screen.findByText('Nothing matches “atlantis”')
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,126 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { err, ok } from 'neverthrow';
+
+import { createFakeServices } from '@/test/fake-services';
+import {
+  AT_FOSTORIA,
+  createLocatedServices,
+  createMapSighting,
+  FOSTORIA,
+  getCamera,
+  pressButton,
+  queryPins,
+  renderMap,
+} from '@/test/map';
+import { createCurrentUser } from '@/test/users';
+
+const GALESBURG = { lat: 40.94, lng: -90.36 };
+const user = createCurrentUser(AT_FOSTORIA);
+
+function createDeniedServices() {
+  const services = createFakeServices();
+  services.location.getPermissionStatus.mockResolvedValue('denied');
+  services.location.getCurrentPosition.mockResolvedValue(
+    err('permission_denied')
+  );
+  return services;
+}
+
+function getFocusUrl({ id, lat, lng }) {
+  return `/?focusId=${id}&focusLat=${lat}&focusLng=${lng}`;
+}
+
+describe('the first camera', () => {
+  test("centers on the device's position", async () => {
+    await renderMap([], { user, services: createLocatedServices(GALESBURG) });
+
+    expect(getCamera().center).toEqual(GALESBURG);
+  });
+
+  test('centers on home when location is denied', async () => {
+    await renderMap([], { user, services: createDeniedServices() });
+
+    expect(getCamera().center).toEqual(FOSTORIA);
+  });
+
+  test('centers on home when the device is abroad', async () => {
+    await renderMap([], {
+      user,
+      services: createLocatedServices({ lat: 51.5, lng: 0 }),
+    });
+
+    expect(getCamera().center).toEqual(FOSTORIA);
+  });
+
+  test('shows the country without location or home', async () => {
+    await renderMap([], { services: createDeniedServices() });
+
+    expect(getCamera().center).toEqual({ lat: 38.5, lng: -96 });
+  });
+
+  test('stays where the user moved it when a slow fix arrives', async () => {
+    const services = createLocatedServices();
+    services.location.getCurrentPosition.mockImplementation(
+      () =>
+        new Promise((resolve) => setTimeout(() => resolve(ok(FOSTORIA)), 5000))
+    );
+    const app = await renderMap([], { services });
+    await fireEvent(screen.getByTestId('map'), 'cameraMove', {
+      center: GALESBURG,
+      zoom: 10,
+    });
+
+    await app.advanceTime(5000);
+
+    expect(getCamera().center).toEqual(GALESBURG);
+  });
+});
+
+describe('the locate button', () => {
+  test('moves to a new fix', async () => {
+    const app = await renderMap([]);
+    app.services.location.getCurrentPosition.mockResolvedValue(ok(GALESBURG));
+
+    await pressButton('Go to my location');
+
+    expect(getCamera()).toEqual({ center: GALESBURG, zoom: 11 });
+  });
+
+  test('links to Settings when location is denied', async () => {
+    const app = await renderMap([], { services: createDeniedServices() });
+    await pressButton('Go to my location');
+
+    await fireEvent.press(
+      await screen.findByRole('button', { name: 'Open Settings' })
+    );
+
+    expect(app.services.openSystemSettings).toHaveBeenCalled();
+  });
+});
+
+describe('a focused sighting', () => {
+  test('takes the camera', async () => {
+    const sighting = createMapSighting(1, GALESBURG);
+
+    await renderMap([sighting], { url: getFocusUrl(sighting) });
+
+    expect(getCamera()).toEqual({ center: GALESBURG, zoom: 12 });
+  });
+
+  test('shows although it is older than the time filter', async () => {
+    const sighting = createMapSighting(1, { ageMinutes: 3 * 24 * 60 });
+
+    await renderMap([], {
+      url: getFocusUrl(sighting),
+      api: { getSighting: () => sighting },
+    });
+
+    expect(queryPins()).toHaveLength(1);
+  });
+
+  test('is ignored when its link is damaged', async () => {
+    await renderMap([], { url: '/?focusId=1&focusLat=north&focusLng=999' });
+
+    expect(getCamera().center).toEqual(FOSTORIA);
+  });
+});

@@ -1,0 +1,133 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { createPage, neverRespond, refuse } from '@/test/fake-api';
+import {
+  createLocatedServices,
+  createMapSighting,
+  createPinSet,
+  FOSTORIA,
+  getCamera,
+  pressButton,
+  queryPins,
+  renderMap,
+} from '@/test/map';
+
+describe('pins', () => {
+  test('a pin opens its sighting', async () => {
+    const sighting = createMapSighting(1);
+    const app = await renderMap([sighting]);
+
+    await pressButton(/^Sighting,/);
+
+    expect(app.getPathname()).toBe(`/sighting/${sighting.id}`);
+  });
+
+  test('a cluster zooms in until its pins come apart', async () => {
+    await renderMap([
+      createMapSighting(1),
+      createMapSighting(2, { distanceMi: 2 }),
+    ]);
+
+    await pressButton('Group of 2 sightings');
+
+    expect(queryPins()).toHaveLength(2);
+  });
+
+  test('50 sightings at one railcam are one cluster that lists all 50', async () => {
+    const atRailcam = range(50).map((index) =>
+      createMapSighting(index, { source: 'railcam' })
+    );
+    await renderMap([...atRailcam, createMapSighting(50, { distanceMi: 40 })]);
+
+    await pressButton('Group of 50 sightings');
+
+    expect(screen.getByText('50 sightings')).toBeOnTheScreen();
+    expect(screen.getByText('At this spot')).toBeOnTheScreen();
+  });
+
+  test('says so when the server leaves pins out', async () => {
+    await renderMap([], { api: { listPins: () => createPinSet([], true) } });
+
+    expect(await screen.findByText(/only the newest 25,000/)).toBeOnTheScreen();
+  });
+
+  test("loads the viewport's pins when the country has too many", async () => {
+    const listPins = ({ query }) =>
+      'west' in query
+        ? createPinSet([createMapSighting(1)])
+        : createPinSet([], true);
+
+    await renderMap([], { api: { listPins } });
+
+    expect(await screen.findByText('1 sighting')).toBeOnTheScreen();
+    expect(screen.queryByText(/only the newest/)).toBeNull();
+  });
+
+  test('shows saved pins and rows after a restart offline', async () => {
+    const services = createLocatedServices();
+    const app = await renderMap([createMapSighting(1)], { services });
+    await screen.findByText('Town 1');
+    await app.advanceTime(5000);
+    await app.unmount();
+    services.network.setConnected(false);
+
+    await renderMap([], { services, api: { listPins: neverRespond } });
+
+    expect(await screen.findByText('Town 1')).toBeOnTheScreen();
+    expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+  });
+});
+
+describe('the sheet', () => {
+  test('counts only what is in view', async () => {
+    await renderMap([
+      createMapSighting(1),
+      createMapSighting(2, { distanceMi: 400 }),
+    ]);
+
+    expect(screen.getByText('1 sighting')).toBeOnTheScreen();
+  });
+
+  test('loads its rows in one request', async () => {
+    const app = await renderMap(
+      range(3).map((index) => createMapSighting(index))
+    );
+
+    await screen.findByText('Town 2');
+
+    expect(app.api.getInputs('listSightings')).toHaveLength(1);
+  });
+
+  test('keeps a row whose details do not load', async () => {
+    await renderMap([createMapSighting(1)], {
+      api: { listSightings: () => createPage([]) },
+    });
+
+    expect(await screen.findByText('Details aren’t loaded')).toBeOnTheScreen();
+  });
+
+  test('leads to the sightings outside an empty view', async () => {
+    await renderMap([createMapSighting(1)]);
+    await fireEvent(screen.getByTestId('map'), 'cameraMove', {
+      center: { lat: 35, lng: -110 },
+      zoom: 9,
+    });
+
+    await pressButton('Show me');
+
+    expect(getCamera().center.lng).toBeCloseTo(FOSTORIA.lng);
+  });
+
+  test('loads the pins on retry after a failure', async () => {
+    const app = await renderMap([], {
+      api: { listPins: () => refuse(500, 'internal_error') },
+    });
+    await app.advanceTime(2000);
+    app.api.handlers.listPins = () => createPinSet([createMapSighting(1)]);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('1 sighting')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,114 @@
+import { act, screen } from '@testing-library/react-native';
+import { processColor } from 'react-native';
+
+import { LIGHT_COLORS } from '@/core/theme/colors';
+import { createPage } from '@/test/fake-api';
+import {
+  createMapSighting,
+  createPinSet,
+  queryPins,
+  renderMap,
+} from '@/test/map';
+
+const MINUTE_MS = 60_000;
+
+function hasPinColor(color) {
+  const [pin] = queryPins();
+  return (
+    pin.queryAll(
+      (element) => element.props.fill?.payload === processColor(color)
+    ).length > 0
+  );
+}
+
+/** Renders the map, and returns a function that answers its pin request. */
+async function renderLoadingMap() {
+  let respond;
+  const listPins = () => new Promise<never>((resolve) => (respond = resolve));
+  const app = await renderMap([], { api: { listPins } });
+  const respondWith = async (sightings) => {
+    respond(createPinSet(sightings));
+    await app.advanceTime(100);
+  };
+  return { ...app, respondWith };
+}
+
+test('a new sighting appears without a reload', async () => {
+  const app = await renderMap([]);
+
+  await app.emit('sighting:new', createMapSighting(1));
+
+  expect(await screen.findByText('1 sighting')).toBeOnTheScreen();
+  expect(app.api.getInputs('listPins')).toHaveLength(1);
+});
+
+test('a sighting that is logged while the pins load is kept', async () => {
+  const app = await renderLoadingMap();
+  await app.emit('sighting:new', createMapSighting(1));
+
+  await app.respondWith([]);
+
+  expect(queryPins()).toHaveLength(1);
+});
+
+test.each(['deleted', 'hidden'] as const)(
+  'a slow response does not bring back a %s sighting',
+  async (status) => {
+    const sighting = createMapSighting(1);
+    const app = await renderLoadingMap();
+    await app.emit('sighting:update', { id: sighting.id, status });
+
+    await app.respondWith([sighting]);
+
+    expect(screen.getByText('0 sightings')).toBeOnTheScreen();
+  }
+);
+
+test('a pin deleted while disconnected goes on reconnect', async () => {
+  const sighting = createMapSighting(1);
+  const app = await renderMap([sighting], {
+    api: {
+      listSightingChanges: () => ({
+        ...createPage([]),
+        nextSince: sighting.createdAt,
+      }),
+    },
+  });
+  await act(() => void app.socket.disconnect());
+  app.api.handlers.listSightingChanges = () => ({
+    ...createPage([{ id: sighting.id, status: 'deleted' as const }]),
+    nextSince: sighting.createdAt,
+  });
+
+  await act(() => void app.socket.connect());
+
+  expect(await screen.findByText('0 sightings')).toBeOnTheScreen();
+});
+
+test('the sheet says when the connection is lost', async () => {
+  const app = await renderMap([]);
+
+  await act(() => void app.socket.disconnect());
+
+  expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
+});
+
+test('a pin that is 59 minutes old changes color within two minutes', async () => {
+  const app = await renderMap([createMapSighting(1, { ageMinutes: 59 })]);
+  expect(hasPinColor(LIGHT_COLORS.pinFresh)).toBe(true);
+
+  await app.advanceTime(2 * MINUTE_MS);
+
+  expect(hasPinColor(LIGHT_COLORS.pinRecent)).toBe(true);
+});
+
+test('a pin goes when it leaves the time window', async () => {
+  const app = await renderMap([
+    createMapSighting(1, { ageMinutes: 24 * 60 - 1 }),
+  ]);
+  expect(queryPins()).toHaveLength(1);
+
+  await app.advanceTime(2 * MINUTE_MS);
+
+  expect(queryPins()).toHaveLength(0);
+});
