@@ -1,0 +1,128 @@
+import type { Page } from '@playwright/test';
+
+import {
+  capture,
+  createUser,
+  expect,
+  failResponse,
+  FOSTORIA,
+  getDemoAccount,
+  holdResponse,
+  logSighting,
+  setOffline,
+  test,
+  transformResponse,
+} from '../support';
+
+const AGE_PATTERN = /^(Now|\d+ (min|h|d))$/;
+
+async function openMap(page: Page): Promise<void> {
+  await page.goto('/');
+  await expect(page.getByText(AGE_PATTERN).nth(1)).toBeVisible();
+}
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
+}
+
+test('map, its list and offline', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await openMap(page);
+  await capture(page, 'map');
+
+  await pressButton(page, /In this area/);
+  await capture(page, 'map-list');
+
+  await pressButton(page, /In this area/);
+  await setOffline(page, true);
+  await capture(page, 'map-offline');
+});
+
+test('map filters', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await openMap(page);
+  await pressButton(page, 'All railroads');
+  await page.getByText('CSX Transportation').click();
+  await pressButton(page, 'Show CSXT');
+  await pressButton(page, /^Distance filter/);
+  await page.getByRole('radio', { name: '50 mi' }).click();
+  await capture(page, 'map-filters');
+
+  await pressButton(page, 'Done');
+  await capture(page, 'map-filtered');
+});
+
+test('map search', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await openMap(page);
+  await pressButton(page, 'Town or locomotive');
+  await page.getByRole('searchbox').fill('ft w');
+  await expect(page.getByText('Fort Worth, TX')).toBeVisible();
+  await capture(page, 'map-search-towns');
+
+  await page.getByRole('searchbox').fill('ZZZZ 12');
+  await expect(page.getByText(/^Nothing matches/)).toBeVisible();
+  await capture(page, 'map-search-empty');
+
+  await page.getByRole('searchbox').fill('ns 1069');
+  await expect(page.getByText('SD70ACe')).toBeVisible();
+  await capture(page, 'map-search-locomotive');
+
+  await page.getByRole('searchbox').press('Enter');
+  await capture(page, 'map-focused');
+});
+
+test('map as a guest with location denied', async ({ createDevice }) => {
+  const page = await createDevice({ deniedPermissions: ['geolocation'] });
+  await openMap(page);
+  await capture(page, 'map-country');
+
+  await pressButton(page, /^Distance filter/);
+  await capture(page, 'map-filters-without-home');
+
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Go to my location');
+  await expect(page.getByText('Location is off')).toBeVisible();
+  await capture(page, 'map-location-denied');
+});
+
+test('map with many sightings at one spot', async ({ createDevice }) => {
+  const position = { ...FOSTORIA, lat: 46.5 };
+  const author = await createUser();
+  for (const number of ['8099', '1069', '4001', '7601', '9354', '1145'])
+    await logSighting(author, { ...position, locomotives: [{ number }] });
+  const page = await createDevice({ position });
+  await openMap(page);
+  await pressButton(page, 'Group of 6 sightings');
+  await expect(page.getByText('At this spot')).toBeVisible();
+  await capture(page, 'map-spot');
+});
+
+test('map with nothing in view, and too many pins', async ({
+  createDevice,
+}) => {
+  const page = await createDevice({ position: { lat: 44.3, lng: -69.8 } });
+  await transformResponse<object>(page, '/map/pins', (body) => ({
+    ...body,
+    isTruncated: true,
+  }));
+  await page.goto('/');
+  await expect(page.getByText(/^No sightings match/)).toBeVisible();
+  await capture(page, 'map-empty-truncated');
+});
+
+test('map while it loads', async ({ createDevice }) => {
+  const page = await createDevice();
+  await holdResponse(page, '/map/pins');
+  await page.goto('/');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'map-loading');
+});
+
+test('map after a failure', async ({ createDevice }) => {
+  const page = await createDevice();
+  await failResponse(page, '/map/pins');
+  await page.goto('/');
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture(page, 'map-error');
+});
