@@ -14,7 +14,6 @@ const UI_KIT_CONFIG = {
       ...config.tokens.colors,
       primary500: LIGHT_COLORS.primary,
       primary400: DARK_COLORS.primary,
-      backgroundLight0: LIGHT_COLORS.surface,
       backgroundLight50: LIGHT_COLORS.surface,
       backgroundLight300: LIGHT_COLORS.field,
       backgroundLight950: LIGHT_COLORS.black,

@@ -2,6 +2,7 @@ import {
   asc,
   ilike,
   inArray,
+  isNotNull,
   or,
   type SQL,
   sql,
@@ -30,6 +31,7 @@ export function listRailroads(
     )
     .orderBy(
       sql`${railroads.reportingMark} <> upper(${searchText})`,
+      isNotNull(railroads.parentId),
       asc(railroads.category),
       asc(railroads.id)
     );

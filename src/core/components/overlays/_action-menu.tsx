@@ -1,7 +1,7 @@
 import {
-  Actionsheet,
-  ActionsheetBackdrop,
-  ActionsheetContent,
+  AlertDialog,
+  AlertDialogBackdrop,
+  AlertDialogContent,
 } from '@gluestack-ui/themed';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../../i18n/strings';
 import { useStoreApi, useStoreState } from '../../stores/use-store';
 import { useTheme } from '../../theme/theme';
-import { SPACING } from '../../theme/tokens';
+import { RADII } from '../../theme/tokens';
 import { Button } from '../button';
 import { Column } from '../layout';
 import { ListRow } from '../list-row';
@@ -25,19 +25,21 @@ export function ActionMenu(): ReactNode {
 
   const closeMenu = (): void => store.setState({ menu: null });
   return (
-    <Actionsheet isOpen onClose={closeMenu}>
-      <ActionsheetBackdrop />
-      <ActionsheetContent
-        height="auto"
+    <AlertDialog
+      isOpen
+      onClose={closeMenu}
+      size="full"
+      justifyContent="flex-end"
+    >
+      <AlertDialogBackdrop />
+      <AlertDialogContent
         shadowColor={colors.black}
-        paddingBottom={insets.bottom + SPACING.md}
+        borderRadius={0}
+        borderTopLeftRadius={RADII.sheet}
+        borderTopRightRadius={RADII.sheet}
+        paddingBottom={insets.bottom}
       >
-        <Column
-          gap="sm"
-          paddingX="md"
-          paddingY="sm"
-          style={{ alignSelf: 'stretch' }}
-        >
+        <Column gap="sm" padding="lg">
           {menu.title !== undefined && (
             <Text role="heading" variant="sectionTitle">
               {menu.title}
@@ -65,7 +67,7 @@ export function ActionMenu(): ReactNode {
             onPress={closeMenu}
           />
         </Column>
-      </ActionsheetContent>
-    </Actionsheet>
+      </AlertDialogContent>
+    </AlertDialog>
   );
 }

@@ -4,8 +4,6 @@ import { SightingPin } from '@/features/sightings/presentation/components/sighti
 import type { Draft } from '../domain/draft';
 import { strings } from '../strings';
 
-export const DRAFT_MAP_ZOOM = 13;
-
 export function createDraftMarker({
   direction,
   source,

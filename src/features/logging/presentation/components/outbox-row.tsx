@@ -8,7 +8,7 @@ import { useStoreState } from '@/core/stores/use-store';
 import { SightingRow } from '@/features/sightings/presentation/components/sighting-row';
 
 import { outboxActivityStore } from '../../data/outbox-store';
-import { useLocality } from '../../data/use-locality';
+import { useLocality } from '@/features/tracks/data/use-locality';
 import type { OutboxItem } from '../../domain/outbox-item';
 import { strings } from '../../strings';
 import { formatPosition } from '../format-position';

@@ -8,12 +8,13 @@ import type { Position } from '@/core/geography/position';
 import { useHomePosition } from '@/features/auth/data/use-current-user';
 import { PinMap } from '@/features/tracks/presentation/components/pin-map';
 
-import { useLocality } from '../../../data/use-locality';
+import { useLocality } from '@/features/tracks/data/use-locality';
 import { strings } from '../../../strings';
-import { createDraftMarker, DRAFT_MAP_ZOOM } from '../../draft-marker';
+import { createDraftMarker } from '../../draft-marker';
 import type { LocationPickerInput } from '../../pickers';
 
 const HOME_REGION_ZOOM = 8;
+const PIN_ZOOM = 14;
 
 interface LocationPickerProps {
   readonly input: LocationPickerInput;
@@ -51,7 +52,7 @@ export function LocationPicker({
         position={position}
         onChange={setPosition}
         marker={createDraftMarker(input)}
-        pinZoom={DRAFT_MAP_ZOOM}
+        pinZoom={PIN_ZOOM}
         emptyCamera={
           home && isTrackside
             ? { center: home, zoom: HOME_REGION_ZOOM }

@@ -8,7 +8,7 @@ import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { railroadPicker } from '@/features/railroads/presentation/railroad-picker';
 
 import { draftStore } from '../../../../data/draft-store';
-import { useLocality } from '../../../../data/use-locality';
+import { useLocality } from '@/features/tracks/data/use-locality';
 import { suggestRailroads } from '../../../../domain/railroad-suggestions';
 import { strings } from '../../../../strings';
 import { useDraftField } from '../_use-sighting-form';

@@ -13,15 +13,16 @@ import { strings as coreStrings } from '@/core/i18n/strings';
 import { useServices } from '@/core/services/services-context';
 import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 
-import { useLocality } from '../../../../../data/use-locality';
+import { useLocality } from '@/features/tracks/data/use-locality';
 import { strings } from '../../../../../strings';
-import { createDraftMarker, DRAFT_MAP_ZOOM } from '../../../../draft-marker';
+import { createDraftMarker } from '../../../../draft-marker';
 import { formatPosition } from '../../../../format-position';
 import { locationPicker } from '../../../../pickers';
 import { useDraftField } from '../../_use-sighting-form';
 import { useGpsPosition } from './_use-gps-position';
 
 const MAP_HEIGHT = 104;
+const PREVIEW_ZOOM = 12;
 
 export function LocationField(): ReactNode {
   const { openSystemSettings } = useServices();
@@ -42,7 +43,7 @@ export function LocationField(): ReactNode {
           <View style={{ height: MAP_HEIGHT }}>
             <TrackMap
               key={formatPosition(position)}
-              initialCamera={{ center: position, zoom: DRAFT_MAP_ZOOM }}
+              initialCamera={{ center: position, zoom: PREVIEW_ZOOM }}
               markers={[
                 { ...createDraftMarker({ direction, source }), position },
               ]}

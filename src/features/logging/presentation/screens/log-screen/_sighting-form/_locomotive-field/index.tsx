@@ -15,7 +15,7 @@ import {
 import { LocomotiveHint } from './_locomotive-hint';
 import { LocomotiveToken } from './_locomotive-token';
 
-const INPUT_STYLE = { minWidth: 96, minHeight: SIZES.touchTarget };
+const INPUT_STYLE = { minWidth: 64, minHeight: SIZES.touchTarget };
 
 /** Typed text becomes chips on a comma, on return, and on leaving the field. */
 export function LocomotiveField(): ReactNode {
