@@ -7,6 +7,8 @@ export const strings = {
   watchlist: 'Watchlist',
   alertSettings: 'Alert settings',
   unread: 'New',
+  read: 'Earlier',
+  watched: 'Watched',
   guestMessage:
     'Sign in to hear when a train is logged near your home, or a unit you watch turns up.',
   distance: (distanceMi: number): string =>
@@ -15,7 +17,7 @@ export const strings = {
       : `${formatNumber(Math.round(distanceMi))} mi away`,
   summaryTitle: (count: number): string =>
     `${formatCount(count, 'more sighting')} nearby`,
-  summaryMessage: 'Open the map to see what came through.',
+  summaryMessage: 'See them on the map.',
   giveawayTitle: 'You won the giveaway!',
   empty: {
     on: {

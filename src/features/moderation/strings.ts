@@ -81,7 +81,7 @@ export const strings = {
     empty: {
       open: {
         title: 'Clear signal',
-        message: 'No reports are waiting. New ones show up here.',
+        message: 'No reports are waiting.',
       },
       hidden: {
         title: 'No hidden sightings',

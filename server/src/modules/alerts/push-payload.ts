@@ -59,7 +59,7 @@ export function createPushPayload(alert: AlertContent, now: Date): PushPayload {
     return {
       id,
       title: `${sightingCount} more ${sightingCount === 1 ? 'sighting' : 'sightings'} nearby`,
-      body: 'Open the map to see what came through.',
+      body: 'See them on the map.',
       path: '/',
     };
   }

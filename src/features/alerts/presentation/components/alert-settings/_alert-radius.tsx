@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import Radar from 'lucide-react-native/icons/radar';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { Column } from '@/core/components/layout';
@@ -14,6 +14,7 @@ import { strings } from '../../../strings';
 import { useAlertSettings } from '../../hooks/use-alert-settings';
 
 const RADIUS_STEP_MI = 5;
+const SAVE_DELAY_MS = 1000;
 
 export function AlertRadius({
   user,
@@ -27,6 +28,23 @@ export function AlertRadius({
   const radiusText = strings.settings.miles(
     draggedRadiusMi ?? settings.alertRadiusMi
   );
+
+  function saveRadius(alertRadiusMi: number): void {
+    setDraggedRadiusMi(null);
+    saveSettings({ alertRadiusMi });
+  }
+
+  // A screen reader changes the value without a release event.
+  const saveIdleRadius = useEffectEvent(saveRadius);
+  useEffect(() => {
+    if (draggedRadiusMi === null) return;
+    const timer = setTimeout(
+      () => saveIdleRadius(draggedRadiusMi),
+      SAVE_DELAY_MS
+    );
+    return () => clearTimeout(timer);
+  }, [draggedRadiusMi]);
+
   return (
     <Column>
       <ListRow
@@ -45,10 +63,7 @@ export function AlertRadius({
         disabled={!isOnline}
         tapToSeek
         onValueChange={setDraggedRadiusMi}
-        onSlidingComplete={(alertRadiusMi) => {
-          setDraggedRadiusMi(null);
-          saveSettings({ alertRadiusMi });
-        }}
+        onSlidingComplete={saveRadius}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.trackOther}
         thumbTintColor={colors.primary}

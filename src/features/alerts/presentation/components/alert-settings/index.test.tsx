@@ -106,6 +106,15 @@ test('saves the radius when the slider is released', async () => {
   await waitForSavedChange(api, { alertRadiusMi: 60 });
 });
 
+test('saves a radius that a screen reader sets', async () => {
+  const { api, advanceTime } = await renderSettings({ alertsOn: true });
+
+  await fireEvent(screen.getByLabelText('Radius from home'), 'valueChange', 30);
+  await advanceTime(1000);
+
+  await waitForSavedChange(api, { alertRadiusMi: 30 });
+});
+
 test('starts quiet hours at 22:00-07:00', async () => {
   const { api } = await renderSettings();
 

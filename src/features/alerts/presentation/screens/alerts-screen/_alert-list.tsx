@@ -6,11 +6,14 @@ import type { ReactNode } from 'react';
 import { Button } from '@/core/components/button';
 import { EmptyState } from '@/core/components/empty-state';
 import { IconButton } from '@/core/components/icon-button';
+import { Column } from '@/core/components/layout';
 import { ListScreen } from '@/core/components/screen/list-screen';
+import { Text } from '@/core/components/text';
+import { SPACING } from '@/core/theme/tokens';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
-import { useAlerts } from '../../../data/use-alerts';
+import { type Alert, useAlerts } from '../../../data/use-alerts';
 import { strings } from '../../../strings';
 import { PushPermissionBanner } from '../../components/push-permission-banner';
 import { AlertRow } from './_alert-row';
@@ -29,6 +32,27 @@ function AlertEmptyState({
       message={message}
       action={{ label: action, onPress }}
     />
+  );
+}
+
+/** Heads the unread alerts, and the read ones that follow them. */
+function AlertGroupHeading({
+  alert,
+  previousAlert,
+}: {
+  readonly alert: Alert;
+  readonly previousAlert: Alert | undefined;
+}): ReactNode {
+  if (alert.isRead === (previousAlert?.isRead ?? true)) return null;
+  return (
+    <Text
+      role="heading"
+      variant="calloutStrong"
+      color={alert.isRead ? 'textSecondary' : 'primary'}
+      style={{ paddingTop: previousAlert && SPACING.lg }}
+    >
+      {alert.isRead ? strings.read : strings.unread}
+    </Text>
   );
 }
 
@@ -58,7 +82,15 @@ export function AlertList(): ReactNode {
       query={list}
       items={list.data}
       getKey={(alert) => alert.id}
-      renderItem={(alert) => <AlertRow alert={alert} />}
+      renderItem={(alert, index) => (
+        <Column>
+          <AlertGroupHeading
+            alert={alert}
+            previousAlert={list.data?.[index - 1]}
+          />
+          <AlertRow alert={alert} />
+        </Column>
+      )}
       skeleton={<SightingRowsSkeleton />}
       empty={<AlertEmptyState alertsOn={alertsOn} />}
     />

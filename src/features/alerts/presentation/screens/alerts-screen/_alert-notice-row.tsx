@@ -16,13 +16,12 @@ import type { Alert } from '../../../data/use-alerts';
 import { strings } from '../../../strings';
 import { useOpenAlertPath } from '../../hooks/use-open-alert-path';
 
-interface AlertNoticeRowProps {
-  readonly alert: Alert;
-  readonly tag: ReactNode;
-}
-
 /** An alert without a sighting: a summary or a giveaway win. */
-export function AlertNoticeRow({ alert, tag }: AlertNoticeRowProps): ReactNode {
+export function AlertNoticeRow({
+  alert,
+}: {
+  readonly alert: Alert;
+}): ReactNode {
   const { colors } = useTheme();
   const now = useNow();
   const openAlertPath = useOpenAlertPath();
@@ -57,15 +56,18 @@ export function AlertNoticeRow({ alert, tag }: AlertNoticeRowProps): ReactNode {
         >
           <Icon icon={icon} size="xl" color={tone.foreground} />
         </Column>
-        <Column gap="xxs" align="flex-start" isFlexible>
-          {tag}
-          <Text variant="calloutStrong">{title}</Text>
+        <Column gap="xxs" isFlexible>
+          <Row gap="sm" align="baseline">
+            <Text variant="calloutStrong" isFlexible>
+              {title}
+            </Text>
+            <Text variant="captionStrong">
+              {formatAge(alert.createdAt, now)}
+            </Text>
+          </Row>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {message}
           </Text>
-        </Column>
-        <Column paddingY="xs" style={{ alignSelf: 'flex-start' }}>
-          <Text variant="captionStrong">{formatAge(alert.createdAt, now)}</Text>
         </Column>
       </Row>
     </Touchable>

@@ -11,16 +11,16 @@ import { AlertNoticeRow } from './_alert-notice-row';
 
 export function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
   const { sighting, locomotive, distanceMi } = alert;
-  const newTag = !alert.isRead && <Tag tone="primary" label={strings.unread} />;
-  if (!sighting || !locomotive) {
-    return <AlertNoticeRow alert={alert} tag={newTag} />;
-  }
+  if (!sighting || !locomotive) return <AlertNoticeRow alert={alert} />;
   return (
     <SightingRow
       sighting={{ ...sighting, locomotives: [locomotive] }}
-      tag={newTag}
+      tag={
+        alert.kind === 'watchlist' && (
+          <Tag tone="primary" label={strings.watched} />
+        )
+      }
       caption={joinDetails([
-        alert.kind === 'watchlist' && strings.watchlist,
         formatDirection(sighting.direction),
         distanceMi !== null && strings.distance(distanceMi),
       ])}

@@ -80,13 +80,17 @@ test('marks the alerts read up to the newest one shown', async () => {
   );
 });
 
-test('tags only the unread alerts as new', async () => {
+test('heads the unread and the read alerts once each', async () => {
   await renderAlerts([
-    createAlert(),
-    createAlert({ id: 'read', isRead: true }),
+    createAlert({ id: 'first' }),
+    createAlert({ id: 'second' }),
+    createAlert({ id: 'third', isRead: true }),
+    createAlert({ id: 'fourth', isRead: true }),
   ]);
 
-  expect(await screen.findAllByText('New')).toHaveLength(1);
+  expect(
+    await screen.findAllByRole('heading', { name: /^(New|Earlier)$/ })
+  ).toHaveLength(2);
 });
 
 test('leads a user without alerts to the settings', async () => {

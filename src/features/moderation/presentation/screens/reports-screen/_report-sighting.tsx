@@ -47,15 +47,18 @@ export function ReportSighting({
           />
         ))}
       </Row>
-      <Text variant="caption" color="textSecondary">
-        {joinDetails([
-          sighting.locality,
-          sighting.railcamName,
-          formatDirection(sighting.direction),
-          sighting.symbol,
-          formatDateTime(sighting.observedAt),
-        ])}
-      </Text>
+      <Column>
+        <Text variant="calloutStrong">
+          {joinDetails([sighting.locality, sighting.railcamName])}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails([
+            formatDateTime(sighting.observedAt),
+            formatDirection(sighting.direction),
+            sighting.symbol,
+          ])}
+        </Text>
+      </Column>
       {sighting.note !== null && <Text variant="callout">{sighting.note}</Text>}
       {chunk(sighting.photos, PHOTO_COLUMN_COUNT).map((photos, rowIndex) => (
         <Row key={rowIndex} gap="sm">

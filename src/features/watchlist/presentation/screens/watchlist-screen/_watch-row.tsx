@@ -18,6 +18,7 @@ import { LocomotiveChip } from '@/features/railroads/presentation/components/loc
 import { getAgeBand } from '@/features/sightings/domain/age';
 import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
 import { SightingThumbnail } from '@/features/sightings/presentation/components/sighting-thumbnail';
+import { formatHeritageName } from '@/features/sightings/presentation/wording';
 
 import { useWatchMutation } from '../../../data/use-watch-mutation';
 import { strings } from '../../../strings';
@@ -83,7 +84,10 @@ export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
               {watch.isHeritage && <HeritageTag />}
             </Row>
             <Text variant="calloutStrong" numberOfLines={1}>
-              {joinDetails([watch.model, watch.scheme]) || railroad?.name}
+              {joinDetails([
+                watch.model,
+                watch.scheme && formatHeritageName(watch.scheme),
+              ]) || railroad?.name}
             </Text>
             <WatchLastSighting lastSighting={watch.lastSighting} />
           </Column>
