@@ -12,14 +12,13 @@ import { AlertNoticeRow } from './_alert-notice-row';
 export function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
   const { sighting, locomotive, distanceMi } = alert;
   if (!sighting || !locomotive) return <AlertNoticeRow alert={alert} />;
+  const isWatched = alert.kind === 'watchlist';
   return (
     <SightingRow
-      sighting={{ ...sighting, locomotives: [locomotive] }}
-      tag={
-        alert.kind === 'watchlist' && (
-          <Tag tone="primary" label={strings.watched} />
-        )
+      sighting={
+        isWatched ? { ...sighting, locomotives: [locomotive] } : sighting
       }
+      tag={isWatched && <Tag tone="primary" label={strings.watched} />}
       caption={joinDetails([
         formatDirection(sighting.direction),
         distanceMi !== null && strings.distance(distanceMi),
