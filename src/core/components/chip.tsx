@@ -13,7 +13,7 @@ const PILL_STYLE = {
   flexDirection: 'row',
   alignItems: 'center',
   justifyContent: 'center',
-  gap: SPACING.sm,
+  gap: SPACING.xs,
   minWidth: SIZES.touchTarget,
   paddingVertical: SPACING.sm,
   paddingHorizontal: SPACING.md,
