@@ -4,7 +4,11 @@ jest.mock('react-native-worklets', () =>
 
 // expo-router's testing library installs this module too, so it holds the fixes.
 jest.mock('react-native-reanimated/mock', () => {
-  const { makeMutable } = jest.requireActual('react-native-reanimated');
+  const { configureReanimatedLogger, makeMutable } = jest.requireActual(
+    'react-native-reanimated'
+  );
+  // The mock runs animated styles during render, which strict mode warns of.
+  configureReanimatedLogger({ strict: false });
   return {
     ...jest.requireActual('react-native-reanimated/mock'),
     // The bottom sheet calls `get` and `set` on the result.
@@ -49,4 +53,9 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
+
+// The test renderer has no native views, and so no node handles.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
 }));
