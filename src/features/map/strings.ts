@@ -69,7 +69,7 @@ export const strings = {
   empty: {
     title: 'No sightings match these filters',
     elsewhere: (count: number): string =>
-      `None here, but ${formatCount(count, 'sighting')} elsewhere.`,
+      `${formatCount(count, 'sighting')} elsewhere.`,
     showElsewhere: 'Show me',
     filtered: 'Widen them to see more trains.',
     widen: 'Widen filters',

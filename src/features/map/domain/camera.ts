@@ -4,9 +4,9 @@ import type { MapCamera, MapViewport } from '@/core/services/map-view';
 export const TILE_SIZE_PT = 256;
 
 export const ZOOMS = {
-  region: 8,
+  region: 8.5,
   town: 11,
-  sighting: 12,
+  sighting: 13,
   /** Pins that need a nearer zoom to come apart are at one spot. */
   spot: 17,
 } as const;

@@ -6,7 +6,8 @@ import type { Bounds, Position } from '@/core/geography/position';
 import { TILE_SIZE_PT } from './camera';
 import type { Pin } from './pins';
 
-const CLUSTER_RADIUS_PT = 52;
+const CLUSTER_RADIUS_PT = 56;
+const ZOOM_STEP = 0.5;
 
 export interface Cluster {
   readonly position: Position;
@@ -39,20 +40,21 @@ export function createClusterIndex(pins: readonly Pin[]): ClusterIndex {
     .reverse();
   const getLevel = memoize((zoom: number) =>
     new Supercluster<{ pin: Pin; rank: number }, object>({
-      minZoom: zoom,
-      maxZoom: zoom,
-      radius: CLUSTER_RADIUS_PT,
+      // Its levels are whole numbers, so the radius takes the zoom's fraction.
+      minZoom: Math.floor(zoom),
+      maxZoom: Math.floor(zoom),
+      radius: CLUSTER_RADIUS_PT / 2 ** (zoom % 1),
       extent: TILE_SIZE_PT,
     }).load(points)
   );
 
   return function getClusters(bounds, exactZoom, maxCount): Cluster[] {
-    const zoom = Math.max(Math.floor(exactZoom), 0);
+    const zoom = Math.max(Math.round(exactZoom / ZOOM_STEP) * ZOOM_STEP, 0);
     const level = getLevel(zoom);
     const { west, south, east, north } = bounds;
     const features = level.getClusters([west, south, east, north], zoom);
     if (features.length > maxCount && zoom > 0)
-      return getClusters(bounds, zoom - 1, maxCount);
+      return getClusters(bounds, zoom - ZOOM_STEP, maxCount);
 
     return features.flatMap(({ properties, geometry }): Cluster | [] => {
       const [lng = 0, lat = 0] = geometry.coordinates;

@@ -15,9 +15,9 @@ export function CompactMessage({
   action,
 }: EmptyStateProps & { readonly icon: LucideIcon }): ReactNode {
   return (
-    <Row gap="md" paddingY="lg" align="flex-start">
+    <Row gap="md" paddingY="md" align="flex-start">
       <IconCircle icon={icon} size="md" tone="neutral" />
-      <Column gap="md" align="flex-start" isFlexible>
+      <Column gap="sm" align="flex-start" isFlexible>
         <Column gap="xxs">
           <Text variant="bodyStrong">{title}</Text>
           {message !== undefined && (

@@ -20,7 +20,7 @@ const AGE_BANDS = ['fresh', 'recent', 'old'] as const;
 
 interface BottomControlsProps {
   readonly sheetTop: SharedValue<number>;
-  readonly topControlsHeight: number;
+  readonly topInset: number;
   readonly onLocate: (position: Position) => void;
 }
 
@@ -47,15 +47,13 @@ function Legend(): ReactNode {
 /** Rides on the sheet's top edge, and slides under it as the sheet expands. */
 export function BottomControls({
   sheetTop,
-  topControlsHeight,
+  topInset,
   onLocate,
 }: BottomControlsProps): ReactNode {
   const positionStyle = useAnimatedStyle(() => {
     const top = sheetTop.get() - BOTTOM_CONTROLS_HEIGHT;
     return {
-      transform: [
-        { translateY: Math.max(top, topControlsHeight + SPACING.xl) },
-      ],
+      transform: [{ translateY: Math.max(top, topInset + SPACING.xl) }],
     };
   });
   return (

@@ -68,7 +68,7 @@ export function TopControls({
       onLayout={({ nativeEvent: { layout } }) =>
         layout.height > 0 && onHeightChange(layout.height)
       }
-      style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}
+      style={[styles.container, { marginTop: insets.top }]}
     >
       <Row gap="sm">
         <Touchable onPress={onSearchPress} style={{ flex: 1 }}>
@@ -90,5 +90,9 @@ export function TopControls({
 }
 
 const styles = StyleSheet.create({
-  container: { paddingBottom: SPACING.xs, pointerEvents: 'box-none' },
+  container: {
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
 });

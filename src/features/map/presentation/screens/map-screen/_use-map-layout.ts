@@ -13,12 +13,11 @@ export const BOTTOM_CONTROLS_HEIGHT = SIZES.touchTarget + SPACING.md;
 const ESTIMATED_HEIGHTS = { topControls: 112, sheetHeader: 82, tabBar: 80 };
 const HALF_SHEET_LIST = {
   screenFraction: 0.23,
-  minHeight: 130,
+  minHeight: 148,
   maxHeight: 230,
 };
 
 export interface MapLayout {
-  readonly topControlsHeight: number;
   readonly sheetHeights: { readonly collapsed: number; readonly half: number };
   /** It includes the bottom controls, which would hide the map's logo. */
   readonly padding: { readonly top: number; readonly bottom: number };
@@ -34,7 +33,7 @@ export function useMapLayout(): MapLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [topControlsHeight, setTopControlsHeight] = useState(
-    insets.top + ESTIMATED_HEIGHTS.topControls
+    ESTIMATED_HEIGHTS.topControls
   );
   const [collapsed, setSheetHeaderHeight] = useState(
     ESTIMATED_HEIGHTS.sheetHeader
@@ -48,14 +47,13 @@ export function useMapLayout(): MapLayout {
   // An expanded sheet keeps the half sheet's viewport, and so its list.
   const sheetHeight = sheetIndex === SHEET_INDEXES.collapsed ? collapsed : half;
   const padding = {
-    top: topControlsHeight,
+    top: insets.top + topControlsHeight,
     bottom: sheetHeight + BOTTOM_CONTROLS_HEIGHT,
   };
   const mapHeight =
     height - ESTIMATED_HEIGHTS.tabBar - padding.top - padding.bottom;
 
   return {
-    topControlsHeight,
     sheetHeights: { collapsed, half },
     padding,
     fitSize: {

@@ -92,7 +92,7 @@ export function MapScreen(): ReactNode {
       />
       <BottomControls
         sheetTop={sheetTop}
-        topControlsHeight={layout.topControlsHeight}
+        topInset={layout.padding.top}
         onLocate={(position) => {
           setSelection({});
           camera.showLocation(position);

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/core/components/banner';
 import { RowGroup } from '@/core/components/card';
 import { Field } from '@/core/components/form/field';
+import { Column } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
@@ -72,21 +73,26 @@ export function FilterFields({ onChange }: FilterFieldsProps): ReactNode {
         </RowGroup>
       </Field>
       <Field label={strings.filters.distance}>
-        <SegmentedControl
-          accessibilityLabel={strings.filters.distance}
-          options={DISTANCE_OPTIONS}
-          value={filters.distanceMi}
-          isDisabled={!home}
-          onChange={(distanceMi) => onChange({ distanceMi })}
-        />
-        {!home && (
-          <Banner
-            tone="primary"
-            icon={House}
-            message={strings.filters.homePrompt}
-            action={{ label: strings.filters.setHome, onPress: openHomeSetup }}
+        <Column gap="sm">
+          <SegmentedControl
+            accessibilityLabel={strings.filters.distance}
+            options={DISTANCE_OPTIONS}
+            value={filters.distanceMi}
+            isDisabled={!home}
+            onChange={(distanceMi) => onChange({ distanceMi })}
           />
-        )}
+          {!home && (
+            <Banner
+              tone="primary"
+              icon={House}
+              message={strings.filters.homePrompt}
+              action={{
+                label: strings.filters.setHome,
+                onPress: openHomeSetup,
+              }}
+            />
+          )}
+        </Column>
       </Field>
     </>
   );

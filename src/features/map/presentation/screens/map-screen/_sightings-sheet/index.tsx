@@ -74,7 +74,7 @@ export function SightingsSheet({
       ref={ref}
       index={SHEET_INDEXES.half}
       snapPoints={snapPoints}
-      topInset={layout.topControlsHeight}
+      topInset={layout.padding.top}
       animatedPosition={sheetTop}
       enableDynamicSizing={false}
       animateOnMount={false}
