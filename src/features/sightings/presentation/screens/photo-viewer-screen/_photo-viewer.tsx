@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -17,7 +18,7 @@ import { SPACING } from '@/core/theme/tokens';
 import { ProgressivePhoto } from '../../components/progressive-photo';
 import { ViewerControls } from './_viewer-controls';
 
-const CLOSING_PULL_DISTANCE = 120;
+const CLOSING_PULL_DISTANCE = 160;
 
 type Photo = Schemas['Photo'];
 
@@ -26,11 +27,16 @@ interface PhotoViewerProps {
   readonly initialIndex: number;
 }
 
-function closeAfterPull({ released, translateY }: VerticalPullOptions): void {
-  'worklet';
-  if (released && Math.abs(translateY) > CLOSING_PULL_DISTANCE) {
-    scheduleOnRN(goBack);
-  }
+/**
+ * The gallery reports a pull on every frame. It never reports the release when
+ * motion is reduced, so the distance alone decides.
+ */
+function createPullHandler(): (pull: VerticalPullOptions) => void {
+  const closeViewer = once(goBack);
+  return ({ translateY }) => {
+    'worklet';
+    if (Math.abs(translateY) > CLOSING_PULL_DISTANCE) scheduleOnRN(closeViewer);
+  };
 }
 
 /** Swipe between photos, pinch or double-tap to zoom, and pull to close. */
@@ -41,6 +47,7 @@ export function PhotoViewer({
   const { width, height } = useWindowDimensions();
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
+  const [handlePull] = useState(createPullHandler);
 
   const renderPhoto = useCallback(
     (photo: Photo) => (
@@ -65,7 +72,7 @@ export function PhotoViewer({
           keyExtractor={(photo) => photo.storageKey}
           renderItem={renderPhoto}
           onIndexChange={setIndex}
-          onVerticalPull={closeAfterPull}
+          onVerticalPull={handlePull}
         />
         <ViewerControls
           index={index}
