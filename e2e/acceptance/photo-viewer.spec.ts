@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { createUser, expect, logSighting, test, uploadPhoto } from '../support';
 
 const CENTER = { x: 195, y: 422 };
+const DRAG_STEP_COUNT = 24;
+const FRAME_DURATION_MS = 16;
 
 async function openViewer(page: Page): Promise<void> {
   const author = await createUser();
@@ -13,11 +15,28 @@ async function openViewer(page: Page): Promise<void> {
   await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
 }
 
+/** Explicit event times give the drag a velocity however busy the computer is. */
 async function drag(page: Page, from: typeof CENTER, to: typeof CENTER) {
-  await page.mouse.move(from.x, from.y);
-  await page.mouse.down();
-  await page.mouse.move(to.x, to.y, { steps: 10 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const startTimeMs = Date.now();
+  const sendEvent = (
+    type: 'mousePressed' | 'mouseMoved' | 'mouseReleased',
+    step: number
+  ) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      clickCount: 1,
+      x: from.x + (to.x - from.x) * (step / DRAG_STEP_COUNT) ** 2,
+      y: from.y + (to.y - from.y) * (step / DRAG_STEP_COUNT) ** 2,
+      timestamp: (startTimeMs + step * FRAME_DURATION_MS) / 1000,
+    });
+
+  await sendEvent('mousePressed', 0);
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    await sendEvent('mouseMoved', step);
+  }
+  await sendEvent('mouseReleased', DRAG_STEP_COUNT);
 }
 
 test('a swipe shows the next photo', async ({ createDevice }) => {
