@@ -1,7 +1,8 @@
 import { createUser, expect, logSighting, test, uploadPhoto } from '../support';
 
-/** No demo sighting lies near it, so each pin stands alone. */
+/** No demo sighting lies near it. */
 const POSITION = { lat: 46.41, lng: -105.85 };
+const UNCLUSTERED_OFFSET_DEGREES = 0.6;
 
 test('a followers-only sighting appears on the map and in the gallery after a follow', async ({
   createDevice,
@@ -16,7 +17,7 @@ test('a followers-only sighting appears on the map and in the gallery after a fo
   // The public sighting shows when the map and the gallery have loaded.
   const publicId = await logSighting(author, {
     ...POSITION,
-    lat: POSITION.lat + 0.1,
+    lng: POSITION.lng + UNCLUSTERED_OFFSET_DEGREES,
     locomotives: [{ number: '60602' }],
     photoKeys: [await uploadPhoto(author)],
   });

@@ -48,7 +48,8 @@ export function FollowListScreen(): ReactNode {
         />
       }
       query={users}
-      items={users.data}
+      // A refusal outranks a cached list, which may predate a block.
+      items={users.error?.isTransient === false ? undefined : users.data}
       getKey={(user) => user.id}
       renderItem={(user) => (
         <UserRow user={user}>
