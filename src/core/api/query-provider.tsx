@@ -80,6 +80,8 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
     <PersistQueryClientProvider
       client={queryClient}
       persistOptions={persistOptions}
+      // The stored cache can lack the last writes before the app was closed.
+      onSuccess={() => queryClient.invalidateQueries({ refetchType: 'none' })}
     >
       {children}
     </PersistQueryClientProvider>
