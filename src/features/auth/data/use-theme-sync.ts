@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { useSession } from '@/core/session/session-context';
@@ -38,15 +38,18 @@ export function useChangeTheme(): (theme: ThemePreference) => void {
 
 /** Sends an unsaved choice to the account, or else applies the account's theme. */
 export function useThemeSync(): void {
-  const { data: user } = useCurrentUser();
+  const { data: user, dataUpdatedAt } = useCurrentUser();
+  const [launchTime] = useState(Date.now);
   const { mutate: updateUser } = useUpdateCurrentUser();
   const isOnline = useIsOnline();
   const deviceStore = useStoreApi(themePreferenceStore);
   const unsavedStore = useStoreApi(unsavedThemeStore);
   const isHydrated = useIsStoreHydrated(unsavedThemeStore);
   const unsavedTheme = useStoreState(unsavedThemeStore, (state) => state.theme);
-  // A new account takes the device's theme, which the handle step sends.
-  const accountTheme = user?.handle ? user.theme : null;
+  // A restored response can be older than the device's theme. A new account
+  // takes the device's theme, which the handle step sends.
+  const isRestored = dataUpdatedAt < launchTime;
+  const accountTheme = user?.handle && !isRestored ? user.theme : null;
 
   useEffect(() => {
     if (!isHydrated || unsavedTheme || !accountTheme) return;

@@ -104,3 +104,14 @@ test('a guest can open the privacy notice', async () => {
   await pressControl('button', 'Privacy notice');
   expect(app.getPathname()).toBe('/legal/privacy');
 });
+
+test('a restart fetches the account again, however recent the stored one is', async () => {
+  const { services, unmount, advanceTime } = await renderSettings({ user });
+  await screen.findByText('@railfan');
+  await advanceTime(3000);
+  await unmount();
+
+  await renderSettings({ user: { ...user, handle: 'renamed' }, services });
+
+  expect(await screen.findByText('@renamed')).toBeOnTheScreen();
+});
