@@ -1,0 +1,29 @@
+import { createEmail, expect, getEmailCode, test } from '../support';
+
+test('a guest who taps Log signs up, sets a home and reaches the form', async ({
+  createDevice,
+}) => {
+  const email = createEmail();
+  const page = await createDevice();
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Log a sighting' }).click();
+
+  await page.getByLabel('Email address').fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await page.getByLabel('Sign-in code').fill(await getEmailCode(email));
+
+  await page
+    .getByRole('textbox', { name: 'Handle' })
+    .fill(`fan_${email.slice(0, 8)}`);
+  await page.getByRole('button', { name: 'Agree and continue' }).click();
+
+  await page.getByRole('button', { name: 'Use current location' }).click();
+  await page.getByRole('button', { name: 'Save home location' }).click();
+
+  await expect(page).toHaveURL('/log');
+  await page.goto('/settings');
+  await expect(
+    page.getByRole('button', { name: /Home location.*Fostoria, OH/ })
+  ).toBeVisible();
+});

@@ -1,0 +1,77 @@
+import {
+  capture,
+  createUser,
+  expect,
+  failResponse,
+  FOSTORIA,
+  getDemoAccount,
+  holdResponse,
+  setOffline,
+  test,
+} from '../support';
+
+test('settings', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await page.goto('/settings');
+  await expect(page.getByText('@iron_triangle')).toBeVisible();
+  await capture(page, 'settings');
+
+  await page
+    .getByRole('button', { name: 'Delete account' })
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'settings-end');
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(page.getByText('Hidden right away')).toBeVisible();
+  await capture(page, 'settings-delete-account');
+});
+
+test('offline, with the longest handle', async ({ createDevice }) => {
+  const account = await createUser({ handle: 'W'.repeat(20) });
+  const page = await createDevice({ account });
+  await page.goto('/settings');
+  await expect(page.getByText(account.email)).toBeVisible();
+  await setOffline(page, true);
+  await capture(page, 'settings-offline');
+});
+
+test('guest', async ({ createDevice }) => {
+  const page = await createDevice();
+  await page.goto('/settings');
+  await expect(page.getByText('You’re browsing as a guest')).toBeVisible();
+  await capture(page, 'settings-guest');
+});
+
+test('loading', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await holdResponse(page, '/me');
+  await page.goto('/settings');
+  await expect(page.getByText('Appearance')).toBeVisible();
+  await capture(page, 'settings-loading');
+});
+
+test('error', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await failResponse(page, '/me');
+  await page.goto('/settings');
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture(page, 'settings-error');
+});
+
+test('home location', async ({ createDevice }) => {
+  const page = await createDevice({
+    account: await createUser({ home: FOSTORIA }),
+  });
+  await page.goto('/settings/home');
+  await expect(page.getByText('Fostoria, OH').last()).toBeVisible();
+  await capture(page, 'settings-home');
+});
+
+for (const name of ['rules', 'privacy', 'credits', 'contact']) {
+  test(`legal ${name}`, async ({ createDevice }) => {
+    const page = await createDevice();
+    await page.goto(`/legal/${name}`);
+    await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+    await capture(page, `legal-${name}`);
+  });
+}
