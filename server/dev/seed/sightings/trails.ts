@@ -33,14 +33,14 @@ export const TRAILS: readonly Trail[] = [
       ['windy_city_rails', 41.86, -87.637, 540, 1, 'The Virginian is leading out of Chicago. Heads up, Indiana.'],
       ['heritage_hunter', 41.1306, -85.1289, 190, 1, 'Number 17 for me! Quick crew change and gone.'],
       ['deshler_diamond', 41.0984, -83.9847, 75, 0, 'Through Leipsic at track speed.'],
-      ['iron_triangle', 41.153, -83.409, 4, 3, 'Virginian on the point, holding for a CSX stack train at the diamond.'],
+      ['iron_triangle', 41.153, -83.409, 4, 1, 'Virginian on the point, holding for a CSX stack train at the diamond.'],
     ],
   },
   {
     reportingMark: 'NS', symbol: '21M', direction: 'W', trainType: 'intermodal', leaderColor: '#1E7A46',
     units: [['NS', '8099'], ['NS', '4312']],
     stops: [
-      ['curve_watcher', 40.498, -78.485, 610, 2, 'Southern green around the Curve. Worth the cold.'],
+      ['curve_watcher', 40.498, -78.485, 610, 3, 'Southern green around the Curve. Worth the cold.'],
       ['berea_ben', 41.381, -81.854, 150, 1, 'Southern heritage leading, and clean too.'],
       ['toledo_terminal', 41.638, -83.542, 26, 1, 'Slowing for the Maumee River bridge.'],
     ],
