@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { createInterface } from 'node:readline';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const POLYFILL_URL = new URL('promise-with-resolvers.mjs', import.meta.url);
 const READY_PATTERN = /ready at http:\/\/localhost:(\d+)/;
 
 const children: ChildProcess[] = [];
@@ -37,7 +38,13 @@ function startExpo(apiPort: string): void {
   trackChild(
     spawn(
       process.execPath,
-      [EXPO_CLI_PATH, 'start', ...process.argv.slice(2)],
+      [
+        '--import',
+        POLYFILL_URL.href,
+        EXPO_CLI_PATH,
+        'start',
+        ...process.argv.slice(2),
+      ],
       {
         cwd: 'dev',
         stdio: 'inherit',
