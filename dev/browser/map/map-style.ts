@@ -1,11 +1,28 @@
+import { memoize } from 'es-toolkit';
 import type { FeatureCollection } from 'geojson';
-import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import {
+  addProtocol,
+  type LayerSpecification,
+  type Map as MapLibreMap,
+  type StyleSpecification,
+} from 'maplibre-gl';
 
 import type { MapPolyline } from '@/core/services/map-view';
 import type { Colors } from '@/core/theme/colors';
 import { FONTS } from '@/core/theme/tokens';
 
-const POLYLINE_SOURCE_ID = 'polylines';
+export const POLYLINE_SOURCE_ID = 'polylines';
+const FILE_SOURCE_IDS = ['countries', 'lakes', 'nation', 'borders', 'towns'];
+
+/** `dev/prepare-browser-map.mts` writes the files. Each is fetched only once. */
+const fetchSource = memoize(async (sourceId: string): Promise<object> => {
+  const response = await fetch(`/map/${sourceId}.json`);
+  return response.json();
+});
+
+addProtocol('preview', async ({ url }) => ({
+  data: await fetchSource(url.replace('preview://', '')),
+}));
 
 export function toFeatureCollection(
   polylines: readonly MapPolyline[]
@@ -75,28 +92,23 @@ function createLayers(colors: Colors): LayerSpecification[] {
   ];
 }
 
-/** The GeoJSON files come from `dev/prepare-browser-map.mts`. */
-export function createMapStyle(
-  colors: Colors,
-  polylines: FeatureCollection
-): StyleSpecification {
-  const fileSources = ['countries', 'lakes', 'nation', 'borders', 'towns'].map(
-    (name) => [
-      name,
-      {
-        type: 'geojson',
-        data: `${location.origin}/map/${name}.json`,
-        maxzoom: 10,
-      },
-    ]
-  );
+export function createMapStyle(colors: Colors): StyleSpecification {
+  const fileSources = FILE_SOURCE_IDS.map((id) => [
+    id,
+    { type: 'geojson', data: `preview://${id}`, maxzoom: 10 },
+  ]);
   return {
     version: 8,
     transition: { duration: 0 },
     sources: {
       ...Object.fromEntries(fileSources),
-      [POLYLINE_SOURCE_ID]: { type: 'geojson', data: polylines },
+      [POLYLINE_SOURCE_ID]: { type: 'geojson', data: toFeatureCollection([]) },
     },
     layers: createLayers(colors),
   };
+}
+
+/** Changes the layers and keeps the loaded sources. */
+export function applyColors(map: MapLibreMap, colors: Colors): void {
+  map.setStyle({ ...map.getStyle(), layers: createLayers(colors) });
 }

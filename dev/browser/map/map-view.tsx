@@ -1,6 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import {
+  type GeoJSONSource,
   Map as MapLibreMap,
   type MapMouseEvent,
   setWorkerUrl,
@@ -19,7 +20,12 @@ import type { MapViewProps } from '@/core/services/map-view';
 import { useTheme } from '@/core/theme/theme';
 
 import { getViewport, toCameraOptions } from './camera';
-import { createMapStyle, toFeatureCollection } from './map-style';
+import {
+  applyColors,
+  createMapStyle,
+  POLYLINE_SOURCE_ID,
+  toFeatureCollection,
+} from './map-style';
 import { MarkerOverlay } from './marker';
 
 setWorkerUrl('/map/maplibre-gl-worker.mjs');
@@ -54,7 +60,7 @@ export function MapView({
       new MapLibreMap({
         ...toCameraOptions(initialCamera),
         container,
-        style: createMapStyle(colors, toFeatureCollection([])),
+        style: createMapStyle(colors),
         attributionControl: false,
         dragRotate: false,
         renderWorldCopies: false,
@@ -90,8 +96,14 @@ export function MapView({
   }, [top, bottom]);
 
   useEffect(() => {
-    loadedMap?.setStyle(createMapStyle(colors, toFeatureCollection(polylines)));
-  }, [loadedMap, colors, polylines]);
+    if (loadedMap) applyColors(loadedMap, colors);
+  }, [loadedMap, colors]);
+
+  useEffect(() => {
+    void loadedMap
+      ?.getSource<GeoJSONSource>(POLYLINE_SOURCE_ID)
+      ?.setData(toFeatureCollection(polylines));
+  }, [loadedMap, polylines]);
 
   useImperativeHandle(ref, () => ({
     moveCamera: (camera) =>
