@@ -1,10 +1,6 @@
-import { formatNumber } from '@/core/format/text';
+import { formatCount, formatNumber } from '@/core/format/text';
 
-const SEEN_COUNTS = [
-  'You haven’t seen it yet',
-  'You’ve seen it once',
-  'You’ve seen it twice',
-];
+const COUNT_WORDS = ['once', 'twice'];
 
 export const strings = {
   title: 'Roster',
@@ -22,7 +18,7 @@ export const strings = {
     symbol:
       'Railfans keep this roster current. Add the symbol and others will confirm it.',
   },
-  editsHint: 'Vote on changes to the roster',
+  editsHint: 'Vote on roster changes',
   heritageTitle: 'Heritage units seen lately',
   heritageEmpty: {
     title: 'None this week',
@@ -38,7 +34,7 @@ export const strings = {
     `${origin} to ${destination}`,
   locomotive: {
     seenCount: (count: number): string =>
-      SEEN_COUNTS[count] ?? `You’ve seen it ${formatNumber(count)} times`,
+      `You’ve seen it ${COUNT_WORDS[count - 1] ?? formatCount(count, 'time')}`,
     missingTitle: 'Not in the roster yet',
     missingMessage:
       'Know its model or paint? Add it and others will confirm it.',

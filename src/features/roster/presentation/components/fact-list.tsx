@@ -13,7 +13,7 @@ interface FactProps {
 
 export function Fact({ label, value }: FactProps): ReactNode {
   return (
-    <Column accessible style={{ flexShrink: 1 }}>
+    <Column accessible style={{ flexGrow: 1, flexShrink: 1 }}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -32,7 +32,7 @@ export function FactList({ children }: PropsWithChildren): ReactNode {
     <Row
       align="flex-start"
       isWrapping
-      style={{ columnGap: SPACING.xl, rowGap: SPACING.md }}
+      style={{ columnGap: SPACING.lg, rowGap: SPACING.md }}
     >
       {children}
     </Row>

@@ -7,7 +7,6 @@ import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
-import { useSession } from '@/core/session/session-context';
 import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-suggest-edit';
 import {
   formatLocomotive,
@@ -36,7 +35,6 @@ export function LocomotivePage({
   const unit = { railroadId: railroad.id, number };
   const query = useApiQuery('getLocomotive', { path: unit }, { staleTime: 0 });
   const cache = useApiCache();
-  const { session } = useSession();
   const suggestEdit = useSuggestEdit();
   const { data: detail } = query;
   const title = formatLocomotive(railroad, number);
@@ -72,7 +70,7 @@ export function LocomotivePage({
             <Text variant="callout" color="textSecondary">
               {joinDetails([
                 railroad.name,
-                session &&
+                detail.viewerSightingCount > 0 &&
                   strings.locomotive.seenCount(detail.viewerSightingCount),
               ])}
             </Text>

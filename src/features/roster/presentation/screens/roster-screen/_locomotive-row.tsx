@@ -35,6 +35,7 @@ export function LocomotiveRow({
     scheme && model,
     builder,
     buildYear?.toString(),
+    !scheme && railroad?.name,
   ]);
   return (
     <Touchable
@@ -54,7 +55,7 @@ export function LocomotiveRow({
             {title}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {caption ?? (details || railroad?.name)}
+            {caption ?? details}
           </Text>
         </Column>
         <Icon icon={ChevronRight} color="textSecondary" />
