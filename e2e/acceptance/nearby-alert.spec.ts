@@ -7,11 +7,14 @@ import {
   logSighting,
   test,
 } from '../support';
+import type { DeviceOptions } from '../support/device';
 
 const HOME = { lat: 46.877, lng: -96.79 };
 
 /** Opens the map of a user who lives at `HOME`, with alerts on within 25 mi. */
-async function openRecipientMap(createDevice): Promise<Page> {
+async function openRecipientMap(
+  createDevice: (options: DeviceOptions) => Promise<Page>
+): Promise<Page> {
   const account = await createUser({ home: HOME });
   await account.api.patch('/me', { alertsOn: true, alertRadiusMi: 25 });
   const page = await createDevice({ account, position: HOME });

@@ -117,10 +117,11 @@ test('reports queue with the longest content', async ({ createDevice }) => {
         sighting: sighting && {
           ...sighting,
           photos,
-          locomotives: range(10).map((index) => ({
-            ...sighting.locomotives[0],
-            number: `99999${index}`,
-          })),
+          locomotives: sighting.locomotives
+            .slice(0, 1)
+            .flatMap((leader) =>
+              range(10).map((index) => ({ ...leader, number: `99999${index}` }))
+            ),
         },
       })),
     })

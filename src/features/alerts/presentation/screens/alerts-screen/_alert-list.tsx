@@ -49,7 +49,7 @@ function AlertGroupHeading({
       role="heading"
       variant="calloutStrong"
       color={alert.isRead ? 'textSecondary' : 'primary'}
-      style={{ paddingTop: previousAlert && SPACING.lg }}
+      style={{ paddingTop: previousAlert ? SPACING.lg : SPACING.sm }}
     >
       {alert.isRead ? strings.read : strings.unread}
     </Text>
