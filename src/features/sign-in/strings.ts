@@ -25,7 +25,7 @@ export const strings = {
     verifying: 'Signing you in…',
     resend: 'Send a new code',
     resendIn: (seconds: number): string =>
-      `Not there? Check spam, or resend in ${seconds} s`,
+      `Check spam, or resend in ${seconds} s`,
     resent: 'A new code is on its way.',
     changeEmail: 'Use a different email',
   },
