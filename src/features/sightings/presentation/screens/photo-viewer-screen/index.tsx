@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { Spinner } from '@/core/components/spinner';
 
 import { useSighting } from '../../../data/use-sighting';
+import { PhotoViewer } from '../../components/photo-viewer';
 import { SightingFallback } from '../../components/sighting-fallback';
-import { PhotoViewer } from './_photo-viewer';
 
 export function PhotoViewerScreen(): ReactNode {
   const { id, index } = useLocalSearchParams<{ id: string; index?: string }>();

@@ -15,7 +15,7 @@ import { goBack } from '@/core/navigation/go-back';
 import { ThemeContext, THEMES } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 
-import { ProgressivePhoto } from '../../components/progressive-photo';
+import { ProgressivePhoto } from '../progressive-photo';
 import { ViewerControls } from './_viewer-controls';
 
 const CLOSING_PULL_DISTANCE = 160;
