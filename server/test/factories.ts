@@ -80,6 +80,7 @@ export async function createSighting(
   await server.database.insert(sightingLocomotives).values(
     locomotives.map((locomotive, position) => ({
       sightingId: sighting.id,
+      observedAt: sighting.observedAt,
       railroadId: sighting.railroadId,
       position,
       ...locomotive,

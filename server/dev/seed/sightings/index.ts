@@ -45,8 +45,13 @@ export async function seedSightings(
   await transaction
     .insert(sightingLocomotives)
     .values(
-      demoSightings.flatMap(({ id, units }) =>
-        units.map((unit, position) => ({ ...unit, sightingId: id, position }))
+      demoSightings.flatMap(({ id, observedAt, units }) =>
+        units.map((unit, position) => ({
+          ...unit,
+          sightingId: id,
+          observedAt,
+          position,
+        }))
       )
     );
   return demoSightings;

@@ -9,6 +9,7 @@ import {
   primaryKey,
   smallint,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -72,6 +73,7 @@ export const sightings = pgTable(
     index('sightings_map_index')
       .on(table.observedAt, table.id, table.lat, table.lng, table.railroadId)
       .where(sql`${table.status} = 'published'`),
+    unique().on(table.observedAt, table.id),
     index().on(table.userId, table.observedAt, table.id),
     index().on(table.railroadId, table.observedAt, table.id),
     index().on(table.trainSymbolId, table.observedAt, table.id),
@@ -91,6 +93,8 @@ export const sightingLocomotives = pgTable(
     sightingId: uuid()
       .notNull()
       .references(() => sightings.id, { onDelete: 'cascade' }),
+    /** The sighting's, so that an index lists a unit's sightings in order. */
+    observedAt: instant(),
     /** 0 is the leader. */
     position: smallint().notNull(),
     railroadId: integer()

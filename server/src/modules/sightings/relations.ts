@@ -33,6 +33,7 @@ export async function replaceLocomotives(
     units.map((unit, position) => ({
       ...unit,
       sightingId: sighting.id,
+      observedAt: sighting.observedAt,
       position,
       isDpu: position > 0 && unit.isDpu,
     }))

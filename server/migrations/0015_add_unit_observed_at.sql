@@ -1,0 +1,2 @@
+ALTER TABLE "sighting_locomotives" ADD COLUMN "observed_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "sightings" ADD CONSTRAINT "sightings_observedAt_id_unique" UNIQUE("observed_at","id");
