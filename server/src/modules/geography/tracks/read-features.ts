@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { Duplex, PassThrough, pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { TextDecoderStream } from 'node:stream/web';
 import { createGunzip } from 'node:zlib';
 
 import { pick } from 'stream-json/filters/pick.js';
