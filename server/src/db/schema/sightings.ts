@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
+  foreignKey,
   index,
   integer,
   pgEnum,
@@ -90,11 +91,9 @@ export type SightingRow = typeof sightings.$inferSelect;
 export const sightingLocomotives = pgTable(
   'sighting_locomotives',
   {
-    sightingId: uuid()
-      .notNull()
-      .references(() => sightings.id, { onDelete: 'cascade' }),
+    sightingId: uuid().notNull(),
     /** The sighting's, so that an index lists a unit's sightings in order. */
-    observedAt: instant(),
+    observedAt: instant().notNull(),
     /** 0 is the leader. */
     position: smallint().notNull(),
     railroadId: integer()
@@ -105,6 +104,18 @@ export const sightingLocomotives = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.sightingId, table.position] }),
-    index().on(table.number, table.railroadId),
+    foreignKey({
+      name: 'sighting_locomotives_sighting_fk',
+      columns: [table.observedAt, table.sightingId],
+      foreignColumns: [sightings.observedAt, sightings.id],
+    })
+      .onUpdate('cascade')
+      .onDelete('cascade'),
+    index('sighting_locomotives_unit_index').on(
+      table.number,
+      table.railroadId,
+      table.observedAt,
+      table.sightingId
+    ),
   ]
 );
