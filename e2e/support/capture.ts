@@ -7,12 +7,19 @@ import { type ScreenSize, setScreenSize } from './screen-sizes';
 const OUTPUT_DIRECTORY = 'screenshots';
 const RELAYOUT_DURATION_MS = 500;
 
+type Variant = readonly [ScreenSize, 'light' | 'dark'];
+
 /** Ordered so that each step changes either the size or the scheme. */
-const VARIANTS: readonly (readonly [ScreenSize, 'light' | 'dark'])[] = [
+const ALL_VARIANTS: readonly Variant[] = [
   ['regular', 'light'],
   ['regular', 'dark'],
   ['small', 'dark'],
   ['small', 'light'],
+];
+
+const QUICK_VARIANTS: readonly Variant[] = [
+  ['small', 'dark'],
+  ['regular', 'light'],
 ];
 
 /** Draws a phone's clock and home indicator in the safe-area insets. */
@@ -55,7 +62,8 @@ async function waitUntilDrawn(page: Page): Promise<void> {
 
 /** Writes `screenshots/<name>.<size>-<scheme>.png` for both sizes and schemes. */
 export async function capture(page: Page, name: string): Promise<void> {
-  for (const [size, colorScheme] of VARIANTS) {
+  const variants = process.env.QUICK_CAPTURE ? QUICK_VARIANTS : ALL_VARIANTS;
+  for (const [size, colorScheme] of variants) {
     await setScreenSize(page, size);
     await page.emulateMedia({ colorScheme });
     await waitUntilDrawn(page);
