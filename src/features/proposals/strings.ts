@@ -48,7 +48,7 @@ export const strings = {
     empty: {
       open: {
         title: 'No edits to vote on',
-        message: 'Spot a mistake in the roster? Suggest a correction.',
+        message: 'Spot a mistake? Suggest a correction.',
       },
       mine: {
         title: 'No suggestions yet',
@@ -57,7 +57,7 @@ export const strings = {
     },
     browseRoster: 'Browse the roster',
     guestTitle: 'Your edits live here',
-    guestMessage: 'Sign in to suggest corrections and follow their votes.',
+    guestMessage: 'Sign in to suggest edits and follow them.',
     signIn: 'Sign in',
   },
   form: {
@@ -123,7 +123,7 @@ export const strings = {
     },
     emptyTitle: 'The queue is clear',
     emptyMessage: (score: number): string =>
-      `Edits arrive here when their score reaches +${score}.`,
+      `Edits arrive here at a score of +${score}.`,
     seeOpenEdits: 'See open edits',
   },
   errors: {

@@ -8,8 +8,6 @@ const CARD_HEIGHT = 300;
 export function EntrySkeleton(): ReactNode {
   return (
     <Skeleton>
-      <SkeletonBlock width="50%" height={SPACING.xxl} />
-      <SkeletonBlock width="75%" />
       <SkeletonBlock height={SIZES.thumbnail} radius="card" />
       <SkeletonBlock width="40%" height={SPACING.xl} />
       <SkeletonBlock height={CARD_HEIGHT} radius="card" />

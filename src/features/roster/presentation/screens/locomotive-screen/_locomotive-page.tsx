@@ -37,6 +37,7 @@ export function LocomotivePage({
   const cache = useApiCache();
   const suggestEdit = useSuggestEdit();
   const { data: detail } = query;
+  const seenCount = detail?.viewerSightingCount ?? 0;
   const title = formatLocomotive(railroad, number);
 
   function openSuggestionForm(): void {
@@ -58,23 +59,22 @@ export function LocomotivePage({
       <Column paddingX="lg">
         <LocomotiveIllustration railroadId={railroad.id} width="100%" />
       </Column>
+      <Column>
+        <Row gap="sm" isWrapping>
+          <Text role="heading" variant="largeTitle">
+            {title}
+          </Text>
+          {detail?.entry?.isHeritage && <HeritageTag />}
+        </Row>
+        <Text variant="callout" color="textSecondary">
+          {joinDetails([
+            railroad.name,
+            seenCount > 0 && strings.locomotive.seenCount(seenCount),
+          ])}
+        </Text>
+      </Column>
       {detail ? (
         <>
-          <Column>
-            <Row gap="sm" isWrapping>
-              <Text role="heading" variant="largeTitle">
-                {title}
-              </Text>
-              {detail.entry?.isHeritage && <HeritageTag />}
-            </Row>
-            <Text variant="callout" color="textSecondary">
-              {joinDetails([
-                railroad.name,
-                detail.viewerSightingCount > 0 &&
-                  strings.locomotive.seenCount(detail.viewerSightingCount),
-              ])}
-            </Text>
-          </Column>
           <LocomotiveFacts
             entry={detail.entry}
             onSuggestNew={openSuggestionForm}

@@ -5,7 +5,6 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { EmptyState } from '@/core/components/empty-state';
 import { Row } from '@/core/components/layout';
 import { QueryList } from '@/core/components/screen/query-list';
-import { SkeletonRows } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
 import { formatAge } from '@/core/format/time';
@@ -14,6 +13,7 @@ import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
 import { getAgeBand } from '@/features/sightings/domain/age';
 import { isPublished } from '@/features/sightings/domain/sighting';
 import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
+import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
 import { strings } from '../../../strings';
 import { BrowseHeader } from './_browse-header';
@@ -50,7 +50,7 @@ export function HeritageList(): ReactNode {
           }
         />
       )}
-      skeleton={<SkeletonRows leading="thumbnail" />}
+      skeleton={<SightingRowsSkeleton />}
       empty={
         <EmptyState
           {...strings.heritageEmpty}

@@ -5,11 +5,11 @@ import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { QueryList } from '@/core/components/screen/query-list';
 import { SectionHeader } from '@/core/components/section-header';
-import { SkeletonRows } from '@/core/components/skeleton';
 import type { TargetType } from '@/features/proposals/domain/entry';
 import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-suggest-edit';
 import { strings as proposalStrings } from '@/features/proposals/strings';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
+import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
 import { createNewEntryTarget } from '../../../domain/new-entry';
 import { strings } from '../../../strings';
@@ -73,7 +73,7 @@ export function SearchResults({
           <LocomotiveRow locomotive={entry} />
         )
       }
-      skeleton={<SkeletonRows leading="thumbnail" />}
+      skeleton={<SightingRowsSkeleton />}
       empty={
         <EmptyState
           title={strings.noResults}
