@@ -19,20 +19,23 @@ function withServerClient<Result>(
   return withClient(getSiblingDatabaseUrl('postgres'), useClient);
 }
 
+export async function hasDatabase(name: string): Promise<boolean> {
+  const { rows } = await withServerClient((client) =>
+    client.query('select from pg_database where datname = $1', [name])
+  );
+  return rows.length > 0;
+}
+
 export async function createDatabaseIfAbsent(
   name: string,
   templateName = 'template0'
 ): Promise<void> {
-  await withServerClient(async (client) => {
-    const { rowCount } = await client.query(
-      'select from pg_database where datname = $1',
-      [name]
-    );
-    if (rowCount) return;
-    await client.query(
+  if (await hasDatabase(name)) return;
+  await withServerClient((client) =>
+    client.query(
       `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)}`
-    );
-  });
+    )
+  );
 }
 
 export async function dropDatabase(name: string): Promise<void> {
