@@ -22,7 +22,6 @@ const services: AppServices = {
     createAppleSignIn(settings),
     createGoogleSignIn(settings),
   ]),
-  testLogins: [],
   reportError,
   AdSlot: HouseAdSlot,
 };

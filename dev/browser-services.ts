@@ -8,10 +8,12 @@ import { network } from './browser/network';
 import { encodeJpeg, photoLibrary } from './browser/photos';
 import { push } from './browser/push';
 import { share } from './browser/share';
+import { socialSignInProviders } from './browser/social-sign-in';
 import { files, secureStorage } from './browser/storage';
 import { showBanner } from './browser/system-banner';
-import { createTestLogins, getDevApiUrl } from './dev-server';
+import { getDevApiUrl } from './dev-server';
 import { FakeAdSlot } from './fake-ad-slot';
+import { TestLogins } from './test-logins';
 
 // End-to-end tests store the address of their own server.
 const apiUrl =
@@ -29,8 +31,7 @@ export const services: AppServices = {
   encodeJpeg,
   push,
   share,
-  socialSignInProviders: [],
-  testLogins: createTestLogins(apiUrl),
+  socialSignInProviders,
   openSystemSettings: () =>
     showBanner({
       title: 'Site settings',
@@ -44,4 +45,5 @@ export const services: AppServices = {
   MapView,
   DateTimePicker,
   AdSlot: FakeAdSlot,
+  SignInShortcuts: TestLogins,
 };

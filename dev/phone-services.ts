@@ -6,8 +6,9 @@ import { createAppleSignIn } from '@/native/apple-sign-in';
 import { getBuildSettings } from '@/native/build-settings';
 import { createDeviceServices } from '@/native/device-services';
 
-import { createTestLogins, getDevApiUrl } from './dev-server';
+import { getDevApiUrl } from './dev-server';
 import { FakeAdSlot } from './fake-ad-slot';
+import { TestLogins } from './test-logins';
 
 const bundlerUrl = new URL(
   `http://${Constants.expoConfig?.hostUri ?? 'localhost'}`
@@ -20,7 +21,7 @@ export const services: AppServices = {
   apiUrl,
   supportEmail: 'support@example.com',
   socialSignInProviders: compact([createAppleSignIn(getBuildSettings())]),
-  testLogins: createTestLogins(apiUrl),
   reportError: console.error,
   AdSlot: FakeAdSlot,
+  SignInShortcuts: TestLogins,
 };

@@ -13,6 +13,7 @@ import { createLogger } from '../src/logger.ts';
 import { startServer } from '../src/server.ts';
 import { createDatabaseIfAbsent, DEV_DATABASE_URL } from './database.ts';
 import { createDevApp } from './dev-app.ts';
+import { createFakeIdentityProvider } from './fake-identity-provider.ts';
 import { createRecordingMailer } from './recording-mailer.ts';
 import { seedDevDatabase } from './seed/index.ts';
 
@@ -54,7 +55,10 @@ await runCommand(async () => {
       logger: createLogger('warn', pretty()),
       mailer,
       photoStorage,
-      identityProviders: [],
+      identityProviders: [
+        createFakeIdentityProvider('apple'),
+        createFakeIdentityProvider('google'),
+      ],
     },
     createRequestListener: (dependencies) => createDevApp(dependencies, mailer),
   });

@@ -16,7 +16,7 @@ import { share } from './share';
 
 type DeviceServices = Omit<
   AppServices,
-  'apiUrl' | 'socialSignInProviders' | 'testLogins' | 'reportError' | 'AdSlot'
+  'apiUrl' | 'socialSignInProviders' | 'reportError' | 'AdSlot'
 >;
 
 /** The services that every phone build shares. All of them load in Expo Go. */

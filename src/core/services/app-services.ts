@@ -4,7 +4,7 @@ import type { LocationService } from './location';
 import type { MapViewComponent } from './map-view';
 import type { CameraService, JpegEncoder, PhotoLibraryService } from './photos';
 import type { PushService } from './push';
-import type { SocialSignInProvider, TestLogin } from './sign-in';
+import type { SocialSignInProvider } from './sign-in';
 import type { FileStorage, SecureStorage } from './storage';
 
 export interface NetworkService {
@@ -51,7 +51,6 @@ export interface AppServices {
   readonly share: ShareService;
   /** The providers that this build and this device support. */
   readonly socialSignInProviders: readonly SocialSignInProvider[];
-  readonly testLogins: readonly TestLogin[];
   readonly openSystemSettings: () => void;
   /** Applies the theme to system UI: keyboard, pickers and system bars. */
   readonly setSystemColorScheme: (
@@ -62,4 +61,6 @@ export interface AppServices {
   /** An inline control that shows `value` and lets the user change it. */
   readonly DateTimePicker: ComponentType<DateTimePickerProps>;
   readonly AdSlot: ComponentType;
+  /** Further controls for the sign-in screen, below the providers. */
+  readonly SignInShortcuts?: ComponentType;
 }

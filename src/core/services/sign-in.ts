@@ -14,9 +14,3 @@ export interface SocialSignInProvider {
     Result<SocialCredential, 'cancelled' | 'unavailable'>
   >;
 }
-
-/** A one-tap sign-in that an entry point adds to the sign-in screen. */
-export interface TestLogin {
-  readonly label: string;
-  readonly requestToken: () => Promise<string>;
-}

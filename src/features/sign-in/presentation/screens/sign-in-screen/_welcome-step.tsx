@@ -9,6 +9,7 @@ import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { goBack } from '@/core/navigation/go-back';
+import { useServices } from '@/core/services/services-context';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
 import { LEGAL_PAGES } from '@/features/legal/presentation/legal-pages';
@@ -17,7 +18,6 @@ import { strings } from '../../../strings';
 import { EmailForm, type EmailFormProps } from './_email-form';
 import { MapBackdrop } from './_map-backdrop';
 import { SocialSignIn } from './_social-sign-in';
-import { TestLogins } from './_test-logins';
 
 const APP_ICON = require('@/assets/icon.png');
 
@@ -50,6 +50,7 @@ function LegalLinks(): ReactNode {
 
 export function WelcomeStep(props: EmailFormProps): ReactNode {
   const { colors } = useTheme();
+  const { SignInShortcuts } = useServices();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
@@ -77,7 +78,7 @@ export function WelcomeStep(props: EmailFormProps): ReactNode {
         </Column>
         <EmailForm {...props} />
         <SocialSignIn />
-        <TestLogins />
+        {SignInShortcuts && <SignInShortcuts />}
         <Column>
           <Button
             label={strings.welcome.browse}
