@@ -24,7 +24,7 @@ export const strings = {
     },
     enforcement: {
       title: 'Report and block',
-      body: 'You can report any sighting or person, and block anyone. Moderators hide posts and suspend accounts that break these rules.',
+      body: 'You can report a sighting or a person, and block anyone. Moderators can hide sightings and suspend accounts that break these rules.',
     },
   },
   privacy: {
@@ -33,23 +33,23 @@ export const strings = {
     introduction: 'What Rollby keeps, who can see it and how to remove it.',
     stored: {
       title: 'What we keep',
-      body: 'Your email or Apple or Google sign-in, your profile and settings, your time zone, a notification token for your phone, and what you do here: sightings, photos, edits, votes, follows, reports, giveaway entries and messages.',
+      body: 'Your email or Apple or Google sign-in, profile, settings, home location, time zone and phone’s notification token. Also what you do here: sightings, photos, edits, votes, follows, blocks, reports, watchlist, alerts, badges, giveaway entries and messages. Your IP address is used to limit abuse.',
     },
     shared: {
       title: 'What others see',
-      body: 'Your profile and public sightings, including where and when you saw each train, are open to anyone. Followers-only sightings go to your followers. Moderators see reported posts and your messages to the team.',
+      body: 'Anyone can see your profile, badges, follows, suggested edits, giveaway wins and public sightings, with where and when you saw each train. Followers-only sightings go to your followers, and any railfan you haven’t blocked can follow you. Moderators also see reports, reported and hidden sightings, and your messages to the team.',
     },
     location: {
       title: 'Your location',
-      body: 'Your home location is never shown to anyone else. Rollby reads your position only while you use the app, and removes location and camera details from every photo you post.',
+      body: 'Your home location is never shown to anyone else, but a sighting’s pin is, so check it before you post. Rollby reads your position only while you use the app, and removes location and camera details from every photo you post.',
     },
     thirdParties: {
       title: 'Other companies',
-      body: 'Google draws the base map, so it learns which area you view. Crash reports go to Sentry. Our ads are our own, and don’t track you. We don’t sell your data.',
+      body: 'Google draws the base map, so it learns which area you view. A mail service delivers your sign-in codes. Crash reports go to Sentry, without your account or position. The ads are Rollby’s own, and don’t track you.',
     },
     deletion: {
       title: 'Export and deletion',
-      body: `Export your sightings from your logbook at any time. Deleting your account in Settings hides it at once and erases it after ${LIMITS.accounts.deletionDelayDays} days. Approved roster edits stay, without your name.`,
+      body: `Export your sightings from your logbook. Deleting your account in Settings hides it at once and erases it after ${LIMITS.accounts.deletionDelayDays} days. Approved roster edits stay, without your name.`,
     },
   },
   credits: {
