@@ -6,7 +6,12 @@ import type { Schemas } from '@/core/api/types';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
 
-/** Reloads whenever the screen regains focus, such as on leaving a queue. */
+const POLL_INTERVAL_MS = 10_000;
+
+/**
+ * Refetches when the screen regains focus, and polls while it has it: a vote,
+ * a report and the end of a giveaway emit no socket event.
+ */
 export function useModerationCounts(): UseQueryResult<
   Schemas['ModerationCounts']
 > {
@@ -15,7 +20,11 @@ export function useModerationCounts(): UseQueryResult<
   return useApiQuery(
     'getModerationCounts',
     {},
-    { enabled: isModerator && isFocused, staleTime: 0 }
+    {
+      enabled: isModerator && isFocused,
+      staleTime: 0,
+      refetchInterval: POLL_INTERVAL_MS,
+    }
   );
 }
 

@@ -55,6 +55,16 @@ test('reloads the counts on return from a queue', async () => {
   expect(await screen.findByText('1 to review')).toBeOnTheScreen();
 });
 
+test('shows a new report while the hub stays open', async () => {
+  const { api, advanceTime } = await renderHub();
+  await screen.findByText('2 to review');
+  api.handlers.getModerationCounts = () => ({ ...COUNTS, openReportCount: 3 });
+
+  await advanceTime(10_000);
+
+  expect(await screen.findByText('3 to review')).toBeOnTheScreen();
+});
+
 test('lists who did what', async () => {
   await renderHub();
 
