@@ -71,3 +71,11 @@ export function defineStore<State>(
     },
   };
 }
+
+/** Removes what every store of the scope with this `keyPrefix` has persisted. */
+export async function removeStoredState(keyPrefix: string): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => key.startsWith(`${keyPrefix}.`))
+  );
+}

@@ -8,7 +8,6 @@ export const strings = {
     title: 'You’re browsing as a guest',
     message:
       'Sign in to log trains, set your home location and get nearby alerts.',
-    signIn: 'Sign in',
   },
   suspended: 'Suspended',
   theme: {
@@ -66,7 +65,7 @@ export const strings = {
     submit: 'Delete my account',
     confirmation: {
       title: 'Delete your account?',
-      message: `It’s hidden now and erased in ${LIMITS.accounts.deletionDelayDays} days.`,
+      message: `It’s hidden now and erased in ${LIMITS.accounts.deletionDelayDays} days. Drafts and unsent sightings on this phone are erased now.`,
       confirmLabel: 'Yes, delete it',
     },
     done: 'Your account is scheduled for deletion.',

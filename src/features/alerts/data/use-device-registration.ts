@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useApiMutation } from '@/core/api/use-api-mutation';
 import { useIsRealtimeConnected } from '@/core/realtime/use-realtime';
 import { useServices } from '@/core/services/services-context';
+import { useMember } from '@/features/auth/data/use-current-user';
 
-import { useMember } from './use-member';
 import { usePushPermission } from './use-push-permission';
 
 /**

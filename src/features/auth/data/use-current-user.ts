@@ -6,6 +6,8 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import type { Position } from '@/core/geography/position';
 import { useSession } from '@/core/session/session-context';
 
+import { getAccountRestriction } from '../domain/account';
+
 export type CurrentUser = Schemas['CurrentUser'];
 
 /** `data` is undefined for a guest, and while the account loads. */
@@ -16,6 +18,12 @@ export function useCurrentUser(): UseQueryResult<CurrentUser> {
     {},
     { enabled: session !== null, meta: { isEssential: true } }
   );
+}
+
+/** The signed-in user, unless the account is new, suspended or being deleted. */
+export function useMember(): CurrentUser | undefined {
+  const user = useCurrentUser().data;
+  return user && !getAccountRestriction(user) ? user : undefined;
 }
 
 export function useHomePosition(): Position | null {

@@ -1,17 +1,29 @@
-import { noop } from 'es-toolkit';
+import { useEffect } from 'react';
 
-import { useApi } from '@/core/api/api-provider';
+import { useIsOnline } from '@/core/connectivity/connectivity-store';
+import { useServices } from '@/core/services/services-context';
 import { useSession } from '@/core/session/session-context';
 
-/**
- * Ends the session on the server, which also unregisters its device token. The
- * device does not wait for the response, so signing out works offline.
- */
+import { enqueueRevocation, revokeQueuedSessions } from './session-revocation';
+
+/** Works offline: {@link useSessionRevocation} sends the request afterwards. */
 export function useSignOut(): () => Promise<void> {
-  const api = useApi();
-  const { endSession } = useSession();
-  return () => {
-    api.call('endSession', {}).catch(noop);
-    return endSession();
+  const { secureStorage, reportError } = useServices();
+  const { session, endSession } = useSession();
+  return async () => {
+    if (!session) return;
+    await enqueueRevocation(secureStorage, session.token).catch(reportError);
+    await endSession();
   };
+}
+
+/** Runs at launch, on reconnection and on each change of `session`. */
+export function useSessionRevocation(): void {
+  const { apiUrl, secureStorage, reportError } = useServices();
+  const { session } = useSession();
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isOnline)
+      revokeQueuedSessions(secureStorage, apiUrl).catch(reportError);
+  }, [session, isOnline, apiUrl, secureStorage, reportError]);
 }

@@ -8,9 +8,9 @@ import { FloatingSurface } from '@/core/components/floating-surface';
 import { Icon } from '@/core/components/icon';
 import { Touchable } from '@/core/components/touchable';
 import { SIZES } from '@/core/theme/tokens';
+import { useMember } from '@/features/auth/data/use-current-user';
 import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
 
-import { useMember } from '../../data/use-member';
 import { strings } from '../../strings';
 
 export function AlertBellButton(): ReactNode {

@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { useCurrentUser } from '../../data/use-current-user';
+import { useSessionRevocation } from '../../data/use-sign-out';
 import { useThemeSync } from '../../data/use-theme-sync';
 import { useTimeZoneSync } from '../../data/use-time-zone-sync';
 import { getAccountRestriction } from '../../domain/account';
@@ -27,9 +28,10 @@ function useRestrictionRedirect(): void {
   }, [restriction, pathname]);
 }
 
-/** Keeps the app in step with the signed-in account. */
+/** Synchronizes the app with the signed-in account. */
 export function AccountGate(): null {
   useRestrictionRedirect();
+  useSessionRevocation();
   useThemeSync();
   useTimeZoneSync();
   return null;

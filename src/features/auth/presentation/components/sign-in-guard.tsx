@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { EmptyState } from '@/core/components/empty-state';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { strings } from '@/core/i18n/strings';
 import { useSession } from '@/core/session/session-context';
+
+import { SIGN_IN_ACTION } from '../sign-in-action';
 
 interface SignInGuardProps {
   /** The title of the guarded screen. */
@@ -24,10 +25,7 @@ export function SignInGuard({
       <EmptyState
         title={strings.guestTitle}
         message={message}
-        action={{
-          label: strings.signIn,
-          onPress: () => router.navigate('/sign-in'),
-        }}
+        action={SIGN_IN_ACTION}
       />
     </ScrollScreen>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import type { ReactNode } from 'react';
 
@@ -7,6 +6,7 @@ import { QueryFallback } from '@/core/components/query-fallback';
 import { SkeletonRows } from '@/core/components/skeleton';
 import { useSession } from '@/core/session/session-context';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
+import { SIGN_IN_ACTION } from '@/features/auth/presentation/sign-in-action';
 
 import { strings } from '../../strings';
 
@@ -21,12 +21,8 @@ export function AccountFallback(): ReactNode {
   return (
     <EmptyState
       icon={CircleUserRound}
-      title={strings.guest.title}
-      message={strings.guest.message}
-      action={{
-        label: strings.guest.signIn,
-        onPress: () => router.navigate('/sign-in'),
-      }}
+      {...strings.guest}
+      action={SIGN_IN_ACTION}
     />
   );
 }

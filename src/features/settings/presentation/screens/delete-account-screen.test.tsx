@@ -1,24 +1,30 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
 
+import { draftStore } from '@/features/logging/data/draft-store';
+import { outboxStore } from '@/features/logging/data/outbox-store';
+import { createItem } from '@/features/logging/domain/outbox-item';
+import { createValidDraft } from '@/test/drafts';
 import { refuse } from '@/test/fake-api';
+import { createFakeServices } from '@/test/fake-services';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
 import { DeleteAccountScreen } from './delete-account-screen';
 
-async function startDeletion(requestAccountDeletion) {
+const USER = createCurrentUser();
+
+async function startDeletion(requestAccountDeletion, options = {}) {
   const app = await renderScreen(DeleteAccountScreen, {
     route: 'settings/delete-account',
     url: '/settings/delete-account',
-    user: createCurrentUser(),
+    user: USER,
     api: { requestAccountDeletion },
+    ...options,
   });
   await pressButton('Delete my account');
   return app;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('cancelling the confirmation sends nothing', async () => {
@@ -38,4 +44,49 @@ test('a failed request is shown inline', async () => {
   await startDeletion(() => refuse(500, 'internal_error'));
   await pressButton('Yes, delete it');
   expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
+});
+
+test('a suspended user is offered no export, which the server refuses', async () => {
+  const user = { ...USER, suspendedAt: '2027-01-09T18:00:00.000Z' };
+  await startDeletion(undefined, { user });
+  expect(screen.queryByText('Export your logbook first')).toBeNull();
+});
+
+describe('with unsent sightings of two accounts on the device', () => {
+  async function storeUnsentSightings(keyPrefix, files) {
+    const [draft, queuedDraft] = ['draft', 'queued'].map((name) => {
+      const fileName = `${keyPrefix}-${name}.jpg`;
+      files.contents.set(fileName, 'photo');
+      return createValidDraft({ photos: [{ fileName, storageKey: null }] });
+    });
+    const items = [createItem(queuedDraft, 'create', Date.now())];
+    await draftStore.getStore({ keyPrefix }).save(() => ({ draft }));
+    await outboxStore.getStore({ keyPrefix }).save(() => ({ items }));
+  }
+
+  async function deleteAccount() {
+    const services = createFakeServices();
+    await storeUnsentSightings(USER.id, services.files);
+    await storeUnsentSightings('other', services.files);
+    await startDeletion(() => undefined, { services });
+    await pressButton('Yes, delete it');
+    await screen.findByText('Your account is scheduled for deletion.');
+    return services;
+  }
+
+  test("removes only the deleted account's photo files", async () => {
+    const { files } = await deleteAccount();
+    expect(
+      [...files.contents.keys()].filter((name) => name.endsWith('.jpg'))
+    ).toEqual(['other-draft.jpg', 'other-queued.jpg']);
+  });
+
+  test("removes only the deleted account's draft and outbox", async () => {
+    await deleteAccount();
+    const keys = await AsyncStorage.getAllKeys();
+    expect(keys.filter((key) => /draft|outbox/.test(key)).sort()).toEqual([
+      'other.draft',
+      'other.outbox',
+    ]);
+  });
 });

@@ -16,20 +16,22 @@ import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { formatDate } from '@/core/format/time';
 import { useNow } from '@/core/hooks/use-now';
-import { useSession } from '@/core/session/session-context';
+import { useMember } from '@/features/auth/data/use-current-user';
 import { getPurgeDate } from '@/features/auth/domain/account';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
+import { useSignOutAndErase } from '@/features/sign-in/data/use-sign-out-and-erase';
 
 import { strings } from '../../strings';
 
 function DeletionRequest(): ReactNode {
   const text = strings.deletion;
-  const { endSession } = useSession();
+  const signOutAndErase = useSignOutAndErase();
+  const hasLogbook = useMember() !== undefined;
   const { confirm, showToast } = useOverlays();
   const purgeDate = formatDate(getPurgeDate(useNow()));
   const deletion = useApiMutation('requestAccountDeletion', {
     async onSuccess() {
-      await endSession();
+      await signOutAndErase();
       router.dismissTo('/');
       showToast(text.done);
     },
@@ -70,14 +72,16 @@ function DeletionRequest(): ReactNode {
         />
         <InfoRow {...text.kept} icon={Pencil} />
       </RowGroup>
-      <RowGroup>
-        <ListRow
-          title={text.exportFirst}
-          icon={BookOpen}
-          tone="blue"
-          onPress={() => router.navigate('/logbook')}
-        />
-      </RowGroup>
+      {hasLogbook && (
+        <RowGroup>
+          <ListRow
+            title={text.exportFirst}
+            icon={BookOpen}
+            tone="blue"
+            onPress={() => router.navigate('/logbook')}
+          />
+        </RowGroup>
+      )}
     </ScrollScreen>
   );
 }

@@ -1,12 +1,8 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { err } from 'neverthrow';
 
 import { refuse } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -22,10 +18,6 @@ function renderHome(values) {
     user,
     api: { updateCurrentUser: ({ body }) => ({ ...user, ...body }) },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function expectSaved({ api }, body) {

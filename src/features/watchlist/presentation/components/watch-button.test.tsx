@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createWatch } from '@/test/alerts';
 import { createPage, refuse } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
+import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
@@ -17,10 +18,6 @@ function renderButton({ api = {}, ...options } = {}) {
     api: { listWatches: () => createPage([]), ...api },
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('shows Watching before the server answers', async () => {

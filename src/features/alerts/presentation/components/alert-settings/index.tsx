@@ -9,9 +9,11 @@ import { Column } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { SectionHeader } from '@/core/components/section-header';
 import { Text } from '@/core/components/text';
-import { useHomePosition } from '@/features/auth/data/use-current-user';
+import {
+  useHomePosition,
+  useMember,
+} from '@/features/auth/data/use-current-user';
 
-import { useMember } from '../../../data/use-member';
 import { usePushPermission } from '../../../data/use-push-permission';
 import { strings } from '../../../strings';
 import { PushPermissionBanner } from '../push-permission-banner';

@@ -10,7 +10,10 @@ import { Column } from '@/core/components/layout';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { Text } from '@/core/components/text';
 import { SPACING } from '@/core/theme/tokens';
-import { useCurrentUser } from '@/features/auth/data/use-current-user';
+import {
+  useCurrentUser,
+  useHomePosition,
+} from '@/features/auth/data/use-current-user';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
 import { type Alert, useAlerts } from '../../../data/use-alerts';
@@ -58,7 +61,8 @@ function AlertGroupHeading({
 
 export function AlertList(): ReactNode {
   const list = useAlerts();
-  const alertsOn = useCurrentUser().data?.alertsOn ?? false;
+  const hasHome = useHomePosition() !== null;
+  const alertsOn = useCurrentUser().data?.alertsOn === true && hasHome;
   return (
     <ListScreen
       title={strings.title}

@@ -10,11 +10,11 @@ import { AlertsScreen } from '.';
 
 const NO_SIGHTING = { sighting: null, locomotive: null, distanceMi: null };
 
-function renderAlerts(alerts) {
+function renderAlerts(alerts, user = createCurrentUser()) {
   return renderScreen(AlertsScreen, {
     route: 'alerts',
     url: '/alerts',
-    user: createCurrentUser(),
+    user,
     api: {
       listAlerts: () => createPage(alerts),
       markAlertsRead: () => undefined,
@@ -101,6 +101,17 @@ test('leads a user without alerts to the settings', async () => {
   );
 
   expect(getPathname()).toBe('/settings');
+});
+
+test('offers the set-up when alerts are on without a home', async () => {
+  await renderAlerts(
+    [],
+    createCurrentUser({ alertsOn: true, homeLat: null, homeLng: null })
+  );
+
+  expect(
+    await screen.findByRole('button', { name: 'Set up alerts' })
+  ).toBeOnTheScreen();
 });
 
 test('asks a guest to sign in', async () => {

@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ApiList, useApiList } from '@/core/api/use-api-list';
@@ -41,7 +41,10 @@ function CardList<Item extends { readonly id: string }>({
       query={list}
       items={list.data}
       getKey={(item) => item.id}
-      renderItem={renderCard}
+      // The key keeps a recycled card from inheriting a pending mutation.
+      renderItem={(item) => (
+        <Fragment key={item.id}>{renderCard(item)}</Fragment>
+      )}
       separator="gap"
       skeleton={<SkeletonCards height={SKELETON_CARD_HEIGHT} />}
       empty={<EmptyState {...empty} />}

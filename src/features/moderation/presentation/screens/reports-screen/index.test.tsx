@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createSighting } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
@@ -40,10 +41,6 @@ async function renderQueue(values = {}) {
   });
   await screen.findByText('Reported by @reporter');
   return result;
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test("shows a reported sighting's note", async () => {

@@ -1,10 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { AccountGate } from '@/features/auth/presentation/components/account-gate';
 import { outboxStore } from '@/features/logging/data/outbox-store';
 import { createItem } from '@/features/logging/domain/outbox-item';
 import { createValidDraft } from '@/test/drafts';
 import { refuse } from '@/test/fake-api';
+import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -20,10 +21,6 @@ function renderSettings(options) {
     api: { updateCurrentUser: ({ body }) => ({ ...user, ...body }) },
     ...options,
   });
-}
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 describe('theme', () => {
@@ -68,8 +65,8 @@ describe('theme', () => {
 
 describe('sign-out', () => {
   async function signOut() {
-    await pressControl('button', 'Sign out');
-    await pressControl('button', 'Yes, sign out');
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
     await screen.findByText('You’re signed out.');
   }
 
@@ -77,7 +74,7 @@ describe('sign-out', () => {
     const items = [createItem(createValidDraft(), 'create', Date.now())];
     await outboxStore.getStore({ keyPrefix: user.id }).save(() => ({ items }));
     await renderSettings({ user });
-    await pressControl('button', 'Sign out');
+    await pressButton('Sign out');
     expect(
       await screen.findByText('1 sighting not sent yet')
     ).toBeOnTheScreen();
@@ -86,7 +83,19 @@ describe('sign-out', () => {
   test('ends the session on the server', async () => {
     const { api } = await renderSettings({ user });
     await signOut();
-    expect(api.getInputs('endSession')).toHaveLength(1);
+    await waitFor(() => expect(api.getInputs('endSession')).toHaveLength(1));
+  });
+
+  test('ends the session on reconnection after an offline sign-out', async () => {
+    const { api, setOnline } = await renderSettings({ user });
+    await screen.findByText('@railfan');
+    await setOnline(false);
+    await signOut();
+    expect(api.getInputs('endSession')).toHaveLength(0);
+
+    await setOnline(true);
+
+    await waitFor(() => expect(api.getInputs('endSession')).toHaveLength(1));
   });
 
   test('removes the token when the server is unreachable', async () => {
@@ -101,7 +110,7 @@ describe('sign-out', () => {
 
 test('a guest can open the privacy notice', async () => {
   const app = await renderSettings();
-  await pressControl('button', 'Privacy notice');
+  await pressButton('Privacy notice');
   expect(app.getPathname()).toBe('/legal/privacy');
 });
 

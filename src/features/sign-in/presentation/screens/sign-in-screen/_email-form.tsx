@@ -43,8 +43,12 @@ export function EmailForm({
   const sendCode = useApiMutation('sendEmailCode', {
     onSuccess: (_result, { body }) => onCodeSent(body.email),
   });
-  const submit = (): void =>
+
+  function submitEmail(): void {
+    // A second request would invalidate the code in the first mail.
+    if (sendCode.isPending) return;
     void handleSubmit((body) => sendCode.mutate({ body }))();
+  }
 
   return (
     <>
@@ -60,17 +64,17 @@ export function EmailForm({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitEmail}
       />
       {error ? (
         <Banner message={invalidEmail} />
       ) : (
-        <RequestError error={sendCode.error} onRetry={submit} />
+        <RequestError error={sendCode.error} onRetry={submitEmail} />
       )}
       <Button
         label={strings.welcome.sendCode}
         isLoading={sendCode.isPending}
-        onPress={submit}
+        onPress={submitEmail}
       />
     </>
   );

@@ -15,6 +15,7 @@ import { useSignOut } from '@/features/auth/data/use-sign-out';
 import { getPurgeDate } from '@/features/auth/domain/account';
 import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operations';
 
+import { useSignOutAndErase } from '../../../data/use-sign-out-and-erase';
 import { strings } from '../../../strings';
 import { RequestError } from './_request-error';
 
@@ -26,6 +27,7 @@ export function DeletionPendingStep({
   const text = strings.deletionPending;
   const cache = useApiCache();
   const signOut = useSignOut();
+  const signOutAndErase = useSignOutAndErase();
   const { showToast } = useOverlays();
   const cancel = useApiMutation('cancelAccountDeletion', {
     invalidates: VISIBILITY_OPERATIONS,
@@ -52,7 +54,7 @@ export function DeletionPendingStep({
           <Button
             label={text.confirm}
             variant="neutral"
-            onPress={() => void signOut()}
+            onPress={() => void signOutAndErase()}
           />
         </>
       }
