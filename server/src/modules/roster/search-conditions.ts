@@ -7,6 +7,8 @@ import { findRailroadMentions, type RailroadIndex } from './railroad-names.ts';
 import { toSearchKey } from './search-key.ts';
 
 const MIN_INFIX_LENGTH = 3;
+/** Each mention of a railroad can cost a query. */
+const MAX_MENTION_COUNT = 3;
 
 /** One way to read a query: `MP15` is a model, and also MP's unit 15. */
 export interface Interpretation {
@@ -30,8 +32,8 @@ export function interpretQuery(
   const hasOnlyPunctuation = text !== '' && getTerms(text).length === 0;
   if (hasOnlyPunctuation) return [];
   return [
+    ...findRailroadMentions(text, railroadIndex).slice(0, MAX_MENTION_COUNT),
     { remainingText: text },
-    ...findRailroadMentions(text, railroadIndex),
   ];
 }
 
@@ -74,17 +76,25 @@ function getPartialPattern(term: string): string {
   return isInfix ? `%${term}%` : `% ${term}%`;
 }
 
-/** Like {@link matchesExactly}, but with subsidiaries and parts of words. */
-export function matchesPartially(
+/**
+ * Like {@link matchesExactly}, but with subsidiaries and parts of words. Each
+ * interpretation has its own condition: under one `or`, the planner scans every
+ * railroad to reach the named one.
+ */
+export function getPartialConditions(
   columns: SearchColumns,
   interpretations: readonly Interpretation[]
-): SQL {
-  return matchesAny(interpretations, ({ railroadId, remainingText }) =>
-    and(
-      matchesRailroadFilter(columns.railroadId, railroadId ? [railroadId] : []),
-      ...getTerms(remainingText).map((term) =>
-        like(columns.searchText, getPartialPattern(term))
-      )
-    )
+): SQL[] {
+  return interpretations.map(
+    ({ railroadId, remainingText }) =>
+      and(
+        matchesRailroadFilter(
+          columns.railroadId,
+          railroadId ? [railroadId] : []
+        ),
+        ...getTerms(remainingText).map((term) =>
+          like(columns.searchText, getPartialPattern(term))
+        )
+      ) ?? sql`true`
   );
 }

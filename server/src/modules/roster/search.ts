@@ -12,10 +12,10 @@ import { loadRailroadIndex } from './railroad-names.ts';
 import { selectRankedPage } from './ranked-page.ts';
 import type { SearchQuery } from './schemas.ts';
 import {
+  getPartialConditions,
   interpretQuery,
   matchesAny,
   matchesExactly,
-  matchesPartially,
   matchesRailroad,
 } from './search-conditions.ts';
 import { getCodeCandidates } from './symbol-codes.ts';
@@ -34,7 +34,7 @@ export async function searchLocomotives(
     rankConditions: [
       sql`${locomotives.isHeritage} and ${isExactMatch}`,
       isExactMatch,
-      matchesPartially(locomotives, interpretations),
+      ...getPartialConditions(locomotives, interpretations),
     ],
     railroadColumn: locomotives.railroadId,
     keyColumn: locomotives.number,
@@ -70,7 +70,7 @@ export async function searchTrainSymbols(
           )
         )
       ),
-      matchesPartially(trainSymbols, interpretations),
+      ...getPartialConditions(trainSymbols, interpretations),
     ],
     railroadColumn: trainSymbols.railroadId,
     keyColumn: trainSymbols.code,
