@@ -6,3 +6,10 @@ export interface PhotoStorage {
   /** Succeeds when nothing is stored under `key`. */
   readonly remove: (key: string) => Promise<void>;
 }
+
+export class PhotoStorageError extends Error {}
+
+/** Marks the failure of a `PhotoStorage` call, so that a request answers 503. */
+export function throwStorageError(cause: unknown): never {
+  throw new PhotoStorageError('The photo storage is unavailable', { cause });
+}

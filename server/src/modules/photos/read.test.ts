@@ -101,6 +101,18 @@ test("only a moderator reads a hidden sighting's photo", async () => {
   expect(await listReaders()).toEqual(['moderator']);
 });
 
+test("a moderator pending deletion does not read a hidden sighting's photo", async () => {
+  const { listReaders } = await setUpSightingPhoto();
+  await server.database.update(sightings).set({ status: 'hidden' });
+
+  await server.database
+    .update(users)
+    .set({ deletionRequestedAt: server.clock.now() })
+    .where(eq(users.role, 'moderator'));
+
+  expect(await listReaders()).toEqual([]);
+});
+
 test("nobody reads a deleted sighting's photo", async () => {
   const { uploader, sightingId, listReaders } = await setUpSightingPhoto();
 

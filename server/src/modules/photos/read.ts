@@ -10,6 +10,7 @@ import { commonErrors } from '../../http/errors.ts';
 import type { Viewer } from '../../http/sessions.ts';
 import { isUserVisible } from '../follows/user-visibility.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
+import { throwStorageError } from '../../gateways/photo-storage/photo-storage.ts';
 import { getFileKey } from './file-key.ts';
 import type { PhotoSize } from './schemas.ts';
 
@@ -21,7 +22,10 @@ function isUnderModeration(): SQL {
 
 function isPhotoReadable(viewer: Viewer | null): SQL {
   const viewerId = viewer?.id ?? null;
-  const isModerator = viewer?.role === 'moderator' && !viewer.suspendedAt;
+  const isModerator =
+    viewer?.role === 'moderator' &&
+    !viewer.suspendedAt &&
+    !viewer.deletionRequestedAt;
   return sql`(
     (${photos.purpose} is null and ${photos.uploaderId} = ${viewerId})
     or exists (
@@ -57,7 +61,10 @@ export async function readPhoto(
     .from(photos)
     .where(and(eq(photos.storageKey, storageKey), isPhotoReadable(viewer)));
   const content =
-    photo && (await photoStorage.read(getFileKey(storageKey, size)));
+    photo &&
+    (await photoStorage
+      .read(getFileKey(storageKey, size))
+      .catch(throwStorageError));
   if (content) return content;
   throw commonErrors.create('not_found', `No photo has key ${storageKey}`);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { photos } from '../../db/schema/photos.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { throwStorageError } from '../../gateways/photo-storage/photo-storage.ts';
 import { getFileKey } from './file-key.ts';
 import { processImage } from './image-processing.ts';
 import type { Photo } from './schemas.ts';
@@ -25,6 +26,6 @@ export async function storePhoto(
   await Promise.all([
     photoStorage.write(getFileKey(photo.storageKey, 'full'), full),
     photoStorage.write(getFileKey(photo.storageKey, 'thumbnail'), thumbnail),
-  ]);
+  ]).catch(throwStorageError);
   return photo;
 }

@@ -139,3 +139,13 @@ describe('GET /proposals', () => {
     expect((await viewer.client.get('/proposals')).body.items).toEqual([]);
   });
 });
+
+test('concurrent repeats create one proposal', async () => {
+  const responses = await Promise.all(
+    [1, 2, 3, 4].map(() => postProposal(proposer))
+  );
+
+  expect(responses.map(({ status }) => status).toSorted()).toEqual([
+    201, 409, 409, 409,
+  ]);
+});

@@ -5,6 +5,7 @@ import { pick } from 'es-toolkit';
 import type { Database } from '../../db/client.ts';
 import { getOnlyRow } from '../../db/results.ts';
 import { proposals } from '../../db/schema/proposals.ts';
+import { users } from '../../db/schema/users.ts';
 import { commonErrors } from '../../http/errors.ts';
 import { requireRailroads } from '../railroads/service.ts';
 import { EMPTY_ENTRY, getDifferences, getFields } from './entry-values.ts';
@@ -70,7 +71,7 @@ async function getNewEntry(
   return { railroadId, entryKey, values: EMPTY_ENTRY };
 }
 
-export async function createProposal(
+async function insertProposal(
   database: Database,
   proposerId: string,
   input: NewProposal,
@@ -124,4 +125,21 @@ export async function createProposal(
     { viewerId: proposerId, now },
     getOnlyRow(rows).id
   );
+}
+
+export function createProposal(
+  database: Database,
+  proposerId: string,
+  input: NewProposal,
+  now: Date
+): Promise<Proposal> {
+  return database.transaction(async (transaction) => {
+    // Without the lock, concurrent repeats would all pass the duplicate check.
+    await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, proposerId))
+      .for('no key update');
+    return insertProposal(transaction, proposerId, input, now);
+  });
 }
