@@ -5,12 +5,18 @@ import helmet from 'helmet';
 import type { Dependencies } from './dependencies.ts';
 import { createErrorHandler } from './http/error-handler.ts';
 import { commonErrors } from './http/errors.ts';
+import {
+  createRequestLimit,
+  DEFAULT_REQUESTS_PER_MINUTE,
+} from './http/request-limit.ts';
 import { createRequestLog } from './http/request-log.ts';
 import { MODULES } from './modules/index.ts';
 
 export interface AppOptions {
   /** How many reverse proxies append to `X-Forwarded-For`. */
   readonly trustedProxyCount?: number;
+  /** Per session. A client address is allowed a multiple of it. */
+  readonly requestsPerMinute?: number;
 }
 
 function toExpressPath(openApiPath: string): string {
@@ -19,12 +25,18 @@ function toExpressPath(openApiPath: string): string {
 
 export function createApp(
   dependencies: Dependencies,
-  { trustedProxyCount = 0 }: AppOptions = {}
+  {
+    trustedProxyCount = 0,
+    requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
+  }: AppOptions = {}
 ): Express {
   const app = express();
   app.set('trust proxy', trustedProxyCount);
+  // Each response is either `no-store` or has a `max-age`.
+  app.set('etag', false);
   app.use(createRequestLog(dependencies.logger));
   app.use(helmet());
+  app.use(createRequestLimit(requestsPerMinute));
   app.use(compression());
 
   for (const route of MODULES.flatMap((module) => module.routes)) {

@@ -14,6 +14,8 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).optional(),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).optional(),
   SMTP_URL: requiredSetting.pipe(
     z.url({ protocol: /^smtps?$/, error: 'must be an smtp: or smtps: URL' })
   ),

@@ -1,3 +1,5 @@
+import { withTimeout } from 'es-toolkit';
+
 import { createApp } from './app.ts';
 import { runCommand, waitForShutdownSignal } from './cli/run-command.ts';
 import { systemClock } from './clock.ts';
@@ -8,12 +10,20 @@ import { createPhotoStorage } from './gateways/photo-storage/index.ts';
 import { createLogger } from './logger.ts';
 import { startServer } from './server.ts';
 
+const SHUTDOWN_TIMEOUT_MS = 30_000;
+
 await runCommand(async () => {
   const settings = parseSettings(serverSettingsSchema, process.env);
   const logger = createLogger(settings.LOG_LEVEL);
+  // Node's own report would print the parameters of a failed query.
+  process.on('uncaughtException', (err) => {
+    logger.fatal({ err }, 'Server crashed');
+    process.exit(1);
+  });
 
   const server = await startServer({
     databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
     host: settings.HOST,
     port: settings.PORT,
     gateways: {
@@ -26,12 +36,16 @@ await runCommand(async () => {
     createRequestListener: (dependencies) =>
       createApp(dependencies, {
         trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+        requestsPerMinute: settings.REQUESTS_PER_MINUTE,
       }),
   });
   await server.dependencies.jobQueue.startWorkers(server.dependencies);
   logger.info({ port: server.port }, 'Server started');
 
   await waitForShutdownSignal();
-  await server.close();
+  logger.info('Server stopping');
+  await withTimeout(server.close, SHUTDOWN_TIMEOUT_MS);
   logger.info('Server stopped');
+  // During an outage, the socket adapter's reconnection timer outlives `close`.
+  process.exit(0);
 });

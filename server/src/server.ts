@@ -3,6 +3,9 @@ import { createServer, type RequestListener } from 'node:http';
 
 import { createDatabase, createPool } from './db/client.ts';
 import { withClient } from './db/connect.ts';
+import { requireCurrentSchema } from './db/migrate.ts';
+import { drainConnections } from './http/drain-connections.ts';
+import { OperatorError } from './operator-error.ts';
 import type { Dependencies, Gateways } from './dependencies.ts';
 import { createSocketPushGateway } from './gateways/push/socket.ts';
 import { createRateLimiter } from './http/rate-limiter.ts';
@@ -10,8 +13,15 @@ import { createJobQueue } from './jobs/job-queue.ts';
 import { MODULES } from './modules/index.ts';
 import { createRealtime } from './realtime/realtime.ts';
 
+/** Exceeds the usual 60 s of a proxy, which must close an idle connection first. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** A pool of its own, so that a burst of socket events delays no request. */
+const ADAPTER_POOL_SIZE = 3;
+
 export interface ServerOptions {
   readonly databaseUrl: string;
+  /** The connections for requests and job handlers. Defaults to 10. */
+  readonly databasePoolSize?: number;
   readonly host: string;
   /** 0 selects a free port. */
   readonly port: number;
@@ -34,13 +44,14 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { databaseUrl, gateways } = options;
   const { logger } = gateways;
-  await withClient(databaseUrl, (client) => client.query('select 1'));
+  await withClient(databaseUrl, requireCurrentSchema);
 
-  const pool = createPool(databaseUrl, logger);
+  const pool = createPool(databaseUrl, logger, options.databasePoolSize);
   const database = createDatabase(pool);
   const jobs = MODULES.flatMap((module) => module.jobs ?? []);
   const jobQueue = await createJobQueue(databaseUrl, jobs, logger);
-  const realtime = createRealtime(pool, database, logger);
+  const adapterPool = createPool(databaseUrl, logger, ADAPTER_POOL_SIZE);
+  const realtime = createRealtime(adapterPool, database, logger);
   const dependencies: Dependencies = {
     ...gateways,
     database,
@@ -52,16 +63,23 @@ export async function startServer(
   };
 
   const httpServer = createServer(options.createRequestListener(dependencies));
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   realtime.attach(httpServer);
-  await once(httpServer.listen(options.port, options.host), 'listening');
+  await once(httpServer.listen(options.port, options.host), 'listening').catch(
+    (error: Error) => {
+      throw new OperatorError(`${error.message}. Check HOST and PORT.`);
+    }
+  );
   const address = httpServer.address();
 
   return {
     port: typeof address === 'object' && address ? address.port : options.port,
     dependencies,
     async close() {
+      drainConnections(httpServer);
       await realtime.close();
       await jobQueue.close();
+      await adapterPool.end();
       await pool.end();
     },
   };

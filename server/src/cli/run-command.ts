@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { databaseSettingsSchema, parseSettings } from '../config.ts';
 import { createDatabase, type Database } from '../db/client.ts';
 import { withClient } from '../db/connect.ts';
+import { requireCurrentSchema } from '../db/migrate.ts';
 import { OperatorError } from '../operator-error.ts';
 
 /** Runs an entry point, and reports an {@link OperatorError} in one line. */
@@ -25,7 +26,10 @@ export function runDatabaseCommand(
   command: (database: Database) => Promise<void>
 ): Promise<void> {
   return runCommand(() =>
-    withClient(getDatabaseUrl(), (client) => command(createDatabase(client)))
+    withClient(getDatabaseUrl(), async (client) => {
+      await requireCurrentSchema(client);
+      await command(createDatabase(client));
+    })
   );
 }
 

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 import { OperatorError } from '../operator-error.ts';
+import { CONNECTION_TIMEOUT_MS } from './client.ts';
 
 /**
  * Runs `useClient` on one short-lived connection.
@@ -11,7 +12,10 @@ export async function withClient<Result>(
   databaseUrl: string,
   useClient: (client: pg.Client) => Promise<Result>
 ): Promise<Result> {
-  const client = new pg.Client(databaseUrl);
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   await client.connect().catch((error: unknown) => {
     const cause =
       error instanceof pg.DatabaseError

@@ -5,7 +5,7 @@ import multer, { MulterError } from 'multer';
 
 import { commonErrors } from './errors.ts';
 
-const MAX_JSON_BYTES = 64 * 1024;
+export const MAX_JSON_BYTES = 64 * 1024;
 
 export type BodyReader = (
   request: Request,

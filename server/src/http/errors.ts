@@ -16,6 +16,16 @@ export class HttpError extends Error {
   }
 }
 
+/** A 429, sent with a `Retry-After` header. */
+export class RateLimitError extends HttpError {
+  readonly retryAfterSeconds: number;
+
+  constructor(message: string, retryAfterSeconds: number) {
+    super(commonErrors.create('rate_limited', message));
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
 export interface ErrorCatalog<Code extends string> {
   readonly codes: readonly string[];
   readonly create: (

@@ -1,12 +1,15 @@
-import { createHash } from 'node:crypto';
-
 import { getTableName } from 'drizzle-orm';
 import { memoize } from 'es-toolkit';
 import type { Pool } from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import {
+  type RateLimiterAbstract,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 
 import { rateLimits } from '../db/schema/infrastructure.ts';
-import { commonErrors } from './errors.ts';
+import { RateLimitError } from './errors.ts';
+import { hashSecret } from './sessions.ts';
 
 export interface RateLimit {
   readonly name: string;
@@ -21,6 +24,22 @@ export interface RateLimiter {
    * @throws HttpError `rate_limited` when the window's count is used up.
    */
   readonly consume: (limit: RateLimit, subject: string) => Promise<void>;
+}
+
+/** @throws RateLimitError when `key` has no points left in its window. */
+export async function consumePoint(
+  limiter: RateLimiterAbstract,
+  key: string
+): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (error) {
+    if (!(error instanceof RateLimiterRes)) throw error;
+    throw new RateLimitError(
+      `${limiter.keyPrefix} allows ${limiter.points} requests per ${limiter.duration} s`,
+      Math.ceil(error.msBeforeNext / 1000)
+    );
+  }
 }
 
 export function createRateLimiter(pool: Pool): RateLimiter {
@@ -41,16 +60,8 @@ export function createRateLimiter(pool: Pool): RateLimiter {
   return {
     async consume(limit, subject) {
       // The hash keeps emails and client addresses out of the table.
-      const key = createHash('sha256').update(subject).digest('base64url');
-      try {
-        await getLimiter(limit).consume(key);
-      } catch (error) {
-        if (!(error instanceof RateLimiterRes)) throw error;
-        throw commonErrors.create(
-          'rate_limited',
-          `${limit.name} allows ${limit.maxCount} requests per ${limit.windowSeconds} s`
-        );
-      }
+      const key = hashSecret(subject);
+      await consumePoint(getLimiter(limit), key);
     },
   };
 }

@@ -2,9 +2,12 @@ import { sql } from 'drizzle-orm';
 import { fromDrizzle, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 
-import type { Database } from '../db/client.ts';
+import { CONNECTION_OPTIONS, type Database } from '../db/client.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from './define-job.ts';
+
+/** A job whose process died is retried after about two of these intervals. */
+const HEARTBEAT_SECONDS = 10;
 
 const QUEUE_OPTIONS = {
   notify: true,
@@ -12,7 +15,7 @@ const QUEUE_OPTIONS = {
   retryDelay: 1,
   retryBackoff: true,
   retryDelayMax: 3600,
-  // A job whose process died is retried after this timeout.
+  heartbeatSeconds: HEARTBEAT_SECONDS,
   expireInSeconds: 120,
   deleteAfterSeconds: 3600,
 };
@@ -37,9 +40,12 @@ export async function createJobQueue(
   logger: Logger
 ): Promise<JobQueue> {
   const boss = new PgBoss({
+    ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
     max: 3,
     useListenNotify: true,
+    superviseIntervalSeconds: HEARTBEAT_SECONDS,
+    monitorIntervalSeconds: HEARTBEAT_SECONDS,
   });
   boss.on('error', (err) => logger.error({ err }, 'Job queue error'));
   await boss.start();

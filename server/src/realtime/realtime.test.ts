@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { io } from 'socket.io-client';
+import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
 import { createUser } from '../../test/factories.ts';
@@ -19,6 +20,26 @@ test('refuses a handshake whose token has no session', async () => {
   await expect(connectSocket(server, { token: 'unknown' })).rejects.toThrow(
     'unauthenticated'
   );
+});
+
+test('disconnects a client that sends an event', async () => {
+  const { socket } = await connectSocket(server);
+
+  socket.emit('text', 'a');
+
+  await vi.waitFor(() => expect(socket.connected).toBe(false), 5000);
+});
+
+test('refuses a handshake over 4 KiB', async () => {
+  const socket = io(server.url, {
+    transports: ['websocket'],
+    reconnection: false,
+    auth: { token: 'a'.repeat(5000) },
+  });
+
+  const reason = await new Promise((resolve) => socket.io.on('close', resolve));
+
+  expect(reason).toBe('transport close');
 });
 
 test('strips the fields that the event schema does not declare', async () => {

@@ -11,7 +11,7 @@ import { HttpError } from '../http/errors.ts';
 import { authenticate } from '../http/sessions.ts';
 import { getSessionRoom, getUserRoom, SIGHTINGS_ROOM } from './rooms.ts';
 
-/** Clients send nothing but the handshake. */
+/** Clients send nothing but the handshake. An event disconnects its sender. */
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
 /** NOTIFY takes less than 8,000 bytes; the adapter's default allows 8,000. */
 const MAX_NOTIFY_BYTES = 7900;
@@ -53,6 +53,23 @@ async function joinRooms(socket: Socket, database: Database): Promise<void> {
   await socket.join([SIGHTINGS_ROOM, ...privateRooms]);
 }
 
+/**
+ * The events of other processes are lost while the adapter's LISTEN connection
+ * is down. When its replacement receives a notification, at the latest the
+ * adapter's own heartbeat, every client is made to reconnect and so to catch up.
+ */
+function reconnectClientsAfterOutage(io: Server, pool: Pool): void {
+  let hasListened = false;
+  pool.on('connect', (client) =>
+    client.once('notification', () => {
+      if (hasListened) {
+        io.sockets.sockets.forEach((socket) => socket.conn.close());
+      }
+      hasListened = true;
+    })
+  );
+}
+
 export function createRealtime(
   pool: Pool,
   database: Database,
@@ -60,6 +77,8 @@ export function createRealtime(
 ): Realtime {
   const io = new Server({
     serveClient: false,
+    // HTTP long-polling would require sticky sessions.
+    transports: ['websocket'],
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
     adapter: createAdapter(pool, {
       payloadThreshold: MAX_NOTIFY_BYTES,
@@ -67,6 +86,8 @@ export function createRealtime(
     }),
   });
 
+  reconnectClientsAfterOutage(io, pool);
+  io.on('connection', (socket) => socket.onAny(() => socket.disconnect(true)));
   io.use((socket, next) => {
     joinRooms(socket, database).then(
       () => next(),
