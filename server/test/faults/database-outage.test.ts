@@ -1,0 +1,95 @@
+import { expect, test, vi } from 'vitest';
+
+import { createUser } from '../factories.ts';
+import { getItemIds, postSighting } from '../sightings.ts';
+import { connectSocket } from '../test-socket.ts';
+import { expectNoLoss, startPostingLoad } from './posting-load.ts';
+import {
+  startServerProcess,
+  usePeerServer,
+  WAIT_OPTIONS,
+} from './server-process.ts';
+import { blockWriter } from './table-lock.ts';
+import { startTcpProxy } from './tcp-proxy.ts';
+
+const peer = usePeerServer();
+
+async function startBehindProxy() {
+  const proxy = await startTcpProxy(peer.databaseUrl);
+  const server = await startServerProcess(peer, { DATABASE_URL: proxy.url });
+  return { proxy, server };
+}
+
+async function publishOnPeer() {
+  const { body } = await postSighting(await createUser(peer), {
+    observedAt: peer.clock.now(),
+  }).expect(201);
+  return body.id;
+}
+
+test('connections cut in the middle of a post answer 503 and lose nothing', async () => {
+  const { proxy, server } = await startBehindProxy();
+  const load = await startPostingLoad(peer, server);
+  const lock = await blockWriter(peer.databaseUrl, 'sighting_locomotives');
+
+  proxy.cut();
+  await lock.unlock();
+  await server.createClient().get('/health').expect(503);
+  proxy.restore();
+
+  await expectNoLoss(peer, server, await load.finish());
+  expect([...load.statuses]).toEqual([201, 503]);
+  expect(await server.stop('SIGTERM')).toBe(0);
+});
+
+test('a database that stops answering gives a 503, and the server recovers', async () => {
+  const { proxy, server } = await startBehindProxy();
+  await server.createClient().get('/sightings').expect(200);
+
+  proxy.stall();
+  const response = await server.createClient().get('/sightings').expect(503);
+  proxy.restore();
+
+  expect(response.body.code).toBe('service_unavailable');
+  await vi.waitFor(
+    () => server.createClient().get('/sightings').expect(200),
+    WAIT_OPTIONS
+  );
+});
+
+test('SIGTERM during an outage exits with 0', async () => {
+  const { proxy, server } = await startBehindProxy();
+  proxy.cut();
+  await server.waitForLogEntry('Database connection lost');
+
+  expect(await server.stop('SIGTERM')).toBe(0);
+});
+
+test("a socket that missed another process's event reconnects and catches up", async () => {
+  const { proxy, server } = await startBehindProxy();
+  const { socket, getPayloads } = await connectSocket(server);
+  const since = peer.clock.now().toISOString();
+  const firstId = await publishOnPeer();
+  await vi.waitUntil(() => getPayloads('sighting:new').length, WAIT_OPTIONS);
+  socket.io.reconnection(true);
+  const reconnection = new Promise((resolve) => socket.on('connect', resolve));
+
+  proxy.cut();
+  const missedId = await publishOnPeer();
+  proxy.restore();
+  await reconnection;
+
+  const changes = await server
+    .createClient()
+    .get('/sightings/changes')
+    .query({ since });
+  expect(getItemIds(changes).toSorted()).toEqual(
+    [firstId, missedId].toSorted()
+  );
+  const liveId = await publishOnPeer();
+  await vi.waitFor(
+    () =>
+      expect(getPayloads('sighting:new').at(-1)).toMatchObject({ id: liveId }),
+    WAIT_OPTIONS
+  );
+});

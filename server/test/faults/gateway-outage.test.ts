@@ -1,0 +1,101 @@
+import { createServer } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
+import { SMTPServer } from 'smtp-server';
+import { expect, test } from 'vitest';
+
+import { createUser } from '../factories.ts';
+import { createImage } from '../photos.ts';
+import { expectNoLoss, startPostingLoad } from './posting-load.ts';
+import { startServerProcess, usePeerServer } from './server-process.ts';
+import { listenOnFreePort, startTcpProxy } from './tcp-proxy.ts';
+
+const peer = usePeerServer();
+
+async function startSmtpProxy() {
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData: (stream, _session, done) => stream.resume().on('end', done),
+  });
+  return startTcpProxy(
+    `smtp://127.0.0.1:${await listenOnFreePort(smtpServer.server)}`
+  );
+}
+
+/** Stores the body of each PUT under its path, and returns it to a GET. */
+async function startObjectStoreProxy() {
+  const objects = new Map();
+  const store = createServer(async (request, response) => {
+    const [path] = request.url.split('?');
+    if (request.method === 'GET') return response.end(objects.get(path));
+    await buffer(request).then(
+      (body) => objects.set(path, body),
+      () => {}
+    );
+    response.end();
+  });
+  return startTcpProxy(`http://127.0.0.1:${await listenOnFreePort(store)}`);
+}
+
+async function startWithObjectStore() {
+  const proxy = await startObjectStoreProxy();
+  const server = await startServerProcess(peer, {
+    PHOTO_DIRECTORY: undefined,
+    S3_BUCKET: 'photos',
+    S3_ENDPOINT: proxy.url,
+    AWS_ACCESS_KEY_ID: 'test',
+    AWS_SECRET_ACCESS_KEY: 'test',
+  });
+  return { proxy, server };
+}
+
+test.each(['cut', 'stall'])(
+  'a sign-in code is a 503 during an SMTP %s, and is sent afterwards',
+  async (fault) => {
+    const proxy = await startSmtpProxy();
+    const server = await startServerProcess(peer, { SMTP_URL: proxy.url });
+    const requestCode = () =>
+      server
+        .createClient()
+        .post('/auth/email-code')
+        .send({ email: 'casey@example.com' });
+
+    proxy[fault]();
+    const response = await requestCode().expect(503);
+    proxy.restore();
+
+    expect(response.body.code).toBe('mail_unavailable');
+    await requestCode().expect(204);
+    expect(JSON.stringify(server.logEntries)).not.toContain('casey');
+  }
+);
+
+test('a photo storage outage under load answers 503 and loses nothing', async () => {
+  const { proxy, server } = await startWithObjectStore();
+  const load = await startPostingLoad(peer, server);
+
+  proxy.cut();
+  await server.waitForLogEntry('Request failed');
+  proxy.restore();
+
+  await expectNoLoss(peer, server, await load.finish());
+  expect([...load.statuses]).toEqual([201, 503]);
+});
+
+test('an upload and a download are a 503 when the photo storage stops answering', async () => {
+  const { proxy, server } = await startWithObjectStore();
+  const client = server.createClient(await createUser(peer));
+  const photo = await createImage().jpeg().toBuffer();
+  const postPhoto = () =>
+    client.post('/photos').attach('file', photo, 'photo.jpg');
+  const { body } = await postPhoto().expect(201);
+
+  proxy.stall();
+  const responses = await Promise.all([
+    postPhoto(),
+    client.get(`/photos/${body.storageKey}`),
+  ]);
+
+  expect(responses.map(({ status }) => status)).toEqual([503, 503]);
+});

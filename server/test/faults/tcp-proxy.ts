@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import { connect, createServer, type Server, type Socket } from 'node:net';
+
+import { noop } from 'es-toolkit';
+import { onTestFinished } from 'vitest';
+import { z } from 'zod';
+
+/** Listens on a free loopback port until the test finishes, and returns it. */
+export async function listenOnFreePort(server: Server) {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void server.close());
+  return z.object({ port: z.int() }).parse(server.address()).port;
+}
+
+/** Forwards TCP to the host of `targetUrl`, until the test injects a fault. */
+export async function startTcpProxy(targetUrl: string) {
+  const target = new URL(targetUrl);
+  const sockets = new Set<Socket>();
+  let state: 'forwarding' | 'cut' | 'stalled' = 'forwarding';
+
+  function forward(source: Socket, destination: Socket) {
+    sockets.add(source);
+    source.setNoDelay().on('error', noop);
+    source.on('data', (data) => state === 'stalled' || destination.write(data));
+    source.on('close', () => {
+      sockets.delete(source);
+      destination.end();
+    });
+  }
+
+  function cut() {
+    state = 'cut';
+    sockets.forEach((socket) => socket.destroy());
+  }
+
+  const server = createServer((client) => {
+    if (state === 'cut') return client.destroy();
+    // Only a database URL can lack a port.
+    const upstream = connect(Number(target.port || 5432), target.hostname);
+    forward(client, upstream);
+    forward(upstream, client);
+  });
+  const url = new URL(targetUrl);
+  url.host = `127.0.0.1:${await listenOnFreePort(server)}`;
+  onTestFinished(cut);
+
+  return {
+    url: url.href,
+    /** Closes every connection, and each new one at once. */
+    cut,
+    /** Keeps connections open and discards their data. */
+    stall: () => void (state = 'stalled'),
+    restore: () => void (state = 'forwarding'),
+  };
+}
