@@ -12,6 +12,7 @@ import {
   postProposal,
 } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';
+import { connectSocket } from '../../../test/test-socket.ts';
 import { userBadges } from '../../db/schema/badges.ts';
 import { moderationLog } from '../../db/schema/moderation-log.ts';
 import { locomotives, trainSymbols } from '../../db/schema/roster.ts';
@@ -43,6 +44,14 @@ async function queueCorrection() {
     targetId: id,
     changes: { model: 'AC44C6M' },
   });
+}
+
+async function approveNewUnit(number) {
+  const changes = { railroadId: RAILROADS.NS.id, number, model: 'GP9' };
+  await postDecision(
+    await createQueuedProposal(server, proposer, { changes }),
+    'approve'
+  );
 }
 
 function selectLocomotives() {
@@ -125,15 +134,22 @@ describe('approval', () => {
   test('of a fifth proposal awards the Editor badge', async () => {
     const badgeCounts: number[] = [];
     for (const number of ['1', '2', '3', '4', '5']) {
-      const changes = { railroadId: RAILROADS.NS.id, number, model: 'GP9' };
-      await postDecision(
-        await createQueuedProposal(server, proposer, { changes }),
-        'approve'
-      );
+      await approveNewUnit(number);
       badgeCounts.push(await server.database.$count(userBadges));
     }
 
     expect(badgeCounts).toEqual([0, 0, 0, 0, 1]);
+  });
+
+  test('of a fifth proposal emits badge:earned to the proposer', async () => {
+    const socket = await connectSocket(server, proposer);
+
+    for (const number of ['1', '2', '3', '4', '5'])
+      await approveNewUnit(number);
+
+    expect(await socket.waitForEvent('badge:earned')).toEqual({
+      code: 'editor',
+    });
   });
 
   test('is refused while the proposal is open', async () => {

@@ -10,6 +10,7 @@ import {
 import { locomotives, trainSymbols } from '../../db/schema/roster.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { awardBadges } from '../badges/award.ts';
+import type { BadgeAward } from '../badges/events.ts';
 import { recordModeration } from '../moderation/log.ts';
 import { EMPTY_ENTRY, getDifferences, getFields } from './entry-values.ts';
 import { proposalErrors } from './errors.ts';
@@ -110,16 +111,18 @@ async function recordDecision(
   return proposal;
 }
 
+/** @returns The badges that the approval awarded to the proposer. */
 export function approveProposal(
   database: Database,
   decision: Decision
-): Promise<void> {
+): Promise<BadgeAward[]> {
   return database.transaction(async (transaction) => {
     const proposal = await recordDecision(transaction, decision, 'approved');
     await applyChanges(transaction, proposal, decision.now);
-    if (proposal.proposerId) {
-      await awardBadges(transaction, proposal.proposerId, decision.now);
-    }
+    const userId = proposal.proposerId;
+    if (!userId) return [];
+    const codes = await awardBadges(transaction, userId, decision.now);
+    return codes.map((code) => ({ userId, code }));
   });
 }
 

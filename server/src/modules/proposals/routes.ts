@@ -5,6 +5,7 @@ import { proposals } from '../../db/schema/proposals.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { uuidParamsSchema } from '../../http/schemas.ts';
+import { emitBadgeAwards } from '../badges/events.ts';
 import { createProposal } from './create.ts';
 import { isProposalOpen, isProposerVisible, listProposals } from './queries.ts';
 import {
@@ -109,12 +110,14 @@ export const proposalRoutes = [
     path: '/moderation/proposals/{id}/approve',
     access: 'moderator',
     params: uuidParamsSchema,
-    handler: ({ viewer, params }, { database, clock }) =>
-      approveProposal(database, {
+    async handler({ viewer, params }, { database, clock, realtime }) {
+      const awards = await approveProposal(database, {
         proposalId: params.id,
         moderatorId: viewer.id,
         now: clock.now(),
-      }),
+      });
+      emitBadgeAwards(realtime, awards);
+    },
   }),
 
   defineRoute({

@@ -1899,6 +1899,9 @@ export interface components {
                 /** Format: uuid */
                 userId: string;
             };
+            "badge:earned": {
+                code: components["schemas"]["BadgeCode"];
+            };
             "alert:new": components["schemas"]["PushPayloadOutput"];
             "message:new": components["schemas"]["MessageOutput"];
             "message:read": {

@@ -62,3 +62,17 @@ test('shows the next new badge after the first', async () => {
 
   expect(screen.getByText('Editor')).toBeOnTheScreen();
 });
+
+test('shows a badge as soon as badge:earned arrives', async () => {
+  const app = await renderScreen(() => null, {
+    user: createCurrentUser(),
+    Background: BadgeCelebration,
+    api: { listBadges: () => createPage([createBadge()]) },
+  });
+  await app.advanceTime(1000);
+  app.api.handlers.listBadges = () => createPage([newBadge]);
+
+  await app.emit('badge:earned', { code: 'century' });
+
+  expect(await screen.findByText('Badge earned')).toBeOnTheScreen();
+});

@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
+import { useApiCache } from '@/core/api/use-api-cache';
 import { useApiMutation } from '@/core/api/use-api-mutation';
 import { overlayStore } from '@/core/components/overlays/use-overlays';
+import { useServerEvent } from '@/core/realtime/use-realtime';
 import { useSession } from '@/core/session/session-context';
 import { useStoreState } from '@/core/stores/use-store';
 
@@ -9,7 +11,12 @@ import { type Badge, useBadges } from '../../../data/use-badges';
 import { CelebrationCard } from './_celebration-card';
 
 function AccountCelebration(): ReactNode {
-  const { mutate: markSeen } = useApiMutation('markBadgeSeen', {
+  const cache = useApiCache();
+  useServerEvent(
+    'badge:earned',
+    () => void cache.invalidate(['listBadges', 'getProfile'])
+  );
+  const { mutate: markBadgeSeen } = useApiMutation('markBadgeSeen', {
     invalidates: ['listBadges'],
   });
   // Held here too, so that a failed request does not repeat the celebration.
@@ -28,7 +35,7 @@ function AccountCelebration(): ReactNode {
       badge={badge}
       onDismiss={() => {
         setShownCodes([...shownCodes, code]);
-        markSeen({ path: { code } });
+        markBadgeSeen({ path: { code } });
       }}
     />
   );
