@@ -15,9 +15,24 @@ export function sortGiveaways(giveaways: readonly Giveaway[]): Giveaway[] {
   return [...sortBy(unfinished, ['endsAt']), ...finished];
 }
 
-/** A cached giveaway keeps the phase `open` past its end. */
-export function isOpen(giveaway: Giveaway, now: Date): boolean {
-  return giveaway.phase === 'open' && isBefore(now, giveaway.endsAt);
+function getCurrentPhase(
+  { phase, startsAt, endsAt }: Giveaway,
+  now: Date
+): Giveaway['phase'] {
+  if (phase !== 'upcoming' && phase !== 'open') return phase;
+  if (!isBefore(now, endsAt)) return 'ended';
+  return isBefore(now, startsAt) ? phase : 'open';
+}
+
+/** A response holds the phases at the time of its request, which may be long ago. */
+export function advancePhases(
+  giveaways: readonly Giveaway[],
+  now: Date
+): Giveaway[] {
+  return giveaways.map((giveaway) => ({
+    ...giveaway,
+    phase: getCurrentPhase(giveaway, now),
+  }));
 }
 
 export function getMissingSightingCount(giveaway: Giveaway): number {
@@ -27,6 +42,8 @@ export function getMissingSightingCount(giveaway: Giveaway): number {
 const MANAGER_PHASE_ORDER = ['ended', 'draft', 'open', 'upcoming', 'closed'];
 
 /** Those that wait for a moderator come first. */
-export function sortForManager(giveaways: readonly Giveaway[]): Giveaway[] {
+export function sortManagedGiveaways(
+  giveaways: readonly Giveaway[]
+): Giveaway[] {
   return sortBy(giveaways, [({ phase }) => MANAGER_PHASE_ORDER.indexOf(phase)]);
 }

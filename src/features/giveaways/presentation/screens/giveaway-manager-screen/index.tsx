@@ -6,9 +6,10 @@ import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { IconButton } from '@/core/components/icon-button';
 import { ListScreen } from '@/core/components/screen/list-screen';
+import { useNow } from '@/core/hooks/use-now';
 import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 
-import { sortForManager } from '../../../domain/giveaway';
+import { advancePhases, sortManagedGiveaways } from '../../../domain/giveaway';
 import { strings } from '../../../strings';
 import { GiveawaySkeleton } from '../../components/giveaway-skeleton';
 import { ManagedGiveawayCard } from './_managed-giveaway-card';
@@ -18,6 +19,7 @@ function openNewGiveaway(): void {
 }
 
 function GiveawayManager(): ReactNode {
+  const now = useNow();
   const query = useApiList(
     'listManagedGiveaways',
     {},
@@ -34,7 +36,7 @@ function GiveawayManager(): ReactNode {
         />
       }
       query={query}
-      items={query.data && sortForManager(query.data)}
+      items={query.data && sortManagedGiveaways(advancePhases(query.data, now))}
       getKey={(giveaway) => giveaway.id}
       separator="gap"
       skeleton={<GiveawaySkeleton />}

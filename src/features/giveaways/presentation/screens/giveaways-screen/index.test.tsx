@@ -28,9 +28,19 @@ test('disables Enter and explains when the user has too few sightings', async ()
 });
 
 test('disables Enter before the start', async () => {
-  await renderGiveaway({ phase: 'upcoming' });
+  await renderGiveaway({
+    phase: 'upcoming',
+    startsAt: '2099-06-01T12:00:00.000Z',
+  });
 
   expect(await findEnterButton()).toBeDisabled();
+});
+
+test('takes no entries once a cached giveaway has passed its end', async () => {
+  await renderGiveaway({ endsAt: '2020-02-01T12:00:00.000Z' });
+
+  expect(await screen.findByText('Awaiting draw')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Enter' })).toBeNull();
 });
 
 test('disables Enter while offline', async () => {

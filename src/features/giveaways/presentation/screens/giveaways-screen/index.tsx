@@ -6,10 +6,15 @@ import { EmptyState } from '@/core/components/empty-state';
 import { Column } from '@/core/components/layout';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { SectionHeader } from '@/core/components/section-header';
+import { useNow } from '@/core/hooks/use-now';
 import { SPACING } from '@/core/theme/tokens';
 import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
 
-import { isFinished, sortGiveaways } from '../../../domain/giveaway';
+import {
+  advancePhases,
+  isFinished,
+  sortGiveaways,
+} from '../../../domain/giveaway';
 import { strings } from '../../../strings';
 import { GiveawayCard } from '../../components/giveaway-card';
 import { GiveawaySkeleton } from '../../components/giveaway-skeleton';
@@ -21,7 +26,8 @@ export function GiveawaysScreen(): ReactNode {
   // Eligibility changes with each sighting that the viewer logs.
   const query = useApiList('listGiveaways', {}, { refetchOnMount: 'always' });
   const openLog = useRequireSignIn(() => router.navigate('/log'));
-  const giveaways = query.data && sortGiveaways(query.data);
+  const now = useNow();
+  const giveaways = query.data && sortGiveaways(advancePhases(query.data, now));
   const firstFinished = giveaways?.find(isFinished);
 
   return (
