@@ -24,6 +24,23 @@ describe('time', () => {
     expect(takenAt.toISOString()).toBe('2027-07-09T20:25:00.000Z');
   });
 
+  test.each([
+    ['3 minutes older', '2027:01:10', '00:22:00', '2027-01-10T00:25:00.000Z'],
+    ['from another day', '2027:01:02', '00:22:00', '2027-01-09T21:25:00.000Z'],
+    ['malformed', '', '', '2027-01-09T21:25:00.000Z'],
+  ])(
+    'without an offset, and with a GPS time that is %s',
+    (_name, GPSDateStamp, GPSTimeStamp, expected) => {
+      const { takenAt } = readPhotoOrigin({
+        DateTimeOriginal: '2027:01:09 16:25:00',
+        GPSDateStamp,
+        GPSTimeStamp,
+      });
+
+      expect(takenAt.toISOString()).toBe(expected);
+    }
+  );
+
   test('is absent when the camera clock was never set', () => {
     expect(
       readPhotoOrigin({ DateTimeOriginal: '0000:00:00 00:00:00' }).takenAt

@@ -1,7 +1,10 @@
-import { isValid, parse } from 'date-fns';
+import { differenceInHours, isValid, parse, subHours } from 'date-fns';
 import { z } from 'zod';
 
 import type { Position } from '@/core/geography/position';
+
+const TIME_FORMAT = 'yyyy:MM:dd HH:mm:ss';
+const MAX_OFFSET_HOURS = 14;
 
 export interface PhotoOrigin {
   readonly takenAt: Date | null;
@@ -17,6 +20,11 @@ const timeTagsSchema = z.object({
     .catch(undefined),
 });
 
+const gpsTimeTagsSchema = z.object({
+  GPSDateStamp: z.string(),
+  GPSTimeStamp: z.string(),
+});
+
 const positionTagsSchema = z.object({
   GPSLatitude: z.number(),
   GPSLongitude: z.number(),
@@ -24,14 +32,33 @@ const positionTagsSchema = z.object({
   GPSLongitudeRef: z.string().optional(),
 });
 
-/** A time without an offset is read in the device's time zone. */
+function parseTime(text: string, offset: string): Date {
+  return parse(text + offset, `${TIME_FORMAT}XXX`, 0);
+}
+
+/** Android omits the offset tag, but the GPS tags hold the time in UTC. */
+function readTimeFromGps(exif: unknown, localText: string): Date | undefined {
+  const tags = gpsTimeTagsSchema.safeParse(exif).data;
+  if (!tags) return undefined;
+  const gpsTime = parseTime(`${tags.GPSDateStamp} ${tags.GPSTimeStamp}`, 'Z');
+  const localTime = parseTime(localText, 'Z');
+  // The fix can be minutes older than the photo, so it gives only the offset.
+  const offsetHours = differenceInHours(localTime, gpsTime, {
+    roundingMethod: 'round',
+  });
+  return Math.abs(offsetHours) <= MAX_OFFSET_HOURS
+    ? subHours(localTime, offsetHours)
+    : undefined;
+}
+
+/** Without an offset or a GPS time, the device's time zone applies. */
 function readTime(exif: unknown): Date | null {
   const tags = timeTagsSchema.safeParse(exif).data;
   if (!tags) return null;
   const { DateTimeOriginal: text, OffsetTimeOriginal: offset } = tags;
   const time = offset
-    ? parse(text + offset, 'yyyy:MM:dd HH:mm:ssxxx', 0)
-    : parse(text, 'yyyy:MM:dd HH:mm:ss', 0);
+    ? parseTime(text, offset)
+    : (readTimeFromGps(exif, text) ?? parse(text, TIME_FORMAT, 0));
   return isValid(time) ? time : null;
 }
 
