@@ -1,5 +1,3 @@
-import { tz } from '@date-fns/tz';
-import { isSameDay, isSameYear } from 'date-fns';
 import { compact } from 'es-toolkit';
 
 import { joinDetails } from '@/core/format/text';
@@ -41,16 +39,32 @@ export function formatSightingCaption(sighting: SightingSummary): string {
   return details || strings.sources.trackside;
 }
 
+/** "Jan 9, 2027". It uses `Intl`, because @date-fns/tz needs polyfills on Hermes. */
+export function formatDateInZone(
+  time: Date | string,
+  timeZone: string
+): string {
+  return new Date(time).toLocaleDateString('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  });
+}
+
 /** "9:37 AM EST" in the train's zone, with the date if that is not today there. */
 export function formatObservedTime(
   { observedAt, timeZone }: Pick<Sighting, 'observedAt' | 'timeZone'>,
   now: Date
 ): string {
-  const inZone = { in: tz(timeZone) };
-  const showsDate = !isSameDay(observedAt, now, inZone);
+  const formatYear = (time: Date | string): string =>
+    new Date(time).toLocaleDateString('en-US', { timeZone, year: 'numeric' });
+  const showsYear = formatYear(observedAt) !== formatYear(now);
+  const showsDate =
+    formatDateInZone(observedAt, timeZone) !== formatDateInZone(now, timeZone);
   return new Date(observedAt).toLocaleString('en-US', {
     timeZone,
-    year: isSameYear(observedAt, now, inZone) ? undefined : 'numeric',
+    year: showsYear ? 'numeric' : undefined,
     month: showsDate ? 'short' : undefined,
     day: showsDate ? 'numeric' : undefined,
     hour: 'numeric',

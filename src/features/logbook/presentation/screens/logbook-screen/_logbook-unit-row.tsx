@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -9,10 +8,12 @@ import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
-import { formatDate } from '@/core/format/time';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
-import { formatHeritageName } from '@/features/sightings/presentation/wording';
+import {
+  formatDateInZone,
+  formatHeritageName,
+} from '@/features/sightings/presentation/wording';
 
 import { strings } from '../../../strings';
 
@@ -21,7 +22,7 @@ interface LogbookUnitRowProps {
 }
 
 export function LogbookUnitRow({ unit }: LogbookUnitRowProps): ReactNode {
-  const firstSeenDate = formatDate(new TZDate(unit.firstSeenAt, unit.timeZone));
+  const firstSeenDate = formatDateInZone(unit.firstSeenAt, unit.timeZone);
   return (
     <Touchable
       role="link"

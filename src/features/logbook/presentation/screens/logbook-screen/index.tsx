@@ -66,7 +66,10 @@ function Logbook(): ReactNode {
           {...emptyText}
           action={{
             label: action,
-            onPress: () => router.navigate(heritageOnly ? '/roster' : '/log'),
+            onPress: () =>
+              heritageOnly
+                ? router.dismissTo('/roster')
+                : router.navigate('/log'),
           }}
         />
       }
