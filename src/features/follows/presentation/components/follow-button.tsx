@@ -1,13 +1,23 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/core/components/button';
+import { IconButton } from '@/core/components/icon-button';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { useSession } from '@/core/session/session-context';
 import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
 
 import { useFollowMutation } from '../../data/use-follow-mutation';
 import { type NamedUser, useProfile } from '../../data/use-profile';
 import { strings } from '../../strings';
+
+/** In a narrow row, a text label would leave no width for the handle. */
+const ICON_STYLES = {
+  followed: { icon: UserCheck, color: 'text', background: 'field' },
+  unfollowed: { icon: UserPlus, color: 'primary', background: 'primaryTint' },
+} as const;
 
 interface FollowButtonProps {
   /** Without `isFollowed`, the button loads it from the user's profile. */
@@ -22,6 +32,7 @@ export function FollowButton({
   isProminent,
 }: FollowButtonProps): ReactNode {
   const isViewer = useSession().session?.userId === user.id;
+  const isNarrow = useIsNarrowLayout();
   const { showApiError } = useOverlays();
   const profile = useProfile(user.id, {
     enabled: user.isFollowed === undefined,
@@ -35,20 +46,30 @@ export function FollowButton({
   if (isViewer) return null;
 
   const isFollowed = user.isFollowed ?? profile.data?.isFollowed;
+  const controlProps = {
+    accessibilityLabel: isFollowed
+      ? strings.unfollowLabel(user.handle)
+      : strings.followLabel(user.handle),
+    isDisabled: isFollowed === undefined,
+    requiresNetwork: true,
+    onPress: () => setFollowed(!isFollowed),
+  };
+
+  if (isNarrow && !isProminent) {
+    return (
+      <IconButton
+        {...controlProps}
+        {...ICON_STYLES[isFollowed ? 'followed' : 'unfollowed']}
+      />
+    );
+  }
   const followVariant = isProminent ? 'primary' : 'tinted';
   return (
     <Button
+      {...controlProps}
       label={isFollowed ? strings.following : strings.follow}
-      accessibilityLabel={
-        isFollowed
-          ? strings.unfollowLabel(user.handle)
-          : strings.followLabel(user.handle)
-      }
       variant={isFollowed ? 'neutral' : followVariant}
       isCompact={!isProminent}
-      isDisabled={isFollowed === undefined}
-      requiresNetwork
-      onPress={() => setFollowed(!isFollowed)}
     />
   );
 }

@@ -10,12 +10,14 @@ import { Avatar } from '@/features/photos/presentation/components/avatar';
 import { strings } from '../../strings';
 
 interface UserRowProps {
-  readonly user: Schemas['ListedUser'];
+  readonly user: Schemas['UserSummary'];
+  readonly subtitle?: string;
 }
 
 /** A link to the user's profile, with `children` as its actions. */
 export function UserRow({
   user,
+  subtitle,
   children,
 }: PropsWithChildren<UserRowProps>): ReactNode {
   return (
@@ -32,9 +34,9 @@ export function UserRow({
             <Text variant="bodyStrong" numberOfLines={1}>
               @{user.handle}
             </Text>
-            {user.bio !== '' && (
+            {Boolean(subtitle) && (
               <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                {user.bio}
+                {subtitle}
               </Text>
             )}
           </Column>

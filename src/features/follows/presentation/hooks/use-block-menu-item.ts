@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 
 import { useApiMutation } from '@/core/api/use-api-mutation';
@@ -5,23 +6,30 @@ import {
   type MenuItem,
   useOverlays,
 } from '@/core/components/overlays/use-overlays';
+import { goBack } from '@/core/navigation/go-back';
 import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
 
 import type { NamedUser } from '../../data/use-profile';
 import { VISIBILITY_OPERATIONS } from '../../data/visibility-operations';
 import { strings } from '../../strings';
 
+interface BlockOptions {
+  /** For a screen whose content the block hides. */
+  readonly closesScreen?: boolean;
+}
+
 /** A menu item that blocks `user` after a confirmation. */
 export function useBlockMenuItem(
   user: NamedUser,
-  onBlocked?: () => void
+  { closesScreen = false }: BlockOptions = {}
 ): MenuItem {
+  const navigation = useNavigation();
   const { confirm, showApiError, showToast } = useOverlays();
   const { mutate } = useApiMutation('blockUser', {
     invalidates: VISIBILITY_OPERATIONS,
     onSuccess() {
       showToast(strings.block.done(user.handle));
-      onBlocked?.();
+      if (closesScreen && navigation.isFocused()) goBack();
     },
     onError: (error) => showApiError(error, strings.errors),
   });

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createProfile } from '@/test/community';
 import { createPage } from '@/test/fake-api';
@@ -9,6 +10,8 @@ import { FollowListScreen } from '.';
 
 const user = createCurrentUser();
 const follower = createProfile();
+
+afterEach(() => jest.restoreAllMocks());
 
 function renderList(ownerId) {
   return renderScreen(FollowListScreen, {
@@ -65,5 +68,18 @@ test('follows a listed user optimistically', async () => {
 
   expect(
     await screen.findByRole('button', { name: 'Unfollow @iron_triangle' })
+  ).toBeOnTheScreen();
+});
+
+test('keeps the Follow button beside the menu on a narrow screen', async () => {
+  const window = Dimensions.get('window');
+  jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({ ...window, width: 320, fontScale: 1 });
+
+  await renderList(user.id);
+
+  expect(
+    await screen.findByRole('button', { name: 'Follow @iron_triangle' })
   ).toBeOnTheScreen();
 });

@@ -6,7 +6,6 @@ import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
-import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { useSession } from '@/core/session/session-context';
 
 import { useProfile } from '../../../data/use-profile';
@@ -32,8 +31,7 @@ export function FollowListScreen(): ReactNode {
   const handle = useProfile(id).data?.handle;
   const users = useApiList(LIST_OPERATIONS[listName], { path: { id } });
   const hasMenu = isOwnList && listName === 'followers';
-  // Both controls together would leave no width for the handle.
-  const hasFollowButton = !useIsNarrowLayout() || !hasMenu;
+
   const text = strings.lists[listName];
 
   return (
@@ -52,8 +50,8 @@ export function FollowListScreen(): ReactNode {
       items={users.error?.isTransient === false ? undefined : users.data}
       getKey={(user) => user.id}
       renderItem={(user) => (
-        <UserRow user={user}>
-          {hasFollowButton && <FollowButton user={user} />}
+        <UserRow user={user} subtitle={user.bio}>
+          <FollowButton user={user} />
           {hasMenu && <FollowerMenuButton key={user.id} follower={user} />}
         </UserRow>
       )}

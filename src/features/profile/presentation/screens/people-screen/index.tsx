@@ -46,7 +46,7 @@ export function PeopleScreen(): ReactNode {
       items={items}
       getKey={(user) => user.id}
       renderItem={(user) => (
-        <UserRow user={user}>
+        <UserRow user={user} subtitle={user.bio}>
           <FollowButton user={user} />
         </UserRow>
       )}

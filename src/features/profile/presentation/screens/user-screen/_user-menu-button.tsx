@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/core/components/icon-button';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
-import { goBack } from '@/core/navigation/go-back';
 import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
 import type { Profile } from '@/features/follows/data/use-profile';
 import { useBlockMenuItem } from '@/features/follows/presentation/hooks/use-block-menu-item';
@@ -21,7 +20,7 @@ export function UserMenuButton({
 }): ReactNode {
   const { showMenu } = useOverlays();
   const removeFollowerItem = useRemoveFollowerMenuItem(profile);
-  const blockItem = useBlockMenuItem(profile, goBack);
+  const blockItem = useBlockMenuItem(profile, { closesScreen: true });
   const openReport = useRequireSignIn(() =>
     router.push(`/report?userId=${profile.id}`)
   );

@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/core/components/card';
-import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
-import { Touchable } from '@/core/components/touchable';
+import { SPACING } from '@/core/theme/tokens';
 import { useProfile } from '@/features/follows/data/use-profile';
 import { FollowButton } from '@/features/follows/presentation/components/follow-button';
-import { Avatar } from '@/features/photos/presentation/components/avatar';
+import { UserRow } from '@/features/follows/presentation/components/user-row';
 
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
@@ -19,31 +17,17 @@ export function AuthorCard({
 }): ReactNode {
   const profile = useProfile(author.id).data;
   return (
-    <Card gap="sm" paddingX="lg" paddingY="md">
-      <Row gap="sm">
-        <Touchable
-          role="link"
-          style={{ flex: 1 }}
-          onPress={() => router.push(`/user/${author.id}`)}
-        >
-          <Row gap="md">
-            <Avatar user={author} />
-            <Column isFlexible>
-              <Text variant="bodyStrong" numberOfLines={1}>
-                {`@${author.handle}`}
-              </Text>
-              {profile && (
-                <Text variant="caption" color="textSecondary">
-                  {strings.detail.sightingCount(profile.sightingCount)}
-                </Text>
-              )}
-            </Column>
-          </Row>
-        </Touchable>
+    <Card paddingX="lg">
+      <UserRow
+        user={author}
+        subtitle={
+          profile && strings.detail.sightingCount(profile.sightingCount)
+        }
+      >
         <FollowButton user={author} />
-      </Row>
+      </UserRow>
       {note !== null && (
-        <Text variant="callout" selectable>
+        <Text variant="callout" selectable style={{ marginBottom: SPACING.md }}>
           {note}
         </Text>
       )}

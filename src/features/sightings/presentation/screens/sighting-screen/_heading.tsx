@@ -35,13 +35,13 @@ export function Heading({ sighting, title }: HeadingProps): ReactNode {
   ]);
   return (
     <Column gap="xxs">
-      <Row gap="xs" isWrapping>
+      <Row gap="xs">
         <AgeDot ageBand={getAgeBand(sighting.observedAt, now)} />
-        <Text variant="captionStrong">
-          {formatTimeAgo(sighting.observedAt, now)}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {`· ${timeDetails}`}
+        <Text variant="caption" color="textSecondary" isFlexible>
+          <Text variant="captionStrong">
+            {formatTimeAgo(sighting.observedAt, now)}
+          </Text>
+          {` · ${timeDetails}`}
         </Text>
       </Row>
       <Text role="heading" variant="headline">

@@ -36,7 +36,7 @@ function useMenuItems({
   const params = { sightingId: sighting.id };
   const isAuthor = useSession().session?.userId === sighting.userId;
   const blockItem = {
-    ...useBlockMenuItem(sighting.author),
+    ...useBlockMenuItem(sighting.author, { closesScreen: true }),
     label: strings.actions.block(sighting.author.handle),
   };
   const openReport = useRequireSignIn(() => {

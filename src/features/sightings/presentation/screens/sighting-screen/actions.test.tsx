@@ -97,3 +97,15 @@ test('disables the delete while offline', async () => {
     screen.getByRole('button', { name: 'Delete sighting' })
   ).toBeDisabled();
 });
+
+test('leaves the screen after blocking the author', async () => {
+  const app = await openMenu(createCurrentUser(), {
+    blockUser: () => undefined,
+  });
+
+  await pressButton('Block @iron_triangle');
+  await pressButton('Block');
+
+  await screen.findByText('Blocked @iron_triangle');
+  expect(app.getPathname()).toBe('/');
+});
