@@ -31,6 +31,7 @@ export const strings = {
     sending: 'Sending…',
     failed: 'Not sent.',
     retry: 'Retry',
+    sendText: 'Send without photo',
     delete: 'Delete',
     confirmDelete: {
       title: 'Delete this message?',
@@ -50,7 +51,7 @@ export const strings = {
     openProfile: 'Open profile',
   },
   errors: {
-    photo_missing: 'Its photo has expired. Delete it and send it again.',
+    photo_missing: 'Its photo has expired.',
     account_suspended: 'A suspended account can send only text.',
   } satisfies ErrorMessages,
 } as const;

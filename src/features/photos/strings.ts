@@ -13,10 +13,17 @@ export const strings = {
       'Allow Rollby to use the camera in Settings, or carry on without a photo.',
   },
   notNow: 'Not now',
+  viewer: {
+    position: (position: number, count: number): string =>
+      `${position} of ${count}`,
+    previous: 'Previous photo',
+    next: 'Next photo',
+  },
   camera: {
     shutter: 'Take picture',
     zoom: 'Zoom',
     zoomLevels: { wide: 'Wide', medium: 'Closer', tele: 'Tele' },
+    captureFailed: 'The picture wasn’t taken. Try again.',
     unavailable:
       'The camera isn’t available. Choose a photo from your library instead.',
   },

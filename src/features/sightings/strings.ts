@@ -63,12 +63,6 @@ export const strings = {
     },
     openMap: 'Go to the map',
   },
-  photos: {
-    label: (position: number, count: number): string =>
-      `Photo ${position} of ${count}`,
-    position: (position: number, count: number): string =>
-      `${position} of ${count}`,
-    previous: 'Previous photo',
-    next: 'Next photo',
-  },
+  photoLabel: (position: number, count: number): string =>
+    `Photo ${position} of ${count}`,
 } as const;

@@ -15,7 +15,7 @@ export type SightingChangeListener = (
 ) => void;
 
 /** What adding, editing or deleting an own sighting changes besides its pin. */
-export const OWN_SIGHTING_QUERIES: readonly OperationId[] = [
+export const OWN_SIGHTING_OPERATIONS: readonly OperationId[] = [
   'listSightings',
   'listGalleryPhotos',
   'getProfile',
@@ -77,7 +77,7 @@ export function useApplySightingChanges(): SightingChangeListener {
       if (
         changes.filter(isPublished).some(({ userId }) => userId === accountId)
       ) {
-        void cache.invalidate(OWN_SIGHTING_QUERIES);
+        void cache.invalidate(OWN_SIGHTING_OPERATIONS);
       }
       changeBatch.setState({ changes });
     },

@@ -14,7 +14,7 @@ import { useApplySightingChanges } from './sighting-changes';
 const CATCH_UP_INTERVAL_MS = 60_000;
 const MAX_CHANGE_COUNT = 200;
 
-const SIGHTING_QUERIES: readonly OperationId[] = [
+const SIGHTING_OPERATIONS: readonly OperationId[] = [
   'listPins',
   'listSightings',
   'getSighting',
@@ -44,7 +44,7 @@ export function useCatchUp(): void {
       const query = { since: store.getState().since, limit: MAX_CHANGE_COUNT };
       const page = await api.call('listSightingChanges', { query }, { signal });
       // After a long gap, reloading costs less than paging through the changes.
-      if (page.nextCursor) void cache.invalidate(SIGHTING_QUERIES);
+      if (page.nextCursor) void cache.invalidate(SIGHTING_OPERATIONS);
       else applyChanges(page.items);
       await store.save(() => ({ since: page.nextSince }));
       return page.nextSince;

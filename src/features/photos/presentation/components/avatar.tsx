@@ -1,6 +1,5 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Column } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
@@ -54,11 +53,7 @@ export function Avatar({ user, size = 'md' }: AvatarProps): ReactNode {
         {getInitials(handle)}
       </Text>
       {user.avatarUrl && (
-        <RemotePhoto
-          path={user.avatarUrl}
-          isThumbnail
-          style={StyleSheet.absoluteFill}
-        />
+        <RemotePhoto path={user.avatarUrl} isThumbnail isOverlay />
       )}
     </Column>
   );

@@ -1,7 +1,9 @@
 import { Image, type ImageProps } from 'expo-image';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getAuthorizationHeaders } from '@/core/api/api-client';
+import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { useServices } from '@/core/services/services-context';
 import { useSession } from '@/core/session/session-context';
 import { useTheme } from '@/core/theme/theme';
@@ -15,12 +17,15 @@ interface RemotePhotoProps extends Omit<ImageProps, 'source'> {
   /** From {@link getPhotoPath}, or a user's `avatarUrl`. */
   readonly path: string;
   readonly isThumbnail?: boolean;
+  /** Fills the parent, whose content shows until the photo has loaded. */
+  readonly isOverlay?: boolean;
 }
 
 /** A photo from our server, requested as the viewer and cached on disk. */
 export function RemotePhoto({
   path,
   isThumbnail,
+  isOverlay,
   style,
   ...props
 }: RemotePhotoProps): ReactNode {
@@ -31,15 +36,23 @@ export function RemotePhoto({
     () => ({ uri, cacheKey: uri, headers: getAuthorizationHeaders(token) }),
     [uri, token]
   );
+  const isOnline = useIsOnline();
+  const [failedUri, setFailedUri] = useState<string>();
   return (
     <Image
+      // expo-image never repeats a failed request, so a reconnection remounts it.
+      key={failedUri === uri && !isOnline ? 'failed' : 'active'}
+      onError={() => setFailedUri(uri)}
       source={source}
       recyclingKey={uri}
       cachePolicy="memory-disk"
       transition={DURATIONS_MS.short}
       accessibilityLabel=""
       {...props}
-      style={[{ backgroundColor: colors.field }, style]}
+      style={[
+        isOverlay ? StyleSheet.absoluteFill : { backgroundColor: colors.field },
+        style,
+      ]}
     />
   );
 }

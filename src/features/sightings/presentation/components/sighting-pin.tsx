@@ -45,7 +45,7 @@ export function SightingPin(props: SightingPinProps): ReactNode {
   const { ageBand, hasHalo, isPending } = props;
   const { colors } = useTheme();
   const color = isPending ? colors.warning : colors[AGE_COLORS[ageBand]];
-  const inkColor = isPending ? color : colors.white;
+  const strokeColor = isPending ? color : colors.white;
   const radius = hasHalo ? RADIUS.halo : RADIUS.canvas;
   const size = 2 * radius;
   const [path, rotation] = getGlyph(props);
@@ -62,7 +62,7 @@ export function SightingPin(props: SightingPinProps): ReactNode {
         fill={colors.black}
         opacity={OPACITY.shadow}
       />
-      <G stroke={inkColor} strokeLinejoin="round" strokeLinecap="round">
+      <G stroke={strokeColor} strokeLinejoin="round" strokeLinecap="round">
         <Circle
           r={RADIUS.core}
           fill={isPending ? colors.warningTint : color}
@@ -71,7 +71,7 @@ export function SightingPin(props: SightingPinProps): ReactNode {
         <Path
           d={path}
           transform={`rotate(${rotation})`}
-          fill={isPending ? 'none' : inkColor}
+          fill={isPending ? 'none' : strokeColor}
           strokeWidth={2}
         />
       </G>

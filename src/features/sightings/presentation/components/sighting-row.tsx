@@ -63,7 +63,7 @@ export const SightingRow = memo(function SightingRow({
               <RemotePhoto
                 path={getPhotoPath(firstPhoto.storageKey)}
                 isThumbnail
-                style={{ flex: 1, backgroundColor: 'transparent' }}
+                isOverlay
               />
             ))}
         </SightingThumbnail>

@@ -15,6 +15,7 @@ import {
 import type { Message } from '../../../domain/message';
 import { strings } from '../../../strings';
 
+export const MAX_BUBBLE_WIDTH = '84%';
 const PHOTO_WIDTH = 220;
 const MIN_ASPECT_RATIO = 0.7;
 const MAX_ASPECT_RATIO = 2;
@@ -34,7 +35,12 @@ export function MessageBubble({
       {photo && (
         <Touchable
           aria-label={strings.openPhoto}
-          onPress={() => router.push(`/message-photo/${photo.storageKey}`)}
+          onPress={() =>
+            router.push({
+              pathname: '/message-photo/[storageKey]',
+              params: photo,
+            })
+          }
         >
           <RemotePhoto
             path={getPhotoPath(photo.storageKey)}
@@ -56,7 +62,7 @@ export function MessageBubble({
           paddingX="md"
           paddingY="sm"
           style={{
-            maxWidth: '84%',
+            maxWidth: MAX_BUBBLE_WIDTH,
             borderRadius: RADII.card,
             borderBottomLeftRadius: isOutgoing ? RADII.card : RADII.chip,
             borderBottomRightRadius: isOutgoing ? RADII.chip : RADII.card,

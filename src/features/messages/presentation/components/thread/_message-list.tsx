@@ -9,10 +9,9 @@ import {
   ListFooter,
 } from '@/core/components/screen/query-list';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
-import { useStoreState } from '@/core/stores/use-store';
 import { SIZES, SPACING } from '@/core/theme/tokens';
 
-import { unsentStore } from '../../../data/message-stores';
+import { useUnsentMessages } from '../../../data/use-unsent-messages';
 import {
   createThreadRows,
   type Message,
@@ -52,7 +51,7 @@ export function MessageList({
   empty,
 }: MessageListProps): ReactNode {
   const { data: sentMessages = [] } = query;
-  const unsentMessages = useStoreState(unsentStore, (state) => state.messages);
+  const unsentMessages = useUnsentMessages(sentMessages);
   const firstUnreadId = useReadMarker(sentMessages, side);
   const rows = createThreadRows(sentMessages, unsentMessages, side);
 

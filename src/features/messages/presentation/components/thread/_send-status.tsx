@@ -14,6 +14,7 @@ import { useMessageCache } from '../../../data/use-message-cache';
 import { useSendMessage } from '../../../data/use-send-message';
 import type { Message } from '../../../domain/message';
 import { strings } from '../../../strings';
+import { MAX_BUBBLE_WIDTH } from './_message-bubble';
 
 export function SendStatus({
   message,
@@ -33,17 +34,18 @@ export function SendStatus({
     );
   }
   const reason = status && getCodeMessage(status, strings.errors);
+  const isPhotoExpired = status === 'photo_missing';
   return (
     <>
       <Text
         role="alert"
         variant="caption"
         color="error"
-        style={{ maxWidth: '84%', textAlign: 'right' }}
+        style={{ maxWidth: MAX_BUBBLE_WIDTH, textAlign: 'right' }}
       >
         {compact([strings.unsent.failed, reason]).join(' ')}
       </Text>
-      <Row gap="sm">
+      <Row gap="sm" justify="flex-end" isWrapping>
         <Button
           label={strings.unsent.delete}
           variant="neutral"
@@ -57,12 +59,17 @@ export function SendStatus({
           }
         />
         <Button
-          label={strings.unsent.retry}
-          icon={RotateCw}
+          label={
+            isPhotoExpired ? strings.unsent.sendText : strings.unsent.retry
+          }
+          icon={isPhotoExpired ? undefined : RotateCw}
           variant="tinted"
           isCompact
           requiresNetwork
-          onPress={() => sendMessage(message)}
+          isDisabled={isPhotoExpired && message.text === ''}
+          onPress={() =>
+            sendMessage(isPhotoExpired ? { ...message, photo: null } : message)
+          }
         />
       </Row>
     </>

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useApiMutation } from '@/core/api/use-api-mutation';
+import { useIsOnline } from '@/core/connectivity/connectivity-store';
 
 import { MESSAGE_OPERATIONS } from '../../../data/use-message-cache';
 import {
@@ -24,7 +25,8 @@ export function useReadMarker(
   const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused()
   );
-  const isVisible = useIsFocused() && isInForeground;
+  const isOnline = useIsOnline();
+  const canMarkRead = useIsFocused() && isInForeground && isOnline;
   const { mutate } = useApiMutation('markMessagesRead', {
     invalidates: MESSAGE_OPERATIONS,
   });
@@ -36,8 +38,8 @@ export function useReadMarker(
   if (!firstUnreadId && oldestUnreadId) setFirstUnreadId(oldestUnreadId);
 
   useEffect(() => {
-    if (isVisible && until) mutate({ path: { userId }, body: { until } });
-  }, [isVisible, mutate, until, userId]);
+    if (canMarkRead && until) mutate({ path: { userId }, body: { until } });
+  }, [canMarkRead, mutate, until, userId]);
 
   return firstUnreadId;
 }

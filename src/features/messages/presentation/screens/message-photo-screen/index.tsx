@@ -1,37 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { ResumableZoom } from 'react-native-zoom-toolkit';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
 
-import { Column } from '@/core/components/layout';
-import { Screen } from '@/core/components/screen/screen';
-import { useTheme } from '@/core/theme/theme';
-import {
-  getPhotoPath,
-  RemotePhoto,
-} from '@/features/photos/presentation/components/remote-photo';
+import { PhotoViewer } from '@/features/photos/presentation/components/photo-viewer';
 
-import { strings } from '../../../strings';
+/** A link without valid dimensions shows the photo as a square. */
+const dimensionSchema = z.coerce.number().positive().catch(1);
+
+const paramsSchema = z.object({
+  storageKey: z.string(),
+  width: dimensionSchema,
+  height: dimensionSchema,
+});
 
 export function MessagePhotoScreen(): ReactNode {
-  const { colors } = useTheme();
-  const { storageKey } = useLocalSearchParams<{ storageKey: string }>();
-  const [{ width, height }, setViewport] = useState({ width: 0, height: 0 });
-  return (
-    <Screen title={strings.photo}>
-      <Column
-        isFlexible
-        style={{ overflow: 'hidden' }}
-        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
-      >
-        <ResumableZoom>
-          <RemotePhoto
-            path={getPhotoPath(storageKey)}
-            contentFit="contain"
-            accessibilityLabel={strings.photo}
-            style={{ width, height, backgroundColor: colors.transparent }}
-          />
-        </ResumableZoom>
-      </Column>
-    </Screen>
-  );
+  const photo = paramsSchema.parse(useLocalSearchParams());
+  return <PhotoViewer photos={[photo]} initialIndex={0} />;
 }

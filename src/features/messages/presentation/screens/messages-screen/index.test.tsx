@@ -1,12 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { createPage } from '@/test/fake-api';
+import { createPage, refuse } from '@/test/fake-api';
 import { createMessage } from '@/test/messages';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
 import { MessageListener } from '../../components/message-listener';
+import { MessagePhotoScreen } from '../message-photo-screen';
 import { MessagesScreen } from '.';
 
 const user = createCurrentUser();
@@ -85,4 +86,33 @@ test('shows that the team has read a message', async () => {
   ]);
 
   expect(await screen.findByText(/· Read$/)).toBeOnTheScreen();
+});
+
+test('marks a reply as read after reconnecting', async () => {
+  const app = await renderThread([]);
+  await screen.findByText('Talk to the Rollby team');
+  app.api.handlers.listMessages = undefined;
+  app.api.handlers.markMessagesRead = () => refuse(null, 'network_error');
+  await app.emit('message:new', createMessage());
+  await screen.findByText('How can we help?');
+  await app.setOnline(false);
+  app.api.handlers.markMessagesRead = jest.fn();
+
+  await app.setOnline(true);
+
+  expect(app.api.handlers.markMessagesRead).toHaveBeenCalledTimes(1);
+});
+
+test("opens a message's photo in the viewer", async () => {
+  const photo = { storageKey: 'key', width: 4, height: 3 };
+  const app = await renderThread([createMessage({ photo })], {
+    routes: { 'message-photo/[storageKey]': MessagePhotoScreen },
+  });
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Open photo' })
+  );
+
+  await screen.findByRole('button', { name: 'Close' });
+  expect(app.getPathname()).toBe('/message-photo/key');
 });

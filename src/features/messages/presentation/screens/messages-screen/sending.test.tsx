@@ -13,7 +13,11 @@ async function renderThread(api, services) {
     user: createCurrentUser(),
     Background: MessageListener,
     services,
-    api: { listMessages: () => createPage([]), ...api },
+    api: {
+      listMessages: () => createPage([]),
+      uploadPhoto: () => ({ storageKey: 'key', width: 4, height: 3 }),
+      ...api,
+    },
   });
   await screen.findByLabelText('Message');
   return app;
@@ -25,6 +29,12 @@ function typeMessage(text) {
 
 async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function attachPhoto() {
+  await pressButton('Add a photo');
+  await userEvent.press(await screen.findByText('Choose from library'));
+  await screen.findByRole('button', { name: 'Remove photo' });
 }
 
 async function sendFailingMessage() {
@@ -68,12 +78,8 @@ test('disables Send while offline', async () => {
 });
 
 test('sends a photo without text', async () => {
-  const { api } = await renderThread({
-    uploadPhoto: () => ({ storageKey: 'key', width: 4, height: 3 }),
-  });
-  await pressButton('Add a photo');
-  await userEvent.press(await screen.findByText('Choose from library'));
-  await screen.findByRole('button', { name: 'Remove photo' });
+  const { api } = await renderThread();
+  await attachPhoto();
 
   await pressButton('Send');
 
@@ -121,4 +127,36 @@ test('keeps a draft through a restart', async () => {
   await renderThread({}, app.services);
 
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('forgets a failed message that a refetch shows as delivered', async () => {
+  const app = await sendFailingMessage();
+  const [{ body }] = app.api.getInputs('sendMessage');
+  const deliveredMessage = createMessage({ ...body, isFromTeam: false });
+  app.api.handlers.listMessages = () => createPage([deliveredMessage]);
+  await app.emit('connect');
+  await app.advanceTime(1000);
+
+  // Later messages push it off the loaded pages.
+  app.api.handlers.listMessages = () => createPage([createMessage()]);
+  await app.emit('connect');
+
+  await screen.findByText('How can we help?');
+  expect(screen.queryByText('Hello')).toBeNull();
+});
+
+test('sends the text alone when its photo has expired', async () => {
+  const { api } = await renderThread({
+    sendMessage: () => refuse(422, 'photo_missing'),
+  });
+  await attachPhoto();
+  await typeMessage('Hello');
+  await pressButton('Send');
+
+  await pressButton('Send without photo');
+
+  expect(api.getInputs('sendMessage')[1].body).toEqual({
+    id: expect.any(String),
+    text: 'Hello',
+  });
 });

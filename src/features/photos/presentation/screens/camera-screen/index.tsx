@@ -15,6 +15,8 @@ import { strings } from '../../../strings';
 import { cameraPicker } from '../../camera-picker';
 import { CameraShutter } from './_camera-shutter';
 
+type CameraStatus = 'busy' | 'ready' | 'captureFailed' | 'unavailable';
+
 const ZOOM_OPTIONS = [
   { value: 0, label: strings.camera.zoomLevels.wide },
   { value: 0.15, label: strings.camera.zoomLevels.medium },
@@ -26,7 +28,7 @@ export function CameraScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const request = cameraPicker.useRequest();
   const cameraRef = useRef<CameraHandle>(null);
-  const [status, setStatus] = useState<'busy' | 'ready' | 'failed'>('busy');
+  const [status, setStatus] = useState<CameraStatus>('busy');
   const [zoom, setZoom] = useState(0);
   if (!request) return null;
 
@@ -35,7 +37,7 @@ export function CameraScreen(): ReactNode {
     const result = await cameraRef.current?.takePicture();
     // The ref is empty if the user closed the screen during the capture.
     if (cameraRef.current)
-      result?.match(request.finish, () => setStatus('failed'));
+      result?.match(request.finish, () => setStatus('captureFailed'));
   };
 
   return (
@@ -47,12 +49,12 @@ export function CameraScreen(): ReactNode {
             ref={cameraRef}
             zoom={zoom}
             onReady={() => setStatus('ready')}
-            onError={() => setStatus('failed')}
+            onError={() => setStatus('unavailable')}
           />
         </Column>
         <Column gap="lg" padding="lg">
-          {status === 'failed' && (
-            <Banner message={strings.camera.unavailable} />
+          {(status === 'captureFailed' || status === 'unavailable') && (
+            <Banner message={strings.camera[status]} />
           )}
           <SegmentedControl
             accessibilityLabel={strings.camera.zoom}
@@ -61,7 +63,7 @@ export function CameraScreen(): ReactNode {
             onChange={setZoom}
           />
           <CameraShutter
-            isDisabled={status !== 'ready'}
+            isDisabled={status === 'busy' || status === 'unavailable'}
             onPress={takePicture}
           />
         </Column>

@@ -2,9 +2,9 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Spinner } from '@/core/components/spinner';
+import { PhotoViewer } from '@/features/photos/presentation/components/photo-viewer';
 
 import { useSighting } from '../../../data/use-sighting';
-import { PhotoViewer } from '../../components/photo-viewer';
 import { SightingFallback } from '../../components/sighting-fallback';
 
 export function PhotoViewerScreen(): ReactNode {

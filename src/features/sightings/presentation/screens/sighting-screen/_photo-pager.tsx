@@ -11,10 +11,10 @@ import { Row } from '@/core/components/layout';
 import { Touchable } from '@/core/components/touchable';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
+import { ProgressivePhoto } from '@/features/photos/presentation/components/progressive-photo';
 
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
-import { ProgressivePhoto } from '../../components/progressive-photo';
 
 const DOT_SIZE = 6;
 const INACTIVE_DOT_OPACITY = 0.45;
@@ -43,7 +43,7 @@ export function PhotoPager({ sighting, height }: PhotoPagerProps): ReactNode {
         {photos.map(({ storageKey }, index) => (
           <Touchable
             key={storageKey}
-            aria-label={strings.photos.label(index + 1, photos.length)}
+            aria-label={strings.photoLabel(index + 1, photos.length)}
             onPress={() => router.push(`/sighting/${id}/photos?index=${index}`)}
           >
             <ProgressivePhoto

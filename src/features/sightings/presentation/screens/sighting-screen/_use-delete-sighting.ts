@@ -5,7 +5,7 @@ import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { goBack } from '@/core/navigation/go-back';
 
 import {
-  OWN_SIGHTING_QUERIES,
+  OWN_SIGHTING_OPERATIONS,
   useApplySightingChanges,
 } from '../../../data/sighting-changes';
 import { strings } from '../../../strings';
@@ -21,7 +21,7 @@ export function useDeleteSighting(id: string): SightingDeletion {
   const applyChanges = useApplySightingChanges();
   const { confirm, showToast, showApiError } = useOverlays();
   const { mutate, isPending, isSuccess } = useApiMutation('deleteSighting', {
-    invalidates: OWN_SIGHTING_QUERIES,
+    invalidates: OWN_SIGHTING_OPERATIONS,
     onSuccess() {
       applyChanges([{ id, status: 'deleted' }]);
       showToast(strings.actions.deleted);

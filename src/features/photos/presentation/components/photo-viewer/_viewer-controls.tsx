@@ -44,17 +44,17 @@ export function ViewerControls({
           <IconButton
             icon={ChevronLeft}
             background="transparent"
-            accessibilityLabel={strings.photos.previous}
+            accessibilityLabel={strings.viewer.previous}
             isDisabled={index === 0}
             onPress={() => onIndexChange(index - 1)}
           />
           <Text variant="number" aria-live="polite">
-            {strings.photos.position(index + 1, photoCount)}
+            {strings.viewer.position(index + 1, photoCount)}
           </Text>
           <IconButton
             icon={ChevronRight}
             background="transparent"
-            accessibilityLabel={strings.photos.next}
+            accessibilityLabel={strings.viewer.next}
             isDisabled={index === photoCount - 1}
             onPress={() => onIndexChange(index + 1)}
           />

@@ -1,14 +1,10 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/core/components/icon';
 import { Column } from '@/core/components/layout';
-import { useTheme } from '@/core/theme/theme';
-import {
-  getPhotoPath,
-  RemotePhoto,
-} from '@/features/photos/presentation/components/remote-photo';
+
+import { getPhotoPath, RemotePhoto } from './remote-photo';
 
 interface ProgressivePhotoProps {
   readonly storageKey: string;
@@ -23,21 +19,13 @@ export function ProgressivePhoto({
   size,
   isFullResolution,
 }: ProgressivePhotoProps): ReactNode {
-  const { colors } = useTheme();
   const path = getPhotoPath(storageKey);
-  const layerStyle = [
-    StyleSheet.absoluteFill,
-    { backgroundColor: colors.transparent },
-  ];
+
   return (
     <Column align="center" justify="center" style={size}>
       <Icon icon={ImageIcon} size="xl" color="textSecondary" />
-      <RemotePhoto path={path} isThumbnail style={layerStyle} />
-      <RemotePhoto
-        path={path}
-        allowDownscaling={!isFullResolution}
-        style={layerStyle}
-      />
+      <RemotePhoto path={path} isThumbnail isOverlay />
+      <RemotePhoto path={path} allowDownscaling={!isFullResolution} isOverlay />
     </Column>
   );
 }

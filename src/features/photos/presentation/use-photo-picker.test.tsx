@@ -1,0 +1,82 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { err, ok } from 'neverthrow';
+import { useImperativeHandle } from 'react';
+
+import { Button } from '@/core/components/button';
+import { createFakeServices } from '@/test/fake-services';
+import { CAMERA_IMAGE, FakeCameraPreview } from '@/test/fake-services/controls';
+import { renderScreen } from '@/test/render-screen';
+
+import { CameraScreen } from './screens/camera-screen';
+import { usePhotoPicker } from './use-photo-picker';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** @returns The mock that receives each picked photo. */
+async function pickFrom(source, services = createFakeServices()) {
+  const onPhoto = jest.fn();
+  function PickerScreen() {
+    const { showSourceMenu } = usePhotoPicker(onPhoto);
+    return <Button label="Add" onPress={showSourceMenu} />;
+  }
+  await renderScreen(PickerScreen, {
+    services,
+    routes: { camera: CameraScreen },
+  });
+  await pressButton('Add');
+  await pressButton(source);
+  return onPhoto;
+}
+
+test('returns the compressed picture from the camera', async () => {
+  const onPhoto = await pickFrom('Take a photo');
+
+  await pressButton('Take picture');
+
+  expect(onPhoto.mock.calls).toMatchObject([
+    [{ uri: 'file:///cache/camera.jpg.encoded.jpg', width: 2048 }],
+  ]);
+});
+
+test('takes another picture after a failed one', async () => {
+  const takePicture = jest
+    .fn()
+    .mockResolvedValueOnce(err('unavailable'))
+    .mockResolvedValue(ok(CAMERA_IMAGE));
+  function Preview({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ takePicture }));
+    return <FakeCameraPreview {...props} />;
+  }
+  const camera = { requestPermission: async () => true, Preview };
+  const onPhoto = await pickFrom(
+    'Take a photo',
+    createFakeServices({ camera })
+  );
+  await pressButton('Take picture');
+  await screen.findByText('The picture wasn’t taken. Try again.');
+
+  await pressButton('Take picture');
+
+  expect(onPhoto).toHaveBeenCalledTimes(1);
+});
+
+test('links to the system settings when the library is denied', async () => {
+  const services = createFakeServices();
+  services.photoLibrary.pickImages.mockResolvedValue(err('permission_denied'));
+  await pickFrom('Choose from library', services);
+
+  await pressButton('Open Settings');
+
+  expect(services.openSystemSettings).toHaveBeenCalled();
+});
+
+test('reports a photo that cannot be decoded', async () => {
+  const services = createFakeServices();
+  services.encodeJpeg.mockResolvedValue(err('unavailable'));
+
+  await pickFrom('Choose from library', services);
+
+  expect(await screen.findByText(/photo can’t be read/)).toBeOnTheScreen();
+});
