@@ -11,8 +11,9 @@ import type { ReactNode } from 'react';
 
 import { useApiQuery } from '@/core/api/use-api-query';
 import { RowGroup } from '@/core/components/card';
+import { Chip, ChipRow } from '@/core/components/chip';
 import { Icon } from '@/core/components/icon';
-import { Row } from '@/core/components/layout';
+import { Column, Row } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { Tag } from '@/core/components/tag';
 import { useOpenGiveaways } from '@/features/giveaways/data/use-open-giveaways';
@@ -42,61 +43,63 @@ export function OwnProfileLinks({
   const unreadCount = useUnreadMessageCount();
   const waitingCount = useModerationTotal();
   return (
-    <RowGroup>
-      {isModerator && (
+    <Column gap="sm">
+      <RowGroup>
+        {isModerator && (
+          <ListRow
+            title={links.moderation}
+            icon={Shield}
+            tone="neutral"
+            trailing={
+              <LinkNotice
+                label={waitingCount > 0 && links.waitingCount(waitingCount)}
+              />
+            }
+            onPress={() => router.push('/moderation')}
+          />
+        )}
         <ListRow
-          title={links.moderation}
-          icon={Shield}
-          tone="neutral"
+          title={links.logbook}
+          value={logbook && links.unitCount(logbook.unitCount)}
+          icon={BookOpen}
+          tone="blue"
+          onPress={() => router.push('/logbook')}
+        />
+        <ListRow
+          title={links.giveaways}
+          value={giveawayCount > 0 ? links.openCount(giveawayCount) : undefined}
+          icon={Gift}
+          tone="pink"
+          onPress={() => router.push('/giveaways')}
+        />
+        <ListRow
+          title={links.messages}
+          icon={MessageCircle}
           trailing={
             <LinkNotice
-              label={waitingCount > 0 && links.waitingCount(waitingCount)}
+              label={unreadCount > 0 && links.unreadCount(unreadCount)}
             />
           }
-          onPress={() => router.push('/moderation')}
+          onPress={() => router.push('/messages')}
         />
-      )}
-      <ListRow
-        title={links.logbook}
-        value={logbook && links.unitCount(logbook.unitCount)}
-        icon={BookOpen}
-        tone="blue"
-        onPress={() => router.push('/logbook')}
-      />
-      <ListRow
-        title={links.giveaways}
-        value={giveawayCount > 0 ? links.openCount(giveawayCount) : undefined}
-        icon={Gift}
-        tone="pink"
-        onPress={() => router.push('/giveaways')}
-      />
-      <ListRow
-        title={links.messages}
-        icon={MessageCircle}
-        trailing={
-          <LinkNotice
-            label={unreadCount > 0 && links.unreadCount(unreadCount)}
-          />
-        }
-        onPress={() => router.push('/messages')}
-      />
-      <ListRow
-        title={links.watchlist}
-        icon={BellRing}
-        tone="warning"
-        onPress={() => router.push('/watchlist')}
-      />
-      <ListRow
-        title={links.edits}
-        icon={Pencil}
-        tone="blue"
-        onPress={() => router.push('/edits')}
-      />
-      <ListRow
-        title={links.people}
-        icon={UserSearch}
-        onPress={() => router.push('/people')}
-      />
-    </RowGroup>
+      </RowGroup>
+      <ChipRow>
+        <Chip
+          label={links.watchlist}
+          icon={BellRing}
+          onPress={() => router.push('/watchlist')}
+        />
+        <Chip
+          label={links.people}
+          icon={UserSearch}
+          onPress={() => router.push('/people')}
+        />
+        <Chip
+          label={links.edits}
+          icon={Pencil}
+          onPress={() => router.push('/edits')}
+        />
+      </ChipRow>
+    </Column>
   );
 }

@@ -1,11 +1,26 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { useEffect } from 'react';
 
+import { useStoreApi } from '@/core/stores/use-store';
+import { outboxStore } from '@/features/logging/data/outbox-store';
+import { createItem } from '@/features/logging/domain/outbox-item';
 import { createBadge, createProfile } from '@/test/community';
+import { createValidDraft } from '@/test/drafts';
 import { createPage, refuse } from '@/test/fake-api';
+import { pullToRefresh } from '@/test/list-gestures';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
 import { ProfileScreen } from '.';
+
+function PendingSightingSeed() {
+  const outbox = useStoreApi(outboxStore);
+  useEffect(() => {
+    const item = createItem(createValidDraft(), 'create', Date.now());
+    void outbox.save(() => ({ items: [item] }));
+  }, [outbox]);
+  return null;
+}
 
 function renderOwnProfile(api = {}, user = createCurrentUser()) {
   return renderScreen(ProfileScreen, {
@@ -44,6 +59,29 @@ test('opens the Following list from its count', async () => {
   );
 
   expect(app.getSearchParams()).toMatchObject({ list: 'following' });
+});
+
+test('lists a pending sighting instead of the empty state', async () => {
+  await renderScreen(ProfileScreen, {
+    user: createCurrentUser(),
+    api: { listSightings: () => createPage([]) },
+    Background: PendingSightingSeed,
+  });
+
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  expect(screen.queryByText('No sightings yet')).toBeNull();
+});
+
+test('reloads the counts on pull to refresh', async () => {
+  const app = await renderOwnProfile();
+  await screen.findByRole('button', { name: '86 Followers' });
+  app.api.handlers.getProfile = () => createProfile({ followerCount: 87 });
+
+  await pullToRefresh();
+
+  expect(
+    await screen.findByRole('button', { name: '87 Followers' })
+  ).toBeOnTheScreen();
 });
 
 test('marks unread messages', async () => {
