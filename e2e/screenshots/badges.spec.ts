@@ -4,7 +4,9 @@ import {
   expect,
   getDemoAccount,
   logSighting,
+  setOffline,
   test,
+  testQueryStates,
 } from '../support';
 
 test('badges', async ({ createDevice }) => {
@@ -12,6 +14,10 @@ test('badges', async ({ createDevice }) => {
   await page.goto('/badges');
   await expect(page.getByText('Ten Railroads')).toBeVisible();
   await capture(page, 'badges');
+
+  await setOffline(page, true);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await capture(page, 'badges-offline');
 });
 
 test('badge celebration', async ({ createDevice }) => {
@@ -23,3 +29,12 @@ test('badge celebration', async ({ createDevice }) => {
   await expect(page.getByText('Badge earned')).toBeVisible();
   await capture(page, 'badges-celebration');
 });
+
+test('badges as a guest', async ({ createDevice }) => {
+  const page = await createDevice();
+  await page.goto('/badges');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await capture(page, 'badges-guest');
+});
+
+testQueryStates({ name: 'badges', path: '/badges', apiPath: '/badges' });

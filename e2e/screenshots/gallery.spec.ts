@@ -1,12 +1,11 @@
 import {
   capture,
   expect,
-  failResponse,
   getDemoAccount,
-  holdResponse,
   replaceResponse,
   setOffline,
   test,
+  testQueryStates,
 } from '../support';
 
 test('gallery', async ({ createDevice }) => {
@@ -30,16 +29,9 @@ test('gallery', async ({ createDevice }) => {
   await capture(page, 'gallery-offline');
 });
 
-for (const [state, interceptResponse, expectedText] of [
-  ['loading', holdResponse, 'All railroads'],
-  ['empty', replaceResponse, 'No photos yet'],
-  ['error', failResponse, 'Try again'],
-] as const) {
-  test(`gallery ${state}`, async ({ createDevice }) => {
-    const page = await createDevice();
-    await interceptResponse(page, '/gallery');
-    await page.goto('/gallery');
-    await expect(page.getByText(expectedText).first()).toBeVisible();
-    await capture(page, `gallery-${state}`);
-  });
-}
+testQueryStates({
+  name: 'gallery',
+  path: '/gallery',
+  apiPath: '/gallery',
+  emptyText: 'No photos yet',
+});

@@ -2,12 +2,10 @@ import type { components } from '../../src/core/api/generated/schema';
 import {
   capture,
   expect,
-  failResponse,
   getDemoAccount,
-  holdResponse,
-  replaceResponse,
   setOffline,
   test,
+  testQueryStates,
   transformResponse,
 } from '../support';
 
@@ -21,12 +19,6 @@ const SCREENS = [
     role: 'moderator',
   },
 ] as const;
-
-const STATES = [
-  { state: 'loading', intercept: holdResponse, text: /^Giveaway/ },
-  { state: 'empty', intercept: replaceResponse, text: /^No giveaways/ },
-  { state: 'error', intercept: failResponse, text: 'That didn’t load' },
-];
 
 for (const { name, path, role } of SCREENS) {
   test(`${name} loaded and offline`, async ({ createDevice }) => {
@@ -44,15 +36,13 @@ for (const { name, path, role } of SCREENS) {
     await capture(page, `${name}-offline`);
   });
 
-  for (const { state, intercept, text } of STATES) {
-    test(`${name} ${state}`, async ({ createDevice }) => {
-      const page = await createDevice({ account: await getDemoAccount(role) });
-      await intercept(page, path);
-      await page.goto(path);
-      await expect(page.getByText(text).first()).toBeVisible();
-      await capture(page, `${name}-${state}`);
-    });
-  }
+  testQueryStates({
+    name,
+    path,
+    apiPath: path,
+    role,
+    emptyText: 'No giveaways',
+  });
 }
 
 test('giveaways as a guest, with the rules open', async ({ createDevice }) => {

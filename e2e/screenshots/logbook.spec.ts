@@ -3,8 +3,9 @@ import {
   createUser,
   expect,
   getDemoAccount,
-  holdResponse,
+  setOffline,
   test,
+  testQueryStates,
 } from '../support';
 
 test('logbook', async ({ createDevice }) => {
@@ -12,6 +13,11 @@ test('logbook', async ({ createDevice }) => {
   await page.goto('/logbook');
   await expect(page.getByText('Heritage units')).toBeVisible();
   await capture(page, 'logbook');
+
+  await setOffline(page, true);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await capture(page, 'logbook-offline');
+  await setOffline(page, false);
 
   await page.getByRole('radio', { name: 'By model' }).click();
   await page.getByText('First seen').nth(2).scrollIntoViewIfNeeded();
@@ -25,10 +31,11 @@ test('empty logbook', async ({ createDevice }) => {
   await capture(page, 'logbook-empty');
 });
 
-test('loading logbook', async ({ createDevice }) => {
-  const page = await createDevice({ account: await getDemoAccount() });
-  await holdResponse(page, '/logbook');
+test('logbook as a guest', async ({ createDevice }) => {
+  const page = await createDevice();
   await page.goto('/logbook');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await capture(page, 'logbook-loading');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await capture(page, 'logbook-guest');
 });
+
+testQueryStates({ name: 'logbook', path: '/logbook', apiPath: '/logbook' });

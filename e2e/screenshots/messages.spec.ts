@@ -6,11 +6,10 @@ import {
   expect,
   failResponse,
   getDemoAccount,
-  holdResponse,
   pickPhotos,
-  replaceResponse,
   setOffline,
   test,
+  testQueryStates,
   uploadPhoto,
 } from '../support';
 
@@ -33,7 +32,8 @@ const SCREENS = [
   },
 ] as const;
 
-for (const { name, path, apiPath, role, emptyText } of SCREENS) {
+for (const screen of SCREENS) {
+  const { name, path, role } = screen;
   test(`${name} loaded and offline`, async ({ createDevice }) => {
     const page = await createDevice({ account: await getDemoAccount(role) });
     await page.goto(path);
@@ -44,24 +44,7 @@ for (const { name, path, apiPath, role, emptyText } of SCREENS) {
     await capture(page, `${name}-offline`);
   });
 
-  const states = [
-    {
-      state: 'loading',
-      intercept: holdResponse,
-      text: /^(Messages|Support inbox)$/,
-    },
-    { state: 'empty', intercept: replaceResponse, text: emptyText },
-    { state: 'error', intercept: failResponse, text: 'That didn’t load' },
-  ];
-  for (const { state, intercept, text } of states) {
-    test(`${name} ${state}`, async ({ createDevice }) => {
-      const page = await createDevice({ account: await getDemoAccount(role) });
-      await intercept(page, apiPath);
-      await page.goto(path);
-      await expect(page.getByText(text)).toBeVisible();
-      await capture(page, `${name}-${state}`);
-    });
-  }
+  testQueryStates(screen);
 }
 
 test('messages as a guest', async ({ createDevice }) => {

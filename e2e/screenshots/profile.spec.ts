@@ -9,6 +9,7 @@ import {
   pickPhotos,
   setOffline,
   test,
+  testQueryStates,
 } from '../support';
 
 const LONGEST_BIO =
@@ -37,14 +38,14 @@ test('guest profile', async ({ createDevice }) => {
   await capture(page, 'profile-guest');
 });
 
-test('moderator profile while loading', async ({ createDevice }) => {
+test('moderator profile while the badges load', async ({ createDevice }) => {
   const page = await createDevice({
     account: await getDemoAccount('moderator'),
   });
   await holdResponse(page, '/badges');
   await page.goto('/profile');
   await expect(page.getByText('Moderation')).toBeVisible();
-  await capture(page, 'profile-loading');
+  await capture(page, 'profile-moderator');
 });
 
 test('editing a new profile to the longest text', async ({ createDevice }) => {
@@ -104,10 +105,9 @@ test('an unavailable profile', async ({ createDevice }) => {
   await capture(page, 'user-unavailable');
 });
 
-test('a loading profile', async ({ createDevice }) => {
-  const page = await createDevice();
-  await holdResponse(page, /^\/users\//);
-  await page.goto(`/user/${(await getDemoAccount()).id}`);
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await capture(page, 'user-loading');
+testQueryStates({ name: 'profile', path: '/profile', apiPath: '/me' });
+testQueryStates({
+  name: 'user',
+  path: ({ id }) => `/user/${id}`,
+  apiPath: /^\/users\//,
 });

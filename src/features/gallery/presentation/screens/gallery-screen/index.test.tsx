@@ -3,12 +3,18 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { createGalleryPhoto } from '@/test/community';
 import { createPage } from '@/test/fake-api';
+import { pullToRefresh } from '@/test/list-gestures';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
 import { GalleryScreen } from '.';
 
 const PHOTO_LINK = { name: 'Photo of UP 844, Cheyenne, WY' };
+
+const secondPhoto = createGalleryPhoto({
+  storageKey: 'photo-2',
+  locality: 'Laramie, WY',
+});
 
 function renderGallery(
   listGalleryPhotos = () => createPage([createGalleryPhoto()]),
@@ -35,6 +41,28 @@ test('invites the first photo when there is none', async () => {
   expect(
     await screen.findByText('No photos yet — log the first')
   ).toBeOnTheScreen();
+});
+
+test('appends the next page at the end of the grid', async () => {
+  await renderGallery(({ query }) =>
+    query.cursor === 'next'
+      ? createPage([secondPhoto])
+      : createPage([createGalleryPhoto()], 'next')
+  );
+
+  await screen.findByText('Laramie');
+
+  expect(screen.getAllByRole('link')).toHaveLength(2);
+});
+
+test('shows a new photo after pull to refresh', async () => {
+  const app = await renderGallery();
+  await screen.findByRole('link', PHOTO_LINK);
+  app.api.handlers.listGalleryPhotos = () => createPage([secondPhoto]);
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Laramie')).toBeOnTheScreen();
 });
 
 test('filters to the people whom the viewer follows', async () => {
