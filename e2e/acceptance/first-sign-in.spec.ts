@@ -27,3 +27,14 @@ test('a guest who taps Log signs up, sets a home and reaches the form', async ({
     page.getByRole('button', { name: /Home location.*Fostoria, OH/ })
   ).toBeVisible();
 });
+
+test('a first sign-in with a provider asks for a handle', async ({
+  createDevice,
+}) => {
+  const page = await createDevice();
+  await page.goto('/sign-in');
+
+  await page.getByRole('button', { name: 'Continue with Apple' }).click();
+
+  await expect(page.getByText('Pick your handle')).toBeVisible();
+});

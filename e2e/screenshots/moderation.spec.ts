@@ -60,6 +60,17 @@ test('moderation hub', async ({ createDevice }) => {
   await capture(page, 'moderation');
 });
 
+test('moderation hub empty and offline', async ({ createDevice }) => {
+  const page = await createDevice({
+    account: await getDemoAccount('moderator'),
+  });
+  await replaceResponse(page, '/moderation/log');
+  await page.goto('/moderation');
+  await expect(page.getByText('No activity yet')).toBeVisible();
+  await setOffline(page, true);
+  await capture(page, 'moderation-empty-offline');
+});
+
 test('moderation hub without the role', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto('/moderation');
@@ -143,5 +154,14 @@ test('report form', async ({ createDevice }) => {
   await page.getByLabel('Details').fill('Posts as the railroad’s own account.');
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText(/can’t report yourself/)).toBeVisible();
-  await capture(page, 'report-refused');
+  await setOffline(page, true);
+  await capture(page, 'report-refused-offline');
+});
+
+test('report form as a guest', async ({ createDevice }) => {
+  const { id } = await getDemoAccount();
+  const page = await createDevice();
+  await page.goto(`/report?userId=${id}`);
+  await expect(page.getByText('Sign in to continue')).toBeVisible();
+  await capture(page, 'report-guest');
 });

@@ -24,6 +24,10 @@ test('settings', async ({ createDevice }) => {
   await page.getByRole('button', { name: 'Delete account' }).click();
   await expect(page.getByText('Hidden right away')).toBeVisible();
   await capture(page, 'settings-delete-account');
+
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expect(page.getByText('Delete your account?')).toBeVisible();
+  await capture(page, 'settings-delete-account-confirmation');
 });
 
 test('offline, with the longest handle', async ({ createDevice }) => {

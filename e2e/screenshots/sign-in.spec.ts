@@ -18,7 +18,7 @@ async function requestCode(page: Page, email: string) {
 test('welcome', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/sign-in');
-  await expect(page.getByLabel('Email address')).toBeVisible();
+  await expect(page.getByText('Continue with Apple')).toBeVisible();
   await capture(page, 'sign-in');
 
   await page.route('**/auth/email-code', (route) => route.abort());
