@@ -10,7 +10,7 @@ export const strings = {
   read: 'Earlier',
   watched: 'Watched',
   guestMessage:
-    'Sign in to hear when a train is logged near your home, or a unit you watch turns up.',
+    'Hear when a train is logged near your home, or a unit you watch turns up.',
   distance: (distanceMi: number): string =>
     distanceMi < 1
       ? 'Under 1 mi away'
@@ -34,7 +34,7 @@ export const strings = {
     },
   },
   permission: {
-    denied: 'Notifications are blocked for Rollby on this phone.',
+    denied: 'Notifications are blocked on this phone.',
     undetermined: 'Rollby can’t notify you on this phone yet.',
     allow: 'Allow',
   },

@@ -7,7 +7,7 @@ export const strings = {
   report: {
     sightingTitle: 'Report sighting',
     userTitle: 'Report user',
-    guestMessage: 'Sign in to send a report to the Rollby team.',
+    guestMessage: 'Reports go to the Rollby team, and need an account.',
     question: 'What’s wrong?',
     sightingReasons: [
       'False or misplaced',

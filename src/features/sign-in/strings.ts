@@ -2,6 +2,7 @@ import type { ErrorMessages } from '@/core/api/error-message';
 import { LIMITS } from '@/core/api/generated/limits';
 
 const { codeLength, codeLifetimeMinutes } = LIMITS.auth;
+const { minHandleLength, maxHandleLength } = LIMITS.accounts;
 
 export const strings = {
   welcome: {
@@ -33,7 +34,7 @@ export const strings = {
     title: 'Pick your handle',
     introduction: 'It shows on your sightings and your profile.',
     label: 'Handle',
-    hint: 'Letters, digits and underscores',
+    hint: `${minHandleLength}–${maxHandleLength} letters, digits or _`,
     placeholder: 'notch_eight',
     rules: 'Picking a handle accepts the rules',
     readRules: 'Read the community rules',
@@ -65,6 +66,6 @@ export const strings = {
       'We couldn’t confirm that sign-in. Try again, or use your email.',
     mail_unavailable:
       'We couldn’t send the email. Check the address and try again.',
-    rate_limited: 'Too many tries for now. Try again in an hour.',
+    rate_limited: 'Too many tries for now. Wait up to an hour.',
   } satisfies ErrorMessages,
 } as const;

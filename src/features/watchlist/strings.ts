@@ -6,7 +6,7 @@ export const strings = {
   intro:
     'You get an alert when one of these units is logged anywhere, at most once an hour each.',
   guestMessage:
-    'Sign in to hear when your favorite units are logged, anywhere in the country.',
+    'Hear when your favorite units are logged, anywhere in the country.',
   watch: 'Watch',
   watching: 'Watching',
   watchLabel: (unit: string): string => `Watch ${unit}`,

@@ -9,6 +9,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { Column } from '@/core/components/layout';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { Text } from '@/core/components/text';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { SPACING } from '@/core/theme/tokens';
 import {
   useCurrentUser,
@@ -59,6 +60,19 @@ function AlertGroupHeading({
   );
 }
 
+/** Drops its label where the top bar would have no room for the title. */
+function WatchlistLink(): ReactNode {
+  const props = {
+    icon: Binoculars,
+    onPress: () => router.navigate('/watchlist'),
+  };
+  return useIsNarrowLayout() ? (
+    <IconButton {...props} accessibilityLabel={strings.watchlist} />
+  ) : (
+    <Button {...props} label={strings.watchlist} variant="tinted" isCompact />
+  );
+}
+
 export function AlertList(): ReactNode {
   const list = useAlerts();
   const hasHome = useHomePosition() !== null;
@@ -68,13 +82,7 @@ export function AlertList(): ReactNode {
       title={strings.title}
       actions={
         <>
-          <Button
-            label={strings.watchlist}
-            icon={Binoculars}
-            variant="tinted"
-            isCompact
-            onPress={() => router.navigate('/watchlist')}
-          />
+          <WatchlistLink />
           <IconButton
             icon={Settings}
             accessibilityLabel={strings.alertSettings}

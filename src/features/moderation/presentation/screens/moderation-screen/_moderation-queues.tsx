@@ -11,6 +11,7 @@ import { RowGroup } from '@/core/components/card';
 import { Icon } from '@/core/components/icon';
 import { ListRow } from '@/core/components/list-row';
 import { Tag } from '@/core/components/tag';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 
 import { strings } from '../../../strings';
 
@@ -52,22 +53,25 @@ interface ModerationQueuesProps {
 }
 
 export function ModerationQueues({ counts }: ModerationQueuesProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   return (
     <RowGroup>
       {QUEUES.map(({ name, icon, tone, countName, formatCount }) => {
         const count = counts?.[countName];
+        const countLabel = count ? formatCount(count) : hub.allClear;
         return (
           <ListRow
             key={name}
             icon={icon}
             tone={tone}
             title={hub[name]}
+            subtitle={counts && isNarrow ? countLabel : undefined}
             trailing={
               <>
-                {count !== undefined && (
+                {counts && !isNarrow && (
                   <Tag
-                    tone={count > 0 ? 'primary' : 'neutral'}
-                    label={count > 0 ? formatCount(count) : hub.allClear}
+                    tone={count ? 'primary' : 'neutral'}
+                    label={countLabel}
                   />
                 )}
                 <Icon icon={ChevronRight} color="textSecondary" />

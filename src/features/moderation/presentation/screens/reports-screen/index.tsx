@@ -1,41 +1,64 @@
+import Eye from 'lucide-react-native/icons/eye';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { type ReactNode, useState } from 'react';
 
-import { Screen } from '@/core/components/screen/screen';
+import { useApiList } from '@/core/api/use-api-list';
+import { EmptyState } from '@/core/components/empty-state';
+import { ListScreen } from '@/core/components/screen/list-screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
+import { SkeletonCards } from '@/core/components/skeleton';
 import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 
 import { strings } from '../../../strings';
-import {
-  HiddenSightingList,
-  OpenReportList,
-  SuspendedUserList,
-} from './_report-lists';
+import { QueueCard } from './_queue-card';
 
-const SEGMENTS = ['open', 'hidden', 'suspended'] as const;
+const { title, segments, empty } = strings.queue;
+
+const SKELETON_CARD_HEIGHT = 200;
+
+const LISTS = {
+  open: { operationId: 'listOpenReports', icon: ShieldCheck },
+  hidden: { operationId: 'listHiddenSightings', icon: Eye },
+  suspended: { operationId: 'listSuspendedUsers', icon: UserCheck },
+} as const;
+
+const LIST_OPTIONS = (['open', 'hidden', 'suspended'] as const).map(
+  (value) => ({ value, label: segments[value] })
+);
+
+function ReportQueue(): ReactNode {
+  const [listName, setListName] = useState<keyof typeof LISTS>('open');
+  const { operationId, icon } = LISTS[listName];
+  // Other moderators change these lists, so each visit refetches them.
+  const list = useApiList(operationId, {}, { staleTime: 0 });
+  return (
+    <ListScreen
+      title={title}
+      header={
+        <SegmentedControl
+          accessibilityLabel={title}
+          options={LIST_OPTIONS}
+          value={listName}
+          onChange={setListName}
+        />
+      }
+      query={list}
+      items={list.data}
+      getKey={({ id }) => id}
+      // The key keeps a recycled card from inheriting a pending mutation.
+      renderItem={(item) => <QueueCard key={item.id} item={item} />}
+      separator="gap"
+      skeleton={<SkeletonCards height={SKELETON_CARD_HEIGHT} />}
+      empty={<EmptyState icon={icon} {...empty[listName]} />}
+    />
+  );
+}
 
 export function ReportsScreen(): ReactNode {
-  const { title, segments } = strings.queue;
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('open');
   return (
     <ModeratorGuard title={title}>
-      <Screen
-        title={title}
-        toolbar={
-          <SegmentedControl
-            accessibilityLabel={title}
-            options={SEGMENTS.map((value) => ({
-              value,
-              label: segments[value],
-            }))}
-            value={segment}
-            onChange={setSegment}
-          />
-        }
-      >
-        {segment === 'open' && <OpenReportList />}
-        {segment === 'hidden' && <HiddenSightingList />}
-        {segment === 'suspended' && <SuspendedUserList />}
-      </Screen>
+      <ReportQueue />
     </ModeratorGuard>
   );
 }

@@ -34,7 +34,7 @@ function WatchLastSighting({
       {lastSighting && (
         <AgeDot ageBand={getAgeBand(lastSighting.observedAt, now)} />
       )}
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
         {lastSighting
           ? joinDetails([
               formatTimeAgo(lastSighting.observedAt, now),
@@ -83,7 +83,7 @@ export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
               <LocomotiveChip railroadId={railroadId} number={number} />
               {watch.isHeritage && <HeritageTag />}
             </Row>
-            <Text variant="calloutStrong" numberOfLines={1}>
+            <Text variant="calloutStrong" numberOfLines={2}>
               {joinDetails([
                 watch.model,
                 watch.scheme && formatHeritageName(watch.scheme),
