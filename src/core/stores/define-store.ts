@@ -8,9 +8,12 @@ export interface StoreScope {
 }
 
 export interface Store<State> extends StoreApi<State> {
-  /** Resolves when the stored state has replaced the initial state. */
+  /** Resolves when the first read of the stored state has ended, even in failure. */
   readonly hydration: Promise<void>;
-  /** Like `setState`, but after hydration. Resolves when the change is stored. */
+  /**
+   * Like `setState`, but after hydration. Resolves when the change is stored.
+   * It repeats a failed read, and rejects rather than overwrite unread state.
+   */
   readonly save: (update: (state: State) => Partial<State>) => Promise<void>;
 }
 
@@ -32,25 +35,42 @@ export interface StoreDefinition<State> {
   readonly getStore: (scope: StoreScope) => Store<State>;
 }
 
-function createScopedStore<State>(
-  { initialState, persistence }: StoreOptions<State>,
+function createMemoryStore<State>(initialState: State): Store<State> {
+  const store = createStore<State>()(() => initialState);
+  return {
+    ...store,
+    hydration: Promise.resolve(),
+    save: async (update) => store.setState(update),
+  };
+}
+
+function createPersistedStore<State>(
+  initialState: State,
+  persistence: Persistence<State>,
   scope: StoreScope
 ): Store<State> {
-  const persistedStore =
-    persistence &&
-    createStore<State>()(
-      persist(() => initialState, {
-        ...persistence,
-        name: `${scope.keyPrefix}.${persistence.name}`,
-        storage: createJSONStorage(() => AsyncStorage),
-        skipHydration: true,
-      })
-    );
-  const store = persistedStore ?? createStore<State>()(() => initialState);
-  const hydration = Promise.resolve(persistedStore?.persist.rehydrate());
+  let readError: unknown;
+  const store = createStore<State>()(
+    persist(() => initialState, {
+      ...persistence,
+      name: `${scope.keyPrefix}.${persistence.name}`,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+      onRehydrateStorage: () => (_state, error) => {
+        // No later read can parse malformed JSON, so it may be overwritten.
+        readError = error instanceof SyntaxError ? undefined : error;
+      },
+    })
+  );
+  const hydration = Promise.resolve(store.persist.rehydrate());
+  let lastRead = hydration;
 
   async function save(update: (state: State) => Partial<State>): Promise<void> {
-    await hydration;
+    lastRead = lastRead.then(() =>
+      readError ? store.persist.rehydrate() : undefined
+    );
+    await lastRead;
+    if (readError) throw readError;
     await store.setState(update);
   }
 
@@ -58,14 +78,20 @@ function createScopedStore<State>(
 }
 
 /** Declares a zustand store, of which each scope gets its own instance. */
-export function defineStore<State>(
-  options: StoreOptions<State>
-): StoreDefinition<State> {
+export function defineStore<State>({
+  initialState,
+  persistence,
+  ...options
+}: StoreOptions<State>): StoreDefinition<State> {
   const stores = new WeakMap<StoreScope, Store<State>>();
   return {
     scope: options.scope,
     getStore(scope) {
-      const store = stores.get(scope) ?? createScopedStore(options, scope);
+      const store =
+        stores.get(scope) ??
+        (persistence
+          ? createPersistedStore(initialState, persistence, scope)
+          : createMemoryStore(initialState));
       stores.set(scope, store);
       return store;
     },

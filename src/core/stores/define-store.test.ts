@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { defineStore } from './define-store';
+
+const listStore = defineStore({
+  scope: 'account',
+  initialState: { items: [] as string[] },
+  persistence: { name: 'list', version: 1 },
+});
+
+function openStore() {
+  return listStore.getStore({ keyPrefix: 'account' });
+}
+
+function addItem(store, item) {
+  return store.save(({ items }) => ({ items: [...items, item] }));
+}
+
+async function readStoredItems() {
+  const store = openStore();
+  await store.hydration;
+  return store.getState().items;
+}
+
+function failNextRead() {
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('I/O'));
+}
+
+beforeEach(() => addItem(openStore(), 'stored'));
+
+test('a save before hydration keeps the stored items', async () => {
+  await addItem(openStore(), 'new');
+
+  expect(await readStoredItems()).toEqual(['stored', 'new']);
+});
+
+test('concurrent saves after a failed read keep the stored items', async () => {
+  failNextRead();
+  const store = openStore();
+
+  await Promise.all([addItem(store, 'first'), addItem(store, 'second')]);
+
+  expect(await readStoredItems()).toEqual(['stored', 'first', 'second']);
+});
+
+test('a save rejects and overwrites nothing while reads fail', async () => {
+  failNextRead();
+  failNextRead();
+
+  await expect(addItem(openStore(), 'new')).rejects.toThrow('I/O');
+
+  expect(await readStoredItems()).toEqual(['stored']);
+});
+
+test('malformed JSON does not block saves', async () => {
+  await AsyncStorage.setItem('account.list', '{"state":');
+
+  await addItem(openStore(), 'new');
+
+  expect(await readStoredItems()).toEqual(['new']);
+});
