@@ -1,7 +1,17 @@
+import { LIMITS } from '@/core/api/generated/limits';
+
 export const strings = {
   heritage: 'Heritage',
   allRailroads: 'All railroads',
   railroadCount: (count: number): string => `${count} railroads`,
+  parseErrors: {
+    invalid_number: (entry: string): string =>
+      `“${entry}” isn’t a road number. Use 1 to ${LIMITS.sightings.maxLocomotiveNumberLength} letters or digits.`,
+    missing_number: (entry: string): string =>
+      `“${entry}” needs a road number.`,
+    unknown_railroad: (entry: string): string =>
+      `We don’t know the railroad in “${entry}”. Check its reporting mark.`,
+  },
   picker: {
     singleTitle: 'Railroad',
     multipleTitle: 'Railroads',

@@ -1,8 +1,10 @@
-import { range, sumBy } from 'es-toolkit';
+import { once, range, sumBy } from 'es-toolkit';
+import Supercluster from 'supercluster';
 
-import { createClusterIndex } from './clusters';
+import { createClusterer } from './clusters';
 
 const COUNTRY = { west: -130, south: 20, east: -60, north: 55 };
+const OHIO = { west: -84.2, south: 40, east: -83.3, north: 41.5 };
 
 function createPin(index, lat, lng) {
   return {
@@ -24,31 +26,85 @@ const nationalPins = range(10_000).map((index) =>
   )
 );
 
+function clusterPins(pins, zoom) {
+  return createClusterer()(pins, { bounds: COUNTRY, zoom, maxCount: 150 });
+}
+
 describe.each([0, 3, 5.7, 9, 14, 21])('10,000 pins at zoom %d', (zoom) => {
-  const getClusters = () =>
-    createClusterIndex(nationalPins)(COUNTRY, zoom, 150);
+  const getClusters = once(() => clusterPins(nationalPins, zoom));
 
   test('make at most 150 markers', () => {
     expect(getClusters().length).toBeLessThanOrEqual(150);
   });
 
   test('are each counted once', () => {
-    expect(sumBy(getClusters(), ({ pins }) => pins.length)).toBe(10_000);
+    expect(sumBy(getClusters(), ({ pinCount }) => pinCount)).toBe(10_000);
   });
 });
 
-test('keeps 50 pins at one spot in one cluster, newest first', () => {
+describe('50 pins at one spot', () => {
   const pins = range(50).map((index) => createPin(index, 41, -83));
 
-  expect(createClusterIndex(pins)(COUNTRY, 20, 150)).toMatchObject([{ pins }]);
+  test('are all in one cluster', () => {
+    const [cluster] = clusterPins(pins, 20);
+
+    expect(new Set(cluster.getPins())).toEqual(new Set(pins));
+  });
+
+  test('give their cluster its newest and oldest pin', () => {
+    expect(clusterPins(pins, 20)).toMatchObject([
+      { newestPin: { id: 'pin-0' }, oldestPin: { id: 'pin-49' } },
+    ]);
+  });
 });
 
 test('separates pins 1 mi apart at town zoom', () => {
   const pins = [createPin(0, 41, -83), createPin(1, 41.015, -83)];
 
-  expect(createClusterIndex(pins)(COUNTRY, 12, 150)).toHaveLength(2);
+  expect(clusterPins(pins, 12)).toHaveLength(2);
 });
 
 test('returns nothing for no pins', () => {
-  expect(createClusterIndex([])(COUNTRY, 5, 150)).toEqual([]);
+  expect(clusterPins([], 5)).toEqual([]);
+});
+
+describe('the index of 10,000 pins', () => {
+  const regionalQuery = { bounds: OHIO, zoom: 8.5, maxCount: 150 };
+
+  /** Runs `query` once, and spies on each later build of an index. */
+  function createWarmClusterer(query) {
+    const clusterer = createClusterer();
+    clusterer(nationalPins, query);
+    return { clusterer, load: jest.spyOn(Supercluster.prototype, 'load') };
+  }
+
+  afterEach(() => jest.mocked(Supercluster.prototype.load).mockRestore());
+
+  test('is not rebuilt for a pan', () => {
+    const query = { bounds: COUNTRY, zoom: 3, maxCount: 150 };
+    const { clusterer, load } = createWarmClusterer(query);
+
+    for (const offset of range(20)) {
+      const bounds = { ...COUNTRY, west: -130 - offset, east: -60 - offset };
+      clusterer(nationalPins, { ...query, bounds });
+    }
+
+    expect(load).not.toHaveBeenCalled();
+  });
+
+  test('is not rebuilt for a live pin in another region', () => {
+    const { clusterer, load } = createWarmClusterer(regionalQuery);
+
+    clusterer([createPin(-1, 35, -118), ...nationalPins], regionalQuery);
+
+    expect(load).not.toHaveBeenCalled();
+  });
+
+  test('is rebuilt from only the nearby pins for a live pin in view', () => {
+    const { clusterer, load } = createWarmClusterer(regionalQuery);
+
+    clusterer([createPin(-1, 41, -83.5), ...nationalPins], regionalQuery);
+
+    expect(load.mock.calls.map(([points]) => points.length)).toEqual([51]);
+  });
 });

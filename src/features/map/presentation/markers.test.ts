@@ -1,5 +1,6 @@
 import { createSighting } from '@/test/sightings';
 
+import { createClusterer } from '../domain/clusters';
 import { toPin } from '../domain/pins';
 import {
   createClusterMarker,
@@ -36,12 +37,11 @@ test('a change of theme redraws a marker', () => {
 });
 
 test("a cluster takes its newest sighting's color", () => {
-  const pins = [
-    createPin('a'),
-    createPin('b', '2027-01-09T12:00:00Z'),
-  ] as const;
+  const pins = [createPin('a'), createPin('b', '2027-01-09T12:00:00Z')];
+  const bounds = { west: -130, south: 20, east: -60, north: 55 };
+  const [cluster] = createClusterer()(pins, { bounds, zoom: 5, maxCount: 1 });
 
-  const marker = createClusterMarker({ position: pins[0], pins }, context);
+  const marker = createClusterMarker(cluster, context);
 
   expect(marker.content.props).toEqual({ count: 2, ageBand: 'fresh' });
 });

@@ -27,13 +27,13 @@ export function createPinMarker(
   const { id, lat, lng, direction, source, observedAtMs } = pin;
   const ageBand = getAgeBand(observedAtMs, now);
   const hasHalo = id === haloId;
-  const look = { ageBand, direction, source, hasHalo, isPending };
+  const appearance = { ageBand, direction, source, hasHalo, isPending };
   const observedAt = new Date(observedAtMs);
   return {
     id,
     position: { lat, lng },
-    content: <SightingPin {...look} />,
-    appearanceKey: [scheme, ...Object.values(look)].join(),
+    content: <SightingPin {...appearance} />,
+    appearanceKey: [scheme, ...Object.values(appearance)].join(),
     accessibilityLabel: isPending
       ? strings.markers.pending
       : formatPinLabel({ direction, source, observedAt }, now),
@@ -44,25 +44,24 @@ export function createPinMarker(
 }
 
 /** A cluster is named for its oldest pin, which a live pin does not change. */
-export function getClusterMarkerId({ pins }: Cluster): string {
-  return `cluster-${pins.at(-1)?.id}`;
+export function getClusterMarkerId({ oldestPin }: Cluster): string {
+  return `cluster-${oldestPin.id}`;
 }
 
 export function createClusterMarker(
   cluster: Cluster,
   context: MarkerContext
 ): MapMarker {
-  const { pins, position } = cluster;
-  const [newestPin] = pins;
-  if (pins.length === 1) return createPinMarker(newestPin, context);
+  const { pinCount, newestPin, position } = cluster;
+  if (pinCount === 1) return createPinMarker(newestPin, context);
 
   const ageBand = getAgeBand(newestPin.observedAtMs, context.now);
   return {
     id: getClusterMarkerId(cluster),
     position,
-    content: <ClusterMarker count={pins.length} ageBand={ageBand} />,
-    appearanceKey: [context.scheme, ageBand, pins.length].join(),
-    accessibilityLabel: strings.markers.cluster(pins.length),
+    content: <ClusterMarker count={pinCount} ageBand={ageBand} />,
+    appearanceKey: [context.scheme, ageBand, pinCount].join(),
+    accessibilityLabel: strings.markers.cluster(pinCount),
     zIndex: Z_INDEXES[ageBand],
   };
 }

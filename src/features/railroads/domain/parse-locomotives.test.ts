@@ -51,6 +51,7 @@ test.each([
   ['8099, 1234567', { reason: 'invalid_number', entry: '1234567' }],
   ['ZZZZ 12', { reason: 'unknown_railroad', entry: 'ZZZZ 12' }],
   ['8099 bnsf', { reason: 'missing_number', entry: 'BNSF' }],
+  ['8099, dpu', { reason: 'missing_number', entry: 'DPU' }],
   ['bnsf', { reason: 'missing_number', entry: 'BNSF' }],
 ])('refuses %j and names the entry', (text, expected) => {
   expect(parseLocomotives(text, railroads)._unsafeUnwrapErr()).toEqual(

@@ -63,7 +63,8 @@ function parseGroup(
   for (const [index, word] of words.entries()) {
     const previousUnit = units.at(-1);
     const isNumber =
-      /\d/.test(word) || (isLetterNumber && index === words.length - 1);
+      /\d/.test(word) ||
+      (isLetterNumber && index === words.length - 1 && !(word in ROLE_WORDS));
     if (previousUnit && ownerWords.length === 0 && word in ROLE_WORDS) {
       units[units.length - 1] = { ...previousUnit, ...ROLE_WORDS[word] };
     } else if (!isNumber) {

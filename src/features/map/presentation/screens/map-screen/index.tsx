@@ -17,7 +17,7 @@ import { useMapFilters } from '../../hooks/use-map-filters';
 import { useMapPins } from '../../hooks/use-map-pins';
 import { BottomControls } from './_bottom-controls';
 import { FilterSheet } from './_filters/filter-sheet';
-import { PinMap } from './_pin-map';
+import { SightingMap } from './_sighting-map';
 import { Search } from './_search';
 import { SightingsSheet } from './_sightings-sheet';
 import { TopControls } from './_top-controls';
@@ -56,7 +56,8 @@ export function MapScreen(): ReactNode {
     camera.moveCamera(fitCamera(positions, layout.fitSize));
   }
 
-  function openCluster({ pins }: Cluster): void {
+  function openCluster(cluster: Cluster): void {
+    const pins = cluster.getPins();
     const { center, zoom } = fitCamera(pins, layout.fitSize, Infinity);
     const nextZoom = Math.max(zoom, Math.floor(camera.viewport?.zoom ?? 0) + 1);
     const isOneSpot = nextZoom > ZOOMS.spot;
@@ -74,7 +75,7 @@ export function MapScreen(): ReactNode {
 
   return (
     <Column isFlexible style={{ overflow: 'hidden' }}>
-      <PinMap
+      <SightingMap
         camera={camera}
         mapPins={mapPins}
         focusId={selection.focusId}

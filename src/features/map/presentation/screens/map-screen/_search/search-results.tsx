@@ -11,7 +11,7 @@ import { SkeletonRows } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { strings as coreStrings } from '@/core/i18n/strings';
-import { strings as loggingStrings } from '@/features/logging/strings';
+import { strings as railroadStrings } from '@/features/railroads/strings';
 
 import type { MapSearch } from '../../../../data/use-map-search';
 import { strings } from '../../../../strings';
@@ -82,7 +82,7 @@ export function SearchResults({
       title={strings.search.noResults(text)}
       message={
         parseError
-          ? loggingStrings.validation[parseError.reason](parseError.entry)
+          ? railroadStrings.parseErrors[parseError.reason](parseError.entry)
           : strings.search.hint
       }
     />

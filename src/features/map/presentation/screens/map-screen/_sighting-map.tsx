@@ -8,7 +8,7 @@ import { getAgeBand } from '@/features/sightings/domain/age';
 import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 
 import { extendViewport } from '../../../domain/camera';
-import { type Cluster, createClusterIndex } from '../../../domain/clusters';
+import { type Cluster, createClusterer } from '../../../domain/clusters';
 import type { MapCameraState } from '../../hooks/use-map-camera';
 import { useMapFilters } from '../../hooks/use-map-filters';
 import type { MapPins } from '../../hooks/use-map-pins';
@@ -24,7 +24,7 @@ const MAX_PENDING_MARKER_COUNT = 50;
 /** Markers just beyond the screen's edge are mounted too, for a short pan. */
 const OFFSCREEN_MARGIN_PT = 60;
 
-interface PinMapProps {
+interface SightingMapProps {
   readonly camera: MapCameraState;
   readonly mapPins: MapPins;
   readonly focusId: string | undefined;
@@ -34,7 +34,7 @@ interface PinMapProps {
   readonly onClusterPress: (cluster: Cluster) => void;
 }
 
-export function PinMap({
+export function SightingMap({
   camera: {
     mapRef,
     viewport,
@@ -48,11 +48,11 @@ export function PinMap({
   padding,
   onPress,
   onClusterPress,
-}: PinMapProps): ReactNode {
+}: SightingMapProps): ReactNode {
   const { scheme } = useTheme();
   const { filters } = useMapFilters();
   const [reuseMarkers] = useState(createMarkerCache);
-  const getClusters = useMemo(() => createClusterIndex(pins), [pins]);
+  const [clusterPins] = useState(createClusterer);
 
   const shownPendingPins = pendingPins.slice(-MAX_PENDING_MARKER_COUNT);
   const maxClusterCount =
@@ -64,8 +64,19 @@ export function PinMap({
       bottom: padding.bottom,
       side: OFFSCREEN_MARGIN_PT,
     });
-    return getClusters(bounds, viewport.zoom, maxClusterCount);
-  }, [getClusters, viewport, padding.top, padding.bottom, maxClusterCount]);
+    return clusterPins(pins, {
+      bounds,
+      zoom: viewport.zoom,
+      maxCount: maxClusterCount,
+    });
+  }, [
+    clusterPins,
+    pins,
+    viewport,
+    padding.top,
+    padding.bottom,
+    maxClusterCount,
+  ]);
 
   const newestPin =
     viewport && pins.find((pin) => containsPosition(viewport.bounds, pin));
