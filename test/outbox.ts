@@ -4,7 +4,7 @@ import {
 } from '@/features/logging/data/outbox-store';
 import { startOutboxRunner } from '@/features/logging/data/outbox-runner';
 import type { ValidDraft } from '@/features/logging/domain/draft';
-import { createItem } from '@/features/logging/domain/outbox-item';
+import { createOutboxActions } from '@/features/logging/data/outbox-actions';
 
 import { type ApiHandlers, createFakeApi } from './fake-api';
 import { createFakeFileStorage } from './fake-services/storage';
@@ -37,6 +37,7 @@ export async function openOutbox(
   const outbox = outboxStore.getStore(scope);
   const activity = outboxActivityStore.getStore(scope);
   const api = createFakeApi({ ...createAcceptingHandlers(), ...handlers });
+  const actions = createOutboxActions(outbox, files);
   const onSent = jest.fn();
   await outbox.hydration;
 
@@ -45,15 +46,14 @@ export async function openOutbox(
     files,
     outbox,
     activity,
+    actions,
     getSentIds: () => onSent.mock.calls.map(([result]) => result.id),
     async enqueue(draft: ValidDraft) {
       for (const { fileName } of draft.photos) {
         if (fileName)
           await files.importFile('file:///cache/picked.jpg', fileName);
       }
-      await outbox.save(({ items }) => ({
-        items: [...items, createItem(draft, 'create', Date.now())],
-      }));
+      await actions.enqueueDraft(draft, 'create');
     },
     start: () =>
       startOutboxRunner({

@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   capture,
   createUser,
   expect,
   FOSTORIA,
+  holdResponse,
   pickPhotos,
   setOffline,
   test,
@@ -103,13 +106,46 @@ test('outbox', async ({ createDevice }) => {
   await capture(page, 'outbox-refused');
 });
 
-test('guest and unknown link', async ({ createDevice }) => {
+test('camera', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/log');
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Take picture' })
+  ).toBeEnabled();
+  await capture(page, 'camera');
+});
+
+test('restored draft', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/');
+  await startSighting(page, '1069');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await capture(page, 'log-close-menu');
+
+  await page.reload();
+  await expect(page.getByText(/^Draft from/)).toBeVisible();
+  await capture(page, 'log-draft');
+});
+
+test('edit form while it loads', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await holdResponse(page, /^\/sightings\/[\da-f-]+$/);
+  await page.goto(`/log?sightingId=${randomUUID()}`);
+  await expect(page.getByText('Edit sighting')).toBeVisible();
+  await capture(page, 'log-edit-loading');
+});
+
+test('edit form of a missing sighting', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto(`/log?sightingId=${randomUUID()}`);
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture(page, 'log-edit-error');
+});
+
+test('log form as a guest', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/log');
   await expect(page.getByText('Sign in to log a sighting')).toBeVisible();
   await capture(page, 'log-guest');
-
-  await page.goto('/unknown');
-  await expect(page.getByText('End of track')).toBeVisible();
-  await capture(page, 'not-found');
 });

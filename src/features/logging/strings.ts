@@ -2,12 +2,7 @@ import type { ErrorMessages } from '@/core/api/error-message';
 import { LIMITS } from '@/core/api/generated/limits';
 import { formatCount } from '@/core/format/text';
 
-const {
-  maxLocomotiveCount,
-  maxLocomotiveNumberLength,
-  maxAgeDays,
-  maxPhotoCount,
-} = LIMITS.sightings;
+const { maxLocomotiveCount, maxAgeDays, maxPhotoCount } = LIMITS.sightings;
 
 export const strings = {
   form: {
@@ -115,12 +110,6 @@ export const strings = {
     railroad: 'Pick the railroad.',
     noLocomotives: 'Add at least one locomotive number.',
     tooManyLocomotives: `A sighting holds up to ${maxLocomotiveCount} locomotives.`,
-    invalid_number: (entry: string): string =>
-      `“${entry}” isn’t a road number. Use 1 to ${maxLocomotiveNumberLength} letters or digits.`,
-    missing_number: (entry: string): string =>
-      `“${entry}” needs a road number.`,
-    unknown_railroad: (entry: string): string =>
-      `We don’t know the railroad in “${entry}”. Check its reporting mark.`,
     railcam: 'Choose the railcam you were watching.',
     position: 'Drop a pin where you saw the train.',
     outsideServiceArea: 'Rollby covers the US. Move the pin inside it.',
@@ -134,7 +123,7 @@ export const strings = {
     pending: 'Pending',
     refused: 'Not posted',
     sending: 'Sending…',
-    waitingForNetwork: 'Sends when you are back online',
+    waitingForNetwork: 'Sends when you’re online',
     retrying: 'Didn’t go through. Trying again soon',
     needsAttention: 'Edit or discard it',
     offline: 'You’re offline. These post when you’re back.',
@@ -162,8 +151,7 @@ export const strings = {
       `Posted. ${unit} is new to your logbook!`,
     postedFirsts: (count: number): string =>
       `Posted. ${formatCount(count, 'unit')} are new to your logbook!`,
-    refusedToast: (reason: string): string =>
-      `Not posted. ${reason} It’s in your outbox, on your profile.`,
+    refusedToast: 'A sighting wasn’t posted. Your profile shows why.',
   },
   errors: {
     observed_too_long_ago: `It’s more than ${maxAgeDays} days old. Edit its time or discard it.`,

@@ -9,6 +9,7 @@ import {
   INITIAL_DEFAULTS,
   type ValidDraft,
 } from '../domain/draft';
+import { findItem, type OutboxState } from './outbox-store';
 
 const MAX_RECENT_RAILROAD_COUNT = 4;
 
@@ -42,5 +43,20 @@ export function recordSubmission(
       0,
       MAX_RECENT_RAILROAD_COUNT
     ),
+  }));
+}
+
+/**
+ * The app can be killed after the outbox stored a draft and before
+ * {@link recordSubmission}. Resuming that draft would reuse its id, and the
+ * server would ignore the next sighting as a retry.
+ */
+export async function clearSubmittedDraft(
+  store: Store<DraftState>,
+  outbox: Store<OutboxState>
+): Promise<void> {
+  await outbox.hydration;
+  await store.save(({ draft }) => ({
+    draft: draft && findItem(outbox.getState(), draft.id) ? null : draft,
   }));
 }

@@ -1,11 +1,11 @@
 import { minBy } from 'es-toolkit';
 
-import { ApiError, type ErrorCode } from '@/core/api/api-error';
+import { ApiError } from '@/core/api/api-error';
 import type { Store } from '@/core/stores/define-store';
 
 import {
   canUploadAgain,
-  forgetUploads,
+  clearStorageKeys,
   getDueTime,
   type OutboxItem,
   postponeItem,
@@ -17,7 +17,7 @@ import { type SendContext, sendItem, type SendResult } from './send-item';
 export interface RunnerOptions extends Omit<SendContext, 'signal'> {
   readonly activity: Store<OutboxActivity>;
   readonly onSent: (result: SendResult, item: OutboxItem) => void;
-  readonly onRefused: (code: ErrorCode) => void;
+  readonly onRefused: () => void;
   readonly reportError: (error: unknown) => void;
 }
 
@@ -40,14 +40,15 @@ async function recordFailure(
   }
   if (error.code === 'photo_missing' && canUploadAgain(item)) {
     return updateItem(outbox, id, (stored) =>
-      postponeItem(forgetUploads(stored), Date.now())
+      postponeItem(clearStorageKeys(stored), Date.now())
     );
   }
-  const { code } = error;
-  onRefused(code);
+  // The user no longer sees a discarded item, and could not act on its refusal.
+  if (item.operation === 'delete') return updateItem(outbox, id, () => null);
+  onRefused();
   return updateItem(outbox, id, (stored) => ({
     ...stored,
-    state: { status: 'refused', code },
+    state: { status: 'refused', code: error.code },
   }));
 }
 
@@ -82,7 +83,7 @@ export function startOutboxRunner(options: RunnerOptions): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
-  async function send(item: OutboxItem): Promise<void> {
+  async function runSend(item: OutboxItem): Promise<void> {
     activeSend = { item, controller: new AbortController() };
     activity.setState({ sendingId: item.draft.id });
     await processItem(item, activeSend.controller.signal, options).catch(
@@ -92,7 +93,7 @@ export function startOutboxRunner(options: RunnerOptions): () => void {
     activity.setState({ sendingId: null });
   }
 
-  function schedule(): void {
+  function scheduleNextSend(): void {
     clearTimeout(timer);
     const { editingId } = activity.getState();
     const items = outbox
@@ -109,19 +110,19 @@ export function startOutboxRunner(options: RunnerOptions): () => void {
     const nextItem = minBy(items, getDueTime);
     if (nextItem?.state.status !== 'queued') return;
     timer = setTimeout(
-      () => void send(nextItem),
+      () => void runSend(nextItem),
       nextItem.state.dueAt - Date.now()
     );
   }
 
   const subscriptions = [
-    outbox.subscribe(schedule),
-    activity.subscribe(schedule),
+    outbox.subscribe(scheduleNextSend),
+    activity.subscribe(scheduleNextSend),
   ];
-  schedule();
+  scheduleNextSend();
   return () => {
     isStopped = true;
     subscriptions.forEach((unsubscribe) => unsubscribe());
-    schedule();
+    scheduleNextSend();
   };
 }

@@ -71,11 +71,12 @@ export async function sendItem(
       ...item,
       wasPostAttempted: true,
     }));
-    const sighting = await api.call(
-      'createSighting',
-      { body: { ...body, id } },
-      { signal }
-    );
+    if (signal.aborted) throw new Error('signal aborted before the POST');
+    // Not cancellable: the server may commit an aborted POST after the DELETE
+    // that a discard sends next.
+    const sighting = await api.call('createSighting', {
+      body: { ...body, id },
+    });
     if (operation === 'create') return sighting;
   }
   return api.call('updateSighting', { path: { id }, body }, { signal });

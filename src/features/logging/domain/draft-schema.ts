@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { LIMITS } from '@/core/api/generated/limits';
 import { isInServiceArea } from '@/core/geography/service-area';
 import type { Railroad } from '@/features/railroads/domain/railroad';
+import { strings as railroadStrings } from '@/features/railroads/strings';
 
 import { strings } from '../strings';
 import { readConsist } from './consist';
@@ -15,6 +16,17 @@ const messages = strings.validation;
 
 /** A time picker has no seconds, so the current minute counts as now. */
 const FUTURE_TOLERANCE_MINUTES = 1;
+
+/** In the order of the form, from the top. */
+export const VALIDATED_FIELDS = [
+  'railcamName',
+  'railroadId',
+  'locomotiveText',
+  'symbol',
+  'observedAt',
+  'position',
+  'note',
+] as const;
 
 interface DraftContext {
   readonly railroads: readonly Railroad[];
@@ -40,7 +52,9 @@ function checkRailcam({ source, railcamName }: Draft): ErrorMessage {
 function checkConsist(draft: Draft, { railroads }: DraftContext): ErrorMessage {
   const consist = readConsist(draft, railroads);
   if (consist.isErr())
-    return messages[consist.error.reason](consist.error.entry);
+    return railroadStrings.parseErrors[consist.error.reason](
+      consist.error.entry
+    );
   if (consist.value.length === 0) return messages.noLocomotives;
   return consist.value.length > limits.maxLocomotiveCount
     ? messages.tooManyLocomotives
@@ -65,11 +79,10 @@ function checkPosition({ position }: Draft): ErrorMessage {
   return isInServiceArea(position) ? undefined : messages.outsideServiceArea;
 }
 
-/** In the order of the form's fields. */
 function checkDraft(
   draft: Draft,
   context: DraftContext
-): Partial<Record<keyof Draft, string>> {
+): Record<(typeof VALIDATED_FIELDS)[number], ErrorMessage> {
   return {
     railcamName: checkRailcam(draft),
     railroadId: draft.railroadId === null ? messages.railroad : undefined,

@@ -100,7 +100,7 @@ export function canUploadAgain({ draft, state }: OutboxItem): boolean {
 }
 
 /** Makes the photos that are on the phone upload again. */
-export function forgetUploads(item: OutboxItem): OutboxItem {
+export function clearStorageKeys(item: OutboxItem): OutboxItem {
   const photos = item.draft.photos.map((photo) =>
     photo.fileName ? { ...photo, storageKey: null } : photo
   );
@@ -123,8 +123,8 @@ export function getDueTime({ state }: OutboxItem): number {
   return state.status === 'queued' ? state.dueAt : Infinity;
 }
 
-/** Ends a queued item's backoff early, for when the connection returns. */
-export function advanceItem(item: OutboxItem, now: number): OutboxItem {
+/** Makes a queued item due at `now`, for when the connection returns. */
+export function endBackoff(item: OutboxItem, now: number): OutboxItem {
   const { state } = item;
   return state.status === 'queued'
     ? { ...item, state: { ...state, dueAt: Math.min(state.dueAt, now) } }

@@ -1,9 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { ErrorCode } from '@/core/api/api-error';
 import { useApi } from '@/core/api/api-provider';
-import { getCodeMessage } from '@/core/api/error-message';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import {
   connectivityStore,
@@ -14,11 +12,12 @@ import { useStoreApi, useStoreState } from '@/core/stores/use-store';
 import { useRailroadsQuery } from '@/features/railroads/data/use-railroads';
 import { useApplySightingChanges } from '@/features/sightings/data/sighting-changes';
 
+import { clearSubmittedDraft, draftStore } from '../../data/draft-store';
 import { startOutboxRunner } from '../../data/outbox-runner';
 import { outboxActivityStore, outboxStore } from '../../data/outbox-store';
 import type { SendResult } from '../../data/send-item';
 import { useRailcamsQuery } from '../../data/use-railcams';
-import { advanceItem, type OutboxItem } from '../../domain/outbox-item';
+import { endBackoff, type OutboxItem } from '../../domain/outbox-item';
 import { strings } from '../../strings';
 
 function getSentMessage(result: SendResult, { operation }: OutboxItem): string {
@@ -37,6 +36,7 @@ export function OutboxProcessor(): null {
   const api = useApi();
   const { files, reportError } = useServices();
   const outbox = useStoreApi(outboxStore);
+  const drafts = useStoreApi(draftStore);
   const activity = useStoreApi(outboxActivityStore);
   const hasNetwork = useStoreState(
     connectivityStore,
@@ -57,10 +57,8 @@ export function OutboxProcessor(): null {
     showToast(getSentMessage(result, item));
   });
 
-  const onRefused = useEffectEvent((code: ErrorCode) =>
-    showErrorToast(
-      strings.outbox.refusedToast(getCodeMessage(code, strings.errors))
-    )
+  const onRefused = useEffectEvent(() =>
+    showErrorToast(strings.outbox.refusedToast)
   );
 
   useEffect(() => {
@@ -72,20 +70,22 @@ export function OutboxProcessor(): null {
       activity,
       reportError,
       onSent: (result, item) => onSent(result, item),
-      onRefused: (code) => onRefused(code),
+      onRefused: () => onRefused(),
     });
   }, [hasNetwork, api, files, outbox, activity, reportError]);
 
   useEffect(() => {
     if (!isOnline) return;
-    void outbox.hydration.then(() => {
-      const { items } = outbox.getState();
-      if (items.length > 0)
-        outbox.setState({
-          items: items.map((item) => advanceItem(item, Date.now())),
-        });
-    });
-  }, [isOnline, outbox]);
+    outbox
+      .save(({ items }) => ({
+        items: items.map((item) => endBackoff(item, Date.now())),
+      }))
+      .catch(reportError);
+  }, [isOnline, outbox, reportError]);
+
+  useEffect(() => {
+    clearSubmittedDraft(drafts, outbox).catch(reportError);
+  }, [drafts, outbox, reportError]);
 
   return null;
 }

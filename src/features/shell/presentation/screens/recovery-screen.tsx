@@ -25,7 +25,7 @@ export function RecoveryScreen({
     reportError(error);
   }, [error, reportError]);
 
-  function recover(): void {
+  function clearCacheAndRetry(): void {
     // A cached response may have caused the error.
     queryClient.removeQueries({
       predicate: (query) => !query.meta?.isEssential,
@@ -38,7 +38,7 @@ export function RecoveryScreen({
       <EmptyState
         title={title}
         message={message}
-        action={{ label: action, onPress: recover }}
+        action={{ label: action, onPress: clearCacheAndRetry }}
       />
     </Column>
   );

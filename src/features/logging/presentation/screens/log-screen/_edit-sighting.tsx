@@ -32,7 +32,7 @@ interface EditFormProps {
 
 function EditForm({ draft, isPublished }: EditFormProps): ReactNode {
   const { files } = useServices();
-  const outbox = useOutboxActions();
+  const { enqueueDraft } = useOutboxActions();
   const [originalDraft] = useState(draft);
   const form = useSightingForm(
     originalDraft,
@@ -57,7 +57,8 @@ function EditForm({ draft, isPublished }: EditFormProps): ReactNode {
   );
 
   async function saveDraft(validDraft: ValidDraft): Promise<void> {
-    await outbox.submit(validDraft, isPublished ? 'update' : 'create');
+    // An id that has left the outbox is published.
+    await enqueueDraft(validDraft, 'update');
     isSaved.current = true;
     leaveForm();
   }

@@ -2,19 +2,16 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Banner } from '@/core/components/banner';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { formatTimeAgo } from '@/core/format/time';
 import { useNow } from '@/core/hooks/use-now';
 import { goBack } from '@/core/navigation/go-back';
-import { useServices } from '@/core/services/services-context';
 import { useStoreApi } from '@/core/stores/use-store';
 
-import { draftStore, recordSubmission } from '../../../data/draft-store';
-import { removePhotoFiles } from '../../../data/photo-files';
-import { useOutboxActions } from '../../../data/use-outbox';
+import { draftStore } from '../../../data/draft-store';
 import {
   createDraft,
   type Draft,
@@ -24,6 +21,7 @@ import {
 import { strings } from '../../../strings';
 import { SightingFormScreen } from './_sighting-form';
 import { useSightingForm } from './_use-sighting-form';
+import { useStoredDraft } from './_use-stored-draft';
 
 interface DraftFormProps {
   readonly initialDraft: Draft;
@@ -31,28 +29,10 @@ interface DraftFormProps {
 }
 
 function DraftForm({ initialDraft, onStartOver }: DraftFormProps): ReactNode {
-  const { files } = useServices();
   const { confirm, showMenu } = useOverlays();
-  const outbox = useOutboxActions();
-  const store = useStoreApi(draftStore);
   const form = useSightingForm(initialDraft);
+  const { submitDraft, discardDraft } = useStoredDraft(form, initialDraft);
   const now = useNow();
-
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) =>
-          store.setState({ draft: hasContent(values) ? values : null }),
-      }),
-    [form, store]
-  );
-
-  function discardDraft(onDiscarded: () => void): void {
-    void removePhotoFiles(files, form.getValues('photos'));
-    store.setState({ draft: null });
-    onDiscarded();
-  }
 
   function closeForm(): void {
     if (!hasContent(form.getValues())) return goBack();
@@ -64,15 +44,14 @@ function DraftForm({ initialDraft, onStartOver }: DraftFormProps): ReactNode {
           label: strings.draft.discard,
           icon: Trash,
           isDestructive: true,
-          onPress: () => discardDraft(goBack),
+          onPress: () => discardDraft().then(goBack),
         },
       ],
     });
   }
 
-  async function submitDraft(draft: ValidDraft): Promise<void> {
-    await outbox.submit(draft, 'create');
-    await recordSubmission(store, draft);
+  async function postDraft(draft: ValidDraft): Promise<void> {
+    await submitDraft(draft);
     const { id, position } = draft;
     router.dismissTo({
       pathname: '/',
@@ -84,14 +63,14 @@ function DraftForm({ initialDraft, onStartOver }: DraftFormProps): ReactNode {
     confirm({
       ...strings.draft.startOverConfirmation,
       isDestructive: true,
-      onConfirm: () => discardDraft(onStartOver),
+      onConfirm: () => discardDraft().then(onStartOver),
     });
 
   return (
     <SightingFormScreen
       form={form}
       mode="new"
-      onSubmit={submitDraft}
+      onSubmit={postDraft}
       onClose={closeForm}
     >
       {hasContent(initialDraft) && (

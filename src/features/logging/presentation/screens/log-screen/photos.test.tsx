@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { format, startOfMinute, subHours } from 'date-fns';
 import { err, ok } from 'neverthrow';
 
+import { neverRespond } from '@/test/fake-api';
 import { LIBRARY_IMAGE } from '@/test/fake-services';
 import {
   fillRequiredFields,
@@ -59,6 +60,23 @@ test('a library photo offers its time and position', async () => {
     lat: 40.498,
     lng: -78.485,
   });
+});
+
+test('a photo without tags does not hide the next photo’s offer', async () => {
+  const app = await renderLogging();
+
+  await choosePhotos(app, ok([LIBRARY_IMAGE, GEOTAGGED_IMAGE]));
+
+  expect(await screen.findByRole('button', { name: 'Use' })).toBeOnTheScreen();
+});
+
+test('Post waits for a photo that is still being compressed', async () => {
+  const app = await renderLogging();
+  app.services.encodeJpeg.mockImplementation(neverRespond);
+
+  await choosePhotos(app, ok([LIBRARY_IMAGE]));
+
+  expect(screen.getByRole('button', { name: 'Post sighting' })).toBeDisabled();
 });
 
 test('a railcam sighting is not offered the photo’s position', async () => {

@@ -14,7 +14,7 @@ import { strings } from '../../../strings';
 import { OutboxRow } from '../../components/outbox-row';
 
 export function OutboxCard({ item }: { readonly item: OutboxItem }): ReactNode {
-  const { retry, discard } = useOutboxActions();
+  const { retryItem, removeItem } = useOutboxActions();
   const { confirm } = useOverlays();
   const { outbox } = strings;
 
@@ -26,7 +26,7 @@ export function OutboxCard({ item }: { readonly item: OutboxItem }): ReactNode {
         ? outbox.discardEditConfirmation
         : outbox.discardConfirmation),
       isDestructive: true,
-      onConfirm: () => discard(item),
+      onConfirm: () => removeItem(item.draft.id),
     });
 
   return (
@@ -41,7 +41,7 @@ export function OutboxCard({ item }: { readonly item: OutboxItem }): ReactNode {
           variant="tinted"
           label={outbox.retry}
           requiresNetwork
-          onPress={() => retry(item)}
+          onPress={() => retryItem(item.draft.id)}
         />
         <Button
           isCompact

@@ -36,9 +36,7 @@ async function discardFirstItem() {
 test('an item is pending while offline', async () => {
   await openOfflineOutbox(['first']);
 
-  expect(
-    await screen.findByText('Sends when you are back online')
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Sends when you’re online')).toBeOnTheScreen();
 });
 
 test('the outbox empties when the network returns', async () => {

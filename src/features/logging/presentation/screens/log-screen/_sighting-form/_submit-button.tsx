@@ -10,6 +10,7 @@ import { useServices } from '@/core/services/services-context';
 import { useHomePosition } from '@/features/auth/data/use-current-user';
 
 import type { Draft, ValidDraft } from '../../../../domain/draft';
+import { VALIDATED_FIELDS } from '../../../../domain/draft-schema';
 import { strings } from '../../../../strings';
 import { useSightingFormContext } from '../_use-sighting-form';
 
@@ -17,12 +18,14 @@ const HOME_RADIUS_MI = 0.25;
 
 interface SubmitButtonProps {
   readonly label: string;
+  readonly isDisabled: boolean;
   readonly onSubmit: (draft: ValidDraft) => Promise<void>;
 }
 
-/** Repeats the first error, whose field may be scrolled out of view. */
+/** Repeats the error of the topmost invalid field, which may be scrolled out of view. */
 export function SubmitButton({
   label,
+  isDisabled,
   onSubmit,
 }: SubmitButtonProps): ReactNode {
   const { handleSubmit } = useSightingFormContext();
@@ -32,7 +35,9 @@ export function SubmitButton({
   const isOnline = useIsOnline();
   const home = useHomePosition();
   const [isSaving, setIsSaving] = useState(false);
-  const firstError = Object.values(errors)[0]?.message;
+  const topmostError = VALIDATED_FIELDS.map(
+    (name) => errors[name]?.message
+  ).find(Boolean);
 
   async function saveDraft(draft: ValidDraft): Promise<void> {
     setIsSaving(true);
@@ -59,9 +64,10 @@ export function SubmitButton({
 
   return (
     <>
-      {isSubmitted && firstError && <Banner message={firstError} />}
+      {isSubmitted && topmostError && <Banner message={topmostError} />}
       <Button
         label={label}
+        isDisabled={isDisabled}
         isLoading={isSaving}
         onPress={handleSubmit(confirmPosition)}
       />

@@ -15,6 +15,7 @@ import { RailroadField } from './_railroad-field';
 import { SourceField } from './_source-field';
 import { SubmitButton } from './_submit-button';
 import { TrainFields } from './_train-fields';
+import { usePhotoImport } from './_use-photo-import';
 import { VisibilityField } from './_visibility-field';
 
 interface SightingFormScreenProps extends PropsWithChildren {
@@ -33,6 +34,7 @@ export function SightingFormScreen({
   children,
 }: SightingFormScreenProps): ReactNode {
   const isNew = mode === 'new';
+  const photoImport = usePhotoImport(form);
   return (
     <FormProvider {...form}>
       <ScrollScreen
@@ -43,6 +45,7 @@ export function SightingFormScreen({
         footer={
           <SubmitButton
             label={isNew ? strings.form.post : strings.form.save}
+            isDisabled={photoImport.picker.isProcessing}
             onSubmit={onSubmit}
           />
         }
@@ -53,7 +56,7 @@ export function SightingFormScreen({
         <LocomotiveField />
         <TrainFields />
         <LocationField />
-        <PhotoField />
+        <PhotoField {...photoImport} />
         <FormTextField
           control={form.control}
           name="note"

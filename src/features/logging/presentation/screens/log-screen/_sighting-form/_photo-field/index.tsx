@@ -1,59 +1,37 @@
-import { randomUUID } from 'expo-crypto';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { Field } from '@/core/components/form/field';
 import { Row } from '@/core/components/layout';
-import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { useServices } from '@/core/services/services-context';
-import type { PhotoOrigin } from '@/features/photos/domain/exif';
-import {
-  type PickedPhoto,
-  usePhotoPicker,
-} from '@/features/photos/presentation/use-photo-picker';
 import { strings as photoStrings } from '@/features/photos/strings';
 
 import { removePhotoFiles } from '../../../../../data/photo-files';
 import type { DraftPhoto } from '../../../../../domain/draft';
 import { strings } from '../../../../../strings';
-import {
-  useDraftField,
-  useSightingFormContext,
-} from '../../_use-sighting-form';
+import { useDraftField } from '../../_use-sighting-form';
+import type { PhotoImport } from '../_use-photo-import';
 import { PhotoOriginOffer } from './_photo-origin-offer';
 import { PhotoProgressTile, PhotoSourceTile, PhotoTile } from './_photo-tiles';
 
-export function PhotoField(): ReactNode {
+export function PhotoField({
+  picker,
+  origin,
+  clearOrigin,
+}: PhotoImport): ReactNode {
   const { files } = useServices();
-  const { showErrorToast } = useOverlays();
-  const { getValues } = useSightingFormContext();
   const { value: photos, onChange } = useDraftField('photos');
   const [initialPhotos] = useState(photos);
-  const [origin, setOrigin] = useState<PhotoOrigin | null>(null);
   const freeSlotCount = LIMITS.sightings.maxPhotoCount - photos.length;
-
-  // The picker's file is in the cache directory, which the system may clear.
-  async function addPhoto(photo: PickedPhoto): Promise<void> {
-    if (getValues('photos').length >= LIMITS.sightings.maxPhotoCount) return;
-    const fileName = `${randomUUID()}.jpg`;
-    const result = await files.importFile(photo.uri, fileName);
-    if (result.isErr()) return showErrorToast(strings.form.saveFailed);
-    onChange([...getValues('photos'), { fileName, storageKey: null }]);
-    setOrigin((currentOrigin) => currentOrigin ?? photo.origin);
-  }
 
   // An initial photo's file stays until the change is submitted.
   function removePhoto(photo: DraftPhoto, index: number): void {
     onChange(photos.filter((_photo, otherIndex) => otherIndex !== index));
-    setOrigin(null);
+    clearOrigin();
     void removePhotoFiles(files, [photo], initialPhotos);
   }
-
-  const picker = usePhotoPicker(addPhoto);
-  const resumeSelection = useEffectEvent(picker.resumeSelection);
-  useEffect(() => void resumeSelection(), []);
 
   return (
     <Field
@@ -85,9 +63,7 @@ export function PhotoField(): ReactNode {
           </>
         )}
       </Row>
-      {origin && (
-        <PhotoOriginOffer origin={origin} onAccepted={() => setOrigin(null)} />
-      )}
+      {origin && <PhotoOriginOffer origin={origin} onAccepted={clearOrigin} />}
     </Field>
   );
 }

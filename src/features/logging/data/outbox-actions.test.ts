@@ -1,0 +1,107 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { delay } from 'es-toolkit';
+
+import { createValidDraft } from '@/test/drafts';
+import { refuse } from '@/test/fake-api';
+import { createAcceptingHandlers, openOutbox } from '@/test/outbox';
+
+const MINUTE_MS = 60_000;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+/** Resolves 1 s into a POST that takes 5 s. */
+async function startSlowPost(handlers = {}) {
+  const createSighting = (input) =>
+    delay(5000).then(() => createAcceptingHandlers().createSighting(input));
+  const app = await openOutbox({ createSighting, ...handlers });
+  await app.enqueue(createValidDraft());
+  app.start();
+  await jest.advanceTimersByTimeAsync(1000);
+  return app;
+}
+
+describe('a discard during the POST', () => {
+  test('is followed by a delete', async () => {
+    const app = await startSlowPost();
+
+    await app.actions.removeItem('first');
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(app.api.getInputs('deleteSighting')).toEqual([
+      { path: { id: 'first' } },
+    ]);
+  });
+
+  test('sends no delete before the POST has ended', async () => {
+    const app = await startSlowPost();
+
+    await app.actions.removeItem('first');
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(app.api.getInputs('deleteSighting')).toEqual([]);
+  });
+
+  test('leaves no item when the delete is refused', async () => {
+    const app = await startSlowPost({
+      deleteSighting: () => refuse(403, 'account_suspended'),
+    });
+
+    await app.actions.removeItem('first');
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(app.outbox.getState().items).toEqual([]);
+  });
+});
+
+test('a discard during an upload sends no POST', async () => {
+  const uploadPhoto = (input) =>
+    delay(5000).then(() => createAcceptingHandlers().uploadPhoto(input));
+  const app = await openOutbox({ uploadPhoto });
+  const photos = [{ fileName: 'a.jpg', storageKey: null }];
+  await app.enqueue(createValidDraft({ photos }));
+  app.start();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  await app.actions.removeItem('first');
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(app.api.getInputs('createSighting')).toEqual([]);
+});
+
+test('an edit during the POST is followed by an update', async () => {
+  const app = await startSlowPost();
+
+  await app.actions.enqueueDraft(
+    createValidDraft({ note: 'Edited' }),
+    'update'
+  );
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(
+    app.api.getInputs('updateSighting').map(({ body }) => body.note)
+  ).toEqual(['Edited']);
+});
+
+test('a draft that could not be stored is not sent', async () => {
+  const app = await openOutbox();
+  app.start();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Full'));
+
+  await expect(app.enqueue(createValidDraft())).rejects.toThrow('Full');
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(app.api.getInputs('createSighting')).toEqual([]);
+});
+
+test('a failed read at launch loses no stored item', async () => {
+  await (await openOutbox()).enqueue(createValidDraft());
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('I/O'));
+  const app = await openOutbox();
+
+  await app.enqueue(createValidDraft({ id: 'second' }));
+  app.start();
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(app.getSentIds()).toEqual(['first', 'second']);
+});

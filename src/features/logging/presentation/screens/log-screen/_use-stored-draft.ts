@@ -1,0 +1,56 @@
+import { useEffect, useRef } from 'react';
+
+import { useServices } from '@/core/services/services-context';
+import { useStoreApi } from '@/core/stores/use-store';
+
+import { draftStore, recordSubmission } from '../../../data/draft-store';
+import { removePhotoFiles } from '../../../data/photo-files';
+import { useOutboxActions } from '../../../data/use-outbox';
+import { type Draft, hasContent, type ValidDraft } from '../../../domain/draft';
+import type { SightingForm } from './_use-sighting-form';
+
+interface StoredDraft {
+  /** Moves the draft to the outbox. It rejects only if the draft is not queued. */
+  readonly submitDraft: (draft: ValidDraft) => Promise<void>;
+  readonly discardDraft: () => Promise<void>;
+}
+
+/** Stores each change of `form` until its draft is submitted or discarded. */
+export function useStoredDraft(
+  form: SightingForm,
+  initialDraft: Draft
+): StoredDraft {
+  const { files, reportError } = useServices();
+  const { enqueueDraft } = useOutboxActions();
+  const store = useStoreApi(draftStore);
+  // A closing form still changes: its input loses focus and commits its text.
+  const isFinished = useRef(false);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          if (isFinished.current) return;
+          const draft = hasContent(values) ? values : null;
+          store.save(() => ({ draft })).catch(reportError);
+        },
+      }),
+    [form, store, reportError]
+  );
+
+  return {
+    async submitDraft(draft) {
+      await enqueueDraft(draft, 'create');
+      isFinished.current = true;
+      await recordSubmission(store, draft).catch(reportError);
+      void removePhotoFiles(files, initialDraft.photos, draft.photos);
+    },
+    async discardDraft() {
+      isFinished.current = true;
+      const photos = [...initialDraft.photos, ...form.getValues('photos')];
+      await store.save(() => ({ draft: null })).catch(reportError);
+      void removePhotoFiles(files, photos);
+    },
+  };
+}

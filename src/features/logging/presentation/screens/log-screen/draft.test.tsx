@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createValidDraft } from '@/test/drafts';
+import {
+  fillRequiredFields,
+  pressControl,
+  renderLogging,
+} from '@/test/log-form';
+import { createCurrentUser } from '@/test/users';
+
+import { draftStore } from '../../../data/draft-store';
+import { outboxStore } from '../../../data/outbox-store';
+import { createItem } from '../../../domain/outbox-item';
+
+const SCOPE = { keyPrefix: createCurrentUser().id };
+
+async function readStoredDraft() {
+  const store = draftStore.getStore({ ...SCOPE });
+  await store.hydration;
+  return store.getState().draft;
+}
+
+test('a draft survives an app restart', async () => {
+  const app = await renderLogging();
+  await fillRequiredFields('1069');
+  await app.unmount();
+
+  await renderLogging({ services: app.services });
+
+  expect(await screen.findByLabelText('Locomotives')).toHaveDisplayValue(
+    '1069'
+  );
+});
+
+test('a discarded draft is gone', async () => {
+  await renderLogging();
+  await fillRequiredFields('1069');
+  await pressControl('Close');
+  await pressControl('Discard sighting');
+
+  await act(() => router.push('/log'));
+
+  expect(await screen.findByLabelText('Locomotives')).toHaveDisplayValue('');
+});
+
+test('a posted draft is not stored again when its input loses focus', async () => {
+  await renderLogging();
+  await fillRequiredFields('1069');
+  // On a phone, the form stays mounted during its closing transition.
+  jest.spyOn(router, 'dismissTo').mockImplementationOnce(() => {});
+  await pressControl('Post sighting');
+
+  await fireEvent(screen.getByLabelText('Locomotives'), 'blur');
+
+  expect(await readStoredDraft()).toBeNull();
+});
+
+test('a draft that reached the outbox before a kill is not resumed', async () => {
+  const draft = createValidDraft();
+  await draftStore.getStore(SCOPE).save(() => ({ draft }));
+  await outboxStore
+    .getStore(SCOPE)
+    .save(() => ({ items: [createItem(draft, 'create', 0)] }));
+
+  await renderLogging({ url: '/' });
+
+  expect(await readStoredDraft()).toBeNull();
+});
+
+test('a draft stays in the form when the outbox cannot be stored', async () => {
+  await renderLogging();
+  await fillRequiredFields('1069');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Full'));
+
+  await pressControl('Post sighting');
+
+  expect(await screen.findByText(/couldn’t save this/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Locomotives')).toHaveDisplayValue('1069');
+});
