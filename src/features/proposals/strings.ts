@@ -56,9 +56,10 @@ export const strings = {
       },
     },
     browseRoster: 'Browse the roster',
-    guestTitle: 'Your edits live here',
-    guestMessage: 'Sign in to suggest edits and follow them.',
-    signIn: 'Sign in',
+    guest: {
+      title: 'Your edits live here',
+      message: 'Sign in to suggest edits and follow them.',
+    },
   },
   form: {
     newTitles: { locomotive: 'New locomotive', symbol: 'New symbol' },

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createProposal } from '@/test/roster';
 import { createCurrentUser } from '@/test/users';
@@ -33,7 +34,7 @@ function renderQueue(values = {}) {
 test('removes an approved edit from the queue', async () => {
   await renderQueue();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Approve' }));
+  await pressButton('Approve');
 
   expect(await screen.findByText('The queue is clear')).toBeOnTheScreen();
 });
@@ -41,11 +42,9 @@ test('removes an approved edit from the queue', async () => {
 test('rejects an edit only after confirmation', async () => {
   const app = await renderQueue();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Reject' }));
+  await pressButton('Reject');
   expect(app.api.getInputs('rejectProposal')).toHaveLength(0);
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Reject edit' })
-  );
+  await pressButton('Reject edit');
 
   expect(app.api.getInputs('rejectProposal')).toHaveLength(1);
 });

@@ -7,6 +7,7 @@ import { ListScreen } from '@/core/components/screen/list-screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { SkeletonCards } from '@/core/components/skeleton';
 import { useSession } from '@/core/session/session-context';
+import { SIGN_IN_ACTION } from '@/features/auth/presentation/sign-in-action';
 
 import { strings } from '../../../strings';
 import { ProposalCard } from './_proposal-card';
@@ -24,15 +25,6 @@ const LIST_OPTIONS = [
   { value: 'open', label: strings.edits.lists.open },
   { value: 'mine', label: strings.edits.lists.mine },
 ] as const;
-
-const GUEST_STATE = {
-  title: strings.edits.guestTitle,
-  message: strings.edits.guestMessage,
-  action: {
-    label: strings.edits.signIn,
-    onPress: () => router.navigate('/sign-in'),
-  },
-};
 
 const BROWSE_ACTION = {
   label: strings.edits.browseRoster,
@@ -74,7 +66,7 @@ export function EditsScreen(): ReactNode {
       skeleton={<SkeletonCards height={CARD_HEIGHT} />}
       empty={
         needsSignIn ? (
-          <EmptyState {...GUEST_STATE} />
+          <EmptyState {...strings.edits.guest} action={SIGN_IN_ACTION} />
         ) : (
           <EmptyState
             {...strings.edits.empty[listName]}

@@ -49,14 +49,14 @@ export function SuggestForm({
     resolver: zodResolver(createFormSchema(target)),
     defaultValues: createDefaultValues(target, entry),
   });
-  const leave = useDiscardGuard(formState.isDirty);
+  const leaveForm = useDiscardGuard(formState.isDirty);
   const creation = useApiMutation('createProposal', {
     invalidates: ['listOpenProposals', 'listOwnProposals'],
     onError: (error) =>
       setError('root', { message: getErrorMessage(error, strings.errors) }),
   });
 
-  const submit = useRequireSignIn((values: FormOutput) => {
+  const submitProposal = useRequireSignIn((values: FormOutput) => {
     const body = createProposal(target, entry, values);
     if (!body) {
       const { noChanges, noDetails } = strings.form;
@@ -64,7 +64,7 @@ export function SuggestForm({
     }
     const onSuccess = (): void => {
       showToast(strings.form.submitted);
-      leave();
+      leaveForm();
     };
     creation.mutate({ body }, { onSuccess });
   });
@@ -86,7 +86,9 @@ export function SuggestForm({
             label={strings.form.submit}
             requiresNetwork
             isLoading={creation.isPending}
-            onPress={() => void handleSubmit((values) => submit(values))()}
+            onPress={() =>
+              void handleSubmit((values) => submitProposal(values))()
+            }
           />
         </>
       }

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { refuse } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
 import { createLocomotiveDetail, createProposal } from '@/test/roster';
@@ -28,9 +29,7 @@ async function submitForm(values) {
   for (const [label, text] of Object.entries({ Reason: REASON, ...values })) {
     await userEvent.paste(await screen.findByLabelText(label), text);
   }
-  await userEvent.press(
-    screen.getByRole('button', { name: 'Submit for voting' })
-  );
+  await pressButton('Submit for voting');
 }
 
 describe('a correction', () => {
@@ -94,6 +93,17 @@ describe('a correction', () => {
     expect(
       await screen.findByText('You’ve already suggested this change.')
     ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Model')).toHaveDisplayValue('SD70ACC');
+  });
+
+  test('keeps the typed text when the session has ended', async () => {
+    const app = await renderForm(CORRECTION, {
+      createProposal: () => refuse(401, 'unauthenticated'),
+    });
+
+    await submitForm({ Model: 'SD70ACC' });
+    await app.advanceTime(1000);
+
     expect(screen.getByLabelText('Model')).toHaveDisplayValue('SD70ACC');
   });
 });

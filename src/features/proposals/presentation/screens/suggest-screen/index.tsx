@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -28,15 +29,20 @@ function CorrectionForm({
 }): ReactNode {
   const { targetId = 0, railroadId = 0, entryKey = '' } = target;
   const isSymbol = target.targetType === 'symbol';
+  // A session change alters the query keys, and must not unmount the form.
   const symbolQuery = useApiQuery(
     'getTrainSymbol',
     { path: { id: targetId } },
-    { enabled: isSymbol }
+    { enabled: isSymbol, placeholderData: keepPreviousData }
   );
   const locomotiveQuery = useApiQuery(
     'getLocomotive',
     { path: { railroadId, number: entryKey } },
-    { enabled: !isSymbol, select: ({ entry }) => entry ?? {} }
+    {
+      enabled: !isSymbol,
+      placeholderData: keepPreviousData,
+      select: ({ entry }) => entry ?? {},
+    }
   );
   const query = isSymbol ? symbolQuery : locomotiveQuery;
   if (query.data) {
