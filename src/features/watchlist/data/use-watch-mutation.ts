@@ -12,7 +12,7 @@ interface WatchChange {
   readonly isWatched: boolean;
 }
 
-/** Stays pending until the watchlist is reloaded, so `variables` can stand in. */
+/** Stays pending until the refetch ends, so `variables` is the optimistic state. */
 export function useWatchMutation(): UseMutationResult<
   undefined,
   ApiError,

@@ -17,15 +17,15 @@ import { SightingMiniMap } from '@/features/sightings/presentation/components/si
 
 import { strings } from '../../strings';
 import { SightingPhotos } from './sighting-photos';
-import { SightingStop } from './sighting-stop';
+import { SightingTimelineItem } from './sighting-timeline-item';
 
 const MAP_HEIGHT = 160;
-const INITIAL_STOP_COUNT = 4;
-const STOP_COUNT_STEP = 10;
+const INITIAL_VISIBLE_COUNT = 4;
+const VISIBLE_COUNT_STEP = 10;
 
 interface RecentSightingsProps {
   readonly query: SightingListQuery;
-  /** True for one unit, whose sightings join up into a journey. */
+  /** True for one unit, whose sightings the map connects in order. */
   readonly isTrail?: boolean;
   readonly describeSighting: (sighting: Sighting) => string;
 }
@@ -37,16 +37,16 @@ export function RecentSightings({
   describeSighting,
 }: RecentSightingsProps): ReactNode {
   const { list, sightings } = useSightingList(query);
-  const [stopCount, setStopCount] = useState(INITIAL_STOP_COUNT);
-  const stops = useMemo(
-    () => sightings?.slice(0, stopCount) ?? [],
-    [sightings, stopCount]
+  const [visibleCount, setVisibleCount] = useState(INITIAL_VISIBLE_COUNT);
+  const visibleSightings = useMemo(
+    () => sightings?.slice(0, visibleCount) ?? [],
+    [sightings, visibleCount]
   );
   const loadedCount = sightings?.length ?? 0;
 
-  function showEarlierStops(): void {
-    const nextCount = stops.length + STOP_COUNT_STEP;
-    setStopCount(nextCount);
+  function showEarlierSightings(): void {
+    const nextCount = visibleSightings.length + VISIBLE_COUNT_STEP;
+    setVisibleCount(nextCount);
     if (list.hasNextPage && nextCount > loadedCount) void list.fetchNextPage();
   }
 
@@ -77,25 +77,25 @@ export function RecentSightings({
             />
           </Card>
         )}
-        {stops.length > 0 && (
+        {visibleSightings.length > 0 && (
           <Card>
             <SightingMiniMap
-              sightings={stops}
+              sightings={visibleSightings}
               height={MAP_HEIGHT}
               isTrail={isTrail}
             />
             <Column paddingX="lg" style={{ paddingTop: SPACING.lg }}>
-              {stops.map((sighting, index) => (
-                <SightingStop
+              {visibleSightings.map((sighting, index) => (
+                <SightingTimelineItem
                   key={sighting.id}
                   sighting={sighting}
                   caption={describeSighting(sighting)}
-                  origin={isTrail ? stops[index + 1] : undefined}
-                  isLast={index === stops.length - 1}
+                  origin={isTrail ? visibleSightings[index + 1] : undefined}
+                  isLast={index === visibleSightings.length - 1}
                 />
               ))}
             </Column>
-            {(loadedCount > stops.length || list.hasNextPage) && (
+            {(loadedCount > visibleSightings.length || list.hasNextPage) && (
               <>
                 <Divider />
                 <Button
@@ -103,7 +103,7 @@ export function RecentSightings({
                   variant="plain"
                   isCompact
                   isLoading={list.isFetchingNextPage}
-                  onPress={showEarlierStops}
+                  onPress={showEarlierSightings}
                 />
               </>
             )}

@@ -13,9 +13,9 @@ import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
 import { strings as sightingStrings } from '@/features/sightings/strings';
 
 import { strings } from '../../strings';
-import { TimelineStop } from './timeline-stop';
+import { TimelineItem } from './timeline-item';
 
-interface SightingStopProps {
+interface SightingTimelineItemProps {
   readonly sighting: Sighting;
   readonly caption: string;
   /** Shows how far the train has come from this earlier sighting. */
@@ -23,17 +23,17 @@ interface SightingStopProps {
   readonly isLast: boolean;
 }
 
-export function SightingStop({
+export function SightingTimelineItem({
   sighting,
   caption,
   origin,
   isLast,
-}: SightingStopProps): ReactNode {
+}: SightingTimelineItemProps): ReactNode {
   const now = useNow();
   const distanceMi = origin ? Math.round(getDistanceMi(origin, sighting)) : 0;
   return (
     <Touchable onPress={() => router.push(`/sighting/${sighting.id}`)}>
-      <TimelineStop
+      <TimelineItem
         marker={<AgeDot ageBand={getAgeBand(sighting.observedAt, now)} />}
         isLast={isLast}
       >
@@ -55,7 +55,7 @@ export function SightingStop({
             </Text>
           )}
         </Row>
-      </TimelineStop>
+      </TimelineItem>
     </Touchable>
   );
 }

@@ -9,17 +9,17 @@ import { SPACING, TEXT_STYLES } from '@/core/theme/tokens';
 const DASH_WIDTH = 2;
 const DASH_PATTERN = [3, 5];
 
-interface TimelineStopProps extends PropsWithChildren {
+interface TimelineItemProps extends PropsWithChildren {
   readonly marker: ReactNode;
   readonly isLast: boolean;
 }
 
-/** A marker beside its content, with a dashed line down to the next stop. */
-export function TimelineStop({
+/** A marker beside its content, with a dashed line down to the next item. */
+export function TimelineItem({
   marker,
   isLast,
   children,
-}: TimelineStopProps): ReactNode {
+}: TimelineItemProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Row gap="md" align="stretch">

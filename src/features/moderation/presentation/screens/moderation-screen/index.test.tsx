@@ -72,7 +72,7 @@ test('lists who did what', async () => {
   expect(screen.getByText(/^@dispatcher/)).toBeOnTheScreen();
 });
 
-test('turns away a user who is not a moderator', async () => {
+test('refuses a user who is not a moderator', async () => {
   await renderHub(createCurrentUser());
 
   expect(await screen.findByText('Moderators only')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createLocomotiveDetail } from '@/test/roster';
 import { createSighting, createSightingLocomotive } from '@/test/sightings';
@@ -59,9 +60,7 @@ test('shows earlier sightings on request', async () => {
   await screen.findByText('Town D');
   expect(screen.queryByText('Town E')).toBeNull();
 
-  await userEvent.press(
-    screen.getByRole('button', { name: 'Show earlier sightings' })
-  );
+  await pressButton('Show earlier sightings');
 
   expect(screen.getByText('Town E')).toBeOnTheScreen();
 });

@@ -42,7 +42,7 @@ export function SearchResults({
       meta: { isTransient: searchText !== '' },
     }
   );
-  // Offline, the previous search's results would pass for this one's.
+  // Offline, the placeholder data would stay and be mistaken for the result.
   const items =
     query.isPlaceholderData && query.isPaused ? undefined : query.data;
   const suggestNew = {

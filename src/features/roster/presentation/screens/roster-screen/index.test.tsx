@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
 import { createLocomotive, createTrainSymbol } from '@/test/roster';
@@ -8,7 +9,7 @@ import { createCurrentUser } from '@/test/users';
 
 import { RosterScreen } from '.';
 
-async function search(text) {
+async function enterSearchText(text) {
   await userEvent.paste(await screen.findByRole('searchbox'), text);
 }
 
@@ -30,7 +31,7 @@ test("opens a result's page", async () => {
     api: { searchLocomotives: () => createPage([createLocomotive()]) },
   });
 
-  await search('virginian');
+  await enterSearchText('virginian');
   await userEvent.press(await screen.findByText('Virginian'));
 
   expect(app.getPathname()).toBe('/locomotive/NS/1069');
@@ -44,7 +45,7 @@ test('keeps the search when the segment changes', async () => {
     },
   });
 
-  await search('chief');
+  await enterSearchText('chief');
   await userEvent.press(screen.getByRole('radio', { name: 'Symbols' }));
 
   expect(
@@ -58,9 +59,9 @@ test('prefills a new entry from a search without results', async () => {
     api: { searchLocomotives: () => createPage([]) },
   });
 
-  await search('we 7016');
+  await enterSearchText('we 7016');
   await screen.findByText('No results — suggest a new entry');
-  await userEvent.press(screen.getByRole('button', { name: 'Suggest new' }));
+  await pressButton('Suggest new');
 
   expect(app.getSearchParams()).toMatchObject({
     targetType: 'locomotive',
@@ -69,15 +70,15 @@ test('prefills a new entry from a search without results', async () => {
   });
 });
 
-test("does not pass off the last search's results as an offline search's", async () => {
+test("does not show the previous search's results for an offline search", async () => {
   const app = await renderScreen(RosterScreen, {
     api: { searchLocomotives: () => createPage([createLocomotive()]) },
   });
-  await search('virginian');
+  await enterSearchText('virginian');
   await screen.findByText('Virginian');
   await app.setOnline(false);
 
-  await search('4014');
+  await enterSearchText('4014');
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import { SPACING } from '@/core/theme/tokens';
 import { strings as proposalStrings } from '@/features/proposals/strings';
 
 import { Fact, FactList } from '../../components/fact-list';
-import { TimelineStop } from '../../components/timeline-stop';
+import { TimelineItem } from '../../components/timeline-item';
 
 const { labels } = proposalStrings.form;
 
@@ -24,15 +24,15 @@ export function SymbolFacts({
   return (
     <Card paddingX="lg">
       <Column style={{ paddingTop: SPACING.lg }}>
-        <TimelineStop
+        <TimelineItem
           marker={<Icon icon={CircleDot} color="primary" />}
           isLast={false}
         >
           <Fact label={labels.origin} value={origin} />
-        </TimelineStop>
-        <TimelineStop marker={<Icon icon={MapPin} color="primary" />} isLast>
+        </TimelineItem>
+        <TimelineItem marker={<Icon icon={MapPin} color="primary" />} isLast>
           <Fact label={labels.destination} value={destination} />
-        </TimelineStop>
+        </TimelineItem>
       </Column>
       <Divider />
       <Column paddingY="md">

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createTrainSymbol } from '@/test/roster';
 import { createSighting } from '@/test/sightings';
@@ -45,9 +46,7 @@ test("names each sighting's leader", async () => {
 test('opens the correction form for the symbol', async () => {
   const app = await renderSymbol();
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Suggest correction' })
-  );
+  await pressButton('Suggest correction');
 
   expect(app.getSearchParams()).toMatchObject({
     targetType: 'symbol',

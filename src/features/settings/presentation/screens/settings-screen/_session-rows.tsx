@@ -17,7 +17,7 @@ export function SessionRows(): ReactNode {
   const signOut = useSignOut();
   const pendingCount = usePendingSightings().length;
 
-  async function leaveAccount(): Promise<void> {
+  async function completeSignOut(): Promise<void> {
     await signOut();
     router.dismissTo('/');
     showToast(text.done);
@@ -37,7 +37,7 @@ export function SessionRows(): ReactNode {
             message: text.message,
             confirmLabel: text.confirm,
           };
-    confirm({ ...wording, onConfirm: () => void leaveAccount() });
+    confirm({ ...wording, onConfirm: () => void completeSignOut() });
   }
 
   return (

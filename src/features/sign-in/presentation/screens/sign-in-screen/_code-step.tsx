@@ -24,7 +24,7 @@ interface CodeStepProps {
 export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
   const { showToast } = useOverlays();
   const [code, setCode] = useState('');
-  const { remainingSeconds, restart } = useResendCountdown();
+  const { remainingSeconds, restartCountdown } = useResendCountdown();
   usePreventRemove(true, onBack);
 
   const verify = useApiMutation('verifyEmailCode', {
@@ -37,7 +37,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
     onSuccess() {
       verify.reset();
       setCode('');
-      restart();
+      restartCountdown();
       showToast(strings.code.resent);
     },
   });

@@ -7,7 +7,7 @@ const RESEND_DELAY_SECONDS = 30;
 /** Counts to a deadline, because timers stop while the user reads their mail. */
 export function useResendCountdown(): {
   remainingSeconds: number;
-  restart: () => void;
+  restartCountdown: () => void;
 } {
   const [startTime, setStartTime] = useState(Date.now);
   const [remainingSeconds, setRemainingSeconds] =
@@ -22,9 +22,9 @@ export function useResendCountdown(): {
     return () => clearInterval(timer);
   }, [startTime]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     setStartTime(Date.now());
     setRemainingSeconds(RESEND_DELAY_SECONDS);
   }
-  return { remainingSeconds, restart };
+  return { remainingSeconds, restartCountdown };
 }
