@@ -1,8 +1,4 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
@@ -16,6 +12,7 @@ import { Column, Divider } from '../layout';
 import { QueryFallback } from '../query-fallback';
 import { SkeletonRows } from '../skeleton';
 import { Spinner } from '../spinner';
+import { VirtualList } from '../virtual-list';
 import { useRefreshControl } from './use-refresh-control';
 
 function Gap(): ReactNode {
@@ -86,7 +83,7 @@ export function QueryList<Item>({
 }: QueryListProps<Item>): ReactNode {
   const list = 'fetchNextPage' in query ? query : null;
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, index)}

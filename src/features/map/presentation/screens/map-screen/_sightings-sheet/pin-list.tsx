@@ -1,9 +1,9 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactNode, useCallback, useMemo } from 'react';
 
 import { useApi } from '@/core/api/api-provider';
 import { Column, Divider } from '@/core/components/layout';
+import { VirtualList } from '@/core/components/virtual-list';
 import { SPACING } from '@/core/theme/tokens';
 import { PendingSightingRows } from '@/features/logging/presentation/components/pending-sighting-rows';
 import {
@@ -65,7 +65,7 @@ export function PinList({ pins, fallback }: PinListProps): ReactNode {
       <Column paddingX="lg">
         <Divider />
       </Column>
-      <FlashList
+      <VirtualList
         data={pins}
         keyExtractor={(pin) => pin.id}
         renderItem={renderItem}

@@ -1,0 +1,52 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {
+  createContext,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { useRequiredContext } from '../required-context';
+
+const ItemCountContext = createContext<RefObject<number> | null>(null);
+
+function ListCell({
+  index,
+  onLayout,
+  ...props
+}: ViewProps & { readonly index: number }): ReactNode {
+  const itemCount = useRequiredContext(ItemCountContext);
+  return (
+    <View
+      {...props}
+      onLayout={(event) => {
+        if (index < itemCount.current) onLayout?.(event);
+      }}
+    />
+  );
+}
+
+/**
+ * A FlashList that ignores a layout event that arrives after `data` lost the
+ * item's index. FlashList throws on it (Shopify/flash-list#2291).
+ */
+export function VirtualList<Item>(
+  props: FlashListProps<Item> & { readonly ref?: Ref<FlashListRef<Item>> }
+): ReactNode {
+  const itemCount = useRef(0);
+  useLayoutEffect(() => {
+    itemCount.current = props.data?.length ?? 0;
+  });
+  return (
+    <ItemCountContext value={itemCount}>
+      <FlashList {...props} CellRendererComponent={ListCell} />
+    </ItemCountContext>
+  );
+}
