@@ -51,3 +51,13 @@ test('removes the native listener on unsubscribe', () => {
 
   expect(remove).toHaveBeenCalledTimes(1);
 });
+
+test('does not report an unchanged state again', async () => {
+  const listener = jest.fn();
+  network.subscribe(listener);
+  await delay(0);
+
+  emitState({ isConnected: true });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

@@ -14,14 +14,20 @@ function isConnected(state: NetworkState): boolean {
 export const network: NetworkService = {
   subscribe: (listener) => {
     let isInitialStateStale = false;
+    let lastState: boolean | undefined;
+    // Android also emits an event when only the signal strength changes.
+    function reportChange(state: boolean): void {
+      if (state !== lastState) listener(state);
+      lastState = state;
+    }
     const subscription = addNetworkStateListener((state) => {
       isInitialStateStale = true;
-      listener(isConnected(state));
+      reportChange(isConnected(state));
     });
     void getNetworkStateAsync()
       .then(isConnected, () => true)
       .then((initialState) => {
-        if (!isInitialStateStale) listener(initialState);
+        if (!isInitialStateStale) reportChange(initialState);
       });
     return () => {
       isInitialStateStale = true;

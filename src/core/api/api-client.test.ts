@@ -1,4 +1,4 @@
-import axios, { AxiosError } from 'axios';
+import axios, { AxiosError, CanceledError } from 'axios';
 
 import { createApiClient } from './api-client';
 
@@ -62,7 +62,6 @@ test.each([
     'internal_error',
     true,
   ],
-  ['a timeout', 'ETIMEDOUT', undefined, 'timeout', true],
   ['a lost connection', 'ERR_NETWORK', undefined, 'network_error', true],
 ])('classifies %s', async (_name, axiosCode, response, code, isTransient) => {
   failWith(axiosCode, response);
@@ -70,5 +69,33 @@ test.each([
   await expect(createClient().call('getHealth', {})).rejects.toMatchObject({
     code,
     isTransient,
+  });
+});
+
+describe('a request that gets no response', () => {
+  beforeEach(() =>
+    adapter.mockImplementation(
+      ({ signal }) =>
+        new Promise((_resolve, reject) =>
+          signal.addEventListener('abort', () => reject(new CanceledError()))
+        )
+    )
+  );
+
+  test('ends as a timeout', async () => {
+    const call = createClient().call('getHealth', {}, { timeoutMs: 50 });
+
+    await expect(call).rejects.toMatchObject({ code: 'timeout' });
+  });
+
+  test('is not reported when its caller aborts it', async () => {
+    const onError = jest.fn();
+    const controller = new AbortController();
+    const call = createClient({ onError }).call('getHealth', {}, controller);
+
+    controller.abort();
+
+    await expect(call).rejects.toThrow();
+    expect(onError).not.toHaveBeenCalled();
   });
 });

@@ -1,6 +1,7 @@
 import { create } from 'axios';
+import { compact } from 'es-toolkit';
 
-import { type ApiError, toApiError } from './api-error';
+import { ApiError, toApiError } from './api-error';
 import { ENDPOINTS } from './generated/endpoints';
 import type { Input, OperationId, Output } from './types';
 
@@ -56,7 +57,6 @@ export function createApiClient({
     headers: getAuthorizationHeaders(token),
     // Express reads `a=1&a=2` as a list, and ignores axios's default `a[]=1`.
     paramsSerializer: { indexes: null },
-    transitional: { clarifyTimeoutError: true },
   });
 
   return {
@@ -66,18 +66,23 @@ export function createApiClient({
       options?: CallOptions
     ) {
       const { method, path } = ENDPOINTS[operationId];
+      // axios's own `timeout` ends as a network error on Android.
+      const timeoutSignal = AbortSignal.timeout(
+        options?.timeoutMs ?? REQUEST_TIMEOUT_MS
+      );
       try {
         const response = await http.request<Output<Id>>({
           method,
           url: fillPath(path, input),
           params: input.query,
           data: input.body,
-          signal: options?.signal,
-          timeout: options?.timeoutMs ?? REQUEST_TIMEOUT_MS,
+          signal: AbortSignal.any(compact([timeoutSignal, options?.signal])),
         });
         return response.data;
       } catch (error) {
-        const apiError = toApiError(error);
+        const apiError = timeoutSignal.aborted
+          ? new ApiError('timeout', null)
+          : toApiError(error);
         if (!options?.signal?.aborted) onError?.(apiError);
         throw apiError;
       }

@@ -26,12 +26,7 @@ export function toApiError(error: unknown): ApiError {
   if (!isAxiosError<Partial<Schemas['ErrorResponse']> | null>(error))
     throw error;
   const { response } = error;
-  if (!response) {
-    return new ApiError(
-      error.code === 'ETIMEDOUT' ? 'timeout' : 'network_error',
-      null
-    );
-  }
+  if (!response) return new ApiError('network_error', null);
   // A proxy's error page has no `code`.
   const code = response.data?.code ?? 'internal_error';
   return new ApiError(code, response.status, response.data?.fields);

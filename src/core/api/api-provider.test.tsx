@@ -1,27 +1,28 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { neverRespond, refuse } from '@/test/fake-api';
+import { createFakeServices } from '@/test/fake-services';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
-import { OfflineBanner } from '../components/banner';
 import { Button } from '../components/button';
 import { Text } from '../components/text';
 import { useSession } from '../session/session-context';
 import { useApiQuery } from './use-api-query';
 
 function AccountScreen() {
-  const { accountId, startSession } = useSession();
+  const { accountId, startSession, endSession } = useSession();
   const { data } = useApiQuery('getCurrentUser', {});
   return (
     <>
-      <OfflineBanner />
       <Text>{`${accountId} sees ${data?.handle ?? 'nothing'}`}</Text>
       <Button
         label="Switch"
-        requiresNetwork
         onPress={() => startSession({ token: 'other', userId: 'second' })}
       />
+      <Button label="Sign out" onPress={endSession} />
     </>
   );
 }
@@ -33,7 +34,7 @@ test('another account does not see the previous account’s responses', async ()
   await screen.findByText('first sees railfan');
   app.api.handlers.getCurrentUser = neverRespond;
 
-  await userEvent.press(screen.getByRole('button', { name: 'Switch' }));
+  await pressButton('Switch');
 
   expect(await screen.findByText('second sees nothing')).toBeOnTheScreen();
 });
@@ -62,30 +63,51 @@ test('a rejected token ends the session', async () => {
   expect(await screen.findByText('guest sees nothing')).toBeOnTheScreen();
 });
 
-describe('after a request fails for lack of a connection', () => {
-  async function renderUnreachable() {
-    const getCurrentUser = jest
-      .fn(() => user)
-      .mockImplementationOnce(() => refuse(null, 'network_error'));
-    const app = await renderScreen(AccountScreen, {
-      user,
-      api: { getCurrentUser, getHealth: () => ({ status: 'ok' }) },
-    });
-    await screen.findByText(/You’re offline/);
-    return app;
-  }
+test('the stored cache of a signed-out account is erased at launch', async () => {
+  const app = await renderScreen(AccountScreen, { user });
+  await screen.findByText('first sees railfan');
+  await app.advanceTime(5000);
+  await app.unmount();
+  app.services.secureStorage.items.clear();
 
-  test('writes are disabled', async () => {
-    await renderUnreachable();
-
-    expect(screen.getByRole('button', { name: 'Switch' })).toBeDisabled();
+  const guestApp = await renderScreen(AccountScreen, {
+    services: app.services,
   });
+  await guestApp.advanceTime(5000);
 
-  test('the query loads once the server answers again', async () => {
-    const app = await renderUnreachable();
+  expect([...app.services.files.contents.values()].join()).not.toContain(
+    'railfan'
+  );
+});
 
-    await app.advanceTime(5000);
+test('signing out erases the cached photos', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  await renderScreen(AccountScreen, { user });
 
-    expect(await screen.findByText('first sees railfan')).toBeOnTheScreen();
-  });
+  await pressButton('Sign out');
+
+  await screen.findByText(/^guest sees/);
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+test('signing out works when the keychain fails', async () => {
+  const { services } = await renderScreen(AccountScreen, { user });
+  jest
+    .spyOn(services.secureStorage, 'removeItem')
+    .mockRejectedValue(new Error('Keychain failed'));
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^guest sees/)).toBeOnTheScreen();
+});
+
+test('the app starts as a guest when the keychain fails', async () => {
+  const services = createFakeServices();
+  jest
+    .spyOn(services.secureStorage, 'getItem')
+    .mockRejectedValue(new Error('Keychain failed'));
+
+  await renderScreen(AccountScreen, { services });
+
+  expect(await screen.findByText('guest sees nothing')).toBeOnTheScreen();
 });

@@ -37,6 +37,7 @@ export function ApiProvider({ children }: PropsWithChildren): ReactNode {
           if (code === 'unauthenticated') setRejectedToken(token);
           if (code === 'network_error')
             connectivity.setState({ isServerReachable: false });
+          if (code === 'timeout') connectivity.setState({ hasTimedOut: true });
         },
       }),
     [apiUrl, token, connectivity]

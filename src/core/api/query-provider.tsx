@@ -10,10 +10,9 @@ import {
 import { AppState } from 'react-native';
 
 import { useServices } from '../services/services-context';
-import { useSession } from '../session/session-context';
+import { AccountCachePurge } from './account-cache-purge';
 import type { ApiError } from './api-error';
 import { createCachePersister } from './query-cache-persistence';
-import { isAccountQuery } from './query-keys';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -53,7 +52,6 @@ function shouldStoreQuery(query: Query): boolean {
 
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   const { files } = useServices();
-  const { accountId } = useSession();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => ({
     persister: createCachePersister(files),
@@ -62,12 +60,6 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
     buster: Constants.expoConfig?.version,
     dehydrateOptions: { shouldDehydrateQuery: shouldStoreQuery },
   }));
-
-  useEffect(() => {
-    queryClient.removeQueries({
-      predicate: (query) => !isAccountQuery(query, accountId),
-    });
-  }, [queryClient, accountId]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>
@@ -84,6 +76,7 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
       onSuccess={() => queryClient.invalidateQueries({ refetchType: 'none' })}
     >
       {children}
+      <AccountCachePurge persister={persistOptions.persister} />
     </PersistQueryClientProvider>
   );
 }

@@ -1,13 +1,37 @@
 import { onlineManager } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { useEffect } from 'react';
 
+import type { ApiClient } from '../api/api-client';
 import { useApi } from '../api/api-provider';
 import { useServices } from '../services/services-context';
 import { useStoreApi, useStoreState } from '../stores/use-store';
-import { connectivityStore, useIsOnline } from './connectivity-store';
+import {
+  connectivityStore,
+  REACHABLE,
+  useIsOnline,
+} from './connectivity-store';
 
 const PROBE_INTERVAL_MS = 4000;
+const PROBE_TIMEOUT_MS = 8000;
+
+/** Runs health checks, one at a time. Rejects when `signal` aborts. */
+async function probeServer(
+  api: ApiClient,
+  signal: AbortSignal,
+  onResult: (isHealthy: boolean) => void
+): Promise<never> {
+  for (;;) {
+    await delay(PROBE_INTERVAL_MS, { signal });
+    const isHealthy = await api
+      .call('getHealth', {}, { signal, timeoutMs: PROBE_TIMEOUT_MS })
+      .then(
+        () => true,
+        () => false
+      );
+    if (!signal.aborted) onResult(isHealthy);
+  }
+}
 
 /** Keeps the connectivity store and react-query's online state current. */
 export function ConnectivityMonitor(): null {
@@ -17,13 +41,14 @@ export function ConnectivityMonitor(): null {
   const isOnline = useIsOnline();
   const shouldProbe = useStoreState(
     connectivityStore,
-    (state) => state.hasNetwork && !state.isServerReachable
+    (state) =>
+      state.hasNetwork && (!state.isServerReachable || state.hasTimedOut)
   );
 
   useEffect(
     () =>
       network.subscribe((hasNetwork) =>
-        store.setState({ hasNetwork, isServerReachable: true })
+        store.setState({ hasNetwork, ...REACHABLE })
       ),
     [network, store]
   );
@@ -32,12 +57,11 @@ export function ConnectivityMonitor(): null {
 
   useEffect(() => {
     if (!shouldProbe) return;
-    const timer = setInterval(() => {
-      api
-        .call('getHealth', {})
-        .then(() => store.setState({ isServerReachable: true }), noop);
-    }, PROBE_INTERVAL_MS);
-    return () => clearInterval(timer);
+    const controller = new AbortController();
+    probeServer(api, controller.signal, (isHealthy) =>
+      store.setState(isHealthy ? REACHABLE : { isServerReachable: false })
+    ).catch(noop);
+    return () => controller.abort();
   }, [shouldProbe, api, store]);
 
   return null;

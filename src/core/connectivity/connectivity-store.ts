@@ -5,11 +5,15 @@ interface Connectivity {
   readonly hasNetwork: boolean;
   /** A phone can report a network that carries nothing, so failures count too. */
   readonly isServerReachable: boolean;
+  /** A request timed out. A health check tells whether the network caused it. */
+  readonly hasTimedOut: boolean;
 }
+
+export const REACHABLE = { isServerReachable: true, hasTimedOut: false };
 
 export const connectivityStore = defineStore<Connectivity>({
   scope: 'device',
-  initialState: { hasNetwork: true, isServerReachable: true },
+  initialState: { hasNetwork: true, ...REACHABLE },
 });
 
 export function useIsOnline(): boolean {

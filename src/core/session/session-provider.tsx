@@ -27,7 +27,8 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
   const controls = useMemo(() => {
     async function replaceSession(nextSession: Session | null): Promise<void> {
-      await saveSession(secureStorage, nextSession);
+      // A failing keychain must not keep the user signed in, or signed out.
+      await saveSession(secureStorage, nextSession).catch(reportError);
       setSession(nextSession);
     }
     return {
@@ -36,7 +37,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
       startSession: replaceSession,
       endSession: () => replaceSession(null),
     };
-  }, [secureStorage, session, accountId]);
+  }, [secureStorage, reportError, session, accountId]);
 
   if (session === undefined) return null;
   return (
