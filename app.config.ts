@@ -96,7 +96,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-apple-authentication',
       '@react-native-community/datetimepicker',
       '@sentry/react-native',

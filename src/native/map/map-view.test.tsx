@@ -161,13 +161,18 @@ test('stops redrawing a marker once it is drawn', async () => {
   );
 });
 
-test('redraws a marker whose appearance changed', async () => {
+test.each([
+  [
+    'appearance',
+    { markers: [{ ...MARKER, appearanceKey: 'old' }] },
+    THEMES.light,
+  ],
+  ['theme', {}, THEMES.dark],
+])('redraws a marker whose %s changed', async (_name, props, theme) => {
   await renderMap();
   await act(() => jest.advanceTimersByTime(500));
 
-  await screen.rerender(
-    createMap({ markers: [{ ...MARKER, appearanceKey: 'old' }] })
-  );
+  await screen.rerender(createMap(props, theme));
 
   expect(screen.getByLabelText('NS 8099')).toHaveProp(
     'tracksViewChanges',

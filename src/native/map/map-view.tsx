@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import {
   type ReactElement,
   useImperativeHandle,
@@ -18,9 +19,10 @@ import { toNativeCamera, toPosition, toViewport } from './conversions';
 import { createMapStyle } from './map-style';
 import { MarkerOverlay, PolylineOverlay } from './overlays';
 
-/** An iOS build without a key holds no Google Maps SDK and uses Apple Maps. */
+/** On iOS, Expo Go and a build without a key hold no Google Maps SDK. */
 const PROVIDER =
-  Platform.OS === 'android' || getBuildSettings().hasIosMapsKey
+  Platform.OS === 'android' ||
+  (getBuildSettings().hasIosMapsKey && !isRunningInExpoGo())
     ? PROVIDER_GOOGLE
     : undefined;
 
@@ -112,7 +114,7 @@ export function MapView({
           ))}
           {markers.map((marker) => (
             <MarkerOverlay
-              key={`${marker.id}:${marker.appearanceKey}`}
+              key={`${marker.id}:${marker.appearanceKey}:${scheme}`}
               marker={marker}
               onDragEnd={marker.isDraggable ? onMarkerDragEnd : undefined}
             />

@@ -41,6 +41,8 @@ export function RootLayout(): ReactNode {
         <Stack
           screenOptions={({ route }) => ({
             headerShown: false,
+            // iOS 26 would otherwise go back on a drag of a map, photo or slider.
+            fullScreenGestureEnabled: false,
             animation: MODAL_ROUTES.includes(route.name)
               ? 'slide_from_bottom'
               : 'default',
