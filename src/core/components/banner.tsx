@@ -8,6 +8,7 @@ import { strings } from '../i18n/strings';
 import { type Tone, TONES } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { RADII } from '../theme/tokens';
+import { AlertText } from './alert-text';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -29,6 +30,8 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  // Each mounted screen has an offline banner, so only a refusal is spoken.
+  const Message = tone === 'error' ? AlertText : Text;
   return (
     <Row
       gap="sm"
@@ -37,15 +40,14 @@ export function Banner({
       style={{ borderRadius: RADII.field, backgroundColor: colors[background] }}
     >
       <Icon icon={icon} size="sm" color={foreground} />
-      <Text
+      <Message
         role="alert"
-        aria-live="polite"
         variant="captionStrong"
         color={foreground}
         isFlexible
       >
         {message}
-      </Text>
+      </Message>
       {action && <Button {...action} variant="plain" isCompact />}
     </Row>
   );

@@ -8,7 +8,7 @@ import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { TEXT_STYLES, type TextVariant } from '../theme/tokens';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
   readonly color?: ColorName;
   readonly isCentered?: boolean;

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { AlertText } from '../alert-text';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
 
@@ -31,9 +32,9 @@ export function Field({
       </Row>
       {children}
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <AlertText variant="caption" color="error">
           {error}
-        </Text>
+        </AlertText>
       )}
     </Column>
   );

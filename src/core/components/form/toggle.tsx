@@ -17,13 +17,18 @@ export function Toggle({
   isDisabled,
 }: ToggleProps): ReactNode {
   const { colors } = useTheme();
+  // react-native-web reads `activeThumbColor`, which the types do not declare.
+  const thumbColors = {
+    thumbColor: colors.white,
+    activeThumbColor: colors.white,
+  };
   return (
     <Switch
       aria-label={accessibilityLabel}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}
-      thumbColor={colors.white}
+      {...thumbColors}
       trackColor={{ true: colors.primary, false: colors.trackOther }}
     />
   );

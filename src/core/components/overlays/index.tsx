@@ -1,21 +1,35 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useStoreState } from '../../stores/use-store';
 import { UiKitProvider } from '../../theme/ui-kit-provider';
 import { ActionMenu } from './_action-menu';
 import { ConfirmationDialog } from './_confirmation-dialog';
 import { Toast } from './_toast';
+import { overlayStore } from './use-overlays';
 
 /** The root view, with the dialog, menu and toast that `useOverlays` opens. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
+  const isModalOpen = useStoreState(
+    overlayStore,
+    (state) => state.menu !== null || state.confirmation !== null
+  );
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <UiKitProvider>
-            {children}
+            <View
+              aria-hidden={isModalOpen}
+              // Flattening would otherwise remount the screens' native views.
+              collapsable={false}
+              style={{ flex: 1 }}
+            >
+              {children}
+            </View>
             <ActionMenu />
             <ConfirmationDialog />
             <Toast />

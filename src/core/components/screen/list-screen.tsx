@@ -31,7 +31,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
           ...props.listProps,
           onScroll,
           contentContainerStyle: [
-            { paddingBottom },
+            { flexGrow: 1, paddingBottom },
             props.listProps?.contentContainerStyle,
           ],
         }}

@@ -1,0 +1,12 @@
+import { render } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { Field } from './field';
+
+test('VoiceOver speaks the error', async () => {
+  await render(<Field label="Handle" error="That handle is taken." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'That handle is taken.'
+  );
+});
