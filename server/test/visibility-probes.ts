@@ -1,18 +1,27 @@
+import type { Response } from 'supertest';
+
+import type { SightingRow } from '../src/db/schema/sightings.ts';
 import { TEST_START_TIME } from './fake-clock.ts';
 import { RAILROADS } from './railroads.ts';
 
 /** The locality of the one sighting in the database. */
 export const PROBED_LOCALITY = 'Deshler, OH';
 
-const hasItems = ({ body }) => body.items.length > 0;
-const hasLocality = ({ text }) => text.includes(PROBED_LOCALITY);
-const isSuccess = ({ status }) => status === 200;
+interface Probe {
+  isMemberOnly?: boolean;
+  getPath: (content: { sighting: SightingRow; storageKey: string }) => string;
+  isRevealed: (response: Response) => boolean;
+}
+
+const hasItems = ({ body }: Response) => body.items.length > 0;
+const hasLocality = ({ text }: Response) => text.includes(PROBED_LOCALITY);
+const isSuccess = ({ status }: Response) => status === 200;
 
 /**
  * The reads that can reveal another user's sighting. `isRevealed` tells from a
  * response whether it did. `isMemberOnly` marks a read that refuses a guest.
  */
-export const SHARED_CONTENT_PROBES = {
+export const SHARED_CONTENT_PROBES: Record<string, Probe> = {
   listPins: {
     getPath: () => '/map/pins?windowHours=24',
     isRevealed: ({ body }) => body.pins.id.length > 0,
@@ -80,7 +89,7 @@ export const SHARED_CONTENT_PROBES = {
 };
 
 /** The reads that count or list only the viewer's own sightings. */
-export const OWN_CONTENT_PROBES = {
+export const OWN_CONTENT_PROBES: Record<string, Probe> = {
   getLocomotive: {
     getPath: () => `/roster/locomotives/${RAILROADS.NS.id}/8099`,
     isRevealed: ({ body }) => body.viewerSightingCount > 0,
@@ -93,10 +102,33 @@ export const OWN_CONTENT_PROBES = {
   exportLogbook: { getPath: () => '/logbook/export', isRevealed: hasLocality },
   listBadges: {
     getPath: () => '/badges',
-    isRevealed: ({ body }) => body.items.some((badge) => badge.progress > 0),
+    isRevealed: ({ body }) =>
+      body.items.some((badge: { progress: number }) => badge.progress > 0),
   },
   listGiveaways: {
     getPath: () => '/giveaways',
     isRevealed: ({ body }) => body.items[0].viewerSightingCount > 0,
   },
 };
+
+/** The reads, besides those for moderators, that never touch a sighting. */
+export const UNRELATED_READS = [
+  'getHealth',
+  'listSignInProviders',
+  'getCurrentUser',
+  'listRailroads',
+  'listRailcams',
+  'getLocality',
+  'searchTowns',
+  'listTracks',
+  'searchLocomotives',
+  'searchTrainSymbols',
+  'getTrainSymbol',
+  'listOpenProposals',
+  'listOwnProposals',
+  'listFollowers',
+  'listFollowing',
+  'listBlockedUsers',
+  'getThread',
+  'listMessages',
+];

@@ -10,6 +10,7 @@ import { locomotives, trainSymbols } from '../src/db/schema/roster.ts';
 import { sightings } from '../src/db/schema/sightings.ts';
 import { users } from '../src/db/schema/users.ts';
 import { watches } from '../src/db/schema/watches.ts';
+import { OPERATIONS } from './api/openapi.ts';
 import {
   createBlock,
   createFollow,
@@ -23,6 +24,7 @@ import {
   OWN_CONTENT_PROBES,
   PROBED_LOCALITY,
   SHARED_CONTENT_PROBES,
+  UNRELATED_READS,
 } from './visibility-probes.ts';
 
 const server = useTestServer();
@@ -54,15 +56,13 @@ beforeEach(async () => {
   await database
     .insert(watches)
     .values({ ...unit, userId: viewer.id, createdAt });
-  await database
-    .insert(alerts)
-    .values({
-      userId: viewer.id,
-      kind: 'watchlist',
-      status: 'sent',
-      sightingId: sighting.id,
-      createdAt,
-    });
+  await database.insert(alerts).values({
+    userId: viewer.id,
+    kind: 'watchlist',
+    status: 'sent',
+    sightingId: sighting.id,
+    createdAt,
+  });
   await database.insert(giveaways).values({
     title: 'Calendar',
     description: 'A steam calendar.',
@@ -111,6 +111,23 @@ async function runProbes(probes, client, conditions) {
   }
   return results;
 }
+
+test('every read has a probe or is listed as unrelated', () => {
+  const listedNames = [
+    ...Object.keys(SHARED_CONTENT_PROBES),
+    ...Object.keys(OWN_CONTENT_PROBES),
+    ...UNRELATED_READS,
+  ];
+
+  const unlistedReads = OPERATIONS.filter(
+    (operation) =>
+      operation.method === 'get' && operation['x-access'] !== 'moderator'
+  )
+    .map(({ operationId }) => operationId)
+    .filter((operationId) => !listedNames.includes(operationId));
+
+  expect(unlistedReads).toEqual([]);
+});
 
 describe('for a signed-in viewer', () => {
   test.each([
