@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/core/api/types';
 import { OutboxProcessor } from '@/features/logging/presentation/components/outbox-processor';
@@ -15,6 +10,7 @@ import { CameraScreen } from '@/features/photos/presentation/screens/camera-scre
 
 import { createPage } from './fake-api';
 import { createAcceptingHandlers } from './outbox';
+import { pressButton, pressControl } from './press';
 import { renderScreen } from './render-screen';
 import { createCurrentUser } from './users';
 
@@ -53,17 +49,13 @@ export async function renderLogging(
   return app;
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 export async function typeLocomotives(text: string) {
   await fireEvent.changeText(await screen.findByLabelText('Locomotives'), text);
 }
 
 /** The least that the form needs: NS, and one unit. */
 export async function fillRequiredFields(locomotiveText = '8099') {
-  await pressControl('NS', 'checkbox');
+  await pressControl('checkbox', 'NS');
   await typeLocomotives(locomotiveText);
 }
 
@@ -72,7 +64,7 @@ export async function postSighting({
   api,
 }: Awaited<ReturnType<typeof renderLogging>>) {
   const earlierCount = api.getInputs('createSighting').length;
-  await pressControl('Post sighting');
+  await pressButton('Post sighting');
   return waitFor((): Schemas['NewSighting'] => {
     const input = api.getInputs('createSighting')[earlierCount];
     if (!input) throw new Error('No createSighting request was sent');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns';
 import { ok } from 'neverthrow';
 
@@ -86,8 +86,4 @@ export function queryPins() {
 
 export function getCamera() {
   return screen.getByTestId('map').props.camera;
-}
-
-export function pressButton(name: string | RegExp) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }

@@ -10,7 +10,7 @@ export const strings = {
     editTitle: 'Edit sighting',
     post: 'Post sighting',
     save: 'Save changes',
-    offline: 'You’re offline. Log away: it posts when you’re back.',
+    offline: 'You’re offline. It posts when you’re back.',
     saveFailed:
       'Your phone couldn’t save this. Free up some space and try again.',
     source: 'Source',
@@ -144,14 +144,14 @@ export const strings = {
     emptyMessage:
       'Sightings you log without a signal wait here until you’re back online.',
     openMap: 'Open the map',
-    savedOffline: 'Saved. It posts when you’re back online.',
+    savedOffline: 'Saved. It posts when you’re online.',
     posted: 'Sighting posted',
     updated: 'Changes saved',
     postedFirst: (unit: string): string =>
       `Posted. ${unit} is new to your logbook!`,
     postedFirsts: (count: number): string =>
       `Posted. ${formatCount(count, 'unit')} are new to your logbook!`,
-    refusedToast: 'A sighting wasn’t posted. Your profile shows why.',
+    refusedToast: 'A sighting wasn’t posted. The map’s list shows why.',
   },
   errors: {
     observed_too_long_ago: `It’s more than ${maxAgeDays} days old. Edit its time or discard it.`,

@@ -17,19 +17,22 @@ import { createTrainPicker } from './symbols.ts';
 
 type AgeRange = readonly [minMinutes: number, maxMinutes: number];
 
-/** The three pin colours, and the rest of the map's longest time window. */
+/** The three pin colours. Most are older, so the default map is not all clusters. */
 const RECENT_AGES: readonly AgeRange[] = [
   [6, minutesInHour],
   [minutesInHour, 6 * minutesInHour],
-  [minutesInHour, 6 * minutesInHour],
   [6 * minutesInHour, minutesInDay],
-  [6 * minutesInHour, minutesInDay],
-  [minutesInDay, 7 * minutesInDay],
-  [minutesInDay, 7 * minutesInDay],
+  [minutesInDay, 2 * minutesInDay],
+  [2 * minutesInDay, 3 * minutesInDay],
+  [3 * minutesInDay, 5 * minutesInDay],
+  [5 * minutesInDay, 7 * minutesInDay],
 ];
 const LOGBOOK_AGES: readonly AgeRange[] = [
   [7 * minutesInDay, 300 * minutesInDay],
 ];
+
+/** Spreads sightings along a line, away from its vertices. */
+const MAX_SITE_OFFSET_MI = 14;
 
 /** Chicago, where the demo railfan sees the western and Canadian railroads. */
 const TRIP_DESTINATION = { lat: 41.8, lng: -87.9 };
@@ -55,7 +58,7 @@ export async function createRandomPlans(
     railcam?: typeof railcams.$inferSelect
   ): SightingPlan => {
     const { lat, lng } =
-      railcam ?? getPositionPast(site, random.getNumber(0, 2));
+      railcam ?? getPositionPast(site, random.getNumber(0, MAX_SITE_OFFSET_MI));
     const photoProbability = ages === RECENT_AGES ? 0.3 : 0.08;
     const hasPhoto = !railcam && random.getBoolean(photoProbability);
     const plan = {

@@ -12,7 +12,7 @@ export const locationPicker = definePickerRoute<LocationPickerInput, Position>(
   '/log/location'
 );
 
-export const railcamPicker = definePickerRoute<
-  null,
-  Pick<Draft, 'railcamName' | 'position'>
->('/log/railcam');
+/** `position` is null for a railcam outside the catalog. */
+export type Railcam = Pick<Draft, 'railcamName' | 'position'>;
+
+export const railcamPicker = definePickerRoute<null, Railcam>('/log/railcam');

@@ -11,7 +11,7 @@ import { snapToGrid } from '@/features/tracks/domain/grid-viewport';
 import { TILE_SIZE_PT } from './camera';
 import type { Pin } from './pins';
 
-const CLUSTER_RADIUS_PT = 56;
+const CLUSTER_RADIUS_PT = 44;
 const ZOOM_STEP = 0.5;
 
 export interface Cluster {

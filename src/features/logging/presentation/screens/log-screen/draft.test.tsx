@@ -3,11 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createValidDraft } from '@/test/drafts';
-import {
-  fillRequiredFields,
-  pressControl,
-  renderLogging,
-} from '@/test/log-form';
+import { fillRequiredFields, renderLogging } from '@/test/log-form';
+import { pressButton } from '@/test/press';
 import { createCurrentUser } from '@/test/users';
 
 import { draftStore } from '../../../data/draft-store';
@@ -37,8 +34,8 @@ test('a draft survives an app restart', async () => {
 test('a discarded draft is gone', async () => {
   await renderLogging();
   await fillRequiredFields('1069');
-  await pressControl('Close');
-  await pressControl('Discard sighting');
+  await pressButton('Close');
+  await pressButton('Discard sighting');
 
   await act(() => router.push('/log'));
 
@@ -50,7 +47,7 @@ test('a posted draft is not stored again when its input loses focus', async () =
   await fillRequiredFields('1069');
   // On a phone, the form stays mounted during its closing transition.
   jest.spyOn(router, 'dismissTo').mockImplementationOnce(() => {});
-  await pressControl('Post sighting');
+  await pressButton('Post sighting');
 
   await fireEvent(screen.getByLabelText('Locomotives'), 'blur');
 
@@ -74,7 +71,7 @@ test('a draft stays in the form when the outbox cannot be stored', async () => {
   await fillRequiredFields('1069');
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Full'));
 
-  await pressControl('Post sighting');
+  await pressButton('Post sighting');
 
   expect(await screen.findByText(/couldn’t save this/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Locomotives')).toHaveDisplayValue('1069');

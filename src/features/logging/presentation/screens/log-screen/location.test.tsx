@@ -7,11 +7,13 @@ import {
   BEREA_RAILCAM,
   fillRequiredFields,
   postSighting,
-  pressControl,
   renderLogging,
 } from '@/test/log-form';
+import { pressButton, pressControl } from '@/test/press';
+import { RAILROADS } from '@/test/railroads';
 import { createCurrentUser } from '@/test/users';
 
+const { NS, BNSF } = RAILROADS;
 const TEN_MILES_NORTH = { lat: 41.302, lng: -83.417 };
 
 describe('a trackside sighting', () => {
@@ -56,13 +58,13 @@ describe('a trackside sighting', () => {
     const app = await renderLogging({ services });
     await fillRequiredFields();
 
-    await pressControl('Drop a pin');
+    await pressButton('Drop a pin');
     await fireEvent(
       await screen.findByTestId('map'),
       'mapPress',
       TEN_MILES_NORTH
     );
-    await pressControl('Use this spot');
+    await pressButton('Use this spot');
 
     expect(await postSighting(app)).toMatchObject(TEN_MILES_NORTH);
   });
@@ -73,7 +75,7 @@ describe('a trackside sighting', () => {
     });
     await fillRequiredFields();
 
-    await pressControl('Post sighting');
+    await pressButton('Post sighting');
 
     expect(
       await screen.findByText('This pin is near your home')
@@ -83,13 +85,13 @@ describe('a trackside sighting', () => {
 
 describe('a railcam sighting', () => {
   async function chooseRailcam(searchText, rowName) {
-    await pressControl('Railcam', 'radio');
-    await pressControl('Choose a railcam');
+    await pressControl('radio', 'Railcam');
+    await pressButton('Choose a railcam');
     await fireEvent.changeText(
       await screen.findByRole('searchbox'),
       searchText
     );
-    await pressControl(rowName);
+    await pressButton(rowName);
   }
 
   test('is posted at the railcam, not at the GPS position', async () => {
@@ -104,6 +106,21 @@ describe('a railcam sighting', () => {
       lat,
       lng,
     });
+  });
+
+  test('starts with the railroad that owns the track at the railcam', async () => {
+    const getLocality = ({ query }) => ({
+      locality: 'Ohio',
+      trackRailroadId: (query.lat === BEREA_RAILCAM.lat ? NS : BNSF).id,
+    });
+    await renderLogging({ api: { getLocality } });
+    await screen.findByRole('checkbox', { name: 'BNSF', checked: true });
+
+    await chooseRailcam('berea', /^Berea depot/);
+
+    expect(
+      await screen.findByRole('checkbox', { name: 'NS', checked: true })
+    ).toBeOnTheScreen();
   });
 
   test('needs a manual pin for a railcam outside the catalog', async () => {
@@ -123,7 +140,7 @@ describe('a railcam sighting', () => {
       new Promise((resolve) => (deliverFix = resolve))
     );
     await renderLogging({ services });
-    await pressControl('Railcam', 'radio');
+    await pressControl('radio', 'Railcam');
 
     await act(() => deliverFix(ok(DEVICE_POSITION)));
 

@@ -6,10 +6,10 @@ import { createPage } from '@/test/fake-api';
 import {
   fillRequiredFields,
   postSighting,
-  pressControl,
   renderLogging,
   typeLocomotives,
 } from '@/test/log-form';
+import { pressButton, pressControl } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { createSighting, createSightingLocomotive } from '@/test/sightings';
 
@@ -58,14 +58,14 @@ describe('posting', () => {
   test('is blocked for a time 8 days ago', async () => {
     const app = await renderLogging();
     await fillRequiredFields();
-    await pressControl(/Change time/);
+    await pressButton(/Change time/);
     await fireEvent(
       screen.getByLabelText('Time seen'),
       'change',
       subDays(new Date(), 8)
     );
 
-    await pressControl('Post sighting');
+    await pressButton('Post sighting');
     await app.advanceTime(1000);
 
     expect(app.api.getInputs('createSighting')).toEqual([]);
@@ -130,7 +130,7 @@ test('a suggested symbol fills the symbol field', async () => {
   });
 
   await fireEvent.changeText(screen.getByLabelText('Symbol'), '21');
-  await pressControl('21M · Chicago, IL');
+  await pressButton('21M · Chicago, IL');
 
   expect(screen.getByLabelText('Symbol')).toHaveDisplayValue('21M');
 });
@@ -138,9 +138,9 @@ test('a suggested symbol fills the symbol field', async () => {
 test('the footer repeats the error of the topmost invalid field', async () => {
   await renderLogging();
   await typeLocomotives('93??,');
-  await pressControl('Post sighting');
+  await pressButton('Post sighting');
 
-  await pressControl('Railcam', 'radio');
+  await pressControl('radio', 'Railcam');
 
   expect(
     await screen.findAllByText('Choose the railcam you were watching.')
@@ -160,7 +160,7 @@ test('an edit of a published sighting is sent as an update', async () => {
     await screen.findByLabelText('Note'),
     'Fresh paint'
   );
-  await pressControl('Save changes');
+  await pressButton('Save changes');
   await app.advanceTime(1000);
 
   expect(app.api.getInputs('updateSighting')).toMatchObject([

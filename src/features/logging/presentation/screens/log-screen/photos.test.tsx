@@ -7,9 +7,9 @@ import { LIBRARY_IMAGE } from '@/test/fake-services';
 import {
   fillRequiredFields,
   postSighting,
-  pressControl,
   renderLogging,
 } from '@/test/log-form';
+import { pressButton, pressControl } from '@/test/press';
 
 const TAKEN_AT = startOfMinute(subHours(new Date(), 20));
 const GEOTAGGED_IMAGE = {
@@ -24,15 +24,15 @@ const GEOTAGGED_IMAGE = {
 
 async function choosePhotos(app, result) {
   app.services.photoLibrary.pickImages.mockResolvedValue(result);
-  await pressControl('Choose from library');
+  await pressButton('Choose from library');
 }
 
 test('a photo from the camera is posted with the sighting', async () => {
   const app = await renderLogging();
   await fillRequiredFields();
 
-  await pressControl('Take a photo');
-  await pressControl('Take picture');
+  await pressButton('Take a photo');
+  await pressButton('Take picture');
   await screen.findByRole('button', { name: 'Remove photo 1' });
 
   expect((await postSighting(app)).photoKeys).toEqual(['key-1']);
@@ -53,7 +53,7 @@ test('a library photo offers its time and position', async () => {
   await fillRequiredFields();
 
   await choosePhotos(app, ok([GEOTAGGED_IMAGE]));
-  await pressControl('Use');
+  await pressButton('Use');
 
   expect(await postSighting(app)).toMatchObject({
     observedAt: TAKEN_AT.toISOString(),
@@ -81,7 +81,7 @@ test('Post waits for a photo that is still being compressed', async () => {
 
 test('a railcam sighting is not offered the photo’s position', async () => {
   const app = await renderLogging();
-  await pressControl('Railcam', 'radio');
+  await pressControl('radio', 'Railcam');
 
   await choosePhotos(app, ok([GEOTAGGED_IMAGE]));
 
@@ -92,7 +92,7 @@ test('a denied library links to the system settings', async () => {
   const app = await renderLogging();
 
   await choosePhotos(app, err('permission_denied'));
-  await pressControl('Open Settings');
+  await pressButton('Open Settings');
 
   expect(app.services.openSystemSettings).toHaveBeenCalledTimes(1);
 });
@@ -101,7 +101,7 @@ test('a denied camera explains that a photo is optional', async () => {
   const app = await renderLogging();
   app.services.camera.requestPermission.mockResolvedValue(false);
 
-  await pressControl('Take a photo');
+  await pressButton('Take a photo');
 
   expect(await screen.findByText(/carry on without a photo/)).toBeOnTheScreen();
 });

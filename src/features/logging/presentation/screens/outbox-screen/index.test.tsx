@@ -5,7 +5,8 @@ import { createValidDraft } from '@/test/drafts';
 import { refuse } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { createFakeNetwork } from '@/test/fake-services/network';
-import { pressControl, renderLogging } from '@/test/log-form';
+import { renderLogging } from '@/test/log-form';
+import { pressButton } from '@/test/press';
 import { createCurrentUser } from '@/test/users';
 
 import { createItem } from '../../../domain/outbox-item';
@@ -30,7 +31,7 @@ async function reconnect(app) {
 
 async function discardFirstItem() {
   await fireEvent.press(screen.getAllByRole('button', { name: 'Discard' })[0]);
-  await pressControl('Discard sighting');
+  await pressButton('Discard sighting');
 }
 
 test('an item is pending while offline', async () => {
@@ -74,7 +75,7 @@ test('Retry sends a refused item again', async () => {
   });
   await reconnect(app);
 
-  await pressControl('Retry');
+  await pressButton('Retry');
   await app.advanceTime(1000);
 
   expect(app.api.getInputs('createSighting')).toHaveLength(2);
@@ -83,9 +84,9 @@ test('Retry sends a refused item again', async () => {
 test('an edited item is posted with its changes', async () => {
   const app = await openOfflineOutbox(['first']);
 
-  await pressControl('Edit');
+  await pressButton('Edit');
   await fireEvent.changeText(await screen.findByLabelText('Symbol'), '21M');
-  await pressControl('Save changes');
+  await pressButton('Save changes');
   await reconnect(app);
 
   expect(app.api.getInputs('createSighting')).toMatchObject([

@@ -8,10 +8,10 @@ import {
   createMapSighting,
   FOSTORIA,
   getCamera,
-  pressButton,
   queryPins,
   renderMap,
 } from '@/test/map';
+import { pressButton } from '@/test/press';
 import { createCurrentUser } from '@/test/users';
 
 const GALESBURG = { lat: 40.94, lng: -90.36 };

@@ -8,10 +8,10 @@ import {
   createPinSet,
   FOSTORIA,
   getCamera,
-  pressButton,
   queryPins,
   renderMap,
 } from '@/test/map';
+import { pressButton } from '@/test/press';
 
 describe('pins', () => {
   test('a pin opens its sighting', async () => {

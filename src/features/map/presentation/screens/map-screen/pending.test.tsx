@@ -5,13 +5,8 @@ import { useStoreApi } from '@/core/stores/use-store';
 import { outboxStore } from '@/features/logging/data/outbox-store';
 import { createItem } from '@/features/logging/domain/outbox-item';
 import { createValidDraft } from '@/test/drafts';
-import {
-  createMapSighting,
-  FOSTORIA,
-  pressButton,
-  queryPins,
-  renderMap,
-} from '@/test/map';
+import { createMapSighting, FOSTORIA, queryPins, renderMap } from '@/test/map';
+import { pressButton } from '@/test/press';
 import { createCurrentUser } from '@/test/users';
 
 const sighting = createMapSighting(1);

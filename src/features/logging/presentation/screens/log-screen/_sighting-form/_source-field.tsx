@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { Field } from '@/core/components/form/field';
 import { SegmentedControl } from '@/core/components/segmented-control';
 
-import type { Draft } from '../../../../domain/draft';
+import { type Draft, hasContent } from '../../../../domain/draft';
 import { strings } from '../../../../strings';
-import { railcamPicker } from '../../../pickers';
-import { useDraftField } from '../_use-sighting-form';
+import { type Railcam, railcamPicker } from '../../../pickers';
+import { useDraftField, useSightingFormContext } from '../_use-sighting-form';
 import { ValueButton } from './_value-button';
 
 const SOURCE_OPTIONS = [
@@ -16,14 +16,23 @@ const SOURCE_OPTIONS = [
 ] as const;
 
 export function SourceField(): ReactNode {
+  const { getValues } = useSightingFormContext();
   const source = useDraftField('source');
   const railcamName = useDraftField('railcamName');
+  const railroadId = useDraftField('railroadId');
   const position = useDraftField('position');
   const openRailcamPicker = railcamPicker.useOpen();
 
-  function setRailcam(railcam: Pick<Draft, 'railcamName' | 'position'>): void {
+  function setRailcam(railcam: Railcam): void {
     railcamName.onChange(railcam.railcamName);
     position.onChange(railcam.position);
+  }
+
+  // With no railroad set, the railroad field selects the owner of the track.
+  function chooseRailcam(railcam: Railcam): void {
+    const isOtherRailcam = railcam.railcamName !== railcamName.value;
+    if (isOtherRailcam && !hasContent(getValues())) railroadId.onChange(null);
+    setRailcam(railcam);
   }
 
   // A GPS position must never carry over: a railcam's viewer is at home.
@@ -47,7 +56,7 @@ export function SourceField(): ReactNode {
             icon={Video}
             label={railcamName.value || strings.railcam.choose}
             isInvalid={railcamName.error !== undefined}
-            onPress={() => openRailcamPicker(null, setRailcam)}
+            onPress={() => openRailcamPicker(null, chooseRailcam)}
           />
         </Field>
       )}

@@ -4,10 +4,10 @@ import { RailroadPickerScreen } from '@/features/railroads/presentation/screens/
 import {
   AT_FOSTORIA,
   createMapSighting,
-  pressButton,
   queryPins,
   renderMap,
 } from '@/test/map';
+import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { createCurrentUser } from '@/test/users';
 

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
-import {
-  createMapSighting,
-  getCamera,
-  pressButton,
-  renderMap,
-} from '@/test/map';
+import { createMapSighting, getCamera, renderMap } from '@/test/map';
+import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 
 const BELEN = { lat: 34.66, lng: -106.77 };
