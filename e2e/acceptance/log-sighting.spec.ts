@@ -55,6 +55,23 @@ test('a sighting logged offline is pending, and is published when the network re
   ]);
 });
 
+test('with location denied, a tap on the map sets the pin', async ({
+  createDevice,
+}) => {
+  const page = await createDevice({
+    account: await createUser(),
+    deniedPermissions: ['geolocation'],
+  });
+  await page.goto('/log');
+  await page.getByRole('button', { name: 'Drop a pin' }).click();
+
+  await page.locator('[data-testid=map][aria-busy=false]').click();
+
+  await expect(
+    page.getByRole('button', { name: 'Use this spot' })
+  ).toBeEnabled();
+});
+
 test('a time 8 days ago blocks the submission with an error', async ({
   createDevice,
 }) => {

@@ -1,7 +1,6 @@
 import { isEqual, omit } from 'es-toolkit';
 
 import type { MapMarker } from '@/core/services/map-view';
-import type { Theme } from '@/core/theme/theme';
 import { getAgeBand } from '@/features/sightings/domain/age';
 import { SightingPin } from '@/features/sightings/presentation/components/sighting-pin';
 import { formatPinLabel } from '@/features/sightings/presentation/wording';
@@ -15,13 +14,12 @@ const Z_INDEXES = { old: 1, recent: 2, fresh: 3, pending: 4, halo: 5 };
 
 export interface MarkerContext {
   readonly now: Date;
-  readonly scheme: Theme['scheme'];
   readonly haloId: string | undefined;
 }
 
 export function createPinMarker(
   pin: Pin,
-  { now, scheme, haloId }: MarkerContext,
+  { now, haloId }: MarkerContext,
   isPending = false
 ): MapMarker {
   const { id, lat, lng, direction, source, observedAtMs } = pin;
@@ -33,7 +31,7 @@ export function createPinMarker(
     id,
     position: { lat, lng },
     content: <SightingPin {...appearance} />,
-    appearanceKey: [scheme, ...Object.values(appearance)].join(),
+    appearanceKey: Object.values(appearance).join(),
     accessibilityLabel: isPending
       ? strings.markers.pending
       : formatPinLabel({ direction, source, observedAt }, now),
@@ -60,7 +58,7 @@ export function createClusterMarker(
     id: getClusterMarkerId(cluster),
     position,
     content: <ClusterMarker count={pinCount} ageBand={ageBand} />,
-    appearanceKey: [context.scheme, ageBand, pinCount].join(),
+    appearanceKey: [ageBand, pinCount].join(),
     accessibilityLabel: strings.markers.cluster(pinCount),
     zIndex: Z_INDEXES[ageBand],
   };

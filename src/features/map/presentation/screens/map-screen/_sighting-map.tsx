@@ -3,7 +3,6 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { containsPosition } from '@/core/geography/position';
 import type { MapViewProps } from '@/core/services/map-view';
-import { useTheme } from '@/core/theme/theme';
 import { getAgeBand } from '@/features/sightings/domain/age';
 import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 
@@ -49,7 +48,6 @@ export function SightingMap({
   onPress,
   onClusterPress,
 }: SightingMapProps): ReactNode {
-  const { scheme } = useTheme();
   const { filters } = useMapFilters();
   const [reuseMarkers] = useState(createMarkerCache);
   const [clusterPins] = useState(createClusterer);
@@ -84,7 +82,6 @@ export function SightingMap({
     newestPin && getAgeBand(newestPin.observedAtMs, now) === 'fresh';
   const context = {
     now,
-    scheme,
     haloId: focusId ?? (isNewestFresh ? newestPin.id : undefined),
   };
   const markers = reuseMarkers([

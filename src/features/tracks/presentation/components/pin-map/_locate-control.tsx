@@ -33,7 +33,7 @@ export function LocateControl({
     <Column
       gap="sm"
       padding="md"
-      style={[StyleSheet.absoluteFill, { pointerEvents: 'box-none' }]}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
     >
       <Column style={{ alignSelf: 'center' }}>
         <Chip
@@ -64,3 +64,5 @@ export function LocateControl({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ overlay: { pointerEvents: 'box-none' } });
