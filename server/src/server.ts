@@ -4,13 +4,13 @@ import { createServer, type RequestListener } from 'node:http';
 import { createDatabase, createPool } from './db/client.ts';
 import { withClient } from './db/connect.ts';
 import { requireCurrentSchema } from './db/migrate.ts';
-import { drainConnections } from './http/drain-connections.ts';
-import { OperatorError } from './operator-error.ts';
 import type { Dependencies, Gateways } from './dependencies.ts';
 import { createSocketPushGateway } from './gateways/push/socket.ts';
+import { drainConnections } from './http/drain-connections.ts';
 import { createRateLimiter } from './http/rate-limiter.ts';
 import { createJobQueue } from './jobs/job-queue.ts';
 import { MODULES } from './modules/index.ts';
+import { OperatorError } from './operator-error.ts';
 import { createRealtime } from './realtime/realtime.ts';
 
 /** Exceeds the usual 60 s of a proxy, which must close an idle connection first. */

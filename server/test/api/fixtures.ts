@@ -52,14 +52,12 @@ async function createSightings(server: TestServer, user, thirdParty) {
     .insert(alerts)
     .values({ ...references, kind: 'nearby', status: 'sent' });
   const reportId = randomUUID();
-  await database
-    .insert(reports)
-    .values({
-      ...references,
-      id: reportId,
-      reporterId: thirdParty.id,
-      reason: 'Spam',
-    });
+  await database.insert(reports).values({
+    ...references,
+    id: reportId,
+    reporterId: thirdParty.id,
+    reason: 'Spam',
+  });
   return { sightingId: sighting.id, uploadKey: upload.storageKey, reportId };
 }
 

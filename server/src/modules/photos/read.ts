@@ -6,11 +6,11 @@ import { reports } from '../../db/schema/reports.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { throwStorageError } from '../../gateways/photo-storage/photo-storage.ts';
 import { commonErrors } from '../../http/errors.ts';
 import type { Viewer } from '../../http/sessions.ts';
 import { isUserVisible } from '../follows/user-visibility.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
-import { throwStorageError } from '../../gateways/photo-storage/photo-storage.ts';
 import { getFileKey } from './file-key.ts';
 import type { PhotoSize } from './schemas.ts';
 
