@@ -1,8 +1,9 @@
-import { Appearance, Linking } from 'react-native';
+import { Linking } from 'react-native';
 
 import type { AppServices } from '@/core/services/app-services';
 
 import { camera } from './camera';
+import { createColorSchemeSetter } from './color-scheme';
 import { DateTimePicker } from './date-time-picker';
 import { files } from './files';
 import { encodeJpeg } from './jpeg-encoder';
@@ -32,8 +33,7 @@ export function createDeviceServices(): DeviceServices {
     push: createPushService(),
     share,
     openSystemSettings: () => void Linking.openSettings(),
-    setSystemColorScheme: (preference) =>
-      Appearance.setColorScheme(preference === 'system' ? 'auto' : preference),
+    setSystemColorScheme: createColorSchemeSetter(),
     MapView,
     DateTimePicker,
   };
