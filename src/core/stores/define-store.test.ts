@@ -59,3 +59,46 @@ test('malformed JSON does not block saves', async () => {
 
   expect(await readStoredItems()).toEqual(['new']);
 });
+
+test('setState before hydration keeps the stored items', async () => {
+  openStore().setState({ items: ['early'] });
+
+  expect(await readStoredItems()).toEqual(['stored']);
+});
+
+test('setState after a failed read keeps the stored items', async () => {
+  failNextRead();
+  const store = openStore();
+  await store.hydration;
+
+  store.setState({ items: ['new'] });
+
+  expect(await readStoredItems()).toEqual(['stored']);
+});
+
+test.each([
+  ['malformed JSON', '{"state":'],
+  ['a later version', '{"state":{"items":[1]},"version":2}'],
+])('a save keeps a copy of %s', async (_name, json) => {
+  await AsyncStorage.setItem('account.list', json);
+
+  await addItem(openStore(), 'new');
+
+  expect(await AsyncStorage.getItem('account.list.unreadable')).toBe(json);
+});
+
+test('a later version migrates the stored state', async () => {
+  const store = defineStore({
+    scope: 'account',
+    initialState: { names: [] },
+    persistence: {
+      name: 'list',
+      version: 2,
+      migrate: ({ items }) => ({ names: items }),
+    },
+  }).getStore({ keyPrefix: 'account' });
+
+  await store.hydration;
+
+  expect(store.getState()).toEqual({ names: ['stored'] });
+});

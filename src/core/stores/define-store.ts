@@ -1,28 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStore, type StoreApi } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand';
+
+import {
+  createPersistedStore,
+  type Persistence,
+  type Store,
+} from './persisted-store';
 
 /** The owner of a set of store instances: the device, or one account. */
 export interface StoreScope {
   readonly keyPrefix: string;
 }
 
-export interface Store<State> extends StoreApi<State> {
-  /** Resolves when the first read of the stored state has ended, even in failure. */
-  readonly hydration: Promise<void>;
-  /**
-   * Like `setState`, but after hydration. Resolves when the change is stored.
-   * It repeats a failed read, and rejects rather than overwrite unread state.
-   */
-  readonly save: (update: (state: State) => Partial<State>) => Promise<void>;
-}
-
-interface Persistence<State> {
-  readonly name: string;
-  /** Increase it, and add `migrate`, whenever the shape of the state changes. */
-  readonly version: number;
-  readonly migrate?: (storedState: unknown, storedVersion: number) => State;
-}
+export type { Store };
 
 interface StoreOptions<State> {
   readonly scope: 'device' | 'account';
@@ -44,39 +34,6 @@ function createMemoryStore<State>(initialState: State): Store<State> {
   };
 }
 
-function createPersistedStore<State>(
-  initialState: State,
-  persistence: Persistence<State>,
-  scope: StoreScope
-): Store<State> {
-  let readError: unknown;
-  const store = createStore<State>()(
-    persist(() => initialState, {
-      ...persistence,
-      name: `${scope.keyPrefix}.${persistence.name}`,
-      storage: createJSONStorage(() => AsyncStorage),
-      skipHydration: true,
-      onRehydrateStorage: () => (_state, error) => {
-        // No later read can parse malformed JSON, so it may be overwritten.
-        readError = error instanceof SyntaxError ? undefined : error;
-      },
-    })
-  );
-  const hydration = Promise.resolve(store.persist.rehydrate());
-  let lastRead = hydration;
-
-  async function save(update: (state: State) => Partial<State>): Promise<void> {
-    lastRead = lastRead.then(() =>
-      readError ? store.persist.rehydrate() : undefined
-    );
-    await lastRead;
-    if (readError) throw readError;
-    await store.setState(update);
-  }
-
-  return { ...store, hydration, save };
-}
-
 /** Declares a zustand store, of which each scope gets its own instance. */
 export function defineStore<State>({
   initialState,
@@ -90,7 +47,7 @@ export function defineStore<State>({
       const store =
         stores.get(scope) ??
         (persistence
-          ? createPersistedStore(initialState, persistence, scope)
+          ? createPersistedStore(initialState, persistence, scope.keyPrefix)
           : createMemoryStore(initialState));
       stores.set(scope, store);
       return store;

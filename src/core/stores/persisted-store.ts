@@ -1,0 +1,79 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { attempt } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand';
+import { persist, type StorageValue } from 'zustand/middleware';
+
+export interface Store<State> extends StoreApi<State> {
+  /** Resolves when the first read of the stored state has ended, even in failure. */
+  readonly hydration: Promise<void>;
+  /**
+   * Like `setState`, but after hydration. Resolves when the change is stored.
+   * It repeats a failed read, and rejects rather than overwrite unread state.
+   */
+  readonly save: (update: (state: State) => Partial<State>) => Promise<void>;
+}
+
+export interface Persistence<State> {
+  readonly name: string;
+  /** Increase it, and add `migrate`, whenever the shape of the state changes. */
+  readonly version: number;
+  readonly migrate?: (storedState: unknown, storedVersion: number) => State;
+}
+
+/**
+ * A value that is malformed, or whose version cannot be migrated, is copied to
+ * `<key>.unreadable` and counts as absent.
+ */
+async function readValue<State>(
+  key: string,
+  { version, migrate }: Persistence<State>
+): Promise<StorageValue<State> | null> {
+  const json = await AsyncStorage.getItem(key);
+  if (json === null) return null;
+  const [, value] = attempt((): StorageValue<State> => JSON.parse(json));
+  const storedVersion = value?.version ?? Infinity;
+  if (storedVersion === version || (migrate && storedVersion < version))
+    return value;
+  await AsyncStorage.setItem(`${key}.unreadable`, json);
+  return null;
+}
+
+/** A store in AsyncStorage, which writes nothing until a read has succeeded. */
+export function createPersistedStore<State>(
+  initialState: State,
+  persistence: Persistence<State>,
+  keyPrefix: string
+): Store<State> {
+  let isRead = false;
+  let readError: unknown;
+  const store = createStore<State>()(
+    persist(() => initialState, {
+      ...persistence,
+      name: `${keyPrefix}.${persistence.name}`,
+      storage: {
+        getItem: (key) => readValue(key, persistence),
+        setItem: (key, value) =>
+          isRead && AsyncStorage.setItem(key, JSON.stringify(value)),
+        removeItem: AsyncStorage.removeItem,
+      },
+      skipHydration: true,
+      onRehydrateStorage: () => (state, error) => {
+        isRead = state !== undefined;
+        readError = error;
+      },
+    })
+  );
+  const hydration = Promise.resolve(store.persist.rehydrate());
+  let lastRead = hydration;
+
+  async function save(update: (state: State) => Partial<State>): Promise<void> {
+    lastRead = lastRead.then(() =>
+      isRead ? undefined : store.persist.rehydrate()
+    );
+    await lastRead;
+    if (!isRead) throw readError;
+    await store.setState(update);
+  }
+
+  return { ...store, hydration, save };
+}
