@@ -53,7 +53,7 @@ function getPermissionPlugins(): Plugins {
         locationWhenInUsePermission: PURPOSE_STRINGS.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        locationFullAccuracyPermission: PURPOSE_STRINGS.location,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],

@@ -52,3 +52,11 @@ test('reads the permission status without prompting', async () => {
   expect(await location.getPermissionStatus()).toBe('undetermined');
   expect(sdk.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
+
+test('is unavailable when the fix is less precise than required', async () => {
+  sdk.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 41.157, longitude: -83.417, accuracy: 3000 },
+  });
+
+  expect(await location.getCurrentPosition(400)).toEqual(err('unavailable'));
+});

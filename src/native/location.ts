@@ -11,7 +11,7 @@ export const location: LocationService = {
     const { status } = await Location.getForegroundPermissionsAsync();
     return status;
   },
-  getCurrentPosition: async () => {
+  getCurrentPosition: async (maxErrorM = Infinity) => {
     try {
       const { granted } = await Location.requestForegroundPermissionsAsync();
       if (!granted) return err('permission_denied');
@@ -22,6 +22,7 @@ export const location: LocationService = {
           }),
         FIX_TIMEOUT_MS
       );
+      if ((coords.accuracy ?? 0) > maxErrorM) return err('unavailable');
       return ok({ lat: coords.latitude, lng: coords.longitude });
     } catch {
       return err('unavailable');
