@@ -15,35 +15,28 @@ import { createFakeServices, type FakeServices } from './fake-services';
 import { FakeSocket } from './fake-socket';
 import { RAILROADS } from './railroads';
 
-interface RenderOptions {
-  /** The screen's route file, such as `user/[id]`. */
-  readonly route?: string;
+interface AppOptions {
   readonly url?: string;
-  /** Further real screens. Any other path renders an empty one. */
-  readonly routes?: Record<string, ComponentType>;
   /** Signs this user in. Without it, the viewer is a guest. */
   readonly user?: Schemas['CurrentUser'];
   readonly api?: ApiHandlers;
   readonly services?: FakeServices;
+}
+
+interface ScreenOptions extends AppOptions {
+  /** The screen's route file, such as `user/[id]`. */
+  readonly route?: string;
+  /** Further real screens. Any other path renders an empty one. */
+  readonly routes?: Record<string, ComponentType>;
   /** Mounted beside the navigator, as a background task is. */
   readonly Background?: ComponentType;
 }
 
-/**
- * Renders a screen with the real router, stores and query cache, under Jest's
- * fake timers. Rendering again with the same `services` is an app restart.
- */
-export async function renderScreen(
-  Screen: ComponentType,
-  options: RenderOptions = {}
+async function renderRoutes(
+  routes: Parameters<typeof renderRouter>[0],
+  options: AppOptions
 ) {
-  const {
-    route = 'index',
-    url = '/',
-    user,
-    services = createFakeServices(),
-    Background,
-  } = options;
+  const { url = '/', user, services = createFakeServices() } = options;
   const api = createFakeApi({
     listRailroads: () => createPage(Object.values(RAILROADS)),
     getCurrentUser: user && (() => user),
@@ -64,26 +57,12 @@ export async function renderScreen(
       userId: user.id,
     });
 
-  const result = await renderRouter(
-    {
-      _layout: () => (
-        <OverlayHost>
-          <Stack screenOptions={{ headerShown: false }} />
-          {Background && <Background />}
-        </OverlayHost>
-      ),
-      '[...otherPath]': () => null,
-      index: () => null,
-      ...options.routes,
-      [route]: () => <Screen />,
-    },
-    {
-      initialUrl: url,
-      wrapper: ({ children }) => (
-        <CoreProviders services={services}>{children}</CoreProviders>
-      ),
-    }
-  );
+  const result = await renderRouter(routes, {
+    initialUrl: url,
+    wrapper: ({ children }) => (
+      <CoreProviders services={services}>{children}</CoreProviders>
+    ),
+  });
 
   return {
     api,
@@ -101,4 +80,35 @@ export async function renderScreen(
     advanceTime: (durationMs: number) =>
       act(() => jest.advanceTimersByTimeAsync(durationMs)),
   };
+}
+
+/**
+ * Renders a screen with the real router, stores and query cache, under Jest's
+ * fake timers. Rendering again with the same `services` is an app restart.
+ */
+export function renderScreen(
+  Screen: ComponentType,
+  options: ScreenOptions = {}
+) {
+  const { route = 'index', Background } = options;
+  return renderRoutes(
+    {
+      _layout: () => (
+        <OverlayHost>
+          <Stack screenOptions={{ headerShown: false }} />
+          {Background && <Background />}
+        </OverlayHost>
+      ),
+      '[...otherPath]': () => null,
+      index: () => null,
+      ...options.routes,
+      [route]: () => <Screen />,
+    },
+    options
+  );
+}
+
+/** Like {@link renderScreen}, with every route and layout of the app. */
+export function renderApp(options: AppOptions = {}) {
+  return renderRoutes('src/app', options);
 }

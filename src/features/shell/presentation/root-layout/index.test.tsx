@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+
+import { createFakeServices } from '@/test/fake-services';
+import { pressButton } from '@/test/press';
+import { renderApp } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+jest.mock('expo-splash-screen');
+
+test('the app launches on the map and hides the splash screen', async () => {
+  await renderApp();
+
+  expect(await screen.findByTestId('map')).toBeOnTheScreen();
+  expect(hideSplashScreen).toHaveBeenCalled();
+});
+
+test('the app launches when its stored theme and cache cannot be read', async () => {
+  const services = createFakeServices();
+  services.files.contents.set('query-cache.json', '{"timestamp":0}');
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('I/O'));
+
+  await renderApp({ services });
+
+  expect(await screen.findByTestId('map')).toBeOnTheScreen();
+});
+
+test('going back from a deep link opens the map', async () => {
+  const app = await renderApp({ url: '/legal/privacy' });
+
+  await pressButton('Back');
+
+  expect(app.getPathname()).toBe('/');
+});
+
+test('a notification that launches the app opens its screen', async () => {
+  const services = createFakeServices();
+  jest
+    .spyOn(services.push, 'subscribeToTaps')
+    .mockImplementationOnce((listener) => {
+      listener('/alerts');
+      return () => {};
+    });
+
+  const app = await renderApp({ services, user: createCurrentUser() });
+
+  await waitFor(() => expect(app.getPathname()).toBe('/alerts'));
+});
+
+test('a link to a picker, which has no request, opens the map', async () => {
+  const app = await renderApp({ url: '/railroads' });
+
+  await waitFor(() => expect(app.getPathname()).toBe('/'));
+});
