@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import { defineStore } from '../stores/define-store';
@@ -16,7 +16,7 @@ interface PickerRoute<Input, Result> {
     input: Input,
     onResult: (result: Result) => void
   ) => void;
-  /** For the picker's screen. A deep link has no request, and closes it. */
+  /** For the picker's screen. A deep link has no request, and opens the map. */
   readonly useRequest: () => {
     readonly input: Input;
     readonly finish: (result: Result) => void;
@@ -44,9 +44,11 @@ export function definePickerRoute<Input, Result>(
     },
     useRequest() {
       const request = useStoreState(requestStore, (state) => state.request);
+      // The imported `router` throws while a link is still launching the app.
+      const { dismissTo } = useRouter();
       useEffect(() => {
-        if (!request) goBack();
-      }, [request]);
+        if (!request) dismissTo('/');
+      }, [request, dismissTo]);
       return (
         request && {
           input: request.input,

@@ -5,6 +5,9 @@ import { useServices } from '@/core/services/services-context';
 
 import { useDraftField } from '../../_use-sighting-form';
 
+/** With approximate location permission, a fix can be miles from the train. */
+const MAX_GPS_ERROR_M = 500;
+
 /**
  * Gives a trackside draft without a position a new GPS fix. A fix that arrives
  * after the user chose Railcam or dropped a pin is discarded.
@@ -21,7 +24,7 @@ export function useGpsPosition(): DeviceError | null {
   useEffect(() => {
     if (!needsFix) return;
     let isCurrent = true;
-    void location.getCurrentPosition().then((result) => {
+    void location.getCurrentPosition(MAX_GPS_ERROR_M).then((result) => {
       if (isCurrent) result.match(onChange, setError);
     });
     return () => {
