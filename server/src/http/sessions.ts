@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.ts';
+import { definePreparedQuery } from '../db/prepared.ts';
 import { sessions, type UserRow, users } from '../db/schema/users.ts';
 import { commonErrors } from './errors.ts';
 
@@ -28,6 +29,15 @@ export async function createSession(
   return token;
 }
 
+const getSessionUserQuery = definePreparedQuery((database) =>
+  database
+    .select(getTableColumns(users))
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session_user')
+);
+
 /**
  * @param authorization - `Bearer <token>`, or undefined for a guest.
  * @throws HttpError `unauthenticated` when the token has no session.
@@ -38,13 +48,9 @@ export async function authenticate(
 ): Promise<Viewer | null> {
   if (authorization === undefined) return null;
   const tokenHash = hashSecret(authorization.replace(/^Bearer /i, ''));
-  const [row] = await database
-    .select({ user: users })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, tokenHash));
-  if (!row) {
+  const [user] = await getSessionUserQuery(database).execute({ tokenHash });
+  if (!user) {
     throw commonErrors.create('unauthenticated', 'The token has no session');
   }
-  return { ...row.user, tokenHash };
+  return { ...user, tokenHash };
 }

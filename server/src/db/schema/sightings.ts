@@ -113,9 +113,9 @@ export const sightingLocomotives = pgTable(
       .onDelete('cascade'),
     index('sighting_locomotives_unit_index').on(
       table.number,
-      table.railroadId,
       table.observedAt,
-      table.sightingId
+      table.sightingId,
+      table.railroadId
     ),
   ]
 );

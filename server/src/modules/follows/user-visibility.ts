@@ -16,13 +16,12 @@ export function isUserActive(userId: UserIdOperand): SQL {
   )`;
 }
 
-function hasNotBlocked(
-  blockerId: UserIdOperand,
-  blockedId: UserIdOperand
-): SQL {
-  return sql`not exists (
-    select from ${blocks} block
-    where block.blocker_id = ${blockerId} and block.blocked_id = ${blockedId}
+/** As `not in`, it runs once and is hashed, and adds no joins to plan. */
+function hasNoBlock(userId: UserIdOperand, viewerId: UserIdOperand): SQL {
+  return sql`${userId} not in (
+    select block.blocked_id from ${blocks} block where block.blocker_id = ${viewerId}
+    union all
+    select block.blocker_id from ${blocks} block where block.blocked_id = ${viewerId}
   )`;
 }
 
@@ -49,7 +48,5 @@ export function isUserVisible(
   viewerId: UserIdOperand | null
 ): SQL {
   if (viewerId === null) return isUserActive(userId);
-  return sql`(${isUserActive(userId)}
-    and ${hasNotBlocked(viewerId, userId)}
-    and ${hasNotBlocked(userId, viewerId)})`;
+  return sql`(${isUserActive(userId)} and ${hasNoBlock(userId, viewerId)})`;
 }

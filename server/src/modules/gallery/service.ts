@@ -11,7 +11,10 @@ import {
 } from '../../http/nested-pagination.ts';
 import type { Page } from '../../http/pagination.ts';
 import { isFollowing } from '../follows/user-visibility.ts';
-import { matchesSightingRailroads } from '../sightings/railroad-filter.ts';
+import {
+  matchesRailroadFilter,
+  resolveRailroadFilter,
+} from '../railroads/filter.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { GalleryPhoto, GalleryQuery } from './schemas.ts';
 
@@ -28,10 +31,7 @@ export async function listGalleryPhotos(
   viewerId: string | null,
   { railroadId, followingOnly, cursor, limit }: GalleryQuery
 ): Promise<Page<GalleryPhoto>> {
-  const railroadCondition = await matchesSightingRailroads(
-    database,
-    railroadId
-  );
+  const railroadIds = await resolveRailroadFilter(database, railroadId);
   const rows = await database
     .select({
       storageKey: photos.storageKey,
@@ -62,7 +62,7 @@ export async function listGalleryPhotos(
     .where(
       and(
         isSightingVisible(viewerId),
-        railroadCondition,
+        matchesRailroadFilter(sightings.railroadId, railroadIds),
         followingOnly ? isFollowing(viewerId, sightings.userId) : undefined,
         followsNestedCursor(cursor, CURSOR_COLUMNS)
       )

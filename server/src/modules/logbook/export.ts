@@ -1,7 +1,5 @@
-import { tz } from '@date-fns/tz';
 import { stringify } from 'csv-stringify/sync';
-import { format } from 'date-fns';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { railroads } from '../../db/schema/railroads.ts';
@@ -42,9 +40,12 @@ export async function exportSightingsCsv(
   database: Database,
   userId: string
 ): Promise<string> {
-  const rows = await database
+  const localTime = sql`${sightings.observedAt} at time zone ${sightings.timeZone}`;
+  const records = await database
     .select({
-      sighting: sightings,
+      ...getTableColumns(sightings),
+      date: sql<string>`to_char(${localTime}, 'YYYY-MM-DD')`,
+      time: sql<string>`to_char(${localTime}, 'HH24:MI')`,
       railroad: railroads.reportingMark,
       locomotives: locomotiveListColumn,
     })
@@ -53,12 +54,6 @@ export async function exportSightingsCsv(
     .where(isLoggedBy(userId))
     .orderBy(sightings.observedAt, sightings.id);
 
-  const records = rows.map(({ sighting, railroad, locomotives }) => {
-    const observedAt = tz(sighting.timeZone)(sighting.observedAt);
-    const date = format(observedAt, 'yyyy-MM-dd');
-    const time = format(observedAt, 'HH:mm');
-    return { ...sighting, railroad, locomotives, date, time };
-  });
   return stringify(records, {
     columns: COLUMN_HEADERS,
     header: true,

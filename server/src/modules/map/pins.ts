@@ -1,39 +1,69 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { desc, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
+import { definePreparedQuery } from '../../db/prepared.ts';
 import { getOnlyRow } from '../../db/results.ts';
 import { sightings } from '../../db/schema/sightings.ts';
-import type { PinSet } from './schemas.ts';
+import {
+  type FilterOperands,
+  matchesSightingFilter,
+  type ResolvedFilter,
+} from '../sightings/filter.ts';
+import type { PinColumns, PinSet } from './schemas.ts';
 
-/**
- * Returns the newest `maxPinCount` sightings that meet `condition`. PostgreSQL
- * builds the JSON, which is much faster than mapping rows in Node.
- */
+const FILTER_PLACEHOLDERS: FilterOperands = {
+  viewerId: sql.placeholder('viewerId'),
+  since: sql.placeholder('since'),
+  west: sql.placeholder('west'),
+  south: sql.placeholder('south'),
+  east: sql.placeholder('east'),
+  north: sql.placeholder('north'),
+  railroadIds: sql.placeholder('railroadIds'),
+  homeLat: sql.placeholder('homeLat'),
+  homeLng: sql.placeholder('homeLng'),
+  radiusMi: sql.placeholder('radiusMi'),
+};
+
+const maxCount = sql`${sql.placeholder('maxPinCount')}::integer`;
+
+function aggregateColumn(column: SQL): SQL {
+  return sql`coalesce((array_agg(${column}))[1:${maxCount}], '{}')`;
+}
+
+/** PostgreSQL builds the JSON, which is much faster than mapping rows in Node. */
+const getPinQuery = definePreparedQuery((database) => {
+  const { id, railroadId, lat, lng, observedAt, direction, source } = sightings;
+  const matches = database
+    .select({ id, railroadId, lat, lng, observedAt, direction, source })
+    .from(sightings)
+    .where(matchesSightingFilter(FILTER_PLACEHOLDERS))
+    .orderBy(desc(observedAt), desc(id))
+    .limit(sql.placeholder('rowLimit'))
+    .as('matches');
+
+  return database
+    .select({
+      pins: sql<PinColumns>`json_build_object(
+        'id', ${aggregateColumn(sql`id`)},
+        'railroadId', ${aggregateColumn(sql`railroad_id`)},
+        'lat', ${aggregateColumn(sql`lat`)},
+        'lng', ${aggregateColumn(sql`lng`)},
+        'observedAtMs', ${aggregateColumn(sql`(date_part('epoch', observed_at) * 1000)::bigint`)},
+        'direction', ${aggregateColumn(sql`direction`)},
+        'source', ${aggregateColumn(sql`source`)}
+      )`,
+      isTruncated: sql<boolean>`count(*) > ${maxCount}`,
+    })
+    .from(matches)
+    .prepare('select_pins');
+});
+
+/** Returns the newest `maxPinCount` sightings that pass `filter`. */
 export async function listPins(
   database: Database,
-  condition: SQL | undefined,
+  filter: ResolvedFilter,
   maxPinCount: number
 ): Promise<PinSet> {
-  const { rows } = await database.execute<PinSet>(sql`
-    with match as (
-      select id, railroad_id, lat, lng, observed_at, direction, source
-      from ${sightings}
-      where ${condition}
-      order by observed_at desc, id desc
-      limit ${maxPinCount + 1}
-    )
-    select
-      json_build_object(
-        'id', coalesce(array_agg(id), '{}'),
-        'railroadId', coalesce(array_agg(railroad_id), '{}'),
-        'lat', coalesce(array_agg(lat), '{}'),
-        'lng', coalesce(array_agg(lng), '{}'),
-        'observedAtMs', coalesce(array_agg((date_part('epoch', observed_at) * 1000)::bigint), '{}'),
-        'direction', coalesce(array_agg(direction), '{}'),
-        'source', coalesce(array_agg(source), '{}')
-      ) as pins,
-      (select count(*) from match) > ${maxPinCount} as "isTruncated"
-    from (select * from match limit ${maxPinCount}) pin
-  `);
-  return getOnlyRow(rows);
+  const values = { ...filter, maxPinCount, rowLimit: maxPinCount + 1 };
+  return getOnlyRow(await getPinQuery(database).execute(values));
 }

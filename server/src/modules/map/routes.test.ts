@@ -10,7 +10,7 @@ import {
 } from '../../../test/factories.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { useTestServer } from '../../../test/test-server.ts';
-import { isSightingVisible } from '../sightings/visibility.ts';
+import { resolveSightingFilter } from '../sightings/filter.ts';
 import { listPins } from './pins.ts';
 
 const server = useTestServer();
@@ -110,11 +110,16 @@ describe('GET /map/pins', () => {
 });
 
 describe('listPins', () => {
+  async function listOnePin() {
+    const filter = await resolveSightingFilter(server.dependencies, null, {});
+    return listPins(server.database, filter, 1);
+  }
+
   test('keeps the newest pins and reports that it left others out', async () => {
     await createPinAged(2);
     const { id } = await createPinAged(1);
 
-    const result = await listPins(server.database, isSightingVisible(null), 1);
+    const result = await listOnePin();
 
     expect(result).toMatchObject({ pins: { id: [id] }, isTruncated: true });
   });
@@ -122,7 +127,7 @@ describe('listPins', () => {
   test('reports no truncation at exactly the limit', async () => {
     await createPin();
 
-    const result = await listPins(server.database, isSightingVisible(null), 1);
+    const result = await listOnePin();
 
     expect(result.isTruncated).toBe(false);
   });

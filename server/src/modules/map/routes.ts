@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/define-route.ts';
 import {
-  matchesSightingFilter,
+  resolveSightingFilter,
   sightingFilterSchema,
 } from '../sightings/filter.ts';
 import { MAP_LIMITS } from './limits.ts';
@@ -16,10 +16,10 @@ export const mapRoutes = [
     access: 'guest',
     query: sightingFilterSchema.required({ windowHours: true }),
     response: pinSetSchema,
-    handler: ({ query, viewer }, { database, clock }) =>
+    handler: async ({ query, viewer }, dependencies) =>
       listPins(
-        database,
-        matchesSightingFilter(query, viewer, clock.now()),
+        dependencies.database,
+        await resolveSightingFilter(dependencies, viewer, query),
         MAP_LIMITS.maxPinCount
       ),
   }),

@@ -1,13 +1,4 @@
-import {
-  asc,
-  ilike,
-  inArray,
-  isNotNull,
-  or,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { asc, ilike, inArray, isNotNull, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { escapeLikePattern } from '../../db/like.ts';
@@ -35,19 +26,6 @@ export function listRailroads(
       asc(railroads.category),
       asc(railroads.id)
     );
-}
-
-/** The condition that `column` is one of `railroadIds` or their subsidiaries. */
-export function matchesRailroadFilter(
-  column: SQLWrapper,
-  railroadIds: readonly number[] | undefined
-): SQL | undefined {
-  if (!railroadIds?.length) return undefined;
-  return sql`${column} in (
-    select ${railroads.id} from ${railroads}
-    where ${inArray(railroads.id, railroadIds)}
-      or ${inArray(railroads.parentId, railroadIds)}
-  )`;
 }
 
 /** @throws HttpError `invalid_input` when an id names no railroad. */

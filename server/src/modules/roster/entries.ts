@@ -11,6 +11,10 @@ import {
 } from '../../db/schema/roster.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import { commonErrors } from '../../http/errors.ts';
+import {
+  isSightingOfUnit,
+  selectUnitSightings,
+} from '../sightings/unit-sightings.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import { ROSTER_LIMITS } from './limits.ts';
 import type { heritageUnitSchema, locomotiveDetailSchema } from './schemas.ts';
@@ -30,10 +34,7 @@ async function countOwnSightings(
   const rows = await database
     .select({ count: countDistinct(sightings.id) })
     .from(sightings)
-    .innerJoin(
-      sightingLocomotives,
-      eq(sightingLocomotives.sightingId, sightings.id)
-    )
+    .innerJoin(sightingLocomotives, isSightingOfUnit)
     .where(
       and(
         eq(sightings.userId, userId),
@@ -84,33 +85,12 @@ export function listHeritageUnits(
   now: Date
 ): Promise<z.input<typeof heritageUnitSchema>[]> {
   const windowStart = subDays(now, ROSTER_LIMITS.heritageWindowDays);
-  const latest = database
-    .selectDistinctOn([locomotives.id], {
-      locomotiveId: locomotives.id,
-      observedAt: sightings.observedAt,
-      locality: sightings.locality,
-    })
-    .from(sightings)
-    .innerJoin(
-      sightingLocomotives,
-      eq(sightingLocomotives.sightingId, sightings.id)
-    )
-    .innerJoin(
-      locomotives,
-      and(
-        eq(locomotives.railroadId, sightingLocomotives.railroadId),
-        eq(locomotives.number, sightingLocomotives.number)
-      )
-    )
-    .where(
-      and(
-        eq(locomotives.isHeritage, true),
-        gte(sightings.observedAt, windowStart),
-        isSightingVisible(viewerId)
-      )
-    )
-    .orderBy(locomotives.id, desc(sightings.observedAt))
-    .as('latest');
+  const latest = selectUnitSightings(
+    database,
+    locomotives,
+    isSightingVisible(viewerId),
+    1
+  );
 
   return database
     .select({
@@ -118,8 +98,11 @@ export function listHeritageUnits(
       lastSeenAt: latest.observedAt,
       lastLocality: latest.locality,
     })
-    .from(latest)
-    .innerJoin(locomotives, eq(locomotives.id, latest.locomotiveId))
+    .from(locomotives)
+    .crossJoinLateral(latest)
+    .where(
+      and(eq(locomotives.isHeritage, true), gte(latest.observedAt, windowStart))
+    )
     .orderBy(desc(latest.observedAt), locomotives.id)
     .limit(MAX_HERITAGE_UNIT_COUNT);
 }

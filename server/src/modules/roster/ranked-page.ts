@@ -1,8 +1,12 @@
 import { and, not, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
+import type { Database } from '../../db/client.ts';
 import type { Page } from '../../http/pagination.ts';
-import { matchesRailroadFilter } from '../railroads/service.ts';
+import {
+  matchesRailroadFilter,
+  resolveRailroadFilter,
+} from '../railroads/filter.ts';
 import type { SearchQuery } from './schemas.ts';
 
 interface RankedSearch<Row> {
@@ -23,10 +27,12 @@ interface RankedSearch<Row> {
  * order, where one query sorted by rank would read every match.
  */
 export async function selectRankedPage<Row extends { railroadId: number }>(
+  database: Database,
   { cursor, limit, railroadId }: SearchQuery,
   search: RankedSearch<Row>
 ): Promise<Page<Row>> {
   const { rankConditions, railroadColumn, keyColumn } = search;
+  const railroadIds = await resolveRailroadFilter(database, railroadId);
   const matches: { rank: number; row: Row }[] = [];
 
   for (const [rank, rankCondition] of rankConditions.entries()) {
@@ -34,7 +40,7 @@ export async function selectRankedPage<Row extends { railroadId: number }>(
     const condition = and(
       rankCondition,
       ...rankConditions.slice(0, rank).map((better) => not(sql`(${better})`)),
-      matchesRailroadFilter(railroadColumn, railroadId),
+      matchesRailroadFilter(railroadColumn, railroadIds),
       rank === cursor?.rank
         ? sql`(${railroadColumn}, ${keyColumn}) > (${cursor.railroadId}, ${cursor.key})`
         : undefined

@@ -2,7 +2,11 @@ import { and, eq, like, or, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { uniq } from 'es-toolkit';
 
-import { matchesRailroadFilter } from '../railroads/service.ts';
+import type { Database } from '../../db/client.ts';
+import {
+  matchesRailroadFilter,
+  resolveRailroadFilter,
+} from '../railroads/filter.ts';
 import { findRailroadMentions, type RailroadIndex } from './railroad-names.ts';
 import { toSearchKey } from './search-key.ts';
 
@@ -82,19 +86,24 @@ function getPartialPattern(term: string): string {
  * railroad to reach the named one.
  */
 export function getPartialConditions(
+  database: Database,
   columns: SearchColumns,
   interpretations: readonly Interpretation[]
-): SQL[] {
-  return interpretations.map(
-    ({ railroadId, remainingText }) =>
-      and(
-        matchesRailroadFilter(
-          columns.railroadId,
-          railroadId ? [railroadId] : []
-        ),
-        ...getTerms(remainingText).map((term) =>
-          like(columns.searchText, getPartialPattern(term))
-        )
-      ) ?? sql`true`
+): Promise<SQL[]> {
+  return Promise.all(
+    interpretations.map(async ({ railroadId, remainingText }) => {
+      const railroadIds = await resolveRailroadFilter(
+        database,
+        railroadId ? [railroadId] : []
+      );
+      return (
+        and(
+          matchesRailroadFilter(columns.railroadId, railroadIds),
+          ...getTerms(remainingText).map((term) =>
+            like(columns.searchText, getPartialPattern(term))
+          )
+        ) ?? sql`true`
+      );
+    })
   );
 }

@@ -30,11 +30,11 @@ export async function searchLocomotives(
     await loadRailroadIndex(database)
   );
   const isExactMatch = matchesExactly(locomotives, interpretations);
-  return selectRankedPage<LocomotiveRow>(query, {
+  return selectRankedPage<LocomotiveRow>(database, query, {
     rankConditions: [
       sql`${locomotives.isHeritage} and ${isExactMatch}`,
       isExactMatch,
-      ...getPartialConditions(locomotives, interpretations),
+      ...(await getPartialConditions(database, locomotives, interpretations)),
     ],
     railroadColumn: locomotives.railroadId,
     keyColumn: locomotives.number,
@@ -58,7 +58,7 @@ export async function searchTrainSymbols(
     query.q,
     await loadRailroadIndex(database)
   );
-  return selectRankedPage<TrainSymbolRow>(query, {
+  return selectRankedPage<TrainSymbolRow>(database, query, {
     rankConditions: [
       matchesExactly(trainSymbols, interpretations),
       matchesAny(interpretations, (interpretation) =>
@@ -70,7 +70,7 @@ export async function searchTrainSymbols(
           )
         )
       ),
-      ...getPartialConditions(trainSymbols, interpretations),
+      ...(await getPartialConditions(database, trainSymbols, interpretations)),
     ],
     railroadColumn: trainSymbols.railroadId,
     keyColumn: trainSymbols.code,

@@ -5,6 +5,7 @@ import type { Database } from '../../db/client.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import type { Sighting, SightingLocomotive } from './schemas.ts';
 import { getUnitKey } from './unit-key.ts';
+import { isSightingOfUnit } from './unit-sightings.ts';
 import { isSightingVisible } from './visibility.ts';
 
 /** The units of `sighting` that its author had not logged before it. */
@@ -19,7 +20,7 @@ export async function listFirstSeenLocomotives(
   const seenUnits = await database
     .selectDistinct({ railroadId, number })
     .from(sightingLocomotives)
-    .innerJoin(sightings, eq(sightings.id, sightingLocomotives.sightingId))
+    .innerJoin(sightings, isSightingOfUnit)
     .where(
       and(
         or(...unitConditions),

@@ -1,4 +1,4 @@
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
@@ -16,11 +16,15 @@ import {
 } from '../../http/schemas.ts';
 import type { Viewer } from '../../http/sessions.ts';
 import { locomotiveNumberSchema } from '../roster/field-schemas.ts';
-import { matchesSightingFilter, sightingFilterSchema } from './filter.ts';
+import {
+  matchesSightingFilter,
+  resolveSightingFilter,
+  sightingFilterSchema,
+} from './filter.ts';
 import { SIGHTING_LIMITS } from './limits.ts';
-import { matchesSightingRailroads } from './railroad-filter.ts';
 import type { Sighting } from './schemas.ts';
 import { selectSightings } from './select.ts';
+import { selectUnitSightings } from './unit-sightings.ts';
 
 export const sightingListQuerySchema = z
   .object({
@@ -42,35 +46,43 @@ export const sightingListQuerySchema = z
 
 type SightingListQuery = z.infer<typeof sightingListQuerySchema>;
 
-function hasLocomotive(number: string, railroadId: number | undefined): SQL {
-  const matchesUnit = and(
-    eq(sightingLocomotives.number, number),
-    railroadId ? eq(sightingLocomotives.railroadId, railroadId) : undefined
-  );
-  return sql`${sightings.id} in (
-    select ${sightingLocomotives.sightingId} from ${sightingLocomotives}
-    where ${matchesUnit}
-  )`;
-}
-
 export async function listSightings(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   viewer: Viewer | null,
-  { railroadId, ...query }: SightingListQuery
+  query: SightingListQuery
 ): Promise<Page<Sighting>> {
+  const { database } = dependencies;
   const { ids, userId, trainSymbolId, locomotiveNumber, cursor, limit } = query;
+  const filter = await resolveSightingFilter(dependencies, viewer, query);
   const condition = and(
-    matchesSightingFilter(query, viewer, clock.now()),
-    await matchesSightingRailroads(database, railroadId),
+    matchesSightingFilter(filter),
     ids && inArray(sightings.id, ids),
     userId ? eq(sightings.userId, userId) : undefined,
     trainSymbolId ? eq(sightings.trainSymbolId, trainSymbolId) : undefined,
-    locomotiveNumber
-      ? hasLocomotive(locomotiveNumber, query.locomotiveRailroadId)
-      : undefined,
     followsCursor(cursor, { time: sightings.observedAt, id: sightings.id })
   );
-  const rows = await selectSightings(database, condition, limit + 1);
+
+  function isOnUnitPage(number: string): SQL {
+    // The planner does not carry a range across a join, so it is repeated.
+    const { observedAt: time, sightingId: id } = sightingLocomotives;
+    const page = selectUnitSightings(
+      database,
+      { number, railroadId: query.locomotiveRailroadId },
+      and(
+        condition,
+        gte(time, filter.since),
+        followsCursor(cursor, { time, id })
+      ),
+      limit + 1
+    );
+    return inArray(sightings.id, database.select({ id: page.id }).from(page));
+  }
+
+  const rows = await selectSightings(
+    database,
+    locomotiveNumber ? isOnUnitPage(locomotiveNumber) : condition,
+    limit + 1
+  );
   return createPage(rows, limit, ({ observedAt, id }) => ({
     time: observedAt,
     id,

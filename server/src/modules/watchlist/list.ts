@@ -2,8 +2,8 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { locomotives } from '../../db/schema/roster.ts';
-import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import { watches } from '../../db/schema/watches.ts';
+import { selectUnitSightings } from '../sightings/unit-sightings.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { Watch } from './schemas.ts';
 
@@ -12,20 +12,12 @@ export function listWatches(
   database: Database,
   userId: string
 ): Promise<Watch[]> {
-  const lastSighting = database
-    .select({ observedAt: sightings.observedAt, locality: sightings.locality })
-    .from(sightingLocomotives)
-    .innerJoin(sightings, eq(sightings.id, sightingLocomotives.sightingId))
-    .where(
-      and(
-        eq(sightingLocomotives.railroadId, watches.railroadId),
-        eq(sightingLocomotives.number, watches.number),
-        isSightingVisible(userId)
-      )
-    )
-    .orderBy(desc(sightings.observedAt))
-    .limit(1)
-    .as('last_sighting');
+  const lastSighting = selectUnitSightings(
+    database,
+    watches,
+    isSightingVisible(userId),
+    1
+  );
 
   return database
     .select({

@@ -1,0 +1,2 @@
+DROP INDEX "sighting_locomotives_unit_index";--> statement-breakpoint
+CREATE INDEX "sighting_locomotives_unit_index" ON "sighting_locomotives" USING btree ("number","observed_at","sighting_id","railroad_id");
