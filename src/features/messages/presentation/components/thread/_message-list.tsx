@@ -80,6 +80,8 @@ export function MessageList({
       )}
       ListFooterComponent={<ListFooter list={query} />}
       onEndReached={() => handleEndReached(query)}
+      // On Android, clipping makes the text of a row unselectable.
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ gap: SPACING.md, padding: SPACING.lg }}
