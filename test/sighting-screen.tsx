@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
 import { SightingScreen } from '@/features/sightings/presentation/screens/sighting-screen';
 
@@ -20,8 +18,4 @@ export function renderSighting(
     ...options,
     api: { getSighting: () => sighting, ...options.api },
   });
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }

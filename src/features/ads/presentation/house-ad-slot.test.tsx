@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
 import { createGiveaway } from '@/test/giveaways';
+import { pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 
 import { HouseAdSlot } from './house-ad-slot';
@@ -21,11 +22,7 @@ test('advertises the open giveaway that ends first', async () => {
     createGiveaway({ title: 'Win a lantern' }),
   ]);
 
-  await userEvent.press(
-    await screen.findByRole('link', {
-      name: 'Ad · Win a lantern · Giveaway ends Jun 15',
-    })
-  );
+  await pressControl('link', 'Ad · Win a lantern · Giveaway ends Jun 15');
 
   expect(app.getPathname()).toBe('/giveaways');
 });

@@ -1,18 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { err, ok } from 'neverthrow';
 import { useImperativeHandle } from 'react';
 
 import { Button } from '@/core/components/button';
 import { createFakeServices } from '@/test/fake-services';
 import { CAMERA_IMAGE, FakeCameraPreview } from '@/test/fake-services/controls';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 
 import { CameraScreen } from './screens/camera-screen';
 import { usePhotoPicker } from './use-photo-picker';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** @returns The mock that receives each picked photo. */
 async function pickFrom(source, services = createFakeServices()) {

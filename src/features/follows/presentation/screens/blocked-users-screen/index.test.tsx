@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createProfile } from '@/test/community';
 import { createPage } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -17,9 +18,7 @@ test('removes an unblocked user from the list', async () => {
     },
   });
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Unblock @iron_triangle' })
-  );
+  await pressButton('Unblock @iron_triangle');
 
   expect(
     await screen.findByText('You haven’t blocked anyone')

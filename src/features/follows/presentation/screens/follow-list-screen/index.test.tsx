@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { createProfile } from '@/test/community';
 import { createPage } from '@/test/fake-api';
+import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -28,9 +29,7 @@ function renderList(ownerId) {
 test('switches to the Following list', async () => {
   await renderList(user.id);
 
-  await userEvent.press(
-    await screen.findByRole('radio', { name: 'Following' })
-  );
+  await pressControl('radio', 'Following');
 
   expect(await screen.findByText('Not following anyone yet')).toBeOnTheScreen();
 });
@@ -38,13 +37,9 @@ test('switches to the Following list', async () => {
 test('removes a follower after a confirmation', async () => {
   const app = await renderList(user.id);
 
-  await userEvent.press(
-    await screen.findByRole('button', {
-      name: 'More options for @iron_triangle',
-    })
-  );
+  await pressButton('More options for @iron_triangle');
   await userEvent.press(await screen.findByText('Remove follower'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Remove' }));
+  await pressButton('Remove');
 
   expect(app.api.getInputs('removeFollower')).toEqual([
     { path: { id: follower.id } },
@@ -62,9 +57,7 @@ test("offers no removal in another user's list", async () => {
 test('follows a listed user optimistically', async () => {
   await renderList(user.id);
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Follow @iron_triangle' })
-  );
+  await pressButton('Follow @iron_triangle');
 
   expect(
     await screen.findByRole('button', { name: 'Unfollow @iron_triangle' })

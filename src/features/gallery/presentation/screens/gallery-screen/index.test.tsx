@@ -4,6 +4,7 @@ import { VisibilityListener } from '@/features/follows/presentation/components/v
 import { createGalleryPhoto } from '@/test/community';
 import { createPage } from '@/test/fake-api';
 import { pullToRefresh } from '@/test/list-gestures';
+import { pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -70,9 +71,7 @@ test('filters to the people whom the viewer follows', async () => {
     createPage(query.followingOnly ? [] : [createGalleryPhoto()])
   );
 
-  await userEvent.press(
-    await screen.findByRole('checkbox', { name: 'Following' })
-  );
+  await pressControl('checkbox', 'Following');
 
   expect(
     await screen.findByText('No photos from people you follow')
@@ -82,9 +81,7 @@ test('filters to the people whom the viewer follows', async () => {
 test('sends a guest to sign in for the Following filter', async () => {
   const app = await renderGallery(undefined, { user: undefined });
 
-  await userEvent.press(
-    await screen.findByRole('checkbox', { name: 'Following' })
-  );
+  await pressControl('checkbox', 'Following');
 
   expect(app.getPathname()).toBe('/sign-in');
 });

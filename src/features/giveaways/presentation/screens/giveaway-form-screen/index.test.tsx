@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { refuse } from '@/test/fake-api';
 import { createGiveaway } from '@/test/giveaways';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -22,19 +23,13 @@ async function fillField(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-async function saveDraft() {
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Save draft' })
-  );
-}
-
 test('creates a draft from the typed terms', async () => {
   const { api } = await renderScreen(NewGiveawayScreen, { user });
   await fillField('Title', ' Win a scanner ');
   await fillField('Prize', 'A handheld scanner.');
   await fillField('Sightings needed to enter', '12');
 
-  await saveDraft();
+  await pressButton('Save draft');
 
   expect(api.getInputs('createGiveaway')).toMatchObject([
     {
@@ -51,7 +46,7 @@ test('returns from an edited draft once it is saved', async () => {
   const app = await renderDraft({ updateGiveaway: () => undefined });
   await fillField('Title', 'Win a lantern');
 
-  await saveDraft();
+  await pressButton('Save draft');
 
   await screen.findByText('Draft saved.');
   expect(app.getPathname()).toBe('/');
@@ -65,7 +60,7 @@ test.each([
   await renderDraft();
   await fillField(label, text);
 
-  await saveDraft();
+  await pressButton('Save draft');
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
@@ -78,7 +73,7 @@ test('refuses an end before the start', async () => {
     new Date('2019-01-01')
   );
 
-  await saveDraft();
+  await pressButton('Save draft');
 
   expect(
     await screen.findByText('The end must be after the start.')
@@ -91,7 +86,7 @@ test('keeps the typed text when the server refuses', async () => {
   });
   await fillField('Title', 'Win a lantern');
 
-  await saveDraft();
+  await pressButton('Save draft');
 
   await screen.findByText('This giveaway is already open, so it can’t change.');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Win a lantern');

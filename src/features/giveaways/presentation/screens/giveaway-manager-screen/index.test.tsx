@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPage, refuse } from '@/test/fake-api';
 import { createGiveaway } from '@/test/giveaways';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -15,10 +16,6 @@ function renderManager(values, api) {
       ...api,
     },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('names the winner after a confirmed draw', async () => {

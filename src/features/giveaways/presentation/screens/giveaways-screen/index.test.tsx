@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPage, refuse } from '@/test/fake-api';
 import { createGiveaway } from '@/test/giveaways';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -79,9 +80,7 @@ test('shows why an entry was refused', async () => {
 test('sends a guest to sign in', async () => {
   const app = await renderGiveaway({}, {});
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Sign in to enter' })
-  );
+  await pressButton('Sign in to enter');
 
   expect(app.getPathname()).toBe('/sign-in');
 });
@@ -89,9 +88,7 @@ test('sends a guest to sign in', async () => {
 test('shows the official rules on request', async () => {
   await renderGiveaway();
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Official rules' })
-  );
+  await pressButton('Official rules');
 
   expect(screen.getByText(/No purchase is necessary/)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
+import { pressButton, pressControl } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
@@ -38,12 +39,6 @@ function renderLogbook(api = {}) {
   });
 }
 
-async function pressExport() {
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Export CSV' })
-  );
-}
-
 test('dates a unit in the zone where it was first seen', async () => {
   await renderLogbook();
 
@@ -61,7 +56,7 @@ test('charts the totals by railroad', async () => {
 test('charts the totals by model', async () => {
   await renderLogbook();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'By model' }));
+  await pressControl('radio', 'By model');
 
   expect(screen.getByLabelText('SD70ACe: 2 units')).toBeOnTheScreen();
 });
@@ -81,7 +76,7 @@ test.each([
 ])('shares one byte order mark when decoding %s it', async (_result, csv) => {
   const app = await renderLogbook({ exportLogbook: () => csv });
 
-  await pressExport();
+  await pressButton('Export CSV');
 
   expect(app.services.share.shareFile).toHaveBeenCalledWith(
     expect.objectContaining({ mimeType: 'text/csv', text: '\uFEFFCañon' })
@@ -92,7 +87,7 @@ test('says so when the share sheet fails', async () => {
   const app = await renderLogbook({ exportLogbook: () => 'Date' });
   app.services.share.shareFile.mockRejectedValue(new Error('Disk full'));
 
-  await pressExport();
+  await pressButton('Export CSV');
 
   expect(
     await screen.findByText('The export couldn’t be shared. Try again.')

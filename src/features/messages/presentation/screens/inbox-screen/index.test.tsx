@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
 import { createMessage } from '@/test/messages';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -35,9 +36,7 @@ function renderInbox(threads) {
 }
 
 async function openThread() {
-  await userEvent.press(
-    await screen.findByRole('button', { name: /^@ashland_amy/ })
-  );
+  await pressButton(/^@ashland_amy/);
 }
 
 test('lists a thread when its first message arrives', async () => {

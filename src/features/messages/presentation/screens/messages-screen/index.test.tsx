@@ -1,8 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createPage, refuse } from '@/test/fake-api';
 import { createMessage } from '@/test/messages';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -28,7 +29,7 @@ function renderThread(messages, options) {
 test('invites a guest to sign in', async () => {
   const app = await renderThread([], { user: undefined });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
+  await pressButton('Sign in');
 
   expect(app.getPathname()).toBe('/sign-in');
 });
@@ -109,9 +110,7 @@ test("opens a message's photo in the viewer", async () => {
     routes: { 'message-photo/[storageKey]': MessagePhotoScreen },
   });
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Open photo' })
-  );
+  await pressButton('Open photo');
 
   await screen.findByRole('button', { name: 'Close' });
   expect(app.getPathname()).toBe('/message-photo/key');

@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createPage, refuse } from '@/test/fake-api';
 import { createMessage } from '@/test/messages';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -25,10 +26,6 @@ async function renderThread(api, services) {
 
 function typeMessage(text) {
   return fireEvent.changeText(screen.getByLabelText('Message'), text);
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function attachPhoto() {

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ok } from 'neverthrow';
 
 import { refuse } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -11,10 +12,6 @@ const user = createCurrentUser({ avatarUrl: '/photos/old' });
 
 function renderEditor(api = {}) {
   return renderScreen(EditProfileScreen, { user, api });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function getSavedBody(app) {

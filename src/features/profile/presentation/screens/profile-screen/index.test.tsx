@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { useStoreApi } from '@/core/stores/use-store';
@@ -8,6 +8,7 @@ import { createBadge, createProfile } from '@/test/community';
 import { createValidDraft } from '@/test/drafts';
 import { createPage, refuse } from '@/test/fake-api';
 import { pullToRefresh } from '@/test/list-gestures';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -40,7 +41,7 @@ test.each([
 ])('a guest reaches %s', async (name, expectedPath) => {
   const app = await renderScreen(ProfileScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
 
   expect(app.getPathname()).toBe(expectedPath);
 });
@@ -54,9 +55,7 @@ test('shows the progress toward a locked badge', async () => {
 test('opens the Following list from its count', async () => {
   const app = await renderOwnProfile();
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: '41 Following' })
-  );
+  await pressButton('41 Following');
 
   expect(app.getSearchParams()).toMatchObject({ list: 'following' });
 });

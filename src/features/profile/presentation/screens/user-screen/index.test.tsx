@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { createProfile } from '@/test/community';
 import { createPage, refuse } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createSighting } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
@@ -25,23 +26,15 @@ function renderUser(api = {}, user = createCurrentUser()) {
   });
 }
 
-async function pressFollow() {
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Follow @iron_triangle' })
-  );
-}
-
 async function pressMenuItem(label) {
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'More options' })
-  );
+  await pressButton('More options');
   await userEvent.press(await screen.findByText(label));
 }
 
 test('counts a new follower before the server answers', async () => {
   await renderUser();
 
-  await pressFollow();
+  await pressButton('Follow @iron_triangle');
 
   expect(
     await screen.findByRole('button', { name: '87 Followers' })
@@ -54,7 +47,7 @@ test('shows followers-only sightings after a follow', async () => {
   app.api.handlers.listSightings = () =>
     createPage([createSighting({ visibility: 'followers' })]);
 
-  await pressFollow();
+  await pressButton('Follow @iron_triangle');
 
   expect(await screen.findByText('Fostoria, OH')).toBeOnTheScreen();
 });

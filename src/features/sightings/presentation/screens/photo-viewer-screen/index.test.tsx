@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
-import { pressButton } from '@/test/sighting-screen';
 import { createSighting } from '@/test/sightings';
 
 import { PhotoViewerScreen } from '.';

@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
-import { pressButton, renderSighting } from '@/test/sighting-screen';
+import { renderSighting } from '@/test/sighting-screen';
 import { createSighting, createSightingLocomotive } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 

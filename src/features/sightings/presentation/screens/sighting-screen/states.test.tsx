@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPage, neverRespond, refuse } from '@/test/fake-api';
-import { pressButton, renderSighting } from '@/test/sighting-screen';
+import { pressButton } from '@/test/press';
+import { renderSighting } from '@/test/sighting-screen';
 import { createSighting } from '@/test/sightings';
 
 import { SightingListScreen } from '../../components/sighting-list-screen';
