@@ -16,7 +16,7 @@ test('followers', async ({ createDevice }) => {
   await capture(page, 'followers');
 
   await setOffline(page, true);
-  await expect(page.getByText('You’re offline')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('You’re offline');
   await capture(page, 'followers-offline');
 });
 

@@ -15,7 +15,7 @@ test('logbook', async ({ createDevice }) => {
   await capture(page, 'logbook');
 
   await setOffline(page, true);
-  await expect(page.getByText('You’re offline')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('You’re offline');
   await capture(page, 'logbook-offline');
   await setOffline(page, false);
 

@@ -13,7 +13,7 @@ import { RADII } from '@/core/theme/tokens';
 
 import type { Badge } from '../../data/use-badges';
 
-const DIAMETER = 58;
+export const MEDAL_DIAMETER = 58;
 const RIM_WIDTH = 3;
 
 const MEDALS = {
@@ -36,7 +36,11 @@ export function BadgeMedal({ badge }: BadgeMedalProps): ReactNode {
       colors={isEarned ? gradient : [colors.field, colors.field]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={{ width: DIAMETER, height: DIAMETER, borderRadius: RADII.full }}
+      style={{
+        width: MEDAL_DIAMETER,
+        height: MEDAL_DIAMETER,
+        borderRadius: RADII.full,
+      }}
     >
       <Column
         isFlexible

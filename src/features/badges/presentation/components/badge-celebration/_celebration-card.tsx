@@ -52,7 +52,7 @@ export function CelebrationCard({
       }}
     >
       <FloatingSurface radius="sheet">
-        <Row gap="lg" padding="lg">
+        <Row gap="md" padding="md">
           <Column align="center" justify="center">
             <CelebrationSparks />
             <BadgeMedal badge={badge} />
@@ -61,7 +61,7 @@ export function CelebrationCard({
             <Text variant="captionStrong" color="primary">
               {strings.celebration.title}
             </Text>
-            <Text variant="title">{badge.name}</Text>
+            <Text variant="sectionTitle">{badge.name}</Text>
           </Column>
           <IconButton
             icon={X}

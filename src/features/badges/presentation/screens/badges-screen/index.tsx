@@ -7,15 +7,13 @@ import { Column } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
-import { SkeletonCards } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { useBadges } from '../../../data/use-badges';
 import { strings } from '../../../strings';
 import { BadgeCard } from './_badge-card';
-
-const CARD_HEIGHT = 100;
+import { BadgeSkeleton } from './_badge-skeleton';
 
 function BadgeList(): ReactNode {
   const query = useBadges();
@@ -35,10 +33,7 @@ function BadgeList(): ReactNode {
           ))}
         </Column>
       ) : (
-        <QueryFallback
-          query={query}
-          skeleton={<SkeletonCards height={CARD_HEIGHT} />}
-        />
+        <QueryFallback query={query} skeleton={<BadgeSkeleton />} />
       )}
       <RowGroup>
         <ListRow

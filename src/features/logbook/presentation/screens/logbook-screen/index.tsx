@@ -8,17 +8,15 @@ import { Chip } from '@/core/components/chip';
 import { EmptyState } from '@/core/components/empty-state';
 import { Row } from '@/core/components/layout';
 import { ListScreen } from '@/core/components/screen/list-screen';
-import { SkeletonCards } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { strings } from '../../../strings';
 import { LogbookChart } from './_logbook-chart';
 import { LogbookExportButton } from './_logbook-export-button';
+import { LogbookSkeleton } from './_logbook-skeleton';
 import { LogbookStats } from './_logbook-stats';
 import { LogbookUnitRow } from './_logbook-unit-row';
-
-const SKELETON_CARD_HEIGHT = 140;
 
 function Logbook(): ReactNode {
   const [heritageOnly, setHeritageOnly] = useState(false);
@@ -58,9 +56,7 @@ function Logbook(): ReactNode {
       onRefresh={summaryQuery.refetch}
       getKey={(unit) => `${unit.railroadId} ${unit.number}`}
       renderItem={(unit) => <LogbookUnitRow unit={unit} />}
-      skeleton={
-        summary ? undefined : <SkeletonCards height={SKELETON_CARD_HEIGHT} />
-      }
+      skeleton={summary ? undefined : <LogbookSkeleton />}
       empty={
         <EmptyState
           {...emptyText}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/core/components/card';
+import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { SIZES } from '@/core/theme/tokens';
+
+const STAT_CARD_HEIGHT = 72;
+const BAR_WIDTHS = ['100%', '80%', '45%', '30%', '20%'] as const;
+
+export function LogbookSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={STAT_CARD_HEIGHT} radius="card" />
+      <SkeletonBlock height={STAT_CARD_HEIGHT} radius="card" />
+      <Card gap="lg" padding="lg">
+        <SkeletonBlock height={SIZES.touchTarget} radius="field" />
+        {BAR_WIDTHS.map((width) => (
+          <SkeletonBlock key={width} width={width} radius="full" />
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
