@@ -37,7 +37,8 @@ export function createApp(
   app.use(createRequestLog(dependencies.logger));
   app.use(helmet());
   app.use(createRequestLimit(requestsPerMinute));
-  app.use(compression());
+  // At the default level, gzip costs as much as the rest of a map request.
+  app.use(compression({ level: 1 }));
 
   for (const route of MODULES.flatMap((module) => module.routes)) {
     app[route.method](
