@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { openSettings } from 'expo-linking';
 
 import type { AppServices } from '@/core/services/app-services';
 
@@ -32,7 +32,7 @@ export function createDeviceServices(): DeviceServices {
     encodeJpeg,
     push: createPushService(),
     share,
-    openSystemSettings: () => void Linking.openSettings(),
+    openSystemSettings: () => void openSettings(),
     setSystemColorScheme: createColorSchemeSetter(),
     MapView,
     DateTimePicker,

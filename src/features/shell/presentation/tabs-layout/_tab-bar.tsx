@@ -4,6 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import MapIcon from 'lucide-react-native/icons/map';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { Row } from '@/core/components/layout';
 import { useTheme } from '@/core/theme/theme';
@@ -13,6 +14,9 @@ import { usePendingSightings } from '@/features/logging/presentation/hooks/use-p
 import { strings } from '../../strings';
 import { TabItem, type TabItemProps } from './_tab-item';
 import { TabLogButton } from './_tab-log-button';
+
+/** The iOS home indicator has free space above it. Android's buttons do not. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : SPACING.sm;
 
 export function TabBar({
   state,
@@ -47,7 +51,7 @@ export function TabBar({
       role="tablist"
       align="flex-end"
       style={{
-        paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs),
+        paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, SPACING.xs),
         borderTopWidth: 1,
         borderTopColor: colors.border,
         backgroundColor: colors.surface,
