@@ -28,6 +28,7 @@ const metadataSchema = z.object({
     z.object({ bundle: z.string() })
   ),
 });
+const linkingSchema = z.object({ dependencies: z.looseObject({}) });
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
 function runExpo(args: string[], cwd = '.'): void {
@@ -82,6 +83,21 @@ async function checkPrebuild(directory: string): Promise<void> {
   await symlink(resolve('node_modules'), join(directory, 'node_modules'));
   runExpo(['prebuild', '--no-install'], directory);
 }
+
+function listNativeModules(cwd: string): string[] {
+  const json = execFileSync(
+    'npx',
+    ['expo-modules-autolinking', 'react-native-config', '--json'],
+    { cwd, encoding: 'utf8' }
+  );
+  return Object.keys(linkingSchema.parse(JSON.parse(json)).dependencies).sort();
+}
+
+assert.deepEqual(
+  listNativeModules('dev'),
+  listNativeModules('.'),
+  'The development build links other native modules than the release'
+);
 
 const prebuildDirectory = await mkdtemp(join(tmpdir(), 'rollby-prebuild-'));
 try {
