@@ -49,7 +49,7 @@ test('a fifth vote queues an edit, and approval updates the roster', async ({
   const openCard = getCard(voterPage, 'Warbonnet');
   await expect(openCard).toContainText('+4');
   await openCard.getByRole('button', { name: 'Vote up' }).click();
-  await expect(openCard).toContainText('With the moderators');
+  await expect(openCard).toContainText('In review');
 
   const moderatorPage = await createDevice({
     account: await getDemoAccount('moderator'),

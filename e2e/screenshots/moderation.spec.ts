@@ -67,6 +67,7 @@ test('moderation hub empty and offline', async ({ createDevice }) => {
   await replaceResponse(page, '/moderation/log');
   await page.goto('/moderation');
   await expect(page.getByText('No activity yet')).toBeVisible();
+  await expect(page.getByText(/unread/)).toBeVisible();
   await setOffline(page, true);
   await capture(page, 'moderation-empty-offline');
 });

@@ -37,7 +37,11 @@ export const strings = {
     },
     shared: {
       title: 'What others see',
-      body: 'Anyone can see your profile, badges, follows, suggested edits, giveaway wins and public sightings, with where and when you saw each train. Followers-only sightings go to your followers, and any railfan you haven’t blocked can follow you. Moderators also see reports, reported and hidden sightings, and your messages to the team.',
+      body: 'Anyone can see your profile, badges, follows, suggested edits, giveaway wins and public sightings, with where and when you saw each train.',
+    },
+    restricted: {
+      title: 'Followers and moderators',
+      body: 'Followers-only sightings go to your followers, and any railfan you haven’t blocked can follow you. Moderators also see reports, reported and hidden sightings, and your messages to the team.',
     },
     location: {
       title: 'Your location',

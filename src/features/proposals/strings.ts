@@ -17,7 +17,7 @@ export const strings = {
   yes: 'Yes',
   no: 'No',
   blank: 'Blank',
-  correction: 'Correction',
+  corrections: { locomotive: 'Correction', symbol: 'Symbol correction' },
   newEntries: { locomotive: 'New unit', symbol: 'New symbol' },
   suggestCorrection: 'Suggest correction',
   suggestNew: 'Suggest new',
@@ -40,7 +40,7 @@ export const strings = {
     score: (score: string): string => `Score ${score}`,
     offline: 'You’re offline. Voting is paused.',
     statuses: {
-      queued: 'With the moderators',
+      queued: 'In review',
       approved: 'Approved',
       rejected: 'Rejected',
       expired: 'Expired',

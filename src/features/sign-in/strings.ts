@@ -54,7 +54,7 @@ export const strings = {
   suspended: {
     title: 'Your account is suspended',
     message:
-      'A moderator suspended it under the community rules. Your profile and sightings are hidden, and you can’t post. If this looks like a mistake, tell us.',
+      'A moderator suspended it under the community rules. Your profile and sightings are hidden, and you can’t post. Tell us if that’s a mistake.',
     appeal: 'Message the team',
     browse: 'Keep browsing',
   },

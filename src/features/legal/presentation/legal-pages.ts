@@ -15,6 +15,7 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import TrainTrack from 'lucide-react-native/icons/train-track';
 import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import Users from 'lucide-react-native/icons/users';
 
 import type { InfoRowProps } from '@/core/components/info-row';
 
@@ -62,6 +63,7 @@ export const LEGAL_PAGES: readonly LegalPage[] = [
     sections: [
       { ...privacy.stored, icon: Database },
       { ...privacy.shared, icon: Eye },
+      { ...privacy.restricted, icon: Users },
       { ...privacy.location, icon: MapPin },
       { ...privacy.thirdParties, icon: Building2 },
       { ...privacy.deletion, icon: Trash },

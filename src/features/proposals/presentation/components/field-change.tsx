@@ -16,6 +16,8 @@ const LABEL_MIN_WIDTH = 56;
 
 interface FieldChangeProps {
   readonly field: EntryField;
+  /** False for a new entry, whose empty old values are not shown. */
+  readonly isCorrection: boolean;
   readonly oldValues: EntryValues;
   readonly newValues: EntryValues;
 }
@@ -23,12 +25,14 @@ interface FieldChangeProps {
 /** One line of a diff: the old value struck out, then the new one. */
 export function FieldChange({
   field,
+  isCorrection,
   oldValues,
   newValues,
 }: FieldChangeProps): ReactNode {
   const { colors } = useTheme();
   const label = strings.fields[field];
-  const oldText = oldValues[field] ? formatValue(oldValues[field]) : null;
+  const oldText =
+    isCorrection || oldValues[field] ? formatValue(oldValues[field]) : null;
   const newText = formatValue(newValues[field]);
   const tone = TONES[newValues[field] === null ? 'neutral' : 'primary'];
   return (

@@ -53,7 +53,7 @@ export function ProposalSummary({
         <EntryLink proposal={proposal} />
         <Text variant="caption" color="textSecondary" style={{ flexGrow: 1 }}>
           {proposal.targetId
-            ? strings.correction
+            ? strings.corrections[proposal.targetType]
             : strings.newEntries[proposal.targetType]}
         </Text>
         <Text variant="caption" color="textSecondary">
@@ -65,6 +65,7 @@ export function ProposalSummary({
           <FieldChange
             key={field}
             field={field}
+            isCorrection={proposal.targetId !== null}
             oldValues={oldValues}
             newValues={proposal.changes}
           />

@@ -30,6 +30,23 @@ test('shows the diff, the votes needed and the time left', async () => {
   expect(screen.getByText('9 days left')).toBeOnTheScreen();
 });
 
+test.each([
+  [1, 'Model: from Blank to AC44C6M'],
+  [null, 'Model: AC44C6M'],
+])('with targetId %s and no old value, reads %j', async (targetId, label) => {
+  await renderEdits(
+    createProposal({ targetId, previousValues: { model: null } })
+  );
+
+  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+});
+
+test("distinguishes a symbol's correction from a unit's", async () => {
+  await renderEdits(createProposal({ targetType: 'symbol' }));
+
+  expect(await screen.findByText('Symbol correction')).toBeOnTheScreen();
+});
+
 test('shows a vote before the server answers', async () => {
   await renderEdits(createProposal(), { castVote: neverRespond });
 
@@ -75,7 +92,7 @@ test('closes voting when the vote queues the edit', async () => {
 
   await userEvent.press(await findVoteUp());
 
-  expect(await screen.findByText('With the moderators')).toBeOnTheScreen();
+  expect(await screen.findByText('In review')).toBeOnTheScreen();
   expect(await findVoteUp()).toBeDisabled();
 });
 

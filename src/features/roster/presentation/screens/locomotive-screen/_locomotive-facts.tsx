@@ -8,6 +8,7 @@ import { Column } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { TEXT_FIELDS } from '@/features/proposals/domain/entry';
 import { strings as proposalStrings } from '@/features/proposals/strings';
+import { formatHeritageName } from '@/features/sightings/presentation/wording';
 
 import { strings } from '../../../strings';
 import { Fact, FactList } from '../../components/fact-list';
@@ -39,6 +40,10 @@ export function LocomotiveFacts({
       </Card>
     );
   }
+  const facts = {
+    ...entry,
+    scheme: entry.scheme && formatHeritageName(entry.scheme),
+  };
   return (
     <Card paddingX="lg" paddingY="md">
       <FactList>
@@ -46,7 +51,7 @@ export function LocomotiveFacts({
           <Fact
             key={field}
             label={proposalStrings.fields[field]}
-            value={entry[field]}
+            value={facts[field]}
           />
         ))}
       </FactList>

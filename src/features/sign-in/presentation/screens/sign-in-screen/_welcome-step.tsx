@@ -1,13 +1,16 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/core/components/button';
+import { IconButton } from '@/core/components/icon-button';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { strings as coreStrings } from '@/core/i18n/strings';
 import { goBack } from '@/core/navigation/go-back';
 import { useServices } from '@/core/services/services-context';
 import { useTheme } from '@/core/theme/theme';
@@ -61,6 +64,19 @@ export function WelcomeStep(props: EmailFormProps): ReactNode {
       contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
     >
       <MapBackdrop />
+      <Column
+        style={{
+          position: 'absolute',
+          top: insets.top + SPACING.sm,
+          left: SPACING.lg,
+        }}
+      >
+        <IconButton
+          icon={X}
+          accessibilityLabel={coreStrings.close}
+          onPress={goBack}
+        />
+      </Column>
       <Column gap="md" paddingX="xl" style={{ marginTop: -SIZES.control }}>
         <Image
           source={APP_ICON}

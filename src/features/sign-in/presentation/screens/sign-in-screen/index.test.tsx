@@ -42,6 +42,15 @@ async function submitCode(code = '481516') {
   );
 }
 
+test.each(['Close', 'Look around first'])(
+  '%s returns a guest to the app',
+  async (name) => {
+    const app = await renderSignIn();
+    await pressButton(name);
+    expect(app.getPathname()).toBe('/');
+  }
+);
+
 describe('email', () => {
   test('an invalid address gets an inline error', async () => {
     await renderSignIn();
