@@ -45,7 +45,7 @@ export const strings = {
   deletionPending: {
     title: 'Your account is set to be deleted',
     message: (date: string): string =>
-      `It’s hidden now, and will be erased for good on ${date}. Keep it to get your sightings, photos and followers back.`,
+      `It’s hidden now, and will be erased for good on ${date}. Keep it to get your sightings, photos and followers back. Continuing also erases any unsent sightings on this phone.`,
     cancel: 'Keep my account',
     cancelled: 'Welcome back. Your account is restored.',
     confirm: 'Continue with deletion',

@@ -10,7 +10,6 @@ import { Column, Row } from '@/core/components/layout';
 import { Screen, type ScreenProps } from '@/core/components/screen/screen';
 import { Text } from '@/core/components/text';
 import type { Position } from '@/core/geography/position';
-import { useTheme } from '@/core/theme/theme';
 import { useLocality } from '@/features/tracks/data/use-locality';
 import { PinMap } from '@/features/tracks/presentation/components/pin-map';
 
@@ -63,7 +62,6 @@ export function HomeLocationEditor({
   ...screenProps
 }: HomeLocationEditorProps): ReactNode {
   const [position, setPosition] = useState(useHomePosition());
-  const { scheme } = useTheme();
   const update = useUpdateCurrentUser();
 
   function movePin(nextPosition: Position): void {
@@ -114,7 +112,7 @@ export function HomeLocationEditor({
         marker={{
           id: 'home',
           content: <HomePin />,
-          appearanceKey: scheme,
+          appearanceKey: 'home',
           accessibilityLabel: strings.home.pin,
         }}
       />
