@@ -1,11 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
 
 import type { Database } from '../../db/client.ts';
 import { alerts, type NewAlert } from '../../db/schema/alerts.ts';
-
-/** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 1000;
 
 /**
  * Runs `createAlerts` in a transaction that excludes every other one, in any
@@ -23,12 +19,27 @@ export function withAlertLock(
   });
 }
 
-/** Skips an alert whose user already has one for the same sighting. */
+/**
+ * Skips an alert whose user already has one for the same sighting. The rows are
+ * one JSON parameter: Drizzle's `values` would block the event loop for longer
+ * than PostgreSQL takes to insert them.
+ */
 export async function insertAlerts(
   database: Database,
-  newAlerts: readonly NewAlert[]
+  newAlerts: readonly Omit<NewAlert, 'id' | 'readAt'>[]
 ): Promise<void> {
-  for (const batch of chunk(newAlerts, INSERT_BATCH_SIZE)) {
-    await database.insert(alerts).values(batch).onConflictDoNothing();
-  }
+  if (newAlerts.length === 0) return;
+  const rows = newAlerts.map((alert) => ({ status: 'pending', ...alert }));
+  await database.execute(sql`
+    insert into ${alerts} (
+      user_id, kind, status, sighting_id, locomotive_railroad_id,
+      locomotive_number, sighting_count, giveaway_title, created_at
+    )
+    select * from json_to_recordset(${JSON.stringify(rows)}) as alert (
+      "userId" uuid, kind alert_kind, status alert_status, "sightingId" uuid,
+      "locomotiveRailroadId" integer, "locomotiveNumber" text,
+      "sightingCount" integer, "giveawayTitle" text, "createdAt" timestamptz
+    )
+    on conflict do nothing
+  `);
 }

@@ -10,17 +10,22 @@ import { isInQuietHours, quietHoursColumns } from './quiet-hours.ts';
 import { isEligibleRecipient } from './recipients.ts';
 import { insertAlerts } from './store.ts';
 
-/** An alert covers every unit of its train, not only the one that it names. */
+/**
+ * An alert covers every unit of its train, not only the one that it names. With
+ * a join, the planner could read the unit's whole history for each watcher.
+ */
 function hasNoRecentAlert(now: Date): SQL {
-  return sql`not exists (
-    select from ${alerts} recent_alert
-    join ${sightingLocomotives} alerted_locomotive using (sighting_id)
+  return sql`(
+    select count(*) from ${alerts} recent_alert
     where recent_alert.user_id = ${watches.userId}
       and recent_alert.created_at > ${subHours(now, 1)}
       and recent_alert.kind = 'watchlist'
-      and alerted_locomotive.railroad_id = ${watches.railroadId}
-      and alerted_locomotive.number = ${watches.number}
-  )`;
+      and (
+        select bool_or(railroad_id = ${watches.railroadId} and number = ${watches.number})
+        from ${sightingLocomotives} alerted_locomotive
+        where alerted_locomotive.sighting_id = recent_alert.sighting_id
+      )
+  ) = 0`;
 }
 
 /** Alerts the watchers of the sighting's units. Requires the alert lock. */
