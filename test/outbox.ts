@@ -1,10 +1,10 @@
+import { createOutboxActions } from '@/features/logging/data/outbox-actions';
+import { startOutboxRunner } from '@/features/logging/data/outbox-runner';
 import {
   outboxActivityStore,
   outboxStore,
 } from '@/features/logging/data/outbox-store';
-import { startOutboxRunner } from '@/features/logging/data/outbox-runner';
 import type { ValidDraft } from '@/features/logging/domain/draft';
-import { createOutboxActions } from '@/features/logging/data/outbox-actions';
 
 import { type ApiHandlers, createFakeApi } from './fake-api';
 import { createFakeFileStorage } from './fake-services/storage';

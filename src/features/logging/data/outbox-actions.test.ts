@@ -16,9 +16,9 @@ async function startSlowPost(handlers = {}) {
     delay(5000).then(() => createAcceptingHandlers().createSighting(input));
   const app = await openOutbox({ createSighting, ...handlers });
   await app.enqueue(createValidDraft());
-  app.start();
+  const stopRunner = app.start();
   await jest.advanceTimersByTimeAsync(1000);
-  return app;
+  return { ...app, stopRunner };
 }
 
 describe('a discard during the POST', () => {
@@ -81,6 +81,27 @@ test('an edit during the POST is followed by an update', async () => {
   expect(
     app.api.getInputs('updateSighting').map(({ body }) => body.note)
   ).toEqual(['Edited']);
+});
+
+describe('a sign-out during the POST', () => {
+  test('reports no result to the next account', async () => {
+    const app = await startSlowPost();
+
+    app.stopRunner();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(app.getSentIds()).toEqual([]);
+  });
+
+  test('keeps the item for the next sign-in, with the same id', async () => {
+    (await startSlowPost()).stopRunner();
+    const nextSession = await openOutbox();
+
+    nextSession.start();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(nextSession.getSentIds()).toEqual(['first']);
+  });
 });
 
 test('a draft that could not be stored is not sent', async () => {

@@ -6,9 +6,9 @@ import { Tag } from '@/core/components/tag';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { useStoreState } from '@/core/stores/use-store';
 import { SightingRow } from '@/features/sightings/presentation/components/sighting-row';
+import { useLocality } from '@/features/tracks/data/use-locality';
 
 import { outboxActivityStore } from '../../data/outbox-store';
-import { useLocality } from '@/features/tracks/data/use-locality';
 import type { OutboxItem } from '../../domain/outbox-item';
 import { strings } from '../../strings';
 import { formatPosition } from '../format-position';

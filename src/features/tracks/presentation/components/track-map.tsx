@@ -11,7 +11,7 @@ import { useTheme } from '@/core/theme/theme';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
 
 import { useTrackLines } from '../../data/use-track-lines';
-import { type GridViewport,snapToGrid } from '../../domain/grid-viewport';
+import { type GridViewport, snapToGrid } from '../../domain/grid-viewport';
 import { toTrackPolylines } from '../track-polylines';
 
 const NO_RAILROAD_IDS: readonly number[] = [];

@@ -6,9 +6,9 @@ import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
 import type { Position } from '@/core/geography/position';
 import { useHomePosition } from '@/features/auth/data/use-current-user';
+import { useLocality } from '@/features/tracks/data/use-locality';
 import { PinMap } from '@/features/tracks/presentation/components/pin-map';
 
-import { useLocality } from '@/features/tracks/data/use-locality';
 import { strings } from '../../../strings';
 import { createDraftMarker } from '../../draft-marker';
 import type { LocationPickerInput } from '../../pickers';

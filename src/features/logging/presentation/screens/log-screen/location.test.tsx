@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { err, ok } from 'neverthrow';
+import { AppState } from 'react-native';
 
 import { createFakeServices, DEVICE_POSITION } from '@/test/fake-services';
 import {
@@ -69,6 +70,22 @@ describe('a trackside sighting', () => {
     expect(await postSighting(app)).toMatchObject(TEN_MILES_NORTH);
   });
 
+  test('takes a fix after location is allowed in the system settings', async () => {
+    const services = createFakeServices();
+    services.location.getCurrentPosition.mockResolvedValueOnce(
+      err('permission_denied')
+    );
+    await renderLogging({ services });
+    const [, notifyChange] = jest.mocked(AppState.addEventListener).mock
+      .lastCall;
+
+    await act(() => notifyChange('active'));
+
+    expect(
+      await screen.findByRole('button', { name: 'Adjust location' })
+    ).toBeOnTheScreen();
+  });
+
   test('near home asks before it posts', async () => {
     await renderLogging({
       user: createCurrentUser({ homeLat: 41.159, homeLng: -83.417 }),
@@ -131,6 +148,16 @@ describe('a railcam sighting', () => {
     expect(
       await screen.findByRole('button', { name: 'Drop a pin' })
     ).toBeOnTheScreen();
+  });
+
+  test('has no way to use the phone’s position as its pin', async () => {
+    await renderLogging();
+    await pressControl('radio', 'Railcam');
+
+    await pressButton('Drop a pin');
+
+    expect(await screen.findByText('Where was it?')).toBeOnTheScreen();
+    expect(screen.queryByText('Use current location')).toBeNull();
   });
 
   test('ignores a GPS fix that arrives late', async () => {

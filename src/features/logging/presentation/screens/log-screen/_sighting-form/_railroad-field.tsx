@@ -6,9 +6,9 @@ import { Field } from '@/core/components/form/field';
 import { useStoreState } from '@/core/stores/use-store';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { railroadPicker } from '@/features/railroads/presentation/railroad-picker';
+import { useLocality } from '@/features/tracks/data/use-locality';
 
 import { draftStore } from '../../../../data/draft-store';
-import { useLocality } from '@/features/tracks/data/use-locality';
 import { suggestRailroads } from '../../../../domain/railroad-suggestions';
 import { strings } from '../../../../strings';
 import { useDraftField } from '../_use-sighting-form';

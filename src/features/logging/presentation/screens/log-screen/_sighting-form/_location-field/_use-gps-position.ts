@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { DeviceError } from '@/core/services/permission';
 import { useServices } from '@/core/services/services-context';
@@ -17,9 +18,9 @@ const MAX_GPS_ERROR_M = 500;
 export function useGpsPosition(): DeviceError | null {
   const { location } = useServices();
   const { value: position, onChange } = useDraftField('position');
-  const needsFix =
-    useDraftField('source').value === 'trackside' && position === null;
+  const isTrackside = useDraftField('source').value === 'trackside';
   const [error, setError] = useState<DeviceError | null>(null);
+  const needsFix = isTrackside && position === null && error === null;
 
   useEffect(() => {
     if (!needsFix) return;
@@ -31,6 +32,15 @@ export function useGpsPosition(): DeviceError | null {
       isCurrent = false;
     };
   }, [needsFix, location, onChange]);
+
+  // The user may grant the permission in the system settings, and return.
+  useEffect(() => {
+    if (error !== 'permission_denied') return;
+    const subscription = AppState.addEventListener('change', async () => {
+      if ((await location.getPermissionStatus()) === 'granted') setError(null);
+    });
+    return () => subscription.remove();
+  }, [error, location]);
 
   return error;
 }

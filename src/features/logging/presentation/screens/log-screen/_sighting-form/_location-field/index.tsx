@@ -11,9 +11,9 @@ import { Spinner } from '@/core/components/spinner';
 import { Text } from '@/core/components/text';
 import { strings as coreStrings } from '@/core/i18n/strings';
 import { useServices } from '@/core/services/services-context';
+import { useLocality } from '@/features/tracks/data/use-locality';
 import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 
-import { useLocality } from '@/features/tracks/data/use-locality';
 import { strings } from '../../../../../strings';
 import { createDraftMarker } from '../../../../draft-marker';
 import { formatPosition } from '../../../../format-position';
