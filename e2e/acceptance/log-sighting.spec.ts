@@ -65,7 +65,7 @@ test('with location denied, a tap on the map sets the pin', async ({
   await page.goto('/log');
   await page.getByRole('button', { name: 'Drop a pin' }).click();
 
-  await page.locator('[data-testid=map][aria-busy=false]').click();
+  await page.locator('[data-testid=map][aria-busy=false]:visible').click();
 
   await expect(
     page.getByRole('button', { name: 'Use this spot' })

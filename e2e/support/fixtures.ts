@@ -2,9 +2,9 @@ import { expect, type Page, test as baseTest } from '@playwright/test';
 
 import { createDevicePage, type DeviceOptions } from './device';
 
-/** Chromium logs these itself when a request is refused or the device is offline. */
-const NETWORK_ERROR_PATTERN =
-  /^(Failed to load resource|WebSocket connection to)/;
+/** Chromium logs these itself: for a failed request, or a haptic before a tap. */
+const BROWSER_ERROR_PATTERN =
+  /^(Failed to load resource|WebSocket connection to|Blocked call to navigator\.vibrate)/;
 
 interface Fixtures {
   /** Each call makes another device. Call `goto` on it to launch the app. */
@@ -24,7 +24,7 @@ export const test = baseTest.extend<Fixtures>({
       );
       page.on('console', (message) => {
         const text = message.text();
-        if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(text))
+        if (message.type() === 'error' && !BROWSER_ERROR_PATTERN.test(text))
           appErrors.push(text);
       });
       pages.push(page);
