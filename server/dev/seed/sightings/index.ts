@@ -42,17 +42,15 @@ export async function seedSightings(
     });
   }
   await transaction.insert(sightings).values(rows);
-  await transaction
-    .insert(sightingLocomotives)
-    .values(
-      demoSightings.flatMap(({ id, observedAt, units }) =>
-        units.map((unit, position) => ({
-          ...unit,
-          sightingId: id,
-          observedAt,
-          position,
-        }))
-      )
-    );
+  await transaction.insert(sightingLocomotives).values(
+    demoSightings.flatMap(({ id, observedAt, units }) =>
+      units.map((unit, position) => ({
+        ...unit,
+        sightingId: id,
+        observedAt,
+        position,
+      }))
+    )
+  );
   return demoSightings;
 }
