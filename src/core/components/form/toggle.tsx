@@ -24,7 +24,12 @@ export function Toggle({
   };
   return (
     <Switch
+      accessible
       aria-label={accessibilityLabel}
+      aria-checked={value}
+      aria-disabled={isDisabled}
+      // The iOS default, `flex-start`, overrides the row's alignment.
+      style={{ alignSelf: 'center' }}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}
