@@ -43,7 +43,11 @@ export function ModalSurface({
         borderBottomRightRadius={bottomRadius}
         paddingBottom={isAtBottom ? insets.bottom : 0}
       >
-        <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          bounces={false}
+          style={{ flexGrow: 0 }}
+          keyboardShouldPersistTaps="handled"
+        >
           {children}
         </ScrollView>
       </AlertDialogContent>
