@@ -25,6 +25,11 @@ export const strings = {
     moderation: 'Moderation',
     waitingCount: (count: number): string => `${count} waiting`,
   },
+  outbox: {
+    pendingCount: (count: number): string =>
+      `${formatCount(count, 'sighting')} not posted yet`,
+    open: 'Outbox',
+  },
   ownEmpty: {
     title: 'No sightings yet',
     message: 'Log the next train you see and earn your first badge.',

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { formatNumber } from '@/core/format/text';
+import { useTheme } from '@/core/theme/theme';
 import { RADII } from '@/core/theme/tokens';
 
 import { strings } from '../../../strings';
@@ -27,6 +28,7 @@ export function LogbookBar({
   maxUnitCount,
   hasWideLabel,
 }: LogbookBarProps): ReactNode {
+  const { colors, scheme } = useTheme();
   const { fontScale } = useWindowDimensions();
   const labelWidth = COLUMN_WIDTHS[hasWideLabel ? 'wideLabel' : 'label'];
   return (
@@ -51,6 +53,9 @@ export function LogbookBar({
             height: BAR_HEIGHT,
             borderRadius: RADII.full,
             backgroundColor: color,
+            // Black and navy liveries would vanish on a dark card.
+            borderWidth: scheme === 'dark' ? 1 : 0,
+            borderColor: colors.pinOld,
           }}
         />
       </Column>

@@ -3,6 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 
 import { getCodeMessage } from '@/core/api/error-message';
+import { AlertText } from '@/core/components/alert-text';
 import { Button } from '@/core/components/button';
 import { Row } from '@/core/components/layout';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
@@ -37,14 +38,13 @@ export function SendStatus({
   const isPhotoExpired = status === 'photo_missing';
   return (
     <>
-      <Text
-        role="alert"
+      <AlertText
         variant="caption"
         color="error"
         style={{ maxWidth: MAX_BUBBLE_WIDTH, textAlign: 'right' }}
       >
         {compact([strings.unsent.failed, reason]).join(' ')}
-      </Text>
+      </AlertText>
       <Row gap="sm" justify="flex-end" isWrapping>
         <Button
           label={strings.unsent.delete}

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 
 import type { OperationId } from '@/core/api/types';
 import { useApiCache } from '@/core/api/use-api-cache';
+import { Banner } from '@/core/components/banner';
 import { EmptyState } from '@/core/components/empty-state';
 import { Column } from '@/core/components/layout';
 import { SectionHeader } from '@/core/components/section-header';
@@ -32,7 +34,7 @@ export function OwnProfile({
   readonly user: CurrentUser;
 }): ReactNode {
   const cache = useApiCache();
-  const hasPendingSightings = usePendingSightings().length > 0;
+  const pendingCount = usePendingSightings().length;
   const { action, ...emptyText } = strings.ownEmpty;
   return (
     <SightingListScreen
@@ -42,6 +44,17 @@ export function OwnProfile({
       header={
         <>
           <OwnProfileHeader user={user} />
+          {pendingCount > 0 && (
+            <Banner
+              tone="warning"
+              icon={CloudUpload}
+              message={strings.outbox.pendingCount(pendingCount)}
+              action={{
+                label: strings.outbox.open,
+                onPress: () => router.push('/outbox'),
+              }}
+            />
+          )}
           <OwnProfileSummary userId={user.id} />
           <OwnProfileLinks isModerator={user.role === 'moderator'} />
           <Column>
@@ -51,7 +64,7 @@ export function OwnProfile({
         </>
       }
       empty={
-        hasPendingSightings ? (
+        pendingCount > 0 ? (
           <></>
         ) : (
           <EmptyState

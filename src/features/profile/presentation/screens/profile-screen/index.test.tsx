@@ -23,6 +23,14 @@ function PendingSightingSeed() {
   return null;
 }
 
+function renderWithPendingSighting() {
+  return renderScreen(ProfileScreen, {
+    user: createCurrentUser(),
+    api: { listSightings: () => createPage([]) },
+    Background: PendingSightingSeed,
+  });
+}
+
 function renderOwnProfile(api = {}, user = createCurrentUser()) {
   return renderScreen(ProfileScreen, {
     user,
@@ -61,14 +69,18 @@ test('opens the Following list from its count', async () => {
 });
 
 test('lists a pending sighting instead of the empty state', async () => {
-  await renderScreen(ProfileScreen, {
-    user: createCurrentUser(),
-    api: { listSightings: () => createPage([]) },
-    Background: PendingSightingSeed,
-  });
+  await renderWithPendingSighting();
 
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
   expect(screen.queryByText('No sightings yet')).toBeNull();
+});
+
+test('links to the outbox while a sighting is pending', async () => {
+  const app = await renderWithPendingSighting();
+
+  await pressButton('Outbox');
+
+  expect(app.getPathname()).toBe('/outbox');
 });
 
 test('reloads the counts on pull to refresh', async () => {
