@@ -21,6 +21,7 @@ export const strings = {
     unreadCount: (count: number): string => `${count} unread`,
     watchlist: 'Watchlist',
     edits: 'Community edits',
+    editsShort: 'Edits',
     people: 'Find people',
     moderation: 'Moderation',
     waitingCount: (count: number): string => `${count} waiting`,

@@ -95,7 +95,8 @@ export function OwnProfileLinks({
           onPress={() => router.push('/people')}
         />
         <Chip
-          label={links.edits}
+          label={links.editsShort}
+          accessibilityLabel={links.edits}
           icon={Pencil}
           onPress={() => router.push('/edits')}
         />
