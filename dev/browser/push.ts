@@ -18,6 +18,8 @@ export const push: PushService = {
       body,
       onPress: () => tapListeners.forEach((listener) => listener(path)),
     }),
+  // A banner is not kept in any list.
+  dismissNotifications: async () => {},
   subscribeToTaps: (listener) => {
     tapListeners.add(listener);
     return () => void tapListeners.delete(listener);

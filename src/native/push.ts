@@ -85,6 +85,7 @@ export function createPushService(): PushService {
         trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
       });
     },
+    dismissNotifications: Notifications.dismissAllNotificationsAsync,
     subscribeToTaps,
   };
 }

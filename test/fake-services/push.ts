@@ -12,6 +12,7 @@ export function createFakePush(): FakePush {
     requestPermission: jest.fn().mockResolvedValue('granted'),
     getDeviceToken: jest.fn().mockResolvedValue(null),
     showNotification: jest.fn().mockResolvedValue(undefined),
+    dismissNotifications: jest.fn().mockResolvedValue(undefined),
     subscribeToTaps: (listener) => {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -11,10 +11,11 @@ import { Button } from '../components/button';
 import { Text } from '../components/text';
 import { useSession } from '../session/session-context';
 import { useApiQuery } from './use-api-query';
+import { usePreviousData } from './use-previous-data';
 
 function AccountScreen() {
   const { accountId, startSession, endSession } = useSession();
-  const { data } = useApiQuery('getCurrentUser', {});
+  const { data } = useApiQuery('getCurrentUser', {}, { placeholderData: usePreviousData() });
   return (
     <>
       <Text>{`${accountId} sees ${data?.handle ?? 'nothing'}`}</Text>

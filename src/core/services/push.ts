@@ -19,6 +19,8 @@ export interface PushService {
   /** Resolves to null where the build has no push credentials. */
   readonly getDeviceToken: () => Promise<DeviceToken | null>;
   readonly showNotification: (notification: LocalNotification) => Promise<void>;
+  /** Removes the app's delivered notifications from the system's list. */
+  readonly dismissNotifications: () => Promise<void>;
   /**
    * Also reports, once, the tap that launched the app.
    *

@@ -1,3 +1,4 @@
+import { usePreviousData } from '@/core/api/use-previous-data';
 import {
   useQuery,
   useQueryClient,
@@ -6,7 +7,7 @@ import {
 import { useState } from 'react';
 
 import { useApi } from '@/core/api/api-provider';
-import { createQueryKey, isAccountQuery } from '@/core/api/query-keys';
+import { createQueryKey } from '@/core/api/query-keys';
 import type { Input } from '@/core/api/types';
 import { useSession } from '@/core/session/session-context';
 import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
@@ -60,9 +61,6 @@ export function usePinSet(
     refetchInterval: RELOAD_INTERVAL_MS,
     // It compares arrays by index, so a new first pin would copy all others.
     structuralSharing: false,
-    placeholderData: (previousData, previousQuery) =>
-      previousQuery && isAccountQuery(previousQuery, accountId)
-        ? previousData
-        : undefined,
+    placeholderData: usePreviousData(),
   });
 }

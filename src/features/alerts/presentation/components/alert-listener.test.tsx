@@ -31,6 +31,17 @@ test('shows an alert as a notification', async () => {
   expect(services.push.showNotification).toHaveBeenCalledWith(PAYLOAD);
 });
 
+test.each([
+  ['dismisses delivered notifications once signed out', undefined, 1],
+  ['keeps delivered notifications while signed in', createCurrentUser(), 0],
+])('%s', async (_name, user, expectedCount) => {
+  const { advanceTime, services } = await renderListener({ user });
+
+  await advanceTime(100);
+
+  expect(services.push.dismissNotifications).toHaveBeenCalledTimes(expectedCount);
+});
+
 test('shows no notification while they are blocked', async () => {
   const services = createFakeServices();
   services.push.getPermissionStatus.mockResolvedValue('denied');

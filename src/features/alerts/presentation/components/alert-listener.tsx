@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useApiCache } from '@/core/api/use-api-cache';
 import { useServerEvent } from '@/core/realtime/use-realtime';
 import { useServices } from '@/core/services/services-context';
+import { useSession } from '@/core/session/session-context';
 
 import { useDeviceRegistration } from '../../data/use-device-registration';
 import { usePushPermission } from '../../data/use-push-permission';
@@ -12,6 +13,7 @@ import { useOpenAlertPath } from '../hooks/use-open-alert-path';
 export function AlertListener(): ReactNode {
   const { push, reportError } = useServices();
   const cache = useApiCache();
+  const isGuest = useSession().session === null;
   const isBlocked = usePushPermission().status === 'denied';
   const openAlertPath = useOpenAlertPath();
   useDeviceRegistration();
@@ -27,6 +29,11 @@ export function AlertListener(): ReactNode {
   });
 
   useEffect(() => push.subscribeToTaps(openAlertPath), [push, openAlertPath]);
+
+  // An alert tells how far a town is from its user's home.
+  useEffect(() => {
+    if (isGuest) push.dismissNotifications().catch(reportError);
+  }, [isGuest, push, reportError]);
 
   return null;
 }

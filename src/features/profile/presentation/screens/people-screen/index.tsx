@@ -1,4 +1,4 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { usePreviousData } from '@/core/api/use-previous-data';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
 
@@ -22,7 +22,7 @@ export function PeopleScreen(): ReactNode {
   const users = useApiList(
     'searchUsers',
     { query: { q } },
-    { placeholderData: keepPreviousData, meta: { isTransient: isSearching } }
+    { placeholderData: usePreviousData(), meta: { isTransient: isSearching } }
   );
   // Offline, the previous results would stay on screen under the new text.
   const items =

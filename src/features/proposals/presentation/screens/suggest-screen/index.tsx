@@ -1,4 +1,4 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { usePreviousData } from '@/core/api/use-previous-data';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -33,14 +33,14 @@ function CorrectionForm({
   const symbolQuery = useApiQuery(
     'getTrainSymbol',
     { path: { id: targetId } },
-    { enabled: isSymbol, placeholderData: keepPreviousData }
+    { enabled: isSymbol, placeholderData: usePreviousData() }
   );
   const locomotiveQuery = useApiQuery(
     'getLocomotive',
     { path: { railroadId, number: entryKey } },
     {
       enabled: !isSymbol,
-      placeholderData: keepPreviousData,
+      placeholderData: usePreviousData(),
       select: ({ entry }) => entry ?? {},
     }
   );

@@ -1,4 +1,4 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { usePreviousData } from '@/core/api/use-previous-data';
 import type { ReactNode } from 'react';
 
 import { useApiList } from '@/core/api/use-api-list';
@@ -38,7 +38,7 @@ export function SearchResults({
     OPERATIONS[targetType],
     { query: { q: searchText } },
     {
-      placeholderData: keepPreviousData,
+      placeholderData: usePreviousData(),
       meta: { isTransient: searchText !== '' },
     }
   );
