@@ -1,4 +1,4 @@
-import { usePreviousData } from '@/core/api/use-previous-data';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -33,14 +33,14 @@ function CorrectionForm({
   const symbolQuery = useApiQuery(
     'getTrainSymbol',
     { path: { id: targetId } },
-    { enabled: isSymbol, placeholderData: usePreviousData() }
+    { enabled: isSymbol, placeholderData: keepPreviousData }
   );
   const locomotiveQuery = useApiQuery(
     'getLocomotive',
     { path: { railroadId, number: entryKey } },
     {
       enabled: !isSymbol,
-      placeholderData: usePreviousData(),
+      placeholderData: keepPreviousData,
       select: ({ entry }) => entry ?? {},
     }
   );
