@@ -6,7 +6,7 @@ export type ApiHandlers = {
   [Id in OperationId]?: (input: Input<Id>) => Output<Id> | Promise<Output<Id>>;
 };
 
-export function refuse(
+export function throwApiError(
   status: number | null,
   code: ErrorCode,
   fields?: Record<string, string>

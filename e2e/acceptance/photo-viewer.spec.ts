@@ -16,7 +16,7 @@ async function openViewer(page: Page): Promise<void> {
 }
 
 /** Explicit event times give the drag a velocity however busy the computer is. */
-async function drag(page: Page, from: typeof CENTER, to: typeof CENTER) {
+async function dragPointer(page: Page, from: typeof CENTER, to: typeof CENTER) {
   const session = await page.context().newCDPSession(page);
   const startTimeMs = Date.now();
   const sendEvent = (
@@ -43,7 +43,7 @@ test('a swipe shows the next photo', async ({ createDevice }) => {
   const page = await createDevice();
   await openViewer(page);
 
-  await drag(page, { ...CENTER, x: 360 }, { ...CENTER, x: 20 });
+  await dragPointer(page, { ...CENTER, x: 360 }, { ...CENTER, x: 20 });
 
   await expect(page.getByText('2 of 2', { exact: true })).toBeVisible();
 });
@@ -64,7 +64,7 @@ test('a downward pull closes the viewer', async ({ createDevice }) => {
   const page = await createDevice();
   await openViewer(page);
 
-  await drag(page, CENTER, { ...CENTER, y: 700 });
+  await dragPointer(page, CENTER, { ...CENTER, y: 700 });
 
   await expect(page.getByText('NS eastbound')).toBeVisible();
 });

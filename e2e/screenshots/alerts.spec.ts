@@ -1,7 +1,7 @@
 import type { Page, Schemas } from '@/core/api/types';
 
 import {
-  capture,
+  captureScreen,
   createUser,
   expect,
   failResponse,
@@ -27,10 +27,10 @@ for (const { name, loadedText, emptyText } of LISTS) {
     await replaceResponse(page, '/alerts/read', {});
     await page.goto(path);
     await expect(page.getByText(loadedText).first()).toBeVisible();
-    await capture(page, name);
+    await captureScreen(page, name);
     await setOffline(page, true);
     await expect(page.getByRole('alert')).toContainText('You’re offline');
-    await capture(page, `${name}-offline`);
+    await captureScreen(page, `${name}-offline`);
   });
 
   test(`${name} loading`, async ({ createDevice }) => {
@@ -38,14 +38,14 @@ for (const { name, loadedText, emptyText } of LISTS) {
     await holdResponse(page, path);
     await page.goto(path);
     await expect(page.getByRole('progressbar')).toBeVisible();
-    await capture(page, `${name}-loading`);
+    await captureScreen(page, `${name}-loading`);
   });
 
   test(`${name} empty`, async ({ createDevice }) => {
     const page = await createDevice({ account: await createUser() });
     await page.goto(path);
     await expect(page.getByText(emptyText)).toBeVisible();
-    await capture(page, `${name}-empty`);
+    await captureScreen(page, `${name}-empty`);
   });
 
   test(`${name} error`, async ({ createDevice }) => {
@@ -53,14 +53,14 @@ for (const { name, loadedText, emptyText } of LISTS) {
     await failResponse(page, path);
     await page.goto(path);
     await expect(page.getByText('That didn’t load')).toBeVisible();
-    await capture(page, `${name}-error`);
+    await captureScreen(page, `${name}-error`);
   });
 
   test(`${name} guest`, async ({ createDevice }) => {
     const page = await createDevice();
     await page.goto(path);
     await expect(page.getByText('Sign in to continue')).toBeVisible();
-    await capture(page, `${name}-guest`);
+    await captureScreen(page, `${name}-guest`);
   });
 }
 
@@ -85,7 +85,7 @@ test('alerts of every kind, with notifications blocked', async ({
   }));
   await page.goto('/alerts');
   await expect(page.getByText('14 more sightings nearby')).toBeVisible();
-  await capture(page, 'alerts-kinds');
+  await captureScreen(page, 'alerts-kinds');
 });
 
 const SETTINGS_STATES = [
@@ -111,6 +111,6 @@ for (const { name, home, changes, deniedPermissions } of SETTINGS_STATES) {
     await page
       .getByRole('heading', { name: 'Alerts' })
       .evaluate((heading) => heading.scrollIntoView());
-    await capture(page, `alert-settings-${name}`);
+    await captureScreen(page, `alert-settings-${name}`);
   });
 }

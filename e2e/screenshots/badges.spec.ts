@@ -1,5 +1,5 @@
 import {
-  capture,
+  captureScreen,
   createUser,
   expect,
   getDemoAccount,
@@ -13,11 +13,11 @@ test('badges', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/badges');
   await expect(page.getByText('Ten Railroads')).toBeVisible();
-  await capture(page, 'badges');
+  await captureScreen(page, 'badges');
 
   await setOffline(page, true);
   await expect(page.getByRole('alert')).toContainText('You’re offline');
-  await capture(page, 'badges-offline');
+  await captureScreen(page, 'badges-offline');
 });
 
 test('badge celebration', async ({ createDevice }) => {
@@ -27,14 +27,14 @@ test('badge celebration', async ({ createDevice }) => {
   await expect(page.getByText('0 of 100')).toBeVisible();
   await logSighting(account);
   await expect(page.getByText('Badge earned')).toBeVisible();
-  await capture(page, 'badges-celebration');
+  await captureScreen(page, 'badges-celebration');
 });
 
 test('badges as a guest', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/badges');
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await capture(page, 'badges-guest');
+  await captureScreen(page, 'badges-guest');
 });
 
 testQueryStates({ name: 'badges', path: '/badges', apiPath: '/badges' });

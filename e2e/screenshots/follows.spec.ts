@@ -1,5 +1,5 @@
 import {
-  capture,
+  captureScreen,
   createUser,
   expect,
   getDemoAccount,
@@ -13,22 +13,22 @@ test('followers', async ({ createDevice }) => {
   const page = await createDevice({ account });
   await page.goto(`/user/${account.id}/follows`);
   await expect(page.getByRole('link').first()).toBeVisible();
-  await capture(page, 'followers');
+  await captureScreen(page, 'followers');
 
   await setOffline(page, true);
   await expect(page.getByRole('alert')).toContainText('You’re offline');
-  await capture(page, 'followers-offline');
+  await captureScreen(page, 'followers-offline');
 });
 
 test('people search', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/people');
   await expect(page.getByText('Recently trackside')).toBeVisible();
-  await capture(page, 'people');
+  await captureScreen(page, 'people');
 
   await page.getByRole('searchbox').fill('zzz');
   await expect(page.getByText('No one has that handle')).toBeVisible();
-  await capture(page, 'people-empty');
+  await captureScreen(page, 'people-empty');
 });
 
 test('blocked people', async ({ createDevice }) => {
@@ -38,11 +38,11 @@ test('blocked people', async ({ createDevice }) => {
   const page = await createDevice({ account });
   await page.goto('/settings/blocked');
   await expect(page.getByText('@wrong_side_of_tracks')).toBeVisible();
-  await capture(page, 'blocked');
+  await captureScreen(page, 'blocked');
 
   await page.getByRole('button', { name: 'Unblock' }).click();
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
-  await capture(page, 'blocked-empty');
+  await captureScreen(page, 'blocked-empty');
 });
 
 testQueryStates({

@@ -1,5 +1,5 @@
 import {
-  capture,
+  captureScreen,
   expect,
   getDemoAccount,
   replaceResponse,
@@ -14,19 +14,19 @@ test('gallery', async ({ createDevice }) => {
   await expect(
     page.getByRole('link', { name: 'Photo of' }).first()
   ).toBeVisible();
-  await capture(page, 'gallery');
+  await captureScreen(page, 'gallery');
 
   await replaceResponse(page, '/gallery');
   await page.getByRole('checkbox', { name: 'Following' }).click();
   await expect(
     page.getByText('No photos from people you follow')
   ).toBeVisible();
-  await capture(page, 'gallery-following-empty');
+  await captureScreen(page, 'gallery-following-empty');
 
   await page.getByRole('checkbox', { name: 'Following' }).click();
   await setOffline(page, true);
   await expect(page.getByText('You’re offline')).toBeVisible();
-  await capture(page, 'gallery-offline');
+  await captureScreen(page, 'gallery-offline');
 });
 
 testQueryStates({

@@ -1,6 +1,6 @@
 import type { components } from '../../src/core/api/generated/schema';
 import {
-  capture,
+  captureScreen,
   expect,
   getDemoAccount,
   setOffline,
@@ -25,15 +25,15 @@ for (const { name, path, role } of SCREENS) {
     const page = await createDevice({ account: await getDemoAccount(role) });
     await page.goto(path);
     await expect(page.getByText('Win a steam calendar')).toBeVisible();
-    await capture(page, name);
+    await captureScreen(page, name);
 
     await page.getByText('Win a steam calendar').hover();
     await page.mouse.wheel(0, 5000);
-    await capture(page, `${name}-past`);
+    await captureScreen(page, `${name}-past`);
 
     await page.mouse.wheel(0, -5000);
     await setOffline(page, true);
-    await capture(page, `${name}-offline`);
+    await captureScreen(page, `${name}-offline`);
   });
 
   testQueryStates({
@@ -49,7 +49,7 @@ test('giveaways as a guest, with the rules open', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/giveaways');
   await page.getByRole('button', { name: 'Official rules' }).first().click();
-  await capture(page, 'giveaways-guest');
+  await captureScreen(page, 'giveaways-guest');
 });
 
 test('giveaways with the longest text', async ({ createDevice }) => {
@@ -72,7 +72,7 @@ test('giveaways with the longest text', async ({ createDevice }) => {
   );
   await page.goto('/giveaways');
   await expect(page.getByText('12,480 entries').first()).toBeVisible();
-  await capture(page, 'giveaways-longest');
+  await captureScreen(page, 'giveaways-longest');
 });
 
 test('giveaway form', async ({ createDevice }) => {
@@ -82,10 +82,10 @@ test('giveaway form', async ({ createDevice }) => {
   await page.goto('/moderation/giveaways');
   await page.getByRole('button', { name: 'Edit' }).click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
-  await capture(page, 'giveaway-form');
+  await captureScreen(page, 'giveaway-form');
 
   await page.goto('/moderation/giveaways/new');
   await page.getByRole('button', { name: 'Save draft' }).click();
   await expect(page.getByText('Enter a title.')).toBeVisible();
-  await capture(page, 'giveaway-form-invalid');
+  await captureScreen(page, 'giveaway-form-invalid');
 });

@@ -1,5 +1,5 @@
 import {
-  capture,
+  captureScreen,
   createUser,
   expect,
   getDemoAccount,
@@ -12,30 +12,30 @@ test('logbook', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/logbook');
   await expect(page.getByText('Heritage units')).toBeVisible();
-  await capture(page, 'logbook');
+  await captureScreen(page, 'logbook');
 
   await setOffline(page, true);
   await expect(page.getByRole('alert')).toContainText('You’re offline');
-  await capture(page, 'logbook-offline');
+  await captureScreen(page, 'logbook-offline');
   await setOffline(page, false);
 
   await page.getByRole('radio', { name: 'By model' }).click();
   await page.getByText('First seen').nth(2).scrollIntoViewIfNeeded();
-  await capture(page, 'logbook-units');
+  await captureScreen(page, 'logbook-units');
 });
 
 test('empty logbook', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto('/logbook');
   await expect(page.getByText('Your logbook is empty')).toBeVisible();
-  await capture(page, 'logbook-empty');
+  await captureScreen(page, 'logbook-empty');
 });
 
 test('logbook as a guest', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/logbook');
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await capture(page, 'logbook-guest');
+  await captureScreen(page, 'logbook-guest');
 });
 
 testQueryStates({ name: 'logbook', path: '/logbook', apiPath: '/logbook' });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  capture,
+  captureScreen,
   createUser,
   expect,
   FOSTORIA,
@@ -20,17 +20,17 @@ test('log form', async ({ createDevice }) => {
   await startSighting(page, '1069, BNSF 5225');
   await page.getByRole('radio', { name: 'Eastbound', exact: true }).click();
   await expect(page.getByText(/Virginian heritage unit/)).toBeVisible();
-  await capture(page, 'log');
+  await captureScreen(page, 'log');
 
   await page.getByRole('button', { name: 'Options for BNSF 5225' }).click();
-  await capture(page, 'log-unit-menu');
+  await captureScreen(page, 'log-unit-menu');
   await page.getByRole('button', { name: 'Mark as DPU' }).click();
 
   await page.getByRole('button', { name: /Change time/ }).click();
   await page
     .getByLabel('Locomotives')
     .fill('UP 1/2/3/4, CSX 1776/1827/1850/1869,');
-  await capture(page, 'log-ten-units');
+  await captureScreen(page, 'log-ten-units');
 
   await pickPhotos(
     page.getByRole('button', { name: 'Choose from library' }),
@@ -40,11 +40,11 @@ test('log form', async ({ createDevice }) => {
     page.getByRole('button', { name: 'Remove photo 4' })
   ).toBeVisible();
   await page.getByRole('radio', { name: 'Followers' }).click();
-  await capture(page, 'log-photos');
+  await captureScreen(page, 'log-photos');
 
   await page.getByRole('button', { name: 'Post sighting' }).click();
   await expect(page.getByText('This pin is near your home')).toBeVisible();
-  await capture(page, 'log-near-home');
+  await captureScreen(page, 'log-near-home');
 });
 
 test('log form without permissions, and its pickers', async ({
@@ -56,41 +56,41 @@ test('log form without permissions, and its pickers', async ({
   });
   await page.goto('/log');
   await expect(page.getByText(/Location is off/)).toBeVisible();
-  await capture(page, 'log-location-denied');
+  await captureScreen(page, 'log-location-denied');
 
   await page.getByRole('button', { name: 'Post sighting' }).click();
-  await capture(page, 'log-invalid');
+  await captureScreen(page, 'log-invalid');
 
   await page.getByRole('button', { name: 'More' }).click();
-  await capture(page, 'log-railroad-picker');
+  await captureScreen(page, 'log-railroad-picker');
   await page.getByRole('radio', { name: 'BNSF Railway' }).click();
 
   await page.getByRole('radio', { name: 'Railcam' }).click();
   await page.getByRole('button', { name: 'Choose a railcam' }).click();
-  await capture(page, 'log-railcam-picker');
+  await captureScreen(page, 'log-railcam-picker');
   await page.getByRole('button', { name: /^Iron Triangle/ }).click();
 
   await page.getByRole('button', { name: 'Adjust location' }).click();
-  await capture(page, 'log-location-picker');
+  await captureScreen(page, 'log-location-picker');
   await page.getByRole('button', { name: 'Use this spot' }).click();
 
   await page.getByRole('button', { name: 'Take a photo' }).click();
   await expect(page.getByText('Camera access is off')).toBeVisible();
-  await capture(page, 'log-camera-denied');
+  await captureScreen(page, 'log-camera-denied');
 });
 
 test('outbox', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto('/outbox');
   await expect(page.getByText('All posted')).toBeVisible();
-  await capture(page, 'outbox-empty');
+  await captureScreen(page, 'outbox-empty');
 
   await page.getByRole('button', { name: 'Open the map' }).click();
   await startSighting(page, '1069');
   await setOffline(page, true);
   await page.getByRole('button', { name: 'Post sighting' }).click();
   await page.getByText('Pending', { exact: true }).click();
-  await capture(page, 'outbox-offline');
+  await captureScreen(page, 'outbox-offline');
 
   await page.route('**/sightings', (route) =>
     route.fulfill({
@@ -103,7 +103,7 @@ test('outbox', async ({ createDevice }) => {
   await expect(
     page.getByRole('alert').getByText(/more than 7 days old/)
   ).toBeVisible();
-  await capture(page, 'outbox-refused');
+  await captureScreen(page, 'outbox-refused');
 });
 
 test('camera', async ({ createDevice }) => {
@@ -113,7 +113,7 @@ test('camera', async ({ createDevice }) => {
   await expect(
     page.getByRole('button', { name: 'Take picture' })
   ).toBeEnabled();
-  await capture(page, 'camera');
+  await captureScreen(page, 'camera');
 });
 
 test('restored draft', async ({ createDevice }) => {
@@ -121,11 +121,11 @@ test('restored draft', async ({ createDevice }) => {
   await page.goto('/');
   await startSighting(page, '1069');
   await page.getByRole('button', { name: 'Close' }).click();
-  await capture(page, 'log-close-menu');
+  await captureScreen(page, 'log-close-menu');
 
   await page.reload();
   await expect(page.getByText(/^Draft from/)).toBeVisible();
-  await capture(page, 'log-draft');
+  await captureScreen(page, 'log-draft');
 });
 
 test('edit form while it loads', async ({ createDevice }) => {
@@ -133,19 +133,19 @@ test('edit form while it loads', async ({ createDevice }) => {
   await holdResponse(page, /^\/sightings\/[\da-f-]+$/);
   await page.goto(`/log?sightingId=${randomUUID()}`);
   await expect(page.getByText('Edit sighting')).toBeVisible();
-  await capture(page, 'log-edit-loading');
+  await captureScreen(page, 'log-edit-loading');
 });
 
 test('edit form of a missing sighting', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto(`/log?sightingId=${randomUUID()}`);
   await expect(page.getByText('That didn’t load')).toBeVisible();
-  await capture(page, 'log-edit-error');
+  await captureScreen(page, 'log-edit-error');
 });
 
 test('log form as a guest', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/log');
   await expect(page.getByText('Sign in to log a sighting')).toBeVisible();
-  await capture(page, 'log-guest');
+  await captureScreen(page, 'log-guest');
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
-  capture,
+  captureScreen,
   createUser,
   expect,
   failResponse,
@@ -28,14 +28,14 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
 test('map, its list and offline', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await openMap(page);
-  await capture(page, 'map');
+  await captureScreen(page, 'map');
 
   await pressButton(page, /In this area/);
-  await capture(page, 'map-list');
+  await captureScreen(page, 'map-list');
 
   await pressButton(page, /In this area/);
   await setOffline(page, true);
-  await capture(page, 'map-offline');
+  await captureScreen(page, 'map-offline');
 });
 
 test('map filters', async ({ createDevice }) => {
@@ -46,10 +46,10 @@ test('map filters', async ({ createDevice }) => {
   await pressButton(page, 'Show CSXT');
   await pressButton(page, /^Distance filter/);
   await page.getByRole('radio', { name: '50 mi' }).click();
-  await capture(page, 'map-filters');
+  await captureScreen(page, 'map-filters');
 
   await pressButton(page, 'Done');
-  await capture(page, 'map-filtered');
+  await captureScreen(page, 'map-filtered');
 });
 
 test('map search', async ({ createDevice }) => {
@@ -58,32 +58,32 @@ test('map search', async ({ createDevice }) => {
   await pressButton(page, 'Town or locomotive');
   await page.getByRole('searchbox').fill('ft w');
   await expect(page.getByText('Fort Worth, TX')).toBeVisible();
-  await capture(page, 'map-search-towns');
+  await captureScreen(page, 'map-search-towns');
 
   await page.getByRole('searchbox').fill('ZZZZ 12');
   await expect(page.getByText(/^Nothing matches/)).toBeVisible();
-  await capture(page, 'map-search-empty');
+  await captureScreen(page, 'map-search-empty');
 
   await page.getByRole('searchbox').fill('ns 1069');
   await expect(page.getByText('SD70ACe')).toBeVisible();
-  await capture(page, 'map-search-locomotive');
+  await captureScreen(page, 'map-search-locomotive');
 
   await page.getByRole('searchbox').press('Enter');
-  await capture(page, 'map-focused');
+  await captureScreen(page, 'map-focused');
 });
 
 test('map as a guest with location denied', async ({ createDevice }) => {
   const page = await createDevice({ deniedPermissions: ['geolocation'] });
   await openMap(page);
-  await capture(page, 'map-country');
+  await captureScreen(page, 'map-country');
 
   await pressButton(page, /^Distance filter/);
-  await capture(page, 'map-filters-without-home');
+  await captureScreen(page, 'map-filters-without-home');
 
   await pressButton(page, 'Done');
   await pressButton(page, 'Go to my location');
   await expect(page.getByText('Location is off')).toBeVisible();
-  await capture(page, 'map-location-denied');
+  await captureScreen(page, 'map-location-denied');
 });
 
 test('map with many sightings at one spot', async ({ createDevice }) => {
@@ -95,7 +95,7 @@ test('map with many sightings at one spot', async ({ createDevice }) => {
   await openMap(page);
   await pressButton(page, 'Group of 6 sightings');
   await expect(page.getByText('At this spot')).toBeVisible();
-  await capture(page, 'map-spot');
+  await captureScreen(page, 'map-spot');
 });
 
 test('map with nothing in view, and too many pins', async ({
@@ -108,7 +108,7 @@ test('map with nothing in view, and too many pins', async ({
   }));
   await page.goto('/');
   await expect(page.getByText(/^No sightings match/)).toBeVisible();
-  await capture(page, 'map-empty-truncated');
+  await captureScreen(page, 'map-empty-truncated');
 });
 
 test('map while it loads', async ({ createDevice }) => {
@@ -116,7 +116,7 @@ test('map while it loads', async ({ createDevice }) => {
   await holdResponse(page, '/map/pins');
   await page.goto('/');
   await expect(page.getByRole('progressbar')).toBeVisible();
-  await capture(page, 'map-loading');
+  await captureScreen(page, 'map-loading');
 });
 
 test('map after a failure', async ({ createDevice }) => {
@@ -124,5 +124,5 @@ test('map after a failure', async ({ createDevice }) => {
   await failResponse(page, '/map/pins');
   await page.goto('/');
   await expect(page.getByText('That didn’t load')).toBeVisible();
-  await capture(page, 'map-error');
+  await captureScreen(page, 'map-error');
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  capture,
+  captureScreen,
   createUser,
   expect,
   failResponse,
@@ -38,10 +38,10 @@ for (const screen of SCREENS) {
     const page = await createDevice({ account: await getDemoAccount(role) });
     await page.goto(path);
     await expect(page.getByText('Good idea')).toBeVisible();
-    await capture(page, name);
+    await captureScreen(page, name);
 
     await setOffline(page, true);
-    await capture(page, `${name}-offline`);
+    await captureScreen(page, `${name}-offline`);
   });
 
   testQueryStates(screen);
@@ -51,7 +51,7 @@ test('messages as a guest', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/messages');
   await expect(page.getByText('Message the Rollby team')).toBeVisible();
-  await capture(page, 'messages-guest');
+  await captureScreen(page, 'messages-guest');
 });
 
 test('messages with a failed send and an overlong draft', async ({
@@ -64,7 +64,7 @@ test('messages with a failed send and an overlong draft', async ({
   await failResponse(page, MESSAGES_PATH);
   await page.getByRole('button', { name: 'Send' }).click();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await capture(page, 'messages-failed');
+  await captureScreen(page, 'messages-failed');
 
   await composer.fill('The signal at the diamond was dark. '.repeat(57));
   await page.getByRole('button', { name: 'Add a photo' }).click();
@@ -72,7 +72,7 @@ test('messages with a failed send and an overlong draft', async ({
   await expect(
     page.getByRole('button', { name: 'Remove photo' })
   ).toBeVisible();
-  await capture(page, 'messages-longest');
+  await captureScreen(page, 'messages-longest');
 });
 
 test('inbox thread with a photo', async ({ createDevice }) => {
@@ -87,8 +87,8 @@ test('inbox thread with a photo', async ({ createDevice }) => {
   });
   await page.goto(`/moderation/inbox/${account.id}`);
   await expect(page.getByText('@pennsylvania_railfan')).toBeVisible();
-  await capture(page, 'inbox-thread');
+  await captureScreen(page, 'inbox-thread');
 
   await page.getByRole('button', { name: 'Open photo' }).click();
-  await capture(page, 'message-photo');
+  await captureScreen(page, 'message-photo');
 });

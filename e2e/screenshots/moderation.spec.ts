@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import type { Page, Schemas } from '@/core/api/types';
 
 import {
-  capture,
+  captureScreen,
   createUser,
   expect,
   failResponse,
@@ -37,7 +37,7 @@ for (const { name, path, apiPath } of SCREENS) {
     await holdResponse(page, apiPath);
     await page.goto(path);
     await expect(page.getByRole('progressbar')).toBeVisible();
-    await capture(page, `${name}-loading`);
+    await captureScreen(page, `${name}-loading`);
   });
 
   test(`${name} error`, async ({ createDevice }) => {
@@ -47,7 +47,7 @@ for (const { name, path, apiPath } of SCREENS) {
     await failResponse(page, apiPath);
     await page.goto(path);
     await expect(page.getByText('That didn’t load')).toBeVisible();
-    await capture(page, `${name}-error`);
+    await captureScreen(page, `${name}-error`);
   });
 }
 
@@ -57,7 +57,7 @@ test('moderation hub', async ({ createDevice }) => {
   });
   await page.goto('/moderation');
   await expect(page.getByText('Suspended @free_rail_passes')).toBeVisible();
-  await capture(page, 'moderation');
+  await captureScreen(page, 'moderation');
 });
 
 test('moderation hub empty and offline', async ({ createDevice }) => {
@@ -69,14 +69,14 @@ test('moderation hub empty and offline', async ({ createDevice }) => {
   await expect(page.getByText('No activity yet')).toBeVisible();
   await expect(page.getByText(/unread/)).toBeVisible();
   await setOffline(page, true);
-  await capture(page, 'moderation-empty-offline');
+  await captureScreen(page, 'moderation-empty-offline');
 });
 
 test('moderation hub without the role', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto('/moderation');
   await expect(page.getByText('Moderators only')).toBeVisible();
-  await capture(page, 'moderation-forbidden');
+  await captureScreen(page, 'moderation-forbidden');
 });
 
 test('reports queue', async ({ createDevice }) => {
@@ -85,16 +85,16 @@ test('reports queue', async ({ createDevice }) => {
   });
   await page.goto('/moderation/reports');
   await expect(page.getByText('Reported by @deshler_diamond')).toBeVisible();
-  await capture(page, 'moderation-reports');
+  await captureScreen(page, 'moderation-reports');
 
   await page.getByRole('radio', { name: 'Hidden' }).click();
   await expect(page.getByText('@toledo_terminal')).toBeVisible();
-  await capture(page, 'moderation-reports-hidden');
+  await captureScreen(page, 'moderation-reports-hidden');
 
   await page.getByRole('radio', { name: 'Suspended' }).click();
   await expect(page.getByText('@free_rail_passes')).toBeVisible();
   await setOffline(page, true);
-  await capture(page, 'moderation-reports-suspended-offline');
+  await captureScreen(page, 'moderation-reports-suspended-offline');
 });
 
 test('reports queue empty', async ({ createDevice }) => {
@@ -104,7 +104,7 @@ test('reports queue empty', async ({ createDevice }) => {
   await replaceResponse(page, '/moderation/reports');
   await page.goto('/moderation/reports');
   await expect(page.getByText('Clear signal')).toBeVisible();
-  await capture(page, 'moderation-reports-empty');
+  await captureScreen(page, 'moderation-reports-empty');
 });
 
 test('reports queue with the longest content', async ({ createDevice }) => {
@@ -140,7 +140,7 @@ test('reports queue with the longest content', async ({ createDevice }) => {
   );
   await page.goto('/moderation/reports');
   await expect(page.getByText('Reported by @deshler_diamond')).toBeVisible();
-  await capture(page, 'moderation-reports-longest');
+  await captureScreen(page, 'moderation-reports-longest');
 });
 
 test('report form', async ({ createDevice }) => {
@@ -149,14 +149,14 @@ test('report form', async ({ createDevice }) => {
   await page.goto(`/report?userId=${account.id}`);
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText('Choose a reason.')).toBeVisible();
-  await capture(page, 'report-invalid');
+  await captureScreen(page, 'report-invalid');
 
   await page.getByRole('radio', { name: 'Impersonation' }).click();
   await page.getByLabel('Details').fill('Posts as the railroad’s own account.');
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText(/can’t report yourself/)).toBeVisible();
   await setOffline(page, true);
-  await capture(page, 'report-refused-offline');
+  await captureScreen(page, 'report-refused-offline');
 });
 
 test('report form as a guest', async ({ createDevice }) => {
@@ -164,5 +164,5 @@ test('report form as a guest', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto(`/report?userId=${id}`);
   await expect(page.getByText('Sign in to continue')).toBeVisible();
-  await capture(page, 'report-guest');
+  await captureScreen(page, 'report-guest');
 });

@@ -1,5 +1,5 @@
 import {
-  capture,
+  captureScreen,
   createUser,
   expect,
   failResponse,
@@ -19,23 +19,23 @@ test('own profile', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/profile');
   await expect(page.getByText('Ten Railroads')).toBeVisible();
-  await capture(page, 'profile');
+  await captureScreen(page, 'profile');
 
   await page.getByText('Ten Railroads').hover();
   await page.mouse.wheel(0, 600);
-  await capture(page, 'profile-sightings');
+  await captureScreen(page, 'profile-sightings');
 
   await page.mouse.wheel(0, -600);
   await setOffline(page, true);
   await expect(page.getByText('You’re offline')).toBeVisible();
-  await capture(page, 'profile-offline');
+  await captureScreen(page, 'profile-offline');
 });
 
 test('guest profile', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/profile');
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await capture(page, 'profile-guest');
+  await captureScreen(page, 'profile-guest');
 });
 
 test('moderator profile while the badges load', async ({ createDevice }) => {
@@ -45,14 +45,14 @@ test('moderator profile while the badges load', async ({ createDevice }) => {
   await holdResponse(page, '/badges');
   await page.goto('/profile');
   await expect(page.getByText('Moderation')).toBeVisible();
-  await capture(page, 'profile-moderator');
+  await captureScreen(page, 'profile-moderator');
 });
 
 test('editing a new profile to the longest text', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto('/profile');
   await expect(page.getByText('0 of 100')).toBeVisible();
-  await capture(page, 'profile-empty');
+  await captureScreen(page, 'profile-empty');
 
   await page.getByRole('button', { name: 'Edit profile' }).click();
   await page.getByRole('button', { name: 'Add photo' }).click();
@@ -64,25 +64,25 @@ test('editing a new profile to the longest text', async ({ createDevice }) => {
   await expect(
     page.getByRole('button', { name: 'Remove photo' })
   ).toBeVisible();
-  await capture(page, 'profile-edit');
+  await captureScreen(page, 'profile-edit');
 
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(
     page.getByRole('heading', { name: '@wheeling_and_lake_er' })
   ).toBeVisible();
-  await capture(page, 'profile-longest');
+  await captureScreen(page, 'profile-longest');
 });
 
 test("another user's profile", async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto(`/user/${(await getDemoAccount()).id}`);
   await expect(page.getByRole('button', { name: 'Follow @' })).toBeVisible();
-  await capture(page, 'user');
+  await captureScreen(page, 'user');
 
   await page.getByRole('button', { name: 'More options' }).click();
   await page.getByText('Block', { exact: true }).click();
   await expect(page.getByText('Block @iron_triangle?')).toBeVisible();
-  await capture(page, 'user-block');
+  await captureScreen(page, 'user-block');
 });
 
 test("a follower's profile with the longest text", async ({ createDevice }) => {
@@ -94,7 +94,7 @@ test("a follower's profile with the longest text", async ({ createDevice }) => {
   const page = await createDevice({ account: viewer });
   await page.goto(`/user/${follower.id}`);
   await expect(page.getByText('Follows you')).toBeVisible();
-  await capture(page, 'user-longest');
+  await captureScreen(page, 'user-longest');
 });
 
 test('an unavailable profile', async ({ createDevice }) => {
@@ -102,7 +102,7 @@ test('an unavailable profile', async ({ createDevice }) => {
   await failResponse(page, /^\/users\//, { status: 404, code: 'not_found' });
   await page.goto(`/user/${(await getDemoAccount()).id}`);
   await expect(page.getByText('This profile isn’t available')).toBeVisible();
-  await capture(page, 'user-unavailable');
+  await captureScreen(page, 'user-unavailable');
 });
 
 testQueryStates({ name: 'profile', path: '/profile', apiPath: '/me' });

@@ -1,5 +1,5 @@
 import {
-  capture,
+  captureScreen,
   expect,
   failResponse,
   getDemoAccount,
@@ -22,19 +22,19 @@ test('community edits', async ({ createDevice }) => {
     .filter({ hasText: 'Blue mane' })
     .getByRole('button', { name: 'Vote up' })
     .click();
-  await capture(page, 'edits');
+  await captureScreen(page, 'edits');
 
   await page.getByRole('radio', { name: 'Mine' }).click();
   await expect(page.getByText('Approved')).toBeVisible();
   await setOffline(page, true);
-  await capture(page, 'edits-mine-offline');
+  await captureScreen(page, 'edits-mine-offline');
 });
 
 test('community edits as a guest', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/edits');
   await page.getByRole('radio', { name: 'Mine' }).click();
-  await capture(page, 'edits-guest');
+  await captureScreen(page, 'edits-guest');
 });
 
 for (const [state, intercept, locator] of [
@@ -47,7 +47,7 @@ for (const [state, intercept, locator] of [
     await intercept(page, '/proposals');
     await page.goto('/edits');
     await expect(page.locator(locator)).toBeVisible();
-    await capture(page, `edits-${state}`);
+    await captureScreen(page, `edits-${state}`);
   });
 }
 
@@ -56,7 +56,7 @@ test('suggest a correction', async ({ createDevice }) => {
   await page.goto('/locomotive/NS/1069');
   await page.getByRole('button', { name: 'Suggest correction' }).click();
   await page.getByLabel('Paint scheme').fill('Virginian Railway');
-  await capture(page, 'suggest-correction');
+  await captureScreen(page, 'suggest-correction');
 });
 
 test('suggest a new symbol', async ({ createDevice }) => {
@@ -64,7 +64,7 @@ test('suggest a new symbol', async ({ createDevice }) => {
   await page.goto('/edits/new?targetType=symbol');
   await page.getByRole('button', { name: 'Submit for voting' }).click();
   await page.getByText('Which railroad is it?').scrollIntoViewIfNeeded();
-  await capture(page, 'suggest-new-invalid');
+  await captureScreen(page, 'suggest-new-invalid');
 });
 
 test('edit queue', async ({ createDevice }) => {
@@ -73,7 +73,7 @@ test('edit queue', async ({ createDevice }) => {
   });
   await page.goto('/moderation/edits');
   await expect(page.getByText('Daily')).toBeVisible();
-  await capture(page, 'edit-queue');
+  await captureScreen(page, 'edit-queue');
 });
 
 test('edit queue with a stale edit and the longest text', async ({
@@ -95,7 +95,7 @@ test('edit queue with a stale edit and the longest text', async ({
   }));
   await page.goto('/moderation/edits');
   await expect(page.getByText('Voters saw')).toBeVisible();
-  await capture(page, 'edit-queue-stale-long');
+  await captureScreen(page, 'edit-queue-stale-long');
 });
 
 test('edit queue empty', async ({ createDevice }) => {
@@ -105,5 +105,5 @@ test('edit queue empty', async ({ createDevice }) => {
   await replaceResponse(page, QUEUE_PATH);
   await page.goto('/moderation/edits');
   await expect(page.getByText('The queue is clear')).toBeVisible();
-  await capture(page, 'edit-queue-empty');
+  await captureScreen(page, 'edit-queue-empty');
 });

@@ -1,4 +1,4 @@
-import { capture, expect, getDemoAccount, test } from '../support';
+import { captureScreen, expect, getDemoAccount, test } from '../support';
 import { startSighting } from '../support/log-form';
 
 test('the screens that the README shows', async ({ createDevice }) => {
@@ -6,19 +6,19 @@ test('the screens that the README shows', async ({ createDevice }) => {
   await page.goto('/');
   const heritageRow = page.getByRole('button', { name: /NS 1069/ }).first();
   await expect(heritageRow).toBeVisible();
-  await capture(page, 'readme-1-map');
+  await captureScreen(page, 'readme-1-map');
 
   await heritageRow.click();
   await expect(page.getByText(/Leader/)).toBeVisible();
-  await capture(page, 'readme-2-sighting');
+  await captureScreen(page, 'readme-2-sighting');
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Gallery' }).click();
   await page.waitForLoadState('networkidle');
-  await capture(page, 'readme-4-gallery');
+  await captureScreen(page, 'readme-4-gallery');
 
   await startSighting(page, '1069, BNSF 5225');
   await page.getByRole('radio', { name: 'Eastbound', exact: true }).click();
   await expect(page.getByText(/Virginian heritage unit/)).toBeVisible();
-  await capture(page, 'readme-3-log');
+  await captureScreen(page, 'readme-3-log');
 });

@@ -1,5 +1,5 @@
 import {
-  capture,
+  captureScreen,
   expect,
   failResponse,
   getDemoAccount,
@@ -18,16 +18,16 @@ test('roster', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/roster');
   await expect(page.getByText('Virginian heritage')).toBeVisible();
-  await capture(page, 'roster');
+  await captureScreen(page, 'roster');
 
   await page.getByRole('searchbox').fill('es44');
   await expect(page.getByText('Results')).toBeVisible();
-  await capture(page, 'roster-results');
+  await captureScreen(page, 'roster-results');
 
   await page.getByRole('searchbox').fill('WE 7016');
   await expect(page.getByText('No results')).toBeVisible();
   await setOffline(page, true);
-  await capture(page, 'roster-empty-offline');
+  await captureScreen(page, 'roster-empty-offline');
 });
 
 test('symbols', async ({ createDevice }) => {
@@ -36,12 +36,12 @@ test('symbols', async ({ createDevice }) => {
   await page.getByRole('radio', { name: 'Symbols' }).click();
   await page.getByRole('searchbox').fill('chicago');
   await expect(page.getByText('Results')).toBeVisible();
-  await capture(page, 'roster-symbols');
+  await captureScreen(page, 'roster-symbols');
 
   await page.getByRole('searchbox').fill('ns 21m');
   await page.getByRole('img', { name: 'NS 21M' }).click();
   await expect(page.getByText('leading').first()).toBeVisible();
-  await capture(page, 'symbol');
+  await captureScreen(page, 'symbol');
 });
 
 for (const [state, intercept, text] of [
@@ -54,7 +54,7 @@ for (const [state, intercept, text] of [
     await intercept(page, '/roster/heritage-units');
     await page.goto('/roster');
     await expect(page.getByText(text, { exact: true })).toBeVisible();
-    await capture(page, `roster-${state}`);
+    await captureScreen(page, `roster-${state}`);
   });
 }
 
@@ -62,14 +62,14 @@ test('locomotive', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/locomotive/NS/1069');
   await expect(page.getByText('Leading').first()).toBeVisible();
-  await capture(page, 'locomotive');
+  await captureScreen(page, 'locomotive');
 
   await page.getByText('Starter entries').scrollIntoViewIfNeeded();
-  await capture(page, 'locomotive-scrolled');
+  await captureScreen(page, 'locomotive-scrolled');
 
   await page.goto('/locomotive/WE/7016');
   await expect(page.getByText('No sightings yet')).toBeVisible();
-  await capture(page, 'locomotive-missing');
+  await captureScreen(page, 'locomotive-missing');
 });
 
 test('locomotive with the longest text', async ({ createDevice }) => {
@@ -80,7 +80,7 @@ test('locomotive with the longest text', async ({ createDevice }) => {
   }));
   await page.goto('/locomotive/CSXT/1776');
   await expect(page.getByText('Recent sightings')).toBeVisible();
-  await capture(page, 'locomotive-long');
+  await captureScreen(page, 'locomotive-long');
 });
 
 for (const [state, intercept, locator] of [
@@ -92,6 +92,6 @@ for (const [state, intercept, locator] of [
     await intercept(page, UNIT_PATH);
     await page.goto('/locomotive/UP/4014');
     await expect(page.locator(locator)).toBeVisible();
-    await capture(page, `locomotive-${state}`);
+    await captureScreen(page, `locomotive-${state}`);
   });
 }

@@ -1,5 +1,5 @@
 import {
-  capture,
+  captureScreen,
   createUser,
   expect,
   failResponse,
@@ -14,20 +14,20 @@ test('settings', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/settings');
   await expect(page.getByText('@iron_triangle')).toBeVisible();
-  await capture(page, 'settings');
+  await captureScreen(page, 'settings');
 
   await page
     .getByRole('button', { name: 'Delete account' })
     .scrollIntoViewIfNeeded();
-  await capture(page, 'settings-end');
+  await captureScreen(page, 'settings-end');
 
   await page.getByRole('button', { name: 'Delete account' }).click();
   await expect(page.getByText('Hidden right away')).toBeVisible();
-  await capture(page, 'settings-delete-account');
+  await captureScreen(page, 'settings-delete-account');
 
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByText('Delete your account?')).toBeVisible();
-  await capture(page, 'settings-delete-account-confirmation');
+  await captureScreen(page, 'settings-delete-account-confirmation');
 });
 
 test('offline, with the longest handle', async ({ createDevice }) => {
@@ -36,14 +36,14 @@ test('offline, with the longest handle', async ({ createDevice }) => {
   await page.goto('/settings');
   await expect(page.getByText(account.email)).toBeVisible();
   await setOffline(page, true);
-  await capture(page, 'settings-offline');
+  await captureScreen(page, 'settings-offline');
 });
 
 test('guest', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/settings');
   await expect(page.getByText('You’re browsing as a guest')).toBeVisible();
-  await capture(page, 'settings-guest');
+  await captureScreen(page, 'settings-guest');
 });
 
 test('loading', async ({ createDevice }) => {
@@ -51,7 +51,7 @@ test('loading', async ({ createDevice }) => {
   await holdResponse(page, '/me');
   await page.goto('/settings');
   await expect(page.getByText('Appearance')).toBeVisible();
-  await capture(page, 'settings-loading');
+  await captureScreen(page, 'settings-loading');
 });
 
 test('error', async ({ createDevice }) => {
@@ -59,7 +59,7 @@ test('error', async ({ createDevice }) => {
   await failResponse(page, '/me');
   await page.goto('/settings');
   await expect(page.getByText('That didn’t load')).toBeVisible();
-  await capture(page, 'settings-error');
+  await captureScreen(page, 'settings-error');
 });
 
 test('home location', async ({ createDevice }) => {
@@ -68,7 +68,7 @@ test('home location', async ({ createDevice }) => {
   });
   await page.goto('/settings/home');
   await expect(page.getByText('Fostoria, OH').last()).toBeVisible();
-  await capture(page, 'settings-home');
+  await captureScreen(page, 'settings-home');
 });
 
 for (const name of ['rules', 'privacy', 'credits', 'contact']) {
@@ -76,6 +76,6 @@ for (const name of ['rules', 'privacy', 'credits', 'contact']) {
     const page = await createDevice();
     await page.goto(`/legal/${name}`);
     await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
-    await capture(page, `legal-${name}`);
+    await captureScreen(page, `legal-${name}`);
   });
 }

@@ -1,10 +1,10 @@
-import { capture, expect, replaceResponse, test } from '../support';
+import { captureScreen, expect, replaceResponse, test } from '../support';
 
 test('unknown link', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/unknown');
   await expect(page.getByText('End of track')).toBeVisible();
-  await capture(page, 'not-found');
+  await captureScreen(page, 'not-found');
 });
 
 test('recovery after a render error', async ({ createDevice }) => {
@@ -14,5 +14,5 @@ test('recovery after a render error', async ({ createDevice }) => {
   await replaceResponse(page, '/railroads', { items: [null] });
   await page.goto('/');
   await expect(page.getByText('Rollby derailed')).toBeVisible();
-  await capture(page, 'recovery');
+  await captureScreen(page, 'recovery');
 });

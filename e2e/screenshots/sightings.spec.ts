@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  capture,
+  captureScreen,
   createUser,
   expect,
   failResponse,
@@ -34,15 +34,15 @@ test('sighting', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto(`/sighting/${id}`);
   await expect(page.getByText('1 sighting', { exact: true })).toBeVisible();
-  await capture(page, 'sighting');
+  await captureScreen(page, 'sighting');
 
   await page.getByRole('button', { name: 'Photo 1 of 2' }).click();
   await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
-  await capture(page, 'sighting-photos');
+  await captureScreen(page, 'sighting-photos');
 
   await page.getByRole('button', { name: 'Close' }).click();
   await setOffline(page, true);
-  await capture(page, 'sighting-offline');
+  await captureScreen(page, 'sighting-offline');
 });
 
 test('sighting without a photo, as a guest', async ({ createDevice }) => {
@@ -55,7 +55,7 @@ test('sighting without a photo, as a guest', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto(`/sighting/${id}`);
   await expect(page.getByText('BNSF eastbound')).toBeVisible();
-  await capture(page, 'sighting-guest');
+  await captureScreen(page, 'sighting-guest');
 });
 
 test('own sighting with the longest text', async ({ createDevice }) => {
@@ -84,16 +84,16 @@ test('own sighting with the longest text', async ({ createDevice }) => {
   const page = await createDevice({ account });
   await page.goto(`/sighting/${id}`);
   await expect(page.getByText('Followers only')).toBeVisible();
-  await capture(page, 'sighting-longest');
+  await captureScreen(page, 'sighting-longest');
 
   await page.getByText('Railroad', { exact: true }).scrollIntoViewIfNeeded();
-  await capture(page, 'sighting-longest-end');
+  await captureScreen(page, 'sighting-longest-end');
 
   await page.getByRole('button', { name: 'More options' }).click();
-  await capture(page, 'sighting-menu');
+  await captureScreen(page, 'sighting-menu');
 
   await page.getByRole('button', { name: 'Delete sighting' }).click();
-  await capture(page, 'sighting-delete');
+  await captureScreen(page, 'sighting-delete');
 });
 
 testQueryStates({
@@ -111,6 +111,6 @@ for (const [state, code, title] of [
     await failResponse(page, SIGHTING_PATH, { status: 404, code });
     await page.goto(`/sighting/${randomUUID()}`);
     await expect(page.getByText(title)).toBeVisible();
-    await capture(page, `sighting-${state}`);
+    await captureScreen(page, `sighting-${state}`);
   });
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
-  capture,
+  captureScreen,
   createEmail,
   createUser,
   expect,
@@ -19,12 +19,12 @@ test('welcome', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/sign-in');
   await expect(page.getByText('Continue with Apple')).toBeVisible();
-  await capture(page, 'sign-in');
+  await captureScreen(page, 'sign-in');
 
   await page.route('**/auth/email-code', (route) => route.abort());
   await requestCode(page, createEmail());
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await capture(page, 'sign-in-unreachable');
+  await captureScreen(page, 'sign-in-unreachable');
 });
 
 test('first sign-in', async ({ createDevice }) => {
@@ -33,29 +33,29 @@ test('first sign-in', async ({ createDevice }) => {
   await page.goto('/sign-in');
   await requestCode(page, email);
   await page.getByLabel('Sign-in code').fill('481');
-  await capture(page, 'sign-in-code');
+  await captureScreen(page, 'sign-in-code');
 
   const code = await getEmailCode(email);
   await page
     .getByLabel('Sign-in code')
     .fill(code === '000000' ? '000001' : '000000');
   await expect(page.getByText('That code isn’t right')).toBeVisible();
-  await capture(page, 'sign-in-code-error');
+  await captureScreen(page, 'sign-in-code-error');
 
   await page.getByLabel('Sign-in code').fill(code);
   await page.getByRole('textbox', { name: 'Handle' }).fill('iron_triangle');
   await page.getByRole('button', { name: 'Agree and continue' }).click();
   await expect(page.getByText('Another railfan has that handle')).toBeVisible();
-  await capture(page, 'sign-in-handle');
+  await captureScreen(page, 'sign-in-handle');
 
   await page.getByRole('textbox', { name: 'Handle' }).fill('notch_eight');
   await page.getByRole('button', { name: 'Agree and continue' }).click();
   await expect(page.getByText('Where’s home?')).toBeVisible();
-  await capture(page, 'sign-in-home');
+  await captureScreen(page, 'sign-in-home');
 
   await page.getByRole('button', { name: 'Use current location' }).click();
   await expect(page.getByText('Location is off')).toBeVisible();
-  await capture(page, 'sign-in-home-denied');
+  await captureScreen(page, 'sign-in-home-denied');
 });
 
 for (const [name, field, heading] of [
@@ -74,6 +74,6 @@ for (const [name, field, heading] of [
     }));
     await page.goto('/');
     await expect(page.getByRole('heading', { name: heading })).toBeVisible();
-    await capture(page, `sign-in-${name}`);
+    await captureScreen(page, `sign-in-${name}`);
   });
 }

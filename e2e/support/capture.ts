@@ -61,7 +61,7 @@ async function waitUntilDrawn(page: Page): Promise<void> {
 }
 
 /** Writes `screenshots/<name>.<size>-<scheme>.png` for both sizes and schemes. */
-export async function capture(page: Page, name: string): Promise<void> {
+export async function captureScreen(page: Page, name: string): Promise<void> {
   const variants = process.env.QUICK_CAPTURE ? QUICK_VARIANTS : ALL_VARIANTS;
   for (const [size, colorScheme] of variants) {
     await setScreenSize(page, size);

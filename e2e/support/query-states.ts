@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { type Account, getDemoAccount } from './accounts';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 import { test } from './fixtures';
 import { failResponse, holdResponse, replaceResponse } from './responses';
 
@@ -51,7 +51,7 @@ export function testQueryStates({
         ? page.getByText(expectedText)
         : page.getByRole('progressbar', { name: 'Loading' });
       await expect(content.first()).toBeVisible();
-      await capture(page, `${name}-${state}`);
+      await captureScreen(page, `${name}-${state}`);
     });
   }
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { neverRespond, refuse } from '@/test/fake-api';
+import { neverRespond, throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -15,7 +15,11 @@ import { usePreviousData } from './use-previous-data';
 
 function AccountScreen() {
   const { accountId, startSession, endSession } = useSession();
-  const { data } = useApiQuery('getCurrentUser', {}, { placeholderData: usePreviousData() });
+  const { data } = useApiQuery(
+    'getCurrentUser',
+    {},
+    { placeholderData: usePreviousData() }
+  );
   return (
     <>
       <Text>{`${accountId} sees ${data?.handle ?? 'nothing'}`}</Text>
@@ -58,7 +62,7 @@ test('a response is shown again after a restart', async () => {
 test('a rejected token ends the session', async () => {
   await renderScreen(AccountScreen, {
     user,
-    api: { getCurrentUser: () => refuse(401, 'unauthenticated') },
+    api: { getCurrentUser: () => throwApiError(401, 'unauthenticated') },
   });
 
   expect(await screen.findByText('guest sees nothing')).toBeOnTheScreen();

@@ -17,7 +17,9 @@ export function usePreviousData(): PreviousDataSelector {
   const { accountId } = useSession();
   return useCallback<PreviousDataSelector>(
     (previousData, previousQuery) =>
-      previousQuery && isAccountQuery(previousQuery, accountId) ? previousData : undefined,
+      previousQuery && isAccountQuery(previousQuery, accountId)
+        ? previousData
+        : undefined,
     [accountId]
   );
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -26,7 +26,7 @@ function renderAfterFailure(code, getHealth = () => ({ status: 'ok' })) {
   const user = createCurrentUser();
   const getCurrentUser = jest
     .fn(() => user)
-    .mockImplementationOnce(() => refuse(null, code));
+    .mockImplementationOnce(() => throwApiError(null, code));
   return renderScreen(HandleScreen, {
     user,
     api: { getCurrentUser, getHealth },
@@ -60,7 +60,7 @@ test('a timeout leaves the app online while the server is healthy', async () => 
 
 test('a network that carries nothing counts as offline', async () => {
   const app = await renderAfterFailure('timeout', () =>
-    refuse(null, 'timeout')
+    throwApiError(null, 'timeout')
   );
   await app.advanceTime(1000);
 

@@ -35,7 +35,8 @@ export const accountRoutes = [
     path: '/account/deletion',
     access: 'account',
     rateLimit: { name: 'request-deletion', maxCount: 10, windowSeconds: 3600 },
-    handler: ({ viewer }, dependencies) => requestDeletion(dependencies, viewer.id),
+    handler: ({ viewer }, dependencies) =>
+      requestDeletion(dependencies, viewer.id),
   }),
 
   defineRoute({

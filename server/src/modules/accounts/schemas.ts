@@ -83,10 +83,14 @@ export const userChangesSchema = z
     path: ['homeLat'],
     error: 'homeLat and homeLng must change together',
   })
-  .refine(({ homeLat: lat, homeLng: lng }) => !isNumber(lat) || !isNumber(lng) || isInServiceArea({ lat, lng }), {
-    path: ['homeLat'],
-    error: 'The home location is outside the service area',
-  })
+  .refine(
+    ({ homeLat: lat, homeLng: lng }) =>
+      !isNumber(lat) || !isNumber(lng) || isInServiceArea({ lat, lng }),
+    {
+      path: ['homeLat'],
+      error: 'The home location is outside the service area',
+    }
+  )
   .refine((changes) => isConsistentPair(changes.quietStart, changes.quietEnd), {
     path: ['quietStart'],
     error: 'quietStart and quietEnd must change together',

@@ -48,30 +48,43 @@ describe('PATCH /me', () => {
   });
 
   test('ignores a change of role', async () => {
-    const { body } = await patchUser(await createUser(server), { role: 'moderator' });
+    const { body } = await patchUser(await createUser(server), {
+      role: 'moderator',
+    });
     expect(body.role).toBe('user');
   });
 
   test('refuses a handle that another account has in another case', async () => {
     await createUser(server, { handle: 'casey' });
-    const { body } = await patchUser(await createUser(server), { handle: 'CASEY' });
+    const { body } = await patchUser(await createUser(server), {
+      handle: 'CASEY',
+    });
     expect(body.code).toBe('handle_taken');
   });
 
   test('gives a handle to one of two racing users', async () => {
     const users = [await createUser(server), await createUser(server)];
-    const responses = await Promise.all(users.map((user) => patchUser(user, { handle: 'casey' })));
-    expect(countBy(responses, ({ status }) => status)).toEqual({ 200: 1, 409: 1 });
+    const responses = await Promise.all(
+      users.map((user) => patchUser(user, { handle: 'casey' }))
+    );
+    expect(countBy(responses, ({ status }) => status)).toEqual({
+      200: 1,
+      409: 1,
+    });
   });
 
   test("refuses a suspended user's profile change", async () => {
     const user = await createUser(server, { suspendedAt: server.clock.now() });
-    expect((await patchUser(user, { bio: 'Back' })).body.code).toBe('account_suspended');
+    expect((await patchUser(user, { bio: 'Back' })).body.code).toBe(
+      'account_suspended'
+    );
   });
 
   test('lets a suspended user remove their home', async () => {
     const user = await createUser(server, { suspendedAt: server.clock.now() });
-    expect((await patchUser(user, { homeLat: null, homeLng: null })).status).toBe(200);
+    expect(
+      (await patchUser(user, { homeLat: null, homeLng: null })).status
+    ).toBe(200);
   });
 });
 
@@ -83,8 +96,8 @@ describe('grantModerator', () => {
   });
 
   test('names an email that has no account', async () => {
-    await expect(grantModerator(server.database, 'casey@example.com')).rejects.toThrow(
-      'No account has the email casey@example.com'
-    );
+    await expect(
+      grantModerator(server.database, 'casey@example.com')
+    ).rejects.toThrow('No account has the email casey@example.com');
   });
 });

@@ -12,7 +12,9 @@ import type { UserChanges } from './schemas.ts';
 /** A suspended user may still change the settings that only they can see. */
 function requireProfileAccess(user: UserRow, changes: UserChanges): void {
   const { handle, bio, avatarKey } = changes;
-  const changesProfile = [handle, bio, avatarKey].some((value) => value !== undefined);
+  const changesProfile = [handle, bio, avatarKey].some(
+    (value) => value !== undefined
+  );
   if (changesProfile && user.suspendedAt) {
     throw commonErrors.create('account_suspended', 'The account is suspended');
   }
@@ -25,7 +27,11 @@ async function replaceAvatar(
 ): Promise<void> {
   if (avatarKey === user.avatarKey) return;
   if (avatarKey !== null) {
-    await attachPhoto(transaction, { storageKey: avatarKey, uploaderId: user.id, purpose: 'avatar' });
+    await attachPhoto(transaction, {
+      storageKey: avatarKey,
+      uploaderId: user.id,
+      purpose: 'avatar',
+    });
   }
   if (user.avatarKey !== null) {
     await releasePhotos(transaction, eq(photos.storageKey, user.avatarKey));
@@ -57,7 +63,9 @@ export async function updateUser(
   changes: UserChanges
 ): Promise<UserRow> {
   try {
-    return await database.transaction((transaction) => applyChanges(transaction, userId, changes));
+    return await database.transaction((transaction) =>
+      applyChanges(transaction, userId, changes)
+    );
   } catch (error) {
     if (!isConstraintViolation(error, 'users_handle_key')) throw error;
     const message = 'Another account has this handle';

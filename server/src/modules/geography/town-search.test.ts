@@ -11,15 +11,13 @@ const pool = createPool(useTestDatabase(), createLogger('error'));
 const database = createDatabase(pool);
 
 beforeAll(async () => {
-  await database
-    .insert(railcams)
-    .values({
-      name: 'Skykomish',
-      town: 'Skykomish',
-      state: 'WA',
-      lat: 47.71,
-      lng: -121.36,
-    });
+  await database.insert(railcams).values({
+    name: 'Skykomish',
+    town: 'Skykomish',
+    state: 'WA',
+    lat: 47.71,
+    lng: -121.36,
+  });
   await importTowns(database);
 }, 60_000);
 afterAll(() => pool.end());

@@ -1,5 +1,5 @@
 import { createApiClient } from '@/core/api/api-client';
-import { createFakeApi, refuse } from '@/test/fake-api';
+import { createFakeApi, throwApiError } from '@/test/fake-api';
 import { createFakeSecureStorage } from '@/test/fake-services/storage';
 
 import { enqueueRevocation, revokeQueuedSessions } from './session-revocation';
@@ -22,14 +22,13 @@ test('revokes a token once', async () => {
 });
 
 test('drops a token whose session has already ended', async () => {
-  expect(await revokeTwice(() => refuse(401, 'unauthenticated'))).toEqual([
-    'old-token',
-  ]);
+  expect(
+    await revokeTwice(() => throwApiError(401, 'unauthenticated'))
+  ).toEqual(['old-token']);
 });
 
 test('retries a token after a network error', async () => {
-  expect(await revokeTwice(() => refuse(null, 'network_error'))).toEqual([
-    'old-token',
-    'old-token',
-  ]);
+  expect(await revokeTwice(() => throwApiError(null, 'network_error'))).toEqual(
+    ['old-token', 'old-token']
+  );
 });

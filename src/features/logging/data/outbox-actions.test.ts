@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { delay } from 'es-toolkit';
 
 import { createValidDraft } from '@/test/drafts';
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { createAcceptingHandlers, openOutbox } from '@/test/outbox';
 
 const MINUTE_MS = 60_000;
@@ -44,7 +44,7 @@ describe('a discard during the POST', () => {
 
   test('leaves no item when the delete is refused', async () => {
     const app = await startSlowPost({
-      deleteSighting: () => refuse(403, 'account_suspended'),
+      deleteSighting: () => throwApiError(403, 'account_suspended'),
     });
 
     await app.actions.removeItem('first');

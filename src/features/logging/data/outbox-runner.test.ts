@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit';
 
 import { createValidDraft } from '@/test/drafts';
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { createFakeFileStorage } from '@/test/fake-services/storage';
 import { createAcceptingHandlers, openOutbox } from '@/test/outbox';
 
@@ -18,7 +18,7 @@ afterEach(() => jest.clearAllTimers());
 function failFirstPost(status, code) {
   const createSighting = jest
     .fn(createAcceptingHandlers().createSighting)
-    .mockImplementationOnce(() => refuse(status, code));
+    .mockImplementationOnce(() => throwApiError(status, code));
   return { createSighting };
 }
 
@@ -86,7 +86,7 @@ describe('a sighting with photos', () => {
 
   test('does not hold up the next sighting when its upload times out', async () => {
     const uploadPhoto = () =>
-      delay(MINUTE_MS).then(() => refuse(null, 'timeout'));
+      delay(MINUTE_MS).then(() => throwApiError(null, 'timeout'));
     const drafts = [
       createValidDraft({ photos: PHOTOS }),
       createValidDraft({ id: 'second' }),

@@ -1,4 +1,3 @@
-import { usePreviousData } from '@/core/api/use-previous-data';
 import {
   useQuery,
   useQueryClient,
@@ -9,6 +8,7 @@ import { useState } from 'react';
 import { useApi } from '@/core/api/api-provider';
 import { createQueryKey } from '@/core/api/query-keys';
 import type { Input } from '@/core/api/types';
+import { usePreviousData } from '@/core/api/use-previous-data';
 import { useSession } from '@/core/session/session-context';
 import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
 import type { SightingChange } from '@/features/sightings/domain/sighting';

@@ -39,7 +39,9 @@ test.each([
 
   await advanceTime(100);
 
-  expect(services.push.dismissNotifications).toHaveBeenCalledTimes(expectedCount);
+  expect(services.push.dismissNotifications).toHaveBeenCalledTimes(
+    expectedCount
+  );
 });
 
 test('shows no notification while they are blocked', async () => {

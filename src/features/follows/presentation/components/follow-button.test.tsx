@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createProfile } from '@/test/community';
-import { neverRespond, refuse } from '@/test/fake-api';
+import { neverRespond, throwApiError } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -46,7 +46,7 @@ test('unfollows a followed user', async () => {
 
 test('reverts a failed follow without a refetch', async () => {
   const app = await renderButton({
-    followUser: () => refuse(500, 'internal_error'),
+    followUser: () => throwApiError(500, 'internal_error'),
   });
   const button = await findButton('Follow @iron_triangle');
   app.api.handlers.getProfile = neverRespond;

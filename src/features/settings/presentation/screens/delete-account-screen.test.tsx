@@ -5,7 +5,7 @@ import { draftStore } from '@/features/logging/data/draft-store';
 import { outboxStore } from '@/features/logging/data/outbox-store';
 import { createItem } from '@/features/logging/domain/outbox-item';
 import { createValidDraft } from '@/test/drafts';
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -47,7 +47,7 @@ test('a confirmed request signs this device out', async () => {
 });
 
 test('a failed request is shown inline', async () => {
-  await startDeletion(() => refuse(500, 'internal_error'));
+  await startDeletion(() => throwApiError(500, 'internal_error'));
   await pressButton('Yes, delete it');
   expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
 });

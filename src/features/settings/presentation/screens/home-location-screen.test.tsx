@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { err } from 'neverthrow';
 
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
@@ -73,7 +73,7 @@ test('links to the system settings when location is denied', async () => {
 
 test('explains a pin outside the service area', async () => {
   const { api } = await renderHome(HOME);
-  api.handlers.updateCurrentUser = () => refuse(400, 'invalid_input');
+  api.handlers.updateCurrentUser = () => throwApiError(400, 'invalid_input');
   await pressButton('Save home location');
   expect(await screen.findByText(/covers the United States/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createWatch } from '@/test/alerts';
-import { createPage, refuse } from '@/test/fake-api';
+import { createPage, throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
@@ -42,7 +42,7 @@ test('stops watching a watched unit', async () => {
 
 test('reverts and says why when the watchlist is full', async () => {
   await renderButton({
-    api: { watchLocomotive: () => refuse(409, 'watchlist_full') },
+    api: { watchLocomotive: () => throwApiError(409, 'watchlist_full') },
   });
 
   await pressButton('Watch NS 1069');

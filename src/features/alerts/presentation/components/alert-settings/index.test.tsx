@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
@@ -86,7 +86,7 @@ test('is disabled, with a prompt, without a home', async () => {
 
 test('reverts the toggle and says why when the save fails', async () => {
   const { api } = await renderSettings();
-  api.handlers.updateCurrentUser = () => refuse(500, 'internal_error');
+  api.handlers.updateCurrentUser = () => throwApiError(500, 'internal_error');
 
   await fireEvent(getToggle(), 'valueChange', true);
 

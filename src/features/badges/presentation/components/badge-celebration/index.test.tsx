@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { createBadge } from '@/test/community';
-import { createPage, refuse } from '@/test/fake-api';
+import { createPage, throwApiError } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -43,7 +43,7 @@ test('marks the badge as seen after 5 seconds', async () => {
 
 test('does not repeat when marking the badge fails', async () => {
   const app = await renderCelebration([newBadge], {
-    markBadgeSeen: () => refuse(500, 'internal_error'),
+    markBadgeSeen: () => throwApiError(500, 'internal_error'),
   });
 
   await userEvent.press(screen.getByRole('button', { name: 'Close' }));

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { createGiveaway } from '@/test/giveaways';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -82,7 +82,7 @@ test('refuses an end before the start', async () => {
 
 test('keeps the typed text when the server refuses', async () => {
   await renderDraft({
-    updateGiveaway: () => refuse(409, 'giveaway_not_draft'),
+    updateGiveaway: () => throwApiError(409, 'giveaway_not_draft'),
   });
   await fillField('Title', 'Win a lantern');
 

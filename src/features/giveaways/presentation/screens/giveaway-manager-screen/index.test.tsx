@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPage, refuse } from '@/test/fake-api';
+import { createPage, throwApiError } from '@/test/fake-api';
 import { createGiveaway } from '@/test/giveaways';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -49,7 +49,7 @@ test('offers no draw before the end', async () => {
 test('shows why a draft cannot open', async () => {
   await renderManager(
     { phase: 'draft' },
-    { openGiveaway: () => refuse(409, 'giveaway_end_passed') }
+    { openGiveaway: () => throwApiError(409, 'giveaway_end_passed') }
   );
 
   await pressButton('Open');

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createPage, refuse } from '@/test/fake-api';
+import { createPage, throwApiError } from '@/test/fake-api';
 import { createGiveaway } from '@/test/giveaways';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -68,7 +68,7 @@ test('confirms an entry', async () => {
 
 test('shows why an entry was refused', async () => {
   const { api } = await renderGiveaway();
-  api.handlers.enterGiveaway = () => refuse(409, 'giveaway_not_open');
+  api.handlers.enterGiveaway = () => throwApiError(409, 'giveaway_not_open');
 
   await userEvent.press(await findEnterButton());
 

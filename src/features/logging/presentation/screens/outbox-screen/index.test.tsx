@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createValidDraft } from '@/test/drafts';
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { createFakeNetwork } from '@/test/fake-services/network';
 import { renderLogging } from '@/test/log-form';
@@ -24,7 +24,7 @@ async function openOfflineOutbox(ids, options) {
   return renderLogging({ url: '/outbox', services, ...options });
 }
 
-async function reconnect(app) {
+async function restoreNetwork(app) {
   await app.setOnline(true);
   await app.advanceTime(1000);
 }
@@ -41,7 +41,7 @@ test('an item is pending while offline', async () => {
 });
 
 test('the outbox empties when the network returns', async () => {
-  await reconnect(await openOfflineOutbox(['first', 'second']));
+  await restoreNetwork(await openOfflineOutbox(['first', 'second']));
 
   expect(screen.getByText('All posted')).toBeOnTheScreen();
 });
@@ -51,7 +51,7 @@ test('items that are discarded offline send no request', async () => {
 
   await discardFirstItem();
   await discardFirstItem();
-  await reconnect(app);
+  await restoreNetwork(app);
 
   expect([
     ...app.api.getInputs('createSighting'),
@@ -60,9 +60,11 @@ test('items that are discarded offline send no request', async () => {
 });
 
 test('an item that passed 7 days shows the reason', async () => {
-  const api = { createSighting: () => refuse(400, 'observed_too_long_ago') };
+  const api = {
+    createSighting: () => throwApiError(400, 'observed_too_long_ago'),
+  };
 
-  await reconnect(await openOfflineOutbox(['first'], { api }));
+  await restoreNetwork(await openOfflineOutbox(['first'], { api }));
 
   expect(
     screen.getByText('It’s more than 7 days old. Edit its time or discard it.')
@@ -71,9 +73,9 @@ test('an item that passed 7 days shows the reason', async () => {
 
 test('Retry sends a refused item again', async () => {
   const app = await openOfflineOutbox(['first'], {
-    api: { createSighting: () => refuse(403, 'account_suspended') },
+    api: { createSighting: () => throwApiError(403, 'account_suspended') },
   });
-  await reconnect(app);
+  await restoreNetwork(app);
 
   await pressButton('Retry');
   await app.advanceTime(1000);
@@ -87,7 +89,7 @@ test('an edited item is posted with its changes', async () => {
   await pressButton('Edit');
   await fireEvent.changeText(await screen.findByLabelText('Symbol'), '21M');
   await pressButton('Save changes');
-  await reconnect(app);
+  await restoreNetwork(app);
 
   expect(app.api.getInputs('createSighting')).toMatchObject([
     { body: { id: 'first', symbol: '21M' } },
@@ -106,7 +108,7 @@ describe('another account on the same phone', () => {
   test('sends none of the items', async () => {
     const app = await openOfflineOutbox(['first'], { user });
 
-    await reconnect(app);
+    await restoreNetwork(app);
 
     expect(app.api.getInputs('createSighting')).toEqual([]);
   });

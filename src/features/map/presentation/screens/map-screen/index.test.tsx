@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { createPage, neverRespond, refuse } from '@/test/fake-api';
+import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import {
   createLocatedServices,
   createMapSighting,
@@ -121,7 +121,7 @@ describe('the sheet', () => {
 
   test('loads the pins on retry after a failure', async () => {
     const app = await renderMap([], {
-      api: { listPins: () => refuse(500, 'internal_error') },
+      api: { listPins: () => throwApiError(500, 'internal_error') },
     });
     await app.advanceTime(2000);
     app.api.handlers.listPins = () => createPinSet([createMapSighting(1)]);

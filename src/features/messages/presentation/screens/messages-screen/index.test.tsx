@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
-import { createPage, refuse } from '@/test/fake-api';
+import { createPage, throwApiError } from '@/test/fake-api';
 import { createMessage } from '@/test/messages';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -93,7 +93,8 @@ test('marks a reply as read after reconnecting', async () => {
   const app = await renderThread([]);
   await screen.findByText('Talk to the Rollby team');
   app.api.handlers.listMessages = undefined;
-  app.api.handlers.markMessagesRead = () => refuse(null, 'network_error');
+  app.api.handlers.markMessagesRead = () =>
+    throwApiError(null, 'network_error');
   await app.emit('message:new', createMessage());
   await screen.findByText('How can we help?');
   await app.setOnline(false);

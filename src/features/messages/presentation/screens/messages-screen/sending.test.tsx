@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { createPage, refuse } from '@/test/fake-api';
+import { createPage, throwApiError } from '@/test/fake-api';
 import { createMessage } from '@/test/messages';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -36,7 +36,7 @@ async function attachPhoto() {
 
 async function sendFailingMessage() {
   const app = await renderThread({
-    sendMessage: () => refuse(500, 'internal_error'),
+    sendMessage: () => throwApiError(500, 'internal_error'),
   });
   await typeMessage('Hello');
   await pressButton('Send');
@@ -144,7 +144,7 @@ test('forgets a failed message that a refetch shows as delivered', async () => {
 
 test('sends the text alone when its photo has expired', async () => {
   const { api } = await renderThread({
-    sendMessage: () => refuse(422, 'photo_missing'),
+    sendMessage: () => throwApiError(422, 'photo_missing'),
   });
   await attachPhoto();
   await typeMessage('Hello');

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -75,7 +75,7 @@ test.each([
 
 test('shows a refusal and keeps the text', async () => {
   const { api } = await renderReport();
-  api.handlers.createReport = () => refuse(404, 'not_found');
+  api.handlers.createReport = () => throwApiError(404, 'not_found');
 
   await submitReport('Stolen photo', 'It is mine.');
 

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ok } from 'neverthrow';
 
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
@@ -63,7 +63,9 @@ test('refuses a bio over 160 characters', async () => {
 });
 
 test('shows a taken handle beside its field', async () => {
-  await renderEditor({ updateCurrentUser: () => refuse(409, 'handle_taken') });
+  await renderEditor({
+    updateCurrentUser: () => throwApiError(409, 'handle_taken'),
+  });
 
   await pressButton('Save');
 
@@ -74,7 +76,7 @@ test('shows a taken handle beside its field', async () => {
 
 test('shows a failed save and keeps the text', async () => {
   await renderEditor({
-    updateCurrentUser: () => refuse(500, 'internal_error'),
+    updateCurrentUser: () => throwApiError(500, 'internal_error'),
   });
 
   await userEvent.paste(await screen.findByLabelText('Bio'), 'Trackside.');

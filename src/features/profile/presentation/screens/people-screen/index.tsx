@@ -1,8 +1,8 @@
-import { usePreviousData } from '@/core/api/use-previous-data';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
 
 import { useApiList } from '@/core/api/use-api-list';
+import { usePreviousData } from '@/core/api/use-previous-data';
 import { EmptyState } from '@/core/components/empty-state';
 import { SearchField } from '@/core/components/form/search-field';
 import { ListScreen } from '@/core/components/screen/list-screen';

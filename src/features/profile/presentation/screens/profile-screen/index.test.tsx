@@ -6,7 +6,7 @@ import { outboxStore } from '@/features/logging/data/outbox-store';
 import { createItem } from '@/features/logging/domain/outbox-item';
 import { createBadge, createProfile } from '@/test/community';
 import { createValidDraft } from '@/test/drafts';
-import { createPage, refuse } from '@/test/fake-api';
+import { createPage, throwApiError } from '@/test/fake-api';
 import { pullToRefresh } from '@/test/list-gestures';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -120,8 +120,8 @@ test.each([
 
 test('tells a suspended user why the counts are missing', async () => {
   await renderOwnProfile({
-    getProfile: () => refuse(404, 'not_found'),
-    listBadges: () => refuse(403, 'account_suspended'),
+    getProfile: () => throwApiError(404, 'not_found'),
+    listBadges: () => throwApiError(403, 'account_suspended'),
   });
 
   expect(
@@ -130,7 +130,7 @@ test('tells a suspended user why the counts are missing', async () => {
 });
 
 test('offers a retry when the counts do not load', async () => {
-  await renderOwnProfile({ getProfile: () => refuse(403, 'forbidden') });
+  await renderOwnProfile({ getProfile: () => throwApiError(403, 'forbidden') });
 
   expect(
     await screen.findByRole('button', { name: 'Try again' })

@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { createProfile } from '@/test/community';
-import { createPage, refuse } from '@/test/fake-api';
+import { createPage, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createSighting } from '@/test/sightings';
@@ -77,7 +77,7 @@ test('opens the report form for the user', async () => {
 test('hides an open profile once its user blocks the viewer', async () => {
   const app = await renderUser();
   await screen.findByText(profile.bio);
-  app.api.handlers.getProfile = () => refuse(404, 'not_found');
+  app.api.handlers.getProfile = () => throwApiError(404, 'not_found');
 
   await app.emit('visibility:changed', { userId: profile.id });
 

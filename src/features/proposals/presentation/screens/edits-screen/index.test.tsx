@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createPage, neverRespond, refuse } from '@/test/fake-api';
+import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createProposal } from '@/test/roster';
 import { createCurrentUser } from '@/test/users';
@@ -73,7 +73,7 @@ test('withdraws a vote that is pressed again', async () => {
 
 test('restores the score when the vote is refused', async () => {
   await renderEdits(createProposal(), {
-    castVote: () => refuse(409, 'voting_closed'),
+    castVote: () => throwApiError(409, 'voting_closed'),
   });
 
   await userEvent.press(await findVoteUp());

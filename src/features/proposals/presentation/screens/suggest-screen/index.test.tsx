@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
@@ -85,7 +85,7 @@ describe('a correction', () => {
 
   test('keeps the typed text when the server refuses it', async () => {
     await renderForm(CORRECTION, {
-      createProposal: () => refuse(409, 'duplicate_proposal'),
+      createProposal: () => throwApiError(409, 'duplicate_proposal'),
     });
 
     await submitForm({ Model: 'SD70ACC' });
@@ -98,7 +98,7 @@ describe('a correction', () => {
 
   test('keeps the typed text when the session has ended', async () => {
     const app = await renderForm(CORRECTION, {
-      createProposal: () => refuse(401, 'unauthenticated'),
+      createProposal: () => throwApiError(401, 'unauthenticated'),
     });
 
     await submitForm({ Model: 'SD70ACC' });

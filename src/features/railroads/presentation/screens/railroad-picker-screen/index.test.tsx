@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 
 import { RailroadFilterChip } from '../../components/railroad-filter-chip';
@@ -53,7 +53,7 @@ test('says so when no railroad matches the search', async () => {
 
 test('offers a retry when the railroads do not load', async () => {
   await openPicker({
-    api: { listRailroads: () => refuse(500, 'internal_error') },
+    api: { listRailroads: () => throwApiError(500, 'internal_error') },
   });
 
   expect(

@@ -1,7 +1,7 @@
-import { usePreviousData } from '@/core/api/use-previous-data';
 import type { ReactNode } from 'react';
 
 import { useApiList } from '@/core/api/use-api-list';
+import { usePreviousData } from '@/core/api/use-previous-data';
 import { EmptyState } from '@/core/components/empty-state';
 import { QueryList } from '@/core/components/screen/query-list';
 import { SectionHeader } from '@/core/components/section-header';

@@ -4,7 +4,7 @@ import { AccountGate } from '@/features/auth/presentation/components/account-gat
 import { outboxStore } from '@/features/logging/data/outbox-store';
 import { createItem } from '@/features/logging/domain/outbox-item';
 import { createValidDraft } from '@/test/drafts';
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
@@ -51,7 +51,9 @@ describe('theme', () => {
   });
 
   test('an unsaved choice survives a restart', async () => {
-    const api = { updateCurrentUser: () => refuse(500, 'internal_error') };
+    const api = {
+      updateCurrentUser: () => throwApiError(500, 'internal_error'),
+    };
     const { services, unmount } = await renderSettings({ user, api });
     await pressControl('radio', 'Dark');
     await unmount();
@@ -101,7 +103,7 @@ describe('sign-out', () => {
   test('removes the token when the server is unreachable', async () => {
     const { services } = await renderSettings({
       user,
-      api: { endSession: () => refuse(null, 'network_error') },
+      api: { endSession: () => throwApiError(null, 'network_error') },
     });
     await signOut();
     expect(await services.secureStorage.getItem('session')).toBeNull();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderSighting } from '@/test/sighting-screen';
 import { createSighting } from '@/test/sightings';
@@ -80,7 +80,9 @@ test('sends nothing when the confirmation is cancelled', async () => {
 });
 
 test('keeps the sighting and says why when the delete fails', async () => {
-  await openMenu(author, { deleteSighting: () => refuse(null, 'timeout') });
+  await openMenu(author, {
+    deleteSighting: () => throwApiError(null, 'timeout'),
+  });
 
   await pressButton('Delete sighting');
   await pressButton('Delete');

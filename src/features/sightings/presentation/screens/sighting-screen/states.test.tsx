@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPage, neverRespond, refuse } from '@/test/fake-api';
+import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderSighting } from '@/test/sighting-screen';
 import { createSighting } from '@/test/sightings';
@@ -22,7 +22,7 @@ test.each([
   [400, 'invalid_input', MISSING_TITLE],
   [404, 'sighting_hidden', HIDDEN_TITLE],
 ])('answers %i %s with "%s"', async (status, code, title) => {
-  const getSighting = () => refuse(status, code);
+  const getSighting = () => throwApiError(status, code);
 
   await renderSighting(sighting, { api: { getSighting } });
 
@@ -30,7 +30,7 @@ test.each([
 });
 
 test('loads on a retry after a failure', async () => {
-  const getSighting = () => refuse(500, 'internal_error');
+  const getSighting = () => throwApiError(500, 'internal_error');
   const app = await renderSighting(sighting, { api: { getSighting } });
   await app.advanceTime(5000);
   app.api.handlers.getSighting = () => sighting;
@@ -46,7 +46,7 @@ test.each([
 ])('says so when the open sighting is %s', async (status, title) => {
   const app = await renderSighting(sighting);
   await screen.findByText('NS eastbound');
-  app.api.handlers.getSighting = () => refuse(404, 'sighting_hidden');
+  app.api.handlers.getSighting = () => throwApiError(404, 'sighting_hidden');
 
   await app.emit('sighting:update', { id: sighting.id, status });
 

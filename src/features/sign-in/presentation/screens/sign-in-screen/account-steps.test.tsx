@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { AccountGate } from '@/features/auth/presentation/components/account-gate';
-import { refuse } from '@/test/fake-api';
+import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
@@ -42,7 +42,7 @@ describe('an account without a handle', () => {
   test('is told that a handle is taken', async () => {
     await launchAs(
       { handle: null },
-      { updateCurrentUser: () => refuse(409, 'handle_taken') }
+      { updateCurrentUser: () => throwApiError(409, 'handle_taken') }
     );
     await submitHandle('casey');
     expect(await screen.findByText(/has that handle/)).toBeOnTheScreen();

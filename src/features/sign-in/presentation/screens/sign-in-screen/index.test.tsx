@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { err, ok } from 'neverthrow';
 
-import { neverRespond, refuse } from '@/test/fake-api';
+import { neverRespond, throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -60,7 +60,7 @@ describe('email', () => {
 
   test('an unreachable server offers a retry', async () => {
     const { api } = await renderSignIn({
-      api: { sendEmailCode: () => refuse(null, 'network_error') },
+      api: { sendEmailCode: () => throwApiError(null, 'network_error') },
     });
     await submitEmail();
     await screen.findByText(/Can’t reach Rollby/);
@@ -110,14 +110,16 @@ describe('code', () => {
     ['code_expired', /has expired/],
     ['code_attempts_exceeded', /Too many wrong tries/],
   ])('%s is explained inline', async (code, message) => {
-    await renderSignIn({ api: { verifyEmailCode: () => refuse(400, code) } });
+    await renderSignIn({
+      api: { verifyEmailCode: () => throwApiError(400, code) },
+    });
     await submitCode();
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
   test('a timeout can be retried without typing the code again', async () => {
     const app = await renderSignIn({
-      api: { verifyEmailCode: () => refuse(null, 'timeout') },
+      api: { verifyEmailCode: () => throwApiError(null, 'timeout') },
     });
     await submitCode();
     await screen.findByText(/took too long/);
