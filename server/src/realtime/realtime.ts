@@ -87,7 +87,11 @@ export function createRealtime(
   });
 
   reconnectClientsAfterOutage(io, pool);
-  io.on('connection', (socket) => socket.onAny(() => socket.disconnect(true)));
+  io.on('connection', (socket) => {
+    socket.onAny(() => socket.disconnect(true));
+    // Frees the handshake's HTTP request, which socket.io otherwise retains.
+    Object.assign(socket.conn, { request: null });
+  });
   io.use((socket, next) => {
     joinRooms(socket, database).then(
       () => next(),

@@ -7,7 +7,7 @@ import {
   matchesRailroadFilter,
   resolveRailroadFilter,
 } from '../railroads/filter.ts';
-import { findRailroadMentions, type RailroadIndex } from './railroad-names.ts';
+import { findRailroadMentions, loadRailroadIndex } from './railroad-names.ts';
 import { toSearchKey } from './search-key.ts';
 
 const MIN_INFIX_LENGTH = 3;
@@ -29,12 +29,16 @@ function getTerms(text: string): string[] {
   return uniq(text.split(/\s+/).map(toSearchKey).filter(Boolean));
 }
 
-export function interpretQuery(
-  text: string,
-  railroadIndex: RailroadIndex
-): Interpretation[] {
+export async function interpretQuery(
+  database: Database,
+  text: string
+): Promise<Interpretation[]> {
   const hasOnlyPunctuation = text !== '' && getTerms(text).length === 0;
   if (hasOnlyPunctuation) return [];
+  // A road number alone names no railroad.
+  if (/^\d*$/.test(text)) return [{ remainingText: text }];
+
+  const railroadIndex = await loadRailroadIndex(database);
   return [
     ...findRailroadMentions(text, railroadIndex).slice(0, MAX_MENTION_COUNT),
     { remainingText: text },

@@ -8,7 +8,6 @@ import {
   trainSymbols,
 } from '../../db/schema/roster.ts';
 import type { Page } from '../../http/pagination.ts';
-import { loadRailroadIndex } from './railroad-names.ts';
 import { selectRankedPage } from './ranked-page.ts';
 import type { SearchQuery } from './schemas.ts';
 import {
@@ -25,10 +24,7 @@ export async function searchLocomotives(
   database: Database,
   query: SearchQuery
 ): Promise<Page<LocomotiveRow>> {
-  const interpretations = interpretQuery(
-    query.q,
-    await loadRailroadIndex(database)
-  );
+  const interpretations = await interpretQuery(database, query.q);
   const isExactMatch = matchesExactly(locomotives, interpretations);
   return selectRankedPage<LocomotiveRow>(database, query, {
     rankConditions: [
@@ -54,10 +50,7 @@ export async function searchTrainSymbols(
   database: Database,
   query: SearchQuery
 ): Promise<Page<TrainSymbolRow>> {
-  const interpretations = interpretQuery(
-    query.q,
-    await loadRailroadIndex(database)
-  );
+  const interpretations = await interpretQuery(database, query.q);
   return selectRankedPage<TrainSymbolRow>(database, query, {
     rankConditions: [
       matchesExactly(trainSymbols, interpretations),
