@@ -16,6 +16,7 @@ export const follows = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
+    index().on(table.followerId, table.createdAt),
     index().on(table.followeeId, table.createdAt),
   ]
 );

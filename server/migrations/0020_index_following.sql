@@ -1,0 +1,1 @@
+CREATE INDEX "follows_follower_id_created_at_index" ON "follows" USING btree ("follower_id","created_at");
