@@ -13,7 +13,10 @@ import type { Sighting, SightingLocomotive } from './schemas.ts';
 const locomotivesColumn = sql<SightingLocomotive[]>`(
   select coalesce(json_agg(json_build_object(
     'railroadId', ${sightingLocomotives.railroadId},
-    'reportingMark', ${railroads.reportingMark},
+    'reportingMark', (
+      select ${railroads.reportingMark} from ${railroads}
+      where ${railroads.id} = ${sightingLocomotives.railroadId}
+    ),
     'number', ${sightingLocomotives.number},
     'isDpu', ${sightingLocomotives.isDpu},
     'model', ${locomotives.model},
@@ -21,7 +24,6 @@ const locomotivesColumn = sql<SightingLocomotive[]>`(
     'isHeritage', coalesce(${locomotives.isHeritage}, false)
   ) order by ${sightingLocomotives.position}), '[]')
   from ${sightingLocomotives}
-  join ${railroads} on ${railroads.id} = ${sightingLocomotives.railroadId}
   left join ${locomotives}
     on ${locomotives.railroadId} = ${sightingLocomotives.railroadId}
     and ${locomotives.number} = ${sightingLocomotives.number}
