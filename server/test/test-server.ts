@@ -78,6 +78,7 @@ export function useTestServer(
     get guest() {
       return supertest.agent(this.url);
     },
-    runJobs: () => server.dependencies.jobQueue.drain(server.dependencies),
+    runJobs: () =>
+      server.dependencies.jobQueue.runQueuedJobs(server.dependencies),
   };
 }

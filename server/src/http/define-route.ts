@@ -6,7 +6,7 @@ import { type Access, ACCESS_CHECKS, type ViewerByAccess } from './access.ts';
 import { createJsonReader, createUploadReader } from './body.ts';
 import { commonErrors } from './errors.ts';
 import type { RateLimit } from './rate-limiter.ts';
-import { authenticate } from './sessions.ts';
+import { authenticateViewer } from './sessions.ts';
 
 interface RouteContract {
   readonly operationId: string;
@@ -100,7 +100,7 @@ export function defineRoute<
   const createHandler: Route['createHandler'] =
     (dependencies) => async (request, response) => {
       const { database, rateLimiter } = dependencies;
-      const account = await authenticate(
+      const account = await authenticateViewer(
         database,
         request.headers.authorization
       );

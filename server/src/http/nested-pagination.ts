@@ -45,7 +45,7 @@ export function getNestedOrder(columns: NestedCursorColumns): SQL[] {
 }
 
 /** The condition for rows that follow `cursor` in {@link getNestedOrder}. */
-export function followsNestedCursor(
+export function isAfterNestedCursor(
   cursor: NestedCursor | undefined,
   { time, id, position }: NestedCursorColumns
 ): SQL | undefined {

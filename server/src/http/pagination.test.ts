@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 
 import { useTestServer } from '../../test/test-server.ts';
 import { users } from '../db/schema/users.ts';
-import { createPage, followsCursor, pageQuerySchema } from './pagination.ts';
+import { createPage, isAfterCursor, pageQuerySchema } from './pagination.ts';
 
 const server = useTestServer();
 
@@ -22,7 +22,7 @@ async function readPage(query, order = 'desc') {
     .select()
     .from(users)
     .where(
-      followsCursor(cursor, { time: users.createdAt, id: users.id }, order)
+      isAfterCursor(cursor, { time: users.createdAt, id: users.id }, order)
     )
     .orderBy(sortBy(users.createdAt), sortBy(users.id))
     .limit(limit + 1);

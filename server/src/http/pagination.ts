@@ -55,7 +55,7 @@ interface CursorColumns {
 }
 
 /** The condition for rows that follow `cursor` in the given sort order. */
-export function followsCursor(
+export function isAfterCursor(
   cursor: Cursor | undefined,
   columns: CursorColumns,
   order: 'asc' | 'desc' = 'desc'

@@ -42,7 +42,7 @@ const getSessionUserQuery = definePreparedQuery((database) =>
  * @param authorization - `Bearer <token>`, or undefined for a guest.
  * @throws HttpError `unauthenticated` when the token has no session.
  */
-export async function authenticate(
+export async function authenticateViewer(
   database: Database,
   authorization: string | undefined
 ): Promise<Viewer | null> {

@@ -30,7 +30,7 @@ export interface JobQueue {
   /** Starts processing queued and scheduled jobs in this process. */
   readonly startWorkers: (dependencies: Dependencies) => Promise<void>;
   /** Runs each queued job once, without workers. Rejects if one fails. */
-  readonly drain: (dependencies: Dependencies) => Promise<void>;
+  readonly runQueuedJobs: (dependencies: Dependencies) => Promise<void>;
   readonly close: () => Promise<void>;
 }
 
@@ -69,13 +69,13 @@ export async function createJobQueue(
     });
   }
 
-  async function drain(dependencies: Dependencies): Promise<void> {
+  async function runQueuedJobs(dependencies: Dependencies): Promise<void> {
     for (const job of jobs) {
       const [queuedJob] = await boss.fetch(job.name);
       if (!queuedJob) continue;
       await job.run(dependencies, queuedJob.data);
       await boss.complete(job.name, queuedJob.id);
-      return drain(dependencies);
+      return runQueuedJobs(dependencies);
     }
   }
 
@@ -86,7 +86,7 @@ export async function createJobQueue(
     async startWorkers(dependencies) {
       for (const job of jobs) await startWorker(job, dependencies);
     },
-    drain,
+    runQueuedJobs,
     close: () => boss.stop(),
   };
 }

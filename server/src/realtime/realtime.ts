@@ -8,7 +8,7 @@ import type { z } from 'zod';
 
 import type { Database } from '../db/client.ts';
 import { HttpError } from '../http/errors.ts';
-import { authenticate } from '../http/sessions.ts';
+import { authenticateViewer } from '../http/sessions.ts';
 import { getSessionRoom, getUserRoom, SIGHTINGS_ROOM } from './rooms.ts';
 
 /** Clients send nothing but the handshake. An event disconnects its sender. */
@@ -46,7 +46,7 @@ function getAuthorization({ handshake }: Socket): string | undefined {
 }
 
 async function joinRooms(socket: Socket, database: Database): Promise<void> {
-  const viewer = await authenticate(database, getAuthorization(socket));
+  const viewer = await authenticateViewer(database, getAuthorization(socket));
   const privateRooms = viewer
     ? [getUserRoom(viewer.id), getSessionRoom(viewer.tokenHash)]
     : [];

@@ -9,7 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { railroads } from './railroads.ts';
 import { sightings } from './sightings.ts';
 import { sessions, users } from './users.ts';
@@ -48,8 +48,8 @@ export const alerts = pgTable(
     /** How many folded sightings a summary stands for. */
     sightingCount: integer(),
     giveawayTitle: text(),
-    readAt: instant(),
-    createdAt: instant().notNull(),
+    readAt: defineTimestampColumn(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [
     unique().on(table.sightingId, table.userId),

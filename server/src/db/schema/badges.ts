@@ -7,7 +7,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { users } from './users.ts';
 
 export const badgeCodeEnum = pgEnum('badge_code', [
@@ -36,9 +36,9 @@ export const userBadges = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     code: badgeCodeEnum().notNull(),
-    earnedAt: instant().notNull(),
+    earnedAt: defineTimestampColumn().notNull(),
     /** Null until the app has shown the user the celebration. */
-    seenAt: instant(),
+    seenAt: defineTimestampColumn(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.code] })]
 );

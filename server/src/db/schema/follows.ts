@@ -1,6 +1,6 @@
 import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { users } from './users.ts';
 
 export const follows = pgTable(
@@ -12,7 +12,7 @@ export const follows = pgTable(
     followeeId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
@@ -30,7 +30,7 @@ export const blocks = pgTable(
     blockedId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),

@@ -9,7 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { users } from './users.ts';
 
 export const giveawayStatusEnum = pgEnum('giveaway_status', [
@@ -26,14 +26,14 @@ export const giveaways = pgTable(
     /** The prize. */
     description: text().notNull(),
     rules: text().notNull(),
-    startsAt: instant().notNull(),
-    endsAt: instant().notNull(),
+    startsAt: defineTimestampColumn().notNull(),
+    endsAt: defineTimestampColumn().notNull(),
     minSightings: integer().notNull(),
     status: giveawayStatusEnum().notNull().default('draft'),
     winnerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Stays true when the winner's account is purged. */
     hasWinner: boolean().notNull().default(false),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [index().on(table.endsAt, table.id)]
 );
@@ -49,7 +49,7 @@ export const giveawayEntries = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.giveawayId, table.userId] }),

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { users } from './users.ts';
 
 export const messages = pgTable(
@@ -17,8 +17,8 @@ export const messages = pgTable(
     text: text().notNull(),
     photoKey: text(),
     /** When the other side read the message. */
-    readAt: instant(),
-    createdAt: instant().notNull(),
+    readAt: defineTimestampColumn(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
@@ -39,7 +39,7 @@ export const messageThreads = pgTable(
     userId: uuid()
       .primaryKey()
       .references(() => users.id, { onDelete: 'cascade' }),
-    lastMessageAt: instant().notNull(),
+    lastMessageAt: defineTimestampColumn().notNull(),
   },
   (table) => [index().on(table.lastMessageAt, table.userId)]
 );

@@ -1,6 +1,6 @@
 import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { users } from './users.ts';
 
 export const moderationActionEnum = pgEnum('moderation_action', [
@@ -29,7 +29,7 @@ export const moderationLog = pgTable(
     targetId: text().notNull(),
     /** The user whom the action concerns. The entry is purged with them. */
     targetUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [index().on(table.createdAt, table.id)]
 );

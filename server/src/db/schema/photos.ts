@@ -9,7 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { sightings } from './sightings.ts';
 import { users } from './users.ts';
 
@@ -32,7 +32,7 @@ export const photos = pgTable(
     order: smallint().notNull().default(0),
     width: integer().notNull(),
     height: integer().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [
     index().on(table.sightingId, table.order),

@@ -12,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { railroads } from './railroads.ts';
 import type { LocomotiveRow, TrainSymbolRow } from './roster.ts';
 import { users } from './users.ts';
@@ -61,8 +61,8 @@ export const proposals = pgTable(
     /** Null once the account is purged. */
     proposerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     status: proposalStatusEnum().notNull().default('open'),
-    createdAt: instant().notNull(),
-    expiresAt: instant().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
+    expiresAt: defineTimestampColumn().notNull(),
   },
   (table) => [
     index().on(table.status, table.createdAt, table.id),

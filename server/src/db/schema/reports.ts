@@ -8,7 +8,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { sightings } from './sightings.ts';
 import { users } from './users.ts';
 
@@ -28,7 +28,7 @@ export const reports = pgTable(
     sightingId: uuid().references(() => sightings.id, { onDelete: 'cascade' }),
     reason: text().notNull(),
     status: reportStatusEnum().notNull().default('open'),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [
     index().on(table.status, table.createdAt, table.id),

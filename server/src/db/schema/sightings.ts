@@ -14,7 +14,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { railroads } from './railroads.ts';
 import { trainSymbols } from './roster.ts';
 import { users } from './users.ts';
@@ -60,15 +60,15 @@ export const sightings = pgTable(
     locality: text(),
     subdivision: text(),
     timeZone: text().notNull(),
-    observedAt: instant().notNull(),
+    observedAt: defineTimestampColumn().notNull(),
     note: text(),
     visibility: visibilityEnum().notNull(),
     /** When a public sighting last became followers-only. */
-    restrictedAt: instant(),
+    restrictedAt: defineTimestampColumn(),
     status: sightingStatusEnum().notNull().default('published'),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
     /** Every change sets it: the realtime catch-up query reads it. */
-    updatedAt: instant().notNull(),
+    updatedAt: defineTimestampColumn().notNull(),
   },
   (table) => [
     index('sightings_map_index')
@@ -93,7 +93,7 @@ export const sightingLocomotives = pgTable(
   {
     sightingId: uuid().notNull(),
     /** The sighting's, so that an index lists a unit's sightings in order. */
-    observedAt: instant().notNull(),
+    observedAt: defineTimestampColumn().notNull(),
     /** 0 is the leader. */
     position: smallint().notNull(),
     railroadId: integer()

@@ -8,7 +8,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { users } from './users.ts';
 
 /** The latest code that was mailed to each address. */
@@ -16,7 +16,7 @@ export const signInCodes = pgTable('sign_in_codes', {
   emailHash: text().primaryKey(),
   codeHash: text().notNull(),
   attemptCount: integer().notNull(),
-  expiresAt: instant().notNull(),
+  expiresAt: defineTimestampColumn().notNull(),
 });
 
 export const identityProviderEnum = pgEnum('identity_provider', [

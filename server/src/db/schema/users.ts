@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 
 export const roleEnum = pgEnum('role', ['user', 'moderator']);
 export const themeEnum = pgEnum('theme', ['system', 'light', 'dark']);
@@ -36,9 +36,9 @@ export const users = pgTable(
     timeZone: text().notNull().default('America/New_York'),
     theme: themeEnum().notNull().default('system'),
     role: roleEnum().notNull().default('user'),
-    suspendedAt: instant(),
-    deletionRequestedAt: instant(),
-    createdAt: instant().notNull(),
+    suspendedAt: defineTimestampColumn(),
+    deletionRequestedAt: defineTimestampColumn(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [
     uniqueIndex('users_handle_key').on(sql`lower(${table.handle})`),
@@ -70,7 +70,7 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [index().on(table.userId)]
 );

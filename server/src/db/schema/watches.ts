@@ -7,7 +7,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../columns.ts';
+import { defineTimestampColumn } from '../columns.ts';
 import { railroads } from './railroads.ts';
 import { users } from './users.ts';
 
@@ -22,7 +22,7 @@ export const watches = pgTable(
       .notNull()
       .references(() => railroads.id),
     number: text().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.railroadId, table.number] }),

@@ -6,7 +6,7 @@ import { railroads } from '../../db/schema/railroads.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { distanceFromHomeMi } from './distance-from-home.ts';
+import { selectDistanceFromHomeMi } from './distance-from-home.ts';
 import { type AlertContent, createPushPayload } from './push-payload.ts';
 import {
   isInQuietHours,
@@ -37,7 +37,7 @@ function lockPendingAlerts(transaction: Database): Promise<PendingAlert[]> {
         locality: sightings.locality,
         observedAt: sightings.observedAt,
       },
-      distanceMi: distanceFromHomeMi(),
+      distanceMi: selectDistanceFromHomeMi(),
       isVisible: isAlertVisible(),
       ...quietHoursColumns,
     })

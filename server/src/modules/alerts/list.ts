@@ -7,13 +7,13 @@ import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
 import { createSightingLookup } from '../sightings/lookup.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
-import { distanceFromHomeMi } from './distance-from-home.ts';
+import { selectDistanceFromHomeMi } from './distance-from-home.ts';
 import type { Alert } from './schemas.ts';
 import { isAlertVisible } from './visibility.ts';
 
@@ -23,7 +23,7 @@ export async function listAlerts(
   { cursor, limit }: PageQuery
 ): Promise<Page<Alert>> {
   const rows = await database
-    .select({ alert: alerts, distanceMi: distanceFromHomeMi() })
+    .select({ alert: alerts, distanceMi: selectDistanceFromHomeMi() })
     .from(alerts)
     .innerJoin(users, eq(users.id, alerts.userId))
     .leftJoin(sightings, eq(sightings.id, alerts.sightingId))
@@ -31,7 +31,7 @@ export async function listAlerts(
       and(
         eq(alerts.userId, userId),
         isAlertVisible(),
-        followsCursor(cursor, { time: alerts.createdAt, id: alerts.id })
+        isAfterCursor(cursor, { time: alerts.createdAt, id: alerts.id })
       )
     )
     .orderBy(desc(alerts.createdAt), desc(alerts.id))

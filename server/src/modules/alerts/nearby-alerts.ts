@@ -5,9 +5,9 @@ import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import { ACCOUNT_LIMITS } from '../accounts/limits.ts';
 import {
-  distanceMi,
   getBoundsAround,
   type Position,
+  selectDistanceMi,
 } from '../geography/distance.ts';
 import { isUnderHourlyLimit } from './hourly-limit.ts';
 import { isInQuietHours, quietHoursColumns } from './quiet-hours.ts';
@@ -25,7 +25,7 @@ function isWithinAlertRadius(position: Position): SQL {
   return sql`(${users.alertsOn}
     and point(${home.lng}, ${home.lat})
       <@ box(point(${west}, ${south}), point(${east}, ${north}))
-    and ${distanceMi(home, position)} <= ${users.alertRadiusMi})`;
+    and ${selectDistanceMi(home, position)} <= ${users.alertRadiusMi})`;
 }
 
 /** Alerts the users who live near the sighting. Requires the alert lock. */

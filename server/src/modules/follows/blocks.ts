@@ -7,7 +7,7 @@ import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -83,7 +83,7 @@ export async function listBlockedUsers(
       and(
         eq(blocks.blockerId, blockerId),
         isUserActive(users.id),
-        followsCursor(cursor, { time: blocks.createdAt, id: blocks.blockedId })
+        isAfterCursor(cursor, { time: blocks.createdAt, id: blocks.blockedId })
       )
     )
     .orderBy(desc(blocks.createdAt), desc(blocks.blockedId))

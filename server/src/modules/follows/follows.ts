@@ -6,7 +6,7 @@ import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -89,7 +89,7 @@ export async function listFollows(
       and(
         eq(ownerId, userId),
         isProfileVisible(viewerId),
-        followsCursor(cursor, { time: follows.createdAt, id: memberId })
+        isAfterCursor(cursor, { time: follows.createdAt, id: memberId })
       )
     )
     .orderBy(desc(follows.createdAt), desc(memberId))

@@ -6,8 +6,8 @@ import { railroads } from '../../db/schema/railroads.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import {
   createNestedPage,
-  followsNestedCursor,
   getNestedOrder,
+  isAfterNestedCursor,
 } from '../../http/nested-pagination.ts';
 import type { Page } from '../../http/pagination.ts';
 import { isFollowing } from '../follows/user-visibility.ts';
@@ -64,7 +64,7 @@ export async function listGalleryPhotos(
         isSightingVisible(viewerId),
         matchesRailroadFilter(sightings.railroadId, railroadIds),
         followingOnly ? isFollowing(viewerId, sightings.userId) : undefined,
-        followsNestedCursor(cursor, CURSOR_COLUMNS)
+        isAfterNestedCursor(cursor, CURSOR_COLUMNS)
       )
     )
     .orderBy(...getNestedOrder(CURSOR_COLUMNS))

@@ -35,7 +35,10 @@ export function getDistanceMi(from: Position, to: Position): number {
 }
 
 /** The SQL expression for {@link getDistanceMi}. */
-export function distanceMi(from: PositionOperand, to: PositionOperand): SQL {
+export function selectDistanceMi(
+  from: PositionOperand,
+  to: PositionOperand
+): SQL {
   return sql`(${2 * EARTH_RADIUS_MI}::float8 * asin(least(1, sqrt(
     sind((${to.lat}::float8 - ${from.lat}::float8) / 2) ^ 2
     + cosd(${from.lat}) * cosd(${to.lat})

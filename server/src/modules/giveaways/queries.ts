@@ -12,7 +12,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { commonErrors } from '../../http/errors.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -57,7 +57,7 @@ export async function listGiveaways(
     .where(
       and(
         condition,
-        followsCursor(cursor, { time: giveaways.endsAt, id: giveaways.id })
+        isAfterCursor(cursor, { time: giveaways.endsAt, id: giveaways.id })
       )
     )
     .orderBy(desc(giveaways.endsAt), desc(giveaways.id))

@@ -6,8 +6,8 @@ import { locomotives } from '../../db/schema/roster.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import {
   createNestedPage,
-  followsNestedCursor,
   getNestedOrder,
+  isAfterNestedCursor,
 } from '../../http/nested-pagination.ts';
 import type { Page } from '../../http/pagination.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
@@ -68,7 +68,7 @@ export async function listLogbookUnits(
     .where(
       and(
         heritageOnly ? eq(locomotives.isHeritage, true) : undefined,
-        followsNestedCursor(cursor, firstSightings)
+        isAfterNestedCursor(cursor, firstSightings)
       )
     )
     .orderBy(...getNestedOrder(firstSightings))

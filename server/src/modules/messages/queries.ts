@@ -5,7 +5,7 @@ import { messages } from '../../db/schema/messages.ts';
 import { photos } from '../../db/schema/photos.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -34,7 +34,7 @@ export async function listMessages(
 ): Promise<Page<Message>> {
   const condition = and(
     eq(messages.userId, userId),
-    followsCursor(cursor, { time: messages.createdAt, id: messages.id })
+    isAfterCursor(cursor, { time: messages.createdAt, id: messages.id })
   );
   const items = await selectMessages(database, condition, limit + 1);
   return createPage(items, limit, ({ createdAt, id }) => ({

@@ -6,7 +6,7 @@ import { users } from '../../db/schema/users.ts';
 import { commonErrors } from '../../http/errors.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -70,7 +70,7 @@ export async function listInboxThreads(
     .where(
       and(
         ne(userId, moderatorId),
-        followsCursor(cursor, { time: lastMessageAt, id: userId })
+        isAfterCursor(cursor, { time: lastMessageAt, id: userId })
       )
     )
     .orderBy(desc(lastMessageAt), desc(userId))

@@ -8,7 +8,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { commonErrors } from '../../http/errors.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -27,7 +27,7 @@ export async function listHiddenSightings(
   const cursors = await database
     .select(cursorColumns)
     .from(sightings)
-    .where(and(isHidden, followsCursor(cursor, cursorColumns)))
+    .where(and(isHidden, isAfterCursor(cursor, cursorColumns)))
     .orderBy(desc(sightings.updatedAt), desc(sightings.id))
     .limit(limit + 1);
   const { items, nextCursor } = createPage(cursors, limit, (row) => row);

@@ -6,7 +6,7 @@ import { moderationLog } from '../../db/schema/moderation-log.ts';
 import { users } from '../../db/schema/users.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -36,7 +36,7 @@ export async function listModerationLog(
     .from(moderationLog)
     .leftJoin(moderators, eq(moderators.id, moderationLog.moderatorId))
     .leftJoin(users, eq(users.id, moderationLog.targetUserId))
-    .where(followsCursor(cursor, { time: createdAt, id }))
+    .where(isAfterCursor(cursor, { time: createdAt, id }))
     .orderBy(desc(createdAt), desc(id))
     .limit(limit + 1);
   return createPage(rows, limit, (entry) => ({

@@ -9,7 +9,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { commonErrors } from '../../http/errors.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -36,7 +36,7 @@ export async function listOpenReports(
     .where(
       and(
         eq(reports.status, 'open'),
-        followsCursor(
+        isAfterCursor(
           cursor,
           { time: reports.createdAt, id: reports.id },
           'asc'

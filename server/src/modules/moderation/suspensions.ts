@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { commonErrors } from '../../http/errors.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -29,7 +29,7 @@ export async function listSuspendedUsers(
     .where(
       and(
         isNotNull(users.suspendedAt),
-        followsCursor(cursor, { time: users.suspendedAt, id: users.id })
+        isAfterCursor(cursor, { time: users.suspendedAt, id: users.id })
       )
     )
     .orderBy(desc(users.suspendedAt), desc(users.id))

@@ -20,7 +20,7 @@ import { users } from '../../db/schema/users.ts';
 import { commonErrors } from '../../http/errors.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -74,7 +74,7 @@ export async function listProposals(
     })
     .from(proposals)
     .innerJoin(users, eq(users.id, proposals.proposerId))
-    .where(and(condition, followsCursor(cursor, sortColumns, order)))
+    .where(and(condition, isAfterCursor(cursor, sortColumns, order)))
     .orderBy(...Object.values(sortColumns).map(order === 'asc' ? asc : desc))
     .limit(limit + 1);
   return createPage(rows, limit, ({ createdAt, id }) => ({

@@ -15,7 +15,7 @@ import { sightings } from '../../db/schema/sightings.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -69,7 +69,7 @@ export async function listSightingChanges(
     .where(
       and(
         gte(sightings.updatedAt, query.since ?? nextSince),
-        followsCursor(query.cursor, cursorColumns, 'asc'),
+        isAfterCursor(query.cursor, cursorColumns, 'asc'),
         isKnownToViewer(viewerId)
       )
     )

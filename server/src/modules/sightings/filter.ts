@@ -12,9 +12,9 @@ import {
 import type { Viewer } from '../../http/sessions.ts';
 import {
   type Bounds,
-  distanceMi,
   getBoundsAround,
   type Position,
+  selectDistanceMi,
 } from '../geography/distance.ts';
 import {
   matchesRailroadFilter,
@@ -113,6 +113,6 @@ export function matchesSightingFilter(filter: FilterOperands): SQL | undefined {
     between(sightings.lat, filter.south, filter.north),
     between(sightings.lng, filter.west, filter.east),
     matchesRailroadFilter(sightings.railroadId, filter.railroadIds),
-    sql`(${filter.radiusMi}::float8 is null or ${distanceMi(home, sightings)} <= ${filter.radiusMi})`
+    sql`(${filter.radiusMi}::float8 is null or ${selectDistanceMi(home, sightings)} <= ${filter.radiusMi})`
   );
 }

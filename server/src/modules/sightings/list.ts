@@ -5,7 +5,7 @@ import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
   createPage,
-  followsCursor,
+  isAfterCursor,
   type Page,
   pageQuerySchema,
 } from '../../http/pagination.ts';
@@ -59,7 +59,7 @@ export async function listSightings(
     ids && inArray(sightings.id, ids),
     userId ? eq(sightings.userId, userId) : undefined,
     trainSymbolId ? eq(sightings.trainSymbolId, trainSymbolId) : undefined,
-    followsCursor(cursor, { time: sightings.observedAt, id: sightings.id })
+    isAfterCursor(cursor, { time: sightings.observedAt, id: sightings.id })
   );
 
   function isOnUnitPage(number: string): SQL {
@@ -71,7 +71,7 @@ export async function listSightings(
       and(
         condition,
         gte(time, filter.since),
-        followsCursor(cursor, { time, id })
+        isAfterCursor(cursor, { time, id })
       ),
       limit + 1
     );
