@@ -2,11 +2,11 @@ import { sql } from 'drizzle-orm';
 import { pgTable } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../src/db/client.ts';
-import { instant } from '../../src/db/columns.ts';
+import { defineTimestampColumn } from '../../src/db/columns.ts';
 
 /** No migration creates it, because only a dev database has it. */
 const seedState = pgTable('dev_seed_state', {
-  referenceTime: instant().notNull(),
+  referenceTime: defineTimestampColumn().notNull(),
 });
 
 /**
