@@ -35,7 +35,7 @@ async function measureDarkShare(page: Page) {
   }, screenshot.toString('base64'));
 }
 
-test('11. with the dark theme, every screen and the map are dark', async ({
+test('with the dark theme, every screen and the map are dark', async ({
   createDevice,
 }) => {
   test.slow();

@@ -26,7 +26,7 @@ async function openRecipientMap(
 // The tests share a home, so their sightings must not overlap in time.
 test.describe.configure({ mode: 'default' });
 
-test('9. a sighting 10 mi from home sends a push, and one at 60 mi sends nothing', async ({
+test('a sighting 10 mi from home sends a push, and one at 60 mi sends nothing', async ({
   createDevice,
 }) => {
   const page = await openRecipientMap(createDevice);

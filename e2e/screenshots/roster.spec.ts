@@ -7,6 +7,7 @@ import {
   replaceResponse,
   setOffline,
   test,
+  testQueryStates,
   transformResponse,
 } from '../support';
 
@@ -95,3 +96,9 @@ for (const [state, intercept, locator] of [
     await captureScreen(page, `locomotive-${state}`);
   });
 }
+
+testQueryStates({
+  name: 'symbol',
+  path: '/symbol/1',
+  apiPath: '/roster/symbols/1',
+});
