@@ -36,7 +36,5 @@ test('a moderator hides a reported sighting, and it leaves the open screen', asy
   await moderatorPage.getByRole('button', { name: 'Hide sighting' }).click();
 
   await expect(reportCard).toBeHidden();
-  await expect(
-    reporterPage.getByText('This sighting isn’t available')
-  ).toBeVisible();
+  await expect(reporterPage.getByText('This sighting is hidden')).toBeVisible();
 });
