@@ -6,9 +6,6 @@ const CENTER = { x: 195, y: 422 };
 const DRAG_STEP_COUNT = 24;
 const FRAME_DURATION_MS = 16;
 
-// A gesture depends on frame timing, which a busy computer can disturb.
-test.describe.configure({ retries: 2 });
-
 async function openViewer(page: Page): Promise<void> {
   const author = await createUser();
   const photoKeys = [await uploadPhoto(author), await uploadPhoto(author)];
