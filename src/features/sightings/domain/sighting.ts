@@ -15,6 +15,7 @@ export interface SightingSummary
   readonly locomotives: readonly {
     readonly railroadId: number | null;
     readonly number: string;
+    readonly model?: string | null;
     readonly isHeritage?: boolean;
   }[];
 }

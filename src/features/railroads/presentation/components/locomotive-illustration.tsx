@@ -6,24 +6,29 @@ import {
 } from '@/core/components/locomotive-drawing';
 
 import { useRailroad } from '../../data/use-railroads';
+import { isSteamModel } from '../../domain/locomotive-model';
 import { getRailroadColor } from '../railroad-color';
 
 interface LocomotiveIllustrationProps extends Omit<
   LocomotiveDrawingProps,
-  'color'
+  'color' | 'isSteam'
 > {
   readonly railroadId: number | null;
+  /** From the roster. It selects the steam or the diesel outline. */
+  readonly model?: string | null;
 }
 
 /** Stands in for a photo, in the railroad's colour. */
 export function LocomotiveIllustration({
   railroadId,
+  model,
   ...props
 }: LocomotiveIllustrationProps): ReactNode {
   return (
     <LocomotiveDrawing
       {...props}
       color={getRailroadColor(useRailroad(railroadId))}
+      isSteam={isSteamModel(model)}
     />
   );
 }

@@ -57,7 +57,10 @@ export const SightingRow = memo(function SightingRow({
   return (
     <Touchable onPress={onPress}>
       <Row gap="md" paddingY="md">
-        <SightingThumbnail railroadId={leader?.railroadId ?? null}>
+        <SightingThumbnail
+          railroadId={leader?.railroadId ?? null}
+          model={leader?.model}
+        >
           {photo ??
             (firstPhoto && (
               <RemotePhoto

@@ -7,11 +7,13 @@ import { LocomotiveIllustration } from '@/features/railroads/presentation/compon
 
 interface SightingThumbnailProps {
   readonly railroadId: number | null;
+  readonly model: string | null | undefined;
 }
 
 /** `children` is the photo. The drawing below it shows until it has loaded. */
 export function SightingThumbnail({
   railroadId,
+  model,
   children,
 }: PropsWithChildren<SightingThumbnailProps>): ReactNode {
   const { colors } = useTheme();
@@ -25,7 +27,11 @@ export function SightingThumbnail({
         backgroundColor: colors.field,
       }}
     >
-      <LocomotiveIllustration railroadId={railroadId} crop="cab" />
+      <LocomotiveIllustration
+        railroadId={railroadId}
+        model={model}
+        crop="front"
+      />
       <View style={StyleSheet.absoluteFill}>{children}</View>
     </View>
   );

@@ -57,7 +57,10 @@ export function LocomotivePage({
       onRefresh={() => cache.invalidate(['getLocomotive', 'listSightings'])}
     >
       <Column paddingX="lg">
-        <LocomotiveIllustration railroadId={railroad.id} width="100%" />
+        <LocomotiveIllustration
+          railroadId={railroad.id}
+          model={detail?.entry?.model}
+        />
       </Column>
       <Column>
         <Row gap="sm" isWrapping>

@@ -45,7 +45,7 @@ export function LocomotiveRow({
       }
     >
       <Row gap="md" paddingY="md">
-        <SightingThumbnail railroadId={railroadId} />
+        <SightingThumbnail railroadId={railroadId} model={model} />
         <Column gap="xxs" isFlexible>
           <Row gap="sm" isWrapping>
             <LocomotiveChip railroadId={railroadId} number={number} />

@@ -18,6 +18,7 @@ export function IllustrationHero({
   height,
 }: IllustrationHeroProps): ReactNode {
   const { colors } = useTheme();
+  const [leader] = sighting.locomotives;
   return (
     <LinearGradient
       colors={[colors.skyTop, colors.skyBottom]}
@@ -29,7 +30,8 @@ export function IllustrationHero({
       }}
     >
       <LocomotiveIllustration
-        railroadId={sighting.locomotives[0]?.railroadId ?? sighting.railroadId}
+        railroadId={leader?.railroadId ?? sighting.railroadId}
+        model={leader?.model}
       />
     </LinearGradient>
   );

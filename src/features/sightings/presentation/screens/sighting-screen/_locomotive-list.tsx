@@ -41,6 +41,7 @@ function LocomotiveRow({
       <Row gap="md" paddingY="md">
         <LocomotiveIllustration
           railroadId={railroadId}
+          model={model}
           width={ILLUSTRATION_WIDTH}
         />
         <Column gap="xxs" isFlexible>

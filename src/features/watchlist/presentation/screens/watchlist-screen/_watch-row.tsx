@@ -77,7 +77,7 @@ export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
         style={{ flex: 1 }}
       >
         <Row gap="md">
-          <SightingThumbnail railroadId={railroadId} />
+          <SightingThumbnail railroadId={railroadId} model={watch.model} />
           <Column gap="xxs" isFlexible>
             <Row gap="xs" isWrapping>
               <LocomotiveChip railroadId={railroadId} number={number} />
