@@ -19,7 +19,7 @@ interface PickerRoute<Input, Result> {
   /** For the picker's screen. A deep link has no request, and opens the map. */
   readonly useRequest: () => {
     readonly input: Input;
-    readonly finish: (result: Result) => void;
+    readonly submitResult: (result: Result) => void;
   } | null;
 }
 
@@ -52,7 +52,7 @@ export function definePickerRoute<Input, Result>(
       return (
         request && {
           input: request.input,
-          finish(result) {
+          submitResult(result) {
             goBack();
             request.onResult(result);
           },

@@ -11,13 +11,13 @@ import { goBack } from './go-back';
  * @returns A function that leaves without asking, for use after a save.
  */
 export function useDiscardGuard(hasChanges: boolean): () => void {
-  const { confirm } = useOverlays();
+  const { showConfirmation } = useOverlays();
   // expo-router warns if prevention is lifted while its argument stays true.
   const [isLeaving, setIsLeaving] = useState(false);
   const disablePrevention = usePreventRemove(
     hasChanges && !isLeaving,
     ({ repeat }) =>
-      confirm({
+      showConfirmation({
         ...strings.discardChanges,
         isDestructive: true,
         onConfirm() {

@@ -13,7 +13,7 @@ function openStore() {
 }
 
 function addItem(store, item) {
-  return store.save(({ items }) => ({ items: [...items, item] }));
+  return store.saveState(({ items }) => ({ items: [...items, item] }));
 }
 
 async function readStoredItems() {

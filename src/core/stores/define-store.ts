@@ -30,7 +30,7 @@ function createMemoryStore<State>(initialState: State): Store<State> {
   return {
     ...store,
     hydration: Promise.resolve(),
-    save: async (update) => store.setState(update),
+    saveState: async (update) => store.setState(update),
   };
 }
 

@@ -10,7 +10,9 @@ export interface Store<State> extends StoreApi<State> {
    * Like `setState`, but after hydration. Resolves when the change is stored.
    * It repeats a failed read, and rejects rather than overwrite unread state.
    */
-  readonly save: (update: (state: State) => Partial<State>) => Promise<void>;
+  readonly saveState: (
+    update: (state: State) => Partial<State>
+  ) => Promise<void>;
 }
 
 export interface Persistence<State> {
@@ -66,7 +68,9 @@ export function createPersistedStore<State>(
   const hydration = Promise.resolve(store.persist.rehydrate());
   let lastRead = hydration;
 
-  async function save(update: (state: State) => Partial<State>): Promise<void> {
+  async function saveState(
+    update: (state: State) => Partial<State>
+  ): Promise<void> {
     lastRead = lastRead.then(() =>
       isRead ? undefined : store.persist.rehydrate()
     );
@@ -75,5 +79,5 @@ export function createPersistedStore<State>(
     await store.setState(update);
   }
 
-  return { ...store, hydration, save };
+  return { ...store, hydration, saveState };
 }

@@ -14,8 +14,8 @@ const CONFIRMATION = {
 };
 
 function DeleteScreen() {
-  const { confirm } = useOverlays();
-  return <Button label="Open" onPress={() => confirm(CONFIRMATION)} />;
+  const { showConfirmation } = useOverlays();
+  return <Button label="Open" onPress={() => showConfirmation(CONFIRMATION)} />;
 }
 
 beforeEach(async () => {

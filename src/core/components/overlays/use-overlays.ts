@@ -45,7 +45,7 @@ export const overlayStore = defineStore<OverlayState>({
 });
 
 interface Overlays {
-  readonly confirm: (confirmation: Confirmation) => void;
+  readonly showConfirmation: (confirmation: Confirmation) => void;
   readonly showMenu: (menu: Menu) => void;
   readonly showToast: (message: string) => void;
   readonly showErrorToast: (message: string) => void;
@@ -65,7 +65,7 @@ export function useOverlays(): Overlays {
       store.setState({ toast: { message, isError } });
     }
     return {
-      confirm: (confirmation) => openModal({ confirmation }),
+      showConfirmation: (confirmation) => openModal({ confirmation }),
       showMenu: (menu) => openModal({ menu }),
       showToast: (message) => openToast(message, false),
       showErrorToast: (message) => openToast(message, true),

@@ -31,8 +31,8 @@ export function useChangeTheme(): (theme: ThemePreference) => void {
   const deviceStore = useStoreApi(themePreferenceStore);
   const unsavedStore = useStoreApi(unsavedThemeStore);
   return (theme) => {
-    if (session) void unsavedStore.save(() => ({ theme }));
-    void deviceStore.save(() => ({ preference: theme }));
+    if (session) void unsavedStore.saveState(() => ({ theme }));
+    void deviceStore.saveState(() => ({ preference: theme }));
   };
 }
 
@@ -53,7 +53,7 @@ export function useThemeSync(): void {
 
   useEffect(() => {
     if (!isHydrated || unsavedTheme || !accountTheme) return;
-    void deviceStore.save(() => ({ preference: accountTheme }));
+    void deviceStore.saveState(() => ({ preference: accountTheme }));
   }, [isHydrated, unsavedTheme, accountTheme, deviceStore]);
 
   useEffect(() => {

@@ -36,7 +36,7 @@ export function recordSubmission(
   store: Store<DraftState>,
   draft: ValidDraft
 ): Promise<void> {
-  return store.save(({ recentRailroadIds }) => ({
+  return store.saveState(({ recentRailroadIds }) => ({
     draft: null,
     defaults: getNextDefaults(draft),
     recentRailroadIds: uniq([draft.railroadId, ...recentRailroadIds]).slice(
@@ -56,7 +56,7 @@ export async function clearSubmittedDraft(
   outbox: Store<OutboxState>
 ): Promise<void> {
   await outbox.hydration;
-  await store.save(({ draft }) => ({
+  await store.saveState(({ draft }) => ({
     draft: draft && findItem(outbox.getState(), draft.id) ? null : draft,
   }));
 }

@@ -40,7 +40,7 @@ export function createOutboxActions(
           ? updateItem(outbox, draft.id, (item) =>
               reviseItem(item, draft, Date.now())
             )
-          : outbox.save(({ items }) => ({
+          : outbox.saveState(({ items }) => ({
               items: [...items, createItem(draft, operation, Date.now())],
             })));
       } catch (error) {

@@ -36,7 +36,7 @@ export function updateItem(
   id: string,
   update: (item: OutboxItem) => OutboxItem | null
 ): Promise<void> {
-  return outbox.save(({ items }) => ({
+  return outbox.saveState(({ items }) => ({
     items: items.flatMap((item) =>
       item.draft.id === id ? (update(item) ?? []) : item
     ),

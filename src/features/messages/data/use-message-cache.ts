@@ -43,7 +43,7 @@ export function useMessageCache(): MessageCache {
   const { accountId } = useSession();
 
   function removeUnsentMessage(messageId: string): void {
-    void store.save(({ messages }) => ({
+    void store.saveState(({ messages }) => ({
       messages: messages.filter(({ id }) => id !== messageId),
     }));
   }

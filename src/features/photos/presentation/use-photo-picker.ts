@@ -33,12 +33,12 @@ export function usePhotoPicker(
 ): PhotoPicker {
   const { camera, photoLibrary, encodeJpeg, openSystemSettings } =
     useServices();
-  const { confirm, showErrorToast, showMenu } = useOverlays();
+  const { showConfirmation, showErrorToast, showMenu } = useOverlays();
   const openCamera = cameraPicker.useOpen();
   const [isProcessing, setIsProcessing] = useState(false);
 
   function offerSettings(prompt: { title: string; message: string }): void {
-    confirm({
+    showConfirmation({
       ...prompt,
       confirmLabel: coreStrings.openSettings,
       cancelLabel: strings.notNow,

@@ -24,7 +24,7 @@ export function recordDeletions(
   store: Store<TombstoneState>,
   ids: readonly string[]
 ): Promise<void> {
-  return store.save(({ deletedIds }) => ({
+  return store.saveState(({ deletedIds }) => ({
     deletedIds: takeRight(union(deletedIds, ids), MAX_TOMBSTONE_COUNT),
   }));
 }

@@ -46,7 +46,7 @@ export function useCatchUp(): void {
       // After a long gap, reloading costs less than paging through the changes.
       if (page.nextCursor) void cache.invalidate(SIGHTING_OPERATIONS);
       else applyChanges(page.items);
-      await store.save(() => ({ since: page.nextSince }));
+      await store.saveState(() => ({ since: page.nextSince }));
       return page.nextSince;
     },
     staleTime: 0,

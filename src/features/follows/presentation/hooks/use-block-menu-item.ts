@@ -24,7 +24,7 @@ export function useBlockMenuItem(
   { closesScreen = false }: BlockOptions = {}
 ): MenuItem {
   const navigation = useNavigation();
-  const { confirm, showApiError, showToast } = useOverlays();
+  const { showConfirmation, showApiError, showToast } = useOverlays();
   const { mutate } = useApiMutation('blockUser', {
     invalidates: VISIBILITY_OPERATIONS,
     onSuccess() {
@@ -34,7 +34,7 @@ export function useBlockMenuItem(
     onError: (error) => showApiError(error, strings.errors),
   });
   const confirmBlock = useRequireSignIn(() =>
-    confirm({
+    showConfirmation({
       ...strings.block,
       title: strings.block.title(user.handle),
       isDestructive: true,

@@ -12,7 +12,7 @@ import { strings } from '../../strings';
 
 /** A menu item that ends `follower`'s follow after a confirmation. */
 export function useRemoveFollowerMenuItem(follower: NamedUser): MenuItem {
-  const { confirm, showApiError, showToast } = useOverlays();
+  const { showConfirmation, showApiError, showToast } = useOverlays();
   const { mutate } = useApiMutation('removeFollower', {
     invalidates: VISIBILITY_OPERATIONS,
     onSuccess: () => showToast(strings.removeFollower.done(follower.handle)),
@@ -23,7 +23,7 @@ export function useRemoveFollowerMenuItem(follower: NamedUser): MenuItem {
     icon: UserMinus,
     requiresNetwork: true,
     onPress: () =>
-      confirm({
+      showConfirmation({
         ...strings.removeFollower,
         title: strings.removeFollower.title(follower.handle),
         isDestructive: true,

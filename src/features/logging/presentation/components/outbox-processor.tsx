@@ -77,7 +77,7 @@ export function OutboxProcessor(): null {
   useEffect(() => {
     if (!isOnline) return;
     outbox
-      .save(({ items }) => ({
+      .saveState(({ items }) => ({
         items: items.map((item) => endBackoff(item, Date.now())),
       }))
       .catch(reportError);

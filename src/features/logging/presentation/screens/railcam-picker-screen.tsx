@@ -27,7 +27,9 @@ export function RailcamPickerScreen(): ReactNode {
       tone="neutral"
       title={strings.railcam.useOther(typedName)}
       subtitle={strings.railcam.otherHelp}
-      onPress={() => request.finish({ railcamName: typedName, position: null })}
+      onPress={() =>
+        request.submitResult({ railcamName: typedName, position: null })
+      }
     />
   );
 
@@ -51,7 +53,7 @@ export function RailcamPickerScreen(): ReactNode {
           title={name}
           subtitle={`${town}, ${state}`}
           onPress={() =>
-            request.finish({ railcamName: name, position: { lat, lng } })
+            request.submitResult({ railcamName: name, position: { lat, lng } })
           }
         />
       )}

@@ -37,6 +37,6 @@ export function useMapFilters(): MapFilterState {
     filters,
     home,
     isHydrated: useIsStoreHydrated(filterStore),
-    saveFilters: (changes) => void store.save(() => changes),
+    saveFilters: (changes) => void store.saveState(() => changes),
   };
 }

@@ -74,8 +74,8 @@ describe('with unsent sightings of two accounts on the device', () => {
       return createValidDraft({ photos: [{ fileName, storageKey: null }] });
     });
     const items = [createItem(queuedDraft, 'create', Date.now())];
-    await draftStore.getStore({ keyPrefix }).save(() => ({ draft }));
-    await outboxStore.getStore({ keyPrefix }).save(() => ({ items }));
+    await draftStore.getStore({ keyPrefix }).saveState(() => ({ draft }));
+    await outboxStore.getStore({ keyPrefix }).saveState(() => ({ items }));
   }
 
   async function deleteAccount() {

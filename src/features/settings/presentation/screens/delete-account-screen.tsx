@@ -27,7 +27,7 @@ function DeletionRequest(): ReactNode {
   const text = strings.deletion;
   const signOutAndErase = useSignOutAndErase();
   const hasLogbook = useMember() !== undefined;
-  const { confirm, showToast } = useOverlays();
+  const { showConfirmation, showToast } = useOverlays();
   const purgeDate = formatDate(getPurgeDate(useNow()));
   const deletion = useApiMutation('requestAccountDeletion', {
     async onSuccess() {
@@ -52,7 +52,7 @@ function DeletionRequest(): ReactNode {
             isLoading={deletion.isPending}
             requiresNetwork
             onPress={() =>
-              confirm({
+              showConfirmation({
                 ...text.confirmation,
                 isDestructive: true,
                 onConfirm: () => deletion.mutate({}),

@@ -13,7 +13,7 @@ import { AccountFallback } from '../components/account-fallback';
 
 export function HomeLocationScreen(): ReactNode {
   const { data: user } = useCurrentUser();
-  const { confirm, showToast, showApiError } = useOverlays();
+  const { showConfirmation, showToast, showApiError } = useOverlays();
   const update = useUpdateCurrentUser();
 
   function removeHome(): void {
@@ -41,7 +41,7 @@ export function HomeLocationScreen(): ReactNode {
             isLoading={update.isPending}
             requiresNetwork
             onPress={() =>
-              confirm({
+              showConfirmation({
                 ...strings.removeHome,
                 isDestructive: true,
                 onConfirm: removeHome,

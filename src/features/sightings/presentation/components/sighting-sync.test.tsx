@@ -44,7 +44,10 @@ async function renderList() {
 test('an edit changes the row', async () => {
   const app = await renderList();
 
-  await app.emit('sighting:update', { ...fostoria, locality: 'Tiffin, OH' });
+  await app.emit('sighting:update', {
+    ...fostoria,
+    locality: 'Tiffin, OH',
+  });
 
   expect(await screen.findByText('Tiffin, OH')).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ export function DraftActions({
 }: {
   readonly giveaway: Giveaway;
 }): ReactNode {
-  const { confirm, showToast, showApiError } = useOverlays();
+  const { showConfirmation, showToast, showApiError } = useOverlays();
   const options = {
     invalidates: GIVEAWAY_OPERATIONS,
     onError: (error: unknown) => showApiError(error, strings.errors),
@@ -41,7 +41,7 @@ export function DraftActions({
         requiresNetwork
         isDisabled={deletion.isPending}
         onPress={() =>
-          confirm({
+          showConfirmation({
             ...strings.manager.confirmDelete,
             isDestructive: true,
             onConfirm: () => deletion.mutate({ path: { id } }),
@@ -63,7 +63,7 @@ export function DraftActions({
           requiresNetwork
           isLoading={opening.isPending}
           onPress={() =>
-            confirm({
+            showConfirmation({
               ...strings.manager.confirmOpen,
               onConfirm: () => opening.mutate({ path: { id } }),
             })

@@ -15,7 +15,7 @@ export function DrawButton({
   readonly giveaway: Giveaway;
 }): ReactNode {
   const { manager } = strings;
-  const { confirm, showToast, showApiError } = useOverlays();
+  const { showConfirmation, showToast, showApiError } = useOverlays();
   const draw = useApiMutation('drawGiveaway', {
     invalidates: GIVEAWAY_OPERATIONS,
     onSuccess: ({ winner }) => showToast(manager.drawn(winner?.handle)),
@@ -30,7 +30,7 @@ export function DrawButton({
       requiresNetwork
       isLoading={draw.isPending}
       onPress={() =>
-        confirm({
+        showConfirmation({
           ...(hasEntries ? manager.confirmDraw : manager.confirmClose),
           onConfirm: () => draw.mutate({ path: { id: giveaway.id } }),
         })

@@ -18,12 +18,12 @@ const PIN_ZOOM = 14;
 
 interface LocationPickerProps {
   readonly input: LocationPickerInput;
-  readonly finish: (position: Position) => void;
+  readonly submitResult: (position: Position) => void;
 }
 
 export function LocationPicker({
   input,
-  finish,
+  submitResult,
 }: LocationPickerProps): ReactNode {
   const [position, setPosition] = useState(input.position);
   const locality = useLocality(position);
@@ -43,7 +43,7 @@ export function LocationPicker({
           <Button
             label={strings.location.confirm}
             isDisabled={!position}
-            onPress={() => position && finish(position)}
+            onPress={() => position && submitResult(position)}
           />
         </>
       }

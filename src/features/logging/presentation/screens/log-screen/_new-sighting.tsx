@@ -29,7 +29,7 @@ interface DraftFormProps {
 }
 
 function DraftForm({ initialDraft, onStartOver }: DraftFormProps): ReactNode {
-  const { confirm, showMenu } = useOverlays();
+  const { showConfirmation, showMenu } = useOverlays();
   const form = useSightingForm(initialDraft);
   const { submitDraft, discardDraft } = useStoredDraft(form, initialDraft);
   const now = useNow();
@@ -60,7 +60,7 @@ function DraftForm({ initialDraft, onStartOver }: DraftFormProps): ReactNode {
   }
 
   const confirmStartOver = (): void =>
-    confirm({
+    showConfirmation({
       ...strings.draft.startOverConfirmation,
       isDestructive: true,
       onConfirm: () => discardDraft().then(onStartOver),

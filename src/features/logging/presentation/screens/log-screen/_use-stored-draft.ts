@@ -33,7 +33,7 @@ export function useStoredDraft(
         callback({ values }) {
           if (isFinished.current) return;
           const draft = hasContent(values) ? values : null;
-          store.save(() => ({ draft })).catch(reportError);
+          store.saveState(() => ({ draft })).catch(reportError);
         },
       }),
     [form, store, reportError]
@@ -49,7 +49,7 @@ export function useStoredDraft(
     async discardDraft() {
       isFinished.current = true;
       const photos = [...initialDraft.photos, ...form.getValues('photos')];
-      await store.save(() => ({ draft: null })).catch(reportError);
+      await store.saveState(() => ({ draft: null })).catch(reportError);
       void removePhotoFiles(files, photos);
     },
   };

@@ -56,10 +56,10 @@ test('a posted draft is not stored again when its input loses focus', async () =
 
 test('a draft that reached the outbox before a kill is not resumed', async () => {
   const draft = createValidDraft();
-  await draftStore.getStore(SCOPE).save(() => ({ draft }));
+  await draftStore.getStore(SCOPE).saveState(() => ({ draft }));
   await outboxStore
     .getStore(SCOPE)
-    .save(() => ({ items: [createItem(draft, 'create', 0)] }));
+    .saveState(() => ({ items: [createItem(draft, 'create', 0)] }));
 
   await renderLogging({ url: '/' });
 

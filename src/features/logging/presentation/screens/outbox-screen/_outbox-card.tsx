@@ -15,13 +15,13 @@ import { OutboxRow } from '../../components/outbox-row';
 
 export function OutboxCard({ item }: { readonly item: OutboxItem }): ReactNode {
   const { retryItem, removeItem } = useOutboxActions();
-  const { confirm } = useOverlays();
+  const { showConfirmation } = useOverlays();
   const { outbox } = strings;
 
   const openForm = (): void =>
     router.push({ pathname: '/log', params: { sightingId: item.draft.id } });
   const confirmDiscard = (): void =>
-    confirm({
+    showConfirmation({
       ...(item.operation === 'update'
         ? outbox.discardEditConfirmation
         : outbox.discardConfirmation),

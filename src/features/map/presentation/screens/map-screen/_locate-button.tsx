@@ -15,7 +15,7 @@ interface LocateButtonProps {
 
 export function LocateButton({ onLocate }: LocateButtonProps): ReactNode {
   const { location, openSystemSettings } = useServices();
-  const { confirm, showErrorToast } = useOverlays();
+  const { showConfirmation, showErrorToast } = useOverlays();
   const [isLocating, setIsLocating] = useState(false);
 
   async function locateDevice(): Promise<void> {
@@ -25,7 +25,7 @@ export function LocateButton({ onLocate }: LocateButtonProps): ReactNode {
     if (result.isOk()) return onLocate(result.value);
     if (result.error !== 'permission_denied')
       return showErrorToast(strings.locate.unavailable);
-    confirm({
+    showConfirmation({
       title: strings.locate.deniedTitle,
       message: strings.locate.deniedMessage,
       confirmLabel: coreStrings.openSettings,

@@ -15,7 +15,7 @@ function OutboxWithOneItem() {
   const outbox = useStoreApi(outboxStore);
   useEffect(() => {
     const draft = createValidDraft({ id: sighting.id, position: FOSTORIA });
-    void outbox.save(() => ({
+    void outbox.saveState(() => ({
       items: [createItem(draft, 'create', Date.now())],
     }));
   }, [outbox]);

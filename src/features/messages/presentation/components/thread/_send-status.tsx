@@ -25,7 +25,7 @@ export function SendStatus({
   const status = useStoreState(sendStatusStore, (state) => state[message.id]);
   const sendMessage = useSendMessage();
   const { removeUnsentMessage } = useMessageCache();
-  const { confirm } = useOverlays();
+  const { showConfirmation } = useOverlays();
 
   if (status === 'sending') {
     return (
@@ -51,7 +51,7 @@ export function SendStatus({
           variant="neutral"
           isCompact
           onPress={() =>
-            confirm({
+            showConfirmation({
               ...strings.unsent.confirmDelete,
               isDestructive: true,
               onConfirm: () => removeUnsentMessage(message.id),

@@ -36,7 +36,7 @@ export function ReportActionButton({
 }: ReportActionButtonProps): ReactNode {
   const { label, done, ...confirmation } = strings.actions[action];
   const variant = ACTION_VARIANTS[action];
-  const { confirm, showToast, showApiError } = useOverlays();
+  const { showConfirmation, showToast, showApiError } = useOverlays();
   const { mutate, isPending } = useApiMutation(action, {
     invalidates: AFFECTED_OPERATIONS,
     onSuccess: () => showToast(done),
@@ -51,7 +51,7 @@ export function ReportActionButton({
         isDisabled={isPending}
         requiresNetwork
         onPress={() =>
-          confirm({
+          showConfirmation({
             ...confirmation,
             isDestructive: variant === 'destructive',
             onConfirm: () => mutate({ path: { id } }),

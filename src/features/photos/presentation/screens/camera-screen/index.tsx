@@ -37,7 +37,7 @@ export function CameraScreen(): ReactNode {
     const result = await cameraRef.current?.takePicture();
     // The ref is empty if the user closed the screen during the capture.
     if (cameraRef.current)
-      result?.match(request.finish, () => setStatus('captureFailed'));
+      result?.match(request.submitResult, () => setStatus('captureFailed'));
   };
 
   return (

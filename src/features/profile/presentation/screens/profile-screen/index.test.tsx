@@ -18,7 +18,7 @@ function PendingSightingSeed() {
   const outbox = useStoreApi(outboxStore);
   useEffect(() => {
     const item = createItem(createValidDraft(), 'create', Date.now());
-    void outbox.save(() => ({ items: [item] }));
+    void outbox.saveState(() => ({ items: [item] }));
   }, [outbox]);
   return null;
 }

@@ -50,7 +50,7 @@ export function QueuedProposalCard({
 }): ReactNode {
   const now = useNow();
   const cache = useApiCache();
-  const { confirm, showToast, showApiError } = useOverlays();
+  const { showConfirmation, showToast, showApiError } = useOverlays();
   const createOptions = (successMessage: string) => ({
     invalidates: AFFECTED_OPERATIONS,
     onError: (error: unknown) => showApiError(error, strings.errors),
@@ -98,7 +98,7 @@ export function QueuedProposalCard({
             isLoading={rejection.isPending}
             isDisabled={approval.isPending}
             onPress={() =>
-              confirm({
+              showConfirmation({
                 ...strings.queue.rejectConfirmation,
                 isDestructive: true,
                 onConfirm: () => rejection.mutate(input),

@@ -15,12 +15,12 @@ import { RailroadOption } from './_railroad-option';
 
 interface RailroadPickerProps {
   readonly input: RailroadPickerInput;
-  readonly finish: (railroadIds: readonly number[]) => void;
+  readonly submitResult: (railroadIds: readonly number[]) => void;
 }
 
 export function RailroadPicker({
   input,
-  finish,
+  submitResult,
 }: RailroadPickerProps): ReactNode {
   const { isMultiple } = input;
   const query = useRailroadsQuery();
@@ -64,7 +64,7 @@ export function RailroadPicker({
           onPress={() =>
             isMultiple
               ? setSelectedIds(xor(selectedIds, [railroad.id]))
-              : finish([railroad.id])
+              : submitResult([railroad.id])
           }
         />
       )}
@@ -82,7 +82,7 @@ export function RailroadPicker({
                 ? strings.picker.apply(selectionLabel)
                 : strings.picker.applyAll
             }
-            onPress={() => finish(selectedIds)}
+            onPress={() => submitResult(selectedIds)}
           />
         )
       }

@@ -13,7 +13,7 @@ import { strings } from '../../../strings';
 
 export function SessionRows(): ReactNode {
   const text = strings.signOut;
-  const { confirm, showToast } = useOverlays();
+  const { showConfirmation, showToast } = useOverlays();
   const signOut = useSignOut();
   const pendingCount = usePendingSightings().length;
 
@@ -37,7 +37,7 @@ export function SessionRows(): ReactNode {
             message: text.message,
             confirmLabel: text.confirm,
           };
-    confirm({ ...wording, onConfirm: () => void completeSignOut() });
+    showConfirmation({ ...wording, onConfirm: () => void completeSignOut() });
   }
 
   return (

@@ -74,7 +74,9 @@ describe('sign-out', () => {
 
   test('warns about pending sightings', async () => {
     const items = [createItem(createValidDraft(), 'create', Date.now())];
-    await outboxStore.getStore({ keyPrefix: user.id }).save(() => ({ items }));
+    await outboxStore
+      .getStore({ keyPrefix: user.id })
+      .saveState(() => ({ items }));
     await renderSettings({ user });
     await pressButton('Sign out');
     expect(

@@ -19,7 +19,7 @@ interface SightingDeletion {
 export function useDeleteSighting(id: string): SightingDeletion {
   const navigation = useNavigation();
   const applyChanges = useApplySightingChanges();
-  const { confirm, showToast, showApiError } = useOverlays();
+  const { showConfirmation, showToast, showApiError } = useOverlays();
   const { mutate, isPending, isSuccess } = useApiMutation('deleteSighting', {
     invalidates: OWN_SIGHTING_OPERATIONS,
     onSuccess() {
@@ -31,7 +31,7 @@ export function useDeleteSighting(id: string): SightingDeletion {
   });
   return {
     confirmDelete: () =>
-      confirm({
+      showConfirmation({
         ...strings.actions.deleteConfirmation,
         isDestructive: true,
         onConfirm: () => mutate({ path: { id } }),

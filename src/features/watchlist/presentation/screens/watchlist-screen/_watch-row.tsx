@@ -48,13 +48,13 @@ function WatchLastSighting({
 
 export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
   const { railroadId, number } = watch;
-  const { confirm, showApiError } = useOverlays();
+  const { showConfirmation, showApiError } = useOverlays();
   const { mutate } = useWatchMutation();
   const railroad = useRailroad(railroadId);
   const unitName = formatLocomotive(railroad, number);
 
   function confirmUnwatch(): void {
-    confirm({
+    showConfirmation({
       ...strings.unwatch,
       title: strings.unwatch.title(unitName),
       isDestructive: true,

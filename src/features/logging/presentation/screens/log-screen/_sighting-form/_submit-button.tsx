@@ -30,7 +30,7 @@ export function SubmitButton({
 }: SubmitButtonProps): ReactNode {
   const { handleSubmit } = useSightingFormContext();
   const { errors, isSubmitted } = useFormState<Draft>();
-  const { confirm, showToast, showErrorToast } = useOverlays();
+  const { showConfirmation, showToast, showErrorToast } = useOverlays();
   const { reportError } = useServices();
   const isOnline = useIsOnline();
   const home = useHomePosition();
@@ -55,7 +55,7 @@ export function SubmitButton({
     const isNearHome =
       home && getDistanceMi(home, draft.position) <= HOME_RADIUS_MI;
     if (isNearHome)
-      confirm({
+      showConfirmation({
         ...strings.location.nearHome,
         onConfirm: () => saveDraft(draft),
       });
