@@ -5,38 +5,22 @@ import helmet from 'helmet';
 import type { Dependencies } from './dependencies.ts';
 import { createErrorHandler } from './http/error-handler.ts';
 import { commonErrors } from './http/errors.ts';
-import {
-  createRequestLimit,
-  DEFAULT_REQUESTS_PER_MINUTE,
-} from './http/request-limit.ts';
+import { createRequestLimit } from './http/request-limit.ts';
 import { createRequestLog } from './http/request-log.ts';
 import { MODULES } from './modules/index.ts';
-
-export interface AppOptions {
-  /** How many reverse proxies append to `X-Forwarded-For`. */
-  readonly trustedProxyCount?: number;
-  /** Per session. A client address is allowed a multiple of it. */
-  readonly requestsPerMinute?: number;
-}
 
 function toExpressPath(openApiPath: string): string {
   return openApiPath.replace(/\{(\w+)\}/g, ':$1');
 }
 
-export function createApp(
-  dependencies: Dependencies,
-  {
-    trustedProxyCount = 0,
-    requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
-  }: AppOptions = {}
-): Express {
+export function createApp(dependencies: Dependencies): Express {
   const app = express();
-  app.set('trust proxy', trustedProxyCount);
+  app.set('trust proxy', dependencies.trustedProxyCount);
   // Each response is either `no-store` or has a `max-age`.
   app.set('etag', false);
   app.use(createRequestLog(dependencies.logger));
   app.use(helmet());
-  app.use(createRequestLimit(requestsPerMinute));
+  app.use(createRequestLimit(dependencies.requestLimiter));
   // At the default level, gzip costs as much as the rest of a map request.
   app.use(compression({ level: 1 }));
 

@@ -7,6 +7,7 @@ import type { Mailer } from './gateways/mailer.ts';
 import type { PhotoStorage } from './gateways/photo-storage/photo-storage.ts';
 import type { PushGateway } from './gateways/push/push-gateway.ts';
 import type { RateLimiter } from './http/rate-limiter.ts';
+import type { RequestLimiter } from './http/request-limit.ts';
 import type { JobQueue } from './jobs/job-queue.ts';
 import type { Realtime } from './realtime/realtime.ts';
 
@@ -28,4 +29,7 @@ export interface Dependencies extends Gateways {
   readonly pushGateway: PushGateway;
   readonly rateLimiter: RateLimiter;
   readonly realtime: Realtime;
+  readonly requestLimiter: RequestLimiter;
+  /** How many reverse proxies append to `X-Forwarded-For`. */
+  readonly trustedProxyCount: number;
 }

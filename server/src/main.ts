@@ -26,6 +26,8 @@ await runCommand(async () => {
     databasePoolSize: settings.DATABASE_POOL_SIZE,
     host: settings.HOST,
     port: settings.PORT,
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     gateways: {
       clock: systemClock,
       logger,
@@ -33,11 +35,7 @@ await runCommand(async () => {
       photoStorage: createPhotoStorage(settings),
       identityProviders: await createIdentityProviders(process.env),
     },
-    createRequestListener: (dependencies) =>
-      createApp(dependencies, {
-        trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
-        requestsPerMinute: settings.REQUESTS_PER_MINUTE,
-      }),
+    createRequestListener: createApp,
   });
   await server.dependencies.jobQueue.startWorkers(server.dependencies);
   logger.info({ port: server.port }, 'Server started');

@@ -8,6 +8,7 @@ import type { Dependencies, Gateways } from './dependencies.ts';
 import { createSocketPushGateway } from './gateways/push/socket.ts';
 import { drainConnections } from './http/drain-connections.ts';
 import { createRateLimiter } from './http/rate-limiter.ts';
+import { createRequestLimiter } from './http/request-limit.ts';
 import { createJobQueue } from './jobs/job-queue.ts';
 import { MODULES } from './modules/index.ts';
 import { OperatorError } from './operator-error.ts';
@@ -25,6 +26,10 @@ export interface ServerOptions {
   readonly host: string;
   /** 0 selects a free port. */
   readonly port: number;
+  /** Defaults to 0, which ignores `X-Forwarded-For`. */
+  readonly trustedProxyCount?: number;
+  /** Per session. A client address is allowed a multiple of it. */
+  readonly requestsPerMinute?: number;
   readonly gateways: Gateways;
   readonly createRequestListener: (
     dependencies: Dependencies
@@ -42,7 +47,7 @@ export interface RunningServer {
 export async function startServer(
   options: ServerOptions
 ): Promise<RunningServer> {
-  const { databaseUrl, gateways } = options;
+  const { databaseUrl, gateways, trustedProxyCount = 0 } = options;
   const { logger } = gateways;
   await withClient(databaseUrl, requireCurrentSchema);
 
@@ -51,12 +56,19 @@ export async function startServer(
   const jobs = MODULES.flatMap((module) => module.jobs ?? []);
   const jobQueue = await createJobQueue(databaseUrl, jobs, logger);
   const adapterPool = createPool(databaseUrl, logger, ADAPTER_POOL_SIZE);
-  const realtime = createRealtime(adapterPool, database, logger);
+  const requestLimiter = createRequestLimiter(options.requestsPerMinute);
+  const realtime = createRealtime(adapterPool, logger, {
+    database,
+    requestLimiter,
+    trustedProxyCount,
+  });
   const dependencies: Dependencies = {
     ...gateways,
     database,
     jobQueue,
     realtime,
+    requestLimiter,
+    trustedProxyCount,
     pushGateway:
       gateways.pushGateway ?? createSocketPushGateway(database, realtime),
     rateLimiter: createRateLimiter(pool),

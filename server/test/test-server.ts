@@ -11,9 +11,16 @@ import { createApp } from '../src/app.ts';
 import type { Gateways } from '../src/dependencies.ts';
 import { createDiskPhotoStorage } from '../src/gateways/photo-storage/disk.ts';
 import { createLogger } from '../src/logger.ts';
-import { type RunningServer, startServer } from '../src/server.ts';
+import {
+  type RunningServer,
+  type ServerOptions,
+  startServer,
+} from '../src/server.ts';
 import { createFakeClock, TEST_START_TIME } from './fake-clock.ts';
 import { resetDatabase, useTestDatabase } from './test-database.ts';
+
+type TestServerOptions = Partial<Gateways> &
+  Pick<ServerOptions, 'requestsPerMinute' | 'trustedProxyCount'>;
 
 export type TestServer = ReturnType<typeof useTestServer>;
 
@@ -24,7 +31,7 @@ export type TestServer = ReturnType<typeof useTestServer>;
  * @param databaseUrl - Another test server's, to run two side by side.
  */
 export function useTestServer(
-  gateways: Partial<Gateways> = {},
+  { requestsPerMinute, trustedProxyCount, ...gateways }: TestServerOptions = {},
   databaseUrl = useTestDatabase()
 ) {
   const clock = createFakeClock();
@@ -37,6 +44,8 @@ export function useTestServer(
       databaseUrl,
       host: '127.0.0.1',
       port: 0,
+      requestsPerMinute,
+      trustedProxyCount,
       gateways: {
         clock,
         mailer,

@@ -6,13 +6,15 @@ const EVENT_TIMEOUT_MS = 5000;
 /** Connects a socket that records its events until the test finishes. */
 export async function connectSocket(
   server: { url: string },
-  user?: { token: string }
+  user?: { token: string },
+  extraHeaders?: Record<string, string>
 ) {
   const socket = io(server.url, {
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,
-    auth: user && { token: user.token },
+    auth: { token: user?.token },
+    extraHeaders,
   });
   onTestFinished(() => void socket.disconnect());
 

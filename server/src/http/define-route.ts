@@ -1,9 +1,10 @@
-import type { Request, RequestHandler } from 'express';
+import type { RequestHandler } from 'express';
 import type { z } from 'zod';
 
 import type { Dependencies } from '../dependencies.ts';
 import { type Access, ACCESS_CHECKS, type ViewerByAccess } from './access.ts';
 import { createJsonReader, createUploadReader } from './body.ts';
+import { getAddressKey } from './client-address.ts';
 import { commonErrors } from './errors.ts';
 import type { RateLimit } from './rate-limiter.ts';
 import { authenticateViewer } from './sessions.ts';
@@ -78,10 +79,6 @@ function parseInput(schema: z.ZodType | undefined, input: unknown): unknown {
   );
 }
 
-function getClientAddress(request: Request): string {
-  return request.ip ?? 'disconnected';
-}
-
 /**
  * Declares a route once. Its schemas validate the request, type the handler,
  * strip undeclared fields from the response and describe it in OpenAPI.
@@ -106,7 +103,7 @@ export function defineRoute<
       );
       const viewer = ACCESS_CHECKS[route.access](account);
       if (route.rateLimit) {
-        const subject = account?.id ?? getClientAddress(request);
+        const subject = account?.id ?? getAddressKey(request.ip);
         await rateLimiter.consume(route.rateLimit, subject);
       }
 

@@ -1,84 +1,123 @@
 import { range } from 'es-toolkit';
-import supertest from 'supertest';
 import { describe, expect, test } from 'vitest';
 
 import { createUser } from '../../test/factories.ts';
 import { useTestServer } from '../../test/test-server.ts';
-import { createApp } from '../app.ts';
+import { connectSocket } from '../../test/test-socket.ts';
 
-const server = useTestServer();
+// Each allows 1 request a minute per session, and so 10 per client address.
+// The counts outlast a test, so each test has an address of its own.
+const proxiedServer = useTestServer({
+  requestsPerMinute: 1,
+  trustedProxyCount: 1,
+});
+const directServer = useTestServer(
+  { requestsPerMinute: 1 },
+  proxiedServer.databaseUrl
+);
 
-/** Allows 1 request a minute per session, and so 10 per client address. */
-function createLimitedClient(trustedProxyCount = 0) {
-  const app = createApp(server.dependencies, {
-    requestsPerMinute: 1,
-    trustedProxyCount,
-  });
-  return {
-    getAsUser: (user) =>
-      supertest(app).get('/health').auth(user.token, { type: 'bearer' }),
-    getAsGuest: (forwardedFor) =>
-      supertest(app).get('/health').set('X-Forwarded-For', forwardedFor),
-  };
+function sendRequest(forwardedFor, user?, server = proxiedServer) {
+  const client = user
+    ? server.guest.auth(user.token, { type: 'bearer' })
+    : server.guest;
+  return client.get('/health').set('X-Forwarded-For', forwardedFor);
 }
 
-function exhaustAddress(client, forwardedFor) {
+function sendHandshake(forwardedFor, user?, server = proxiedServer) {
+  return connectSocket(server, user, { 'X-Forwarded-For': forwardedFor });
+}
+
+function exhaustAddress(forwardedFor, server = proxiedServer) {
   return Promise.all(
-    range(10).map(() => client.getAsGuest(forwardedFor).expect(200))
+    range(10).map(() => sendRequest(forwardedFor, null, server).expect(200))
   );
 }
 
-test("a session's request past the limit is a 429 with Retry-After", async () => {
-  const client = createLimitedClient();
-  const user = await createUser(server);
-  await client.getAsUser(user).expect(200);
+describe('an HTTP request', () => {
+  test("past the session's limit is a 429 with Retry-After", async () => {
+    const user = await createUser(proxiedServer);
+    await sendRequest('192.0.2.1', user).expect(200);
 
-  const response = await client.getAsUser(user).expect(429);
+    const response = await sendRequest('192.0.2.1', user).expect(429);
 
-  expect(response.body).toEqual({
-    code: 'rate_limited',
-    message: 'requests-per-session allows 1 requests per 60 s',
+    expect(response.body).toEqual({
+      code: 'rate_limited',
+      message: 'requests-per-session allows 1 requests per 60 s',
+    });
+    expect(range(1, 61)).toContain(Number(response.headers['retry-after']));
   });
-  expect(range(1, 61)).toContain(Number(response.headers['retry-after']));
+
+  test('does not count toward another session at its address', async () => {
+    await sendRequest('192.0.2.2', await createUser(proxiedServer)).expect(200);
+
+    await sendRequest('192.0.2.2', await createUser(proxiedServer)).expect(200);
+  });
+
+  test('with an invented token counts toward its address', async () => {
+    await Promise.all(
+      range(10).map((index) =>
+        sendRequest('192.0.2.3', { token: `${index}` }).expect(401)
+      )
+    );
+
+    await sendRequest('192.0.2.3', { token: 'another' }).expect(429);
+  });
+
+  test('does not count toward another forwarded address', async () => {
+    await exhaustAddress('192.0.2.4');
+
+    await sendRequest('192.0.2.5').expect(200);
+  });
+
+  test('counts toward its IPv6 prefix', async () => {
+    await exhaustAddress('2001:db8::1');
+
+    await sendRequest('2001:db8::2').expect(429);
+  });
+
+  test('cannot prepend another address', async () => {
+    await exhaustAddress('192.0.2.6');
+
+    await sendRequest('192.0.2.7, 192.0.2.6').expect(429);
+  });
 });
 
-test('sessions at one client address count separately', async () => {
-  const client = createLimitedClient();
-  await client.getAsUser(await createUser(server)).expect(200);
+describe('a socket handshake', () => {
+  test("counts toward its session's limit", async () => {
+    const user = await createUser(proxiedServer);
+    await sendHandshake('198.51.100.1', user);
 
-  await client.getAsUser(await createUser(server)).expect(200);
-});
+    await sendRequest('198.51.100.1', user).expect(429);
+  });
 
-test('invented tokens count toward the client address', async () => {
-  const client = createLimitedClient();
-  await Promise.all(
-    range(10).map((index) =>
-      client.getAsUser({ token: `${index}` }).expect(401)
-    )
-  );
+  test("is refused past its address's limit", async () => {
+    await Promise.all(range(10).map(() => sendHandshake('198.51.100.2')));
 
-  await client.getAsUser({ token: 'another' }).expect(429);
+    await expect(sendHandshake('198.51.100.2')).rejects.toThrow('rate_limited');
+  });
+
+  test('does not count toward another forwarded address', async () => {
+    await Promise.all(range(10).map(() => sendHandshake('198.51.100.3')));
+
+    const { socket } = await sendHandshake('198.51.100.4');
+
+    expect(socket.connected).toBe(true);
+  });
+
+  test('cannot prepend another address', async () => {
+    await exhaustAddress('198.51.100.5');
+
+    await expect(sendHandshake('198.51.100.6, 198.51.100.5')).rejects.toThrow(
+      'rate_limited'
+    );
+  });
 });
 
 test('without a trusted proxy, X-Forwarded-For is ignored', async () => {
-  const client = createLimitedClient();
-  await exhaustAddress(client, '192.0.2.1');
+  await exhaustAddress('203.0.113.1', directServer);
 
-  await client.getAsGuest('192.0.2.2').expect(429);
-});
-
-describe('behind one proxy', () => {
-  test('each forwarded address has its own count', async () => {
-    const client = createLimitedClient(1);
-    await exhaustAddress(client, '192.0.2.1');
-
-    await client.getAsGuest('192.0.2.2').expect(200);
-  });
-
-  test('an address that the client prepends is ignored', async () => {
-    const client = createLimitedClient(1);
-    await exhaustAddress(client, '192.0.2.1');
-
-    await client.getAsGuest('192.0.2.2, 192.0.2.1').expect(429);
-  });
+  await sendRequest('203.0.113.2', null, directServer).expect(429);
+  await expect(
+    sendHandshake('203.0.113.2', null, directServer)
+  ).rejects.toThrow('rate_limited');
 });

@@ -1,22 +1,37 @@
 import type { RequestHandler } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
+import { getAddressKey } from './client-address.ts';
 import { consumePoint } from './rate-limiter.ts';
-import { hashSecret } from './sessions.ts';
+import { getTokenHash } from './sessions.ts';
 
-export const DEFAULT_REQUESTS_PER_MINUTE = 1200;
+const DEFAULT_REQUESTS_PER_MINUTE = 1200;
 /** A club outing, or a carrier's NAT, puts many phones on one address. */
 const ADDRESS_LIMIT_FACTOR = 10;
+
+export interface RequestLimiter {
+  /**
+   * Counts one HTTP request or socket handshake.
+   *
+   * @throws RateLimitError when the address or the session is at its limit.
+   */
+  readonly consume: (
+    address: string | undefined,
+    authorization: string | undefined
+  ) => Promise<void>;
+}
 
 function createMinuteLimiter(name: string, points: number): RateLimiterMemory {
   return new RateLimiterMemory({ keyPrefix: name, points, duration: 60 });
 }
 
 /**
- * Limits all requests per session and per client address. It counts in this
- * process's memory, so neither a request nor a refusal costs a query.
+ * Counts in this process's memory, so neither a request nor a refusal costs a
+ * query.
  */
-export function createRequestLimit(requestsPerMinute: number): RequestHandler {
+export function createRequestLimiter(
+  requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE
+): RequestLimiter {
   const sessionLimiter = createMinuteLimiter(
     'requests-per-session',
     requestsPerMinute
@@ -25,12 +40,20 @@ export function createRequestLimit(requestsPerMinute: number): RequestHandler {
     'requests-per-address',
     requestsPerMinute * ADDRESS_LIMIT_FACTOR
   );
+  return {
+    async consume(address, authorization) {
+      // The token is not verified yet, so the address bounds invented ones.
+      await consumePoint(addressLimiter, getAddressKey(address));
+      if (authorization) {
+        await consumePoint(sessionLimiter, getTokenHash(authorization));
+      }
+    },
+  };
+}
+
+export function createRequestLimit(limiter: RequestLimiter): RequestHandler {
   return async ({ ip, headers }, _response, next) => {
-    // The token is not verified yet, so the address bounds invented ones.
-    await consumePoint(addressLimiter, ip ?? 'disconnected');
-    if (headers.authorization) {
-      await consumePoint(sessionLimiter, hashSecret(headers.authorization));
-    }
+    await limiter.consume(ip, headers.authorization);
     next();
   };
 }

@@ -16,6 +16,11 @@ export function hashSecret(secret: string): string {
   return createHash('sha256').update(secret).digest('base64url');
 }
 
+/** @param authorization - A token, with or without the `Bearer` scheme. */
+export function getTokenHash(authorization: string): string {
+  return hashSecret(authorization.replace(/^Bearer /i, ''));
+}
+
 /** @returns The session token. Only its hash is stored. */
 export async function createSession(
   database: Database,
@@ -47,7 +52,7 @@ export async function authenticateViewer(
   authorization: string | undefined
 ): Promise<Viewer | null> {
   if (authorization === undefined) return null;
-  const tokenHash = hashSecret(authorization.replace(/^Bearer /i, ''));
+  const tokenHash = getTokenHash(authorization);
   const [user] = await getSessionUserQuery(database).execute({ tokenHash });
   if (!user) {
     throw commonErrors.create('unauthenticated', 'The token has no session');

@@ -3,13 +3,11 @@ import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
-import { Server, type Socket } from 'socket.io';
+import { Server } from 'socket.io';
 import type { z } from 'zod';
 
-import type { Database } from '../db/client.ts';
 import { HttpError } from '../http/errors.ts';
-import { authenticateViewer } from '../http/sessions.ts';
-import { getSessionRoom, getUserRoom, SIGHTINGS_ROOM } from './rooms.ts';
+import { acceptHandshake, type HandshakeDependencies } from './handshake.ts';
 
 /** Clients send nothing but the handshake. An event disconnects its sender. */
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
@@ -39,20 +37,6 @@ export interface Realtime {
   readonly close: () => Promise<void>;
 }
 
-/** A browser cannot set a WebSocket header, so `auth.token` is accepted too. */
-function getAuthorization({ handshake }: Socket): string | undefined {
-  const token: unknown = handshake.auth.token;
-  return typeof token === 'string' ? token : handshake.headers.authorization;
-}
-
-async function joinRooms(socket: Socket, database: Database): Promise<void> {
-  const viewer = await authenticateViewer(database, getAuthorization(socket));
-  const privateRooms = viewer
-    ? [getUserRoom(viewer.id), getSessionRoom(viewer.tokenHash)]
-    : [];
-  await socket.join([SIGHTINGS_ROOM, ...privateRooms]);
-}
-
 /**
  * The events of other processes are lost while the adapter's LISTEN connection
  * is down. When its replacement receives a notification, at the latest the
@@ -72,8 +56,8 @@ function reconnectClientsAfterOutage(io: Server, pool: Pool): void {
 
 export function createRealtime(
   pool: Pool,
-  database: Database,
-  logger: Logger
+  logger: Logger,
+  handshakeDependencies: HandshakeDependencies
 ): Realtime {
   const io = new Server({
     serveClient: false,
@@ -93,7 +77,7 @@ export function createRealtime(
     Object.assign(socket.conn, { request: null });
   });
   io.use((socket, next) => {
-    joinRooms(socket, database).then(
+    acceptHandshake(socket, handshakeDependencies).then(
       () => next(),
       (error: unknown) =>
         next(
