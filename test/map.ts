@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns';
+import { orderBy } from 'es-toolkit';
 import { ok } from 'neverthrow';
 
 import type { Schemas } from '@/core/api/types';
@@ -36,9 +37,10 @@ export function createMapSighting(
 }
 
 export function createPinSet(
-  sightings: Sighting[],
+  unsortedSightings: Sighting[],
   isTruncated = false
 ): Schemas['PinSet'] {
+  const sightings = orderBy(unsortedSightings, ['observedAt', 'id'], ['desc']);
   return {
     isTruncated,
     pins: {

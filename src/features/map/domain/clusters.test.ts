@@ -51,9 +51,9 @@ describe('50 pins at one spot', () => {
     expect(new Set(cluster.getPins())).toEqual(new Set(pins));
   });
 
-  test('give their cluster its newest and oldest pin', () => {
+  test('give their cluster its newest pin, and the oldest as its anchor', () => {
     expect(clusterPins(pins, 20)).toMatchObject([
-      { newestPin: { id: 'pin-0' }, oldestPin: { id: 'pin-49' } },
+      { newestPin: { id: 'pin-0' }, anchorPin: { id: 'pin-49' } },
     ]);
   });
 });
@@ -62,6 +62,26 @@ test('separates pins 1 mi apart at town zoom', () => {
   const pins = [createPin(0, 41, -83), createPin(1, 41.015, -83)];
 
   expect(clusterPins(pins, 12)).toHaveLength(2);
+});
+
+test('anchors a cluster where most of its pins are', () => {
+  const pins = [
+    createPin(0, 41, -83),
+    createPin(1, 41, -83),
+    createPin(2, 41, -83.2),
+  ];
+
+  expect(clusterPins(pins, 8)).toMatchObject([
+    { anchorPin: { lng: -83 }, pinCount: 3 },
+  ]);
+});
+
+test('each of 10,000 pins is listed by one cluster', () => {
+  const clusters = clusterPins(nationalPins, 3);
+
+  const listedPins = clusters.flatMap((cluster) => cluster.getPins());
+
+  expect(new Set(listedPins).size).toBe(10_000);
 });
 
 test('returns nothing for no pins', () => {
@@ -98,6 +118,15 @@ describe('the index of 10,000 pins', () => {
     clusterer([createPin(-1, 35, -118), ...nationalPins], regionalQuery);
 
     expect(load).not.toHaveBeenCalled();
+  });
+
+  test('is rebuilt from under 300 points for a live pin in the national view', () => {
+    const query = { bounds: COUNTRY, zoom: 3, maxCount: 150 };
+    const { clusterer, load } = createWarmClusterer(query);
+
+    clusterer([createPin(-1, 41, -83.5), ...nationalPins], query);
+
+    expect(load.mock.calls.flat(2).length).toBeLessThan(300);
   });
 
   test('is rebuilt from only the nearby pins for a live pin in view', () => {

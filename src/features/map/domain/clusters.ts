@@ -1,25 +1,29 @@
-import { compact, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import Supercluster from 'supercluster';
 
-import {
-  type Bounds,
-  containsPosition,
-  type Position,
-} from '@/core/geography/position';
+import { type Bounds, containsPosition } from '@/core/geography/position';
 import { snapToGrid } from '@/features/tracks/domain/grid-viewport';
 
 import { TILE_SIZE_PT } from './camera';
+import { groupIntoCells } from './pin-cells';
 import type { Pin } from './pins';
 
 const CLUSTER_RADIUS_PT = 44;
 const ZOOM_STEP = 0.5;
 
-export interface Cluster {
-  readonly position: Position;
-  readonly pinCount: number;
-  readonly newestPin: Pin;
-  readonly oldestPin: Pin;
-  readonly getPins: () => Pin[];
+interface ClusterSummary {
+  /** The cluster is drawn at this pin: unlike a centroid, it overlaps no other. */
+  readonly anchorPin: Pin;
+  newestPin: Pin;
+  pinCount: number;
+}
+
+interface CellSummary extends ClusterSummary {
+  readonly pins: readonly Pin[];
+}
+
+export interface Cluster extends Readonly<ClusterSummary> {
+  readonly getPins: () => readonly Pin[];
 }
 
 export interface ClusterQuery {
@@ -29,33 +33,38 @@ export interface ClusterQuery {
   readonly maxCount: number;
 }
 
-/** Indexes into an array of pins that is sorted newest first. */
-interface PinRange {
-  newestIndex: number;
-  oldestIndex: number;
-}
-
+/** Clusters grid cells, which are far fewer than the pins in a wide view. */
 function createLevel(
   pins: readonly Pin[],
   zoom: number
-): Supercluster<PinRange, PinRange> {
-  const points = pins.map(({ lng, lat }, index) => ({
+): Supercluster<CellSummary, ClusterSummary> {
+  // Supercluster grows clusters in input order, so each is at its fullest cell.
+  const cells = groupIntoCells(pins, zoom).sort(
+    (first, second) => second.pins.length - first.pins.length
+  );
+  const points = cells.map(({ oldestPin, newestPin, pins }) => ({
     type: 'Feature' as const,
-    properties: { newestIndex: index, oldestIndex: index },
-    geometry: { type: 'Point' as const, coordinates: [lng, lat] },
+    properties: {
+      anchorPin: oldestPin,
+      newestPin,
+      pinCount: pins.length,
+      pins,
+    },
+    geometry: {
+      type: 'Point' as const,
+      coordinates: [oldestPin.lng, oldestPin.lat],
+    },
   }));
-  // Supercluster groups in input order: with the oldest first, a new pin
-  // leaves the other clusters as they are.
-  points.reverse();
-  return new Supercluster<PinRange, PinRange>({
+  return new Supercluster<CellSummary, ClusterSummary>({
     // Its levels are whole numbers, so the radius takes the zoom's fraction.
     minZoom: Math.floor(zoom),
     maxZoom: Math.floor(zoom),
     radius: CLUSTER_RADIUS_PT / 2 ** (zoom % 1),
     extent: TILE_SIZE_PT,
-    reduce(range, { newestIndex, oldestIndex }) {
-      range.newestIndex = Math.min(range.newestIndex, newestIndex);
-      range.oldestIndex = Math.max(range.oldestIndex, oldestIndex);
+    reduce(summary, { pinCount, newestPin }) {
+      summary.pinCount += pinCount;
+      if (newestPin.observedAtMs > summary.newestPin.observedAtMs)
+        summary.newestPin = newestPin;
     },
   }).load(points);
 }
@@ -72,35 +81,24 @@ function createIndex(pins: readonly Pin[]): (query: ClusterQuery) => Cluster[] {
     if (features.length > query.maxCount && zoom > 0)
       return queryIndex({ ...query, zoom: zoom - ZOOM_STEP });
 
-    return features.flatMap((feature): Cluster | [] => {
-      const { properties, geometry } = feature;
-      const [lng = 0, lat = 0] = geometry.coordinates;
-      const newestPin = pins[properties.newestIndex];
-      const oldestPin = pins[properties.oldestIndex];
-      if (!newestPin || !oldestPin) return [];
-      const isGroup = 'cluster_id' in properties;
-      return {
-        position: { lat, lng },
-        pinCount: isGroup ? properties.point_count : 1,
-        newestPin,
-        oldestPin,
-        getPins() {
-          const leaves = isGroup
-            ? level.getLeaves(properties.cluster_id, Infinity)
-            : [feature];
-          return compact(
-            leaves.map((leaf) => pins[leaf.properties.newestIndex])
-          );
-        },
-      };
-    });
+    return features.map(({ properties }) => ({
+      anchorPin: properties.anchorPin,
+      newestPin: properties.newestPin,
+      pinCount: properties.pinCount,
+      getPins: () =>
+        'cluster_id' in properties
+          ? level
+              .getLeaves(properties.cluster_id, Infinity)
+              .flatMap((leaf) => leaf.properties.pins)
+          : properties.pins,
+    }));
   };
 }
 
 /**
  * Returns a function that clusters `pins`, which are sorted newest first. It
- * indexes only the pins of the grid cells around `query.bounds`, and keeps
- * that index until those pins change.
+ * indexes only the pins of the tiles around `query.bounds`, and keeps that
+ * index until those pins change.
  */
 export function createClusterer(): (
   pins: readonly Pin[],

@@ -17,6 +17,19 @@ describe('mergePinChanges', () => {
     ]);
   });
 
+  test('inserts the newest pin first', () => {
+    expect(getIds(mergePinChanges([toPin(older)], [newer]))).toEqual([
+      'b',
+      'a',
+    ]);
+  });
+
+  test('applies only the last change of a pin', () => {
+    expect(mergePinChanges([], [older, { id: 'a', status: 'hidden' }])).toEqual(
+      []
+    );
+  });
+
   test('keeps one pin for a change that arrives twice', () => {
     expect(getIds(mergePinChanges([toPin(older)], [older, older]))).toEqual([
       'a',

@@ -1,5 +1,3 @@
-import { orderBy } from 'es-toolkit';
-
 import type { Schemas } from '@/core/api/types';
 import {
   isPublished,
@@ -35,15 +33,23 @@ export function parsePinColumns(columns: Schemas['PinColumns']): Pin[] {
   }));
 }
 
-/** Adds, replaces and removes pins by id. The result is sorted newest first. */
+/** The server's order: by observed time, then by id. */
+function isNewer(first: Pin, second: Pin): boolean {
+  return first.observedAtMs === second.observedAtMs
+    ? first.id > second.id
+    : first.observedAtMs > second.observedAtMs;
+}
+
+/** Adds, replaces and removes pins by id, and keeps `pins` sorted newest first. */
 export function mergePinChanges(
   pins: readonly Pin[],
   changes: readonly SightingChange[]
 ): Pin[] {
-  const pinsById = new Map(pins.map((pin) => [pin.id, pin]));
-  for (const change of changes) {
-    if (isPublished(change)) pinsById.set(change.id, toPin(change));
-    else pinsById.delete(change.id);
+  const changesById = new Map(changes.map((change) => [change.id, change]));
+  const mergedPins = pins.filter(({ id }) => !changesById.has(id));
+  for (const pin of [...changesById.values()].filter(isPublished).map(toPin)) {
+    const index = mergedPins.findIndex((other) => isNewer(pin, other));
+    mergedPins.splice(index === -1 ? mergedPins.length : index, 0, pin);
   }
-  return orderBy([...pinsById.values()], ['observedAtMs', 'id'], ['desc']);
+  return mergedPins;
 }

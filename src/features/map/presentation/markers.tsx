@@ -41,22 +41,21 @@ export function createPinMarker(
   };
 }
 
-/** A cluster is named for its oldest pin, which a live pin does not change. */
-export function getClusterMarkerId({ oldestPin }: Cluster): string {
-  return `cluster-${oldestPin.id}`;
+export function getClusterMarkerId({ anchorPin }: Cluster): string {
+  return `cluster-${anchorPin.id}`;
 }
 
 export function createClusterMarker(
   cluster: Cluster,
   context: MarkerContext
 ): MapMarker {
-  const { pinCount, newestPin, position } = cluster;
+  const { pinCount, newestPin, anchorPin } = cluster;
   if (pinCount === 1) return createPinMarker(newestPin, context);
 
   const ageBand = getAgeBand(newestPin.observedAtMs, context.now);
   return {
     id: getClusterMarkerId(cluster),
-    position,
+    position: { lat: anchorPin.lat, lng: anchorPin.lng },
     content: <ClusterMarker count={pinCount} ageBand={ageBand} />,
     appearanceKey: [ageBand, pinCount].join(),
     accessibilityLabel: strings.markers.cluster(pinCount),
