@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { createGalleryPhoto } from '@/test/community';
@@ -62,6 +63,16 @@ test('shows a new photo after pull to refresh', async () => {
   app.api.handlers.listGalleryPhotos = () => createPage([secondPhoto]);
 
   await pullToRefresh();
+
+  expect(await screen.findByText('Laramie')).toBeOnTheScreen();
+});
+
+test('shows a new photo when the viewer returns', async () => {
+  const app = await renderGallery();
+  await userEvent.press(await screen.findByRole('link', PHOTO_LINK));
+  app.api.handlers.listGalleryPhotos = () => createPage([secondPhoto]);
+
+  await act(() => router.back());
 
   expect(await screen.findByText('Laramie')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
@@ -24,10 +25,16 @@ export function GalleryScreen(): ReactNode {
   const selectFollowing = useRequireSignIn(setIsFollowingSelected);
   const followingOnly = isFollowingSelected && session !== null;
   const query = { railroadId: [...railroadIds], followingOnly };
-  const photos = useApiList('listGalleryPhotos', { query });
+  // Reloads on each return, because a live photo would shift the whole grid.
+  const photos = useApiList(
+    'listGalleryPhotos',
+    { query },
+    { enabled: useIsFocused(), staleTime: 0 }
+  );
   const deletedIds = useDeletedSightingIds();
 
   const listRef = useRef<FlashListRef<Schemas['GalleryPhoto']>>(null);
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [railroadIds, followingOnly]);
