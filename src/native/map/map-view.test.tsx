@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { ThemeContext, THEMES } from '@/core/theme/theme';
 
@@ -60,7 +60,14 @@ async function renderMap(props, theme) {
   return screen.getByTestId('native-map');
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  mockMap.getCamera.mockResolvedValue({ center: COORDINATE, zoom: 8 });
+  mockMap.getMapBoundaries.mockResolvedValue({
+    southWest: COORDINATE,
+    northEast: COORDINATE,
+  });
+});
 afterEach(() => jest.useRealTimers());
 
 test('uses Google Maps on Android only, when iOS has no key', async () => {
@@ -81,11 +88,6 @@ test('draws dark land in the dark theme', async () => {
 });
 
 test('reports the viewport when the map is ready', async () => {
-  mockMap.getCamera.mockResolvedValue({ center: COORDINATE, zoom: 8 });
-  mockMap.getMapBoundaries.mockResolvedValue({
-    southWest: COORDINATE,
-    northEast: COORDINATE,
-  });
   const onViewportChange = jest.fn();
 
   await fireEvent(await renderMap({ onViewportChange }), 'mapReady');
@@ -94,6 +96,33 @@ test('reports the viewport when the map is ready', async () => {
     expect.objectContaining({ center: POSITION, zoom: 8 })
   );
 });
+
+test('reports the viewport again when the padding changes', async () => {
+  await fireEvent(await renderMap(), 'mapReady');
+  const onViewportChange = jest.fn();
+
+  await screen.rerender(
+    createMap({ onViewportChange, padding: { top: 0, bottom: 80 } })
+  );
+
+  expect(onViewportChange).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [true, 'NS 8099'],
+  [false, undefined],
+])(
+  'with the screen reader enabled: %s, a marker has the title %s',
+  async (isEnabled, expectedTitle) => {
+    jest
+      .mocked(AccessibilityInfo.isScreenReaderEnabled)
+      .mockResolvedValueOnce(isEnabled);
+
+    await renderMap();
+
+    expect(screen.getByLabelText('NS 8099').props.title).toBe(expectedTitle);
+  }
+);
 
 test('defers a camera movement until the map is ready', async () => {
   const ref = createRef();

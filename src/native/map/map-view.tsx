@@ -1,6 +1,8 @@
 import { isRunningInExpoGo } from 'expo';
 import {
   type ReactElement,
+  useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useRef,
   useState,
@@ -18,6 +20,7 @@ import { getBuildSettings } from '../build-settings';
 import { toNativeCamera, toPosition, toViewport } from './conversions';
 import { createMapStyle } from './map-style';
 import { MarkerOverlay, PolylineOverlay } from './overlays';
+import { useIsScreenReaderEnabled } from './use-is-screen-reader-enabled';
 
 /** On iOS, Expo Go and a build without a key hold no Google Maps SDK. */
 const PROVIDER =
@@ -40,6 +43,7 @@ export function MapView({
   onMarkerDragEnd,
 }: MapViewProps): ReactElement {
   const { scheme, colors } = useTheme();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const mapRef = useRef<NativeMap>(null);
   const isReadyRef = useRef(false);
   const pendingCameraRef = useRef<MapCamera>(null);
@@ -56,7 +60,7 @@ export function MapView({
 
   function reportViewport(): void {
     const map = mapRef.current;
-    if (!map || !layout || !onViewportChange) return;
+    if (!map || !layout || !isReadyRef.current || !onViewportChange) return;
     Promise.all([map.getCamera(), map.getMapBoundaries()]).then(
       ([camera, box]) =>
         onViewportChange(toViewport(camera, box, layout.width)),
@@ -64,6 +68,10 @@ export function MapView({
       () => undefined
     );
   }
+
+  // On iOS, setting the padding changes the bounds and moves no camera.
+  const handlePaddingChange = useEffectEvent(reportViewport);
+  useEffect(() => handlePaddingChange(), [padding?.top, padding?.bottom]);
 
   function handleReady(): void {
     isReadyRef.current = true;
@@ -116,6 +124,7 @@ export function MapView({
             <MarkerOverlay
               key={`${marker.id}:${marker.appearanceKey}:${scheme}`}
               marker={marker}
+              hasTitle={isScreenReaderEnabled}
               onDragEnd={marker.isDraggable ? onMarkerDragEnd : undefined}
             />
           ))}

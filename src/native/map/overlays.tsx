@@ -15,6 +15,11 @@ const DRAW_DURATION_MS = 500;
 
 interface MarkerOverlayProps {
   readonly marker: MapMarker;
+  /**
+   * Google Maps announces only a marker's title, which it also shows in a
+   * callout on a press. So a marker has one only for a screen reader.
+   */
+  readonly hasTitle: boolean;
   /** Google's map-level drag event does not identify the marker. */
   readonly onDragEnd: MapViewProps['onMarkerDragEnd'];
 }
@@ -22,6 +27,7 @@ interface MarkerOverlayProps {
 /** The map receives a press on the marker, with `identifier` as its `id`. */
 export const MarkerOverlay = memo(function MarkerOverlay({
   marker,
+  hasTitle,
   onDragEnd,
 }: MarkerOverlayProps): ReactElement {
   const [isDrawing, setIsDrawing] = useState(true);
@@ -38,6 +44,7 @@ export const MarkerOverlay = memo(function MarkerOverlay({
       zIndex={marker.zIndex}
       draggable={marker.isDraggable}
       accessibilityLabel={marker.accessibilityLabel}
+      title={hasTitle ? marker.accessibilityLabel : undefined}
       tracksViewChanges={isDrawing}
       onDragEnd={({ nativeEvent }) =>
         onDragEnd?.(marker.id, toPosition(nativeEvent.coordinate))
