@@ -22,6 +22,7 @@ export interface MapSearch {
   readonly sightings: readonly Sighting[];
   readonly rosterEntries: readonly Schemas['Locomotive'][];
   readonly error: ApiError | null;
+  readonly retry: () => void;
 }
 
 /** Text with a digit is read as a locomotive, and any other as a town. */
@@ -63,6 +64,7 @@ export function useMapSearch(typedText: string): MapSearch {
     { enabled: unit !== undefined, meta }
   );
   const queries = [townQuery, sightingQuery, rosterQuery];
+  const failedQueries = queries.filter((query) => query.isError);
 
   return {
     text,
@@ -72,6 +74,9 @@ export function useMapSearch(typedText: string): MapSearch {
     parseError: parsed?.isErr() ? parsed.error : undefined,
     sightings: (unit && sightingQuery.data?.items) ?? [],
     rosterEntries: (unit && rosterQuery.data?.items) ?? [],
-    error: queries.find((query) => query.error)?.error ?? null,
+    error: failedQueries[0]?.error ?? null,
+    retry() {
+      for (const query of failedQueries) void query.refetch();
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createPage } from '@/test/fake-api';
+import { createPage, throwApiError } from '@/test/fake-api';
 import { createMapSighting, getCamera, renderMap } from '@/test/map';
 import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
@@ -84,4 +84,17 @@ test('says when nothing matches', async () => {
   expect(
     await screen.findByText('Nothing matches “atlantis”')
   ).toBeOnTheScreen();
+});
+
+test('finds the town on retry after a failure', async () => {
+  const app = await searchFor('belen', {
+    searchTowns: () => throwApiError(500, 'internal_error'),
+  });
+  await app.advanceTime(2000);
+  app.api.handlers.searchTowns = () =>
+    createPage([{ id: 1, name: 'Belen', state: 'NM', ...BELEN }]);
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Belen, NM')).toBeOnTheScreen();
 });

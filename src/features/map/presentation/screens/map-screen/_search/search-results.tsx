@@ -19,7 +19,7 @@ import { CompactMessage } from '../../../components/compact-message';
 import type { FocusTarget } from '../../../hooks/use-focus-params';
 import { LocomotiveResults } from './locomotive-results';
 
-export interface SearchResultsProps {
+interface SearchResultsProps {
   readonly search: MapSearch;
   readonly onSelect: (target: FocusTarget) => void;
 }
@@ -74,6 +74,7 @@ export function SearchResults({
         icon={CircleAlert}
         title={coreStrings.errorTitle}
         message={getErrorMessage(error)}
+        action={{ label: coreStrings.retry, onPress: search.retry }}
       />
     );
   return (
