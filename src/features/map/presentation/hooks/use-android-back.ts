@@ -2,12 +2,12 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While mounted on the focused screen, Android's back calls `onBack`. */
-export function useAndroidBack(onBack: () => void): void {
-  const isFocused = useIsFocused();
+/** While enabled on the focused screen, Android's back calls `onBack`. */
+export function useAndroidBack(onBack: () => void, isEnabled = true): void {
+  const isActive = useIsFocused() && isEnabled;
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused) return;
+    if (Platform.OS !== 'android' || !isActive) return;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -16,5 +16,5 @@ export function useAndroidBack(onBack: () => void): void {
       }
     );
     return () => subscription.remove();
-  }, [isFocused]);
+  }, [isActive]);
 }

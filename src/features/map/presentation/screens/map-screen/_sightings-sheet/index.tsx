@@ -1,6 +1,7 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { compact } from 'es-toolkit';
-import { type ReactNode, type RefObject, useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, type RefObject, useMemo, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { joinDetails } from '@/core/format/text';
@@ -12,6 +13,7 @@ import type { MapFilters } from '../../../../domain/filters';
 import type { Pin } from '../../../../domain/pins';
 import { strings } from '../../../../strings';
 import { MapSheet, SHEET_HANDLE_HEIGHT } from '../../../components/map-sheet';
+import { useAndroidBack } from '../../../hooks/use-android-back';
 import { useMapFilters } from '../../../hooks/use-map-filters';
 import type { MapPins } from '../../../hooks/use-map-pins';
 import {
@@ -69,6 +71,18 @@ export function SightingsSheet({
     : strings.sheet.inView;
   const isExpanded = layout.sheetIndex === SHEET_INDEXES.expanded;
 
+  function returnToMap(): void {
+    onSpotClear();
+    ref.current?.snapToIndex(SHEET_INDEXES.half);
+  }
+  useAndroidBack(returnToMap, isExpanded);
+
+  // Below a deep link's screen the sheet has no height, and loses its index.
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  if (!hasBeenFocused) return null;
+
   return (
     <MapSheet
       ref={ref}
@@ -97,13 +111,7 @@ export function SightingsSheet({
             isExpanded ? SHEET_INDEXES.collapsed : layout.sheetIndex + 1
           )
         }
-        onClose={
-          spot &&
-          (() => {
-            onSpotClear();
-            ref.current?.snapToIndex(SHEET_INDEXES.half);
-          })
-        }
+        onClose={spot && returnToMap}
         onHeightChange={(height) =>
           layout.setSheetHeaderHeight(SHEET_HANDLE_HEIGHT + height)
         }

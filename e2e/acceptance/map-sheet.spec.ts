@@ -1,0 +1,28 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { expect, test } from '../support';
+
+function getRows(page: Page): Locator {
+  return page.getByRole('button').filter({ hasText: /bound/ });
+}
+
+test('the sheet is half open after a deep link', async ({ createDevice }) => {
+  const page = await createDevice();
+  await page.goto('/sign-in');
+
+  await page.getByRole('button', { name: 'Look around first' }).click();
+
+  await expect(getRows(page).nth(1)).toBeInViewport();
+});
+
+test('the sheet stays half open after a visit to a sighting', async ({
+  createDevice,
+}) => {
+  const page = await createDevice();
+  await page.goto('/');
+  await getRows(page).first().click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(getRows(page).nth(1)).toBeInViewport();
+});
