@@ -2,9 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/core/components/empty-state';
-import { Column } from '@/core/components/layout';
 import { useServices } from '@/core/services/services-context';
 import { useTheme } from '@/core/theme/theme';
 
@@ -34,12 +35,14 @@ export function RecoveryScreen({
   }
 
   return (
-    <Column isFlexible style={{ backgroundColor: colors.background }}>
-      <EmptyState
-        title={title}
-        message={message}
-        action={{ label: action, onPress: clearCacheAndRetry }}
-      />
-    </Column>
+    <SafeAreaView style={{ flex: 1, backgroundColor: colors.background }}>
+      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+        <EmptyState
+          title={title}
+          message={message}
+          action={{ label: action, onPress: clearCacheAndRetry }}
+        />
+      </ScrollView>
+    </SafeAreaView>
   );
 }

@@ -1,8 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { Button } from '@/core/components/button';
 import { goBack } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
+import { pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 
 import { TabsLayout } from '.';
@@ -32,10 +31,6 @@ function renderTabs() {
     url: '/gallery',
     routes: { ...Object.fromEntries(tabs), 'sign-in': SignInScreen },
   });
-}
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 test('a tab opens its screen', async () => {
