@@ -10,7 +10,7 @@ import { strings as coreStrings } from '@/core/i18n/strings';
 import type { DeviceError } from '@/core/services/permission';
 import { useServices } from '@/core/services/services-context';
 
-import { strings } from './strings';
+import { strings } from '../../../strings';
 
 export function LocateControl({
   onLocated,
