@@ -6,6 +6,7 @@ import {
   setOffline,
   test,
   testQueryStates,
+  transformResponse,
 } from '../support';
 
 test('gallery', async ({ createDevice }) => {
@@ -34,4 +35,34 @@ testQueryStates({
   path: '/gallery',
   apiPath: '/gallery',
   emptyText: 'No photos yet',
+});
+
+test('gallery as a guest, with long captions and a filter', async ({
+  createDevice,
+}) => {
+  const page = await createDevice();
+  await transformResponse<{ items: { leader: object }[] }>(
+    page,
+    '/gallery',
+    (body) => ({
+      ...body,
+      items: body.items.map((photo) => ({
+        ...photo,
+        leader: { ...photo.leader, number: '888888' },
+        locality: '12 mi NW of Truth or Consequences, NM',
+      })),
+    })
+  );
+  await page.goto('/gallery');
+  await expect(page.getByText('888888').first()).toBeVisible();
+  await captureScreen(page, 'gallery-long-text');
+
+  await replaceResponse(page, '/gallery');
+  await page.getByRole('button', { name: 'All railroads' }).click();
+  await page.getByText('CSX Transportation').click();
+  await page.getByRole('button', { name: 'Show CSXT' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Clear filters' })
+  ).toBeVisible();
+  await captureScreen(page, 'gallery-filtered-empty');
 });

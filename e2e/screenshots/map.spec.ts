@@ -126,3 +126,21 @@ test('map after a failure', async ({ createDevice }) => {
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen(page, 'map-error');
 });
+
+test('map search before typing, after a failure and offline', async ({
+  createDevice,
+}) => {
+  const page = await createDevice();
+  await failResponse(page, '/towns');
+  await openMap(page);
+  await pressButton(page, 'Town or locomotive');
+  await captureScreen(page, 'map-search-start');
+
+  await page.getByRole('searchbox').fill('belen');
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen(page, 'map-search-error');
+
+  await setOffline(page, true);
+  await expect(page.getByText('Search needs a connection.')).toBeVisible();
+  await captureScreen(page, 'map-search-offline');
+});

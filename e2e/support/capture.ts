@@ -51,10 +51,15 @@ async function waitUntilDrawn(page: Page): Promise<void> {
     const busyMaps = document.querySelectorAll(
       '[data-testid=map]:not([aria-busy=false])'
     );
-    const loadingImages = [...document.images].filter(
-      (image) => !image.complete && image.loading !== 'lazy'
+    // expo-image fetches a photo that needs headers before it adds the <img>.
+    const fetchingPhotos = document.querySelectorAll(
+      '[data-expoimage] > div:empty'
     );
-    return [...busyMaps, ...loadingImages].every(
+    for (const image of document.images) image.loading = 'eager';
+    const loadingImages = [...document.images].filter(
+      (image) => !image.complete
+    );
+    return [...busyMaps, ...fetchingPhotos, ...loadingImages].every(
       (element) => !element.checkVisibility()
     );
   });
@@ -70,6 +75,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.screenshot({
       path: join(OUTPUT_DIRECTORY, `${name}.${size}-${colorScheme}.png`),
       style: SYSTEM_BARS_CSS,
+      // Ends a photo's fade-in.
+      animations: 'disabled',
     });
   }
   await setScreenSize(page, 'regular');
