@@ -1,9 +1,11 @@
 import { subMinutes } from 'date-fns';
+import { minutesInDay } from 'date-fns/constants';
 
 import {
   sightingLocomotives,
   sightings,
 } from '../../../src/db/schema/sightings.ts';
+import { getDistanceMi } from '../../../src/modules/geography/distance.ts';
 import { describePosition } from '../../../src/modules/geography/locality.ts';
 import type { SeedContext } from '../context.ts';
 import type { SightingPlan } from './plan.ts';
@@ -11,9 +13,28 @@ import { createRandomPlans } from './random-plans.ts';
 import { loadSites } from './sites.ts';
 import { createTrailPlans } from './trail-plans.ts';
 
+/** The app's first view groups pins that are nearer than this. */
+const MIN_PIN_SPACING_MI = 10;
+
 export interface DemoSighting extends SightingPlan {
   readonly id: string;
   readonly observedAt: Date;
+}
+
+/** Moves a trackside plan out of the map's 24 h window if it would be grouped. */
+function backdateIfCrowded(
+  plan: SightingPlan,
+  otherPlans: readonly SightingPlan[]
+): SightingPlan {
+  if (plan.railcamName || plan.ageMinutes >= minutesInDay) return plan;
+  const isCrowded = otherPlans.some(
+    (other) =>
+      other.ageMinutes < minutesInDay &&
+      getDistanceMi(other, plan) < MIN_PIN_SPACING_MI
+  );
+  return isCrowded
+    ? { ...plan, ageMinutes: plan.ageMinutes + minutesInDay }
+    : plan;
 }
 
 export async function seedSightings(
@@ -21,10 +42,9 @@ export async function seedSightings(
 ): Promise<DemoSighting[]> {
   const { transaction, now, random } = context;
   const sites = await loadSites(context);
-  const plans = [
-    ...(await createTrailPlans(context, sites)),
-    ...(await createRandomPlans(context, sites)),
-  ];
+  const plans = await createTrailPlans(context, sites);
+  for (const plan of await createRandomPlans(context, sites))
+    plans.push(backdateIfCrowded(plan, plans));
   const demoSightings = plans.map((plan) => ({
     ...plan,
     id: random.createId(),
