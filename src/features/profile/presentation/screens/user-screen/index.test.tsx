@@ -1,6 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
+import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
+import { SignInScreen } from '@/features/sign-in/presentation/screens/sign-in-screen';
 import { createProfile } from '@/test/community';
 import { createPage, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
@@ -12,17 +21,18 @@ import { UserScreen } from '.';
 
 const profile = createProfile();
 
-function renderUser(api = {}, user = createCurrentUser()) {
+function renderUser(api = {}, options = {}) {
   return renderScreen(UserScreen, {
     route: 'user/[id]',
     url: `/user/${profile.id}`,
-    user,
+    user: createCurrentUser(),
     Background: VisibilityListener,
     api: {
       getProfile: () => profile,
       listSightings: () => createPage([]),
       ...api,
     },
+    ...options,
   });
 }
 
@@ -87,9 +97,62 @@ test('hides an open profile once its user blocks the viewer', async () => {
 });
 
 test("offers Edit profile on the viewer's own profile", async () => {
-  await renderUser({}, createCurrentUser({ id: profile.id }));
+  await renderUser({}, { user: createCurrentUser({ id: profile.id }) });
 
   expect(
     await screen.findByRole('button', { name: 'Edit profile' })
   ).toBeOnTheScreen();
+});
+
+describe('the sighting count', () => {
+  async function renderOutdatedCount(options) {
+    const app = await renderUser({}, options);
+    await screen.findByText('No sightings to show');
+    app.api.handlers.getProfile = () => ({ ...profile, sightingCount: 999 });
+    return app;
+  }
+
+  test('is reloaded when the screen opens again', async () => {
+    await renderOutdatedCount();
+    await act(() => router.replace('/'));
+
+    await act(() => router.push(`/user/${profile.id}`));
+
+    expect(await screen.findByLabelText('999 Sightings')).toBeOnTheScreen();
+  });
+
+  test('is reloaded when the user posts', async () => {
+    const app = await renderOutdatedCount({ Background: SightingSync });
+
+    await app.emit('sighting:new', createSighting({ userId: profile.id }));
+
+    expect(await screen.findByLabelText('999 Sightings')).toBeOnTheScreen();
+  });
+});
+
+test("completes a guest's follow after the sign-in", async () => {
+  const { api } = await renderUser(
+    {
+      sendEmailCode: () => undefined,
+      verifyEmailCode: () => ({ token: 'token', user: createCurrentUser() }),
+    },
+    { user: undefined, routes: { 'sign-in': SignInScreen } }
+  );
+  await pressButton('Follow @iron_triangle');
+
+  await fireEvent.changeText(
+    await screen.findByLabelText('Email address'),
+    'casey@example.com'
+  );
+  await pressButton('Email me a code');
+  await fireEvent.changeText(
+    await screen.findByLabelText('Sign-in code'),
+    '481516'
+  );
+
+  await waitFor(() =>
+    expect(api.getInputs('followUser')).toEqual([
+      { body: { followeeId: profile.id } },
+    ])
+  );
 });

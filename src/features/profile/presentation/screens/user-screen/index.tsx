@@ -9,6 +9,8 @@ import { strings as coreStrings } from '@/core/i18n/strings';
 import { goBack } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
 import { useProfile } from '@/features/follows/data/use-profile';
+import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
+import { isPublished } from '@/features/sightings/domain/sighting';
 import { SightingListScreen } from '@/features/sightings/presentation/components/sighting-list-screen';
 
 import { strings } from '../../../strings';
@@ -19,8 +21,16 @@ import { UserMenuButton } from './_user-menu-button';
 export function UserScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isViewer = useSession().session?.userId === id;
-  const query = useProfile(id);
+  const query = useProfile(id, {
+    refetchOnMount: 'always',
+    // Keeps the controls mounted through a guest's sign-in, so they can resume.
+    placeholderData: (previous) => (previous?.id === id ? previous : undefined),
+  });
   const profile = query.data;
+  useSightingChanges((changes) => {
+    if (changes.filter(isPublished).some(({ userId }) => userId === id))
+      void query.refetch();
+  });
 
   // A refusal outranks a cached profile, which may predate a block.
   if (query.error?.isTransient === false) {
