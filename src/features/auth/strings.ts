@@ -5,11 +5,17 @@ const { minHandleLength, maxHandleLength } = LIMITS.accounts;
 
 export const strings = {
   handle: {
-    wrongLength: `Use ${minHandleLength} to ${maxHandleLength} characters.`,
-    wrongCharacters: 'Use only letters, digits and underscores.',
+    invalidLength: `Use ${minHandleLength} to ${maxHandleLength} characters.`,
+    invalidCharacters: 'Use only letters, digits and underscores.',
     errors: {
       handle_taken: 'Another railfan has that handle. Try a different one.',
     } satisfies ErrorMessages,
+  },
+  suspended: {
+    title: 'Your account is suspended',
+    message:
+      'A moderator suspended it under the community rules. Your profile and sightings are hidden, and you can’t post. Tell us if that’s a mistake.',
+    appeal: 'Message the team',
   },
   home: {
     title: 'Home location',

@@ -51,13 +51,7 @@ export const strings = {
     confirm: 'Continue with deletion',
     offline: 'You’re offline. Reconnect to keep your account.',
   },
-  suspended: {
-    title: 'Your account is suspended',
-    message:
-      'A moderator suspended it under the community rules. Your profile and sightings are hidden, and you can’t post. Tell us if that’s a mistake.',
-    appeal: 'Message the team',
-    browse: 'Keep browsing',
-  },
+  keepBrowsing: 'Keep browsing',
   errors: {
     code_incorrect: 'That code isn’t right. Check it and try again.',
     code_expired: 'That code has expired. Send a new one.',

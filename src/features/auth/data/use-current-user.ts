@@ -26,6 +26,10 @@ export function useMember(): CurrentUser | undefined {
   return user && !getAccountRestriction(user) ? user : undefined;
 }
 
+export function useIsSuspended(): boolean {
+  return Boolean(useCurrentUser().data?.suspendedAt);
+}
+
 export function useHomePosition(): Position | null {
   const { homeLat: lat = null, homeLng: lng = null } =
     useCurrentUser().data ?? {};

@@ -11,6 +11,6 @@ export const handleSchema = z
   .string()
   .trim()
   .overwrite((text) => text.replace(/^@/, ''))
-  .regex(new RegExp(handlePattern), strings.handle.wrongCharacters)
-  .min(minHandleLength, strings.handle.wrongLength)
-  .max(maxHandleLength, strings.handle.wrongLength);
+  .regex(new RegExp(handlePattern), strings.handle.invalidCharacters)
+  .min(minHandleLength, strings.handle.invalidLength)
+  .max(maxHandleLength, strings.handle.invalidLength);

@@ -17,7 +17,7 @@ export const unsentStore = defineStore<UnsentState>({
   persistence: { name: 'unsent-messages', version: 1 },
 });
 
-/** By message id. Not stored, so a send that a restart cut off shows as failed. */
+/** By message id. Not stored, so a send that a restart interrupted shows as failed. */
 export const sendStatusStore = defineStore<
   Readonly<Record<string, 'sending' | ErrorCode>>
 >({

@@ -88,7 +88,7 @@ function DeletionRequest(): ReactNode {
 
 export function DeleteAccountScreen(): ReactNode {
   return (
-    <SignInGuard title={strings.deletion.title}>
+    <SignInGuard title={strings.deletion.title} allowsSuspended>
       <DeletionRequest />
     </SignInGuard>
   );

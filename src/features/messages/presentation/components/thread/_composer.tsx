@@ -11,6 +11,7 @@ import { Row } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
+import { useIsSuspended } from '@/features/auth/data/use-current-user';
 import {
   getPhotoPath,
   RemotePhoto,
@@ -28,6 +29,7 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
   const { colors } = useTheme();
   const { draft, isAddingPhoto, updateDraft, pickPhoto, sendDraft } =
     useComposer(side);
+  const canUploadPhoto = !useIsSuspended();
   const textLength = draft.text.trim().length;
   const excessCount = textLength - LIMITS.messages.maxTextLength;
   const isEmpty = textLength === 0 && !draft.photo;
@@ -57,14 +59,16 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
       )}
       {excessCount > 0 && <Banner message={composer.tooLong(excessCount)} />}
       <Row gap="sm" align="flex-end">
-        <IconButton
-          icon={ImagePlus}
-          background="field"
-          accessibilityLabel={composer.addPhoto}
-          requiresNetwork
-          isDisabled={isAddingPhoto || draft.photo !== null}
-          onPress={pickPhoto}
-        />
+        {canUploadPhoto && (
+          <IconButton
+            icon={ImagePlus}
+            background="field"
+            accessibilityLabel={composer.addPhoto}
+            requiresNetwork
+            isDisabled={isAddingPhoto || draft.photo !== null}
+            onPress={pickPhoto}
+          />
+        )}
         <BareInput
           multiline
           numberOfLines={draft.text === '' ? 1 : undefined}

@@ -116,3 +116,14 @@ test("opens a message's photo in the viewer", async () => {
   await screen.findByRole('button', { name: 'Close' });
   expect(app.getPathname()).toBe('/message-photo/key');
 });
+
+test('offers a suspended user text but no photo', async () => {
+  const app = await renderThread([], {
+    user: { ...user, suspendedAt: '2027-01-10T12:00:00.000Z' },
+  });
+
+  await app.advanceTime(1000);
+
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
+});

@@ -11,7 +11,11 @@ import { Thread } from '../../components/thread';
 export function MessagesScreen(): ReactNode {
   const { accountId } = useSession();
   return (
-    <SignInGuard title={strings.title} message={strings.guestMessage}>
+    <SignInGuard
+      title={strings.title}
+      message={strings.guestMessage}
+      allowsSuspended
+    >
       <Thread
         title={strings.title}
         side={{ userId: accountId, isTeam: false }}

@@ -118,7 +118,7 @@ test.each([
   expect(screen.queryAllByText('Moderation')).toHaveLength(expectedCount);
 });
 
-test('tells a suspended user why the counts are missing', async () => {
+test('explains missing counts after a suspension during the session', async () => {
   await renderOwnProfile({
     getProfile: () => throwApiError(404, 'not_found'),
     listBadges: () => throwApiError(403, 'account_suspended'),
@@ -135,4 +135,13 @@ test('offers a retry when the counts do not load', async () => {
   expect(
     await screen.findByRole('button', { name: 'Try again' })
   ).toBeOnTheScreen();
+});
+
+test('leads a suspended user to the team', async () => {
+  const suspendedAt = '2027-01-10T12:00:00.000Z';
+  const app = await renderOwnProfile({}, createCurrentUser({ suspendedAt }));
+
+  await pressButton('Message the team');
+
+  expect(app.getPathname()).toBe('/messages');
 });

@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { useSession } from '@/core/session/session-context';
-import { useCurrentUser } from '@/features/auth/data/use-current-user';
+import {
+  useCurrentUser,
+  useIsSuspended,
+  useMember,
+} from '@/features/auth/data/use-current-user';
+import { SuspensionNotice } from '@/features/auth/presentation/components/suspension-notice';
 
 import { strings } from '../../../strings';
 import { ProfileSkeleton } from '../../components/profile-skeleton';
@@ -14,15 +19,21 @@ import { SettingsButton } from './_settings-button';
 export function ProfileScreen(): ReactNode {
   const { session } = useSession();
   const currentUser = useCurrentUser();
-  if (session && currentUser.data?.handle)
-    return <OwnProfile user={currentUser.data} />;
+  const member = useMember();
+  const isSuspended = useIsSuspended();
+  if (member) return <OwnProfile user={member} />;
 
   return (
-    <ScrollScreen kind="tab" title={strings.title} actions={<SettingsButton />}>
-      {session ? (
+    <ScrollScreen
+      kind="tab"
+      title={strings.title}
+      actions={<SettingsButton />}
+      onRefresh={isSuspended ? currentUser.refetch : undefined}
+    >
+      {!session && <GuestProfile />}
+      {isSuspended && <SuspensionNotice />}
+      {session && !isSuspended && (
         <QueryFallback query={currentUser} skeleton={<ProfileSkeleton />} />
-      ) : (
-        <GuestProfile />
       )}
     </ScrollScreen>
   );

@@ -1,6 +1,5 @@
-import { router, usePreventRemove } from 'expo-router';
+import { usePreventRemove } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 
 import { useApiCache } from '@/core/api/use-api-cache';
@@ -13,6 +12,7 @@ import { formatDate } from '@/core/format/time';
 import { goBack } from '@/core/navigation/go-back';
 import { useSignOut } from '@/features/auth/data/use-sign-out';
 import { getPurgeDate } from '@/features/auth/domain/account';
+import { SuspensionNotice } from '@/features/auth/presentation/components/suspension-notice';
 import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operations';
 
 import { useSignOutAndErase } from '../../../data/use-sign-out-and-erase';
@@ -29,7 +29,7 @@ export function DeletionPendingStep({
   const signOut = useSignOut();
   const signOutAndErase = useSignOutAndErase();
   const { showToast } = useOverlays();
-  const cancel = useApiMutation('cancelAccountDeletion', {
+  const cancellation = useApiMutation('cancelAccountDeletion', {
     invalidates: VISIBILITY_OPERATIONS,
     onSuccess(user) {
       cache.set('getCurrentUser', {}, user);
@@ -44,12 +44,12 @@ export function DeletionPendingStep({
       onClose={() => void signOut()}
       footer={
         <>
-          <RequestError error={cancel.error} />
+          <RequestError error={cancellation.error} />
           <Button
             label={text.cancel}
-            isLoading={cancel.isPending}
+            isLoading={cancellation.isPending}
             requiresNetwork
-            onPress={() => cancel.mutate({})}
+            onPress={() => cancellation.mutate({})}
           />
           <Button
             label={text.confirm}
@@ -69,26 +69,19 @@ export function DeletionPendingStep({
 }
 
 export function SuspendedStep(): ReactNode {
-  const text = strings.suspended;
   return (
     <ScrollScreen
       kind="modal"
       offlineMessage={null}
       footer={
-        <>
-          <Button
-            label={text.appeal}
-            onPress={() => router.navigate('/messages')}
-          />
-          <Button label={text.browse} variant="neutral" onPress={goBack} />
-        </>
+        <Button
+          label={strings.keepBrowsing}
+          variant="neutral"
+          onPress={goBack}
+        />
       }
     >
-      <EmptyState
-        icon={ShieldAlert}
-        title={text.title}
-        message={text.message}
-      />
+      <SuspensionNotice />
     </ScrollScreen>
   );
 }
