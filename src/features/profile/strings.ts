@@ -24,7 +24,7 @@ export const strings = {
     editsShort: 'Edits',
     people: 'Find people',
     moderation: 'Moderation',
-    waitingCount: (count: number): string => `${count} waiting`,
+    pendingCount: (count: number): string => `${count} waiting`,
   },
   outbox: {
     pendingCount: (count: number): string =>
@@ -49,7 +49,6 @@ export const strings = {
     title: 'Keep a record of every train',
     message:
       'Sign in to log sightings, fill your logbook, earn badges and follow other railfans.',
-    signIn: 'Sign in',
   },
   people: {
     title: 'Find people',

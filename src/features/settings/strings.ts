@@ -22,7 +22,7 @@ export const strings = {
     home: 'Home location',
     homeSet: 'Set',
     homeNotSet: 'Not set',
-    blocked: 'Blocked users',
+    blocked: 'Blocked people',
   },
   about: 'About',
   version: (version: string): string => `Rollby ${version}`,

@@ -7,7 +7,7 @@ import { useSession } from '@/core/session/session-context';
 interface PushPermission {
   /** Undefined until the first read. */
   readonly status: PermissionStatus | undefined;
-  readonly request: () => Promise<PermissionStatus>;
+  readonly requestPermission: () => Promise<PermissionStatus>;
 }
 
 /** Reads the status again on each return from the phone's Settings. */
@@ -24,7 +24,7 @@ export function usePushPermission(): PushPermission {
   });
   return {
     status,
-    async request() {
+    async requestPermission() {
       const newStatus = await push.requestPermission();
       queryClient.setQueryData(queryKey, newStatus);
       return newStatus;

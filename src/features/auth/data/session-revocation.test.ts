@@ -7,7 +7,7 @@ import { enqueueRevocation, revokeQueuedSessions } from './session-revocation';
 const API_URL = 'https://api.example.com';
 
 /** Processes a queue of one token twice, and returns each request's token. */
-async function revokeTwice(endSession) {
+async function processQueueTwice(endSession) {
   const createClient = jest.mocked(createApiClient).mockClear();
   createClient.mockReturnValue(createFakeApi({ endSession }));
   const storage = createFakeSecureStorage();
@@ -18,17 +18,17 @@ async function revokeTwice(endSession) {
 }
 
 test('revokes a token once', async () => {
-  expect(await revokeTwice(() => undefined)).toEqual(['old-token']);
+  expect(await processQueueTwice(() => undefined)).toEqual(['old-token']);
 });
 
 test('drops a token whose session has already ended', async () => {
   expect(
-    await revokeTwice(() => throwApiError(401, 'unauthenticated'))
+    await processQueueTwice(() => throwApiError(401, 'unauthenticated'))
   ).toEqual(['old-token']);
 });
 
 test('retries a token after a network error', async () => {
-  expect(await revokeTwice(() => throwApiError(null, 'network_error'))).toEqual(
-    ['old-token', 'old-token']
-  );
+  expect(
+    await processQueueTwice(() => throwApiError(null, 'network_error'))
+  ).toEqual(['old-token', 'old-token']);
 });

@@ -11,7 +11,7 @@ import { strings } from '../../strings';
 /** Renders nothing once notifications are allowed. */
 export function PushPermissionBanner(): ReactNode {
   const { openSystemSettings } = useServices();
-  const { status, request } = usePushPermission();
+  const { status, requestPermission } = usePushPermission();
   if (status === undefined || status === 'granted') return null;
   return (
     <Banner
@@ -21,7 +21,10 @@ export function PushPermissionBanner(): ReactNode {
       action={
         status === 'denied'
           ? { label: coreStrings.openSettings, onPress: openSystemSettings }
-          : { label: strings.permission.allow, onPress: () => void request() }
+          : {
+              label: strings.permission.allow,
+              onPress: () => void requestPermission(),
+            }
       }
     />
   );

@@ -19,12 +19,12 @@ function useRestrictionRedirect(): void {
 
   useEffect(() => {
     const isSuspended = restriction === 'suspended';
-    const mayBrowse =
+    const canBrowse =
       !restriction || (isSuspended && hasShownSuspension.current);
     hasShownSuspension.current = isSuspended;
     const isExemptPath =
       pathname === '/sign-in' || pathname.startsWith('/legal/');
-    if (!mayBrowse && !isExemptPath) router.navigate('/sign-in');
+    if (!canBrowse && !isExemptPath) router.navigate('/sign-in');
   }, [restriction, pathname]);
 }
 

@@ -62,16 +62,16 @@ export function HomeLocationEditor({
   ...screenProps
 }: HomeLocationEditorProps): ReactNode {
   const [position, setPosition] = useState(useHomePosition());
-  const update = useUpdateCurrentUser();
+  const userUpdate = useUpdateCurrentUser();
 
   function movePin(nextPosition: Position): void {
     setPosition(nextPosition);
-    if (update.isError) update.reset();
+    if (userUpdate.isError) userUpdate.reset();
   }
 
   function saveHome(): void {
     if (!position) return;
-    update.mutate(
+    userUpdate.mutate(
       { body: { homeLat: position.lat, homeLng: position.lng } },
       { onSuccess: onSaved }
     );
@@ -90,15 +90,15 @@ export function HomeLocationEditor({
       footer={
         <>
           <PinSummary position={position} />
-          {update.error && (
+          {userUpdate.error && (
             <Banner
-              message={getErrorMessage(update.error, strings.home.errors)}
+              message={getErrorMessage(userUpdate.error, strings.home.errors)}
             />
           )}
           <Button
             label={strings.home.save}
             isDisabled={!position}
-            isLoading={update.isPending}
+            isLoading={userUpdate.isPending}
             requiresNetwork
             onPress={saveHome}
           />

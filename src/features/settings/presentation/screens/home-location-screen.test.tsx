@@ -20,7 +20,7 @@ function renderHome(values) {
   });
 }
 
-function expectSaved({ api }, body) {
+function waitForSavedChange({ api }, body) {
   return waitFor(() =>
     expect(api.getInputs('updateCurrentUser')).toEqual([{ body }])
   );
@@ -30,7 +30,7 @@ test('saves the current location', async () => {
   const app = await renderHome();
   await pressButton('Use current location');
   await pressButton('Save home location');
-  await expectSaved(app, { homeLat: 41.157, homeLng: -83.417 });
+  await waitForSavedChange(app, { homeLat: 41.157, homeLng: -83.417 });
 });
 
 test('saves a pin dropped on the map', async () => {
@@ -40,7 +40,7 @@ test('saves a pin dropped on the map', async () => {
     lng: -111,
   });
   await pressButton('Save home location');
-  await expectSaved(app, { homeLat: 35, homeLng: -111 });
+  await waitForSavedChange(app, { homeLat: 35, homeLng: -111 });
 });
 
 test('saves a dragged pin', async () => {
@@ -51,14 +51,14 @@ test('saves a dragged pin', async () => {
     { lat: 41, lng: -91 }
   );
   await pressButton('Save home location');
-  await expectSaved(app, { homeLat: 41, homeLng: -91 });
+  await waitForSavedChange(app, { homeLat: 41, homeLng: -91 });
 });
 
 test('removes the home after a confirmation', async () => {
   const app = await renderHome(HOME);
   await pressButton('Remove');
   await pressButton('Remove home location');
-  await expectSaved(app, { homeLat: null, homeLng: null });
+  await waitForSavedChange(app, { homeLat: null, homeLng: null });
 });
 
 test('links to the system settings when location is denied', async () => {

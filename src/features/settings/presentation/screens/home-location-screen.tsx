@@ -14,10 +14,10 @@ import { AccountFallback } from '../components/account-fallback';
 export function HomeLocationScreen(): ReactNode {
   const { data: user } = useCurrentUser();
   const { showConfirmation, showToast, showApiError } = useOverlays();
-  const update = useUpdateCurrentUser();
+  const userUpdate = useUpdateCurrentUser();
 
   function removeHome(): void {
-    update.mutate(
+    userUpdate.mutate(
       { body: { homeLat: null, homeLng: null } },
       { onSuccess: goBack, onError: (error) => showApiError(error) }
     );
@@ -38,7 +38,7 @@ export function HomeLocationScreen(): ReactNode {
             label={strings.removeHome.label}
             variant="plain"
             isCompact
-            isLoading={update.isPending}
+            isLoading={userUpdate.isPending}
             requiresNetwork
             onPress={() =>
               showConfirmation({

@@ -32,7 +32,8 @@ export function WatchButton({ railroadId, number }: WatchedUnit): ReactNode {
 
   function confirmWatch(): void {
     showToast(strings.watchedToast(unitName));
-    if (permission.status === 'undetermined') void permission.request();
+    if (permission.status === 'undetermined')
+      void permission.requestPermission();
   }
 
   const setWatched = useRequireSignIn((shouldWatch: boolean) =>

@@ -20,14 +20,14 @@ interface AlertToggleProps {
 export function AlertToggle({ user, hasHome }: AlertToggleProps): ReactNode {
   const { nearbyAlerts, nearbyDetail, blocked } = strings.settings;
   const { settings, saveSettings } = useAlertSettings(user);
-  const permission = usePushPermission();
+  const { status, requestPermission } = usePushPermission();
   const isOnline = useIsOnline();
-  const isBlocked = permission.status === 'denied';
+  const isBlocked = status === 'denied';
   const isOn = settings.alertsOn && hasHome;
   const canChange = isOn || (hasHome && !isBlocked);
 
   async function setAlertsOn(alertsOn: boolean): Promise<void> {
-    if (alertsOn && (await permission.request()) !== 'granted') return;
+    if (alertsOn && (await requestPermission()) !== 'granted') return;
     saveSettings({ alertsOn });
   }
 

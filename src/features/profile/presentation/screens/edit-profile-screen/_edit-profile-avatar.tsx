@@ -44,7 +44,6 @@ export function EditProfileAvatar({
       </View>
       <Button
         label={hasPhoto ? strings.edit.changePhoto : strings.edit.addPhoto}
-
         variant="tinted"
         isCompact
         isLoading={isProcessing}

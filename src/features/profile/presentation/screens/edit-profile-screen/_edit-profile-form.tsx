@@ -32,7 +32,7 @@ export function EditProfileForm({
   readonly user: CurrentUser;
 }): ReactNode {
   const { showToast } = useOverlays();
-  const save = useSaveProfile();
+  const profileUpdate = useSaveProfile();
   const { control, handleSubmit, setError, formState } = useForm<ProfileForm>({
     resolver: zodResolver(profileFormSchema),
     defaultValues: {
@@ -56,7 +56,7 @@ export function EditProfileForm({
   }
 
   const submitForm = handleSubmit((values) =>
-    save.mutate(values, {
+    profileUpdate.mutate(values, {
       onSuccess() {
         showToast(edit.saved);
         leaveScreen();
@@ -76,7 +76,7 @@ export function EditProfileForm({
           <Button
             label={edit.save}
             isDisabled={photoPicker.isProcessing}
-            isLoading={save.isPending}
+            isLoading={profileUpdate.isPending}
             requiresNetwork
             onPress={submitForm}
           />

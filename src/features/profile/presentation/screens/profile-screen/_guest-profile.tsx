@@ -11,6 +11,7 @@ import { ListRow } from '@/core/components/list-row';
 import { LocomotiveDrawing } from '@/core/components/locomotive-drawing';
 import { Text } from '@/core/components/text';
 import { useTheme } from '@/core/theme/theme';
+import { SIGN_IN_ACTION } from '@/features/auth/presentation/sign-in-action';
 
 import { strings } from '../../../strings';
 
@@ -28,10 +29,7 @@ export function GuestProfile(): ReactNode {
             {strings.guest.message}
           </Text>
         </Column>
-        <Button
-          label={strings.guest.signIn}
-          onPress={() => router.push('/sign-in')}
-        />
+        <Button {...SIGN_IN_ACTION} />
       </Card>
       <RowGroup>
         <ListRow

@@ -24,7 +24,11 @@ import { strings } from '../../../strings';
 
 const { links } = strings;
 
-function LinkNotice({ label }: { readonly label: string | false }): ReactNode {
+function TaggedChevron({
+  label,
+}: {
+  readonly label: string | false;
+}): ReactNode {
   return (
     <Row gap="md">
       {label && <Tag tone="error" label={label} />}
@@ -41,7 +45,7 @@ export function OwnProfileLinks({
   const logbook = useApiQuery('getLogbookSummary', {}).data;
   const giveawayCount = useOpenGiveaways().length;
   const unreadCount = useUnreadMessageCount();
-  const waitingCount = useModerationTotal();
+  const pendingCount = useModerationTotal();
   return (
     <Column gap="sm">
       <RowGroup>
@@ -51,8 +55,8 @@ export function OwnProfileLinks({
             icon={Shield}
             tone="neutral"
             trailing={
-              <LinkNotice
-                label={waitingCount > 0 && links.waitingCount(waitingCount)}
+              <TaggedChevron
+                label={pendingCount > 0 && links.pendingCount(pendingCount)}
               />
             }
             onPress={() => router.push('/moderation')}
@@ -76,7 +80,7 @@ export function OwnProfileLinks({
           title={links.messages}
           icon={MessageCircle}
           trailing={
-            <LinkNotice
+            <TaggedChevron
               label={unreadCount > 0 && links.unreadCount(unreadCount)}
             />
           }

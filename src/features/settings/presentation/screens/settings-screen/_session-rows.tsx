@@ -24,7 +24,7 @@ export function SessionRows(): ReactNode {
   }
 
   function confirmSignOut(): void {
-    const wording =
+    const confirmation =
       pendingCount > 0
         ? {
             title: text.pendingTitle(pendingCount),
@@ -37,7 +37,10 @@ export function SessionRows(): ReactNode {
             message: text.message,
             confirmLabel: text.confirm,
           };
-    showConfirmation({ ...wording, onConfirm: () => void completeSignOut() });
+    showConfirmation({
+      ...confirmation,
+      onConfirm: () => void completeSignOut(),
+    });
   }
 
   return (

@@ -27,28 +27,28 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
   const { remainingSeconds, restartCountdown } = useResendCountdown();
   usePreventRemove(true, onBack);
 
-  const verify = useApiMutation('verifyEmailCode', {
+  const verification = useApiMutation('verifyEmailCode', {
     onSuccess: useCompleteSignIn(),
     onError(error) {
       if (!error.isTransient) setCode('');
     },
   });
-  const resend = useApiMutation('sendEmailCode', {
+  const codeRequest = useApiMutation('sendEmailCode', {
     onSuccess() {
-      verify.reset();
+      verification.reset();
       setCode('');
       restartCountdown();
       showToast(strings.code.resent);
     },
   });
   const verifyCode = (digits: string): void =>
-    verify.mutate({ body: { email, code: digits } });
+    verification.mutate({ body: { email, code: digits } });
 
   function changeCode(digits: string): void {
-    if (verify.isPending || digits === code) return;
+    if (verification.isPending || digits === code) return;
     setCode(digits);
     if (digits.length === LIMITS.auth.codeLength) verifyCode(digits);
-    else verify.reset();
+    else verification.reset();
   }
 
   return (
@@ -64,10 +64,10 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
       </Text>
       <CodeInput
         value={code}
-        isInvalid={verify.error?.isTransient === false}
+        isInvalid={verification.error?.isTransient === false}
         onChange={changeCode}
       />
-      {verify.isPending && (
+      {verification.isPending && (
         <Row gap="sm" justify="center">
           <Spinner />
           <Text variant="callout" color="textSecondary">
@@ -75,8 +75,11 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
           </Text>
         </Row>
       )}
-      <RequestError error={verify.error} onRetry={() => verifyCode(code)} />
-      <RequestError error={resend.error} />
+      <RequestError
+        error={verification.error}
+        onRetry={() => verifyCode(code)}
+      />
+      <RequestError error={codeRequest.error} />
       <Column gap="xs">
         {remainingSeconds > 0 ? (
           <Column paddingY="lg">
@@ -88,8 +91,8 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
           <Button
             label={strings.code.resend}
             variant="tinted"
-            isLoading={resend.isPending}
-            onPress={() => resend.mutate({ body: { email } })}
+            isLoading={codeRequest.isPending}
+            onPress={() => codeRequest.mutate({ body: { email } })}
           />
         )}
         <Button

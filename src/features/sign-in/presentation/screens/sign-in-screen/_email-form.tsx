@@ -40,14 +40,14 @@ export function EmailForm({
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'email' });
-  const sendCode = useApiMutation('sendEmailCode', {
+  const codeRequest = useApiMutation('sendEmailCode', {
     onSuccess: (_result, { body }) => onCodeSent(body.email),
   });
 
   function submitEmail(): void {
     // A second request would invalidate the code in the first mail.
-    if (sendCode.isPending) return;
-    void handleSubmit((body) => sendCode.mutate({ body }))();
+    if (codeRequest.isPending) return;
+    void handleSubmit((body) => codeRequest.mutate({ body }))();
   }
 
   return (
@@ -69,11 +69,11 @@ export function EmailForm({
       {error ? (
         <Banner message={invalidEmail} />
       ) : (
-        <RequestError error={sendCode.error} onRetry={submitEmail} />
+        <RequestError error={codeRequest.error} onRetry={submitEmail} />
       )}
       <Button
         label={strings.welcome.sendCode}
-        isLoading={sendCode.isPending}
+        isLoading={codeRequest.isPending}
         onPress={submitEmail}
       />
     </>

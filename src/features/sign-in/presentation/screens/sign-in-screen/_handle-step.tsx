@@ -28,7 +28,7 @@ const formSchema = z.object({ handle: handleSchema });
 
 export function HandleStep(): ReactNode {
   const signOut = useSignOut();
-  const update = useUpdateCurrentUser();
+  const userUpdate = useUpdateCurrentUser();
   const theme = useStoreState(
     themePreferenceStore,
     (state) => state.preference
@@ -40,7 +40,7 @@ export function HandleStep(): ReactNode {
   usePreventRemove(true, signOut);
 
   const saveHandle = handleSubmit(({ handle }) =>
-    update.mutate(
+    userUpdate.mutate(
       { body: { handle, theme } },
       {
         onError: (error) =>
@@ -59,7 +59,7 @@ export function HandleStep(): ReactNode {
       footer={
         <Button
           label={strings.handle.submit}
-          isLoading={update.isPending}
+          isLoading={userUpdate.isPending}
           requiresNetwork
           onPress={() => void saveHandle()}
         />

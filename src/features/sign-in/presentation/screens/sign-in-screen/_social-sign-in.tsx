@@ -23,22 +23,26 @@ function useAvailableProviders(): SocialSignInProvider[] {
 
 export function SocialSignIn(): ReactNode {
   const providers = useAvailableProviders();
-  const verify = useApiMutation('verifySocialCredential', {
+  const verification = useApiMutation('verifySocialCredential', {
     onSuccess: useCompleteSignIn(),
   });
   const [status, setStatus] = useState<'idle' | 'prompting' | 'unavailable'>(
     'idle'
   );
 
-  async function signInWith(provider: SocialSignInProvider): Promise<void> {
-    verify.reset();
+  async function signInWithProvider(
+    provider: SocialSignInProvider
+  ): Promise<void> {
+    verification.reset();
     setStatus('prompting');
     const result = await provider.requestCredential();
     setStatus(
       result.isErr() && result.error === 'unavailable' ? 'unavailable' : 'idle'
     );
     if (result.isOk())
-      verify.mutate({ body: { provider: provider.name, ...result.value } });
+      verification.mutate({
+        body: { provider: provider.name, ...result.value },
+      });
   }
 
   if (providers.length === 0) return null;
@@ -51,14 +55,14 @@ export function SocialSignIn(): ReactNode {
         <ProviderButton
           key={provider.name}
           name={provider.name}
-          isDisabled={status === 'prompting' || verify.isPending}
-          onPress={() => void signInWith(provider)}
+          isDisabled={status === 'prompting' || verification.isPending}
+          onPress={() => void signInWithProvider(provider)}
         />
       ))}
       {status === 'unavailable' && (
         <Banner message={strings.welcome.providerUnavailable} />
       )}
-      <RequestError error={verify.error} />
+      <RequestError error={verification.error} />
     </>
   );
 }

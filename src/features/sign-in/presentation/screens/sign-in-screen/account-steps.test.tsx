@@ -10,7 +10,7 @@ import { createCurrentUser } from '@/test/users';
 import { SignInScreen } from '.';
 
 /** Launches on the map, from which the gate opens the sign-in screen. */
-function launchAs(values, api) {
+function renderAccountSteps(values, api) {
   const user = createCurrentUser(values);
   return renderScreen(SignInScreen, {
     route: 'sign-in',
@@ -34,13 +34,13 @@ describe('an account without a handle', () => {
     ['ab', 'Use 3 to 20 characters.'],
     ['iron triangle', 'Use only letters, digits and underscores.'],
   ])('is told why %j is invalid', async (handle, message) => {
-    await launchAs({ handle: null });
+    await renderAccountSteps({ handle: null });
     await submitHandle(handle);
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
   test('is told that a handle is taken', async () => {
-    await launchAs(
+    await renderAccountSteps(
       { handle: null },
       { updateCurrentUser: () => throwApiError(409, 'handle_taken') }
     );
@@ -49,7 +49,7 @@ describe('an account without a handle', () => {
   });
 
   test('may type the handle with its @', async () => {
-    const { api } = await launchAs({ handle: null });
+    const { api } = await renderAccountSteps({ handle: null });
     await submitHandle(' @casey ');
     await screen.findByText('Where’s home?');
     expect(api.getInputs('updateCurrentUser')).toContainEqual({
@@ -58,20 +58,20 @@ describe('an account without a handle', () => {
   });
 
   test('may skip the home location', async () => {
-    const app = await launchAs({ handle: null });
+    const app = await renderAccountSteps({ handle: null });
     await submitHandle('casey');
     await pressButton('Skip');
     expect(app.getPathname()).toBe('/');
   });
 
   test('may read the rules first', async () => {
-    const app = await launchAs({ handle: null });
+    const app = await renderAccountSteps({ handle: null });
     await pressButton('Read the community rules');
     expect(app.getPathname()).toBe('/legal/rules');
   });
 
   test('is signed out by the system back action', async () => {
-    await launchAs({ handle: null });
+    await renderAccountSteps({ handle: null });
     await screen.findByText('Pick your handle');
     await act(() => router.back());
     expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
@@ -82,25 +82,27 @@ describe('an account with a pending deletion', () => {
   const deletionRequestedAt = '2027-01-10T12:00:00.000Z';
 
   test('is told the purge date', async () => {
-    await launchAs({ deletionRequestedAt });
+    await renderAccountSteps({ deletionRequestedAt });
     expect(await screen.findByText(/Jan 24, 2027/)).toBeOnTheScreen();
   });
 
   test('returns to the app after cancelling', async () => {
-    const app = await launchAs({ deletionRequestedAt });
+    const app = await renderAccountSteps({ deletionRequestedAt });
     await pressButton('Keep my account');
     await waitFor(() => expect(app.getPathname()).toBe('/'));
   });
 
   test('is signed out when it continues with the deletion', async () => {
-    await launchAs({ deletionRequestedAt });
+    await renderAccountSteps({ deletionRequestedAt });
     await pressButton('Continue with deletion');
     expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
   });
 });
 
 test('a suspended account may browse after the notice', async () => {
-  const app = await launchAs({ suspendedAt: '2027-01-10T12:00:00.000Z' });
+  const app = await renderAccountSteps({
+    suspendedAt: '2027-01-10T12:00:00.000Z',
+  });
   await pressButton('Keep browsing');
   await app.advanceTime(1000);
   expect(app.getPathname()).toBe('/');
