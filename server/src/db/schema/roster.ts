@@ -44,6 +44,7 @@ export const locomotives = pgTable(
   },
   (table) => [
     unique().on(table.railroadId, table.number),
+    index().on(table.number, table.railroadId),
     index('locomotives_heritage_index')
       .on(table.railroadId, table.number)
       .where(sql`${table.isHeritage}`),

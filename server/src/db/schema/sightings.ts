@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -39,6 +39,10 @@ export const sightingStatusEnum = pgEnum('sighting_status', [
   'deleted',
 ]);
 
+export function toUtcDate(timestamp: SQLWrapper): SQL {
+  return sql`((${timestamp} at time zone 'UTC')::date)`;
+}
+
 export const sightings = pgTable(
   'sightings',
   {
@@ -74,8 +78,19 @@ export const sightings = pgTable(
     index('sightings_map_index')
       .on(table.observedAt, table.id, table.lat, table.lng, table.railroadId)
       .where(sql`${table.status} = 'published'`),
+    index('sightings_viewport_index')
+      .on(toUtcDate(table.observedAt), table.lng, table.lat, table.observedAt)
+      .where(sql`${table.status} = 'published'`),
     unique().on(table.observedAt, table.id),
-    index().on(table.userId, table.observedAt, table.id),
+    // The last three columns let a user's counts and photos read no table row.
+    index('sightings_user_index').on(
+      table.userId,
+      table.observedAt,
+      table.id,
+      table.status,
+      table.visibility,
+      table.railroadId
+    ),
     index().on(table.railroadId, table.observedAt, table.id),
     index().on(table.trainSymbolId, table.observedAt, table.id),
     index().on(table.updatedAt, table.id),

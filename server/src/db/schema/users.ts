@@ -42,6 +42,9 @@ export const users = pgTable(
   },
   (table) => [
     uniqueIndex('users_handle_key').on(sql`lower(${table.handle})`),
+    index('users_handle_prefix_index').on(
+      sql`lower(${table.handle}) collate "C"`
+    ),
     index('users_handle_search_index').using(
       'gin',
       table.handle.op('gin_trgm_ops')
