@@ -1,5 +1,5 @@
 import { and, not, type SQL, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { keyBy } from 'es-toolkit';
 
 import type { Database } from '../../db/client.ts';
 import type { Page } from '../../http/pagination.ts';
@@ -8,52 +8,71 @@ import {
   resolveRailroadFilter,
 } from '../railroads/filter.ts';
 import type { SearchQuery } from './schemas.ts';
+import type { SearchColumns } from './search-conditions.ts';
 
-interface RankedSearch<Row> {
-  /** The best rank first. A row takes the rank of the first that it meets. */
+type Match = {
+  readonly id: number;
+  readonly cursor: string;
+};
+
+interface RankedSearch<Entry> {
+  readonly columns: SearchColumns;
+  /** The best rank first. An entry takes the rank of the first that it meets. */
   readonly rankConditions: readonly SQL[];
-  readonly railroadColumn: PgColumn;
-  readonly keyColumn: PgColumn;
-  readonly getKey: (row: Row) => string;
-  /** Must sort by `railroadColumn`, then `keyColumn`. */
-  readonly selectRows: (
-    condition: SQL | undefined,
-    limit: number
-  ) => Promise<Row[]>;
+  readonly selectEntries: (ids: number[]) => Promise<Entry[]>;
 }
 
 /**
- * Fills a page rank by rank. Each query can stop after a page of rows in index
- * order, where one query sorted by rank would read every match.
+ * Selects up to `limit + 1` matches. PostgreSQL runs the branches of a
+ * `union all` in order and stops at the limit, and each branch reads its rank
+ * in index order. One query sorted by rank would read every match.
  */
-export async function selectRankedPage<Row extends { railroadId: number }>(
+async function selectMatches(
   database: Database,
-  { cursor, limit, railroadId }: SearchQuery,
-  search: RankedSearch<Row>
-): Promise<Page<Row>> {
-  const { rankConditions, railroadColumn, keyColumn } = search;
-  const railroadIds = await resolveRailroadFilter(database, railroadId);
-  const matches: { rank: number; row: Row }[] = [];
+  query: SearchQuery,
+  { columns, rankConditions }: RankedSearch<unknown>
+): Promise<Match[]> {
+  const { id, railroadId, key } = columns;
+  const { cursor, limit } = query;
+  const railroadIds = await resolveRailroadFilter(database, query.railroadId);
 
-  for (const [rank, rankCondition] of rankConditions.entries()) {
-    if (rank < (cursor?.rank ?? 0) || matches.length > limit) continue;
+  const branches = rankConditions.map((rankCondition, rank) => {
     const condition = and(
       rankCondition,
       ...rankConditions.slice(0, rank).map((better) => not(sql`(${better})`)),
-      matchesRailroadFilter(railroadColumn, railroadIds),
+      matchesRailroadFilter(railroadId, railroadIds),
       rank === cursor?.rank
-        ? sql`(${railroadColumn}, ${keyColumn}) > (${cursor.railroadId}, ${cursor.key})`
+        ? sql`(${railroadId}, ${key}) > (${cursor.railroadId}, ${cursor.key})`
         : undefined
     );
-    const rows = await search.selectRows(condition, limit + 1 - matches.length);
-    matches.push(...rows.map((row) => ({ rank, row })));
-  }
+    return sql`(
+      select ${id}, concat_ws('_', ${rank}::int, ${railroadId}, ${key}) as cursor
+      from ${id.table} where ${condition}
+      order by ${railroadId}, ${key} limit ${limit + 1}
+    )`;
+  });
+  const remainingBranches = branches.slice(cursor?.rank);
+  if (remainingBranches.length === 0) return [];
 
-  const last = matches.length > limit ? matches[limit - 1] : undefined;
+  const union = sql.join(remainingBranches, sql` union all `);
+  const { rows } = await database.execute<Match>(
+    sql`select * from (${union}) matches limit ${limit + 1}`
+  );
+  return rows;
+}
+
+export async function selectRankedPage<Entry extends { id: number }>(
+  database: Database,
+  query: SearchQuery,
+  search: RankedSearch<Entry>
+): Promise<Page<Entry>> {
+  const matches = await selectMatches(database, query, search);
+  const pageMatches = matches.slice(0, query.limit);
+  const ids = pageMatches.map((match) => match.id);
+  const entries = keyBy(await search.selectEntries(ids), (entry) => entry.id);
+  const lastMatch = matches.length > query.limit ? pageMatches.at(-1) : null;
   return {
-    items: matches.slice(0, limit).map(({ row }) => row),
-    nextCursor: last
-      ? `${last.rank}_${last.row.railroadId}_${search.getKey(last.row)}`
-      : null,
+    items: ids.flatMap((id) => entries[id] ?? []),
+    nextCursor: lastMatch?.cursor ?? null,
   };
 }

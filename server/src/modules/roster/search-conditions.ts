@@ -20,8 +20,11 @@ export interface Interpretation {
   readonly remainingText: string;
 }
 
-interface SearchColumns {
+export interface SearchColumns {
+  readonly id: PgColumn;
   readonly railroadId: PgColumn;
+  /** The road number or the symbol code. */
+  readonly key: PgColumn;
   readonly searchText: PgColumn;
 }
 
@@ -63,7 +66,10 @@ export function matchesRailroad(
   return railroadId ? eq(columns.railroadId, railroadId) : undefined;
 }
 
-/** The condition that the railroad is as named and each term is a whole word. */
+/**
+ * The condition that the railroad is as named, each number is the entry's key,
+ * and each other term is a whole word.
+ */
 export function matchesExactly(
   columns: SearchColumns,
   interpretations: readonly Interpretation[]
@@ -72,7 +78,9 @@ export function matchesExactly(
     and(
       matchesRailroad(columns, interpretation),
       ...getTerms(interpretation.remainingText).map((term) =>
-        like(columns.searchText, `% ${term} %`)
+        /^\d+$/.test(term)
+          ? eq(columns.key, term)
+          : like(columns.searchText, `% ${term} %`)
       )
     )
   );

@@ -16,32 +16,41 @@ import {
   matchesAny,
   matchesExactly,
   matchesRailroad,
+  type SearchColumns,
 } from './search-conditions.ts';
 import { getCodeCandidates } from './symbol-codes.ts';
+
+const LOCOMOTIVE_COLUMNS: SearchColumns = {
+  id: locomotives.id,
+  railroadId: locomotives.railroadId,
+  key: locomotives.number,
+  searchText: locomotives.searchText,
+};
+
+const SYMBOL_COLUMNS: SearchColumns = {
+  id: trainSymbols.id,
+  railroadId: trainSymbols.railroadId,
+  key: trainSymbols.code,
+  searchText: trainSymbols.searchText,
+};
 
 /** Ranks exact matches first, and heritage units first among those. */
 export async function searchLocomotives(
   database: Database,
   query: SearchQuery
 ): Promise<Page<LocomotiveRow>> {
+  const columns = LOCOMOTIVE_COLUMNS;
   const interpretations = await interpretQuery(database, query.q);
-  const isExactMatch = matchesExactly(locomotives, interpretations);
+  const isExactMatch = matchesExactly(columns, interpretations);
   return selectRankedPage<LocomotiveRow>(database, query, {
+    columns,
     rankConditions: [
       sql`${locomotives.isHeritage} and ${isExactMatch}`,
       isExactMatch,
-      ...(await getPartialConditions(database, locomotives, interpretations)),
+      ...(await getPartialConditions(database, columns, interpretations)),
     ],
-    railroadColumn: locomotives.railroadId,
-    keyColumn: locomotives.number,
-    getKey: (row) => row.number,
-    selectRows: (condition, limit) =>
-      database
-        .select()
-        .from(locomotives)
-        .where(condition)
-        .orderBy(locomotives.railroadId, locomotives.number)
-        .limit(limit),
+    selectEntries: (ids) =>
+      database.select().from(locomotives).where(inArray(locomotives.id, ids)),
   });
 }
 
@@ -50,30 +59,24 @@ export async function searchTrainSymbols(
   database: Database,
   query: SearchQuery
 ): Promise<Page<TrainSymbolRow>> {
+  const columns = SYMBOL_COLUMNS;
   const interpretations = await interpretQuery(database, query.q);
   return selectRankedPage<TrainSymbolRow>(database, query, {
+    columns,
     rankConditions: [
-      matchesExactly(trainSymbols, interpretations),
+      matchesExactly(columns, interpretations),
       matchesAny(interpretations, (interpretation) =>
         and(
-          matchesRailroad(trainSymbols, interpretation),
+          matchesRailroad(columns, interpretation),
           inArray(
             trainSymbols.code,
             getCodeCandidates(interpretation.remainingText)
           )
         )
       ),
-      ...(await getPartialConditions(database, trainSymbols, interpretations)),
+      ...(await getPartialConditions(database, columns, interpretations)),
     ],
-    railroadColumn: trainSymbols.railroadId,
-    keyColumn: trainSymbols.code,
-    getKey: (row) => row.code,
-    selectRows: (condition, limit) =>
-      database
-        .select()
-        .from(trainSymbols)
-        .where(condition)
-        .orderBy(trainSymbols.railroadId, trainSymbols.code)
-        .limit(limit),
+    selectEntries: (ids) =>
+      database.select().from(trainSymbols).where(inArray(trainSymbols.id, ids)),
   });
 }
