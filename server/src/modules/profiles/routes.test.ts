@@ -111,6 +111,13 @@ describe('GET /users', () => {
     expect(await searchHandles('RAIL')).toEqual(['Rail', 'railfan', 'a_rail']);
   });
 
+  test('matches two characters only at the start of a handle', async () => {
+    await createUser(server, { handle: 'ns_fan' });
+    await createUser(server, { handle: 'fan_of_ns' });
+
+    expect(await searchHandles('ns')).toEqual(['ns_fan']);
+  });
+
   test('ignores a leading at sign and surrounding spaces', async () => {
     await createUser(server, { handle: 'ann' });
 

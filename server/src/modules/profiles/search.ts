@@ -1,4 +1,4 @@
-import { and, desc, eq, ilike, max, sql } from 'drizzle-orm';
+import { and, desc, eq, ilike, max, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { escapeLikePattern } from '../../db/like.ts';
@@ -12,29 +12,53 @@ import type { ListedUser } from '../follows/schemas.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 
 const MAX_RESULT_COUNT = 30;
+/** The trigram index cannot find shorter text inside a handle. */
+const MIN_INFIX_LENGTH = 3;
 const RECENT_SIGHTING_COUNT = 200;
 
-/** Earlier matches come first, then shorter handles, so an exact match leads. */
-export function searchUsersByHandle(
+/** The expression of `users_handle_prefix_index`. */
+const sortKey = sql`lower(${users.handle}) collate "C"`;
+
+function selectUsers(
   database: Database,
-  searchText: string,
-  viewerId: string | null
+  viewerId: string | null,
+  condition: SQL | undefined,
+  limit: number
 ): Promise<ListedUser[]> {
   return database
     .select(getListedUserColumns(viewerId))
     .from(users)
-    .where(
-      and(
-        ilike(users.handle, `%${escapeLikePattern(searchText)}%`),
-        isProfileVisible(viewerId)
-      )
-    )
-    .orderBy(
-      sql`strpos(lower(${users.handle}), lower(${searchText}))`,
-      sql`length(${users.handle})`,
-      users.handle
-    )
-    .limit(MAX_RESULT_COUNT);
+    .where(and(condition, isProfileVisible(viewerId)))
+    .orderBy(sortKey)
+    .limit(limit);
+}
+
+/**
+ * Lists the handles that start with `searchText`, then those that contain it.
+ * Each group is alphabetical, so an exact match leads.
+ */
+export async function searchUsersByHandle(
+  database: Database,
+  searchText: string,
+  viewerId: string | null
+): Promise<ListedUser[]> {
+  const pattern = escapeLikePattern(searchText.toLowerCase());
+  const isPrefixMatch = sql`${sortKey} like ${`${pattern}%`}`;
+  const prefixMatches = await selectUsers(
+    database,
+    viewerId,
+    isPrefixMatch,
+    MAX_RESULT_COUNT
+  );
+  if (searchText.length < MIN_INFIX_LENGTH) return prefixMatches;
+
+  const otherMatches = await selectUsers(
+    database,
+    viewerId,
+    and(ilike(users.handle, `%${pattern}%`), not(isPrefixMatch)),
+    MAX_RESULT_COUNT - prefixMatches.length
+  );
+  return [...prefixMatches, ...otherMatches];
 }
 
 /** The authors of the latest sightings that the viewer may see. */
