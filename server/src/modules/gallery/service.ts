@@ -32,6 +32,23 @@ export async function listGalleryPhotos(
   { railroadId, followingOnly, cursor, limit }: GalleryQuery
 ): Promise<Page<GalleryPhoto>> {
   const railroadIds = await resolveRailroadFilter(database, railroadId);
+  // Reads only indexes, because it may sort every photo of the followed users.
+  const page = database
+    .select(CURSOR_COLUMNS)
+    .from(sightings)
+    .innerJoin(photos, eq(photos.sightingId, sightings.id))
+    .where(
+      and(
+        isSightingVisible(viewerId),
+        matchesRailroadFilter(sightings.railroadId, railroadIds),
+        followingOnly ? isFollowing(viewerId, sightings.userId) : undefined,
+        isAfterNestedCursor(cursor, CURSOR_COLUMNS)
+      )
+    )
+    .orderBy(...getNestedOrder(CURSOR_COLUMNS))
+    .limit(limit + 1)
+    .as('page');
+
   const rows = await database
     .select({
       storageKey: photos.storageKey,
@@ -49,8 +66,12 @@ export async function listGalleryPhotos(
       observedAt: sightings.observedAt,
       visibility: sightings.visibility,
     })
-    .from(sightings)
-    .innerJoin(photos, eq(photos.sightingId, sightings.id))
+    .from(page)
+    .innerJoin(sightings, eq(sightings.id, page.id))
+    .innerJoin(
+      photos,
+      and(eq(photos.sightingId, page.id), eq(photos.order, page.position))
+    )
     .innerJoin(
       sightingLocomotives,
       and(
@@ -59,16 +80,7 @@ export async function listGalleryPhotos(
       )
     )
     .innerJoin(railroads, eq(railroads.id, sightingLocomotives.railroadId))
-    .where(
-      and(
-        isSightingVisible(viewerId),
-        matchesRailroadFilter(sightings.railroadId, railroadIds),
-        followingOnly ? isFollowing(viewerId, sightings.userId) : undefined,
-        isAfterNestedCursor(cursor, CURSOR_COLUMNS)
-      )
-    )
-    .orderBy(...getNestedOrder(CURSOR_COLUMNS))
-    .limit(limit + 1);
+    .orderBy(...getNestedOrder(page));
   return createNestedPage(rows, limit, (row) => ({
     time: row.observedAt,
     id: row.sightingId,
