@@ -1,5 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { railroads } from '../../db/schema/railroads.ts';
@@ -27,11 +27,15 @@ const COLUMN_HEADERS = {
 /** Selects text such as `NS 8099, UP 5432 DPU`, the leader first. */
 const locomotiveListColumn = sql<string>`(
   select string_agg(
-    concat_ws(' ', owner.reporting_mark, unit.number, case when unit.is_dpu then 'DPU' end),
+    concat_ws(
+      ' ',
+      (select owner.reporting_mark from ${railroads} owner where owner.id = unit.railroad_id),
+      unit.number,
+      case when unit.is_dpu then 'DPU' end
+    ),
     ', ' order by unit.position
   )
   from ${sightingLocomotives} unit
-  join ${railroads} owner on owner.id = unit.railroad_id
   where unit.sighting_id = ${sightings.id}
 )`;
 
@@ -43,7 +47,17 @@ export async function exportSightingsCsv(
   const localTime = sql`${sightings.observedAt} at time zone ${sightings.timeZone}`;
   const records = await database
     .select({
-      ...getTableColumns(sightings),
+      timeZone: sightings.timeZone,
+      symbol: sightings.symbol,
+      direction: sightings.direction,
+      locality: sightings.locality,
+      subdivision: sightings.subdivision,
+      lat: sightings.lat,
+      lng: sightings.lng,
+      source: sightings.source,
+      railcamName: sightings.railcamName,
+      visibility: sightings.visibility,
+      note: sightings.note,
       date: sql<string>`to_char(${localTime}, 'YYYY-MM-DD')`,
       time: sql<string>`to_char(${localTime}, 'HH24:MI')`,
       railroad: railroads.reportingMark,
