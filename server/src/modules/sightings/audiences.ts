@@ -1,9 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { blocks, follows } from '../../db/schema/follows.ts';
+import { type SightingRow, sightings } from '../../db/schema/sightings.ts';
 import type { Audience } from '../../realtime/realtime.ts';
 import { getUserRoom, SIGHTINGS_ROOM } from '../../realtime/rooms.ts';
+import { isSightingVisible } from './visibility.ts';
 
 /** Everyone but the users who blocked the author or whom the author blocked. */
 export async function getPublicAudience(
@@ -36,4 +38,20 @@ export async function getFollowerRooms(
     .from(follows)
     .where(eq(follows.followeeId, authorId));
   return [authorId, ...followers.map((user) => user.id)].map(getUserRoom);
+}
+
+/** Those who may see the sighting: nobody, if its author was just suspended. */
+export async function getAudience(
+  database: Database,
+  { id, userId, visibility }: Pick<SightingRow, 'id' | 'userId' | 'visibility'>
+): Promise<Audience> {
+  const visibleCount = await database.$count(
+    sightings,
+    and(eq(sightings.id, id), isSightingVisible(userId))
+  );
+  if (visibleCount === 0) return { rooms: [] };
+
+  const publicAudience = await getPublicAudience(database, userId);
+  if (visibility === 'public') return publicAudience;
+  return { ...publicAudience, rooms: await getFollowerRooms(database, userId) };
 }

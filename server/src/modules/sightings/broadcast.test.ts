@@ -11,6 +11,7 @@ import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { users } from '../../db/schema/users.ts';
+import { getAudience } from './audiences.ts';
 import { broadcastUserSightings } from './broadcast.ts';
 
 const server = useTestServer();
@@ -114,14 +115,26 @@ test.each([
   expect((await getEvents()).updated).toMatchObject([{ id, status }]);
 });
 
+function suspendUser({ id }) {
+  return server.database
+    .update(users)
+    .set({ suspendedAt: server.clock.now() })
+    .where(eq(users.id, id));
+}
+
+test('nobody receives the sighting of an author suspended during the post', async () => {
+  const { author } = await setUpUsers();
+  const sighting = await createSighting(server, author);
+  await suspendUser(author);
+
+  expect(await getAudience(server.database, sighting)).toEqual({ rooms: [] });
+});
+
 test('the pins of a suspended author are removed', async () => {
   const { author } = await setUpUsers();
   const { id } = await createSighting(server, author);
   const getEvents = await recordEvents();
-  await server.database
-    .update(users)
-    .set({ suspendedAt: server.clock.now() })
-    .where(eq(users.id, author.id));
+  await suspendUser(author);
 
   await broadcastUserSightings(server.dependencies, author.id);
 

@@ -5,11 +5,7 @@ import { keyBy } from 'es-toolkit';
 import { sightings } from '../../db/schema/sightings.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getFollowerRooms, getPublicAudience } from './audiences.ts';
-import {
-  createTombstone,
-  sightingNewEvent,
-  sightingUpdateEvent,
-} from './events.ts';
+import { createTombstone, sightingUpdateEvent } from './events.ts';
 import { SIGHTING_LIMITS } from './limits.ts';
 import { selectSightings } from './select.ts';
 import { isSightingVisible } from './visibility.ts';
@@ -22,8 +18,7 @@ import { isSightingVisible } from './visibility.ts';
  */
 async function broadcastSightings(
   { database, realtime }: Dependencies,
-  condition: SQL,
-  kind: 'new' | 'update'
+  condition: SQL
 ): Promise<void> {
   const rows = await database.select().from(sightings).where(condition);
   const authorId = rows[0]?.userId;
@@ -50,11 +45,7 @@ async function broadcastSightings(
       row.visibility === 'public' && sighting?.visibility !== 'followers';
     const audience = isPublic ? publicAudience : followerAudience;
     const change = sighting ?? createTombstone(row);
-    if (sighting && kind === 'new') {
-      realtime.emit(sightingNewEvent, sighting, audience);
-    } else {
-      realtime.emit(sightingUpdateEvent, change, audience);
-    }
+    realtime.emit(sightingUpdateEvent, change, audience);
 
     if (row.visibility === 'followers' && row.restrictedAt) {
       realtime.emit(sightingUpdateEvent, createTombstone(row), {
@@ -65,19 +56,12 @@ async function broadcastSightings(
   }
 }
 
-export function broadcastNewSighting(
-  dependencies: Dependencies,
-  id: string
-): Promise<void> {
-  return broadcastSightings(dependencies, eq(sightings.id, id), 'new');
-}
-
 /** Call it after the commit of a change, which must set `updatedAt`. */
 export function broadcastSighting(
   dependencies: Dependencies,
   id: string
 ): Promise<void> {
-  return broadcastSightings(dependencies, eq(sightings.id, id), 'update');
+  return broadcastSightings(dependencies, eq(sightings.id, id));
 }
 
 /**
@@ -97,5 +81,5 @@ export async function broadcastUserSightings(
     .update(sightings)
     .set({ updatedAt: now })
     .where(isOnMap);
-  await broadcastSightings(dependencies, isOnMap, 'update');
+  await broadcastSightings(dependencies, isOnMap);
 }
