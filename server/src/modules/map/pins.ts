@@ -1,14 +1,15 @@
-import { desc, type SQL, sql } from 'drizzle-orm';
+import { and, desc, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { definePreparedQuery } from '../../db/prepared.ts';
 import { getOnlyRow } from '../../db/results.ts';
-import { sightings } from '../../db/schema/sightings.ts';
+import { sightings, toUtcDate } from '../../db/schema/sightings.ts';
 import {
   type FilterOperands,
   matchesSightingFilter,
   type ResolvedFilter,
 } from '../sightings/filter.ts';
+import { SIGHTING_LIMITS } from '../sightings/limits.ts';
 import type { PinColumns, PinSet } from './schemas.ts';
 
 const FILTER_PLACEHOLDERS: FilterOperands = {
@@ -26,6 +27,18 @@ const FILTER_PLACEHOLDERS: FilterOperands = {
 
 const maxCount = sql`${sql.placeholder('maxPinCount')}::integer`;
 
+/** One day more than the longest window, for another host's faster clock. */
+const maxDayOffset = Math.ceil(SIGHTING_LIMITS.maxWindowHours / 24) + 1;
+const firstDate = toUtcDate(sql`${FILTER_PLACEHOLDERS.since}::timestamptz`);
+
+/**
+ * Excludes nothing that the filter admits. With the dates listed,
+ * `sightings_viewport_index` reads only the viewport's longitudes on each.
+ */
+const isOnWindowDate = sql`${toUtcDate(sightings.observedAt)} = any(array(
+  select ${firstDate} + generate_series(0, ${maxDayOffset})
+))`;
+
 function aggregateColumn(column: SQL): SQL {
   return sql`coalesce((array_agg(${column}))[1:${maxCount}], '{}')`;
 }
@@ -36,7 +49,7 @@ const getPinQuery = definePreparedQuery((database) => {
   const matches = database
     .select({ id, railroadId, lat, lng, observedAt, direction, source })
     .from(sightings)
-    .where(matchesSightingFilter(FILTER_PLACEHOLDERS))
+    .where(and(matchesSightingFilter(FILTER_PLACEHOLDERS), isOnWindowDate))
     .orderBy(desc(observedAt), desc(id))
     .limit(sql.placeholder('rowLimit'))
     .as('matches');

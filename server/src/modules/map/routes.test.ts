@@ -64,6 +64,13 @@ describe('GET /map/pins', () => {
     expect(await getPinIds({ windowHours: 6 })).toEqual([newer.id, older.id]);
   });
 
+  test('lists the first and the last moment of the longest window', async () => {
+    const first = await createPinAged(168);
+    const last = await createPinAged(0);
+
+    expect(await getPinIds({ windowHours: 168 })).toEqual([last.id, first.id]);
+  });
+
   test('includes subsidiaries in a railroad filter', async () => {
     const { id } = await createPin({ railroadId: RAILROADS.KCS.id });
     await createPin({ railroadId: RAILROADS.UP.id });
