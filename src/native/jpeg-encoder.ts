@@ -12,33 +12,16 @@ async function writeJpeg(
   sourceUri: string,
   { maxSidePx, quality }: JpegOptions
 ): Promise<EncodedImage> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  // Only the decoded image has the dimensions after EXIF orientation.
-  let image = await context.renderAsync();
-  try {
-    const { width, height } = image;
-    if (Math.max(width, height) > maxSidePx) {
-      const original = image;
-      image = await context
-        .resize(width >= height ? { width: maxSidePx } : { height: maxSidePx })
-        .renderAsync();
-      original.release();
-    }
-    const saved = await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: quality,
-    });
-    return {
-      uri: saved.uri,
-      width: saved.width,
-      height: saved.height,
-      byteCount: new File(saved.uri).size,
-    };
-  } finally {
-    // A decoded 12-megapixel photo holds 48 MB of native memory.
-    image.release();
-    context.release();
-  }
+  // Downsamples while decoding: a 50-megapixel bitmap would take 200 MB.
+  const context = ImageManipulator.manipulate(sourceUri, {
+    maxWidth: maxSidePx,
+    maxHeight: maxSidePx,
+  });
+  const image = await context.renderAsync().finally(() => context.release());
+  const { uri, width, height } = await image
+    .saveAsync({ format: SaveFormat.JPEG, compress: quality })
+    .finally(() => image.release());
+  return { uri, width, height, byteCount: new File(uri).size };
 }
 
 export const encodeJpeg: JpegEncoder = async (uri, options) =>
