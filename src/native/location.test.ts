@@ -1,32 +1,70 @@
 import * as Location from 'expo-location';
 import { err, ok } from 'neverthrow';
 
+import { PERMISSIONS } from '@/test/permissions';
+
 import { location } from './location';
 
 jest.mock('expo-location');
 const sdk = jest.mocked(Location);
 
+function createFix(accuracy: number): Location.LocationObject {
+  return {
+    timestamp: 0,
+    coords: {
+      latitude: 41.157,
+      longitude: -83.417,
+      accuracy,
+      altitude: null,
+      altitudeAccuracy: null,
+      heading: null,
+      speed: null,
+    },
+  };
+}
+
 beforeEach(() => {
-  sdk.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  sdk.getForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
+  sdk.requestForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
+  sdk.getCurrentPositionAsync.mockResolvedValue(createFix(10));
 });
 
 afterEach(() => jest.useRealTimers());
 
 test('returns the coordinates of a fix', async () => {
-  sdk.getCurrentPositionAsync.mockResolvedValue({
-    coords: { latitude: 41.157, longitude: -83.417 },
-  });
-
   expect(await location.getCurrentPosition()).toEqual(
     ok({ lat: 41.157, lng: -83.417 })
   );
 });
 
 test('reports a denied permission', async () => {
-  sdk.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+  sdk.requestForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.denied);
 
   expect(await location.getCurrentPosition()).toEqual(err('permission_denied'));
 });
+
+test('a silent fix does not request the permission', async () => {
+  await location.getCurrentPosition({ isSilent: true });
+
+  expect(sdk.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  { isSilent: false, isEnabled: false, expected: true },
+  { isSilent: false, isEnabled: true, expected: false },
+  { isSilent: true, isEnabled: false, expected: false },
+])(
+  'allows the settings dialog: $expected, with isSilent $isSilent and services enabled $isEnabled',
+  async ({ isSilent, isEnabled, expected }) => {
+    sdk.hasServicesEnabledAsync.mockResolvedValue(isEnabled);
+
+    await location.getCurrentPosition({ isSilent });
+
+    expect(sdk.getCurrentPositionAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ mayShowUserSettingsDialog: expected })
+    );
+  }
+);
 
 test('is unavailable when location services are off', async () => {
   sdk.getCurrentPositionAsync.mockRejectedValue(new Error('Services are off'));
@@ -44,19 +82,17 @@ test('is unavailable after 15 seconds without a fix', async () => {
   expect(await result).toEqual(err('unavailable'));
 });
 
+test('is unavailable when the fix is less precise than required', async () => {
+  sdk.getCurrentPositionAsync.mockResolvedValue(createFix(3000));
+
+  expect(await location.getCurrentPosition({ maxErrorM: 400 })).toEqual(
+    err('unavailable')
+  );
+});
+
 test('reads the permission status without prompting', async () => {
-  sdk.getForegroundPermissionsAsync.mockResolvedValue({
-    status: 'undetermined',
-  });
+  sdk.getForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.undetermined);
 
   expect(await location.getPermissionStatus()).toBe('undetermined');
   expect(sdk.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
-});
-
-test('is unavailable when the fix is less precise than required', async () => {
-  sdk.getCurrentPositionAsync.mockResolvedValue({
-    coords: { latitude: 41.157, longitude: -83.417, accuracy: 3000 },
-  });
-
-  expect(await location.getCurrentPosition(400)).toEqual(err('unavailable'));
 });

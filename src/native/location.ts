@@ -11,14 +11,22 @@ export const location: LocationService = {
     const { status } = await Location.getForegroundPermissionsAsync();
     return status;
   },
-  getCurrentPosition: async (maxErrorM = Infinity) => {
+  getCurrentPosition: async ({ maxErrorM = Infinity, isSilent } = {}) => {
     try {
-      const { granted } = await Location.requestForegroundPermissionsAsync();
+      // Android prompts again while only the approximate location is granted.
+      const { granted } = isSilent
+        ? await Location.getForegroundPermissionsAsync()
+        : await Location.requestForegroundPermissionsAsync();
       if (!granted) return err('permission_denied');
+      // Android's dialog also opens when GPS is on and network location is off,
+      // and declining it would fail a fix that GPS can give.
+      const mayShowUserSettingsDialog =
+        !isSilent && !(await Location.hasServicesEnabledAsync());
       const { coords } = await withTimeout(
         () =>
           Location.getCurrentPositionAsync({
             accuracy: Location.Accuracy.High,
+            mayShowUserSettingsDialog,
           }),
         FIX_TIMEOUT_MS
       );

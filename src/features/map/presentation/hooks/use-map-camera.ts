@@ -44,7 +44,9 @@ export function useMapCamera(): MapCameraState {
     // Only the locate button asks for the permission.
     void location.getPermissionStatus().then(async (status) => {
       if (status === 'granted')
-        (await location.getCurrentPosition()).map(setDevicePosition);
+        (await location.getCurrentPosition({ isSilent: true })).map(
+          setDevicePosition
+        );
     });
   }, [location]);
 

@@ -25,9 +25,11 @@ export function useGpsPosition(): DeviceError | null {
   useEffect(() => {
     if (!needsFix) return;
     let isCurrent = true;
-    void location.getCurrentPosition(MAX_GPS_ERROR_M).then((result) => {
-      if (isCurrent) result.match(onChange, setError);
-    });
+    void location
+      .getCurrentPosition({ maxErrorM: MAX_GPS_ERROR_M })
+      .then((result) => {
+        if (isCurrent) result.match(onChange, setError);
+      });
     return () => {
       isCurrent = false;
     };
