@@ -2,13 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 import { join } from 'node:path';
 
-import type { components } from '@/core/api/generated/schema';
+import type { Schemas } from '@/core/api/types';
 import type { Position } from '@/core/geography/position';
 
 import type { Account } from './accounts';
 import { createApiClient } from './api';
-
-type Schemas = components['schemas'];
 
 export const PHOTO_PATH = join(__dirname, 'train.jpg');
 

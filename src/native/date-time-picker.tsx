@@ -1,15 +1,15 @@
 import SystemPicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 
+import { Text } from '@/core/components/text';
+import { formatDateTime, formatTime } from '@/core/format/time';
 import type { DateTimePickerProps } from '@/core/services/app-services';
 import { useTheme } from '@/core/theme/theme';
-import { RADII, SIZES, SPACING, TEXT_STYLES } from '@/core/theme/tokens';
+import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
 
-const VALUE_FORMATS = { datetime: 'MMM d, h:mm a', time: 'h:mm a' } as const;
 const PRESSED_OPACITY = 0.6;
 
 function IosPicker({
@@ -52,7 +52,7 @@ function AndroidPicker({
   accessibilityLabel,
 }: DateTimePickerProps): ReactElement {
   const { colors } = useTheme();
-  const valueText = format(value, VALUE_FORMATS[mode]);
+  const valueText = mode === 'time' ? formatTime(value) : formatDateTime(value);
 
   function handlePress(): void {
     if (mode === 'time') openDialog('time', value, onChange);
@@ -74,9 +74,7 @@ function AndroidPicker({
         },
       ]}
     >
-      <Text style={[TEXT_STYLES.body, { color: colors.text }]}>
-        {valueText}
-      </Text>
+      <Text>{valueText}</Text>
     </Pressable>
   );
 }

@@ -11,7 +11,7 @@ function createClient(options) {
   return createApiClient({ apiUrl: 'https://api.test', ...options });
 }
 
-function failWith(code, response) {
+function rejectRequests(code, response) {
   adapter.mockRejectedValue(
     new AxiosError('failed', code, undefined, undefined, response)
   );
@@ -64,7 +64,7 @@ test.each([
   ],
   ['a lost connection', 'ERR_NETWORK', undefined, 'network_error', true],
 ])('classifies %s', async (_name, axiosCode, response, code, isTransient) => {
-  failWith(axiosCode, response);
+  rejectRequests(axiosCode, response);
 
   await expect(createClient().call('getHealth', {})).rejects.toMatchObject({
     code,

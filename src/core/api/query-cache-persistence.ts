@@ -11,11 +11,8 @@ const CACHE_FILE_NAME = 'query-cache.json';
 const SAVE_INTERVAL_MS = 2000;
 const MAX_CACHE_LENGTH = 4_000_000;
 
-/** Keeps the essential queries, then the newest, within `maxLength` characters. */
-export function serializeCache(
-  client: PersistedClient,
-  maxLength = MAX_CACHE_LENGTH
-): string {
+/** Keeps the essential queries, then the newest, within `MAX_CACHE_LENGTH` characters. */
+function serializeCache(client: PersistedClient): string {
   const rankedQueries = orderBy(
     client.clientState.queries,
     [
@@ -25,7 +22,7 @@ export function serializeCache(
     ['desc', 'desc']
   );
   const queries = [];
-  let remainingLength = maxLength;
+  let remainingLength = MAX_CACHE_LENGTH;
   for (const query of rankedQueries) {
     // A query whose last refetch failed is restored with its data, not its error.
     const state = { ...query.state, status: 'success', error: null };
@@ -42,7 +39,7 @@ export function createCachePersister(files: FileStorage): Persister {
   return createAsyncStoragePersister({
     key: CACHE_FILE_NAME,
     throttleTime: SAVE_INTERVAL_MS,
-    serialize: (client) => serializeCache(client),
+    serialize: serializeCache,
     storage: {
       getItem: files.readText,
       setItem: files.writeText,
