@@ -11,7 +11,6 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
-  '@sentry/react-native',
   '@gluestack',
   '@legendapp',
   '@gorhom',

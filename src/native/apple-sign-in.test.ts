@@ -1,25 +1,34 @@
-import { signInAsync } from 'expo-apple-authentication';
+import {
+  AppleAuthenticationUserDetectionStatus,
+  signInAsync,
+} from 'expo-apple-authentication';
+import { digestStringAsync, randomUUID } from 'expo-crypto';
 import { err, ok } from 'neverthrow';
 import { Platform } from 'react-native';
 
 import { createAppleSignIn } from './apple-sign-in';
 
 jest.mock('expo-apple-authentication');
-jest.mock('expo-crypto', () => ({
-  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-  randomUUID: () => 'raw-nonce',
-  digestStringAsync: async (algorithm, text) => `${algorithm}(${text})`,
-}));
+jest.mock('expo-crypto', () => jest.createMockFromModule('expo-crypto'));
 
 function requestCredential() {
   jest.replaceProperty(Platform, 'OS', 'ios');
-  return createAppleSignIn({ usesAppleSignIn: true }).requestCredential();
+  return createAppleSignIn({ usesAppleSignIn: true })?.requestCredential();
 }
 
 beforeEach(() => {
+  jest.mocked(randomUUID).mockReturnValue('raw-nonce');
+  jest
+    .mocked(digestStringAsync)
+    .mockImplementation(async (algorithm, text) => `${algorithm}(${text})`);
   jest.mocked(signInAsync).mockResolvedValue({
     identityToken: 'id-token',
     authorizationCode: 'code',
+    user: 'subject',
+    email: null,
+    fullName: null,
+    state: null,
+    realUserStatus: AppleAuthenticationUserDetectionStatus.UNKNOWN,
   });
 });
 

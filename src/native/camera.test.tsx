@@ -1,22 +1,17 @@
 import { render } from '@testing-library/react-native';
-import { Camera } from 'expo-camera';
+import { Camera, CameraView } from 'expo-camera';
 import { err, ok } from 'neverthrow';
 import { createRef } from 'react';
 
+import type { CameraHandle } from '@/core/services/photos';
+import { PERMISSIONS } from '@/test/permissions';
+
 import { camera } from './camera';
 
-const mockTakePicture = jest.fn();
-
-jest.mock('expo-camera', () => ({
-  Camera: { requestCameraPermissionsAsync: jest.fn() },
-  CameraView: ({ ref }) => {
-    ref.current = { takePictureAsync: mockTakePicture };
-    return null;
-  },
-}));
+const takePictureAsync = jest.spyOn(CameraView.prototype, 'takePictureAsync');
 
 async function takePicture() {
-  const ref = createRef();
+  const ref = createRef<CameraHandle>();
   await render(
     <camera.Preview
       ref={ref}
@@ -25,26 +20,26 @@ async function takePicture() {
       onError={jest.fn()}
     />
   );
-  return ref.current.takePicture();
+  return ref.current?.takePicture();
 }
 
 test('returns the captured image', async () => {
   const image = { uri: 'file:///cache/a.jpg', width: 4032, height: 3024 };
-  mockTakePicture.mockResolvedValue({ ...image, format: 'jpg' });
+  takePictureAsync.mockResolvedValue({ ...image, format: 'jpg' });
 
   expect(await takePicture()).toEqual(ok(image));
 });
 
 test('is unavailable when the capture fails', async () => {
-  mockTakePicture.mockRejectedValue(new Error('The camera is not ready'));
+  takePictureAsync.mockRejectedValue(new Error('The camera is not ready'));
 
   expect(await takePicture()).toEqual(err('unavailable'));
 });
 
 test('reports a denied permission', async () => {
   jest
-    .mocked(Camera.requestCameraPermissionsAsync)
-    .mockResolvedValue({ granted: false });
+    .spyOn(Camera, 'requestCameraPermissionsAsync')
+    .mockResolvedValue(PERMISSIONS.denied);
 
   expect(await camera.requestPermission()).toBe(false);
 });

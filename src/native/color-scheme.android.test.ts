@@ -3,9 +3,7 @@ import { Appearance } from 'react-native';
 
 import { createColorSchemeSetter } from './color-scheme';
 
-jest.mock('expo-navigation-bar', () => ({
-  NavigationBar: { setStyle: jest.fn() },
-}));
+jest.mock('expo-navigation-bar');
 
 test('the system preference removes the override', () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
@@ -19,7 +17,7 @@ test('the navigation bar follows a change of scheme', () => {
   const addChangeListener = jest.spyOn(Appearance, 'addChangeListener');
   createColorSchemeSetter();
 
-  addChangeListener.mock.lastCall[0]({ colorScheme: 'dark' });
+  addChangeListener.mock.lastCall?.[0]({ colorScheme: 'dark' });
 
   expect(NavigationBar.setStyle).toHaveBeenCalledWith('auto');
 });

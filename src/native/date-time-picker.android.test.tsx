@@ -4,14 +4,16 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { DateTimePicker } from './date-time-picker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn() } satisfies Partial<
+    typeof DateTimePickerAndroid
+  >,
 }));
 const openDialog = jest.mocked(DateTimePickerAndroid.open);
 
 const VALUE = new Date('2027-01-10T09:41:00-05:00');
 const onChange = jest.fn();
 
-async function pressPicker(mode) {
+async function pressPicker(mode: 'datetime' | 'time') {
   await render(
     <DateTimePicker
       mode={mode}
@@ -23,8 +25,9 @@ async function pressPicker(mode) {
   await fireEvent.press(screen.getByRole('button', { name: 'Seen' }));
 }
 
-function confirmDialog(date) {
-  openDialog.mock.lastCall[0].onValueChange({}, date);
+function confirmDialog(date: Date) {
+  const nativeEvent = { timestamp: date.getTime(), utcOffset: -300 };
+  openDialog.mock.lastCall?.[0].onValueChange?.({ nativeEvent }, date);
 }
 
 test('shows the value', async () => {

@@ -4,7 +4,6 @@ import { err } from 'neverthrow';
 import { files } from './files';
 
 // jest-expo backs expo-file-system with an in-memory file system.
-jest.mock('expo-crypto', () => ({ randomUUID: () => 'temporary-name' }));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -17,7 +16,9 @@ test('reads the text that was written last', async () => {
 
 test('keeps the previous text when a write fails midway', async () => {
   await files.writeText('cache.json', 'first');
-  jest.spyOn(File.prototype, 'write').mockImplementationOnce(async function () {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(async function (
+    this: File
+  ) {
     this.writeSync('sec');
     throw new Error('The disk is full');
   });

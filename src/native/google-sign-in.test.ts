@@ -10,7 +10,7 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
     hasPlayServices: jest.fn(),
     signIn: jest.fn(),
     signOut: jest.fn(),
-  },
+  } satisfies Partial<typeof GoogleSignin>,
 }));
 const sdk = jest.mocked(GoogleSignin);
 
@@ -18,7 +18,7 @@ function requestCredential() {
   return createGoogleSignIn({
     googleWebClientId: 'web',
     googleIosClientId: 'ios',
-  }).requestCredential();
+  })?.requestCredential();
 }
 
 test('is not offered without a web client ID', () => {
@@ -34,7 +34,19 @@ test('needs the iOS client ID on iOS only', () => {
 test('returns the ID token', async () => {
   sdk.signIn.mockResolvedValue({
     type: 'success',
-    data: { idToken: 'id-token' },
+    data: {
+      idToken: 'id-token',
+      serverAuthCode: null,
+      scopes: [],
+      user: {
+        id: 'subject',
+        email: 'fan@example.com',
+        name: null,
+        givenName: null,
+        familyName: null,
+        photo: null,
+      },
+    },
   });
 
   expect(await requestCredential()).toEqual(ok({ idToken: 'id-token' }));

@@ -7,8 +7,8 @@ jest.mock('expo-network');
 const sdk = jest.mocked(Network);
 const remove = jest.fn();
 
-function emitState(state) {
-  sdk.addNetworkStateListener.mock.lastCall[0](state);
+function emitState(state: Network.NetworkState) {
+  sdk.addNetworkStateListener.mock.lastCall?.[0](state);
 }
 
 beforeEach(() => {
@@ -17,7 +17,7 @@ beforeEach(() => {
 });
 
 test('reports the current state, then each change', async () => {
-  const states = [];
+  const states: boolean[] = [];
   network.subscribe((isConnected) => states.push(isConnected));
   await delay(0);
 
@@ -27,7 +27,7 @@ test('reports the current state, then each change', async () => {
 });
 
 test('ignores an initial state that arrives after a change', async () => {
-  const states = [];
+  const states: boolean[] = [];
   network.subscribe((isConnected) => states.push(isConnected));
 
   emitState({ isConnected: false });

@@ -8,7 +8,7 @@ const sdk = jest.mocked(ImagePicker);
 
 const ASSET = { uri: 'file:///cache/a.jpg', width: 4032, height: 3024 };
 
-function selectAssets(...assets) {
+function selectAssets(...assets: ImagePicker.ImagePickerAsset[]) {
   sdk.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
 }
 

@@ -1,24 +1,39 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { PERMISSIONS } from '@/test/permissions';
+
 import { createPushService } from './push';
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  addNotificationResponseReceivedListener: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  getDevicePushTokenAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
+jest.mock(
+  'expo-notifications',
+  () =>
+    ({
+      AndroidImportance: { HIGH: 6 } as typeof Notifications.AndroidImportance,
+      addNotificationResponseReceivedListener: jest.fn(),
+      clearLastNotificationResponse: jest.fn(),
+      getDevicePushTokenAsync: jest.fn(),
+      getLastNotificationResponse: jest.fn(),
+      getPermissionsAsync: jest.fn(),
+      requestPermissionsAsync: jest.fn(),
+      scheduleNotificationAsync: jest.fn(),
+      setNotificationChannelAsync: jest.fn(),
+      setNotificationHandler: jest.fn(),
+    }) satisfies Partial<typeof Notifications>
+);
 const sdk = jest.mocked(Notifications);
 
-function createResponse(data) {
-  return { notification: { request: { content: { data } } } };
+function createResponse(
+  data: Record<string, unknown>
+): Notifications.NotificationResponse {
+  const content = { data } as Notifications.NotificationContent;
+  return {
+    actionIdentifier: 'default',
+    notification: {
+      date: 0,
+      request: { identifier: 'alert-1', content, trigger: null },
+    },
+  };
 }
 
 beforeEach(() => {
@@ -31,25 +46,36 @@ beforeEach(() => {
 test('shows a banner while the app is open', async () => {
   createPushService();
 
-  const [handler] = sdk.setNotificationHandler.mock.lastCall;
-  expect(await handler.handleNotification()).toMatchObject({
+  const handler = sdk.setNotificationHandler.mock.lastCall?.[0];
+  const { notification } = createResponse({});
+  expect(await handler?.handleNotification(notification)).toMatchObject({
     shouldShowBanner: true,
     shouldShowList: true,
   });
 });
 
 test.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'undetermined'],
-  [{ granted: false, canAskAgain: false }, 'denied'],
-])('reads the permission %j as %s', async (permission, expectedStatus) => {
-  sdk.getPermissionsAsync.mockResolvedValue(permission);
+  ['granted', PERMISSIONS.granted, 'granted'],
+  ['never requested on iOS', PERMISSIONS.undetermined, 'undetermined'],
+  [
+    'never requested on Android',
+    { ...PERMISSIONS.denied, canAskAgain: true },
+    'undetermined',
+  ],
+  ['blocked', PERMISSIONS.denied, 'denied'],
+])(
+  'reads a permission that is %s',
+  async (_name, permission, expectedStatus) => {
+    sdk.getPermissionsAsync.mockResolvedValue(permission);
 
-  expect(await createPushService().getPermissionStatus()).toBe(expectedStatus);
-});
+    expect(await createPushService().getPermissionStatus()).toBe(
+      expectedStatus
+    );
+  }
+);
 
 test('creates a channel for the prompt on Android only', async () => {
-  sdk.requestPermissionsAsync.mockResolvedValue({ granted: true });
+  sdk.requestPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
 
   await createPushService().requestPermission();
 
@@ -60,12 +86,12 @@ test('creates a channel for the prompt on Android only', async () => {
 
 test('returns the device token with its platform', async () => {
   sdk.getDevicePushTokenAsync.mockResolvedValue({
-    type: Platform.OS,
+    type: 'ios',
     data: 'abc',
   });
 
   expect(await createPushService().getDeviceToken()).toEqual({
-    platform: Platform.OS,
+    platform: 'ios',
     token: 'abc',
   });
 });
@@ -103,7 +129,7 @@ test.each([
   const listener = jest.fn();
   createPushService().subscribeToTaps(listener);
 
-  sdk.addNotificationResponseReceivedListener.mock.lastCall[0](
+  sdk.addNotificationResponseReceivedListener.mock.lastCall?.[0](
     createResponse(data)
   );
 

@@ -4,12 +4,12 @@ import { Share } from 'react-native';
 
 import { share } from './share';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing');
 
 test('shares text as a message', async () => {
   const openSheet = jest
     .spyOn(Share, 'share')
-    .mockResolvedValue({ action: 'sharedAction' });
+    .mockResolvedValue({ action: 'sharedAction', activityType: undefined });
 
   await share.shareText('NS 8099 eastbound');
 
@@ -23,6 +23,6 @@ test('shares a file that holds the text', async () => {
     text: 'NS,8099',
   });
 
-  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+  const [uri] = jest.mocked(shareAsync).mock.lastCall!;
   expect(await new File(uri).text()).toBe('NS,8099');
 });
