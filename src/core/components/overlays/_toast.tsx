@@ -5,7 +5,7 @@ import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStoreApi, useStoreState } from '../../stores/use-store';
-import { SPACING } from '../../theme/tokens';
+import { SIZES, SPACING } from '../../theme/tokens';
 import { FloatingSurface } from '../floating-surface';
 import { IconCircle } from '../icon';
 import { Row } from '../layout';
@@ -35,7 +35,7 @@ export function Toast(): ReactNode {
       exiting={FadeOut}
       style={{
         position: 'absolute',
-        top: insets.top + SPACING.sm,
+        top: insets.top + SIZES.topBar,
         left: SPACING.lg,
         right: SPACING.lg,
         pointerEvents: 'none',
