@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
-import { RADII, SIZES, SPACING } from '../theme/tokens';
+import { RADII, SHADOWS, SIZES, SPACING } from '../theme/tokens';
 import { FloatingSurface } from './floating-surface';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -57,7 +57,10 @@ export function Chip({
       style={{ minHeight: SIZES.touchTarget, justifyContent: 'center' }}
     >
       {isFloating && !isSelected ? (
-        <FloatingSurface style={PILL_STYLE}>{content}</FloatingSurface>
+        // A ChipRow would clip the larger default shadow.
+        <FloatingSurface style={[PILL_STYLE, { boxShadow: SHADOWS.raised }]}>
+          {content}
+        </FloatingSurface>
       ) : (
         <View
           style={[
