@@ -1,6 +1,12 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useScrollToTop } from 'expo-router';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useRef,
+} from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../../api/error-message';
@@ -64,7 +70,7 @@ export interface QueryListProps<Item> {
   /** Runs on pull to refresh, besides the query's own refetch. */
   readonly onRefresh?: () => Promise<unknown>;
   readonly listProps?: Partial<FlashListProps<Item>> & {
-    readonly ref?: Ref<FlashListRef<Item>>;
+    readonly ref?: RefObject<FlashListRef<Item> | null>;
   };
 }
 
@@ -82,6 +88,9 @@ export function QueryList<Item>({
   listProps,
 }: QueryListProps<Item>): ReactNode {
   const list = 'fetchNextPage' in query ? query : null;
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = listProps?.ref ?? ownRef;
+  useScrollToTop(listRef);
   return (
     <VirtualList
       data={items}
@@ -101,6 +110,7 @@ export function QueryList<Item>({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       {...listProps}
+      ref={listRef}
       contentContainerStyle={[
         { paddingHorizontal: SPACING.lg },
         listProps?.contentContainerStyle,

@@ -1,0 +1,47 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { screen, userEvent } from '@testing-library/react-native';
+import { Tabs } from 'expo-router/js-tabs';
+import { createRef } from 'react';
+
+import { renderScreen } from '@/test/render-screen';
+
+import { useApiList } from '../../api/use-api-list';
+import { Text } from '../text';
+import { QueryList } from './query-list';
+
+const listRef = createRef<FlashListRef<unknown>>();
+
+function RailroadList() {
+  const railroads = useApiList('listRailroads', {});
+  return (
+    <QueryList
+      query={railroads}
+      items={railroads.data}
+      getKey={({ name }) => name}
+      renderItem={({ name }) => <Text>{name}</Text>}
+      empty={<Text>No railroads</Text>}
+      listProps={{ ref: listRef }}
+    />
+  );
+}
+
+test('a press on the selected tab scrolls its list to the top', async () => {
+  const app = await renderScreen(RailroadList, {
+    route: '(tabs)/list',
+    url: '/list',
+    routes: {
+      '(tabs)/_layout': () => (
+        <Tabs screenOptions={{ headerShown: false }}>
+          <Tabs.Screen name="list" options={{ title: 'Railroads' }} />
+        </Tabs>
+      ),
+    },
+  });
+  await screen.findByText('BNSF Railway');
+  const scrollToTop = jest.spyOn(listRef.current, 'scrollToTop');
+
+  await userEvent.press(screen.getByText('Railroads'));
+  await app.advanceTime(100);
+
+  expect(scrollToTop).toHaveBeenCalledTimes(1);
+});
