@@ -4,17 +4,18 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { createQueryKey } from '@/core/api/query-keys';
 import type { Page } from '@/core/api/types';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { useSession } from '@/core/session/session-context';
 
-import { isPublished, type Sighting } from '../domain/sighting';
+import type { Sighting } from '../domain/sighting';
 import { useDeletedSightingIds } from './deleted-sightings';
-import { useSightingChanges } from './sighting-changes';
 
-export type Unavailability = 'missing' | 'hidden';
+/** `unknown` lasts until the server has given the reason. */
+type Unavailability = 'missing' | 'hidden' | 'unknown';
 
 export interface SightingResult {
   readonly query: UseQueryResult<Sighting>;
@@ -49,7 +50,8 @@ function getUnavailability({
   // A damaged link holds a malformed id.
   const isRefused =
     error?.code === 'not_found' || error?.code === 'invalid_input';
-  return isRefused || (data && !isPublished(data)) ? 'missing' : null;
+  if (isRefused || data?.status === 'deleted') return 'missing';
+  return data?.status === 'hidden' ? 'unknown' : null;
 }
 
 /** Starts from a cached list's copy, so a row opens at once and offline. */
@@ -66,13 +68,12 @@ export function useSighting(id: string): SightingResult {
     }
   );
 
-  useSightingChanges((changes) => {
-    // Only the refusal tells whether a moderator or the author hid it.
-    const isHidden = changes.some(
-      (change) => change.id === id && change.status === 'hidden'
-    );
-    if (isHidden) void query.refetch();
-  });
+  // Only the refusal tells whether a moderator or the author hid it.
+  const isHidden = query.data?.status === 'hidden';
+  const { refetch } = query;
+  useEffect(() => {
+    if (isHidden) void refetch();
+  }, [isHidden, refetch]);
 
   return {
     query,

@@ -21,7 +21,7 @@ export function SightingFallback({
 }: SightingFallbackProps): ReactNode {
   return (
     <ScrollScreen offlineMessage={null}>
-      {unavailability ? (
+      {unavailability && unavailability !== 'unknown' ? (
         <EmptyState
           {...strings.unavailable[unavailability]}
           icon={unavailability === 'hidden' ? EyeOff : undefined}

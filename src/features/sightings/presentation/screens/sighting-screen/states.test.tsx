@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
@@ -51,6 +52,27 @@ test.each([
   await app.emit('sighting:update', { id: sighting.id, status });
 
   expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('shows a skeleton until the server says why the open sighting is hidden', async () => {
+  const app = await renderSighting(sighting);
+  await screen.findByText('NS eastbound');
+  app.api.handlers.getSighting = neverRespond;
+
+  await app.emit('sighting:update', { id: sighting.id, status: 'hidden' });
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+});
+
+test('asks why a sighting was hidden while its screen was closed', async () => {
+  const app = await renderSighting(sighting);
+  await pressButton('Show on the map');
+  app.api.handlers.getSighting = () => throwApiError(404, 'sighting_hidden');
+  await app.emit('sighting:update', { id: sighting.id, status: 'hidden' });
+
+  await act(() => router.push(`/sighting/${sighting.id}`));
+
+  expect(await screen.findByText(HIDDEN_TITLE)).toBeOnTheScreen();
 });
 
 test('opens from a cached list while offline', async () => {
