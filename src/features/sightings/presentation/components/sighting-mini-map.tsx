@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 
 import { fitCamera } from '../../domain/fit-camera';
 import { strings } from '../../strings';
+import { showOnMap } from '../show-on-map';
 import { createSightingMarker, type MapSighting } from '../sighting-marker';
 
 const DEFAULT_HEIGHT = 160;
@@ -25,13 +25,6 @@ interface SightingMiniMapProps {
   readonly isTrail?: boolean;
   /** Replaces opening the Map tab on the newest pin. */
   readonly onPress?: () => void;
-}
-
-function showOnMap({ id, lat, lng }: MapSighting): void {
-  router.dismissTo({
-    pathname: '/',
-    params: { focusId: id, focusLat: lat, focusLng: lng },
-  });
 }
 
 /** A still map as wide as a card. It has no frame of its own. */
@@ -63,7 +56,7 @@ export function SightingMiniMap({
   return (
     <Touchable
       aria-label={strings.showOnMap}
-      onPress={onPress ?? (() => showOnMap(newestSighting))}
+      onPress={onPress ?? (() => showOnMap(newestSighting.id, newestSighting))}
     >
       <View aria-hidden style={{ height, pointerEvents: 'none' }}>
         <TrackMap

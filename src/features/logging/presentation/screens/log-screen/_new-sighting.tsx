@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -10,6 +9,7 @@ import { formatTimeAgo } from '@/core/format/time';
 import { useNow } from '@/core/hooks/use-now';
 import { goBack } from '@/core/navigation/go-back';
 import { useStoreApi } from '@/core/stores/use-store';
+import { showOnMap } from '@/features/sightings/presentation/show-on-map';
 
 import { draftStore } from '../../../data/draft-store';
 import {
@@ -52,11 +52,7 @@ function DraftForm({ initialDraft, onStartOver }: DraftFormProps): ReactNode {
 
   async function postDraft(draft: ValidDraft): Promise<void> {
     await submitDraft(draft);
-    const { id, position } = draft;
-    router.dismissTo({
-      pathname: '/',
-      params: { focusId: id, focusLat: position.lat, focusLng: position.lng },
-    });
+    showOnMap(draft.id, draft.position);
   }
 
   const confirmStartOver = (): void =>
