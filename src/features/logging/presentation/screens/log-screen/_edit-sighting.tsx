@@ -38,10 +38,7 @@ function EditForm({ draft, isPublished }: EditFormProps): ReactNode {
     originalDraft,
     isPublished ? originalDraft.observedAt : undefined
   );
-  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
-  const leaveForm = useDiscardGuard(
-    isDirty && !isSubmitting && !isSubmitSuccessful
-  );
+  const leaveForm = useDiscardGuard(form.formState.isDirty);
   const isSaved = useRef(false);
 
   useEffect(

@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
+import { router } from 'expo-router';
+
+import { renderLogging } from '@/test/log-form';
+import { pressButton } from '@/test/press';
+import { createSighting } from '@/test/sightings';
+import { createCurrentUser } from '@/test/users';
+
+const sighting = createSighting({
+  observedAt: subDays(new Date(), 30).toISOString(),
+});
+
+async function editNote(user = createCurrentUser()) {
+  const app = await renderLogging({
+    url: '/',
+    user,
+    api: { getSighting: () => sighting },
+  });
+  await act(() => router.push(`/log?sightingId=${sighting.id}`));
+  await fireEvent.changeText(
+    await screen.findByLabelText('Note'),
+    'Fresh paint'
+  );
+  return app;
+}
+
+test('an edit of a published sighting is sent as an update', async () => {
+  const app = await editNote();
+
+  await pressButton('Save changes');
+  await app.advanceTime(1000);
+
+  expect(app.api.getInputs('updateSighting')).toMatchObject([
+    { path: { id: sighting.id }, body: { note: 'Fresh paint' } },
+  ]);
+});
+
+test('a saved edit closes without a question', async () => {
+  const app = await editNote();
+
+  await pressButton('Save changes');
+  await app.advanceTime(1000);
+
+  expect(app.getPathname()).toBe('/');
+});
+
+test('closing asks first, also after a cancelled save near home', async () => {
+  await editNote(
+    createCurrentUser({ homeLat: sighting.lat, homeLng: sighting.lng })
+  );
+  await pressButton('Save changes');
+  await pressButton('Go back');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
