@@ -54,8 +54,8 @@ export const strings = {
     markDpu: 'Mark as DPU',
     unmarkDpu: 'Not a DPU',
     remove: 'Remove',
-    heritage: (unit: string, name: string | null): string =>
-      `${unit} is ${name ? `the ${name}` : 'a'} heritage unit`,
+    heritage: (unit: string, name: string): string =>
+      `${unit} is the ${name} heritage unit`,
   },
   time: {
     label: 'Seen',

@@ -111,15 +111,17 @@ describe('the locomotive field', () => {
     expect(screen.getByLabelText('Locomotives')).toHaveDisplayValue('ZZZZ 12,');
   });
 
-  test('recognises a heritage unit as it is typed', async () => {
-    const entry = { isHeritage: true, scheme: 'Virginian', model: 'SD70ACe' };
+  test.each([
+    ['Virginian heritage', 'NS 1069 is the Virginian heritage unit'],
+    ['Steam, black', 'NS 1069 · Steam, black'],
+    [null, 'NS 1069 · Heritage'],
+  ])('describes a heritage unit in the scheme %j', async (scheme, expected) => {
+    const entry = { isHeritage: true, scheme };
     await renderLogging({ api: { getLocomotive: () => ({ entry }) } });
 
     await fillRequiredFields('1069');
 
-    expect(
-      await screen.findByText('NS 1069 is the Virginian heritage unit')
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 });
 

@@ -6,9 +6,18 @@ import { joinDetails } from '@/core/format/text';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
+import { strings as railroadStrings } from '@/features/railroads/strings';
 import { formatHeritageName } from '@/features/sightings/presentation/wording';
 
 import { strings } from '../../../../../strings';
+
+/** A scheme such as "Steam, black" does not fit the sentence. */
+function formatHeritageHint(unit: string, scheme: string | null): string {
+  const name = scheme && formatHeritageName(scheme);
+  return name && name !== scheme
+    ? strings.locomotives.heritage(unit, name)
+    : joinDetails([unit, scheme ?? railroadStrings.heritage]);
+}
 
 interface LocomotiveHintProps {
   readonly railroadId: number | null;
@@ -28,13 +37,6 @@ export function LocomotiveHint({
   ).data?.entry;
 
   if (entry?.isHeritage)
-    return (
-      <HeritageTag
-        label={strings.locomotives.heritage(
-          name,
-          entry.scheme && formatHeritageName(entry.scheme)
-        )}
-      />
-    );
+    return <HeritageTag label={formatHeritageHint(name, entry.scheme)} />;
   return entry?.model ? <Tag label={joinDetails([name, entry.model])} /> : null;
 }
