@@ -93,6 +93,16 @@ describe('the locomotive field', () => {
     ).toBeOnTheScreen();
   });
 
+  test('tells a screen reader which unit is a DPU', async () => {
+    await renderLogging();
+
+    await typeLocomotives('8099, UP 5432 DPU,');
+
+    expect(
+      screen.getByRole('button', { name: 'Options for UP 5432, DPU' })
+    ).toBeOnTheScreen();
+  });
+
   test('names an invalid entry', async () => {
     await renderLogging();
 

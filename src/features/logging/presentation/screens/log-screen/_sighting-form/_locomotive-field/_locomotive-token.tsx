@@ -67,7 +67,9 @@ export function LocomotiveToken({
 
   return (
     <Touchable
-      aria-label={labels.options(title)}
+      aria-label={labels.options(
+        unit.isDpu ? `${title}, ${labels.dpu}` : title
+      )}
       onPress={() => showMenu({ title, items })}
       style={{ minHeight: SIZES.touchTarget, justifyContent: 'center' }}
     >
