@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import { createPage } from '@/test/fake-api';
 import {
@@ -145,6 +146,15 @@ test('a suggested symbol fills the symbol field', async () => {
   await pressButton('21M · Chicago, IL');
 
   expect(screen.getByLabelText('Symbol')).toHaveDisplayValue('21M');
+});
+
+test('opening the time panel closes the keyboard', async () => {
+  await renderLogging();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressButton(/Change time/);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('the footer repeats the error of the topmost invalid field', async () => {

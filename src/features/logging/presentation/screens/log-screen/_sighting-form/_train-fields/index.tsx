@@ -1,6 +1,7 @@
 import { differenceInMinutes, format, isToday } from 'date-fns';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Field } from '@/core/components/form/field';
 import { FormTextField } from '@/core/components/form/form-text-field';
@@ -33,6 +34,12 @@ export function TrainFields(): ReactNode {
   const timeLabel = formatObservedAt(observedAt.value, useNow());
   const [isTimePanelOpen, setIsTimePanelOpen] = useState(false);
 
+  // The panel opens where the keyboard is.
+  function toggleTimePanel(): void {
+    Keyboard.dismiss();
+    setIsTimePanelOpen(!isTimePanelOpen);
+  }
+
   return (
     <Column gap="sm">
       <Row gap="md" align="flex-start">
@@ -53,7 +60,7 @@ export function TrainFields(): ReactNode {
               accessibilityLabel={strings.time.change(timeLabel)}
               isInvalid={observedAt.error !== undefined}
               isActive={isTimePanelOpen}
-              onPress={() => setIsTimePanelOpen(!isTimePanelOpen)}
+              onPress={toggleTimePanel}
             />
           </Field>
         </Column>
