@@ -8,6 +8,7 @@ import { ListRow } from '@/core/components/list-row';
 import { ListScreen } from '@/core/components/screen/list-screen';
 
 import { useRailcamsQuery } from '../../data/use-railcams';
+import { searchRailcams } from '../../domain/search-railcams';
 import { strings } from '../../strings';
 import { railcamPicker } from '../pickers';
 
@@ -18,9 +19,7 @@ export function RailcamPickerScreen(): ReactNode {
   if (!request) return null;
 
   const typedName = searchText.trim();
-  const railcams = query.data?.items.filter(({ name, town, state }) =>
-    `${name} ${town}, ${state}`.toLowerCase().includes(typedName.toLowerCase())
-  );
+  const railcams = query.data && searchRailcams(query.data.items, typedName);
   const otherRailcamRow = typedName !== '' && (
     <ListRow
       icon={MapPinPlus}
