@@ -76,6 +76,7 @@ export const strings = {
     adjust: 'Adjust',
     adjustLabel: 'Adjust location',
     pickerTitle: 'Where was it?',
+    noPin: 'No pin yet',
     pickerHelp: 'Tap the map or drag the pin.',
     pin: 'Sighting location',
     confirm: 'Use this spot',
@@ -151,7 +152,7 @@ export const strings = {
       `Posted. ${unit} is new to your logbook!`,
     postedFirsts: (count: number): string =>
       `Posted. ${formatCount(count, 'unit')} are new to your logbook!`,
-    refusedToast: 'A sighting wasn’t posted. The map’s list shows why.',
+    refusedToast: 'A sighting wasn’t posted. Your outbox shows why.',
   },
   errors: {
     observed_too_long_ago: `It’s more than ${maxAgeDays} days old. Edit its time or discard it.`,

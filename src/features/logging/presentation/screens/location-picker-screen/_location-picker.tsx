@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/core/components/button';
+import { Column } from '@/core/components/layout';
 import { Screen } from '@/core/components/screen/screen';
 import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
@@ -11,6 +12,7 @@ import { PinMap } from '@/features/tracks/presentation/components/pin-map';
 
 import { strings } from '../../../strings';
 import { createDraftMarker } from '../../draft-marker';
+import { formatPosition } from '../../format-position';
 import type { LocationPickerInput } from '../../pickers';
 
 const HOME_REGION_ZOOM = 8;
@@ -36,10 +38,17 @@ export function LocationPicker({
       title={strings.location.pickerTitle}
       footer={
         <>
-          <Text variant="callout" color="textSecondary" isCentered>
-            {joinDetails([locality?.locality, locality?.subdivision]) ||
-              strings.location.pickerHelp}
-          </Text>
+          <Column>
+            <Text variant="calloutStrong" isCentered>
+              {position
+                ? joinDetails([locality?.locality, locality?.subdivision]) ||
+                  formatPosition(position)
+                : strings.location.noPin}
+            </Text>
+            <Text variant="caption" color="textSecondary" isCentered>
+              {strings.location.pickerHelp}
+            </Text>
+          </Column>
           <Button
             label={strings.location.confirm}
             isDisabled={!position}

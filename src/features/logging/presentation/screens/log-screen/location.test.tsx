@@ -86,6 +86,18 @@ describe('a trackside sighting', () => {
     ).toBeOnTheScreen();
   });
 
+  test('says how to move a pin that already has a town', async () => {
+    await renderLogging({
+      api: { getLocality: () => ({ locality: 'Fostoria, OH' }) },
+    });
+
+    await pressButton('Adjust location');
+
+    expect(
+      await screen.findByText('Tap the map or drag the pin.')
+    ).toBeOnTheScreen();
+  });
+
   test('near home asks before it posts', async () => {
     await renderLogging({
       user: createCurrentUser({ homeLat: 41.159, homeLng: -83.417 }),
