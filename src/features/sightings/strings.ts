@@ -28,7 +28,7 @@ export const strings = {
     leader: 'Leader',
     dpu: 'DPU',
     trailing: 'Trailing',
-    notInRoster: 'Not in the roster yet',
+    notInRoster: 'Not in the roster yet. Suggest it',
     symbol: (symbol: string): string => `Train ${symbol}`,
     symbolHint: 'Route and recent sightings',
     railroad: 'Railroad',

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 
 import { RowGroup } from '@/core/components/card';
 import { ListRow } from '@/core/components/list-row';
+import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 
 import type { Sighting } from '../../../domain/sighting';
@@ -17,6 +18,12 @@ export function TrainDetails({
   readonly sighting: Sighting;
 }): ReactNode {
   const railroad = useRailroad(railroadId);
+  const suggestSymbol = useRequireSignIn(() =>
+    router.navigate({
+      pathname: '/edits/new',
+      params: { targetType: 'symbol', railroadId, entryKey: symbol },
+    })
+  );
   if (!railroad && !symbol && !railcamName) return null;
   return (
     <RowGroup>
@@ -33,7 +40,7 @@ export function TrainDetails({
           onPress={
             trainSymbolId
               ? () => router.push(`/symbol/${trainSymbolId}`)
-              : undefined
+              : suggestSymbol
           }
         />
       )}

@@ -64,6 +64,22 @@ test.each([
   expect(app.getPathname()).toBe(pathname);
 });
 
+test('a symbol that the roster lacks opens a suggestion for it', async () => {
+  const app = await renderSighting(
+    { ...sighting, trainSymbolId: null },
+    { user: createCurrentUser() }
+  );
+
+  await pressButton(/Train 21M/);
+
+  expect(app.getPathname()).toBe('/edits/new');
+  expect(app.getSearchParams()).toMatchObject({
+    targetType: 'symbol',
+    railroadId: String(RAILROADS.NS.id),
+    entryKey: '21M',
+  });
+});
+
 test('the small map opens the Map tab on the pin', async () => {
   const app = await renderSighting(sighting);
 
