@@ -18,7 +18,12 @@ export function useSightingList(
   query: SightingListQuery,
   { enabled = true }: { readonly enabled?: boolean } = {}
 ): SightingListResult {
-  const list = useApiList('listSightings', { query }, { enabled });
+  // A list does not learn of new sightings while it is unmounted.
+  const list = useApiList(
+    'listSightings',
+    { query },
+    { enabled, refetchOnMount: 'always' }
+  );
   const deletedIds = useDeletedSightingIds();
   const { data } = list;
 

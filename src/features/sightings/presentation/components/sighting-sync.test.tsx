@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
 import { Text } from '@/core/components/text';
@@ -68,6 +69,21 @@ test('a new sighting joins the list that it matches', async () => {
   app.api.handlers.listSightings = () => createPage([deshler, fostoria]);
 
   await app.emit('sighting:new', deshler);
+
+  expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
+});
+
+test('a reopened list has the sighting that arrived while it was closed', async () => {
+  const app = await renderScreen(ListScreen, {
+    route: 'list',
+    url: '/list',
+    api: { listSightings: () => createPage([fostoria]) },
+  });
+  await screen.findByText('Fostoria, OH');
+  await act(() => router.dismissTo('/'));
+  app.api.handlers.listSightings = () => createPage([deshler, fostoria]);
+
+  await act(() => router.push('/list'));
 
   expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
 });
