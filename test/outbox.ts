@@ -48,14 +48,14 @@ export async function openOutbox(
     activity,
     actions,
     getSentIds: () => onSent.mock.calls.map(([result]) => result.id),
-    async enqueue(draft: ValidDraft) {
+    async enqueueNewDraft(draft: ValidDraft) {
       for (const { fileName } of draft.photos) {
         if (fileName)
           await files.importFile('file:///cache/picked.jpg', fileName);
       }
       await actions.enqueueDraft(draft, 'create');
     },
-    start: () =>
+    startRunner: () =>
       startOutboxRunner({
         api,
         files,

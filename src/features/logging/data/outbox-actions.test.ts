@@ -15,8 +15,8 @@ async function startSlowPost(handlers = {}) {
   const createSighting = (input) =>
     delay(5000).then(() => createAcceptingHandlers().createSighting(input));
   const app = await openOutbox({ createSighting, ...handlers });
-  await app.enqueue(createValidDraft());
-  const stopRunner = app.start();
+  await app.enqueueNewDraft(createValidDraft());
+  const stopRunner = app.startRunner();
   await jest.advanceTimersByTimeAsync(1000);
   return { ...app, stopRunner };
 }
@@ -59,8 +59,8 @@ test('a discard during an upload sends no POST', async () => {
     delay(5000).then(() => createAcceptingHandlers().uploadPhoto(input));
   const app = await openOutbox({ uploadPhoto });
   const photos = [{ fileName: 'a.jpg', storageKey: null }];
-  await app.enqueue(createValidDraft({ photos }));
-  app.start();
+  await app.enqueueNewDraft(createValidDraft({ photos }));
+  app.startRunner();
   await jest.advanceTimersByTimeAsync(1000);
 
   await app.actions.removeItem('first');
@@ -97,7 +97,7 @@ describe('a sign-out during the POST', () => {
     (await startSlowPost()).stopRunner();
     const nextSession = await openOutbox();
 
-    nextSession.start();
+    nextSession.startRunner();
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
     expect(nextSession.getSentIds()).toEqual(['first']);
@@ -106,22 +106,22 @@ describe('a sign-out during the POST', () => {
 
 test('a draft that could not be stored is not sent', async () => {
   const app = await openOutbox();
-  app.start();
+  app.startRunner();
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Full'));
 
-  await expect(app.enqueue(createValidDraft())).rejects.toThrow('Full');
+  await expect(app.enqueueNewDraft(createValidDraft())).rejects.toThrow('Full');
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(app.api.getInputs('createSighting')).toEqual([]);
 });
 
 test('a failed read at launch loses no stored item', async () => {
-  await (await openOutbox()).enqueue(createValidDraft());
+  await (await openOutbox()).enqueueNewDraft(createValidDraft());
   jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('I/O'));
   const app = await openOutbox();
 
-  await app.enqueue(createValidDraft({ id: 'second' }));
-  app.start();
+  await app.enqueueNewDraft(createValidDraft({ id: 'second' }));
+  app.startRunner();
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(app.getSentIds()).toEqual(['first', 'second']);

@@ -24,8 +24,8 @@ function failFirstPost(status, code) {
 
 async function runOutbox(drafts, handlers, durationMs = MINUTE_MS) {
   const app = await openOutbox(handlers);
-  for (const draft of drafts) await app.enqueue(draft);
-  app.start();
+  for (const draft of drafts) await app.enqueueNewDraft(draft);
+  app.startRunner();
   await jest.advanceTimersByTimeAsync(durationMs);
   return app;
 }
@@ -67,14 +67,14 @@ describe('a sighting with photos', () => {
 
   test('uploads after a restart that moved the app container', async () => {
     const firstLaunch = await openOutbox();
-    await firstLaunch.enqueue(createValidDraft({ photos: PHOTOS }));
+    await firstLaunch.enqueueNewDraft(createValidDraft({ photos: PHOTOS }));
     const movedFiles = createFakeFileStorage('file:///moved');
     firstLaunch.files.contents.forEach((content, name) =>
       movedFiles.contents.set(name, content)
     );
 
     const secondLaunch = await openOutbox({}, movedFiles);
-    secondLaunch.start();
+    secondLaunch.startRunner();
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
     expect(
@@ -155,10 +155,10 @@ describe('a failed POST', () => {
 
 test('an item is not sent while it is open in the form', async () => {
   const app = await openOutbox();
-  await app.enqueue(createValidDraft());
+  await app.enqueueNewDraft(createValidDraft());
   app.activity.setState({ editingId: 'first' });
 
-  app.start();
+  app.startRunner();
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(getPostedBodies(app)).toEqual([]);
@@ -166,10 +166,10 @@ test('an item is not sent while it is open in the form', async () => {
 
 test('a stopped runner sends nothing more', async () => {
   const app = await openOutbox();
-  const stopRunner = app.start();
+  const stopRunner = app.startRunner();
 
   stopRunner();
-  await app.enqueue(createValidDraft());
+  await app.enqueueNewDraft(createValidDraft());
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(getPostedBodies(app)).toEqual([]);

@@ -18,7 +18,7 @@ test('an outbox stored in format version 1 is sent whole', async () => {
   await AsyncStorage.setItem('account.outbox', VERSION_1_OUTBOX);
   const app = await openOutbox();
 
-  app.start();
+  app.startRunner();
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(app.api.getInputs('createSighting')).toEqual([

@@ -97,13 +97,13 @@ test("another author's sighting causes no request", async () => {
 });
 
 async function receiveListAfterDelete() {
-  let respond;
+  let resolveResponse;
   const app = await renderApp(
-    () => new Promise((resolve) => (respond = resolve))
+    () => new Promise((resolve) => (resolveResponse = resolve))
   );
   await app.advanceTime(100);
   await app.emit('sighting:update', deletion);
-  await act(async () => respond(createPage([fostoria, deshler])));
+  await act(async () => resolveResponse(createPage([fostoria, deshler])));
   await screen.findByText('Deshler, OH');
   return app;
 }
