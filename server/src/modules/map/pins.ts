@@ -9,7 +9,6 @@ import {
   matchesSightingFilter,
   type ResolvedFilter,
 } from '../sightings/filter.ts';
-import { SIGHTING_LIMITS } from '../sightings/limits.ts';
 import type { PinColumns, PinSet } from './schemas.ts';
 
 const FILTER_PLACEHOLDERS: FilterOperands = {
@@ -27,16 +26,15 @@ const FILTER_PLACEHOLDERS: FilterOperands = {
 
 const maxCount = sql`${sql.placeholder('maxPinCount')}::integer`;
 
-/** One day more than the longest window, for another host's faster clock. */
-const maxDayOffset = Math.ceil(SIGHTING_LIMITS.maxWindowHours / 24) + 1;
 const firstDate = toUtcDate(sql`${FILTER_PLACEHOLDERS.since}::timestamptz`);
+const lastDate = toUtcDate(sql`(select max(observed_at) from ${sightings})`);
 
 /**
  * Excludes nothing that the filter admits. With the dates listed,
  * `sightings_viewport_index` reads only the viewport's longitudes on each.
  */
 const isOnWindowDate = sql`${toUtcDate(sightings.observedAt)} = any(array(
-  select ${firstDate} + generate_series(0, ${maxDayOffset})
+  select ${firstDate} + generate_series(0, ${lastDate} - ${firstDate})
 ))`;
 
 function aggregateColumn(column: SQL): SQL {
