@@ -46,7 +46,7 @@ await runCommand(async () => {
       `api=${server.url} web=${webUrl} database=${getSiblingDatabaseUrl(databaseName)}`
     );
     await shutdownSignal;
-    await server.stop();
+    await server.stopProcess();
   } finally {
     await dropDatabase(databaseName);
     await rm(photoDirectory, { recursive: true });

@@ -11,7 +11,7 @@ const READY_PATTERN = /ready at http:\/\/localhost:(\d+)/;
 
 export interface DevServerProcess {
   readonly url: string;
-  readonly stop: () => Promise<void>;
+  readonly stopProcess: () => Promise<void>;
 }
 
 /** Starts the dev entry on a free port, and resolves once it has seeded. */
@@ -31,7 +31,7 @@ export function spawnDevServer(
   });
   const exit = once(child, 'exit');
 
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     child.kill();
     await exit;
   }
@@ -42,7 +42,7 @@ export function spawnDevServer(
     );
     createInterface(child.stdout).on('line', (line) => {
       const port = READY_PATTERN.exec(line)?.[1];
-      if (port) resolve({ url: `http://127.0.0.1:${port}`, stop });
+      if (port) resolve({ url: `http://127.0.0.1:${port}`, stopProcess });
       else if (!line.startsWith('Mail to')) console.error(line);
     });
   });

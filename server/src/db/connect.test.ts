@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { DEV_DATABASE_URL } from '../../dev/database.ts';
 import { withClient } from './connect.ts';
 
-function connect(databaseUrl) {
+function openConnection(databaseUrl) {
   return withClient(databaseUrl, async () => {});
 }
 
@@ -16,7 +16,9 @@ test('an unreachable server gives one line that names DATABASE_URL', async () =>
   onTestFinished(() => void listener.close());
   const { port } = listener.address();
 
-  await expect(connect(`postgres://127.0.0.1:${port}/rollby`)).rejects.toThrow(
+  await expect(
+    openConnection(`postgres://127.0.0.1:${port}/rollby`)
+  ).rejects.toThrow(
     `PostgreSQL at 127.0.0.1:${port} is unreachable. Check DATABASE_URL.`
   );
 });
@@ -25,7 +27,7 @@ test('a refused login gives one line that names the role', async () => {
   const url = new URL(DEV_DATABASE_URL);
   url.username = 'unknown_role';
 
-  await expect(connect(url.href)).rejects.toThrow(
+  await expect(openConnection(url.href)).rejects.toThrow(
     /^PostgreSQL at \S+ refused the connection \(.*unknown_role.*\)\. Check DATABASE_URL\.$/
   );
 });

@@ -30,11 +30,13 @@ export const JPEG = await createImage(16, 16).jpeg().toBuffer();
 export const VALID_ID_TOKEN = 'valid';
 
 export function useApiTestServer() {
-  const verify = async ({ idToken }) =>
+  const verifyCredential = async ({ idToken }) =>
     idToken === VALID_ID_TOKEN
       ? { subject: 'casey', email: null, refreshToken: null }
       : null;
-  return useTestServer({ identityProviders: [{ name: 'google', verify }] });
+  return useTestServer({
+    identityProviders: [{ name: 'google', verify: verifyCredential }],
+  });
 }
 
 async function createSightings(server: TestServer, user, thirdParty) {

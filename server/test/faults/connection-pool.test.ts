@@ -18,12 +18,12 @@ async function createSingleConnectionPool() {
 
 test('a connection lost at BEGIN frees its slot in the pool', async () => {
   const { proxy, pool, database } = await createSingleConnectionPool();
-  pool.once('acquire', proxy.cut);
+  pool.once('acquire', proxy.closeConnections);
 
   await expect(database.transaction(async () => {})).rejects.toSatisfy(
     isTransientDatabaseError
   );
-  proxy.restore();
+  proxy.resumeForwarding();
 
   expect((await pool.query('select 1 as one')).rows).toEqual([{ one: 1 }]);
 });

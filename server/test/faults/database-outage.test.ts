@@ -27,28 +27,28 @@ async function publishOnPeer() {
   return body.id;
 }
 
-test('connections cut in the middle of a post answer 503 and lose nothing', async () => {
+test('connections closed in the middle of a post answer 503 and lose nothing', async () => {
   const { proxy, server } = await startBehindProxy();
   const load = await startPostingLoad(peer, server);
   const lock = await blockWriter(peer.databaseUrl, 'sighting_locomotives');
 
-  proxy.cut();
+  proxy.closeConnections();
   await lock.unlock();
   await server.createClient().get('/health').expect(503);
-  proxy.restore();
+  proxy.resumeForwarding();
 
   await expectNoLoss(peer, server, await load.finish());
   expect([...load.statuses]).toEqual([201, 503]);
-  expect(await server.stop('SIGTERM')).toBe(0);
+  expect(await server.stopProcess('SIGTERM')).toBe(0);
 });
 
 test('a database that stops answering gives a 503, and the server recovers', async () => {
   const { proxy, server } = await startBehindProxy();
   await server.createClient().get('/sightings').expect(200);
 
-  proxy.stall();
+  proxy.discardData();
   const response = await server.createClient().get('/sightings').expect(503);
-  proxy.restore();
+  proxy.resumeForwarding();
 
   expect(response.body.code).toBe('service_unavailable');
   await vi.waitFor(
@@ -59,10 +59,10 @@ test('a database that stops answering gives a 503, and the server recovers', asy
 
 test('SIGTERM during an outage exits with 0', async () => {
   const { proxy, server } = await startBehindProxy();
-  proxy.cut();
+  proxy.closeConnections();
   await server.waitForLogEntry('Database connection lost');
 
-  expect(await server.stop('SIGTERM')).toBe(0);
+  expect(await server.stopProcess('SIGTERM')).toBe(0);
 });
 
 test("a socket that missed another process's event reconnects and catches up", async () => {
@@ -74,9 +74,9 @@ test("a socket that missed another process's event reconnects and catches up", a
   socket.io.reconnection(true);
   const reconnection = new Promise((resolve) => socket.on('connect', resolve));
 
-  proxy.cut();
+  proxy.closeConnections();
   const missedId = await publishOnPeer();
-  proxy.restore();
+  proxy.resumeForwarding();
   await reconnection;
 
   const changes = await server

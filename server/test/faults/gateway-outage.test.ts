@@ -50,8 +50,8 @@ async function startWithObjectStore() {
   return { proxy, server };
 }
 
-test.each(['cut', 'stall'])(
-  'a sign-in code is a 503 during an SMTP %s, and is sent afterwards',
+test.each(['closeConnections', 'discardData'])(
+  'a sign-in code is a 503 during the SMTP fault %s, and is sent afterwards',
   async (fault) => {
     const proxy = await startSmtpProxy();
     const server = await startServerProcess(peer, { SMTP_URL: proxy.url });
@@ -63,7 +63,7 @@ test.each(['cut', 'stall'])(
 
     proxy[fault]();
     const response = await requestCode().expect(503);
-    proxy.restore();
+    proxy.resumeForwarding();
 
     expect(response.body.code).toBe('mail_unavailable');
     await requestCode().expect(204);
@@ -75,9 +75,9 @@ test('a photo storage outage under load answers 503 and loses nothing', async ()
   const { proxy, server } = await startWithObjectStore();
   const load = await startPostingLoad(peer, server);
 
-  proxy.cut();
+  proxy.closeConnections();
   await server.waitForLogEntry('Request failed');
-  proxy.restore();
+  proxy.resumeForwarding();
 
   await expectNoLoss(peer, server, await load.finish());
   expect([...load.statuses]).toEqual([201, 503]);
@@ -91,7 +91,7 @@ test('an upload and a download are a 503 when the photo storage stops answering'
     client.post('/photos').attach('file', photo, 'photo.jpg');
   const { body } = await postPhoto().expect(201);
 
-  proxy.stall();
+  proxy.discardData();
   const responses = await Promise.all([
     postPhoto(),
     client.get(`/photos/${body.storageKey}`),

@@ -23,7 +23,7 @@ test.each([
   const load = await startPostingLoad(peer, server);
   const lock = await blockWriter(peer.databaseUrl, tableName);
 
-  await server.stop('SIGKILL');
+  await server.stopProcess('SIGKILL');
   await lock.unlock();
   await server.restart();
 
@@ -49,7 +49,7 @@ test('SIGTERM under load exits with 0 and loses nothing', async () => {
   const server = await startServerProcess(peer);
   const load = await startPostingLoad(peer, server);
 
-  expect(await server.stop('SIGTERM')).toBe(0);
+  expect(await server.stopProcess('SIGTERM')).toBe(0);
   await server.restart();
 
   await expectNoLoss(peer, server, await load.finish());
@@ -75,7 +75,7 @@ test('SIGTERM finishes the request in progress, and closes its keep-alive connec
     }
   );
 
-  const exitCode = server.stop('SIGTERM');
+  const exitCode = server.stopProcess('SIGTERM');
   await server.waitForLogEntry('Server stopping');
   await lock.unlock();
 

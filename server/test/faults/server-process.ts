@@ -31,11 +31,11 @@ async function spawnServer(environment: Record<string, string | undefined>) {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exitCode = once(child, 'close').then(([code]) => code);
-  const stop = (signal: NodeJS.Signals) => {
+  const stopProcess = (signal: NodeJS.Signals) => {
     child.kill(signal);
     return exitCode;
   };
-  onTestFinished(() => stop('SIGKILL'));
+  onTestFinished(() => stopProcess('SIGKILL'));
 
   const logEntries: { msg?: string; port?: number }[] = [];
   createInterface(child.stdout).on('line', (line) =>
@@ -49,7 +49,12 @@ async function spawnServer(environment: Record<string, string | undefined>) {
     }, WAIT_OPTIONS);
 
   const { port } = await waitForLogEntry('Server started');
-  return { url: `http://127.0.0.1:${port}`, logEntries, waitForLogEntry, stop };
+  return {
+    url: `http://127.0.0.1:${port}`,
+    logEntries,
+    waitForLogEntry,
+    stopProcess,
+  };
 }
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

@@ -16,40 +16,43 @@ export async function listenOnFreePort(server: Server) {
 export async function startTcpProxy(targetUrl: string) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
-  let state: 'forwarding' | 'cut' | 'stalled' = 'forwarding';
+  let state: 'forwarding' | 'closed' | 'discarding' = 'forwarding';
 
-  function forward(source: Socket, destination: Socket) {
+  function forwardData(source: Socket, destination: Socket) {
     sockets.add(source);
     source.setNoDelay().on('error', noop);
-    source.on('data', (data) => state === 'stalled' || destination.write(data));
+    source.on(
+      'data',
+      (data) => state === 'discarding' || destination.write(data)
+    );
     source.on('close', () => {
       sockets.delete(source);
       destination.end();
     });
   }
 
-  function cut() {
-    state = 'cut';
+  function closeConnections() {
+    state = 'closed';
     sockets.forEach((socket) => socket.destroy());
   }
 
   const server = createServer((client) => {
-    if (state === 'cut') return client.destroy();
+    if (state === 'closed') return client.destroy();
     // Only a database URL can lack a port.
     const upstream = connect(Number(target.port || 5432), target.hostname);
-    forward(client, upstream);
-    forward(upstream, client);
+    forwardData(client, upstream);
+    forwardData(upstream, client);
   });
   const url = new URL(targetUrl);
   url.host = `127.0.0.1:${await listenOnFreePort(server)}`;
-  onTestFinished(cut);
+  onTestFinished(closeConnections);
 
   return {
     url: url.href,
     /** Closes every connection, and each new one at once. */
-    cut,
+    closeConnections,
     /** Keeps connections open and discards their data. */
-    stall: () => void (state = 'stalled'),
-    restore: () => void (state = 'forwarding'),
+    discardData: () => void (state = 'discarding'),
+    resumeForwarding: () => void (state = 'forwarding'),
   };
 }

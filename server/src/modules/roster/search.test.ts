@@ -13,7 +13,7 @@ function formatEntry(entry) {
   return `${railroad?.reportingMark} ${entry.number ?? entry.code}`;
 }
 
-async function search(path, query) {
+async function searchRoster(path, query) {
   const response = await server.guest.get(path).query(query).expect(200);
   return response.body.items.map(formatEntry);
 }
@@ -68,18 +68,18 @@ describe('GET /roster/locomotives', () => {
     ['mexico', ['KCS 4175']],
     ['%', []],
   ])('finds "%s"', async (q, expected) => {
-    expect(await search(path, { q })).toEqual(expected);
+    expect(await searchRoster(path, { q })).toEqual(expected);
   });
 
   test('lists an exact number before a longer one', async () => {
-    expect(await search(path, { q: '1069' })).toEqual([
+    expect(await searchRoster(path, { q: '1069' })).toEqual([
       'NS 1069',
       'BNSF 10690',
     ]);
   });
 
   test('lists heritage units, then the exact model, then its variants', async () => {
-    expect(await search(path, { q: 'sd70ace' })).toEqual([
+    expect(await searchRoster(path, { q: 'sd70ace' })).toEqual([
       'NS 1069',
       'NS 1000',
       'BNSF 10690',
@@ -88,7 +88,7 @@ describe('GET /roster/locomotives', () => {
 
   test('filters by railroadId', async () => {
     const query = { q: '4014', railroadId: RAILROADS.CSXT.id };
-    expect(await search(path, query)).toEqual(['CSXT 4014']);
+    expect(await searchRoster(path, query)).toEqual(['CSXT 4014']);
   });
 
   test.each(['sd70ace', ''])(
@@ -104,7 +104,7 @@ describe('GET /roster/locomotives', () => {
         cursor = body.nextCursor;
       } while (cursor);
 
-      expect(pagedEntries).toEqual(await search(path, { q }));
+      expect(pagedEntries).toEqual(await searchRoster(path, { q }));
     }
   );
 
@@ -143,6 +143,6 @@ describe('GET /roster/symbols', () => {
     ['amtrak 3', ['AMTK 3', 'AMTK 302']],
     ['30', ['AMTK 302']],
   ])('finds "%s"', async (q, expected) => {
-    expect(await search('/roster/symbols', { q })).toEqual(expected);
+    expect(await searchRoster('/roster/symbols', { q })).toEqual(expected);
   });
 });
