@@ -4,7 +4,6 @@ import {
   expect,
   failResponse,
   getDemoAccount,
-  holdResponse,
   logSighting,
   pickPhotos,
   setOffline,
@@ -38,16 +37,6 @@ test('guest profile', async ({ createDevice }) => {
   await captureScreen(page, 'profile-guest');
 });
 
-test('moderator profile while the badges load', async ({ createDevice }) => {
-  const page = await createDevice({
-    account: await getDemoAccount('moderator'),
-  });
-  await holdResponse(page, '/badges');
-  await page.goto('/profile');
-  await expect(page.getByText('Moderation')).toBeVisible();
-  await captureScreen(page, 'profile-moderator');
-});
-
 test('editing a new profile to the longest text', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto('/profile');
@@ -70,6 +59,7 @@ test('editing a new profile to the longest text', async ({ createDevice }) => {
   await expect(
     page.getByRole('heading', { name: '@wheeling_and_lake_er' })
   ).toBeVisible();
+  await expect(page.getByText('Profile saved')).toBeHidden();
   await captureScreen(page, 'profile-longest');
 });
 
@@ -95,6 +85,18 @@ test("a follower's profile with the longest text", async ({ createDevice }) => {
   await page.goto(`/user/${follower.id}`);
   await expect(page.getByText('Follows you')).toBeVisible();
   await captureScreen(page, 'user-longest');
+
+  await page.goto(`/user/${viewer.id}/follows`);
+  await expect(page.getByText(`@${follower.handle}`)).toBeVisible();
+  await captureScreen(page, 'followers-longest');
+});
+
+test('a profile without sightings, offline', async ({ createDevice }) => {
+  const page = await createDevice();
+  await page.goto(`/user/${(await createUser()).id}`);
+  await expect(page.getByText('No sightings to show')).toBeVisible();
+  await setOffline(page, true);
+  await captureScreen(page, 'user-empty-offline');
 });
 
 test('an unavailable profile', async ({ createDevice }) => {
@@ -106,6 +108,17 @@ test('an unavailable profile', async ({ createDevice }) => {
 });
 
 testQueryStates({ name: 'profile', path: '/profile', apiPath: '/me' });
+testQueryStates({
+  name: 'profile-moderator',
+  path: '/profile',
+  apiPath: '/badges',
+  role: 'moderator',
+});
+testQueryStates({
+  name: 'profile-edit',
+  path: '/edit-profile',
+  apiPath: '/me',
+});
 testQueryStates({
   name: 'user',
   path: ({ id }) => `/user/${id}`,

@@ -2,12 +2,11 @@ import {
   captureScreen,
   createUser,
   expect,
-  failResponse,
   FOSTORIA,
   getDemoAccount,
-  holdResponse,
   setOffline,
   test,
+  testQueryStates,
 } from '../support';
 
 test('settings', async ({ createDevice }) => {
@@ -46,21 +45,7 @@ test('guest', async ({ createDevice }) => {
   await captureScreen(page, 'settings-guest');
 });
 
-test('loading', async ({ createDevice }) => {
-  const page = await createDevice({ account: await getDemoAccount() });
-  await holdResponse(page, '/me');
-  await page.goto('/settings');
-  await expect(page.getByText('Appearance')).toBeVisible();
-  await captureScreen(page, 'settings-loading');
-});
-
-test('error', async ({ createDevice }) => {
-  const page = await createDevice({ account: await getDemoAccount() });
-  await failResponse(page, '/me');
-  await page.goto('/settings');
-  await expect(page.getByText('That didn’t load')).toBeVisible();
-  await captureScreen(page, 'settings-error');
-});
+testQueryStates({ name: 'settings', path: '/settings', apiPath: '/me' });
 
 test('home location', async ({ createDevice }) => {
   const page = await createDevice({
@@ -69,6 +54,9 @@ test('home location', async ({ createDevice }) => {
   await page.goto('/settings/home');
   await expect(page.getByText('Fostoria, OH').last()).toBeVisible();
   await captureScreen(page, 'settings-home');
+
+  await setOffline(page, true);
+  await captureScreen(page, 'settings-home-offline');
 });
 
 for (const name of ['rules', 'privacy', 'credits', 'contact']) {

@@ -5,6 +5,7 @@ import {
   createEmail,
   createUser,
   expect,
+  getDemoAccount,
   getEmailCode,
   test,
   transformResponse,
@@ -58,22 +59,30 @@ test('first sign-in', async ({ createDevice }) => {
   await captureScreen(page, 'sign-in-home-denied');
 });
 
-for (const [name, field, heading] of [
-  ['suspended', 'suspendedAt', 'Your account is suspended'],
-  [
-    'deletion-pending',
-    'deletionRequestedAt',
-    'Your account is set to be deleted',
-  ],
-] as const) {
-  test(name, async ({ createDevice }) => {
-    const page = await createDevice({ account: await createUser() });
-    await transformResponse<object>(page, '/me', (user) => ({
-      ...user,
-      [field]: new Date(),
-    }));
-    await page.goto('/');
-    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
-    await captureScreen(page, `sign-in-${name}`);
-  });
-}
+test('pending deletion', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await transformResponse<object>(page, '/me', (user) => ({
+    ...user,
+    deletionRequestedAt: new Date(),
+  }));
+  await page.goto('/');
+  await expect(page.getByText('Keep my account')).toBeVisible();
+  await captureScreen(page, 'sign-in-deletion-pending');
+});
+
+test('suspension', async ({ createDevice }) => {
+  const account = await createUser();
+  const moderator = await getDemoAccount('moderator');
+  await moderator.api.post(`/moderation/users/${account.id}/suspend`);
+  const page = await createDevice({ account });
+  await page.goto('/profile');
+  await expect(page.getByText('Keep browsing')).toBeVisible();
+  await captureScreen(page, 'sign-in-suspended');
+
+  await page.getByRole('button', { name: 'Keep browsing' }).click();
+  await captureScreen(page, 'profile-suspended');
+
+  await page.getByRole('button', { name: 'Message the team' }).click();
+  await expect(page.getByText('Talk to the Rollby team')).toBeVisible();
+  await captureScreen(page, 'messages-suspended');
+});
