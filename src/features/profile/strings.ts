@@ -6,7 +6,10 @@ export const strings = {
   settings: 'Settings',
   addBio: 'Add a bio',
   sightings: 'Sightings',
-  followers: 'Followers',
+  getSightingLabel: (count: number): string =>
+    count === 1 ? 'Sighting' : 'Sightings',
+  getFollowerLabel: (count: number): string =>
+    count === 1 ? 'Follower' : 'Followers',
   following: 'Following',
   followsYou: 'Follows you',
   joined: (month: string): string => `Joined ${month}`,

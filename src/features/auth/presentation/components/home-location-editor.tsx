@@ -10,6 +10,7 @@ import { Column, Row } from '@/core/components/layout';
 import { Screen, type ScreenProps } from '@/core/components/screen/screen';
 import { Text } from '@/core/components/text';
 import type { Position } from '@/core/geography/position';
+import { MAX_CHROME_FONT_SCALE } from '@/core/theme/tokens';
 import { useLocality } from '@/features/tracks/data/use-locality';
 import { PinMap } from '@/features/tracks/presentation/components/pin-map';
 
@@ -34,13 +35,20 @@ function PinSummary({
         size="md"
       />
       <Column isFlexible aria-live="polite">
-        <Text variant="bodyStrong">
+        <Text
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
           {position
             ? (localityName ?? strings.home.pinDropped)
             : strings.home.noPin}
         </Text>
         {position && (
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {strings.home.adjustPin}
           </Text>
         )}
@@ -83,7 +91,11 @@ export function HomeLocationEditor({
       {...screenProps}
       offlineMessage={strings.home.offline}
       toolbar={
-        <Text variant="callout" color="textSecondary">
+        <Text
+          variant="callout"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
           {strings.home.purpose}
         </Text>
       }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Card } from '@/core/components/card';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
-import { MAX_CHROME_FONT_SCALE, SPACING } from '@/core/theme/tokens';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
+import { SPACING } from '@/core/theme/tokens';
 
 import type { Badge } from '../../data/use-badges';
 import { strings } from '../../strings';
@@ -18,11 +18,11 @@ interface BadgeStripProps {
 }
 
 export function BadgeStrip({ badges }: BadgeStripProps): ReactNode {
-  const hasLargeText = useWindowDimensions().fontScale > MAX_CHROME_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <Card paddingX="xs" paddingY="lg">
       <Row
-        align="flex-start"
+        align="stretch"
         justify="center"
         isWrapping
         style={{ rowGap: SPACING.lg }}
@@ -36,7 +36,7 @@ export function BadgeStrip({ badges }: BadgeStripProps): ReactNode {
             style={{ width: hasLargeText ? '50%' : '25%' }}
           >
             <BadgeMedal badge={badge} />
-            <Column gap="xxs">
+            <Column gap="xxs" justify="space-between" style={{ flexGrow: 1 }}>
               <Text variant="micro" isCentered>
                 {badge.name}
               </Text>

@@ -5,6 +5,7 @@ import type { Schemas } from '@/core/api/types';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
 import { strings } from '../../strings';
@@ -20,6 +21,7 @@ export function UserRow({
   subtitle,
   children,
 }: PropsWithChildren<UserRowProps>): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="sm" paddingY="md">
       <Touchable
@@ -29,11 +31,9 @@ export function UserRow({
         style={{ flex: 1 }}
       >
         <Row gap="md">
-          <Avatar user={user} />
+          {!hasLargeText && <Avatar user={user} />}
           <Column isFlexible>
-            <Text variant="bodyStrong" numberOfLines={1}>
-              @{user.handle}
-            </Text>
+            <Text variant="bodyStrong">@{user.handle}</Text>
             {Boolean(subtitle) && (
               <Text variant="caption" color="textSecondary" numberOfLines={1}>
                 {subtitle}

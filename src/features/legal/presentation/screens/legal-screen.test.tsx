@@ -28,6 +28,6 @@ test("the contact page shows the build's support address", async () => {
     createFakeServices({ supportEmail: 'help@example.com' })
   );
   expect(
-    await screen.findByRole('button', { name: 'help@example.com' })
+    await screen.findByRole('link', { name: 'help@example.com' })
   ).toBeOnTheScreen();
 });

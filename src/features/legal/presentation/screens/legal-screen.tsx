@@ -2,15 +2,15 @@ import { openURL } from 'expo-linking';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/core/components/button';
 import { RowGroup } from '@/core/components/card';
 import { InfoRow } from '@/core/components/info-row';
 import { Row } from '@/core/components/layout';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
 import { useServices } from '@/core/services/services-context';
-import { SPACING } from '@/core/theme/tokens';
+import { SIZES, SPACING } from '@/core/theme/tokens';
 
 import { strings } from '../../strings';
 import {
@@ -32,16 +32,23 @@ function Section({ links, ...props }: LegalSection): ReactNode {
       {links && (
         <Row
           isWrapping
-          style={{ columnGap: SPACING.xl, marginBottom: -SPACING.md }}
+          style={{ columnGap: SPACING.xl, marginBottom: -SPACING.sm }}
         >
           {links.map(({ label, href }) => (
-            <Button
+            <Touchable
               key={href}
-              label={label}
-              variant="plain"
-              isCompact
+              role="link"
               onPress={() => openLink(href)}
-            />
+              style={{
+                maxWidth: '100%',
+                minHeight: SIZES.touchTarget,
+                justifyContent: 'center',
+              }}
+            >
+              <Text variant="calloutStrong" color="primary">
+                {label}
+              </Text>
+            </Touchable>
           ))}
         </Row>
       )}

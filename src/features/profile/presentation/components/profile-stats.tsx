@@ -15,9 +15,12 @@ export function ProfileStats({
   return (
     <StatCard
       stats={[
-        { label: strings.sightings, count: profile.sightingCount },
         {
-          label: strings.followers,
+          label: strings.getSightingLabel(profile.sightingCount),
+          count: profile.sightingCount,
+        },
+        {
+          label: strings.getFollowerLabel(profile.followerCount),
           count: profile.followerCount,
           onPress: () => router.push(`${listPath}?list=followers`),
         },

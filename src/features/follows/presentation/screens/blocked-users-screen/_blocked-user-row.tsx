@@ -5,6 +5,7 @@ import { useApiMutation } from '@/core/api/use-api-mutation';
 import { Button } from '@/core/components/button';
 import { ListRow } from '@/core/components/list-row';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
 import { VISIBILITY_OPERATIONS } from '../../../data/visibility-operations';
@@ -16,6 +17,7 @@ interface BlockedUserRowProps {
 
 export function BlockedUserRow({ user }: BlockedUserRowProps): ReactNode {
   const { showApiError, showToast } = useOverlays();
+  const hasLargeText = useHasLargeText();
   const { mutate, isPending } = useApiMutation('unblockUser', {
     invalidates: VISIBILITY_OPERATIONS,
     onSuccess: () => showToast(strings.blocked.done(user.handle)),
@@ -24,7 +26,7 @@ export function BlockedUserRow({ user }: BlockedUserRowProps): ReactNode {
   return (
     <ListRow
       title={`@${user.handle}`}
-      leading={<Avatar user={user} />}
+      leading={!hasLargeText && <Avatar user={user} />}
       trailing={
         <Button
           label={strings.blocked.unblock}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import BellRing from 'lucide-react-native/icons/bell-ring';
+import Binoculars from 'lucide-react-native/icons/binoculars';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gift from 'lucide-react-native/icons/gift';
@@ -90,7 +90,7 @@ export function OwnProfileLinks({
       <ChipRow>
         <Chip
           label={links.watchlist}
-          icon={BellRing}
+          icon={Binoculars}
           onPress={() => router.push('/watchlist')}
         />
         <Chip

@@ -51,6 +51,17 @@ test('counts a new follower before the server answers', async () => {
   ).toBeOnTheScreen();
 });
 
+test.each(['1 Sighting', '1 Follower'])(
+  'labels %s in the singular',
+  async (label) => {
+    await renderUser({
+      getProfile: () => ({ ...profile, sightingCount: 1, followerCount: 1 }),
+    });
+
+    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+  }
+);
+
 test('shows followers-only sightings after a follow', async () => {
   const app = await renderUser({ followUser: () => undefined });
   await screen.findByText('No sightings to show');
