@@ -25,9 +25,10 @@ export const strings = {
     notePlaceholder: 'What made this one worth the wait?',
     visibility: 'Who can see it',
     visibilities: { public: 'Public', followers: 'Followers' },
-    signInTitle: 'Sign in to log a sighting',
-    signInMessage: 'Your sightings go on the live map and into your logbook.',
-    signIn: 'Sign in',
+    guest: {
+      title: 'Sign in to log a sighting',
+      message: 'Your sightings go on the live map and into your logbook.',
+    },
   },
   draft: {
     restored: (timeAgo: string): string =>

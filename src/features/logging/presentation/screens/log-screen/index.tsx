@@ -1,10 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/core/components/empty-state';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { useSession } from '@/core/session/session-context';
 import { useIsStoreHydrated } from '@/core/stores/use-store';
+import { useIsSuspended } from '@/features/auth/data/use-current-user';
+import { SuspensionNotice } from '@/features/auth/presentation/components/suspension-notice';
+import { SIGN_IN_ACTION } from '@/features/auth/presentation/sign-in-action';
 
 import { draftStore } from '../../../data/draft-store';
 import { outboxStore } from '../../../data/outbox-store';
@@ -16,18 +19,18 @@ import { NewSighting } from './_new-sighting';
 export function LogScreen(): ReactNode {
   const { sightingId } = useLocalSearchParams<{ sightingId?: string }>();
   const { session } = useSession();
+  const isSuspended = useIsSuspended();
   const isDraftLoaded = useIsStoreHydrated(draftStore);
   const isOutboxLoaded = useIsStoreHydrated(outboxStore);
 
-  if (!session) {
-    const { newTitle, signInTitle, signInMessage, signIn } = strings.form;
+  if (!session || isSuspended) {
     return (
-      <ScrollScreen kind="modal" title={newTitle}>
-        <EmptyState
-          title={signInTitle}
-          message={signInMessage}
-          action={{ label: signIn, onPress: () => router.push('/sign-in') }}
-        />
+      <ScrollScreen kind="modal" title={strings.form.newTitle}>
+        {session ? (
+          <SuspensionNotice />
+        ) : (
+          <EmptyState {...strings.form.guest} action={SIGN_IN_ACTION} />
+        )}
       </ScrollScreen>
     );
   }

@@ -13,6 +13,7 @@ import {
 import { pressButton, pressControl } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { createSighting, createSightingLocomotive } from '@/test/sightings';
+import { createCurrentUser } from '@/test/users';
 
 const { NS, BNSF } = RAILROADS;
 
@@ -167,6 +168,16 @@ test('the footer repeats the error of the topmost invalid field', async () => {
   expect(
     await screen.findAllByText('Choose the railcam you were watching.')
   ).toHaveLength(2);
+});
+
+test('a suspended user is sent to the team instead of the form', async () => {
+  await renderLogging({
+    user: createCurrentUser({ suspendedAt: '2027-01-09T18:00:00.000Z' }),
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Message the team' })
+  ).toBeOnTheScreen();
 });
 
 test('a guest is invited to sign in', async () => {
