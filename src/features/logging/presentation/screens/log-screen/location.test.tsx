@@ -123,6 +123,11 @@ describe('a railcam sighting', () => {
     await pressButton(rowName);
   }
 
+  const getLocality = ({ query }) => ({
+    locality: 'Ohio',
+    trackRailroadId: (query.lat === BEREA_RAILCAM.lat ? NS : BNSF).id,
+  });
+
   test('is posted at the railcam, not at the GPS position', async () => {
     const app = await renderLogging();
     await fillRequiredFields();
@@ -138,10 +143,6 @@ describe('a railcam sighting', () => {
   });
 
   test('starts with the railroad that owns the track at the railcam', async () => {
-    const getLocality = ({ query }) => ({
-      locality: 'Ohio',
-      trackRailroadId: (query.lat === BEREA_RAILCAM.lat ? NS : BNSF).id,
-    });
     await renderLogging({ api: { getLocality } });
     await screen.findByRole('checkbox', { name: 'BNSF', checked: true });
 
@@ -149,6 +150,18 @@ describe('a railcam sighting', () => {
 
     expect(
       await screen.findByRole('checkbox', { name: 'NS', checked: true })
+    ).toBeOnTheScreen();
+  });
+
+  test('gives up its railroad when the user returns to trackside', async () => {
+    await renderLogging({ api: { getLocality } });
+    await chooseRailcam('berea', /^Berea depot/);
+    await screen.findByRole('checkbox', { name: 'NS', checked: true });
+
+    await pressControl('radio', 'Trackside');
+
+    expect(
+      await screen.findByRole('checkbox', { name: 'BNSF', checked: true })
     ).toBeOnTheScreen();
   });
 

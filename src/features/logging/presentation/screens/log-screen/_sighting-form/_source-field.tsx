@@ -23,16 +23,12 @@ export function SourceField(): ReactNode {
   const position = useDraftField('position');
   const openRailcamPicker = railcamPicker.useOpen();
 
-  function setRailcam(railcam: Railcam): void {
-    railcamName.onChange(railcam.railcamName);
-    position.onChange(railcam.position);
-  }
-
   // With no railroad set, the railroad field selects the owner of the track.
-  function chooseRailcam(railcam: Railcam): void {
+  function setRailcam(railcam: Railcam): void {
     const isOtherRailcam = railcam.railcamName !== railcamName.value;
     if (isOtherRailcam && !hasContent(getValues())) railroadId.onChange(null);
-    setRailcam(railcam);
+    railcamName.onChange(railcam.railcamName);
+    position.onChange(railcam.position);
   }
 
   // A GPS position must never carry over: a railcam's viewer is at home.
@@ -56,7 +52,7 @@ export function SourceField(): ReactNode {
             icon={Video}
             label={railcamName.value || strings.railcam.choose}
             isInvalid={railcamName.error !== undefined}
-            onPress={() => openRailcamPicker(null, chooseRailcam)}
+            onPress={() => openRailcamPicker(null, setRailcam)}
           />
         </Field>
       )}
