@@ -15,7 +15,9 @@ import {
 import { LocomotiveHint } from './_locomotive-hint';
 import { LocomotiveToken } from './_locomotive-token';
 
-const INPUT_STYLE = { minWidth: 64, minHeight: SIZES.touchTarget };
+/** Longer text, such as "BNSF 5225", does not fit the gap after the chips. */
+const SHORT_TEXT_LENGTH = 5;
+const INPUT_MIN_WIDTHS = { short: 64, long: '50%' } as const;
 
 /** Typed text becomes chips on a comma, on return, and on leaving the field. */
 export function LocomotiveField(): ReactNode {
@@ -94,7 +96,13 @@ export function LocomotiveField(): ReactNode {
           autoCapitalize="characters"
           autoCorrect={false}
           keyboardType="numbers-and-punctuation"
-          style={INPUT_STYLE}
+          style={{
+            minHeight: SIZES.touchTarget,
+            minWidth:
+              INPUT_MIN_WIDTHS[
+                text.value.length > SHORT_TEXT_LENGTH ? 'long' : 'short'
+              ],
+          }}
         />
       </InputFrame>
       <Row gap="xs" isWrapping>
