@@ -8,6 +8,7 @@ import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 import { LocomotiveIllustration } from '@/features/railroads/presentation/components/locomotive-illustration';
@@ -28,6 +29,7 @@ function LocomotiveRow({
   isLeader,
 }: LocomotiveRowProps): ReactNode {
   const { railroadId, reportingMark, number, model, scheme } = locomotive;
+  const hasLargeText = useHasLargeText();
   const details = joinDetails([
     isLeader && strings.detail.leader,
     locomotive.isDpu && strings.detail.dpu,
@@ -39,11 +41,13 @@ function LocomotiveRow({
       onPress={() => router.push(`/locomotive/${reportingMark}/${number}`)}
     >
       <Row gap="md" paddingY="md">
-        <LocomotiveIllustration
-          railroadId={railroadId}
-          model={model}
-          width={ILLUSTRATION_WIDTH}
-        />
+        {!hasLargeText && (
+          <LocomotiveIllustration
+            railroadId={railroadId}
+            model={model}
+            width={ILLUSTRATION_WIDTH}
+          />
+        )}
         <Column gap="xxs" isFlexible>
           <Row gap="xs" isWrapping>
             <LocomotiveChip railroadId={railroadId} number={number} />

@@ -7,6 +7,7 @@ import { Field } from '@/core/components/form/field';
 import { FormTextField } from '@/core/components/form/form-text-field';
 import { Column, Row } from '@/core/components/layout';
 import { formatDateTime } from '@/core/format/time';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useNow } from '@/core/hooks/use-now';
 import { strings as coreStrings } from '@/core/i18n/strings';
 
@@ -27,11 +28,12 @@ function formatObservedAt(observedAt: string, now: Date): string {
     : formatDateTime(observedAt);
 }
 
-/** Direction, symbol and time, side by side. */
+/** Direction, symbol and time, side by side unless the text is large. */
 export function TrainFields(): ReactNode {
   const { control } = useSightingFormContext();
   const observedAt = useDraftField('observedAt');
   const timeLabel = formatObservedAt(observedAt.value, useNow());
+  const hasLargeText = useHasLargeText();
   const [isTimePanelOpen, setIsTimePanelOpen] = useState(false);
 
   // The panel opens where the keyboard is.
@@ -42,9 +44,13 @@ export function TrainFields(): ReactNode {
 
   return (
     <Column gap="sm">
-      <Row gap="md" align="flex-start">
+      <Row gap="md" align="flex-start" isWrapping>
         <DirectionPad />
-        <Column gap="md" isFlexible>
+        <Column
+          gap="md"
+          isFlexible
+          style={hasLargeText && { minWidth: '100%' }}
+        >
           <FormTextField
             control={control}
             name="symbol"
