@@ -3,26 +3,13 @@ import { err, ok } from 'neverthrow';
 
 import type { LibraryImage, PhotoLibraryService } from '@/core/services/photos';
 
-/** Android signs a coordinate; iOS gives its magnitude, as EXIF stores it. */
-function normalizeExif(exif: LibraryImage['exif']): LibraryImage['exif'] {
-  const { GPSLatitude: lat, GPSLongitude: lng } = exif;
-  if (typeof lat !== 'number' || typeof lng !== 'number') return exif;
-  return {
-    ...exif,
-    GPSLatitude: Math.abs(lat),
-    GPSLatitudeRef: lat < 0 ? 'S' : exif.GPSLatitudeRef,
-    GPSLongitude: Math.abs(lng),
-    GPSLongitudeRef: lng < 0 ? 'W' : exif.GPSLongitudeRef,
-  };
-}
-
 function getImages(result: ImagePicker.ImagePickerResult): LibraryImage[] {
   if (result.canceled) return [];
   return result.assets.map(({ uri, width, height, exif }) => ({
     uri,
     width,
     height,
-    exif: normalizeExif(exif ?? {}),
+    exif: exif ?? {},
   }));
 }
 
