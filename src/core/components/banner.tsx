@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { useIsOnline } from '../connectivity/connectivity-store';
+import { useHasLargeText } from '../hooks/use-has-large-text';
 import { strings } from '../i18n/strings';
 import { type Tone, TONES } from '../theme/colors';
 import { useTheme } from '../theme/theme';
@@ -11,7 +12,7 @@ import { RADII } from '../theme/tokens';
 import { AlertText } from './alert-text';
 import { Button } from './button';
 import { Icon } from './icon';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 
 interface BannerProps {
@@ -32,24 +33,28 @@ export function Banner({
   const { foreground, background } = TONES[tone];
   // Each mounted screen has an offline banner, so only a refusal is spoken.
   const Message = tone === 'error' ? AlertText : Text;
+  const hasLargeText = useHasLargeText();
+  const button = action && <Button {...action} variant="plain" isCompact />;
   return (
-    <Row
-      gap="sm"
+    <Column
       paddingX="md"
       paddingY={action ? 'xs' : 'sm'}
       style={{ borderRadius: RADII.field, backgroundColor: colors[background] }}
     >
-      <Icon icon={icon} size="sm" color={foreground} />
-      <Message
-        role="alert"
-        variant="captionStrong"
-        color={foreground}
-        isFlexible
-      >
-        {message}
-      </Message>
-      {action && <Button {...action} variant="plain" isCompact />}
-    </Row>
+      <Row gap="sm">
+        <Icon icon={icon} size="sm" color={foreground} />
+        <Message
+          role="alert"
+          variant="captionStrong"
+          color={foreground}
+          isFlexible
+        >
+          {message}
+        </Message>
+        {!hasLargeText && button}
+      </Row>
+      {hasLargeText && button}
+    </Column>
   );
 }
 

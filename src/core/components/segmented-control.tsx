@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { useTheme } from '../theme/theme';
-import { RADII, SHADOWS, SIZES, SPACING } from '../theme/tokens';
+import {
+  MAX_CHROME_FONT_SCALE,
+  RADII,
+  SHADOWS,
+  SIZES,
+  SPACING,
+} from '../theme/tokens';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -60,6 +66,7 @@ export function SegmentedControl<Value>({
                 variant="calloutStrong"
                 color={isSelected ? 'text' : 'textSecondary'}
                 isCentered
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
               >
                 {option.label}
               </Text>
