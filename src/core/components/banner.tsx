@@ -8,14 +8,14 @@ import { useHasLargeText } from '../hooks/use-has-large-text';
 import { strings } from '../i18n/strings';
 import { type Tone, TONES } from '../theme/colors';
 import { useTheme } from '../theme/theme';
-import { RADII } from '../theme/tokens';
+import { MAX_CHROME_FONT_SCALE, RADII } from '../theme/tokens';
 import { AlertText } from './alert-text';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
-import { Text } from './text';
+import { Text, type TextProps } from './text';
 
-interface BannerProps {
+interface BannerProps extends Pick<TextProps, 'maxFontSizeMultiplier'> {
   readonly message: string;
   readonly tone?: Tone;
   readonly icon?: LucideIcon;
@@ -28,6 +28,7 @@ export function Banner({
   tone = 'error',
   icon = CircleAlert,
   action,
+  ...textProps
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
@@ -44,6 +45,7 @@ export function Banner({
       <Row gap="sm">
         <Icon icon={icon} size="sm" color={foreground} />
         <Message
+          {...textProps}
           role="alert"
           variant="captionStrong"
           color={foreground}
@@ -63,6 +65,13 @@ export function OfflineBanner({
   message = strings.offlineBanner,
 }: Partial<Pick<BannerProps, 'message'>>): ReactNode {
   return (
-    !useIsOnline() && <Banner tone="warning" icon={WifiOff} message={message} />
+    !useIsOnline() && (
+      <Banner
+        tone="warning"
+        icon={WifiOff}
+        message={message}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      />
+    )
   );
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
+import { useHasLargeText } from '../hooks/use-has-large-text';
 import type { Tone } from '../theme/colors';
 import { SIZES } from '../theme/tokens';
 import { Icon, IconCircle } from './icon';
@@ -33,6 +34,16 @@ export function ListRow({
   trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" />,
   ...props
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const valueText = value !== undefined && (
+    <Text
+      variant="callout"
+      color="textSecondary"
+      style={!hasLargeText && { maxWidth: '45%' }}
+    >
+      {value}
+    </Text>
+  );
   const content = (
     <Row gap="md" paddingY="md" style={{ minHeight: SIZES.control }}>
       {leading}
@@ -43,16 +54,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {hasLargeText && valueText}
       </Column>
-      {value !== undefined && (
-        <Text
-          variant="callout"
-          color="textSecondary"
-          style={{ maxWidth: '45%' }}
-        >
-          {value}
-        </Text>
-      )}
+      {!hasLargeText && valueText}
       {trailing}
     </Row>
   );

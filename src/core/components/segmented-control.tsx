@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useHasLargeText } from '../hooks/use-has-large-text';
 import { useTheme } from '../theme/theme';
 import {
   MAX_CHROME_FONT_SCALE,
@@ -31,6 +32,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
+  // Large labels share the width by their length, so that no word breaks.
+  const flexBasis = useHasLargeText() ? 'auto' : 0;
   const selectedStyle = {
     borderRadius: RADII.field - SPACING.xs,
     backgroundColor: colors.surfaceRaised,
@@ -53,7 +56,9 @@ export function SegmentedControl<Value>({
             isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={{
-              flex: 1,
+              flexGrow: 1,
+              flexShrink: 1,
+              flexBasis,
               minHeight: SIZES.touchTarget,
               padding: SPACING.xs,
             }}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { SPACING } from '../../theme/tokens';
 import { AlertText } from '../alert-text';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
@@ -20,7 +21,7 @@ export function Field({
 }: PropsWithChildren<FieldProps>): ReactNode {
   return (
     <Column gap="xs">
-      <Row gap="sm" justify="space-between">
+      <Row justify="space-between" isWrapping style={{ columnGap: SPACING.sm }}>
         <Text variant="captionStrong" color="textSecondary">
           {label}
         </Text>

@@ -2,7 +2,11 @@ import { type ReactNode, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING, TEXT_STYLES } from '../../theme/tokens';
+import {
+  MAX_CHROME_FONT_SCALE,
+  SPACING,
+  TEXT_STYLES,
+} from '../../theme/tokens';
 import { Text } from '../text';
 import type { ScreenProps } from './screen';
 
@@ -33,7 +37,11 @@ export function useScrollFrame({
   return {
     barTitle: isTitleInContent && !isScrolled ? undefined : title,
     largeTitle: isTitleInContent && !hidesLargeTitle && title !== undefined && (
-      <Text role="heading" variant="largeTitle">
+      <Text
+        role="heading"
+        variant="largeTitle"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
         {title}
       </Text>
     ),
