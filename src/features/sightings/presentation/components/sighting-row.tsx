@@ -8,6 +8,7 @@ import { SkeletonRows } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { formatAge } from '@/core/format/time';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useNow } from '@/core/hooks/use-now';
 import {
   getPhotoPath,
@@ -54,22 +55,27 @@ export const SightingRow = memo(function SightingRow({
 }: SightingRowProps): ReactNode {
   const [leader] = sighting.locomotives;
   const firstPhoto = sighting.photos?.[0];
+  const hasLargeText = useHasLargeText();
+  const lineCount = hasLargeText ? 2 : 1;
+  const age = <Age observedAt={sighting.observedAt} />;
   return (
     <Touchable onPress={onPress}>
       <Row gap="md" paddingY="md">
-        <SightingThumbnail
-          railroadId={leader?.railroadId ?? null}
-          model={leader?.model}
-        >
-          {photo ??
-            (firstPhoto && (
-              <RemotePhoto
-                path={getPhotoPath(firstPhoto.storageKey)}
-                isThumbnail
-                isOverlay
-              />
-            ))}
-        </SightingThumbnail>
+        {!hasLargeText && (
+          <SightingThumbnail
+            railroadId={leader?.railroadId ?? null}
+            model={leader?.model}
+          >
+            {photo ??
+              (firstPhoto && (
+                <RemotePhoto
+                  path={getPhotoPath(firstPhoto.storageKey)}
+                  isThumbnail
+                  isOverlay
+                />
+              ))}
+          </SightingThumbnail>
+        )}
         <Column gap="xxs" isFlexible>
           <Row gap="sm" align="flex-start">
             <Row gap="xs" isWrapping isFlexible>
@@ -80,11 +86,12 @@ export const SightingRow = memo(function SightingRow({
                 />
               )}
               {tag}
+              {hasLargeText && age}
             </Row>
-            <Age observedAt={sighting.observedAt} />
+            {!hasLargeText && age}
           </Row>
           <Row gap="xs">
-            <Text variant="calloutStrong" numberOfLines={1}>
+            <Text variant="calloutStrong" numberOfLines={lineCount}>
               {sighting.locality ?? strings.unknownLocality}
             </Text>
             {sighting.visibility === 'followers' && (
@@ -93,7 +100,11 @@ export const SightingRow = memo(function SightingRow({
               </Column>
             )}
           </Row>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={lineCount}
+          >
             {caption}
           </Text>
         </Column>

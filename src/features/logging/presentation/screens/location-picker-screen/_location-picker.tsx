@@ -36,6 +36,7 @@ export function LocationPicker({
     <Screen
       kind="modal"
       title={strings.location.pickerTitle}
+      offlineMessage={null}
       footer={
         <>
           <Column>

@@ -8,6 +8,7 @@ import { joinDetails } from '@/core/format/text';
 import { formatTimeAgo } from '@/core/format/time';
 import { getDistanceMi } from '@/core/geography/position';
 import { useNow } from '@/core/hooks/use-now';
+import { MAX_CHROME_FONT_SCALE } from '@/core/theme/tokens';
 import { useHomePosition } from '@/features/auth/data/use-current-user';
 
 import { getAgeBand } from '../../../domain/age';
@@ -44,7 +45,11 @@ export function Heading({ sighting, title }: HeadingProps): ReactNode {
           {` · ${timeDetails}`}
         </Text>
       </Row>
-      <Text role="heading" variant="headline">
+      <Text
+        role="heading"
+        variant="headline"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
         {title}
       </Text>
       <Text variant="callout" color="textSecondary">

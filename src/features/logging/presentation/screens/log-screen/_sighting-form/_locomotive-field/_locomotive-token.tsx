@@ -11,7 +11,7 @@ import {
 } from '@/core/components/overlays/use-overlays';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
-import { SIZES } from '@/core/theme/tokens';
+import { SIZES, SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import type { TypedLocomotive } from '@/features/railroads/domain/parse-locomotives';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
@@ -71,7 +71,11 @@ export function LocomotiveToken({
         unit.isDpu ? `${title}, ${labels.dpu}` : title
       )}
       onPress={() => showMenu({ title, items })}
-      style={{ minHeight: SIZES.touchTarget, justifyContent: 'center' }}
+      style={{
+        minHeight: SIZES.touchTarget,
+        paddingVertical: SPACING.xs,
+        justifyContent: 'center',
+      }}
     >
       <LocomotiveChip
         railroadId={railroadId}
