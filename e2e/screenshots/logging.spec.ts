@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { subDays } from 'date-fns';
+
 import {
   captureScreen,
   createUser,
   expect,
   FOSTORIA,
   holdResponse,
+  logSighting,
   pickPhotos,
   setOffline,
   test,
@@ -68,7 +71,7 @@ test('log form without permissions, and its pickers', async ({
   await page.getByRole('radio', { name: 'Railcam' }).click();
   await page.getByRole('button', { name: 'Choose a railcam' }).click();
   await captureScreen(page, 'log-railcam-picker');
-  await page.getByRole('button', { name: /^Iron Triangle/ }).click();
+  await page.getByRole('button', { name: /^Flagstaff/ }).click();
 
   await page.getByRole('button', { name: 'Adjust location' }).click();
   await captureScreen(page, 'log-location-picker');
@@ -77,6 +80,35 @@ test('log form without permissions, and its pickers', async ({
   await page.getByRole('button', { name: 'Take a photo' }).click();
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await captureScreen(page, 'log-camera-denied');
+});
+
+test('log form for a railcam outside the catalog, offline', async ({
+  createDevice,
+}) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/log');
+  await page.getByRole('radio', { name: 'Railcam' }).click();
+  await page.getByRole('button', { name: 'Choose a railcam' }).click();
+  await page.getByRole('button', { name: /^Flagstaff/ }).waitFor();
+  await page.getByRole('searchbox').fill('Depot museum east cam');
+  await expect(page.getByText('Not in our list')).toBeVisible();
+  await captureScreen(page, 'log-railcam-picker-empty');
+
+  await page.getByRole('button', { name: /^Use “Depot/ }).click();
+  await setOffline(page, true);
+  await captureScreen(page, 'log-railcam-offline');
+
+  await page.getByRole('button', { name: 'Drop a pin' }).click();
+  await captureScreen(page, 'log-location-picker-empty');
+});
+
+test('railroad picker without a match', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/log');
+  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByRole('searchbox').fill('zzzz');
+  await expect(page.getByText('No railroad matches')).toBeVisible();
+  await captureScreen(page, 'log-railroad-picker-empty');
 });
 
 test('outbox', async ({ createDevice }) => {
@@ -126,6 +158,19 @@ test('restored draft', async ({ createDevice }) => {
   await page.reload();
   await expect(page.getByText(/^Draft from/)).toBeVisible();
   await captureScreen(page, 'log-draft');
+});
+
+test('edit form', async ({ createDevice }) => {
+  const account = await createUser();
+  const id = await logSighting(account, {
+    symbol: '21M',
+    observedAt: subDays(new Date(), 2).toISOString(),
+  });
+  await account.api.post('/badges/first_sighting/seen');
+  const page = await createDevice({ account });
+  await page.goto(`/log?sightingId=${id}`);
+  await expect(page.getByLabel('Symbol')).toHaveValue('21M');
+  await captureScreen(page, 'log-edit');
 });
 
 test('edit form while it loads', async ({ createDevice }) => {

@@ -58,6 +58,17 @@ test('sighting without a photo, as a guest', async ({ createDevice }) => {
   await captureScreen(page, 'sighting-guest');
 });
 
+test('sighting of a steam locomotive', async ({ createDevice }) => {
+  const id = await logSighting(await createUser(), {
+    railroadId: await getRailroadId('UP'),
+    locomotives: [{ number: '4014' }, { number: '5432' }],
+  });
+  const page = await createDevice();
+  await page.goto(`/sighting/${id}`);
+  await expect(page.getByText('UP eastbound')).toBeVisible();
+  await captureScreen(page, 'sighting-steam');
+});
+
 test('own sighting with the longest text', async ({ createDevice }) => {
   const account = await createUser({
     handle: 'W'.repeat(20),
