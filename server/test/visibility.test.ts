@@ -27,6 +27,11 @@ import {
   UNRELATED_READS,
 } from './visibility-probes.ts';
 
+const GUEST_PROBES = omitBy(
+  SHARED_CONTENT_PROBES,
+  (probe) => probe.isMemberOnly
+);
+
 const server = useTestServer();
 let author;
 let viewer;
@@ -88,16 +93,18 @@ const CONDITIONS = {
     author.client.delete(`/followers/${viewer.id}`).expect(204),
   'viewer blocks author': () => createBlock(server, viewer, author),
   'author blocks viewer': () => createBlock(server, author, viewer),
-  'author suspended': () => updateAuthor({ suspendedAt: server.clock.now() }),
+  'author suspended': () =>
+    updateUser(author, { suspendedAt: server.clock.now() }),
+  'viewer suspended': () =>
+    updateUser(viewer, { suspendedAt: server.clock.now() }),
+  'viewer pending deletion': () =>
+    updateUser(viewer, { deletionRequestedAt: server.clock.now() }),
   'author pending deletion': () =>
-    updateAuthor({ deletionRequestedAt: server.clock.now() }),
+    updateUser(author, { deletionRequestedAt: server.clock.now() }),
 };
 
-function updateAuthor(values) {
-  return server.database
-    .update(users)
-    .set(values)
-    .where(eq(users.id, author.id));
+function updateUser(user, values) {
+  return server.database.update(users).set(values).where(eq(users.id, user.id));
 }
 
 /** Applies `conditions`, then maps each probe to whether it revealed content. */
@@ -154,6 +161,18 @@ describe('for a signed-in viewer', () => {
     }
   );
 
+  test.each(['viewer suspended', 'viewer pending deletion'])(
+    'with %s, no read reveals a followers-only sighting',
+    async (condition) => {
+      const probes = GUEST_PROBES;
+      const conditions = ['followers-only', 'viewer follows author', condition];
+
+      expect(await runProbes(probes, viewer.client, conditions)).toEqual(
+        mapValues(probes, () => false)
+      );
+    }
+  );
+
   test("no read of the viewer's own content counts another's", async () => {
     const probes = OWN_CONTENT_PROBES;
 
@@ -174,10 +193,7 @@ describe('for a guest', () => {
   ])(
     'with %j, every read reveals the sighting: %s',
     async (conditions, expected) => {
-      const probes = omitBy(
-        SHARED_CONTENT_PROBES,
-        (probe) => probe.isMemberOnly
-      );
+      const probes = GUEST_PROBES;
 
       expect(await runProbes(probes, server.guest, conditions)).toEqual(
         mapValues(probes, () => expected)

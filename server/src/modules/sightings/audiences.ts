@@ -5,6 +5,7 @@ import { blocks, follows } from '../../db/schema/follows.ts';
 import { type SightingRow, sightings } from '../../db/schema/sightings.ts';
 import type { Audience } from '../../realtime/realtime.ts';
 import { getUserRoom, SIGHTINGS_ROOM } from '../../realtime/rooms.ts';
+import { isUserActive } from '../follows/user-visibility.ts';
 import { isSightingVisible } from './visibility.ts';
 
 /** Everyone but the users who blocked the author or whom the author blocked. */
@@ -28,7 +29,7 @@ export async function getPublicAudience(
   };
 }
 
-/** The rooms of the author and the author's followers. */
+/** The rooms of the author and the author's active followers. */
 export async function getFollowerRooms(
   database: Database,
   authorId: string
@@ -36,7 +37,9 @@ export async function getFollowerRooms(
   const followers = await database
     .select({ id: follows.followerId })
     .from(follows)
-    .where(eq(follows.followeeId, authorId));
+    .where(
+      and(eq(follows.followeeId, authorId), isUserActive(follows.followerId))
+    );
   return [authorId, ...followers.map((user) => user.id)].map(getUserRoom);
 }
 

@@ -3,6 +3,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import { sightings } from '../../db/schema/sightings.ts';
 import {
   isFollowing,
+  isUserActive,
   isUserVisible,
   type UserIdOperand,
 } from '../follows/user-visibility.ts';
@@ -11,13 +12,17 @@ import {
  * The one condition that decides whether a viewer may see a row of
  * `sightings`. Every list, count, photo and trail applies it.
  *
+ * An inactive follower is outside the audience, because the author can neither
+ * list nor block one.
+ *
  * @param viewerId - Null for a guest.
  */
 export function isSightingVisible(viewerId: UserIdOperand | null): SQL {
   const isInAudience =
     viewerId === null
       ? sql`false`
-      : sql`${sightings.userId} = ${viewerId} or ${isFollowing(viewerId, sightings.userId)}`;
+      : sql`${sightings.userId} = ${viewerId}
+        or (${isFollowing(viewerId, sightings.userId)} and ${isUserActive(viewerId)})`;
   return sql`(${sightings.status} = 'published'
     and (${sightings.visibility} = 'public' or ${isInAudience})
     and ${isUserVisible(sightings.userId, viewerId)})`;

@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+
+import { createFollow, createUser } from '../../../test/factories.ts';
+import { useTestServer } from '../../../test/test-server.ts';
+import { getUserRoom } from '../../realtime/rooms.ts';
+import { getFollowerRooms } from './audiences.ts';
+
+const server = useTestServer();
+
+test.each(['suspendedAt', 'deletionRequestedAt'])(
+  'a follower with %s is outside the followers-only audience',
+  async (column) => {
+    const author = await createUser(server);
+    const follower = await createUser(server, { [column]: server.clock.now() });
+    await createFollow(server, follower, author);
+
+    expect(await getFollowerRooms(server.database, author.id)).toEqual([
+      getUserRoom(author.id),
+    ]);
+  }
+);
