@@ -79,19 +79,26 @@ test("only the audience reads a followers-only sighting's photo", async () => {
   expect(await listReaders()).toEqual(['uploader', 'follower']);
 });
 
-test("a moderator reads a reported followers-only sighting's photo", async () => {
-  const { uploader, follower, sightingId, listReaders } =
-    await setUpSightingPhoto('followers');
-  await server.database.insert(reports).values({
-    reporterId: follower.id,
-    userId: uploader.id,
-    sightingId,
-    reason: 'Spam',
-    createdAt: server.clock.now(),
-  });
+test.each([
+  ['open', ['uploader', 'follower', 'moderator']],
+  ['resolved', ['uploader', 'follower']],
+])(
+  "with a report that is %s, a followers-only sighting's photo is read by %j",
+  async (status, expected) => {
+    const { uploader, follower, sightingId, listReaders } =
+      await setUpSightingPhoto('followers');
+    await server.database.insert(reports).values({
+      reporterId: follower.id,
+      userId: uploader.id,
+      sightingId,
+      reason: 'Spam',
+      status,
+      createdAt: server.clock.now(),
+    });
 
-  expect(await listReaders()).toEqual(['uploader', 'follower', 'moderator']);
-});
+    expect(await listReaders()).toEqual(expected);
+  }
+);
 
 test("only a moderator reads a hidden sighting's photo", async () => {
   const { listReaders } = await setUpSightingPhoto();

@@ -16,7 +16,8 @@ import type { PhotoSize } from './schemas.ts';
 
 function isUnderModeration(): SQL {
   return sql`(${sightings.status} = 'hidden' or exists (
-    select from ${reports} where ${reports.sightingId} = ${sightings.id}
+    select from ${reports}
+    where ${reports.sightingId} = ${sightings.id} and ${reports.status} = 'open'
   ))`;
 }
 
