@@ -10,6 +10,7 @@ import {
 } from '../../../db/schema/geography.ts';
 import { railroads } from '../../../db/schema/railroads.ts';
 import { OperatorError } from '../../../operator-error.ts';
+import { loadRailroadIndex } from '../../roster/railroad-names.ts';
 import { buildLines } from './build-lines.ts';
 import { chainSegments } from './chain-segments.ts';
 import { parseFeature } from './parse-feature.ts';
@@ -41,15 +42,12 @@ async function* generateSegments(
   database: Database,
   features: AsyncIterable<unknown>
 ): AsyncGenerator<TrackSegmentRow> {
-  const owners = await database.select().from(railroads);
-  const railroadIdsByMark = new Map(
-    owners.map(({ reportingMark, id }) => [reportingMark, id])
-  );
+  const railroadIndex = await loadRailroadIndex(database);
   let featureCount = 0;
   let segmentCount = 0;
   for await (const feature of features) {
     for (const segment of parseFeature(feature, ++featureCount)) {
-      const railroadId = railroadIdsByMark.get(segment.ownerMark) ?? null;
+      const railroadId = railroadIndex.get(segment.ownerMark) ?? null;
       yield { ...segment, id: ++segmentCount, railroadId };
     }
   }

@@ -105,7 +105,9 @@ describe('GET /tracks', () => {
 
   test.each([
     ['NS', RAILROADS.NS.id],
+    ['CSX', RAILROADS.CSXT.id],
     ['ZZZZ', null],
+    ['', null],
   ])(
     'links the owner %s to its railroad, if any',
     async (RROWNER1, railroadId) => {
