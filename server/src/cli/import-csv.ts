@@ -1,13 +1,11 @@
-import path from 'node:path';
-
 import { z } from 'zod';
 
 import { importCsvFile } from '../modules/roster/import/import-file.ts';
 import { OperatorError } from '../operator-error.ts';
-import { runDatabaseCommand } from './run-command.ts';
+import { resolveArgumentPath, runDatabaseCommand } from './run-command.ts';
 
 const argumentsSchema = z.tuple([
-  z.enum(['railroads', 'roster', 'symbols', 'railcams']),
+  z.enum(['railroads', 'roster', 'symbols']),
   z.string(),
 ]);
 
@@ -17,8 +15,7 @@ await runDatabaseCommand(async (database) => {
     throw new OperatorError(`Usage: npm run import:${process.argv[2]} -- FILE`);
   }
   const [kind, file] = commandArguments.data;
-  // npm runs a script in the package directory, and keeps the caller's in INIT_CWD.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', file);
+  const filePath = resolveArgumentPath(file);
   const entryCount = await importCsvFile(database, kind, filePath);
   console.log(`Imported ${entryCount} entries from ${filePath}.`);
 });

@@ -2,11 +2,12 @@ import { Presets, SingleBar } from 'cli-progress';
 
 import { importTracks } from '../modules/geography/tracks/import-tracks.ts';
 import { OperatorError } from '../operator-error.ts';
-import { runDatabaseCommand } from './run-command.ts';
+import { resolveArgumentPath, runDatabaseCommand } from './run-command.ts';
 
 await runDatabaseCommand(async (database) => {
-  const [filePath] = process.argv.slice(2);
-  if (!filePath) throw new OperatorError('Usage: import:tracks -- FILE');
+  const file = process.argv[2];
+  if (!file) throw new OperatorError('Usage: npm run import:tracks -- FILE');
+  const filePath = resolveArgumentPath(file);
 
   const progressBar = new SingleBar(
     { format: 'Importing track {bar} {percentage}%', noTTYOutput: true },

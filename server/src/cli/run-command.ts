@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import path from 'node:path';
 
 import { databaseSettingsSchema, parseSettings } from '../config.ts';
 import { createDatabase, type Database } from '../db/client.ts';
@@ -19,6 +20,11 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
 
 export function getDatabaseUrl(): string {
   return parseSettings(databaseSettingsSchema, process.env).DATABASE_URL;
+}
+
+/** npm runs a script in the package directory, and keeps the caller's in INIT_CWD. */
+export function resolveArgumentPath(argument: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', argument);
 }
 
 /** Runs an operator command on the database at `DATABASE_URL`. */
