@@ -1,8 +1,6 @@
-import { eq } from 'drizzle-orm';
-
 import type { Database } from '../../db/client.ts';
 import { type BadgeCode, badges, userBadges } from '../../db/schema/badges.ts';
-import { users } from '../../db/schema/users.ts';
+import { lockUser } from '../accounts/lock-user.ts';
 import { getBadgeProgress } from './progress.ts';
 
 /**
@@ -17,11 +15,7 @@ export async function awardBadges(
   now: Date
 ): Promise<BadgeCode[]> {
   // Without the lock, the concurrent 99th and 100th sightings both count 99.
-  await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
+  await lockUser(transaction, userId);
 
   const progress = await getBadgeProgress(transaction, userId);
   const allBadges = await transaction.select().from(badges).orderBy(badges.id);

@@ -5,8 +5,8 @@ import { pick } from 'es-toolkit';
 import type { Database } from '../../db/client.ts';
 import { getOnlyRow } from '../../db/results.ts';
 import { proposals } from '../../db/schema/proposals.ts';
-import { users } from '../../db/schema/users.ts';
 import { commonErrors } from '../../http/errors.ts';
+import { lockUser } from '../accounts/lock-user.ts';
 import { requireRailroads } from '../railroads/service.ts';
 import { EMPTY_ENTRY, getDifferences, getFields } from './entry-values.ts';
 import { proposalErrors } from './errors.ts';
@@ -135,11 +135,7 @@ export function createProposal(
 ): Promise<Proposal> {
   return database.transaction(async (transaction) => {
     // Without the lock, concurrent repeats would all pass the duplicate check.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, proposerId))
-      .for('no key update');
+    await lockUser(transaction, proposerId);
     return insertProposal(transaction, proposerId, input, now);
   });
 }

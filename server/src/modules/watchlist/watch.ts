@@ -2,10 +2,10 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { railroads } from '../../db/schema/railroads.ts';
-import { users } from '../../db/schema/users.ts';
 import { watches } from '../../db/schema/watches.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { commonErrors } from '../../http/errors.ts';
+import { lockUser } from '../accounts/lock-user.ts';
 import { watchlistErrors } from './errors.ts';
 import { WATCHLIST_LIMITS } from './limits.ts';
 import type { WatchParams } from './schemas.ts';
@@ -20,11 +20,7 @@ export async function watchLocomotive(
   }
   await database.transaction(async (transaction) => {
     // The row lock makes concurrent requests count each other's watches.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    await lockUser(transaction, userId);
     await transaction
       .insert(watches)
       .values({ userId, railroadId, number, createdAt: clock.now() })
