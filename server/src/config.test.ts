@@ -10,7 +10,7 @@ const REQUIRED_VARIABLES = {
   MAIL_FROM: 'codes@example.com',
 };
 
-function parseWith(variables) {
+function parseServerSettings(variables) {
   return parseSettings(serverSettingsSchema, {
     ...REQUIRED_VARIABLES,
     ...variables,
@@ -25,17 +25,17 @@ describe('server settings', () => {
   });
 
   test('uses the default for an empty variable', () => {
-    expect(parseWith({ PORT: '' }).PORT).toBe(3000);
+    expect(parseServerSettings({ PORT: '' }).PORT).toBe(3000);
   });
 
   test('names a variable that is out of range', () => {
-    expect(() => parseWith({ PORT: '70000' })).toThrow('PORT');
+    expect(() => parseServerSettings({ PORT: '70000' })).toThrow('PORT');
   });
 
   test('refuses an SMTP address without its scheme', () => {
-    expect(() => parseWith({ SMTP_URL: 'mail.example.com:587' })).toThrow(
-      'SMTP_URL must be an smtp: or smtps: URL'
-    );
+    expect(() =>
+      parseServerSettings({ SMTP_URL: 'mail.example.com:587' })
+    ).toThrow('SMTP_URL must be an smtp: or smtps: URL');
   });
 });
 

@@ -1,4 +1,7 @@
+import { addDays } from 'date-fns';
+
 import { getOnlyRow } from '../src/db/results.ts';
+import { type ProposalRow, proposals } from '../src/db/schema/proposals.ts';
 import { locomotives, trainSymbols } from '../src/db/schema/roster.ts';
 import { createUser, type TestUser } from './factories.ts';
 import { RAILROADS } from './railroads.ts';
@@ -24,6 +27,32 @@ export async function createTrainSymbol(
     await server.database
       .insert(trainSymbols)
       .values({ railroadId: RAILROADS.NS.id, code: '21M', ...values })
+      .returning()
+  );
+}
+
+/** Inserts a proposal directly, whatever its votes. */
+export async function createProposal(
+  server: TestServer,
+  proposer: { id: string },
+  status: ProposalRow['status']
+) {
+  const now = server.clock.now();
+  return getOnlyRow(
+    await server.database
+      .insert(proposals)
+      .values({
+        targetType: 'locomotive',
+        railroadId: RAILROADS.NS.id,
+        entryKey: '8099',
+        changes: { model: 'ES44AC' },
+        previousValues: {},
+        reason: 'Read it on the cab side.',
+        proposerId: proposer.id,
+        status,
+        createdAt: now,
+        expiresAt: addDays(now, 14),
+      })
       .returning()
   );
 }

@@ -1,12 +1,9 @@
-import { addDays } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { mapValues, omitBy } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { alerts } from '../src/db/schema/alerts.ts';
-import { giveaways } from '../src/db/schema/giveaways.ts';
 import { photos } from '../src/db/schema/photos.ts';
-import { locomotives, trainSymbols } from '../src/db/schema/roster.ts';
 import { sightings } from '../src/db/schema/sightings.ts';
 import { users } from '../src/db/schema/users.ts';
 import { watches } from '../src/db/schema/watches.ts';
@@ -17,8 +14,10 @@ import {
   createSighting,
   createUser,
 } from './factories.ts';
+import { createGiveaway } from './giveaways.ts';
 import { uploadPhoto } from './photos.ts';
 import { RAILROADS } from './railroads.ts';
+import { createLocomotive, createTrainSymbol } from './roster.ts';
 import { useTestServer } from './test-server.ts';
 import {
   OWN_CONTENT_PROBES,
@@ -45,11 +44,8 @@ beforeEach(async () => {
   author = await createUser(server);
   viewer = await createUser(server);
 
-  await database.insert(locomotives).values({ ...unit, isHeritage: true });
-  const [symbol] = await database
-    .insert(trainSymbols)
-    .values({ railroadId: unit.railroadId, code: '21M' })
-    .returning();
+  await createLocomotive(server, { isHeritage: true });
+  const symbol = await createTrainSymbol(server);
   const sighting = await createSighting(server, author, {
     locality: PROBED_LOCALITY,
     trainSymbolId: symbol.id,
@@ -68,16 +64,7 @@ beforeEach(async () => {
     sightingId: sighting.id,
     createdAt,
   });
-  await database.insert(giveaways).values({
-    title: 'Calendar',
-    description: 'A steam calendar.',
-    rules: 'One entry each.',
-    status: 'open',
-    minSightings: 1,
-    startsAt: createdAt,
-    endsAt: addDays(createdAt, 1),
-    createdAt,
-  });
+  await createGiveaway(server);
 });
 
 const CONDITIONS = {

@@ -39,17 +39,17 @@ async function openS3Storage() {
 }
 
 const implementations = [
-  { name: 'disk', open: openDiskStorage },
-  ...(S3_TEST_ENDPOINT ? [{ name: 'S3', open: openS3Storage }] : []),
+  { name: 'disk', openStorage: openDiskStorage },
+  ...(S3_TEST_ENDPOINT ? [{ name: 'S3', openStorage: openS3Storage }] : []),
 ];
 
-describe.each(implementations)('$name', ({ open }) => {
+describe.each(implementations)('$name', ({ openStorage }) => {
   const key = 'photo.full.jpg';
   const content = Buffer.from([0xff, 0xd8, 0x00, 0x80]);
   let storage;
 
   beforeAll(async () => {
-    storage = await open();
+    storage = await openStorage();
   });
   afterEach(() => storage.remove(key));
   afterAll(() => storage.close());

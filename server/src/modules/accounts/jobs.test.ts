@@ -12,7 +12,7 @@ import {
 } from '../../../test/factories.ts';
 import { startIdentityServer } from '../../../test/identity-server.ts';
 import { uploadPhoto } from '../../../test/photos.ts';
-import { RAILROADS } from '../../../test/railroads.ts';
+import { createProposal } from '../../../test/roster.ts';
 import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { messages } from '../../db/schema/messages.ts';
@@ -34,7 +34,7 @@ async function queuePurgesAfter(duration) {
   await queueAccountPurgesJob.run(server.dependencies);
 }
 
-async function purgeAfter(duration) {
+async function runPurgesAfter(duration) {
   await queuePurgesAfter(duration);
   await server.runJobs();
 }
@@ -44,26 +44,6 @@ async function dumpDatabase() {
     sql`select schema_to_xml('public', false, false, '') as dump`
   );
   return rows[0].dump;
-}
-
-async function createProposal(proposer, status) {
-  const now = server.clock.now();
-  const [proposal] = await server.database
-    .insert(proposals)
-    .values({
-      targetType: 'locomotive',
-      railroadId: RAILROADS.NS.id,
-      entryKey: '8099',
-      changes: { model: 'ES44AC' },
-      previousValues: {},
-      reason: 'Read from the cab side',
-      proposerId: proposer.id,
-      status,
-      createdAt: now,
-      expiresAt: now,
-    })
-    .returning();
-  return proposal;
 }
 
 async function requestAppleAccountDeletion() {
@@ -77,7 +57,7 @@ async function requestAppleAccountDeletion() {
 
 test('an account stays until 14 days have passed', async () => {
   await createDeletedUser();
-  await purgeAfter({ days: 13, hours: 23 });
+  await runPurgesAfter({ days: 13, hours: 23 });
   expect(await server.database.$count(users)).toBe(1);
 });
 
@@ -94,7 +74,7 @@ test("no row holds a purged user's id, handle or email", async () => {
   await createSighting(server, user);
   await createFollow(server, other, user);
   await createBlock(server, user, other);
-  await createProposal(user, 'approved');
+  await createProposal(server, user, 'approved');
   await server.database.insert(messages).values({
     id: randomUUID(),
     userId: user.id,
@@ -104,7 +84,7 @@ test("no row holds a purged user's id, handle or email", async () => {
     createdAt: server.clock.now(),
   });
 
-  await purgeAfter({ days: 14 });
+  await runPurgesAfter({ days: 14 });
 
   expect(await dumpDatabase()).not.toMatch(
     new RegExp(`${user.id}|${user.handle}|${user.email}`)
@@ -123,7 +103,7 @@ test('no file of a purged user remains', async () => {
     .expect(200);
   await user.client.post('/account/deletion');
 
-  await purgeAfter({ days: 14 });
+  await runPurgesAfter({ days: 14 });
 
   const entries = await readdir(server.photoDirectory, {
     recursive: true,
@@ -133,8 +113,8 @@ test('no file of a purged user remains', async () => {
 });
 
 test('an approved edit stays, without an author', async () => {
-  await createProposal(await createDeletedUser(), 'approved');
-  await purgeAfter({ days: 14 });
+  await createProposal(server, await createDeletedUser(), 'approved');
+  await runPurgesAfter({ days: 14 });
   expect(await server.database.select().from(proposals)).toMatchObject([
     { proposerId: null },
   ]);
@@ -142,7 +122,11 @@ test('an approved edit stays, without an author', async () => {
 
 test("a purge removes only that user's vote", async () => {
   const [user, other] = [await createDeletedUser(), await createUser(server)];
-  const proposal = await createProposal(await createUser(server), 'open');
+  const proposal = await createProposal(
+    server,
+    await createUser(server),
+    'open'
+  );
   await server.database.insert(votes).values(
     [user, other].map(({ id }) => ({
       proposalId: proposal.id,
@@ -150,7 +134,7 @@ test("a purge removes only that user's vote", async () => {
       value: 1,
     }))
   );
-  await purgeAfter({ days: 14 });
+  await runPurgesAfter({ days: 14 });
   expect(await server.database.select().from(votes)).toMatchObject([
     { userId: other.id },
   ]);
@@ -158,13 +142,13 @@ test("a purge removes only that user's vote", async () => {
 
 test('a purge revokes the Apple refresh token', async () => {
   await requestAppleAccountDeletion();
-  await purgeAfter({ days: 14 });
+  await runPurgesAfter({ days: 14 });
   expect(identityServer.state.revokedTokens).toEqual(['refresh:subject-1']);
 });
 
 test('an Apple outage fails the revocation job but not the purge', async () => {
   await requestAppleAccountDeletion();
   identityServer.state.isDown = true;
-  await expect(purgeAfter({ days: 14 })).rejects.toThrow('status 503');
+  await expect(runPurgesAfter({ days: 14 })).rejects.toThrow('status 503');
   expect(await server.database.$count(users)).toBe(0);
 });

@@ -27,9 +27,9 @@ function getWrongCode(code) {
   return code === '000000' ? '000001' : '000000';
 }
 
-function guessWrongly(code, guessCount) {
+function sendWrongCodes(code, attemptCount) {
   return Promise.all(
-    range(guessCount).map(() => verifyCode(getWrongCode(code)))
+    range(attemptCount).map(() => verifyCode(getWrongCode(code)))
   );
 }
 
@@ -133,18 +133,18 @@ describe('POST /auth/verify', () => {
 
   test('accepts the right code on the fifth attempt', async () => {
     const code = await requestCode();
-    await guessWrongly(code, 4);
+    await sendWrongCodes(code, 4);
     expect((await verifyCode(code)).status).toBe(200);
   });
 
   test('refuses the right code on the sixth attempt', async () => {
     const code = await requestCode();
-    await guessWrongly(code, 5);
+    await sendWrongCodes(code, 5);
     expect((await verifyCode(code)).body.code).toBe('code_attempts_exceeded');
   });
 
   test('checks only 5 of 20 racing attempts', async () => {
-    const responses = await guessWrongly(await requestCode(), 20);
+    const responses = await sendWrongCodes(await requestCode(), 20);
     expect(countBy(responses, ({ body }) => body.code)).toEqual({
       code_incorrect: 5,
       code_attempts_exceeded: 15,
@@ -152,7 +152,7 @@ describe('POST /auth/verify', () => {
   });
 
   test('gives a resent code its own attempts', async () => {
-    await guessWrongly(await requestCode(), 5);
+    await sendWrongCodes(await requestCode(), 5);
     expect((await verifyCode(await requestCode())).status).toBe(200);
   });
 });

@@ -2,8 +2,8 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { createSighting, createUser } from '../../../test/factories.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
+import { createProposal } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';
-import { proposals } from '../../db/schema/proposals.ts';
 import { awardBadges } from './award.ts';
 
 const server = useTestServer();
@@ -69,28 +69,13 @@ test.each([
   }
 );
 
-async function createProposals(statuses) {
-  await server.database.insert(proposals).values(
-    statuses.map((status) => ({
-      status,
-      proposerId: user.id,
-      targetType: 'locomotive',
-      railroadId: RAILROADS.NS.id,
-      entryKey: '8099',
-      changes: { model: 'ES44AC' },
-      previousValues: {},
-      reason: 'The cab side shows the model.',
-      createdAt: server.clock.now(),
-      expiresAt: server.clock.now(),
-    }))
-  );
-}
-
 test.each([
   ['approved', ['editor']],
   ['queued', []],
 ])('with a fifth edit that is %s, awards %j', async (status, expected) => {
-  await createProposals([...Array(4).fill('approved'), status]);
+  for (const proposalStatus of [...Array(4).fill('approved'), status]) {
+    await createProposal(server, user, proposalStatus);
+  }
 
   expect(await awardUserBadges()).toEqual(expected);
 });

@@ -5,54 +5,53 @@ import {
   createFollow,
   createUser,
 } from '../../../test/factories.ts';
+import { getItemIds } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { follows } from '../../db/schema/follows.ts';
 
 const server = useTestServer();
-let ann;
-let bob;
+let viewer, otherUser;
 
 beforeEach(async () => {
-  ann = await createUser(server, { handle: 'ann' });
-  bob = await createUser(server, { handle: 'bob' });
+  viewer = await createUser(server);
+  otherUser = await createUser(server);
 });
 
-function postBlock(blocker, blocked) {
-  return blocker.client.post('/blocks').send({ blockedId: blocked.id });
+function postBlock({ id }) {
+  return viewer.client.post('/blocks').send({ blockedId: id });
 }
 
-async function listBlockedHandles(user) {
-  const response = await user.client.get('/blocks');
-  return response.body.items.map((item) => item.handle);
+async function listBlockedIds() {
+  return getItemIds(await viewer.client.get('/blocks'));
 }
 
 describe('POST /blocks', () => {
   test("lists the user among the viewer's blocked users", async () => {
-    await postBlock(ann, bob).expect(204);
+    await postBlock(otherUser).expect(204);
 
-    expect(await listBlockedHandles(ann)).toEqual(['bob']);
+    expect(await listBlockedIds()).toEqual([otherUser.id]);
   });
 
   test('ends the follows in both directions', async () => {
-    await createFollow(server, ann, bob);
-    await createFollow(server, bob, ann);
+    await createFollow(server, viewer, otherUser);
+    await createFollow(server, otherUser, viewer);
 
-    await postBlock(ann, bob);
+    await postBlock(otherUser);
 
     expect(await server.database.$count(follows)).toBe(0);
   });
 
   test('accepts a user who has blocked the viewer', async () => {
-    await createBlock(server, bob, ann);
+    await createBlock(server, otherUser, viewer);
 
-    await postBlock(ann, bob);
+    await postBlock(otherUser);
 
-    expect(await listBlockedHandles(ann)).toEqual(['bob']);
+    expect(await listBlockedIds()).toEqual([otherUser.id]);
   });
 
   test("refuses the viewer's own id", async () => {
-    expect((await postBlock(ann, ann)).body.code).toBe('own_account');
+    expect((await postBlock(viewer)).body.code).toBe('own_account');
   });
 
   test('leaves no follow that raced the block', async () => {
@@ -62,8 +61,8 @@ describe('POST /blocks', () => {
 
     for (const follower of followers) {
       await Promise.all([
-        follower.client.post('/follows').send({ followeeId: ann.id }),
-        postBlock(ann, follower).expect(204),
+        follower.client.post('/follows').send({ followeeId: viewer.id }),
+        postBlock(follower).expect(204),
       ]);
     }
 
@@ -71,30 +70,30 @@ describe('POST /blocks', () => {
   });
 
   test('emits visibility:changed to the blocked user', async () => {
-    const bobSocket = await connectSocket(server, bob);
+    const socket = await connectSocket(server, otherUser);
 
-    await postBlock(ann, bob);
+    await postBlock(otherUser);
 
-    expect(await bobSocket.waitForEvent('visibility:changed')).toEqual({
-      userId: ann.id,
+    expect(await socket.waitForEvent('visibility:changed')).toEqual({
+      userId: viewer.id,
     });
   });
 });
 
 describe('DELETE /blocks/{id}', () => {
   test("removes the viewer's block", async () => {
-    await createBlock(server, ann, bob);
+    await createBlock(server, viewer, otherUser);
 
-    await ann.client.delete(`/blocks/${bob.id}`).expect(204);
+    await viewer.client.delete(`/blocks/${otherUser.id}`).expect(204);
 
-    expect(await listBlockedHandles(ann)).toEqual([]);
+    expect(await listBlockedIds()).toEqual([]);
   });
 
   test("keeps the other user's block", async () => {
-    await createBlock(server, ann, bob);
+    await createBlock(server, viewer, otherUser);
 
-    await bob.client.delete(`/blocks/${ann.id}`).expect(204);
+    await otherUser.client.delete(`/blocks/${viewer.id}`).expect(204);
 
-    expect(await listBlockedHandles(ann)).toEqual(['bob']);
+    expect(await listBlockedIds()).toEqual([otherUser.id]);
   });
 });

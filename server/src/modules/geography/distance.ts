@@ -46,7 +46,7 @@ export function selectDistanceMi(
   ))))`;
 }
 
-/** Bounds that contain the circle, for an index scan before `distanceMi`. */
+/** Bounds that contain the circle, for an index scan before `selectDistanceMi`. */
 export function getBoundsAround(center: Position, radiusMi: number): Bounds {
   const latRadius = radiusMi / MILES_PER_DEGREE;
   const polewardLat = Math.min(Math.abs(center.lat) + latRadius, 89);

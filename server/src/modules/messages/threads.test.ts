@@ -12,7 +12,7 @@ async function getUnreadCount(viewer, threadUser) {
     .unreadCount;
 }
 
-function markRead(reader, threadUser, until = server.clock.now()) {
+function markThreadRead(reader, threadUser, until = server.clock.now()) {
   return reader.client.post(`/threads/${threadUser.id}/read`).send({ until });
 }
 
@@ -26,7 +26,7 @@ test.each([
     (viewer, user) => viewer.client.get(`/threads/${user.id}/messages`),
   ],
   ['sending to it', postMessage],
-  ['marking it read', markRead],
+  ['marking it read', markThreadRead],
 ])('forbids another user from %s', async (_name, sendRequest) => {
   const [viewer, user] = [await createUser(server), await createUser(server)];
 
@@ -52,7 +52,7 @@ describe('unread counts', () => {
     server.clock.advance({ seconds: 1 });
     await postMessage(moderator, user);
 
-    await markRead(user, user, createdAt);
+    await markThreadRead(user, user, createdAt);
 
     expect(await getUnreadCount(user, user)).toBe(1);
   });
@@ -62,7 +62,7 @@ describe('unread counts', () => {
     await postMessage(user, user);
     const socket = await connectSocket(server, user);
 
-    await markRead(await createModerator(server), user);
+    await markThreadRead(await createModerator(server), user);
 
     expect(await socket.waitForEvent('message:read')).toEqual({
       userId: user.id,
