@@ -31,3 +31,11 @@ test('a refused login gives one line that names the role', async () => {
     /^PostgreSQL at \S+ refused the connection \(.*unknown_role.*\)\. Check DATABASE_URL\.$/
   );
 });
+
+test('a malformed URL gives one line that names DATABASE_URL', async () => {
+  const url = 'postgres://user:pass#word@database.invalid/rollby';
+
+  await expect(withClient(url, async () => {})).rejects.toThrow(
+    'DATABASE_URL is not a URL'
+  );
+});
