@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { strings as coreStrings } from '@/core/i18n/strings';
-import { SPACING } from '@/core/theme/tokens';
+import { MAX_CHROME_FONT_SCALE, SIZES, SPACING } from '@/core/theme/tokens';
 
 import type { Badge } from '../../../data/use-badges';
 import { strings } from '../../../strings';
@@ -21,32 +21,47 @@ const DISPLAY_DURATION_MS = 5000;
 
 interface CelebrationCardProps {
   readonly badge: Badge;
+  /** Hides the card and pauses its timeout. */
+  readonly isPaused: boolean;
   readonly onDismiss: () => void;
 }
 
 export function CelebrationCard({
   badge,
+  isPaused,
   onDismiss,
 }: CelebrationCardProps): ReactNode {
   const insets = useSafeAreaInsets();
   const dismissCard = useEffectEvent(onDismiss);
+  const displayedMs = useRef(0);
 
   useEffect(() => {
-    void notificationAsync(NotificationFeedbackType.Success);
-    AccessibilityInfo.announceForAccessibility(
-      strings.celebration.announcement(badge.name)
+    if (isPaused) return;
+    if (displayedMs.current === 0) {
+      void notificationAsync(NotificationFeedbackType.Success);
+      AccessibilityInfo.announceForAccessibility(
+        strings.celebration.announcement(badge.name)
+      );
+    }
+    const startTime = Date.now();
+    const timer = setTimeout(
+      () => dismissCard(),
+      DISPLAY_DURATION_MS - displayedMs.current
     );
-    const timer = setTimeout(() => dismissCard(), DISPLAY_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [badge.name]);
+    return () => {
+      clearTimeout(timer);
+      displayedMs.current += Date.now() - startTime;
+    };
+  }, [badge.name, isPaused]);
 
+  if (isPaused) return null;
   return (
     <Animated.View
       entering={FadeInUp}
       exiting={FadeOutUp}
       style={{
         position: 'absolute',
-        top: insets.top + SPACING.sm,
+        top: insets.top + SIZES.topBar,
         left: SPACING.lg,
         right: SPACING.lg,
       }}
@@ -58,10 +73,19 @@ export function CelebrationCard({
             <BadgeMedal badge={badge} />
           </Column>
           <Column isFlexible>
-            <Text variant="captionStrong" color="primary">
+            <Text
+              variant="captionStrong"
+              color="primary"
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            >
               {strings.celebration.title}
             </Text>
-            <Text variant="sectionTitle">{badge.name}</Text>
+            <Text
+              variant="sectionTitle"
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            >
+              {badge.name}
+            </Text>
           </Column>
           <IconButton
             icon={X}

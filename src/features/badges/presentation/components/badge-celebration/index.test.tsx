@@ -1,8 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
+import { Button } from '@/core/components/button';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { createBadge } from '@/test/community';
 import { createPage, throwApiError } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -15,8 +18,13 @@ jest.mock('expo-haptics', () => ({
 
 const newBadge = createBadge({ earnedAt: '2027-01-10T12:00:00Z', isNew: true });
 
+function ToastScreen() {
+  const { showToast } = useOverlays();
+  return <Button label="Post" onPress={() => showToast('Posted')} />;
+}
+
 async function renderCelebration(badges, api = {}) {
-  const app = await renderScreen(() => null, {
+  const app = await renderScreen(ToastScreen, {
     user: createCurrentUser(),
     Background: BadgeCelebration,
     api: { listBadges: () => createPage(badges), ...api },
@@ -39,6 +47,17 @@ test('marks the badge as seen after 5 seconds', async () => {
   expect(app.api.getInputs('markBadgeSeen')).toEqual([
     { path: { code: 'century' } },
   ]);
+});
+
+test('shows for 5 seconds in all when a toast interrupts it', async () => {
+  const app = await renderCelebration([newBadge]);
+  await app.advanceTime(3000);
+  await pressButton('Post');
+  await app.advanceTime(4000);
+
+  await app.advanceTime(2000);
+
+  expect(app.api.getInputs('markBadgeSeen')).toHaveLength(1);
 });
 
 test('does not repeat when marking the badge fails', async () => {

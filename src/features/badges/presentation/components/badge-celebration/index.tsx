@@ -26,13 +26,14 @@ function AccountCelebration(): ReactNode {
   );
   // Posting a sighting also shows a toast, in the same position.
   const hasToast = useStoreState(overlayStore, ({ toast }) => toast !== null);
-  if (!badge || hasToast) return null;
+  if (!badge) return null;
 
   const { code } = badge;
   return (
     <CelebrationCard
       key={code}
       badge={badge}
+      isPaused={hasToast}
       onDismiss={() => {
         setShownCodes([...shownCodes, code]);
         markBadgeSeen({ path: { code } });
