@@ -51,7 +51,7 @@ test('first sign-in', async ({ createDevice }) => {
 
   await page.getByRole('textbox', { name: 'Handle' }).fill('notch_eight');
   await page.getByRole('button', { name: 'Agree and continue' }).click();
-  await expect(page.getByText('Where’s home?')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Skip' })).toBeVisible();
   await captureScreen(page, 'sign-in-home');
 
   await page.getByRole('button', { name: 'Use current location' }).click();

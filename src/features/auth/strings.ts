@@ -25,6 +25,7 @@ export const strings = {
     pinDropped: 'Pin dropped',
     adjustPin: 'Tap the map or drag the pin to move it',
     save: 'Save home location',
+    saveShort: 'Save',
     offline: 'You’re offline. Reconnect to save your home location.',
     errors: {
       invalid_input: 'Rollby covers the United States. Move the pin inside it.',

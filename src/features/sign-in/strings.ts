@@ -41,7 +41,7 @@ export const strings = {
     submit: 'Agree and continue',
     offline: 'You’re offline. Reconnect to save your handle.',
   },
-  home: { title: 'Where’s home?', skip: 'Skip' },
+  home: { title: 'Where’s home?', shortTitle: 'Your home', skip: 'Skip' },
   deletionPending: {
     title: 'Your account is set to be deleted',
     message: (date: string): string =>

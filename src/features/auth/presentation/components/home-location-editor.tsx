@@ -10,6 +10,7 @@ import { Column, Row } from '@/core/components/layout';
 import { Screen, type ScreenProps } from '@/core/components/screen/screen';
 import { Text } from '@/core/components/text';
 import type { Position } from '@/core/geography/position';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { MAX_CHROME_FONT_SCALE } from '@/core/theme/tokens';
 import { useLocality } from '@/features/tracks/data/use-locality';
 import { PinMap } from '@/features/tracks/presentation/components/pin-map';
@@ -70,6 +71,7 @@ export function HomeLocationEditor({
   ...screenProps
 }: HomeLocationEditorProps): ReactNode {
   const [position, setPosition] = useState(useHomePosition());
+  const hasLargeText = useHasLargeText();
   const userUpdate = useUpdateCurrentUser();
 
   function movePin(nextPosition: Position): void {
@@ -108,7 +110,8 @@ export function HomeLocationEditor({
             />
           )}
           <Button
-            label={strings.home.save}
+            label={hasLargeText ? strings.home.saveShort : strings.home.save}
+            accessibilityLabel={strings.home.save}
             isDisabled={!position}
             isLoading={userUpdate.isPending}
             requiresNetwork

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/core/components/text';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 
 const MAX_TITLE_HANDLE_LENGTH = 14;
@@ -14,11 +15,12 @@ export function ProfileHandle({
 }): ReactNode {
   const isCompact =
     useIsNarrowLayout() || handle.length > MAX_TITLE_HANDLE_LENGTH;
+  const hasLargeText = useHasLargeText();
   return (
     <Text
       role="heading"
       variant={isCompact ? 'button' : 'title'}
-      numberOfLines={1}
+      numberOfLines={hasLargeText ? 2 : 1}
       adjustsFontSizeToFit
       minimumFontScale={MIN_FONT_SCALE}
     >

@@ -9,6 +9,7 @@ import { BareInput } from '@/core/components/form/input';
 import { IconButton } from '@/core/components/icon-button';
 import { Row } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
 import { useIsSuspended } from '@/features/auth/data/use-current-user';
@@ -30,6 +31,10 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
   const { draft, isAddingPhoto, updateDraft, pickPhoto, sendDraft } =
     useComposer(side);
   const canUploadPhoto = !useIsSuspended();
+  const hasLargeText = useHasLargeText();
+  const placeholder = side.isTeam
+    ? composer.replyPlaceholder
+    : composer.placeholder;
   const textLength = draft.text.trim().length;
   const excessCount = textLength - LIMITS.messages.maxTextLength;
   const isEmpty = textLength === 0 && !draft.photo;
@@ -73,9 +78,7 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
           multiline
           numberOfLines={draft.text === '' ? 1 : undefined}
           aria-label={composer.label}
-          placeholder={
-            side.isTeam ? composer.replyPlaceholder : composer.placeholder
-          }
+          placeholder={hasLargeText ? composer.label : placeholder}
           value={draft.text}
           onChangeText={(text) => updateDraft({ text })}
           style={{

@@ -42,10 +42,8 @@ export function InboxRow({
       <Row gap="md" paddingY="md" align="flex-start">
         <Avatar user={user} />
         <Column isFlexible gap="xxs">
-          <Row gap="sm">
-            <Text variant="bodyStrong" numberOfLines={1} isFlexible>
-              {name}
-            </Text>
+          <Row justify="space-between" isWrapping>
+            <Text variant="bodyStrong">{name}</Text>
             <Text variant="caption" color="textSecondary">
               {age}
             </Text>

@@ -7,6 +7,7 @@ import { Icon } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { SPACING } from '@/core/theme/tokens';
 import type { CurrentUser } from '@/features/auth/data/use-current-user';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
@@ -21,36 +22,43 @@ export function OwnProfileHeader({
   readonly user: CurrentUser;
 }): ReactNode {
   const openEditor = (): void => router.push('/edit-profile');
-  return (
-    <Row gap="md">
-      <Touchable aria-label={strings.edit.title} onPress={openEditor}>
-        <Avatar user={user} size="lg" />
-        <FloatingSurface
-          style={{
-            position: 'absolute',
-            right: -SPACING.xxs,
-            bottom: -SPACING.xxs,
-            padding: SPACING.xs + SPACING.xxs,
-          }}
-        >
-          <Icon icon={Pencil} size="xs" />
-        </FloatingSurface>
-      </Touchable>
-      <Column isFlexible>
-        <ProfileHandle handle={user.handle ?? ''} />
-        {user.bio === '' ? (
-          <Touchable hitSlop={SPACING.md} onPress={openEditor}>
-            <Text variant="calloutStrong" color="primary">
-              {strings.addBio}
-            </Text>
-          </Touchable>
-        ) : (
-          <Text variant="callout" color="textSecondary" numberOfLines={3}>
-            {user.bio}
+  const hasLargeText = useHasLargeText();
+  const handleAndBio = (
+    <>
+      <ProfileHandle handle={user.handle ?? ''} />
+      {user.bio === '' ? (
+        <Touchable hitSlop={SPACING.md} onPress={openEditor}>
+          <Text variant="calloutStrong" color="primary">
+            {strings.addBio}
           </Text>
-        )}
-      </Column>
-      <SettingsButton />
-    </Row>
+        </Touchable>
+      ) : (
+        <Text variant="callout" color="textSecondary" numberOfLines={3}>
+          {user.bio}
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <Column gap="sm">
+      <Row gap="md">
+        <Touchable aria-label={strings.edit.title} onPress={openEditor}>
+          <Avatar user={user} size="lg" />
+          <FloatingSurface
+            style={{
+              position: 'absolute',
+              right: -SPACING.xxs,
+              bottom: -SPACING.xxs,
+              padding: SPACING.xs + SPACING.xxs,
+            }}
+          >
+            <Icon icon={Pencil} size="xs" />
+          </FloatingSurface>
+        </Touchable>
+        <Column isFlexible>{!hasLargeText && handleAndBio}</Column>
+        <SettingsButton />
+      </Row>
+      {hasLargeText && handleAndBio}
+    </Column>
   );
 }

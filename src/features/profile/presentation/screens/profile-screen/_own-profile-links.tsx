@@ -7,7 +7,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Shield from 'lucide-react-native/icons/shield';
 import UserSearch from 'lucide-react-native/icons/user-search';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { useApiQuery } from '@/core/api/use-api-query';
 import { RowGroup } from '@/core/components/card';
@@ -16,6 +16,7 @@ import { Icon } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { Tag } from '@/core/components/tag';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useOpenGiveaways } from '@/features/giveaways/data/use-open-giveaways';
 import { useUnreadMessageCount } from '@/features/messages/data/use-unread-message-count';
 import { useModerationTotal } from '@/features/moderation/data/use-moderation-counts';
@@ -24,16 +25,25 @@ import { strings } from '../../../strings';
 
 const { links } = strings;
 
-function TaggedChevron({
-  label,
-}: {
-  readonly label: string | false;
-}): ReactNode {
+interface TaggedRowProps extends ComponentProps<typeof ListRow> {
+  readonly tag: string | false;
+}
+
+/** With large text, `tag` is the subtitle, so that the title keeps its width. */
+function TaggedRow({ tag, ...props }: TaggedRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  if (!tag) return <ListRow {...props} />;
+  if (hasLargeText) return <ListRow {...props} subtitle={tag} />;
   return (
-    <Row gap="md">
-      {label && <Tag tone="error" label={label} />}
-      <Icon icon={ChevronRight} color="textSecondary" />
-    </Row>
+    <ListRow
+      {...props}
+      trailing={
+        <Row gap="md">
+          <Tag tone="error" label={tag} />
+          <Icon icon={ChevronRight} color="textSecondary" />
+        </Row>
+      }
+    />
   );
 }
 
@@ -50,15 +60,11 @@ export function OwnProfileLinks({
     <Column gap="sm">
       <RowGroup>
         {isModerator && (
-          <ListRow
+          <TaggedRow
             title={links.moderation}
             icon={Shield}
             tone="neutral"
-            trailing={
-              <TaggedChevron
-                label={pendingCount > 0 && links.pendingCount(pendingCount)}
-              />
-            }
+            tag={pendingCount > 0 && links.pendingCount(pendingCount)}
             onPress={() => router.push('/moderation')}
           />
         )}
@@ -76,14 +82,10 @@ export function OwnProfileLinks({
           tone="pink"
           onPress={() => router.push('/giveaways')}
         />
-        <ListRow
+        <TaggedRow
           title={links.messages}
           icon={MessageCircle}
-          trailing={
-            <TaggedChevron
-              label={unreadCount > 0 && links.unreadCount(unreadCount)}
-            />
-          }
+          tag={unreadCount > 0 && links.unreadCount(unreadCount)}
           onPress={() => router.push('/messages')}
         />
       </RowGroup>

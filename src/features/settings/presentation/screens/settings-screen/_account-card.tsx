@@ -24,11 +24,9 @@ export function AccountCard(): ReactNode {
       <Row gap="md">
         <Avatar user={user} />
         <Column isFlexible>
-          <Text variant="button" numberOfLines={1}>
-            @{user.handle}
-          </Text>
+          <Text variant="button">@{user.handle}</Text>
           {user.email !== null && (
-            <Text variant="callout" color="textSecondary" numberOfLines={1}>
+            <Text variant="callout" color="textSecondary">
               {user.email}
             </Text>
           )}

@@ -5,6 +5,7 @@ import { Button } from '@/core/components/button';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { SkeletonRows } from '@/core/components/skeleton';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { goBack } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
 import {
@@ -41,6 +42,7 @@ function FinishedStep(): ReactNode {
 }
 
 function AccountSteps({ user }: { readonly user: CurrentUser }): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   const [isNewAccount] = useState(user.handle === null);
   if (user.deletionRequestedAt)
     return <DeletionPendingStep requestedAt={user.deletionRequestedAt} />;
@@ -50,7 +52,7 @@ function AccountSteps({ user }: { readonly user: CurrentUser }): ReactNode {
   return (
     <HomeLocationEditor
       kind="tab"
-      title={strings.home.title}
+      title={isNarrow ? strings.home.shortTitle : strings.home.title}
       actions={
         <Button
           label={strings.home.skip}
