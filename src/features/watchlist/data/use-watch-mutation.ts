@@ -2,10 +2,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { ApiError } from '@/core/api/api-error';
 import { useApi } from '@/core/api/api-provider';
-import type { Input } from '@/core/api/types';
 import { useApiCache } from '@/core/api/use-api-cache';
 
-export type WatchedUnit = Input<'watchLocomotive'>['path'];
+import type { WatchedUnit } from '../domain/watch';
 
 interface WatchChange {
   readonly unit: WatchedUnit;

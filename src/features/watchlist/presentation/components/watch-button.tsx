@@ -11,26 +11,23 @@ import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
 
-import {
-  useWatchMutation,
-  type WatchedUnit,
-} from '../../data/use-watch-mutation';
+import { useWatchMutation } from '../../data/use-watch-mutation';
+import { includesUnit, type WatchedUnit } from '../../domain/watch';
 import { strings } from '../../strings';
 
 export function WatchButton({ railroadId, number }: WatchedUnit): ReactNode {
   const { showToast, showApiError } = useOverlays();
   const permission = usePushPermission();
   const unitName = formatLocomotive(useRailroad(railroadId), number);
-  const enabled = useMember() !== undefined;
-  const watches = useApiQuery('listWatches', {}, { enabled }).data?.items ?? [];
+  const isMember = useMember() !== undefined;
+  const watches =
+    useApiQuery('listWatches', {}, { enabled: isMember }).data?.items ?? [];
   const { mutate, isPending, variables } = useWatchMutation();
   const isWatched = isPending
     ? variables.isWatched
-    : watches.some(
-        (watch) => watch.railroadId === railroadId && watch.number === number
-      );
+    : includesUnit(watches, { railroadId, number });
 
-  function confirmWatch(): void {
+  function handleWatchAdded(): void {
     showToast(strings.watchedToast(unitName));
     if (permission.status === 'undetermined')
       void permission.requestPermission();
@@ -40,7 +37,7 @@ export function WatchButton({ railroadId, number }: WatchedUnit): ReactNode {
     mutate(
       { unit: { railroadId, number }, isWatched: shouldWatch },
       {
-        onSuccess: shouldWatch ? confirmWatch : undefined,
+        onSuccess: shouldWatch ? handleWatchAdded : undefined,
         onError: (error) => showApiError(error, strings.errors),
       }
     )

@@ -8,8 +8,11 @@ import { IconButton } from '@/core/components/icon-button';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { Text } from '@/core/components/text';
 import { PushPermissionBanner } from '@/features/alerts/presentation/components/push-permission-banner';
+import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
+import { isPublished } from '@/features/sightings/domain/sighting';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
+import { includesUnit } from '../../../domain/watch';
 import { strings } from '../../../strings';
 import { WatchRow } from './_watch-row';
 
@@ -18,8 +21,17 @@ function openRoster(): void {
 }
 
 export function WatchList(): ReactNode {
-  const query = useApiQuery('listWatches', {});
+  const query = useApiQuery('listWatches', {}, { staleTime: 0 });
   const watches = query.data?.items;
+
+  useSightingChanges((changes) => {
+    const hasWatchedUnit = changes
+      .filter(isPublished)
+      .flatMap((sighting) => sighting.locomotives)
+      .some((unit) => includesUnit(watches ?? [], unit));
+    if (hasWatchedUnit) void query.refetch();
+  });
+
   return (
     <ListScreen
       title={strings.title}

@@ -10,6 +10,7 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
 import { formatTimeAgo } from '@/core/format/time';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { useNow } from '@/core/hooks/use-now';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
@@ -34,7 +35,7 @@ function WatchLastSighting({
       {lastSighting && (
         <AgeDot ageBand={getAgeBand(lastSighting.observedAt, now)} />
       )}
-      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+      <Text variant="caption" color="textSecondary">
         {lastSighting
           ? joinDetails([
               formatTimeAgo(lastSighting.observedAt, now),
@@ -51,6 +52,7 @@ export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
   const { showConfirmation, showApiError } = useOverlays();
   const { mutate } = useWatchMutation();
   const railroad = useRailroad(railroadId);
+  const isNarrow = useIsNarrowLayout();
   const unitName = formatLocomotive(railroad, number);
 
   function confirmUnwatch(): void {
@@ -77,13 +79,15 @@ export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
         style={{ flex: 1 }}
       >
         <Row gap="md">
-          <SightingThumbnail railroadId={railroadId} model={watch.model} />
+          {!isNarrow && (
+            <SightingThumbnail railroadId={railroadId} model={watch.model} />
+          )}
           <Column gap="xxs" isFlexible>
             <Row gap="xs" isWrapping>
               <LocomotiveChip railroadId={railroadId} number={number} />
               {watch.isHeritage && <HeritageTag />}
             </Row>
-            <Text variant="calloutStrong" numberOfLines={2}>
+            <Text variant="calloutStrong">
               {joinDetails([
                 watch.model,
                 watch.scheme && formatHeritageName(watch.scheme),

@@ -1,9 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns';
 
+import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
 import { createWatch } from '@/test/alerts';
 import { createPage } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
+import { createSighting, createSightingLocomotive } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 import { WatchlistScreen } from '.';
@@ -11,6 +14,7 @@ import { WatchlistScreen } from '.';
 async function renderWatchlist(watch = createWatch()) {
   const result = await renderScreen(WatchlistScreen, {
     user: createCurrentUser(),
+    Background: SightingSync,
     api: {
       listWatches: () => createPage([watch]),
       unwatchLocomotive: () => undefined,
@@ -30,6 +34,28 @@ test('shows when and where a unit was last seen', async () => {
   expect(screen.getByText('1 h ago · Lima, OH')).toBeOnTheScreen();
 });
 
+test('shows a new sighting of a watched unit without a refresh', async () => {
+  const app = await renderWatchlist();
+  const sighting = createSighting({
+    locality: 'Lima, OH',
+    locomotives: [createSightingLocomotive({ number: '1069' })],
+  });
+  app.api.handlers.listWatches = () =>
+    createPage([createWatch({ lastSighting: sighting })]);
+
+  await app.emit('sighting:new', sighting);
+
+  expect(await screen.findByText(/Lima, OH/)).toBeOnTheScreen();
+});
+
+test('does not refetch for a sighting of another unit', async () => {
+  const app = await renderWatchlist();
+
+  await app.emit('sighting:new', createSighting());
+
+  expect(app.api.getInputs('listWatches')).toHaveLength(1);
+});
+
 test("opens the unit's page", async () => {
   const { getPathname } = await renderWatchlist();
 
@@ -40,14 +66,10 @@ test("opens the unit's page", async () => {
 
 test('removes a unit after a confirmation', async () => {
   const { api } = await renderWatchlist();
-  await fireEvent.press(
-    screen.getByRole('button', { name: 'Stop watching NS 1069' })
-  );
+  await pressButton('Stop watching NS 1069');
   api.handlers.listWatches = () => createPage([]);
 
-  await fireEvent.press(
-    await screen.findByRole('button', { name: 'Stop watching' })
-  );
+  await pressButton('Stop watching');
 
   expect(await screen.findByText('No units watched')).toBeOnTheScreen();
 });
