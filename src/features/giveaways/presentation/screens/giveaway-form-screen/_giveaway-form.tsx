@@ -48,13 +48,18 @@ export function GiveawayForm({
       : creation.mutate({ body })
   );
 
+  // A failed submit scrolls to a text field by focusing it, but not to a picker.
+  const footerMessage =
+    formState.errors.endsAt?.message ??
+    (error && getErrorMessage(error, strings.errors));
+
   return (
     <ScrollScreen
       title={draft ? strings.form.editTitle : strings.form.createTitle}
       offlineMessage={strings.form.offline}
       footer={
         <>
-          {error && <Banner message={getErrorMessage(error, strings.errors)} />}
+          {footerMessage && <Banner message={footerMessage} />}
           <Button
             label={strings.form.save}
             requiresNetwork

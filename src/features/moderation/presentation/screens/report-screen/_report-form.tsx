@@ -50,6 +50,11 @@ export function ReportForm({ title, target }: ReportFormProps): ReactNode {
     )
   );
 
+  // The error of `choice` may be scrolled out of view, so the footer repeats it.
+  const footerMessage =
+    formState.errors.choice?.message ??
+    (error && getErrorMessage(error, strings.errors));
+
   return (
     <ScrollScreen
       kind="modal"
@@ -57,7 +62,7 @@ export function ReportForm({ title, target }: ReportFormProps): ReactNode {
       offlineMessage={report.offline}
       footer={
         <>
-          {error && <Banner message={getErrorMessage(error, strings.errors)} />}
+          {footerMessage && <Banner message={footerMessage} />}
           <Button
             label={report.submit}
             isLoading={isPending}
