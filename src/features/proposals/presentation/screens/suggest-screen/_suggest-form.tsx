@@ -69,19 +69,18 @@ export function SuggestForm({
     creation.mutate({ body }, { onSuccess });
   });
 
-  const refusal = formState.errors.root?.message;
+  // A failed submit scrolls to a text field by focusing it, but not to a picker.
+  const footerError = formState.errors.railroadId ?? formState.errors.root;
   return (
     <ScrollScreen
       kind="modal"
       title={
-        targetId
-          ? strings.suggestCorrection
-          : strings.form.newTitles[targetType]
+        targetId ? strings.suggestCorrection : strings.newEntries[targetType]
       }
       offlineMessage={strings.form.offline}
       footer={
         <>
-          {refusal && <Banner message={refusal} />}
+          {footerError?.message && <Banner message={footerError.message} />}
           <Button
             label={strings.form.submit}
             requiresNetwork

@@ -8,6 +8,8 @@ import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { SkeletonCards } from '@/core/components/skeleton';
 import { SIZES } from '@/core/theme/tokens';
+import { useIsSuspended } from '@/features/auth/data/use-current-user';
+import { SuspensionNotice } from '@/features/auth/presentation/components/suspension-notice';
 
 import type { SuggestionTarget } from '../../../domain/entry';
 import { strings } from '../../../strings';
@@ -60,6 +62,13 @@ function CorrectionForm({
 
 export function SuggestScreen(): ReactNode {
   const target = targetSchema.parse(useLocalSearchParams());
+  if (useIsSuspended()) {
+    return (
+      <ScrollScreen kind="modal" offlineMessage={null}>
+        <SuspensionNotice />
+      </ScrollScreen>
+    );
+  }
   return target.targetId ? (
     <CorrectionForm target={target} />
   ) : (
