@@ -6,6 +6,7 @@ import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
 import { EmptyState } from '@/core/components/empty-state';
 import { Column, Divider } from '@/core/components/layout';
+import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { SectionHeader } from '@/core/components/section-header';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
@@ -37,17 +38,21 @@ export function RecentSightings({
   describeSighting,
 }: RecentSightingsProps): ReactNode {
   const { list, sightings } = useSightingList(query);
+  const { showApiError } = useOverlays();
   const [visibleCount, setVisibleCount] = useState(INITIAL_VISIBLE_COUNT);
   const visibleSightings = useMemo(
     () => sightings?.slice(0, visibleCount) ?? [],
     [sightings, visibleCount]
   );
   const loadedCount = sightings?.length ?? 0;
+  const hasHiddenSightings = loadedCount > visibleSightings.length;
 
-  function showEarlierSightings(): void {
+  async function showEarlierSightings(): Promise<void> {
     const nextCount = visibleSightings.length + VISIBLE_COUNT_STEP;
     setVisibleCount(nextCount);
-    if (list.hasNextPage && nextCount > loadedCount) void list.fetchNextPage();
+    if (!list.hasNextPage || nextCount <= loadedCount) return;
+    const { error } = await list.fetchNextPage();
+    if (error) showApiError(error);
   }
 
   return (
@@ -95,7 +100,7 @@ export function RecentSightings({
                 />
               ))}
             </Column>
-            {(loadedCount > visibleSightings.length || list.hasNextPage) && (
+            {(hasHiddenSightings || list.hasNextPage) && (
               <>
                 <Divider />
                 <Button
@@ -103,7 +108,8 @@ export function RecentSightings({
                   variant="plain"
                   isCompact
                   isLoading={list.isFetchingNextPage}
-                  onPress={showEarlierSightings}
+                  requiresNetwork={!hasHiddenSightings}
+                  onPress={() => void showEarlierSightings()}
                 />
               </>
             )}
