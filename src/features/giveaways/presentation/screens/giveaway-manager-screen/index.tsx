@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { useApiList } from '@/core/api/use-api-list';
+import { CardListSkeleton } from '@/core/components/card-list-skeleton';
 import { EmptyState } from '@/core/components/empty-state';
 import { IconButton } from '@/core/components/icon-button';
 import { ListScreen } from '@/core/components/screen/list-screen';
@@ -11,7 +12,6 @@ import { ModeratorGuard } from '@/features/auth/presentation/components/moderato
 
 import { advancePhases, sortManagedGiveaways } from '../../../domain/giveaway';
 import { strings } from '../../../strings';
-import { GiveawaySkeleton } from '../../components/giveaway-skeleton';
 import { ManagedGiveawayCard } from './_managed-giveaway-card';
 
 function openNewGiveaway(): void {
@@ -39,7 +39,7 @@ function GiveawayManager(): ReactNode {
       items={query.data && sortManagedGiveaways(advancePhases(query.data, now))}
       getKey={(giveaway) => giveaway.id}
       separator="gap"
-      skeleton={<GiveawaySkeleton />}
+      skeleton={<CardListSkeleton />}
       empty={
         <EmptyState
           title={strings.manager.emptyTitle}

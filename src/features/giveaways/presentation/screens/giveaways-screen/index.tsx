@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useApiList } from '@/core/api/use-api-list';
+import { CardListSkeleton } from '@/core/components/card-list-skeleton';
 import { EmptyState } from '@/core/components/empty-state';
 import { Column } from '@/core/components/layout';
 import { ListScreen } from '@/core/components/screen/list-screen';
@@ -17,7 +18,6 @@ import {
 } from '../../../domain/giveaway';
 import { strings } from '../../../strings';
 import { GiveawayCard } from '../../components/giveaway-card';
-import { GiveawaySkeleton } from '../../components/giveaway-skeleton';
 import { EntryPanel } from './_entry-panel';
 import { OfficialRules } from './_official-rules';
 import { ResultPanel } from './_result-panel';
@@ -37,7 +37,7 @@ export function GiveawaysScreen(): ReactNode {
       items={giveaways}
       getKey={(giveaway) => giveaway.id}
       separator="gap"
-      skeleton={<GiveawaySkeleton />}
+      skeleton={<CardListSkeleton />}
       empty={
         <EmptyState
           title={strings.emptyTitle}

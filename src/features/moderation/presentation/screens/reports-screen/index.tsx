@@ -4,18 +4,16 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { type ReactNode, useState } from 'react';
 
 import { useApiList } from '@/core/api/use-api-list';
+import { CardListSkeleton } from '@/core/components/card-list-skeleton';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
-import { SkeletonCards } from '@/core/components/skeleton';
 import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 
 import { strings } from '../../../strings';
 import { QueueCard } from './_queue-card';
 
 const { title, segments, empty } = strings.queue;
-
-const SKELETON_CARD_HEIGHT = 200;
 
 const LISTS = {
   open: { operationId: 'listOpenReports', icon: ShieldCheck },
@@ -49,7 +47,7 @@ function ReportQueue(): ReactNode {
       // The key keeps a recycled card from inheriting a pending mutation.
       renderItem={(item) => <QueueCard key={item.id} item={item} />}
       separator="gap"
-      skeleton={<SkeletonCards height={SKELETON_CARD_HEIGHT} />}
+      skeleton={<CardListSkeleton />}
       empty={<EmptyState icon={icon} {...empty[listName]} />}
     />
   );

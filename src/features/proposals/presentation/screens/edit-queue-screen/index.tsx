@@ -3,15 +3,13 @@ import type { ReactNode } from 'react';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { useApiList } from '@/core/api/use-api-list';
+import { CardListSkeleton } from '@/core/components/card-list-skeleton';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
-import { SkeletonCards } from '@/core/components/skeleton';
 import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 
 import { strings } from '../../../strings';
 import { QueuedProposalCard } from './_queued-proposal-card';
-
-const CARD_HEIGHT = 200;
 
 function EditQueue(): ReactNode {
   const query = useApiList('listQueuedProposals', {}, { staleTime: 0 });
@@ -26,7 +24,7 @@ function EditQueue(): ReactNode {
         <QueuedProposalCard key={proposal.id} proposal={proposal} />
       )}
       separator="gap"
-      skeleton={<SkeletonCards height={CARD_HEIGHT} />}
+      skeleton={<CardListSkeleton />}
       empty={
         <EmptyState
           title={strings.queue.emptyTitle}

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useApiList } from '@/core/api/use-api-list';
+import { CardListSkeleton } from '@/core/components/card-list-skeleton';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
-import { SkeletonCards } from '@/core/components/skeleton';
 import { useSession } from '@/core/session/session-context';
 import { SIGN_IN_ACTION } from '@/features/auth/presentation/sign-in-action';
 
@@ -13,7 +13,6 @@ import { strings } from '../../../strings';
 import { ProposalCard } from './_proposal-card';
 import { useVoting } from './_use-voting';
 
-const CARD_HEIGHT = 200;
 const OPERATIONS = {
   open: 'listOpenProposals',
   mine: 'listOwnProposals',
@@ -63,7 +62,7 @@ export function EditsScreen(): ReactNode {
         />
       )}
       separator="gap"
-      skeleton={<SkeletonCards height={CARD_HEIGHT} />}
+      skeleton={<CardListSkeleton />}
       empty={
         needsSignIn ? (
           <EmptyState {...strings.edits.guest} action={SIGN_IN_ACTION} />

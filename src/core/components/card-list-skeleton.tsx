@@ -1,12 +1,13 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { Card } from '@/core/components/card';
-import { Column, Row } from '@/core/components/layout';
-import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
-import { SIZES, SPACING } from '@/core/theme/tokens';
+import { SIZES, SPACING } from '../theme/tokens';
+import { Card } from './card';
+import { Column, Row } from './layout';
+import { Skeleton, SkeletonBlock } from './skeleton';
 
-export function GiveawaySkeleton(): ReactNode {
+/** For a list of cards that have a heading, text and an action. */
+export function CardListSkeleton(): ReactNode {
   return (
     <Skeleton>
       {range(3).map((index) => (
