@@ -3,7 +3,8 @@ import { formatCount, formatNumber } from '@/core/format/text';
 export const strings = {
   title: 'Logbook',
   guestMessage: 'Your logbook keeps every locomotive you’ve seen.',
-  export: 'Export CSV',
+  export: 'Export',
+  exportLabel: 'Export CSV',
   exportFileName: (date: string): string => `rollby-sightings-${date}.csv`,
   shareFailed: 'The export couldn’t be shared. Try again.',
   stats: { units: 'Units', railroads: 'Railroads', models: 'Models' },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
@@ -9,8 +9,7 @@ import { RADII } from '@/core/theme/tokens';
 
 import { strings } from '../../../strings';
 
-const BAR_HEIGHT = 14;
-const COLUMN_WIDTHS = { label: 46, wideLabel: 84, count: 36 };
+const BAR_HEIGHT = 10;
 
 interface LogbookBarProps {
   readonly label: string;
@@ -18,7 +17,6 @@ interface LogbookBarProps {
   readonly unitCount: number;
   /** The count that fills the bar. */
   readonly maxUnitCount: number;
-  readonly hasWideLabel: boolean;
 }
 
 export function LogbookBar({
@@ -26,48 +24,33 @@ export function LogbookBar({
   color,
   unitCount,
   maxUnitCount,
-  hasWideLabel,
 }: LogbookBarProps): ReactNode {
   const { colors, scheme } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const labelWidth = COLUMN_WIDTHS[hasWideLabel ? 'wideLabel' : 'label'];
   return (
-    <Row
+    <Column
       accessible
       role="img"
       aria-label={strings.chart.barLabel(label, unitCount)}
-      gap="sm"
+      gap="xxs"
     >
-      <Text
-        variant="captionStrong"
-        numberOfLines={1}
-        style={{ width: labelWidth * fontScale }}
-      >
-        {label}
-      </Text>
-      <Column isFlexible>
-        <View
-          style={{
-            width: `${(100 * unitCount) / maxUnitCount}%`,
-            minWidth: BAR_HEIGHT,
-            height: BAR_HEIGHT,
-            borderRadius: RADII.full,
-            backgroundColor: color,
-            // Black and navy liveries would vanish on a dark card.
-            borderWidth: scheme === 'dark' ? 1 : 0,
-            borderColor: colors.pinOld,
-          }}
-        />
-      </Column>
-      <Text
-        variant="number"
+      <Row gap="sm" align="baseline">
+        <Text variant="captionStrong" isFlexible>
+          {label}
+        </Text>
+        <Text variant="number">{formatNumber(unitCount)}</Text>
+      </Row>
+      <View
         style={{
-          minWidth: COLUMN_WIDTHS.count * fontScale,
-          textAlign: 'right',
+          width: `${(100 * unitCount) / maxUnitCount}%`,
+          minWidth: BAR_HEIGHT,
+          height: BAR_HEIGHT,
+          borderRadius: RADII.full,
+          backgroundColor: color,
+          // Black and navy liveries would vanish on a dark card.
+          borderWidth: scheme === 'dark' ? 1 : 0,
+          borderColor: colors.pinOld,
         }}
-      >
-        {formatNumber(unitCount)}
-      </Text>
-    </Row>
+      />
+    </Column>
   );
 }

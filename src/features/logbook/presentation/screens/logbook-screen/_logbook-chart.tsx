@@ -47,7 +47,7 @@ export function LogbookChart({ summary }: LogbookChartProps): ReactNode {
     color: colors.primary,
   }));
   const bars = group === 'railroad' ? railroadBars : modelBars;
-  const shownBars = isExpanded ? bars : bars.slice(0, COLLAPSED_BAR_COUNT);
+  const visibleBars = isExpanded ? bars : bars.slice(0, COLLAPSED_BAR_COUNT);
   const maxUnitCount = Math.max(...bars.map((bar) => bar.unitCount));
 
   return (
@@ -58,13 +58,8 @@ export function LogbookChart({ summary }: LogbookChartProps): ReactNode {
         value={group}
         onChange={setGroup}
       />
-      {shownBars.map((bar, index) => (
-        <LogbookBar
-          key={index}
-          {...bar}
-          maxUnitCount={maxUnitCount}
-          hasWideLabel={group === 'model'}
-        />
+      {visibleBars.map((bar, index) => (
+        <LogbookBar key={index} {...bar} maxUnitCount={maxUnitCount} />
       ))}
       {bars.length === 0 && (
         <Text variant="callout" color="textSecondary" isCentered>

@@ -18,6 +18,7 @@ export function LogbookExportButton(): ReactNode {
   return (
     <Button
       label={strings.export}
+      accessibilityLabel={strings.exportLabel}
       icon={Share}
       variant="tinted"
       isCompact

@@ -34,7 +34,7 @@ export function LogbookStats({ summary }: LogbookStatsProps): ReactNode {
           <Row gap="md">
             <IconCircle icon={Star} size="md" tone="warning" />
             <Column gap="sm" isFlexible>
-              <Row gap="sm" justify="space-between">
+              <Row gap="sm" justify="space-between" isWrapping>
                 <Text variant="bodyStrong">{strings.heritage.title}</Text>
                 <Text variant="callout" color="textSecondary">
                   {strings.heritage.progress(

@@ -37,8 +37,8 @@ function Logbook(): ReactNode {
           <>
             <LogbookStats summary={summary} />
             <LogbookChart summary={summary} />
-            <Row gap="md">
-              <Text role="heading" variant="sectionTitle" isFlexible>
+            <Row gap="md" justify="space-between" isWrapping>
+              <Text role="heading" variant="sectionTitle">
                 {strings.units.title}
               </Text>
               <Chip
