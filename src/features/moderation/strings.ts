@@ -99,7 +99,7 @@ export const strings = {
       title: 'Dismiss this report?',
       message: 'It leaves the queue, and nothing else changes.',
       confirmLabel: 'Dismiss report',
-      done: 'Report dismissed',
+      successMessage: 'Report dismissed',
     },
     hideSighting: {
       label: 'Hide',
@@ -107,14 +107,14 @@ export const strings = {
       message:
         'Its pin and photos go for everyone. You can restore it under Hidden.',
       confirmLabel: 'Hide sighting',
-      done: 'Sighting hidden',
+      successMessage: 'Sighting hidden',
     },
     restoreSighting: {
       label: 'Restore',
       title: 'Restore this sighting?',
       message: 'Its pin and photos come back for everyone who could see them.',
       confirmLabel: 'Restore sighting',
-      done: 'Sighting restored',
+      successMessage: 'Sighting restored',
     },
     suspendUser: {
       label: 'Suspend',
@@ -122,14 +122,14 @@ export const strings = {
       message:
         'Their profile and sightings are hidden, and they can only message the team. You can reinstate them under Suspended.',
       confirmLabel: 'Suspend user',
-      done: 'User suspended',
+      successMessage: 'User suspended',
     },
     reinstateUser: {
       label: 'Reinstate',
       title: 'Reinstate this user?',
       message: 'They can post again, and their profile and sightings return.',
       confirmLabel: 'Reinstate user',
-      done: 'User reinstated',
+      successMessage: 'User reinstated',
     },
   },
   errors: {

@@ -16,7 +16,7 @@ export const strings = {
   },
   yes: 'Yes',
   no: 'No',
-  blank: 'Blank',
+  unknown: 'Unknown',
   corrections: { locomotive: 'Correction', symbol: 'Symbol correction' },
   newEntries: { locomotive: 'New unit', symbol: 'New symbol' },
   suggestCorrection: 'Suggest correction',
@@ -62,7 +62,6 @@ export const strings = {
     },
   },
   form: {
-    newTitles: { locomotive: 'New locomotive', symbol: 'New symbol' },
     railroad: 'Railroad',
     chooseRailroad: 'Choose a railroad',
     railroadMissing: 'Which railroad is it?',
@@ -92,7 +91,7 @@ export const strings = {
     },
     previousValue: (value: string): string => `Was ${value}`,
     heritage: 'Heritage unit',
-    heritageHint: 'Heritage, commemorative or steam',
+    heritageHint: 'Special paint or steam',
     reason: 'Reason',
     reasonPlaceholder: 'How do you know? Voters will read this.',
     process: (score: number, days: number): string =>

@@ -12,6 +12,7 @@ import { Column, Row } from '@/core/components/layout';
 import { Tag } from '@/core/components/tag';
 import { Text } from '@/core/components/text';
 import { formatDate, formatDateTime } from '@/core/format/time';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import type { Tone } from '@/core/theme/colors';
 
 import { type Giveaway, isFinished } from '../../domain/giveaway';
@@ -46,10 +47,11 @@ export function GiveawayCard({
 }: PropsWithChildren<GiveawayCardProps>): ReactNode {
   const { phase, entryCount } = giveaway;
   const { icon, tone } = PHASE_STYLES[phase];
+  const hasLargeText = useHasLargeText();
   return (
     <Card role="group" aria-label={giveaway.title} padding="lg" gap="md">
       <Row gap="md" align="flex-start">
-        <IconCircle icon={icon} tone={tone} size="lg" />
+        {!hasLargeText && <IconCircle icon={icon} tone={tone} size="lg" />}
         <Column isFlexible gap="xxs">
           <Text role="heading" variant="sectionTitle">
             {giveaway.title}

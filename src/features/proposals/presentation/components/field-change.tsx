@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Icon } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { TONES } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
 import { RADII } from '@/core/theme/tokens';
@@ -30,6 +31,7 @@ export function FieldChange({
   newValues,
 }: FieldChangeProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const label = strings.fields[field];
   const oldText =
     isCorrection || oldValues[field] ? formatValue(oldValues[field]) : null;
@@ -41,40 +43,46 @@ export function FieldChange({
       aria-label={strings.describeChange(label, oldText, newText)}
       gap="sm"
       align="baseline"
+      isWrapping={hasLargeText}
     >
       <Text
         variant="caption"
         color="textSecondary"
-        style={{ minWidth: LABEL_MIN_WIDTH, flexShrink: 0 }}
+        style={{
+          minWidth: hasLargeText ? '100%' : LABEL_MIN_WIDTH,
+          flexShrink: 0,
+        }}
       >
         {label}
       </Text>
       <Row gap="sm" isFlexible isWrapping>
         {oldText !== null && (
-          <Row gap="sm" style={{ flexShrink: 1 }}>
-            <Text
-              variant="callout"
-              color="textSecondary"
-              style={{ textDecorationLine: 'line-through' }}
-            >
-              {oldText}
-            </Text>
-            <Icon icon={ArrowRight} size="xs" color="textSecondary" />
-          </Row>
-        )}
-        <Column
-          paddingX="sm"
-          paddingY="xxs"
-          style={{
-            flexShrink: 1,
-            borderRadius: RADII.chip,
-            backgroundColor: colors[tone.background],
-          }}
-        >
-          <Text variant="calloutStrong" color={tone.foreground}>
-            {newText}
+          <Text
+            variant="callout"
+            color="textSecondary"
+            style={{ textDecorationLine: 'line-through' }}
+          >
+            {oldText}
           </Text>
-        </Column>
+        )}
+        <Row gap="sm" style={{ flexShrink: 1 }}>
+          {oldText !== null && (
+            <Icon icon={ArrowRight} size="xs" color="textSecondary" />
+          )}
+          <Column
+            paddingX="sm"
+            paddingY="xxs"
+            style={{
+              flexShrink: 1,
+              borderRadius: RADII.chip,
+              backgroundColor: colors[tone.background],
+            }}
+          >
+            <Text variant="calloutStrong" color={tone.foreground}>
+              {newText}
+            </Text>
+          </Column>
+        </Row>
       </Row>
     </Row>
   );

@@ -50,7 +50,11 @@ export function SightingTimelineItem({
             {caption}
           </Text>
           {distanceMi > 0 && (
-            <Text variant="caption" color="textSecondary">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              style={{ flexShrink: 0 }}
+            >
               {strings.sightings.distance(distanceMi)}
             </Text>
           )}

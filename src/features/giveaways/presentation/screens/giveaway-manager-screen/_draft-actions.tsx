@@ -32,7 +32,7 @@ export function DraftActions({
   });
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" isWrapping>
       <IconButton
         icon={Trash}
         color="error"
@@ -48,7 +48,7 @@ export function DraftActions({
           })
         }
       />
-      <Column isFlexible>
+      <Column style={{ flexGrow: 1 }}>
         <Button
           label={strings.manager.edit}
           variant="neutral"
@@ -56,7 +56,7 @@ export function DraftActions({
           onPress={() => router.push(`/moderation/giveaways/${id}`)}
         />
       </Column>
-      <Column isFlexible>
+      <Column style={{ flexGrow: 1 }}>
         <Button
           label={strings.manager.open}
           isCompact

@@ -22,7 +22,7 @@ export function Eligibility({
   const requirement = strings.entry.requirement(minSightings);
   return (
     <Column gap="sm">
-      <Row gap="sm" justify="space-between">
+      <Row gap="sm" justify="space-between" isWrapping>
         <Text variant="captionStrong">{requirement}</Text>
         {hasProgress && (
           <Text

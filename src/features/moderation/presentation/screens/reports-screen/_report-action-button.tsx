@@ -34,12 +34,12 @@ export function ReportActionButton({
   action,
   id,
 }: ReportActionButtonProps): ReactNode {
-  const { label, done, ...confirmation } = strings.actions[action];
+  const { label, successMessage, ...confirmation } = strings.actions[action];
   const variant = ACTION_VARIANTS[action];
   const { showConfirmation, showToast, showApiError } = useOverlays();
   const { mutate, isPending } = useApiMutation(action, {
     invalidates: AFFECTED_OPERATIONS,
-    onSuccess: () => showToast(done),
+    onSuccess: () => showToast(successMessage),
     onError: (error) => showApiError(error, strings.errors),
   });
   return (

@@ -27,7 +27,7 @@ export function ReportCard({
   const canOpenSighting = isActive && sighting?.visibility === 'public';
   return (
     <Card role="article" padding="lg" gap="md">
-      <Row gap="sm" justify="space-between">
+      <Row gap="sm" justify="space-between" isWrapping>
         <Tag
           tone="warning"
           icon={Flag}

@@ -25,9 +25,7 @@ export function ReportUser({ user, bio }: ReportUserProps): ReactNode {
     <Row gap="md">
       <Avatar user={user} />
       <Column isFlexible>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          @{user.handle}
-        </Text>
+        <Text variant="bodyStrong">@{user.handle}</Text>
         {user.suspendedAt && (
           <Text variant="caption" color="error">
             {strings.queue.suspendedSince(formatDate(user.suspendedAt))}

@@ -88,8 +88,8 @@ export function QueuedProposalCard({
           message={strings.queue.stale(describeStaleValues(proposal))}
         />
       )}
-      <Row gap="md">
-        <Column isFlexible>
+      <Row gap="md" isWrapping>
+        <Column style={{ flexGrow: 1 }}>
           <Button
             label={strings.queue.reject}
             variant="neutral"
@@ -106,7 +106,7 @@ export function QueuedProposalCard({
             }
           />
         </Column>
-        <Column isFlexible>
+        <Column style={{ flexGrow: 1 }}>
           <Button
             label={strings.queue.approve}
             icon={Check}

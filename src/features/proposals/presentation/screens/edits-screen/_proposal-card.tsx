@@ -8,6 +8,7 @@ import { ProgressBar } from '@/core/components/progress-bar';
 import { Tag } from '@/core/components/tag';
 import { Text } from '@/core/components/text';
 import { formatTimeAgo } from '@/core/format/time';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useNow } from '@/core/hooks/use-now';
 import { useSession } from '@/core/session/session-context';
 
@@ -43,6 +44,7 @@ export function ProposalCard({
   onVote,
 }: ProposalCardProps): ReactNode {
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const { status, score } = proposal;
   const isOwn = useSession().session?.userId === proposal.proposer.id;
   const isOpen = status === 'open';
@@ -57,9 +59,12 @@ export function ProposalCard({
             : formatTimeAgo(proposal.createdAt, now)
         }
       />
-      <Row gap="md" justify="space-between">
+      <Row gap="md" justify="space-between" isWrapping>
         {isOpen ? (
-          <Column gap="xs" isFlexible>
+          <Column
+            gap="xs"
+            style={hasLargeText ? { width: '100%' } : { flex: 1 }}
+          >
             <Text variant="caption" color="textSecondary">
               {isOwn
                 ? strings.edits.ownEdit

@@ -20,18 +20,30 @@ function findVoteUp() {
   return screen.findByRole('button', { name: 'Vote up' });
 }
 
-test('shows the diff, the votes needed and the time left', async () => {
+test('shows the old and the new value', async () => {
   await renderEdits(createProposal());
 
   expect(
     await screen.findByLabelText('Model: from C40-9 to AC44C6M')
   ).toBeOnTheScreen();
-  expect(screen.getByText('3 more to reach the moderators')).toBeOnTheScreen();
-  expect(screen.getByText('9 days left')).toBeOnTheScreen();
+});
+
+test('shows how many votes an edit still needs', async () => {
+  await renderEdits(createProposal({ score: 2 }));
+
+  expect(
+    await screen.findByText('3 more to reach the moderators')
+  ).toBeOnTheScreen();
+});
+
+test('shows the time left to vote', async () => {
+  await renderEdits(createProposal());
+
+  expect(await screen.findByText('9 days left')).toBeOnTheScreen();
 });
 
 test.each([
-  [1, 'Model: from Blank to AC44C6M'],
+  [1, 'Model: from Unknown to AC44C6M'],
   [null, 'Model: AC44C6M'],
 ])('with targetId %s and no old value, reads %j', async (targetId, label) => {
   await renderEdits(

@@ -8,6 +8,7 @@ import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
@@ -30,6 +31,7 @@ export function LocomotiveRow({
 }: LocomotiveRowProps): ReactNode {
   const { railroadId, number, model, builder, buildYear, scheme } = locomotive;
   const railroad = useRailroad(railroadId);
+  const hasLargeText = useHasLargeText();
   const title = scheme ?? model ?? strings.noDetails;
   const details = joinDetails([
     scheme && model,
@@ -45,7 +47,9 @@ export function LocomotiveRow({
       }
     >
       <Row gap="md" paddingY="md">
-        <SightingThumbnail railroadId={railroadId} model={model} />
+        {!hasLargeText && (
+          <SightingThumbnail railroadId={railroadId} model={model} />
+        )}
         <Column gap="xxs" isFlexible>
           <Row gap="sm" isWrapping>
             <LocomotiveChip railroadId={railroadId} number={number} />
