@@ -1,4 +1,5 @@
-import type { components } from '../../src/core/api/generated/schema';
+import type { Page, Schemas } from '@/core/api/types';
+
 import {
   captureScreen,
   expect,
@@ -8,8 +9,6 @@ import {
   testQueryStates,
   transformResponse,
 } from '../support';
-
-type Giveaway = components['schemas']['Giveaway'];
 
 const SCREENS = [
   { name: 'giveaways', path: '/giveaways', role: 'user' },
@@ -54,7 +53,7 @@ test('giveaways as a guest, with the rules open', async ({ createDevice }) => {
 
 test('giveaways with the longest text', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
-  await transformResponse<{ items: Giveaway[] }>(
+  await transformResponse<Page<Schemas['Giveaway']>>(
     page,
     '/giveaways',
     (body) => ({
@@ -80,7 +79,11 @@ test('giveaway form', async ({ createDevice }) => {
     account: await getDemoAccount('moderator'),
   });
   await page.goto('/moderation/giveaways');
-  await page.getByRole('button', { name: 'Edit' }).click();
+  const editButton = page.getByRole('button', { name: 'Edit' });
+  await editButton.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'giveaway-manager-draft');
+
+  await editButton.click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
   await captureScreen(page, 'giveaway-form');
 

@@ -20,6 +20,11 @@ test('logbook', async ({ createDevice }) => {
   await setOffline(page, false);
 
   await page.getByRole('radio', { name: 'By model' }).click();
+  await page
+    .getByRole('button', { name: /^Show all/ })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'logbook-models');
+
   await page.getByText('First seen').nth(2).scrollIntoViewIfNeeded();
   await captureScreen(page, 'logbook-units');
 });

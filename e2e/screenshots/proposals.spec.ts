@@ -1,18 +1,17 @@
 import {
   captureScreen,
   expect,
-  failResponse,
   getDemoAccount,
-  holdResponse,
-  replaceResponse,
   setOffline,
   test,
+  testQueryStates,
   transformResponse,
 } from '../support';
 
 const QUEUE_PATH = '/moderation/proposals';
 const LONG_TEXT =
   'Central Railroad of New Jersey heritage, with the Statue of Liberty on each side';
+const LONG_REASON = `${LONG_TEXT}. `.repeat(4).slice(0, 300);
 
 test('community edits', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
@@ -23,6 +22,10 @@ test('community edits', async ({ createDevice }) => {
     .getByRole('button', { name: 'Vote up' })
     .click();
   await captureScreen(page, 'edits');
+
+  await page.getByText('The first DC to AC').scrollIntoViewIfNeeded();
+  await page.mouse.wheel(0, 200);
+  await captureScreen(page, 'edits-scrolled');
 
   await page.getByRole('radio', { name: 'Mine' }).click();
   await expect(page.getByText('Approved')).toBeVisible();
@@ -37,33 +40,26 @@ test('community edits as a guest', async ({ createDevice }) => {
   await captureScreen(page, 'edits-guest');
 });
 
-for (const [state, intercept, locator] of [
-  ['loading', holdResponse, 'role=progressbar'],
-  ['empty', replaceResponse, 'text=No edits to vote on'],
-  ['error', failResponse, 'role=button[name="Try again"]'],
-] as const) {
-  test(`community edits ${state}`, async ({ createDevice }) => {
-    const page = await createDevice();
-    await intercept(page, '/proposals');
-    await page.goto('/edits');
-    await expect(page.locator(locator)).toBeVisible();
-    await captureScreen(page, `edits-${state}`);
-  });
-}
-
 test('suggest a correction', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/locomotive/NS/1069');
   await page.getByRole('button', { name: 'Suggest correction' }).click();
   await page.getByLabel('Paint scheme').fill('Virginian Railway');
   await captureScreen(page, 'suggest-correction');
+
+  await page.getByLabel('Reason').fill(LONG_REASON);
+  await setOffline(page, true);
+  await captureScreen(page, 'suggest-correction-long-offline');
 });
 
 test('suggest a new symbol', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/edits/new?targetType=symbol');
   await page.getByRole('button', { name: 'Submit for voting' }).click();
-  await page.getByText('Which railroad is it?').scrollIntoViewIfNeeded();
+  await page
+    .getByText('Which railroad is it?')
+    .first()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'suggest-new-invalid');
 });
 
@@ -74,6 +70,13 @@ test('edit queue', async ({ createDevice }) => {
   await page.goto('/moderation/edits');
   await expect(page.getByText('Daily')).toBeVisible();
   await captureScreen(page, 'edit-queue');
+
+  await page
+    .getByRole('button', { name: 'Reject' })
+    .first()
+    .scrollIntoViewIfNeeded();
+  await setOffline(page, true);
+  await captureScreen(page, 'edit-queue-offline');
 });
 
 test('edit queue with a stale edit and the longest text', async ({
@@ -89,7 +92,7 @@ test('edit queue with a stale edit and the longest text', async ({
       changes: { scheme: LONG_TEXT, builder: null, isHeritage: false },
       previousValues: { scheme: 'Black', builder: 'EMD', isHeritage: true },
       currentValues: { scheme: LONG_TEXT, builder: 'EMD', isHeritage: true },
-      reason: `${LONG_TEXT}. `.repeat(4).slice(0, 300),
+      reason: LONG_REASON,
       isStale: true,
     })),
   }));
@@ -98,12 +101,23 @@ test('edit queue with a stale edit and the longest text', async ({
   await captureScreen(page, 'edit-queue-stale-long');
 });
 
-test('edit queue empty', async ({ createDevice }) => {
-  const page = await createDevice({
-    account: await getDemoAccount('moderator'),
-  });
-  await replaceResponse(page, QUEUE_PATH);
-  await page.goto('/moderation/edits');
-  await expect(page.getByText('The queue is clear')).toBeVisible();
-  await captureScreen(page, 'edit-queue-empty');
+testQueryStates({
+  name: 'edits',
+  path: '/edits',
+  apiPath: '/proposals',
+  emptyText: 'No edits to vote on',
+});
+
+testQueryStates({
+  name: 'suggest-correction',
+  path: '/edits/new?targetType=symbol&targetId=1',
+  apiPath: '/roster/symbols/1',
+});
+
+testQueryStates({
+  name: 'edit-queue',
+  path: '/moderation/edits',
+  apiPath: QUEUE_PATH,
+  role: 'moderator',
+  emptyText: 'The queue is clear',
 });

@@ -1,10 +1,7 @@
 import {
   captureScreen,
   expect,
-  failResponse,
   getDemoAccount,
-  holdResponse,
-  replaceResponse,
   setOffline,
   test,
   testQueryStates,
@@ -35,6 +32,9 @@ test('symbols', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/roster');
   await page.getByRole('radio', { name: 'Symbols' }).click();
+  await expect(page.getByText('All symbols')).toBeVisible();
+  await captureScreen(page, 'roster-all-symbols');
+
   await page.getByRole('searchbox').fill('chicago');
   await expect(page.getByText('Results')).toBeVisible();
   await captureScreen(page, 'roster-symbols');
@@ -45,20 +45,6 @@ test('symbols', async ({ createDevice }) => {
   await captureScreen(page, 'symbol');
 });
 
-for (const [state, intercept, text] of [
-  ['loading', holdResponse, 'Heritage units seen lately'],
-  ['empty', replaceResponse, 'None this week'],
-  ['error', failResponse, 'Try again'],
-] as const) {
-  test(`roster ${state}`, async ({ createDevice }) => {
-    const page = await createDevice();
-    await intercept(page, '/roster/heritage-units');
-    await page.goto('/roster');
-    await expect(page.getByText(text, { exact: true })).toBeVisible();
-    await captureScreen(page, `roster-${state}`);
-  });
-}
-
 test('locomotive', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/locomotive/NS/1069');
@@ -68,9 +54,17 @@ test('locomotive', async ({ createDevice }) => {
   await page.getByText('Starter entries').scrollIntoViewIfNeeded();
   await captureScreen(page, 'locomotive-scrolled');
 
+  await setOffline(page, true);
+  await captureScreen(page, 'locomotive-offline');
+  await setOffline(page, false);
+
   await page.goto('/locomotive/WE/7016');
   await expect(page.getByText('No sightings yet')).toBeVisible();
   await captureScreen(page, 'locomotive-missing');
+
+  await page.goto('/locomotive/UP/4014');
+  await expect(page.getByText('Big Boy')).toBeVisible();
+  await captureScreen(page, 'locomotive-steam');
 });
 
 test('locomotive with the longest text', async ({ createDevice }) => {
@@ -84,18 +78,39 @@ test('locomotive with the longest text', async ({ createDevice }) => {
   await captureScreen(page, 'locomotive-long');
 });
 
-for (const [state, intercept, locator] of [
-  ['loading', holdResponse, 'role=progressbar'],
-  ['error', failResponse, 'role=button[name="Try again"]'],
-] as const) {
-  test(`locomotive ${state}`, async ({ createDevice }) => {
-    const page = await createDevice();
-    await intercept(page, UNIT_PATH);
-    await page.goto('/locomotive/UP/4014');
-    await expect(page.locator(locator)).toBeVisible();
-    await captureScreen(page, `locomotive-${state}`);
-  });
-}
+test('locomotive with an unknown reporting mark', async ({ createDevice }) => {
+  const page = await createDevice();
+  await page.goto('/locomotive/ZZZZ/1');
+  await expect(page.getByText('No railroad has the mark')).toBeVisible();
+  await captureScreen(page, 'locomotive-unknown-railroad');
+});
+
+test('symbol with the longest text', async ({ createDevice }) => {
+  const page = await createDevice();
+  await transformResponse<object>(page, '/roster/symbols/1', (symbol) => ({
+    ...symbol,
+    name: LONG_TEXT,
+    origin: LONG_TEXT,
+    destination: null,
+    days: LONG_TEXT,
+  }));
+  await page.goto('/symbol/1');
+  await expect(page.getByText('Origin')).toBeVisible();
+  await captureScreen(page, 'symbol-long');
+});
+
+testQueryStates({
+  name: 'roster',
+  path: '/roster',
+  apiPath: '/roster/heritage-units',
+  emptyText: 'None this week',
+});
+
+testQueryStates({
+  name: 'locomotive',
+  path: '/locomotive/UP/4014',
+  apiPath: UNIT_PATH,
+});
 
 testQueryStates({
   name: 'symbol',
