@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { CountBadge } from '@/core/components/count-badge';
 import { Icon } from '@/core/components/icon';
@@ -7,6 +8,9 @@ import { Column } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { MAX_CHROME_FONT_SCALE, SPACING } from '@/core/theme/tokens';
+
+/** iOS has no trait for a tab, so VoiceOver would read it as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TAB_ITEM_STYLE = {
   flex: 1,
@@ -35,7 +39,7 @@ export function TabItem({
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={accessibilityLabel}
       onPress={onPress}

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { Button } from '@/core/components/button';
 import { goBack } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
@@ -36,7 +38,7 @@ function renderTabs() {
 test('a tab opens its screen', async () => {
   const app = await renderTabs();
 
-  await pressControl('tab', 'Roster');
+  await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', 'Roster');
 
   expect(app.getPathname()).toBe('/roster');
 });
