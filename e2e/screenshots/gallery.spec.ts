@@ -24,8 +24,8 @@ test('gallery', async ({ createDevice }) => {
   ).toBeVisible();
   await captureScreen(page, 'gallery-following-empty');
 
-  await page.getByRole('checkbox', { name: 'Following' }).click();
   await setOffline(page, true);
+  await page.getByRole('checkbox', { name: 'Following' }).click();
   await expect(page.getByText('You’re offline')).toBeVisible();
   await captureScreen(page, 'gallery-offline');
 });

@@ -21,8 +21,7 @@ import { LocomotiveChip } from '@/features/railroads/presentation/components/loc
 
 import { getTownName } from '../../../domain/town-name';
 import { strings } from '../../../strings';
-
-export const COLUMN_COUNT = 2;
+import { useColumnCount } from './_use-column-count';
 
 const PHOTO_ASPECT_RATIO = 10 / 7;
 const SKELETON_ROW_COUNT = 4;
@@ -35,7 +34,8 @@ interface GalleryTileProps {
 export function GalleryTile({ photo, index }: GalleryTileProps): ReactNode {
   const { leader, locality } = photo;
   const isNarrow = useIsNarrowLayout();
-  const isFirstColumn = index % COLUMN_COUNT === 0;
+  const gutterSide = index % 2 === 0 ? 'marginEnd' : 'marginStart';
+  const gutterWidth = useColumnCount() === 2 ? SPACING.xs : 0;
   const isFollowersOnly = photo.visibility === 'followers';
   return (
     <Touchable
@@ -48,10 +48,7 @@ export function GalleryTile({ photo, index }: GalleryTileProps): ReactNode {
         isFollowersOnly && strings.followersOnly,
       ])}
       onPress={() => router.push(`/sighting/${photo.sightingId}`)}
-      style={[
-        { gap: SPACING.sm },
-        isFirstColumn ? { marginEnd: SPACING.xs } : { marginStart: SPACING.xs },
-      ]}
+      style={{ gap: SPACING.sm, [gutterSide]: gutterWidth }}
     >
       <RemotePhoto
         path={getPhotoPath(photo.storageKey)}
@@ -88,13 +85,14 @@ export function GalleryTile({ photo, index }: GalleryTileProps): ReactNode {
 }
 
 export function GallerySkeleton(): ReactNode {
+  const columnCount = useColumnCount();
   const tileWidth =
-    (useWindowDimensions().width - 2 * SPACING.lg - SPACING.sm) / COLUMN_COUNT;
+    (useWindowDimensions().width - 2 * SPACING.lg - SPACING.sm) / columnCount;
   return (
     <Skeleton>
       {range(SKELETON_ROW_COUNT).map((rowIndex) => (
         <Row key={rowIndex} gap="sm">
-          {range(COLUMN_COUNT).map((columnIndex) => (
+          {range(columnCount).map((columnIndex) => (
             <Column key={columnIndex} gap="sm" isFlexible>
               <SkeletonBlock
                 height={tileWidth / PHOTO_ASPECT_RATIO}

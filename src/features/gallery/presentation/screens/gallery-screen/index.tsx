@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useIsFocused, useScrollToTop } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
@@ -15,7 +15,8 @@ import { useDeletedSightingIds } from '@/features/sightings/data/deleted-sightin
 
 import { strings } from '../../../strings';
 import { GalleryEmptyState } from './_gallery-empty-state';
-import { COLUMN_COUNT, GallerySkeleton, GalleryTile } from './_gallery-tile';
+import { GallerySkeleton, GalleryTile } from './_gallery-tile';
+import { useColumnCount } from './_use-column-count';
 
 export function GalleryScreen(): ReactNode {
   const { AdSlot } = useServices();
@@ -31,10 +32,10 @@ export function GalleryScreen(): ReactNode {
     { query },
     { enabled: useIsFocused(), staleTime: 0 }
   );
+  const columnCount = useColumnCount();
   const deletedIds = useDeletedSightingIds();
 
   const listRef = useRef<FlashListRef<Schemas['GalleryPhoto']>>(null);
-  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [railroadIds, followingOnly]);
@@ -73,7 +74,7 @@ export function GalleryScreen(): ReactNode {
           }}
         />
       }
-      listProps={{ ref: listRef, numColumns: COLUMN_COUNT }}
+      listProps={{ ref: listRef, numColumns: columnCount }}
     >
       <AdSlot />
     </ListScreen>
