@@ -13,7 +13,7 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { strings as coreStrings } from '@/core/i18n/strings';
-import { SIZES, SPACING } from '@/core/theme/tokens';
+import { MAX_CHROME_FONT_SCALE, SIZES, SPACING } from '@/core/theme/tokens';
 import { AlertBellButton } from '@/features/alerts/presentation/components/alert-bell-button';
 
 import type { MapFilters } from '../../../domain/filters';
@@ -75,7 +75,11 @@ export function TopControls({
           <FloatingSurface radius="card">
             <Row gap="md" paddingX="lg" style={{ minHeight: SIZES.control }}>
               <Icon icon={SearchIcon} color="textSecondary" />
-              <Text color="textSecondary" numberOfLines={1}>
+              <Text
+                color="textSecondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              >
                 {strings.search.placeholder}
               </Text>
             </Row>

@@ -19,6 +19,8 @@ const HALF_SHEET_LIST = {
 
 export interface MapLayout {
   readonly sheetHeights: { readonly collapsed: number; readonly half: number };
+  /** Where the expanded sheet ends. It covers top controls that leave no room. */
+  readonly sheetTopInset: number;
   /** It includes the bottom controls, which would hide the map's logo. */
   readonly padding: { readonly top: number; readonly bottom: number };
   /** The area that the camera fits pins into. */
@@ -50,11 +52,15 @@ export function useMapLayout(): MapLayout {
     top: insets.top + topControlsHeight,
     bottom: sheetHeight + BOTTOM_CONTROLS_HEIGHT,
   };
-  const mapHeight =
-    height - ESTIMATED_HEIGHTS.tabBar - padding.top - padding.bottom;
+  const screenHeight = height - ESTIMATED_HEIGHTS.tabBar;
+  const mapHeight = screenHeight - padding.top - padding.bottom;
 
   return {
     sheetHeights: { collapsed, half },
+    sheetTopInset: Math.min(
+      padding.top,
+      screenHeight - half - SIZES.touchTarget
+    ),
     padding,
     fitSize: {
       width: width - 2 * SIZES.touchTarget,

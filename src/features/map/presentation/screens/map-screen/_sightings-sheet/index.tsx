@@ -77,7 +77,7 @@ export function SightingsSheet({
   }
   useAndroidBack(returnToMap, isExpanded);
 
-  // Below a deep link's screen the sheet has no height, and loses its index.
+  // Below a deep link's screen there is no height to position the sheet in.
   const isFocused = useIsFocused();
   const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
   if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
@@ -88,7 +88,7 @@ export function SightingsSheet({
       ref={ref}
       index={SHEET_INDEXES.half}
       snapPoints={snapPoints}
-      topInset={layout.padding.top}
+      topInset={layout.sheetTopInset}
       animatedPosition={sheetTop}
       enableDynamicSizing={false}
       animateOnMount={false}

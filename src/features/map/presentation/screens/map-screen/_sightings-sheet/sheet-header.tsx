@@ -10,7 +10,7 @@ import { Touchable } from '@/core/components/touchable';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { useIsRealtimeConnected } from '@/core/realtime/use-realtime';
 import { useTheme } from '@/core/theme/theme';
-import { RADII, SPACING } from '@/core/theme/tokens';
+import { MAX_CHROME_FONT_SCALE, RADII, SPACING } from '@/core/theme/tokens';
 
 import { strings } from '../../../../strings';
 
@@ -44,7 +44,12 @@ function ConnectionStatus(): ReactNode {
           backgroundColor: colors[color],
         }}
       />
-      <Text variant="captionStrong" color={color} aria-live="polite">
+      <Text
+        variant="captionStrong"
+        color={color}
+        aria-live="polite"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
         {strings.sheet[status]}
       </Text>
     </Row>
@@ -75,10 +80,20 @@ export function SheetHeader({
         style={{ flex: 1 }}
       >
         <Column>
-          <Text role="heading" variant="title" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         </Column>

@@ -1,0 +1,25 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { useMapLayout } from './_use-map-layout';
+
+jest.mock('react-native-safe-area-context', () => ({
+  useSafeAreaInsets: () => ({ top: 20 }),
+}));
+
+test.each([
+  ['below the top controls', 112, 132],
+  ['over top controls that leave no room for the half sheet', 300, 214],
+])(
+  'the expanded sheet ends %s',
+  async (_name, controlsHeight, expectedInset) => {
+    jest
+      .spyOn(Dimensions, 'get')
+      .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 2 });
+    const { result } = await renderHook(useMapLayout);
+
+    await act(() => result.current.setTopControlsHeight(controlsHeight));
+
+    expect(result.current.sheetTopInset).toBe(expectedInset);
+  }
+);
