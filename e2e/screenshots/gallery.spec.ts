@@ -17,17 +17,17 @@ test('gallery', async ({ createDevice }) => {
   ).toBeVisible();
   await captureScreen(page, 'gallery');
 
+  await setOffline(page, true);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await captureScreen(page, 'gallery-offline');
+
+  await setOffline(page, false);
   await replaceResponse(page, '/gallery');
   await page.getByRole('checkbox', { name: 'Following' }).click();
   await expect(
     page.getByText('No photos from people you follow')
   ).toBeVisible();
   await captureScreen(page, 'gallery-following-empty');
-
-  await setOffline(page, true);
-  await page.getByRole('checkbox', { name: 'Following' }).click();
-  await expect(page.getByText('You’re offline')).toBeVisible();
-  await captureScreen(page, 'gallery-offline');
 });
 
 testQueryStates({
