@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 
+import { delay } from 'es-toolkit';
+
 import { createDatabase, createPool } from './db/client.ts';
 import { withClient } from './db/connect.ts';
 import { requireCurrentSchema } from './db/migrate.ts';
@@ -18,6 +20,7 @@ import { createRealtime } from './realtime/realtime.ts';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 /** A pool of its own, so that a burst of socket events delays no request. */
 const ADAPTER_POOL_SIZE = 3;
+const ADAPTER_DRAIN_TIMEOUT_MS = 2000;
 
 export interface ServerOptions {
   readonly databaseUrl: string;
@@ -91,7 +94,8 @@ export async function startServer(
       drainConnections(httpServer);
       await realtime.close();
       await jobQueue.close();
-      await adapterPool.end();
+      // The adapter never releases a connection that was opening as it closed.
+      await Promise.race([adapterPool.end(), delay(ADAPTER_DRAIN_TIMEOUT_MS)]);
       await pool.end();
     },
   };
