@@ -74,16 +74,9 @@ test('giveaways with the longest text', async ({ createDevice }) => {
   await captureScreen(page, 'giveaways-longest');
 });
 
-test('giveaway form', async ({ createDevice }) => {
-  const page = await createDevice({
-    account: await getDemoAccount('moderator'),
-  });
+test('giveaway form', async ({ moderatorPage: page }) => {
   await page.goto('/moderation/giveaways');
-  const editButton = page.getByRole('button', { name: 'Edit' });
-  await editButton.scrollIntoViewIfNeeded();
-  await captureScreen(page, 'giveaway-manager-draft');
-
-  await editButton.click();
+  await page.getByRole('button', { name: 'Edit' }).click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
   await captureScreen(page, 'giveaway-form');
 

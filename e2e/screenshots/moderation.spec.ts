@@ -14,10 +14,7 @@ import {
   uploadPhoto,
 } from '../support';
 
-test('moderation hub', async ({ createDevice }) => {
-  const page = await createDevice({
-    account: await getDemoAccount('moderator'),
-  });
+test('moderation hub', async ({ moderatorPage: page }) => {
   await page.goto('/moderation');
   await expect(page.getByText('Suspended @free_rail_passes')).toBeVisible();
   await captureScreen(page, 'moderation');
@@ -33,10 +30,7 @@ test('moderation hub without the role', async ({ createDevice }) => {
   await captureScreen(page, 'moderation-forbidden');
 });
 
-test('reports queue', async ({ createDevice }) => {
-  const page = await createDevice({
-    account: await getDemoAccount('moderator'),
-  });
+test('reports queue', async ({ moderatorPage: page }) => {
   await page.goto('/moderation/reports');
   await expect(page.getByText('Reported by @deshler_diamond')).toBeVisible();
   await captureScreen(page, 'moderation-reports');

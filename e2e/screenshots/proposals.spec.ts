@@ -63,10 +63,7 @@ test('suggest a new symbol', async ({ createDevice }) => {
   await captureScreen(page, 'suggest-new-invalid');
 });
 
-test('edit queue', async ({ createDevice }) => {
-  const page = await createDevice({
-    account: await getDemoAccount('moderator'),
-  });
+test('edit queue', async ({ moderatorPage: page }) => {
   await page.goto('/moderation/edits');
   await expect(page.getByText('Daily')).toBeVisible();
   await captureScreen(page, 'edit-queue');
@@ -80,11 +77,8 @@ test('edit queue', async ({ createDevice }) => {
 });
 
 test('edit queue with a stale edit and the longest text', async ({
-  createDevice,
+  moderatorPage: page,
 }) => {
-  const page = await createDevice({
-    account: await getDemoAccount('moderator'),
-  });
   await transformResponse<{ items: object[] }>(page, QUEUE_PATH, (body) => ({
     ...body,
     items: body.items.slice(0, 1).map((proposal) => ({

@@ -1,5 +1,6 @@
 import { expect, type Page, test as baseTest } from '@playwright/test';
 
+import { getDemoAccount } from './accounts';
 import { createDevicePage, type DeviceOptions } from './device';
 
 /** Chromium logs these itself: for a failed request, or a haptic before a tap. */
@@ -9,6 +10,8 @@ const BROWSER_ERROR_PATTERN =
 interface Fixtures {
   /** Each call makes another device. Call `goto` on it to launch the app. */
   readonly createDevice: (options?: DeviceOptions) => Promise<Page>;
+  /** A device of the demo moderator. */
+  readonly moderatorPage: Page;
 }
 
 /** A test also fails when the app throws or logs an error. */
@@ -37,5 +40,9 @@ export const test = baseTest.extend<Fixtures>({
       await page.context().close();
     }
     expect(appErrors).toEqual([]);
+  },
+  moderatorPage: async ({ createDevice }, runTest) => {
+    const account = await getDemoAccount('moderator');
+    await runTest(await createDevice({ account }));
   },
 });
