@@ -3,7 +3,14 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
-import { RADII, SHADOWS, SIZES, SPACING } from '../theme/tokens';
+import {
+  MAX_CHROME_FONT_SCALE,
+  MAX_FONT_SCALE,
+  RADII,
+  SHADOWS,
+  SIZES,
+  SPACING,
+} from '../theme/tokens';
 import { FloatingSurface } from './floating-surface';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -43,7 +50,14 @@ export function Chip({
   const content = (
     <>
       {icon && <Icon icon={icon} size="sm" color={color} />}
-      <Text variant="calloutStrong" color={color} numberOfLines={1}>
+      <Text
+        variant="calloutStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={
+          isFloating ? MAX_CHROME_FONT_SCALE : MAX_FONT_SCALE
+        }
+      >
         {label}
       </Text>
     </>

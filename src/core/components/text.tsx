@@ -6,7 +6,7 @@ import {
 
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
-import { TEXT_STYLES, type TextVariant } from '../theme/tokens';
+import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '../theme/tokens';
 
 export interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
@@ -27,7 +27,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         TEXT_STYLES[variant],

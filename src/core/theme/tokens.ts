@@ -88,5 +88,7 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+export const MAX_FONT_SCALE = 2;
+
 /** The largest text scale for labels in fixed-size chrome, such as the tab bar. */
 export const MAX_CHROME_FONT_SCALE = 1.3;

@@ -3,7 +3,13 @@ import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../theme/theme';
-import { RADII, SIZES, SPACING, TEXT_STYLES } from '../../theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  RADII,
+  SIZES,
+  SPACING,
+  TEXT_STYLES,
+} from '../../theme/tokens';
 import { Icon } from '../icon';
 import { Row } from '../layout';
 
@@ -30,7 +36,7 @@ export function BareInput({
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         {
