@@ -8,12 +8,13 @@ import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { SPACING } from '@/core/theme/tokens';
 import type { CurrentUser } from '@/features/auth/data/use-current-user';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
 import { strings } from '../../../strings';
-import { ProfileHandle } from '../../components/profile-handle';
+import { isLongHandle, ProfileHandle } from '../../components/profile-handle';
 import { SettingsButton } from './_settings-button';
 
 export function OwnProfileHeader({
@@ -23,9 +24,12 @@ export function OwnProfileHeader({
 }): ReactNode {
   const openEditor = (): void => router.push('/edit-profile');
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowLayout();
+  const handle = user.handle ?? '';
+  const isStacked = hasLargeText || (isNarrow && isLongHandle(handle));
   const handleAndBio = (
     <>
-      <ProfileHandle handle={user.handle ?? ''} />
+      <ProfileHandle handle={handle} />
       {user.bio === '' ? (
         <Touchable hitSlop={SPACING.md} onPress={openEditor}>
           <Text variant="calloutStrong" color="primary">
@@ -55,10 +59,10 @@ export function OwnProfileHeader({
             <Icon icon={Pencil} size="xs" />
           </FloatingSurface>
         </Touchable>
-        <Column isFlexible>{!hasLargeText && handleAndBio}</Column>
+        <Column isFlexible>{!isStacked && handleAndBio}</Column>
         <SettingsButton />
       </Row>
-      {hasLargeText && handleAndBio}
+      {isStacked && handleAndBio}
     </Column>
   );
 }

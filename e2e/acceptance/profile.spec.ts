@@ -1,0 +1,17 @@
+import { createUser, expect, test } from '../support';
+import { setScreenSize } from '../support/screen-sizes';
+
+test('the widest handle is whole on a small phone', async ({
+  createDevice,
+}) => {
+  const account = await createUser({ handle: 'W'.repeat(20) });
+  const page = await createDevice({ account });
+  await setScreenSize(page, 'small');
+
+  await page.goto('/profile');
+
+  const overflowWidth = await page
+    .getByRole('heading', { name: account.handle })
+    .evaluate((heading) => heading.scrollWidth - heading.clientWidth);
+  expect(overflowWidth).toBe(0);
+});
