@@ -58,7 +58,8 @@ export const strings = {
     search: 'Search by handle',
     recent: 'Recently trackside',
     emptyTitle: 'No one has that handle',
-    emptyMessage: 'Check the spelling, or try part of the handle.',
+    emptyMessage:
+      'Check the spelling, or try 3 or more characters from any part of it.',
     noRecentTitle: 'Search for a railfan',
     noRecentMessage: 'Type a handle, or part of one.',
   },
