@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   createUser,
   expect,
@@ -39,4 +41,25 @@ test("a message reaches the inbox, and the reply reaches the user's thread", asy
   await moderatorPage.getByRole('button', { name: 'Send' }).click();
 
   await expect(userPage.getByText('That is an SD70ACe.')).toBeVisible();
+});
+
+test('sending from the top of a long thread shows the new message', async ({
+  createDevice,
+}) => {
+  const account = await createUser();
+  for (const text of ['Oldest', 'Another line\n'.repeat(60)]) {
+    await account.api.post(`/threads/${account.id}/messages`, {
+      id: randomUUID(),
+      text,
+    });
+  }
+  const page = await createDevice({ account });
+  await page.goto('/messages');
+  await page.getByText('Oldest').scrollIntoViewIfNeeded();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Newest');
+
+  await page.getByRole('button', { name: 'Send' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeEmpty();
+  await expect(page.getByText('Newest')).toBeInViewport();
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, ScrollView } from 'react-native';
 
 import type { ApiList } from '@/core/api/use-api-list';
@@ -15,6 +15,7 @@ import { useUnsentMessages } from '../../../data/use-unsent-messages';
 import {
   createThreadRows,
   type Message,
+  type ThreadRow,
   type ThreadSide,
 } from '../../../domain/message';
 import { MessageRow } from './_message-row';
@@ -55,6 +56,12 @@ export function MessageList({
   const firstUnreadId = useReadMarker(sentMessages, side);
   const rows = createThreadRows(sentMessages, unsentMessages, side);
 
+  const listRef = useRef<FlatList<ThreadRow>>(null);
+  const newestUnsentId = unsentMessages[0]?.id;
+  useEffect(() => {
+    if (newestUnsentId) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [newestUnsentId]);
+
   if (!query.data || rows.length === 0) {
     return (
       <ScrollView contentContainerStyle={{ flexGrow: 1, padding: SPACING.lg }}>
@@ -69,6 +76,7 @@ export function MessageList({
   // An inverted list stays at the newest message when the keyboard resizes it.
   return (
     <FlatList
+      ref={listRef}
       inverted
       data={rows}
       keyExtractor={(row) => row.message.id}

@@ -38,7 +38,7 @@ export function useComposer({ userId, isTeam }: ThreadSide): ComposerControls {
     ({ drafts }) => drafts[userId] ?? EMPTY_DRAFT
   );
 
-  // Synchronous, unlike `save`, so that the text input never lags its value.
+  // Synchronous, unlike `saveState`, so that the text input never lags its value.
   function updateDraft(change: Partial<MessageContent>): void {
     store.setState(({ drafts }) => ({
       drafts: {
