@@ -17,7 +17,7 @@ const USER_LIST_OPERATIONS = [
   'searchUsers',
 ] as const;
 
-interface FollowChange {
+export interface FollowChange {
   readonly followeeId: string;
   readonly isFollowed: boolean;
 }

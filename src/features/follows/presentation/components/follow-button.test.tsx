@@ -5,19 +5,26 @@ import { neverRespond, throwApiError } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
+import { useChangeFollow } from '../hooks/use-change-follow';
 import { FollowButton } from './follow-button';
 
 const profile = createProfile();
 
-function renderButton(api = {}, options = {}) {
-  return renderScreen(
-    () => <FollowButton user={{ id: profile.id, handle: profile.handle }} />,
-    {
-      user: createCurrentUser(),
-      api: { getProfile: () => profile, ...api },
-      ...options,
-    }
+function ButtonScreen() {
+  return (
+    <FollowButton
+      user={{ id: profile.id, handle: profile.handle }}
+      onChange={useChangeFollow()}
+    />
   );
+}
+
+function renderButton(api = {}, options = {}) {
+  return renderScreen(ButtonScreen, {
+    user: createCurrentUser(),
+    api: { getProfile: () => profile, ...api },
+    ...options,
+  });
 }
 
 function findButton(name) {

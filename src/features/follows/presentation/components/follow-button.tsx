@@ -4,12 +4,10 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
-import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { useSession } from '@/core/session/session-context';
-import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
 
-import { useFollowMutation } from '../../data/use-follow-mutation';
+import type { FollowChange } from '../../data/use-follow-mutation';
 import { type NamedUser, useProfile } from '../../data/use-profile';
 import { strings } from '../../strings';
 
@@ -24,24 +22,19 @@ interface FollowButtonProps {
   readonly user: NamedUser & { readonly isFollowed?: boolean };
   /** Full size, as the main action of a screen. */
   readonly isProminent?: boolean;
+  readonly onChange: (change: FollowChange) => void;
 }
 
 /** Renders nothing for the viewer's own account. */
 export function FollowButton({
   user,
   isProminent,
+  onChange,
 }: FollowButtonProps): ReactNode {
   const isViewer = useSession().session?.userId === user.id;
   const isNarrow = useIsNarrowLayout();
-  const { showApiError } = useOverlays();
   const profile = useProfile(user.id, {
     enabled: user.isFollowed === undefined,
-  });
-  const { mutate } = useFollowMutation((error) =>
-    showApiError(error, strings.errors)
-  );
-  const setFollowed = useRequireSignIn((isFollowed: boolean) => {
-    if (!isViewer) mutate({ followeeId: user.id, isFollowed });
   });
   if (isViewer) return null;
 
@@ -52,7 +45,7 @@ export function FollowButton({
       : strings.followLabel(user.handle),
     isDisabled: isFollowed === undefined,
     requiresNetwork: true,
-    onPress: () => setFollowed(!isFollowed),
+    onPress: () => onChange({ followeeId: user.id, isFollowed: !isFollowed }),
   };
 
   if (isNarrow && !isProminent) {

@@ -1,10 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createProfile } from '@/test/community';
 import { createPage } from '@/test/fake-api';
 import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
+import {
+  completeSignIn,
+  SIGN_IN_HANDLERS,
+  SIGN_IN_ROUTES,
+} from '@/test/sign-in';
 import { createCurrentUser } from '@/test/users';
 
 import { FollowListScreen } from '.';
@@ -14,15 +19,17 @@ const follower = createProfile();
 
 afterEach(() => jest.restoreAllMocks());
 
-function renderList(ownerId) {
+function renderList(ownerId, options = {}) {
   return renderScreen(FollowListScreen, {
     route: 'user/[id]/follows',
     url: `/user/${ownerId}/follows`,
     user,
     api: {
+      ...SIGN_IN_HANDLERS,
       listFollowers: () => createPage([follower]),
       listFollowing: () => createPage([]),
     },
+    ...options,
   });
 }
 
@@ -75,4 +82,20 @@ test('keeps the Follow button beside the menu on a narrow screen', async () => {
   expect(
     await screen.findByRole('button', { name: 'Follow @iron_triangle' })
   ).toBeOnTheScreen();
+});
+
+test("completes a guest's follow after the sign-in", async () => {
+  const { api } = await renderList('other-user', {
+    user: undefined,
+    routes: SIGN_IN_ROUTES,
+  });
+  await pressButton('Follow @iron_triangle');
+
+  await completeSignIn();
+
+  await waitFor(() =>
+    expect(api.getInputs('followUser')).toEqual([
+      { body: { followeeId: follower.id } },
+    ])
+  );
 });

@@ -12,6 +12,7 @@ import { useProfile } from '../../../data/use-profile';
 import { strings } from '../../../strings';
 import { FollowButton } from '../../components/follow-button';
 import { UserRow } from '../../components/user-row';
+import { useChangeFollow } from '../../hooks/use-change-follow';
 import { FollowerMenuButton } from './_follower-menu-button';
 
 const LIST_OPERATIONS = {
@@ -30,6 +31,7 @@ export function FollowListScreen(): ReactNode {
   const isOwnList = useSession().session?.userId === id;
   const handle = useProfile(id).data?.handle;
   const users = useApiList(LIST_OPERATIONS[listName], { path: { id } });
+  const changeFollow = useChangeFollow();
   const hasMenu = isOwnList && listName === 'followers';
 
   const text = strings.lists[listName];
@@ -51,7 +53,7 @@ export function FollowListScreen(): ReactNode {
       getKey={(user) => user.id}
       renderItem={(user) => (
         <UserRow user={user} subtitle={user.bio}>
-          <FollowButton user={user} />
+          <FollowButton user={user} onChange={changeFollow} />
           {hasMenu && <FollowerMenuButton key={user.id} follower={user} />}
         </UserRow>
       )}

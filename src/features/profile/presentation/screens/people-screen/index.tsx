@@ -10,6 +10,7 @@ import { SectionHeader } from '@/core/components/section-header';
 import { useDebouncedValue } from '@/core/hooks/use-debounced-value';
 import { FollowButton } from '@/features/follows/presentation/components/follow-button';
 import { UserRow } from '@/features/follows/presentation/components/user-row';
+import { useChangeFollow } from '@/features/follows/presentation/hooks/use-change-follow';
 
 import { strings } from '../../../strings';
 
@@ -18,6 +19,7 @@ const { people } = strings;
 export function PeopleScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedValue(searchText.trim());
+  const changeFollow = useChangeFollow();
   const isSearching = q !== '';
   const users = useApiList(
     'searchUsers',
@@ -47,7 +49,7 @@ export function PeopleScreen(): ReactNode {
       getKey={(user) => user.id}
       renderItem={(user) => (
         <UserRow user={user} subtitle={user.bio}>
-          <FollowButton user={user} />
+          <FollowButton user={user} onChange={changeFollow} />
         </UserRow>
       )}
       empty={

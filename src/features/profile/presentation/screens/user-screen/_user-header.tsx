@@ -11,6 +11,7 @@ import { BadgeStrip } from '@/features/badges/presentation/components/badge-stri
 import { strings as badgeStrings } from '@/features/badges/strings';
 import type { Profile } from '@/features/follows/data/use-profile';
 import { FollowButton } from '@/features/follows/presentation/components/follow-button';
+import { useChangeFollow } from '@/features/follows/presentation/hooks/use-change-follow';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
 import { strings } from '../../../strings';
@@ -23,6 +24,7 @@ interface UserHeaderProps {
 }
 
 export function UserHeader({ profile, isViewer }: UserHeaderProps): ReactNode {
+  const changeFollow = useChangeFollow();
   return (
     <>
       <Row gap="lg">
@@ -46,7 +48,7 @@ export function UserHeader({ profile, isViewer }: UserHeaderProps): ReactNode {
           onPress={() => router.push('/edit-profile')}
         />
       ) : (
-        <FollowButton user={profile} isProminent />
+        <FollowButton user={profile} isProminent onChange={changeFollow} />
       )}
       {profile.badges.length > 0 && (
         <Column gap="sm">

@@ -1,20 +1,18 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
-import { SignInScreen } from '@/features/sign-in/presentation/screens/sign-in-screen';
 import { createProfile } from '@/test/community';
 import { createPage, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createSighting } from '@/test/sightings';
+import {
+  completeSignIn,
+  SIGN_IN_HANDLERS,
+  SIGN_IN_ROUTES,
+} from '@/test/sign-in';
 import { createCurrentUser } from '@/test/users';
 
 import { UserScreen } from '.';
@@ -142,24 +140,13 @@ describe('the sighting count', () => {
 });
 
 test("completes a guest's follow after the sign-in", async () => {
-  const { api } = await renderUser(
-    {
-      sendEmailCode: () => undefined,
-      verifyEmailCode: () => ({ token: 'token', user: createCurrentUser() }),
-    },
-    { user: undefined, routes: { 'sign-in': SignInScreen } }
-  );
+  const { api } = await renderUser(SIGN_IN_HANDLERS, {
+    user: undefined,
+    routes: SIGN_IN_ROUTES,
+  });
   await pressButton('Follow @iron_triangle');
 
-  await fireEvent.changeText(
-    await screen.findByLabelText('Email address'),
-    'casey@example.com'
-  );
-  await pressButton('Email me a code');
-  await fireEvent.changeText(
-    await screen.findByLabelText('Sign-in code'),
-    '481516'
-  );
+  await completeSignIn();
 
   await waitFor(() =>
     expect(api.getInputs('followUser')).toEqual([

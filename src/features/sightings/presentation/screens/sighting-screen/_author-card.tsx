@@ -6,6 +6,7 @@ import { SPACING } from '@/core/theme/tokens';
 import { useProfile } from '@/features/follows/data/use-profile';
 import { FollowButton } from '@/features/follows/presentation/components/follow-button';
 import { UserRow } from '@/features/follows/presentation/components/user-row';
+import { useChangeFollow } from '@/features/follows/presentation/hooks/use-change-follow';
 
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
@@ -16,6 +17,7 @@ export function AuthorCard({
   readonly sighting: Sighting;
 }): ReactNode {
   const profile = useProfile(author.id).data;
+  const changeFollow = useChangeFollow();
   return (
     <Card paddingX="lg">
       <UserRow
@@ -24,7 +26,7 @@ export function AuthorCard({
           profile && strings.detail.sightingCount(profile.sightingCount)
         }
       >
-        <FollowButton user={author} />
+        <FollowButton user={author} onChange={changeFollow} />
       </UserRow>
       {note !== null && (
         <Text variant="callout" selectable style={{ marginBottom: SPACING.md }}>

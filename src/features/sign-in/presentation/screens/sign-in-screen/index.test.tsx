@@ -5,41 +5,26 @@ import { neverRespond, throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
-import { createCurrentUser } from '@/test/users';
+import {
+  completeSignIn,
+  EMAIL,
+  SIGN_IN_HANDLERS,
+  submitEmail,
+} from '@/test/sign-in';
 
 import { SignInScreen } from '.';
-
-const EMAIL = 'casey@example.com';
-const SIGN_IN_RESULT = { token: 'token', user: createCurrentUser() };
 
 function renderSignIn({ api, ...options } = {}) {
   return renderScreen(SignInScreen, {
     route: 'sign-in',
     url: '/sign-in',
     api: {
-      sendEmailCode: () => undefined,
-      verifyEmailCode: () => SIGN_IN_RESULT,
+      ...SIGN_IN_HANDLERS,
       listSignInProviders: () => ({ providers: ['google'] }),
       ...api,
     },
     ...options,
   });
-}
-
-async function submitEmail(email = EMAIL) {
-  await fireEvent.changeText(
-    await screen.findByLabelText('Email address'),
-    email
-  );
-  await pressButton('Email me a code');
-}
-
-async function submitCode(code = '481516') {
-  await submitEmail();
-  await fireEvent.changeText(
-    await screen.findByLabelText('Sign-in code'),
-    code
-  );
 }
 
 test.each(['Close', 'Look around first'])(
@@ -91,7 +76,7 @@ describe('email', () => {
 describe('code', () => {
   test('a pasted code is sent as its digits', async () => {
     const { api } = await renderSignIn();
-    await submitCode(' 481 516 ');
+    await completeSignIn(' 481 516 ');
     await waitFor(() =>
       expect(api.getInputs('verifyEmailCode')).toEqual([
         { body: { email: EMAIL, code: '481516' } },
@@ -101,7 +86,7 @@ describe('code', () => {
 
   test('a returning user leaves the screen without further steps', async () => {
     const app = await renderSignIn();
-    await submitCode();
+    await completeSignIn();
     await waitFor(() => expect(app.getPathname()).toBe('/'));
   });
 
@@ -113,7 +98,7 @@ describe('code', () => {
     await renderSignIn({
       api: { verifyEmailCode: () => throwApiError(400, code) },
     });
-    await submitCode();
+    await completeSignIn();
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
@@ -121,7 +106,7 @@ describe('code', () => {
     const app = await renderSignIn({
       api: { verifyEmailCode: () => throwApiError(null, 'timeout') },
     });
-    await submitCode();
+    await completeSignIn();
     await screen.findByText(/took too long/);
     await pressButton('Try again');
     expect(app.api.getInputs('verifyEmailCode')[1].body.code).toBe('481516');
@@ -147,7 +132,7 @@ describe('social sign-in', () => {
     }));
     return renderSignIn({
       services: createFakeServices({ socialSignInProviders }),
-      api: { verifySocialCredential: () => SIGN_IN_RESULT },
+      api: { verifySocialCredential: SIGN_IN_HANDLERS.verifyEmailCode },
     });
   }
 
