@@ -23,7 +23,7 @@ export const strings = {
     pin: 'Home',
     noPin: 'Tap the map to drop a pin',
     pinDropped: 'Pin dropped',
-    adjustPin: 'Tap the map or drag the pin to move it',
+    adjustPin: 'Tap the map, or hold and drag the pin',
     save: 'Save home location',
     saveShort: 'Save',
     offline: 'You’re offline. Reconnect to save your home location.',
