@@ -7,6 +7,7 @@ import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { formatAge } from '@/core/format/time';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useNow } from '@/core/hooks/use-now';
 import { TONES } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
@@ -24,6 +25,7 @@ export function AlertNoticeRow({
 }): ReactNode {
   const { colors } = useTheme();
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const openAlertPath = useOpenAlertPath();
   const { icon, tone, title, message, path } =
     alert.kind === 'giveaway'
@@ -44,18 +46,20 @@ export function AlertNoticeRow({
   return (
     <Touchable onPress={() => openAlertPath(path)}>
       <Row gap="md" paddingY="md">
-        <Column
-          align="center"
-          justify="center"
-          style={{
-            width: SIZES.thumbnail,
-            height: SIZES.thumbnail,
-            borderRadius: RADII.field,
-            backgroundColor: colors[tone.background],
-          }}
-        >
-          <Icon icon={icon} size="xl" color={tone.foreground} />
-        </Column>
+        {!hasLargeText && (
+          <Column
+            align="center"
+            justify="center"
+            style={{
+              width: SIZES.thumbnail,
+              height: SIZES.thumbnail,
+              borderRadius: RADII.field,
+              backgroundColor: colors[tone.background],
+            }}
+          >
+            <Icon icon={icon} size="xl" color={tone.foreground} />
+          </Column>
+        )}
         <Column gap="xxs" isFlexible>
           <Row gap="sm" align="baseline">
             <Text variant="calloutStrong" isFlexible>
@@ -65,7 +69,7 @@ export function AlertNoticeRow({
               {formatAge(alert.createdAt, now)}
             </Text>
           </Row>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary">
             {message}
           </Text>
         </Column>

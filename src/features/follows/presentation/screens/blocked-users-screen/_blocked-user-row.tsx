@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '@/core/api/types';
 import { useApiMutation } from '@/core/api/use-api-mutation';
 import { Button } from '@/core/components/button';
+import { Column } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { Text } from '@/core/components/text';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
@@ -23,21 +25,30 @@ export function BlockedUserRow({ user }: BlockedUserRowProps): ReactNode {
     onSuccess: () => showToast(strings.blocked.done(user.handle)),
     onError: (error) => showApiError(error),
   });
+  const button = (
+    <Button
+      label={strings.blocked.unblock}
+      accessibilityLabel={strings.blocked.unblockLabel(user.handle)}
+      variant="neutral"
+      isCompact
+      isLoading={isPending}
+      requiresNetwork
+      onPress={() => mutate({ path: { id: user.id } })}
+    />
+  );
+  if (hasLargeText) {
+    return (
+      <Column gap="sm" paddingY="md">
+        <Text>@{user.handle}</Text>
+        {button}
+      </Column>
+    );
+  }
   return (
     <ListRow
       title={`@${user.handle}`}
-      leading={!hasLargeText && <Avatar user={user} />}
-      trailing={
-        <Button
-          label={strings.blocked.unblock}
-          accessibilityLabel={strings.blocked.unblockLabel(user.handle)}
-          variant="neutral"
-          isCompact
-          isLoading={isPending}
-          requiresNetwork
-          onPress={() => mutate({ path: { id: user.id } })}
-        />
-      }
+      leading={<Avatar user={user} />}
+      trailing={button}
     />
   );
 }

@@ -7,6 +7,7 @@ import { Column, Row } from '@/core/components/layout';
 import { SectionHeader } from '@/core/components/section-header';
 import { Tag } from '@/core/components/tag';
 import { Text } from '@/core/components/text';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { BadgeStrip } from '@/features/badges/presentation/components/badge-strip';
 import { strings as badgeStrings } from '@/features/badges/strings';
 import type { Profile } from '@/features/follows/data/use-profile';
@@ -25,11 +26,13 @@ interface UserHeaderProps {
 
 export function UserHeader({ profile, isViewer }: UserHeaderProps): ReactNode {
   const changeFollow = useChangeFollow();
+  const hasLargeText = useHasLargeText();
+  const IdentityLayout = hasLargeText ? Column : Row;
   return (
     <>
-      <Row gap="lg">
+      <IdentityLayout gap="lg">
         <Avatar user={profile} size="lg" />
-        <Column gap="xs" isFlexible>
+        <Column gap="xs" isFlexible={!hasLargeText}>
           <ProfileHandle handle={profile.handle} />
           <Row gap="sm" isWrapping>
             <Text variant="caption" color="textSecondary">
@@ -38,7 +41,7 @@ export function UserHeader({ profile, isViewer }: UserHeaderProps): ReactNode {
             {profile.isFollower && <Tag label={strings.followsYou} />}
           </Row>
         </Column>
-      </Row>
+      </IdentityLayout>
       {profile.bio !== '' && <Text variant="callout">{profile.bio}</Text>}
       <ProfileStats profile={profile} />
       {isViewer ? (
