@@ -2,7 +2,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/core/components/icon-button';
+import { Column } from '@/core/components/layout';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { SPACING } from '@/core/theme/tokens';
 
 import type { NamedUser } from '../../../data/use-profile';
 import { strings } from '../../../strings';
@@ -22,12 +24,15 @@ export function FollowerMenuButton({
     useBlockMenuItem(follower),
   ];
   return (
-    <IconButton
-      icon={Ellipsis}
-      color="textSecondary"
-      background="transparent"
-      accessibilityLabel={strings.moreLabel(follower.handle)}
-      onPress={() => showMenu({ title: `@${follower.handle}`, items })}
-    />
+    // The transparent padding overlaps the row's gaps, to leave width for the handle.
+    <Column style={{ marginLeft: -SPACING.sm, marginRight: -SPACING.md }}>
+      <IconButton
+        icon={Ellipsis}
+        color="textSecondary"
+        background="transparent"
+        accessibilityLabel={strings.moreLabel(follower.handle)}
+        onPress={() => showMenu({ title: `@${follower.handle}`, items })}
+      />
+    </Column>
   );
 }
