@@ -41,7 +41,7 @@ test('a followers-only sighting appears on the map and in the gallery after a fo
   await openTab('Profile');
   await page.getByRole('button', { name: 'Find people' }).click();
   await page
-    .getByRole('searchbox', { name: 'Search by handle' })
+    .getByRole('searchbox', { name: 'Search handles' })
     .fill(author.handle);
   await page.getByRole('button', { name: `Follow @${author.handle}` }).click();
   await page.getByRole('button', { name: 'Back' }).click();

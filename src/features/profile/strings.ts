@@ -55,7 +55,7 @@ export const strings = {
   },
   people: {
     title: 'Find people',
-    search: 'Search by handle',
+    search: 'Search handles',
     recent: 'Recently trackside',
     emptyTitle: 'No one has that handle',
     emptyMessage:
