@@ -4,6 +4,7 @@ import { Card } from '@/core/components/card';
 import { Column, Row } from '@/core/components/layout';
 import { Tag } from '@/core/components/tag';
 import { Text } from '@/core/components/text';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
@@ -12,6 +13,7 @@ import { AccountFallback } from '../../components/account-fallback';
 
 export function AccountCard(): ReactNode {
   const { data: user } = useCurrentUser();
+  const hasLargeText = useHasLargeText();
   if (!user) {
     return (
       <Card padding="md">
@@ -22,7 +24,7 @@ export function AccountCard(): ReactNode {
   return (
     <Card padding="lg">
       <Row gap="md">
-        <Avatar user={user} />
+        {!hasLargeText && <Avatar user={user} />}
         <Column isFlexible>
           <Text variant="button">@{user.handle}</Text>
           {user.email !== null && (
@@ -30,10 +32,12 @@ export function AccountCard(): ReactNode {
               {user.email}
             </Text>
           )}
+          {user.suspendedAt !== null && (
+            <Row paddingY="xs">
+              <Tag label={strings.suspended} tone="error" />
+            </Row>
+          )}
         </Column>
-        {user.suspendedAt !== null && (
-          <Tag label={strings.suspended} tone="error" />
-        )}
       </Row>
     </Card>
   );
