@@ -2,6 +2,7 @@ import { uniqWith } from 'es-toolkit';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApiQuery } from '@/core/api/use-api-query';
 import { getDistanceMi } from '@/core/geography/position';
@@ -15,13 +16,15 @@ import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 const CAMERA = { center: { lat: 40.9, lng: -87.6 }, zoom: 5.2 };
 const PIN_BOUNDS = { west: -92, south: 39.8, east: -83, north: 42.2 };
 const MIN_PIN_DISTANCE_MI = 130;
-const MIN_HEIGHT = 150;
+/** Below the safe area. Keeps the app icon clear of the close button. */
+const MIN_HEIGHT = 130;
 /** The map's attribution must stay visible, so it sits above the fade. */
 const PADDING = { top: SIZES.touchTarget, bottom: SIZES.thumbnail };
 
 /** The live map with a few of the newest sightings, fading into the page. */
 export function MapBackdrop(): ReactNode {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const now = useNow();
   const { data } = useApiQuery('listSightings', {
     query: { ...PIN_BOUNDS, windowHours: 24 },
@@ -34,7 +37,11 @@ export function MapBackdrop(): ReactNode {
   return (
     <View
       aria-hidden
-      style={{ flexGrow: 1, minHeight: MIN_HEIGHT, pointerEvents: 'none' }}
+      style={{
+        flexGrow: 1,
+        minHeight: insets.top + MIN_HEIGHT,
+        pointerEvents: 'none',
+      }}
     >
       <View style={StyleSheet.absoluteFill}>
         <TrackMap
