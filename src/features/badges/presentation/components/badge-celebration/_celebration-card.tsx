@@ -61,7 +61,7 @@ export function CelebrationCard({
       exiting={FadeOutUp}
       style={{
         position: 'absolute',
-        top: insets.top + SIZES.topBar,
+        top: insets.top + SIZES.topBar + SPACING.sm,
         left: SPACING.lg,
         right: SPACING.lg,
       }}
