@@ -9,7 +9,7 @@ import { BareInput } from '@/core/components/form/input';
 import { IconButton } from '@/core/components/icon-button';
 import { Row } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
-import { useHasLargeText } from '@/core/hooks/use-has-large-text';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
 import { useIsSuspended } from '@/features/auth/data/use-current-user';
@@ -31,7 +31,7 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
   const { draft, isAddingPhoto, updateDraft, pickPhoto, sendDraft } =
     useComposer(side);
   const canUploadPhoto = !useIsSuspended();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowLayout();
   const placeholder = side.isTeam
     ? composer.replyPlaceholder
     : composer.placeholder;
@@ -78,7 +78,7 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
           multiline
           numberOfLines={draft.text === '' ? 1 : undefined}
           aria-label={composer.label}
-          placeholder={hasLargeText ? composer.label : placeholder}
+          placeholder={isNarrow ? composer.label : placeholder}
           value={draft.text}
           onChangeText={(text) => updateDraft({ text })}
           style={{
