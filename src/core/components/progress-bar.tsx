@@ -13,11 +13,14 @@ export function ProgressBar({
   max,
   accessibilityLabel,
 }: ProgressBarProps): ReactNode {
+  const clampedValue = clamp(value, 0, max);
   return (
     <Progress
       size="xs"
       aria-label={accessibilityLabel}
-      value={clamp(value, 0, max)}
+      // gluestack would report a percentage, whatever `max` is.
+      aria-valuenow={clampedValue}
+      value={clampedValue}
       max={max}
     >
       <ProgressFilledTrack />
