@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { createGalleryPhoto } from '@/test/community';
@@ -35,6 +36,26 @@ test("opens a photo's sighting", async () => {
   await userEvent.press(await screen.findByRole('link', PHOTO_LINK));
 
   expect(app.getPathname()).toBe('/sighting/sighting-1');
+});
+
+describe('in a list 400 pt wide', () => {
+  afterEach(() => jest.mocked(Dimensions.get).mockRestore());
+
+  test.each([
+    [1, 200],
+    [2, 400],
+  ])(
+    'a font scale of %d makes a tile %d pt wide',
+    async (fontScale, expectedWidth) => {
+      const window = { ...Dimensions.get('window'), fontScale };
+      jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+
+      await renderGallery();
+
+      const tile = await screen.findByRole('link', PHOTO_LINK);
+      expect(tile.parent).toHaveStyle({ width: expectedWidth });
+    }
+  );
 });
 
 test('invites the first photo when there is none', async () => {
