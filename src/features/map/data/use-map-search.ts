@@ -22,7 +22,7 @@ export interface MapSearch {
   readonly sightings: readonly Sighting[];
   readonly rosterEntries: readonly Schemas['Locomotive'][];
   readonly error: ApiError | null;
-  readonly retry: () => void;
+  readonly retryFailedQueries: () => void;
 }
 
 /** Text with a digit is read as a locomotive, and any other as a town. */
@@ -75,7 +75,7 @@ export function useMapSearch(typedText: string): MapSearch {
     sightings: (unit && sightingQuery.data?.items) ?? [],
     rosterEntries: (unit && rosterQuery.data?.items) ?? [],
     error: failedQueries[0]?.error ?? null,
-    retry() {
+    retryFailedQueries() {
       for (const query of failedQueries) void query.refetch();
     },
   };

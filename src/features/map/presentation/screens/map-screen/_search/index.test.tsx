@@ -6,6 +6,13 @@ import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 
 const BELEN = { lat: 34.66, lng: -106.77 };
+const BIG_BOY = {
+  id: 1,
+  railroadId: RAILROADS.UP.id,
+  number: '4014',
+  model: 'Big Boy',
+  scheme: null,
+};
 
 async function searchFor(text, api = {}) {
   const app = await renderMap([], {
@@ -56,20 +63,24 @@ test('reads a unit as the log form does', async () => {
 });
 
 test('an unseen locomotive opens its roster page', async () => {
-  const entry = {
-    id: 1,
-    railroadId: RAILROADS.UP.id,
-    number: '4014',
-    model: 'Big Boy',
-    scheme: null,
-  };
   const app = await searchFor('UP4014', {
-    searchLocomotives: () => createPage([entry]),
+    searchLocomotives: () => createPage([BIG_BOY]),
   });
 
   await fireEvent.press(await screen.findByText('Big Boy'));
 
   expect(app.getPathname()).toBe('/locomotive/UP/4014');
+});
+
+test('does not call a locomotive unseen when its sightings fail to load', async () => {
+  const app = await searchFor('UP4014', {
+    searchLocomotives: () => createPage([BIG_BOY]),
+    listSightings: () => throwApiError(500, 'internal_error'),
+  });
+
+  await app.advanceTime(2000);
+
+  expect(screen.getByText('That didn’t load')).toBeOnTheScreen();
 });
 
 test('names an entry that it cannot read', async () => {

@@ -42,7 +42,8 @@ export function SearchResults({
       />
     ));
   }
-  if (sightings.length > 0 || (search.isCurrent && rosterEntries.length > 0))
+  const isUnseenUnit = search.isCurrent && !error && rosterEntries.length > 0;
+  if (sightings.length > 0 || isUnseenUnit)
     return <LocomotiveResults search={search} onSelect={onSelect} />;
   if (!isOnline)
     return (
@@ -74,7 +75,10 @@ export function SearchResults({
         icon={CircleAlert}
         title={coreStrings.errorTitle}
         message={getErrorMessage(error)}
-        action={{ label: coreStrings.retry, onPress: search.retry }}
+        action={{
+          label: coreStrings.retry,
+          onPress: search.retryFailedQueries,
+        }}
       />
     );
   return (
