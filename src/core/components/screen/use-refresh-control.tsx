@@ -6,13 +6,13 @@ import { useTheme } from '../../theme/theme';
 
 /** The spinner shows for a pull only, not for a background refetch. */
 export function useRefreshControl(
-  refresh: (() => Promise<unknown>) | undefined
+  onRefresh: (() => Promise<unknown>) | undefined
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   return (
-    refresh && (
+    onRefresh && (
       <RefreshControl
         refreshing={isRefreshing && isOnline}
         tintColor={colors.textSecondary}
@@ -20,7 +20,7 @@ export function useRefreshControl(
         progressBackgroundColor={colors.surfaceFloating}
         onRefresh={() => {
           setIsRefreshing(true);
-          void refresh().finally(() => setIsRefreshing(false));
+          void onRefresh().finally(() => setIsRefreshing(false));
         }}
       />
     )

@@ -23,11 +23,12 @@ function hasPinColor(color) {
 
 /** Renders the map, and returns a function that answers its pin request. */
 async function renderLoadingMap() {
-  let respond;
-  const listPins = () => new Promise<never>((resolve) => (respond = resolve));
+  let resolveRequest;
+  const listPins = () =>
+    new Promise<never>((resolve) => (resolveRequest = resolve));
   const app = await renderMap([], { api: { listPins } });
   const respondWith = async (sightings) => {
-    respond(createPinSet(sightings));
+    resolveRequest(createPinSet(sightings));
     await app.advanceTime(100);
   };
   return { ...app, respondWith };
