@@ -7,15 +7,16 @@ import { useIsOnline } from '../connectivity/connectivity-store';
 import { useHasLargeText } from '../hooks/use-has-large-text';
 import { strings } from '../i18n/strings';
 import { type Tone, TONES } from '../theme/colors';
+import { ChromeFontScale } from '../theme/font-scale-limit';
 import { useTheme } from '../theme/theme';
-import { MAX_CHROME_FONT_SCALE, RADII } from '../theme/tokens';
+import { RADII } from '../theme/tokens';
 import { AlertText } from './alert-text';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
-import { Text, type TextProps } from './text';
+import { Text } from './text';
 
-interface BannerProps extends Pick<TextProps, 'maxFontSizeMultiplier'> {
+interface BannerProps {
   readonly message: string;
   readonly tone?: Tone;
   readonly icon?: LucideIcon;
@@ -28,7 +29,6 @@ export function Banner({
   tone = 'error',
   icon = CircleAlert,
   action,
-  ...textProps
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
@@ -45,7 +45,6 @@ export function Banner({
       <Row gap="sm">
         <Icon icon={icon} size="sm" color={foreground} />
         <Message
-          {...textProps}
           role="alert"
           variant="captionStrong"
           color={foreground}
@@ -66,12 +65,9 @@ export function OfflineBanner({
 }: Partial<Pick<BannerProps, 'message'>>): ReactNode {
   return (
     !useIsOnline() && (
-      <Banner
-        tone="warning"
-        icon={WifiOff}
-        message={message}
-        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-      />
+      <ChromeFontScale>
+        <Banner tone="warning" icon={WifiOff} message={message} />
+      </ChromeFontScale>
     )
   );
 }

@@ -5,7 +5,6 @@ import { ScrollView, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import {
   MAX_CHROME_FONT_SCALE,
-  MAX_FONT_SCALE,
   RADII,
   SHADOWS,
   SIZES,
@@ -54,9 +53,7 @@ export function Chip({
         variant="calloutStrong"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={
-          isFloating ? MAX_CHROME_FONT_SCALE : MAX_FONT_SCALE
-        }
+        maxFontSizeMultiplier={isFloating ? MAX_CHROME_FONT_SCALE : undefined}
       >
         {label}
       </Text>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SPACING } from '../theme/tokens';
 import { Button } from './button';
 import { Row } from './layout';
 import { Text } from './text';
@@ -14,8 +15,8 @@ export function SectionHeader({
   action,
 }: SectionHeaderProps): ReactNode {
   return (
-    <Row gap="md">
-      <Text role="heading" variant="sectionTitle" isFlexible>
+    <Row justify="space-between" isWrapping style={{ columnGap: SPACING.md }}>
+      <Text role="heading" variant="sectionTitle">
         {title}
       </Text>
       {action && <Button {...action} variant="plain" isCompact />}

@@ -5,8 +5,9 @@ import {
 } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
+import { useFontScaleLimit } from '../theme/font-scale-limit';
 import { useTheme } from '../theme/theme';
-import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '../theme/tokens';
+import { TEXT_STYLES, type TextVariant } from '../theme/tokens';
 
 export interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
@@ -21,19 +22,21 @@ export function Text({
   color = 'text',
   isCentered,
   isFlexible,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const fontScaleLimit = useFontScaleLimit();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? fontScaleLimit}
       {...props}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color], flexShrink: 1 },
         isCentered && { textAlign: 'center' },
-        isFlexible && { flex: 1 },
+        isFlexible && { flex: 1, minWidth: 0 },
         style,
       ]}
     />

@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useFontScaleLimit } from '../theme/font-scale-limit';
 import { MAX_CHROME_FONT_SCALE } from '../theme/tokens';
 
 /** True when text is too large for two columns of it to share a row. */
 export function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale > MAX_CHROME_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  return Math.min(fontScale, useFontScaleLimit()) > MAX_CHROME_FONT_SCALE;
 }

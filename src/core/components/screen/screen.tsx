@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '../../i18n/strings';
 import { goBack } from '../../navigation/go-back';
+import { ChromeFontScale } from '../../theme/font-scale-limit';
 import { useTheme } from '../../theme/theme';
 import { MAX_CHROME_FONT_SCALE, SIZES } from '../../theme/tokens';
 import { OfflineBanner } from '../banner';
@@ -74,7 +75,7 @@ export function Screen({
               </Text>
             )}
           </Column>
-          {actions}
+          <ChromeFontScale>{actions}</ChromeFontScale>
           {kind === 'modal' && (
             <IconButton
               icon={X}
@@ -98,7 +99,7 @@ export function Screen({
         >
           <Divider />
           <Column gap="sm" paddingX="lg" paddingY="md">
-            {footer}
+            <ChromeFontScale>{footer}</ChromeFontScale>
           </Column>
         </KeyboardStickyView>
       )}

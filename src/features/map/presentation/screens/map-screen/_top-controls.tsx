@@ -13,6 +13,7 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { strings as coreStrings } from '@/core/i18n/strings';
+import { ChromeFontScale } from '@/core/theme/font-scale-limit';
 import { MAX_CHROME_FONT_SCALE, SIZES, SPACING } from '@/core/theme/tokens';
 import { AlertBellButton } from '@/features/alerts/presentation/components/alert-bell-button';
 
@@ -88,7 +89,9 @@ export function TopControls({
         <AlertBellButton />
       </Row>
       <FilterChips onOpen={onFiltersPress} onChange={onFiltersChange} />
-      <PinNotice pinQuery={pinQuery} />
+      <ChromeFontScale>
+        <PinNotice pinQuery={pinQuery} />
+      </ChromeFontScale>
     </Column>
   );
 }

@@ -9,6 +9,7 @@ import type { Position } from '@/core/geography/position';
 import { strings as coreStrings } from '@/core/i18n/strings';
 import type { DeviceError } from '@/core/services/permission';
 import { useServices } from '@/core/services/services-context';
+import { ChromeFontScale } from '@/core/theme/font-scale-limit';
 
 import { strings } from '../../../strings';
 
@@ -48,19 +49,21 @@ export function LocateControl({
           onPress={locateDevice}
         />
       </Column>
-      {status === 'unavailable' && (
-        <Banner tone="warning" message={strings.locationErrors[status]} />
-      )}
-      {status === 'permission_denied' && (
-        <Banner
-          tone="warning"
-          message={strings.locationErrors[status]}
-          action={{
-            label: coreStrings.openSettings,
-            onPress: openSystemSettings,
-          }}
-        />
-      )}
+      <ChromeFontScale>
+        {status === 'unavailable' && (
+          <Banner tone="warning" message={strings.locationErrors[status]} />
+        )}
+        {status === 'permission_denied' && (
+          <Banner
+            tone="warning"
+            message={strings.locationErrors[status]}
+            action={{
+              label: coreStrings.openSettings,
+              onPress: openSystemSettings,
+            }}
+          />
+        )}
+      </ChromeFontScale>
     </Column>
   );
 }
