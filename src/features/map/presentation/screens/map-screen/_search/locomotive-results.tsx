@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
 import type { Schemas } from '@/core/api/types';
-import { Column } from '@/core/components/layout';
-import { ListRow } from '@/core/components/list-row';
+import { Icon } from '@/core/components/icon';
+import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
+import { joinDetails } from '@/core/format/text';
 import { SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
@@ -40,14 +43,21 @@ function RosterResult({
   const { railroadId, number, model, scheme } = entry;
   const railroad = useRailroad(railroadId);
   return (
-    <ListRow
-      leading={<LocomotiveChip railroadId={railroadId} number={number} />}
-      title={model ?? railroad?.name ?? number}
-      subtitle={scheme ?? undefined}
+    <Touchable
       onPress={() =>
         router.navigate(`/locomotive/${railroad?.reportingMark}/${number}`)
       }
-    />
+    >
+      <Row gap="md" paddingY="md">
+        <Column gap="xs" align="flex-start" isFlexible>
+          <LocomotiveChip railroadId={railroadId} number={number} />
+          <Text variant="caption" color="textSecondary">
+            {joinDetails([model ?? railroad?.name, scheme])}
+          </Text>
+        </Column>
+        <Icon icon={ChevronRight} color="textSecondary" />
+      </Row>
+    </Touchable>
   );
 }
 
