@@ -47,3 +47,17 @@ export async function acceptHandshake(
     : [];
   await socket.join([SIGHTINGS_ROOM, ...privateRooms]);
 }
+
+/**
+ * A sign-out disconnects only connected sockets, and so misses one whose
+ * handshake it overlaps. Call this once the socket is connected. The client
+ * reconnects, and its next handshake is refused if the session has ended.
+ */
+export async function recheckSession(
+  socket: Socket,
+  database: Database
+): Promise<void> {
+  await authenticateViewer(database, getAuthorization(socket)).catch(() =>
+    socket.conn.close()
+  );
+}

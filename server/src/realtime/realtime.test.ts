@@ -1,3 +1,4 @@
+import { Socket } from 'socket.io';
 import { io } from 'socket.io-client';
 import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
@@ -5,6 +6,7 @@ import { z } from 'zod';
 import { createUser } from '../../test/factories.ts';
 import { useTestServer } from '../../test/test-server.ts';
 import { connectSocket } from '../../test/test-socket.ts';
+import { sessions } from '../db/schema/users.ts';
 import { getUserRoom, SIGHTINGS_ROOM } from './rooms.ts';
 
 const server = useTestServer();
@@ -20,6 +22,18 @@ test('refuses a handshake whose token has no session', async () => {
   await expect(connectSocket(server, { token: 'unknown' })).rejects.toThrow(
     'unauthenticated'
   );
+});
+
+test('disconnects a socket whose session ended during its handshake', async () => {
+  const user = await createUser(server);
+  // The handshake joins its rooms after it has read the session.
+  vi.spyOn(Socket.prototype, 'join').mockImplementationOnce(async () => {
+    await server.database.delete(sessions);
+  });
+
+  const { socket } = await connectSocket(server, user);
+
+  await vi.waitFor(() => expect(socket.connected).toBe(false), 5000);
 });
 
 test('disconnects a client that sends an event', async () => {

@@ -7,7 +7,11 @@ import { Server } from 'socket.io';
 import type { z } from 'zod';
 
 import { HttpError } from '../http/errors.ts';
-import { acceptHandshake, type HandshakeDependencies } from './handshake.ts';
+import {
+  acceptHandshake,
+  type HandshakeDependencies,
+  recheckSession,
+} from './handshake.ts';
 
 /** Clients send nothing but the handshake. An event disconnects its sender. */
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
@@ -72,6 +76,7 @@ export function createRealtime(
 
   reconnectClientsAfterOutage(io, pool);
   io.on('connection', (socket) => {
+    void recheckSession(socket, handshakeDependencies.database);
     socket.onAny(() => socket.disconnect(true));
     // Frees the handshake's HTTP request, which socket.io otherwise retains.
     Object.assign(socket.conn, { request: null });
