@@ -141,6 +141,7 @@ describe('GET /roster/symbols', () => {
     ['willow springs', ['BNSF ZWSPLAC']],
     ['chief', ['AMTK 3']],
     ['amtrak 3', ['AMTK 3', 'AMTK 302']],
+    ['amtrak 03', ['AMTK 3']],
     ['30', ['AMTK 302']],
   ])('finds "%s"', async (q, expected) => {
     expect(await searchRoster('/roster/symbols', { q })).toEqual(expected);

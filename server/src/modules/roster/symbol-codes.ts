@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { ROSTER_LIMITS } from './limits.ts';
 
 /** A train number and an optional date: `5`, `#5`, `5-12`, `5(12)`. */
@@ -8,12 +10,13 @@ const REGION_SUFFIX_PATTERN = /^[A-Z]\d{3}(?=\d{2}$)/;
 /**
  * Lists the roster codes that `typedSymbol` can stand for, longest first.
  * People append sections and dates to a code, so each is a prefix of the
- * symbol, and none splits a number: `50` is not train `5`.
+ * symbol, and none splits a number: `50` is not train `5`, but `05` is.
  */
 export function getCodeCandidates(typedSymbol: string): string[] {
   const symbol = typedSymbol.normalize('NFKD').toUpperCase();
   const trainNumber = TRAIN_NUMBER_PATTERN.exec(symbol)?.[1];
-  if (trainNumber) return [trainNumber];
+  if (trainNumber)
+    return uniq([trainNumber, trainNumber.replace(/^0+(?=\d)/, '')]);
 
   const tokens = symbol.match(/[A-Z]|\d+/g) ?? [];
   return tokens

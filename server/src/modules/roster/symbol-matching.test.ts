@@ -11,7 +11,7 @@ const CODES = {
   BNSF: ['ZWSPLAC', 'ZWSP'],
   UP: ['ZG4LA', 'LSG5', 'LSG54'],
   CSXT: ['M40', 'M403', 'I010'],
-  NS: ['21', '21M'],
+  NS: ['21', '021', '21M'],
   CN: ['Z194'],
   AMTK: ['5', '512'],
 };
@@ -42,11 +42,13 @@ describe('findTrainSymbolId', () => {
     ['CSXT', 'i010', 'I010'],
     ['CSXT', 'CSX M403', 'M403'],
     ['NS', '21m', '21M'],
+    ['NS', '021', '021'],
     ['NS', 'NS 21M-09', '21M'],
     ['CN', 'Z 194 91-12', 'Z194'],
     ['CN', 'Z19491-12', 'Z194'],
     ['AMTK', '5', '5'],
     ['AMTK', '#5', '5'],
+    ['AMTK', '05', '5'],
     ['AMTK', '5-12', '5'],
     ['AMTK', 'Amtrak 5(12)', '5'],
   ])('matches %s "%s" to %s', async (mark, typedSymbol, expectedCode) => {
