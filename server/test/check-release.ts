@@ -55,10 +55,11 @@ async function checkCommands() {
   await runNpm('run', 'import:catalog');
   await runNpm('run', 'import:railroads', '--', 'data/railroads.csv');
   await assert.rejects(runNpm('run', 'import:tracks'), { stderr: /^Usage/ });
-  await assert.rejects(
-    runNpm('run', 'grant-moderator', '--', 'a@example.com'),
-    { stderr: /^No account has the email/ }
-  );
+  for (const script of ['grant-moderator', 'revoke-moderator']) {
+    await assert.rejects(runNpm('run', script, '--', 'a@example.com'), {
+      stderr: /^No account has the email/,
+    });
+  }
 }
 
 async function checkServer() {

@@ -1,17 +1,18 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
-import { users } from '../../db/schema/users.ts';
+import { type UserRow, users } from '../../db/schema/users.ts';
 import { OperatorError } from '../../operator-error.ts';
 
 /** @throws OperatorError when no account has `email`. */
-export async function grantModerator(
+export async function setRole(
   database: Database,
-  email: string
+  email: string,
+  role: UserRow['role']
 ): Promise<void> {
   const { rowCount } = await database
     .update(users)
-    .set({ role: 'moderator' })
+    .set({ role })
     .where(eq(users.email, email.trim().toLowerCase()));
   if (rowCount) return;
   throw new OperatorError(
