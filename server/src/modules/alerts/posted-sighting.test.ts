@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { createRecipient, usePushGateway } from '../../../test/alerts.ts';
-import { createUser, FOSTORIA } from '../../../test/factories.ts';
-import { RAILROADS } from '../../../test/railroads.ts';
+import { createUser } from '../../../test/factories.ts';
+import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 
 const pushGateway = usePushGateway();
@@ -13,19 +13,8 @@ const server = useTestServer({ pushGateway });
 const DENVER_HOME = { homeLat: 39.7392, homeLng: -104.9903 };
 const RAILCAM = { source: 'railcam', railcamName: 'Fostoria, OH' };
 
-async function postSighting(author, values = {}) {
-  const response = await author.client.post('/sightings').send({
-    id: randomUUID(),
-    railroadId: RAILROADS.NS.id,
-    locomotives: [{ number: '8099' }],
-    direction: 'E',
-    source: 'trackside',
-    ...FOSTORIA,
-    observedAt: server.clock.now(),
-    visibility: 'public',
-    ...values,
-  });
-  expect(response.ok).toBe(true);
+async function postAndRunJobs(author, values = {}) {
+  await postSighting(author, values).expect(201);
   await server.runJobs();
 }
 
@@ -34,8 +23,8 @@ test('a retried POST sends one alert', async () => {
   const author = await createUser(server);
   const id = randomUUID();
 
-  await postSighting(author, { id });
-  await postSighting(author, { id });
+  await postAndRunJobs(author, { id });
+  await postAndRunJobs(author, { id });
 
   expect(pushGateway.sentPushes).toHaveLength(1);
 });
@@ -44,14 +33,14 @@ test("a railcam sighting alerts the camera's neighbors, not the author's", async
   const cameraNeighbor = await createRecipient(server);
   await createRecipient(server, DENVER_HOME);
 
-  await postSighting(await createUser(server, DENVER_HOME), RAILCAM);
+  await postAndRunJobs(await createUser(server, DENVER_HOME), RAILCAM);
 
   expect(pushGateway.sentPushes).toMatchObject([{ userId: cameraNeighbor.id }]);
 });
 
 test("a railcam sighting's alert holds none of the author's home coordinates", async () => {
   const recipient = await createRecipient(server);
-  await postSighting(await createUser(server, DENVER_HOME), RAILCAM);
+  await postAndRunJobs(await createUser(server, DENVER_HOME), RAILCAM);
 
   const { body } = await recipient.client.get('/alerts');
 
@@ -70,7 +59,7 @@ test('the alerts of a device that changed users stop reaching it', async () => {
       .send({ token: 'phone', platform: 'ios' });
   }
 
-  await postSighting(await createUser(server));
+  await postAndRunJobs(await createUser(server));
 
   const pushesToPhone = pushGateway.sentPushes.filter((push) =>
     push.deviceTokens.includes('phone')

@@ -1,15 +1,5 @@
 import { subSeconds } from 'date-fns';
-import {
-  and,
-  eq,
-  gte,
-  inArray,
-  isNotNull,
-  not,
-  or,
-  type SQL,
-} from 'drizzle-orm';
-import { keyBy } from 'es-toolkit';
+import { and, eq, gte, isNotNull, not, or, type SQL } from 'drizzle-orm';
 
 import { sightings } from '../../db/schema/sightings.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -25,8 +15,8 @@ import {
   isUserVisible,
 } from '../follows/user-visibility.ts';
 import { createTombstone } from './events.ts';
+import { createSightingLookup } from './lookup.ts';
 import type { SightingChange } from './schemas.ts';
-import { selectSightings } from './select.ts';
 import { isSightingVisible } from './visibility.ts';
 
 /**
@@ -77,16 +67,13 @@ export async function listSightingChanges(
     .limit(query.limit + 1);
   const page = createPage(rows, query.limit, (row) => row);
 
-  const ids = page.items.map((row) => row.id);
-  const visibleSightings = keyBy(
-    await selectSightings(
-      database,
-      and(inArray(sightings.id, ids), isSightingVisible(viewerId))
-    ),
-    (sighting) => sighting.id
+  const findSighting = await createSightingLookup(
+    database,
+    page.items.map((row) => row.id),
+    isSightingVisible(viewerId)
   );
   const items = page.items.map(
-    (row) => visibleSightings[row.id] ?? createTombstone(row)
+    (row) => findSighting(row.id) ?? createTombstone(row)
   );
   return { items, nextCursor: page.nextCursor, nextSince };
 }

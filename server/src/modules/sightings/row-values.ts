@@ -26,9 +26,7 @@ export async function buildRowValues(
   return {
     railroadId,
     symbol: symbol || null,
-    trainSymbolId: symbol
-      ? await findTrainSymbolId(database, railroadId, symbol)
-      : null,
+    trainSymbolId: await findTrainSymbolId(database, railroadId, symbol),
     direction,
     source,
     railcamName,
