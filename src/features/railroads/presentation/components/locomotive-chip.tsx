@@ -26,7 +26,7 @@ export function LocomotiveChip({
   const railroad = useRailroad(railroadId);
   return (
     <Row
-      accessible
+      // Not `accessible`: Android omits a focusable child from its row's description.
       role="img"
       aria-label={formatLocomotive(railroad, number)}
       align="stretch"

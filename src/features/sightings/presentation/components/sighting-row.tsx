@@ -95,7 +95,7 @@ export const SightingRow = memo(function SightingRow({
               {sighting.locality ?? strings.unknownLocality}
             </Text>
             {sighting.visibility === 'followers' && (
-              <Column accessible role="img" aria-label={strings.followersOnly}>
+              <Column role="img" aria-label={strings.followersOnly}>
                 <Icon icon={Lock} size="xs" color="textSecondary" />
               </Column>
             )}

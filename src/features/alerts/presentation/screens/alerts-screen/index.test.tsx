@@ -33,7 +33,7 @@ test('shows the watched unit instead of the leader', async () => {
 
   await renderAlerts([createAlert({ kind: 'watchlist', locomotive })]);
 
-  expect(await screen.findByRole('img', { name: 'NS 1069' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('NS 1069')).toBeOnTheScreen();
 });
 
 test('opens the sighting', async () => {

@@ -20,7 +20,7 @@ async function renderWatchlist(watch = createWatch()) {
       unwatchLocomotive: () => undefined,
     },
   });
-  await screen.findByRole('img', { name: 'NS 1069' });
+  await screen.findByLabelText('NS 1069');
   return result;
 }
 
