@@ -41,6 +41,24 @@ test('an edit reaches the open sighting on a second device', async ({
   });
 });
 
+test('an edit made offline is published on reconnect', async ({
+  createDevice,
+}) => {
+  const { author, id } = await publishSighting(41.6);
+  const page = await createDevice({ account: author });
+  await page.goto(`/sighting/${id}`);
+  await expect(page.getByText('NS eastbound')).toBeVisible();
+  await setOffline(page, true);
+  await chooseMenuItem(page, 'Edit sighting');
+  await page.getByRole('radio', { name: 'Westbound', exact: true }).click();
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(page.getByText(/^Saved\./)).toBeVisible();
+
+  await setOffline(page, false);
+
+  await expect(page.getByText('NS westbound')).toBeVisible();
+});
+
 test('a delete removes the pin on a second device', async ({
   createDevice,
 }) => {

@@ -107,6 +107,15 @@ test('own sighting with the longest text', async ({ createDevice }) => {
   await captureScreen(page, 'sighting-delete');
 });
 
+test('sighting menu of a moderator', async ({ moderatorPage: page }) => {
+  await page.goto(`/sighting/${await logSighting(await createUser())}`);
+  await page.getByRole('button', { name: 'More options' }).click();
+  await captureScreen(page, 'sighting-menu-moderator');
+
+  await page.getByRole('button', { name: 'Hide for everyone' }).click();
+  await captureScreen(page, 'sighting-hide');
+});
+
 testQueryStates({
   name: 'sighting',
   path: `/sighting/${randomUUID()}`,

@@ -1,5 +1,6 @@
 import type { ErrorMessages } from '@/core/api/error-message';
 import type { Schemas } from '@/core/api/types';
+import { strings as sightingStrings } from '@/features/sightings/strings';
 
 type LogAction = Schemas['ModerationLogEntry']['action'];
 
@@ -103,11 +104,8 @@ export const strings = {
     },
     hideSighting: {
       label: 'Hide',
-      title: 'Hide this sighting?',
-      message:
-        'Its pin and photos go for everyone. You can restore it under Hidden.',
-      confirmLabel: 'Hide sighting',
-      successMessage: 'Sighting hidden',
+      ...sightingStrings.actions.hideConfirmation,
+      successMessage: sightingStrings.actions.hidden,
     },
     restoreSighting: {
       label: 'Restore',

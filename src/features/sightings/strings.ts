@@ -51,6 +51,14 @@ export const strings = {
       confirmLabel: 'Delete',
     },
     deleted: 'Sighting deleted',
+    hide: 'Hide for everyone',
+    hideConfirmation: {
+      title: 'Hide this sighting?',
+      message:
+        'Its pin and photos go for everyone. You can restore it in Reports, under Hidden.',
+      confirmLabel: 'Hide sighting',
+    },
+    hidden: 'Sighting hidden',
   },
   unavailable: {
     missing: {

@@ -15,6 +15,7 @@ import {
 } from '@/core/components/overlays/use-overlays';
 import { useServices } from '@/core/services/services-context';
 import { useSession } from '@/core/session/session-context';
+import { useMember } from '@/features/auth/data/use-current-user';
 import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
 import { useBlockMenuItem } from '@/features/follows/presentation/hooks/use-block-menu-item';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
@@ -22,6 +23,7 @@ import { useRailroad } from '@/features/railroads/data/use-railroads';
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
 import { formatShareText } from '../../wording';
+import { useHideMenuItem } from './_use-hide-menu-item';
 
 interface SightingActionsProps {
   readonly sighting: Sighting;
@@ -35,6 +37,8 @@ function useMenuItems({
 }: SightingActionsProps): MenuItem[] {
   const params = { sightingId: sighting.id };
   const isAuthor = useSession().session?.userId === sighting.userId;
+  const isModerator = useMember()?.role === 'moderator';
+  const hideItem = useHideMenuItem(sighting.id);
   const blockItem = {
     ...useBlockMenuItem(sighting.author, { closesScreen: true }),
     label: strings.actions.block(sighting.author.handle),
@@ -52,7 +56,6 @@ function useMenuItems({
   const editItem = {
     label: strings.actions.edit,
     icon: Pencil,
-    requiresNetwork: true,
     onPress: () => router.push({ pathname: '/log', params }),
   };
   const deleteItem = {
@@ -62,7 +65,8 @@ function useMenuItems({
     requiresNetwork: true,
     onPress: onDelete,
   };
-  return isAuthor ? [editItem, deleteItem] : [reportItem, blockItem];
+  if (isAuthor) return [editItem, deleteItem];
+  return [reportItem, blockItem, ...(isModerator ? [hideItem] : [])];
 }
 
 export function SightingActions(props: SightingActionsProps): ReactNode {

@@ -52,12 +52,27 @@ test('asks a guest to sign in before a report', async () => {
   expect(app.getPathname()).toBe('/sign-in');
 });
 
-test('offers no delete to another user', async () => {
-  await openMenu(createCurrentUser());
+test.each(['Delete sighting', 'Hide for everyone'])(
+  'does not offer "%s" to another user',
+  async (label) => {
+    await openMenu(createCurrentUser());
 
-  await screen.findByText('Report sighting');
+    await screen.findByText('Report sighting');
 
-  expect(screen.queryByText('Delete sighting')).toBeNull();
+    expect(screen.queryByText(label)).toBeNull();
+  }
+);
+
+test('lets a moderator hide the sighting after a confirmation', async () => {
+  const app = await openMenu(createCurrentUser({ role: 'moderator' }), {
+    hideSighting: () => undefined,
+  });
+
+  await pressButton('Hide for everyone');
+  await pressButton('Hide sighting');
+
+  await screen.findByText('Sighting hidden');
+  expect(app.api.getInputs('hideSighting')).toEqual([{ path: { id: 'a' } }]);
 });
 
 test('deletes after a confirmation, and leaves the screen', async () => {
@@ -99,6 +114,14 @@ test('disables the delete while offline', async () => {
   expect(
     screen.getByRole('button', { name: 'Delete sighting' })
   ).toBeDisabled();
+});
+
+test('offers the edit while offline', async () => {
+  const app = await openMenu(author);
+
+  await app.setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Edit sighting' })).toBeEnabled();
 });
 
 test('leaves the screen after blocking the author', async () => {

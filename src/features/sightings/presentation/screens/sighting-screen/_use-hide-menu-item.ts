@@ -1,0 +1,43 @@
+import { useNavigation } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+
+import { useApiMutation } from '@/core/api/use-api-mutation';
+import {
+  type MenuItem,
+  useOverlays,
+} from '@/core/components/overlays/use-overlays';
+import { goBack } from '@/core/navigation/go-back';
+import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operations';
+
+import { strings } from '../../../strings';
+
+/** A moderator's menu item that hides sighting `id` and closes the screen. */
+export function useHideMenuItem(id: string): MenuItem {
+  const navigation = useNavigation();
+  const { showConfirmation, showToast, showApiError } = useOverlays();
+  const { mutate } = useApiMutation('hideSighting', {
+    invalidates: [
+      'listOpenReports',
+      'listHiddenSightings',
+      ...VISIBILITY_OPERATIONS,
+    ],
+    onSuccess() {
+      showToast(strings.actions.hidden);
+      if (navigation.isFocused()) goBack();
+    },
+    onError: (error) => showApiError(error),
+  });
+
+  return {
+    label: strings.actions.hide,
+    icon: EyeOff,
+    isDestructive: true,
+    requiresNetwork: true,
+    onPress: () =>
+      showConfirmation({
+        ...strings.actions.hideConfirmation,
+        isDestructive: true,
+        onConfirm: () => mutate({ path: { id } }),
+      }),
+  };
+}
