@@ -31,8 +31,8 @@ export const strings = {
     },
   },
   draft: {
-    restored: (timeAgo: string): string =>
-      `Draft from ${timeAgo.toLowerCase()}`,
+    restored: (timeAgo: string, otherUnit?: string): string =>
+      `Draft from ${timeAgo.toLowerCase()}${otherUnit ? `. Finish it, or start over with ${otherUnit}.` : ''}`,
     startOver: 'Start over',
     closeTitle: 'Finish this sighting later?',
     keep: 'Save draft',
@@ -122,8 +122,10 @@ export const strings = {
   },
   outbox: {
     title: 'Outbox',
-    pending: 'Pending',
-    refused: 'Not posted',
+    tags: {
+      new: { pending: 'Pending', refused: 'Not posted' },
+      edit: { pending: 'Pending edit', refused: 'Not saved' },
+    },
     sending: 'Sending…',
     waitingForNetwork: 'Sends when you’re online',
     retrying: 'Didn’t go through. Trying again soon',

@@ -45,6 +45,7 @@ export const strings = {
   },
   symbol: { leader: (unit: string): string => `${unit} leading` },
   sightings: {
+    logUnit: 'Log it',
     title: 'Recent sightings',
     emptyTitle: 'No sightings yet',
     emptyMessage: 'Be the first to log it.',

@@ -1,3 +1,5 @@
+import { differenceWith, isEqual } from 'es-toolkit';
+
 import type { Schemas } from '@/core/api/types';
 import type { Position } from '@/core/geography/position';
 import type { TypedLocomotive } from '@/features/railroads/domain/parse-locomotives';
@@ -59,15 +61,18 @@ export function getNextDefaults(draft: ValidDraft): DraftDefaults {
   };
 }
 
+/** @param leader - Its owner replaces the default railroad. */
 export function createDraft(
   id: string,
   defaults: DraftDefaults,
-  now: Date
+  now: Date,
+  leader?: TypedLocomotive
 ): Draft {
   return {
     ...defaults,
     id,
-    locomotives: [],
+    railroadId: leader?.railroadId ?? defaults.railroadId,
+    locomotives: leader ? [leader] : [],
     locomotiveText: '',
     direction: 'unknown',
     symbol: '',
@@ -77,9 +82,17 @@ export function createDraft(
   };
 }
 
-/** False for a form that holds only its defaults, which is not worth keeping. */
-export function hasContent(draft: Draft): boolean {
-  const { locomotives, locomotiveText, symbol, photos, note } = draft;
+/** False when `draft` holds only defaults and `prefilledUnits`: it is not stored. */
+export function hasContent(
+  draft: Draft,
+  prefilledUnits: readonly TypedLocomotive[] = []
+): boolean {
+  const { locomotiveText, symbol, photos, note } = draft;
+  const locomotives = differenceWith(
+    draft.locomotives,
+    prefilledUnits,
+    isEqual
+  );
   return [locomotives, locomotiveText, symbol, photos, note].some(
     (value) => value.length > 0
   );

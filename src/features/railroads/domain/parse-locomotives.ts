@@ -24,7 +24,7 @@ interface ParsedUnit extends TypedLocomotive {
 
 const GROUP_SEPARATOR = /[,;\n]|\bAND\b|\s&\s/;
 const WORD_SEPARATOR = /[\s/+#()–—-]+|\.(?:\s|$)/;
-const NUMBER_PATTERN = new RegExp(
+export const LOCOMOTIVE_NUMBER_PATTERN = new RegExp(
   `^[A-Z0-9]{1,${LIMITS.sightings.maxLocomotiveNumberLength}}$`
 );
 const ROLE_WORDS: Readonly<Record<string, Partial<ParsedUnit>>> = {
@@ -74,7 +74,7 @@ function parseGroup(
       const owner = findRailroad(railroads, ownerWords.join(' '));
       if (ownerWords.length > 0 && !owner)
         return err({ reason: 'unknown_railroad', entry });
-      if (!NUMBER_PATTERN.test(word))
+      if (!LOCOMOTIVE_NUMBER_PATTERN.test(word))
         return err({ reason: 'invalid_number', entry });
       const railroadId = owner?.id ?? previousUnit?.railroadId ?? null;
       units.push({ railroadId, number: word, isDpu: false, isLeader: false });

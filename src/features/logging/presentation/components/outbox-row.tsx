@@ -34,6 +34,8 @@ interface OutboxRowProps {
 
 export function OutboxRow({ item, onPress }: OutboxRowProps): ReactNode {
   const { draft, state } = item;
+  const tagLabels =
+    strings.outbox.tags[item.operation === 'update' ? 'edit' : 'new'];
   const [firstPhoto] = draft.photos;
   const locality = useLocality(draft.position)?.locality;
   return (
@@ -52,9 +54,9 @@ export function OutboxRow({ item, onPress }: OutboxRowProps): ReactNode {
       caption={useCaption(item)}
       tag={
         state.status === 'refused' ? (
-          <Tag tone="error" icon={CircleAlert} label={strings.outbox.refused} />
+          <Tag tone="error" icon={CircleAlert} label={tagLabels.refused} />
         ) : (
-          <Tag icon={CloudUpload} label={strings.outbox.pending} />
+          <Tag icon={CloudUpload} label={tagLabels.pending} />
         )
       }
       onPress={onPress}

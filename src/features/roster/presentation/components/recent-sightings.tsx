@@ -47,6 +47,10 @@ export function RecentSightings({
   const loadedCount = sightings?.length ?? 0;
   const hasHiddenSightings = loadedCount > visibleSightings.length;
 
+  const { locomotiveRailroadId: railroadId, locomotiveNumber: number } = query;
+  const openLogForm = (): void =>
+    router.navigate({ pathname: '/log', params: { railroadId, number } });
+
   async function showEarlierSightings(): Promise<void> {
     const nextCount = visibleSightings.length + VISIBLE_COUNT_STEP;
     setVisibleCount(nextCount);
@@ -58,7 +62,14 @@ export function RecentSightings({
   return (
     <>
       <Column gap="sm">
-        <SectionHeader title={strings.sightings.title} />
+        <SectionHeader
+          title={strings.sightings.title}
+          action={
+            number && loadedCount > 0
+              ? { label: strings.sightings.logUnit, onPress: openLogForm }
+              : undefined
+          }
+        />
         {!sightings && (
           <QueryFallback
             query={list}
@@ -77,7 +88,7 @@ export function RecentSightings({
               message={strings.sightings.emptyMessage}
               action={{
                 label: strings.logSighting,
-                onPress: () => router.navigate('/log'),
+                onPress: openLogForm,
               }}
             />
           </Card>

@@ -9,6 +9,9 @@ import { formatTimeAgo } from '@/core/format/time';
 import { useNow } from '@/core/hooks/use-now';
 import { goBack } from '@/core/navigation/go-back';
 import { useStoreApi } from '@/core/stores/use-store';
+import { useRailroad } from '@/features/railroads/data/use-railroads';
+import type { TypedLocomotive } from '@/features/railroads/domain/parse-locomotives';
+import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { showOnMap } from '@/features/sightings/presentation/show-on-map';
 
 import { draftStore } from '../../../data/draft-store';
@@ -23,19 +26,38 @@ import { SightingFormScreen } from './_sighting-form';
 import { useSightingForm } from './_use-sighting-form';
 import { useStoredDraft } from './_use-stored-draft';
 
-interface DraftFormProps {
+interface NewSightingProps {
+  /** Prefills a new draft. A stored draft is resumed without it. */
+  readonly leader?: TypedLocomotive;
+}
+
+interface LoadedDraft {
   readonly initialDraft: Draft;
+  readonly prefilledUnits: readonly TypedLocomotive[];
+}
+
+interface DraftFormProps extends NewSightingProps, LoadedDraft {
   readonly onStartOver: () => void;
 }
 
-function DraftForm({ initialDraft, onStartOver }: DraftFormProps): ReactNode {
+function DraftForm({
+  initialDraft,
+  prefilledUnits,
+  leader,
+  onStartOver,
+}: DraftFormProps): ReactNode {
   const { showConfirmation, showMenu } = useOverlays();
   const form = useSightingForm(initialDraft);
-  const { submitDraft, discardDraft } = useStoredDraft(form, initialDraft);
+  const { submitDraft, discardDraft } = useStoredDraft(
+    form,
+    initialDraft,
+    prefilledUnits
+  );
+  const leaderRailroad = useRailroad(leader?.railroadId);
   const now = useNow();
 
   function closeForm(): void {
-    if (!hasContent(form.getValues())) return goBack();
+    if (!hasContent(form.getValues(), prefilledUnits)) return goBack();
     showMenu({
       title: strings.draft.closeTitle,
       items: [
@@ -69,12 +91,13 @@ function DraftForm({ initialDraft, onStartOver }: DraftFormProps): ReactNode {
       onSubmit={postDraft}
       onClose={closeForm}
     >
-      {hasContent(initialDraft) && (
+      {hasContent(initialDraft, prefilledUnits) && (
         <Banner
           tone="primary"
           icon={FileClock}
           message={strings.draft.restored(
-            formatTimeAgo(initialDraft.observedAt, now)
+            formatTimeAgo(initialDraft.observedAt, now),
+            leader && formatLocomotive(leaderRailroad, leader.number)
           )}
           action={{ label: strings.draft.startOver, onPress: confirmStartOver }}
         />
@@ -84,20 +107,23 @@ function DraftForm({ initialDraft, onStartOver }: DraftFormProps): ReactNode {
 }
 
 /** Resumes the stored draft, or else starts one at the current time. */
-export function NewSighting(): ReactNode {
+export function NewSighting({ leader }: NewSightingProps): ReactNode {
   const store = useStoreApi(draftStore);
 
-  function loadDraft(): Draft {
+  function loadDraft(): LoadedDraft {
     const { draft, defaults } = store.getState();
-    return draft ?? createDraft(randomUUID(), defaults, new Date());
+    if (draft) return { initialDraft: draft, prefilledUnits: [] };
+    const newDraft = createDraft(randomUUID(), defaults, new Date(), leader);
+    return { initialDraft: newDraft, prefilledUnits: newDraft.locomotives };
   }
 
-  const [draft, setDraft] = useState(loadDraft);
+  const [loadedDraft, setLoadedDraft] = useState(loadDraft);
   return (
     <DraftForm
-      key={draft.id}
-      initialDraft={draft}
-      onStartOver={() => setDraft(loadDraft())}
+      key={loadedDraft.initialDraft.id}
+      {...loadedDraft}
+      leader={leader}
+      onStartOver={() => setLoadedDraft(loadDraft())}
     />
   );
 }

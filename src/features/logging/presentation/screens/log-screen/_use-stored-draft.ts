@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { useServices } from '@/core/services/services-context';
 import { useStoreApi } from '@/core/stores/use-store';
+import type { TypedLocomotive } from '@/features/railroads/domain/parse-locomotives';
 
 import { draftStore, recordSubmission } from '../../../data/draft-store';
 import { removePhotoFiles } from '../../../data/photo-files';
@@ -18,7 +19,8 @@ interface StoredDraft {
 /** Stores each change of `form` until its draft is submitted or discarded. */
 export function useStoredDraft(
   form: SightingForm,
-  initialDraft: Draft
+  initialDraft: Draft,
+  prefilledUnits: readonly TypedLocomotive[]
 ): StoredDraft {
   const { files, reportError } = useServices();
   const { enqueueDraft } = useOutboxActions();
@@ -32,11 +34,21 @@ export function useStoredDraft(
         formState: { values: true },
         callback({ values }) {
           if (isFinished.current) return;
-          const draft = hasContent(values) ? values : null;
+          const draft = hasContent(values, prefilledUnits) ? values : null;
           store.saveState(() => ({ draft })).catch(reportError);
         },
       }),
-    [form, store, reportError]
+    [form, prefilledUnits, store, reportError]
+  );
+
+  useEffect(
+    () => () =>
+      void removePhotoFiles(
+        files,
+        initialDraft.photos,
+        form.getValues('photos')
+      ),
+    [files, form, initialDraft]
   );
 
   return {
@@ -44,13 +56,11 @@ export function useStoredDraft(
       await enqueueDraft(draft, 'create');
       isFinished.current = true;
       await recordSubmission(store, draft).catch(reportError);
-      void removePhotoFiles(files, initialDraft.photos, draft.photos);
     },
     async discardDraft() {
       isFinished.current = true;
-      const photos = [...initialDraft.photos, ...form.getValues('photos')];
       await store.saveState(() => ({ draft: null })).catch(reportError);
-      void removePhotoFiles(files, photos);
+      void removePhotoFiles(files, form.getValues('photos'));
     },
   };
 }

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { z } from 'zod';
 
 import { EmptyState } from '@/core/components/empty-state';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
@@ -8,6 +9,7 @@ import { useIsStoreHydrated } from '@/core/stores/use-store';
 import { useIsSuspended } from '@/features/auth/data/use-current-user';
 import { SuspensionNotice } from '@/features/auth/presentation/components/suspension-notice';
 import { SIGN_IN_ACTION } from '@/features/auth/presentation/sign-in-action';
+import { LOCOMOTIVE_NUMBER_PATTERN } from '@/features/railroads/domain/parse-locomotives';
 
 import { draftStore } from '../../../data/draft-store';
 import { outboxStore } from '../../../data/outbox-store';
@@ -15,9 +17,21 @@ import { strings } from '../../../strings';
 import { EditSighting } from './_edit-sighting';
 import { NewSighting } from './_new-sighting';
 
-/** Logs a new sighting, or edits the pending or published one `sightingId`. */
+const leaderParamsSchema = z
+  .object({
+    railroadId: z.coerce.number().int().positive(),
+    number: z.string().toUpperCase().regex(LOCOMOTIVE_NUMBER_PATTERN),
+  })
+  .transform((unit) => ({ ...unit, isDpu: false }));
+
+/**
+ * Edits the pending or published sighting `sightingId`. Without it, logs a new
+ * one, whose leader `railroadId` and `number` prefill.
+ */
 export function LogScreen(): ReactNode {
-  const { sightingId } = useLocalSearchParams<{ sightingId?: string }>();
+  const { sightingId, ...params } = useLocalSearchParams<{
+    sightingId?: string;
+  }>();
   const { session } = useSession();
   const isSuspended = useIsSuspended();
   const isDraftLoaded = useIsStoreHydrated(draftStore);
@@ -35,5 +49,9 @@ export function LogScreen(): ReactNode {
     );
   }
   if (!isDraftLoaded || !isOutboxLoaded) return null;
-  return sightingId ? <EditSighting id={sightingId} /> : <NewSighting />;
+  return sightingId ? (
+    <EditSighting id={sightingId} />
+  ) : (
+    <NewSighting leader={leaderParamsSchema.safeParse(params).data} />
+  );
 }

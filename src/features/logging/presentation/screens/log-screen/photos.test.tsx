@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { format, startOfMinute, subHours } from 'date-fns';
+import { router } from 'expo-router';
 import { ok } from 'neverthrow';
 
 import { neverRespond } from '@/test/fake-api';
@@ -95,4 +96,22 @@ test('a denied camera explains that a photo is optional', async () => {
   await pressButton('Take a photo');
 
   expect(await screen.findByText(/carry on without a photo/)).toBeOnTheScreen();
+});
+
+test('a photo that is removed from a resumed draft leaves no file', async () => {
+  const app = await renderLogging();
+  await choosePhotos(app, ok([LIBRARY_IMAGE]));
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+  await pressButton('Close');
+  await pressButton('Save draft');
+  await act(() => router.push('/log'));
+
+  await pressButton('Remove photo 1');
+  await pressButton('Close');
+
+  expect(
+    [...app.services.files.contents.keys()].filter((name) =>
+      name.endsWith('.jpg')
+    )
+  ).toEqual([]);
 });

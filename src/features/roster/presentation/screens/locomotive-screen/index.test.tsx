@@ -31,6 +31,20 @@ test("shows the entry's fields", async () => {
   }
 });
 
+test.each([
+  ['Log a sighting', []],
+  ['Log it', [createSighting({ locomotives: [unit] })]],
+])('"%s" opens the log form with the unit', async (label, sightings) => {
+  const app = await renderUnit({}, sightings);
+
+  await pressButton(label);
+
+  expect(app.getSearchParams()).toMatchObject({
+    railroadId: String(unit.railroadId),
+    number: '1069',
+  });
+});
+
 test('says how often the viewer has seen the unit', async () => {
   await renderUnit({ viewerSightingCount: 2 });
 

@@ -26,7 +26,7 @@ export function PhotoField({
   const [initialPhotos] = useState(photos);
   const freeSlotCount = LIMITS.sightings.maxPhotoCount - photos.length;
 
-  // An initial photo's file stays until the change is submitted.
+  // An initial photo's file stays until the form closes, because an edit can be discarded.
   function removePhoto(photo: DraftPhoto, index: number): void {
     onChange(photos.filter((_photo, otherIndex) => otherIndex !== index));
     clearOrigin();
