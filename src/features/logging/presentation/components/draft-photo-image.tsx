@@ -10,7 +10,7 @@ import {
 
 import type { DraftPhoto } from '../../domain/draft';
 
-/** Fills its parent, from the phone's file or else from the server. */
+/** Covers its parent once loaded, from the phone's file or else from the server. */
 export function DraftPhotoImage({
   fileName,
   storageKey,
@@ -24,11 +24,7 @@ export function DraftPhotoImage({
 
   if (storageKey && !fileName) {
     return (
-      <RemotePhoto
-        path={getPhotoPath(storageKey)}
-        isThumbnail
-        style={StyleSheet.absoluteFill}
-      />
+      <RemotePhoto path={getPhotoPath(storageKey)} isThumbnail isOverlay />
     );
   }
   return (

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { EmptyState } from '@/core/components/empty-state';
 import { QueryFallback } from '@/core/components/query-fallback';
@@ -9,7 +9,10 @@ import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import type { SightingResult } from '../../data/use-sighting';
 import { strings } from '../../strings';
 
-interface SightingFallbackProps extends SightingResult {
+interface SightingFallbackProps
+  extends
+    SightingResult,
+    Pick<ComponentProps<typeof ScrollScreen>, 'kind' | 'title'> {
   readonly skeleton: ReactNode;
 }
 
@@ -18,9 +21,10 @@ export function SightingFallback({
   query,
   unavailability,
   skeleton,
+  ...screenProps
 }: SightingFallbackProps): ReactNode {
   return (
-    <ScrollScreen offlineMessage={null}>
+    <ScrollScreen {...screenProps} offlineMessage={null}>
       {unavailability && unavailability !== 'unknown' ? (
         <EmptyState
           {...strings.unavailable[unavailability]}

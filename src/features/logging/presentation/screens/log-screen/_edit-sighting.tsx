@@ -1,13 +1,12 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
-import { useApiQuery } from '@/core/api/use-api-query';
-import { QueryFallback } from '@/core/components/query-fallback';
-import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { SkeletonCards } from '@/core/components/skeleton';
 import { useDiscardGuard } from '@/core/navigation/use-discard-guard';
 import { useServices } from '@/core/services/services-context';
 import { useStoreApi } from '@/core/stores/use-store';
 import { SIZES } from '@/core/theme/tokens';
+import { useSighting } from '@/features/sightings/data/use-sighting';
+import { SightingFallback } from '@/features/sightings/presentation/components/sighting-fallback';
 
 import {
   findItem,
@@ -63,34 +62,37 @@ function EditForm({ draft, isPublished }: EditFormProps): ReactNode {
   return <SightingFormScreen form={form} mode="edit" onSubmit={saveDraft} />;
 }
 
+function EditPublishedSighting({ id }: { readonly id: string }): ReactNode {
+  const result = useSighting(id);
+  const sighting = result.query.data;
+
+  if (!sighting || result.unavailability) {
+    return (
+      <SightingFallback
+        {...result}
+        kind="modal"
+        title={strings.form.editTitle}
+        skeleton={<SkeletonCards height={2 * SIZES.control} />}
+      />
+    );
+  }
+  return <EditForm draft={createDraftFromSighting(sighting)} isPublished />;
+}
+
 /** Edits the outbox's item `id` if there is one, else the published sighting. */
 export function EditSighting({ id }: { readonly id: string }): ReactNode {
   const outbox = useStoreApi(outboxStore);
   const activity = useStoreApi(outboxActivityStore);
   const [item] = useState(() => findItem(outbox.getState(), id));
-  const query = useApiQuery(
-    'getSighting',
-    { path: { id } },
-    { enabled: !item }
-  );
 
   useEffect(() => {
     activity.setState({ editingId: id });
     return () => activity.setState({ editingId: null });
   }, [activity, id]);
 
-  if (item)
-    return (
-      <EditForm draft={item.draft} isPublished={item.operation === 'update'} />
-    );
-  if (query.data)
-    return <EditForm draft={createDraftFromSighting(query.data)} isPublished />;
-  return (
-    <ScrollScreen kind="modal" title={strings.form.editTitle}>
-      <QueryFallback
-        query={query}
-        skeleton={<SkeletonCards height={2 * SIZES.control} />}
-      />
-    </ScrollScreen>
+  return item ? (
+    <EditForm draft={item.draft} isPublished={item.operation === 'update'} />
+  ) : (
+    <EditPublishedSighting id={id} />
   );
 }

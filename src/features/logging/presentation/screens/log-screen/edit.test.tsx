@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 import { router } from 'expo-router';
 
+import { throwApiError } from '@/test/fake-api';
 import { renderLogging } from '@/test/log-form';
 import { pressButton } from '@/test/press';
 import { createSighting } from '@/test/sightings';
@@ -55,4 +56,38 @@ test('closing asks first, also after a cancelled save near home', async () => {
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('an edit saved offline is sent when the network returns', async () => {
+  const app = await editNote();
+  await app.setOnline(false);
+  await pressButton('Save changes');
+
+  await app.setOnline(true);
+  await app.advanceTime(1000);
+
+  expect(app.api.getInputs('updateSighting')).toMatchObject([
+    { body: { note: 'Fresh paint' } },
+  ]);
+});
+
+test('a link to a deleted sighting says that it is gone', async () => {
+  await renderLogging({
+    url: `/log?sightingId=${sighting.id}`,
+    api: { getSighting: () => throwApiError(404, 'not_found') },
+  });
+
+  expect(
+    await screen.findByText('This sighting isn’t available')
+  ).toBeOnTheScreen();
+});
+
+test('the outbox tells a pending edit from a new sighting', async () => {
+  const app = await editNote();
+  await app.setOnline(false);
+  await pressButton('Save changes');
+
+  await act(() => router.push('/outbox'));
+
+  expect(await screen.findByText('Pending edit')).toBeOnTheScreen();
 });

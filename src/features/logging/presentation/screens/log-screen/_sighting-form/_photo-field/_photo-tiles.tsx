@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 
@@ -58,6 +59,7 @@ export function PhotoTile({
   const { colors } = useTheme();
   return (
     <Tile>
+      <Icon icon={ImageIcon} size="lg" color="textSecondary" />
       <DraftPhotoImage {...photo} />
       <Touchable
         aria-label={removeLabel}
