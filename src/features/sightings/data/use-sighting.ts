@@ -65,6 +65,9 @@ export function useSighting(id: string): SightingResult {
     {
       initialData: () => findListedSighting(queryClient, accountId, id),
       initialDataUpdatedAt: 0,
+      // Sign-in changes the key, and a control must stay mounted to resume its action.
+      placeholderData: (previous) =>
+        previous?.id === id ? previous : undefined,
     }
   );
 
