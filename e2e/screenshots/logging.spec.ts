@@ -6,12 +6,15 @@ import {
   captureScreen,
   createUser,
   expect,
+  failResponse,
   FOSTORIA,
   holdResponse,
   logSighting,
   pickPhotos,
   setOffline,
   test,
+  testQueryStates,
+  uploadPhoto,
 } from '../support';
 import { startSighting } from '../support/log-form';
 
@@ -111,6 +114,28 @@ test('railroad picker without a match', async ({ createDevice }) => {
   await captureScreen(page, 'log-railroad-picker-empty');
 });
 
+for (const [state, interceptResponse, role, name] of [
+  ['loading', holdResponse, 'progressbar', 'Loading'],
+  ['error', failResponse, 'button', 'Try again'],
+] as const) {
+  test(`pickers in the ${state} state`, async ({ createDevice }) => {
+    const page = await createDevice({ account: await createUser() });
+    const fallback = page.getByRole(role, { name });
+    await interceptResponse(page, /^\/(railroads|railcams)$/);
+    await page.goto('/log');
+    await page.getByRole('radio', { name: 'Railcam' }).click();
+
+    await page.getByRole('button', { name: 'More' }).click();
+    await expect(fallback).toBeVisible();
+    await captureScreen(page, `log-railroad-picker-${state}`);
+
+    await page.getByRole('button', { name: 'Close' }).last().click();
+    await page.getByRole('button', { name: 'Choose a railcam' }).click();
+    await expect(fallback).toBeVisible();
+    await captureScreen(page, `log-railcam-picker-${state}`);
+  });
+}
+
 test('outbox', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto('/outbox');
@@ -158,6 +183,11 @@ test('restored draft', async ({ createDevice }) => {
   await page.reload();
   await expect(page.getByText(/^Draft from/)).toBeVisible();
   await captureScreen(page, 'log-draft');
+
+  await page.goto('/locomotive/NS/8100');
+  await page.getByRole('button', { name: /^Log (it|a sighting)$/ }).click();
+  await expect(page.getByText(/start over with NS 8100/)).toBeVisible();
+  await captureScreen(page, 'log-draft-other-unit');
 });
 
 test('edit form', async ({ createDevice }) => {
@@ -165,27 +195,31 @@ test('edit form', async ({ createDevice }) => {
   const id = await logSighting(account, {
     symbol: '21M',
     observedAt: subDays(new Date(), 2).toISOString(),
+    photoKeys: [await uploadPhoto(account)],
   });
   await account.api.post('/badges/first_sighting/seen');
   const page = await createDevice({ account });
   await page.goto(`/log?sightingId=${id}`);
   await expect(page.getByLabel('Symbol')).toHaveValue('21M');
   await captureScreen(page, 'log-edit');
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await page.getByText('Pending edit').click();
+  await captureScreen(page, 'outbox-edit');
 });
 
-test('edit form while it loads', async ({ createDevice }) => {
-  const page = await createDevice({ account: await createUser() });
-  await holdResponse(page, /^\/sightings\/[\da-f-]+$/);
-  await page.goto(`/log?sightingId=${randomUUID()}`);
-  await expect(page.getByText('Edit sighting')).toBeVisible();
-  await captureScreen(page, 'log-edit-loading');
+testQueryStates({
+  name: 'log-edit',
+  path: `/log?sightingId=${randomUUID()}`,
+  apiPath: /^\/sightings\/[\da-f-]{36}$/,
 });
 
 test('edit form of a missing sighting', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto(`/log?sightingId=${randomUUID()}`);
-  await expect(page.getByText('That didn’t load')).toBeVisible();
-  await captureScreen(page, 'log-edit-error');
+  await expect(page.getByText('This sighting isn’t available')).toBeVisible();
+  await captureScreen(page, 'log-edit-missing');
 });
 
 test('log form as a guest', async ({ createDevice }) => {
