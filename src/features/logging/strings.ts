@@ -78,7 +78,7 @@ export const strings = {
     adjustLabel: 'Adjust location',
     pickerTitle: 'Where was it?',
     noPin: 'No pin yet',
-    pickerHelp: 'Tap the map or drag the pin.',
+    pickerHelp: 'Tap the map, or hold and drag the pin.',
     pin: 'Sighting location',
     confirm: 'Use this spot',
     nearHome: {

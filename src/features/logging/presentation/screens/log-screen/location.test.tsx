@@ -94,7 +94,7 @@ describe('a trackside sighting', () => {
     await pressButton('Adjust location');
 
     expect(
-      await screen.findByText('Tap the map or drag the pin.')
+      await screen.findByText('Tap the map, or hold and drag the pin.')
     ).toBeOnTheScreen();
   });
 

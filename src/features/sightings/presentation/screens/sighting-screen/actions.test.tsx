@@ -1,9 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderSighting } from '@/test/sighting-screen';
 import { createSighting } from '@/test/sightings';
+import {
+  completeSignIn,
+  SIGN_IN_HANDLERS,
+  SIGN_IN_ROUTES,
+} from '@/test/sign-in';
 import { createCurrentUser } from '@/test/users';
 
 // The real function reads the scheme from the build's manifest.
@@ -50,6 +55,19 @@ test('asks a guest to sign in before a report', async () => {
   await pressButton('Report sighting');
 
   expect(app.getPathname()).toBe('/sign-in');
+});
+
+test('opens the report once the guest has signed in', async () => {
+  const app = await renderSighting(sighting, {
+    routes: SIGN_IN_ROUTES,
+    api: SIGN_IN_HANDLERS,
+  });
+  await pressButton('More options');
+  await pressButton('Report sighting');
+
+  await completeSignIn();
+
+  await waitFor(() => expect(app.getPathname()).toBe('/report'));
 });
 
 test.each(['Delete sighting', 'Hide for everyone'])(
