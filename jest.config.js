@@ -64,6 +64,8 @@ function createProject(displayName, preset) {
 module.exports = {
   // The first test of a file also compiles the modules that it loads lazily.
   testTimeout: 60_000,
+  // A worker with a 1 GB heap can exceed the default 500 ms without any open handle.
+  workerGracefulExitTimeout: 5000,
   projects: [
     createProject('ios', iosPreset),
     createProject('android', androidPreset),
