@@ -71,7 +71,7 @@ export const strings = {
       locating: 'Finding your location…',
       permission_denied: 'Location is off. Drop a pin where you saw the train.',
       unavailable: 'No GPS fix. Drop a pin where you saw the train.',
-      railcam: 'Pick a railcam, or drop a pin where its camera is.',
+      railcam: 'A listed railcam sets the pin. For any other, drop one.',
     },
     dropPin: 'Drop a pin',
     adjust: 'Adjust',
