@@ -25,7 +25,6 @@ export const strings = {
     pinDropped: 'Pin dropped',
     adjustPin: 'Tap the map, or hold and drag the pin',
     save: 'Save home location',
-    saveShort: 'Save',
     offline: 'You’re offline. Reconnect to save your home location.',
     errors: {
       invalid_input: 'Rollby covers the United States. Move the pin inside it.',

@@ -10,7 +10,6 @@ import { Column, Row } from '@/core/components/layout';
 import { Screen, type ScreenProps } from '@/core/components/screen/screen';
 import { Text } from '@/core/components/text';
 import type { Position } from '@/core/geography/position';
-import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { MAX_CHROME_FONT_SCALE } from '@/core/theme/tokens';
 import { useLocality } from '@/features/tracks/data/use-locality';
 import { PinMap } from '@/features/tracks/presentation/components/pin-map';
@@ -36,20 +35,13 @@ function PinSummary({
         size="md"
       />
       <Column isFlexible aria-live="polite">
-        <Text
-          variant="bodyStrong"
-          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-        >
+        <Text variant="bodyStrong">
           {position
             ? (localityName ?? strings.home.pinDropped)
             : strings.home.noPin}
         </Text>
         {position && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-          >
+          <Text variant="caption" color="textSecondary">
             {strings.home.adjustPin}
           </Text>
         )}
@@ -71,7 +63,6 @@ export function HomeLocationEditor({
   ...screenProps
 }: HomeLocationEditorProps): ReactNode {
   const [position, setPosition] = useState(useHomePosition());
-  const hasLargeText = useHasLargeText();
   const userUpdate = useUpdateCurrentUser();
 
   function movePin(nextPosition: Position): void {
@@ -110,8 +101,7 @@ export function HomeLocationEditor({
             />
           )}
           <Button
-            label={hasLargeText ? strings.home.saveShort : strings.home.save}
-            accessibilityLabel={strings.home.save}
+            label={strings.home.save}
             isDisabled={!position}
             isLoading={userUpdate.isPending}
             requiresNetwork
