@@ -1,7 +1,6 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { compact } from 'es-toolkit';
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, type RefObject, useMemo, useState } from 'react';
+import { type ReactNode, type RefObject, useMemo } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { joinDetails } from '@/core/format/text';
@@ -76,12 +75,6 @@ export function SightingsSheet({
     ref.current?.snapToIndex(SHEET_INDEXES.half);
   }
   useAndroidBack(returnToMap, isExpanded);
-
-  // Below a deep link's screen there is no height to position the sheet in.
-  const isFocused = useIsFocused();
-  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
-  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
-  if (!hasBeenFocused) return null;
 
   return (
     <MapSheet
