@@ -69,7 +69,7 @@ export const DARK_COLORS: Colors = {
   mapLand: '#161C1B',
   mapWater: '#0B1720',
   skyTop: '#14273F',
-  skyBottom: '#8399A6',
+  skyBottom: '#B4C6D0',
   numberBoard: '#060808',
   numberBoardBorder: '#39423E',
   scrim: 'rgba(0, 0, 0, 0.65)',

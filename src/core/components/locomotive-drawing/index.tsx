@@ -15,6 +15,8 @@ const VIEW_BOXES = {
 export interface LocomotiveDrawingProps {
   readonly color: string;
   readonly isSteam?: boolean;
+  /** Keeps the light theme's dark metal, for a backdrop that is always light. */
+  readonly isOnLightBackground?: boolean;
   readonly width?: DimensionValue;
   /** `front` is a square, for a thumbnail. */
   readonly crop?: keyof typeof VIEW_BOXES;
@@ -23,6 +25,7 @@ export interface LocomotiveDrawingProps {
 export function LocomotiveDrawing({
   color,
   isSteam,
+  isOnLightBackground,
   width = '100%',
   crop = 'full',
 }: LocomotiveDrawingProps): ReactNode {
@@ -32,7 +35,10 @@ export function LocomotiveDrawing({
   return (
     <View aria-hidden style={{ width, aspectRatio }}>
       <Svg width="100%" height="100%" viewBox={viewBox}>
-        <Outline color={color} scheme={scheme} />
+        <Outline
+          color={color}
+          scheme={isOnLightBackground ? 'light' : scheme}
+        />
         <Path fill={PAINT.rail} d="M0 62h240v1.5H0z" />
       </Svg>
     </View>

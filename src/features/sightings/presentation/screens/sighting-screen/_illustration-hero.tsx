@@ -32,6 +32,7 @@ export function IllustrationHero({
       <LocomotiveIllustration
         railroadId={leader?.railroadId ?? sighting.railroadId}
         model={leader?.model}
+        isOnLightBackground
       />
     </LinearGradient>
   );
