@@ -6,6 +6,7 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
+import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 
 import type { EntryValues } from '../../domain/entry';
@@ -25,6 +26,7 @@ function EntryLink({ proposal }: { readonly proposal: Proposal }): ReactNode {
   return (
     <Touchable
       role="link"
+      aria-label={formatLocomotive(railroad, entryKey)}
       hitSlop={SPACING.md}
       onPress={() => router.push(path)}
     >

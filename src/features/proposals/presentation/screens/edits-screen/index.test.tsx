@@ -59,6 +59,15 @@ test("distinguishes a symbol's correction from a unit's", async () => {
   expect(await screen.findByText('Symbol correction')).toBeOnTheScreen();
 });
 
+test('labels the link to the entry, because TalkBack skips its chip', async () => {
+  await renderEdits(createProposal());
+
+  expect(await screen.findByRole('link', { name: 'NS 4000' })).toHaveProp(
+    'accessibilityLabel',
+    'NS 4000'
+  );
+});
+
 test('shows a vote before the server answers', async () => {
   await renderEdits(createProposal(), { castVote: neverRespond });
 
