@@ -32,20 +32,20 @@ export function GiveawayForm({
   });
   const leaveForm = useDiscardGuard(formState.isDirty);
 
-  const options = {
-    invalidates: GIVEAWAY_OPERATIONS,
-    onSuccess(): void {
-      showToast(strings.form.saved);
-      leaveForm();
-    },
-  };
+  const options = { invalidates: GIVEAWAY_OPERATIONS };
   const creation = useApiMutation('createGiveaway', options);
   const update = useApiMutation('updateGiveaway', options);
   const { error, isPending } = draft ? update : creation;
+
+  // As a callback of `mutate`, it does not run once the form is unmounted.
+  function onSuccess(): void {
+    showToast(strings.form.saved);
+    leaveForm();
+  }
   const saveDraft = handleSubmit((body) =>
     draft
-      ? update.mutate({ path: { id: draft.id }, body })
-      : creation.mutate({ body })
+      ? update.mutate({ path: { id: draft.id }, body }, { onSuccess })
+      : creation.mutate({ body }, { onSuccess })
   );
 
   // A failed submit scrolls to a text field by focusing it, but not to a picker.

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
+import { router } from 'expo-router';
 
 import { throwApiError } from '@/test/fake-api';
 import { createGiveaway } from '@/test/giveaways';
@@ -50,6 +52,18 @@ test('returns from an edited draft once it is saved', async () => {
 
   await screen.findByText('Draft saved.');
   expect(app.getPathname()).toBe('/');
+});
+
+test('stays on the next screen when a save ends after the form has closed', async () => {
+  const app = await renderDraft({
+    updateGiveaway: () => delay(5000).then(() => createGiveaway()),
+  });
+  await pressButton('Save draft');
+  await act(() => router.replace('/moderation'));
+
+  await app.advanceTime(5000);
+
+  expect(app.getPathname()).toBe('/moderation');
 });
 
 test.each([
