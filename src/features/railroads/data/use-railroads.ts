@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Output } from '@/core/api/types';
 import { useApiQuery } from '@/core/api/use-api-query';
@@ -15,7 +15,12 @@ export const CATALOG_QUERY_OPTIONS = {
 const NO_RAILROADS: readonly Railroad[] = [];
 
 export function useRailroadsQuery(): UseQueryResult<Output<'listRailroads'>> {
-  return useApiQuery('listRailroads', {}, CATALOG_QUERY_OPTIONS);
+  // A sign-in changes the query key, and must not unmount what waits for the list.
+  return useApiQuery(
+    'listRailroads',
+    {},
+    { ...CATALOG_QUERY_OPTIONS, placeholderData: keepPreviousData }
+  );
 }
 
 /** Every railroad, the largest first. Empty until the first load. */

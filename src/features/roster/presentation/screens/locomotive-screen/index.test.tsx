@@ -1,10 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPage, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
+import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
 import { createLocomotiveDetail } from '@/test/roster';
 import { createSighting, createSightingLocomotive } from '@/test/sightings';
+import {
+  completeSignIn,
+  SIGN_IN_HANDLERS,
+  SIGN_IN_ROUTES,
+} from '@/test/sign-in';
 import { createCurrentUser } from '@/test/users';
 
 import { LocomotiveScreen } from '.';
@@ -140,4 +146,22 @@ test('explains a link with an unknown reporting mark', async () => {
   expect(
     await screen.findByText('No railroad has the mark ZZZZ')
   ).toBeOnTheScreen();
+});
+
+test("completes a guest's watch after the sign-in", async () => {
+  const { api } = await renderScreen(LocomotiveScreen, {
+    route: 'locomotive/[mark]/[number]',
+    url: '/locomotive/NS/1069',
+    routes: SIGN_IN_ROUTES,
+    api: SIGN_IN_HANDLERS,
+  });
+  await pressButton('Watch NS 1069');
+
+  await completeSignIn();
+
+  await waitFor(() =>
+    expect(api.getInputs('watchLocomotive')).toEqual([
+      { path: { railroadId: RAILROADS.NS.id, number: '1069' } },
+    ])
+  );
 });
