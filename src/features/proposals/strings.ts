@@ -62,6 +62,7 @@ export const strings = {
     },
   },
   form: {
+    correctionTitle: 'Suggest edit',
     railroad: 'Railroad',
     chooseRailroad: 'Choose a railroad',
     railroadMissing: 'Which railroad is it?',

@@ -7,6 +7,7 @@ import { Touchable } from '@/core/components/touchable';
 import { formatAge } from '@/core/format/time';
 import { getDistanceMi } from '@/core/geography/position';
 import { useNow } from '@/core/hooks/use-now';
+import { SPACING } from '@/core/theme/tokens';
 import { getAgeBand } from '@/features/sightings/domain/age';
 import type { Sighting } from '@/features/sightings/domain/sighting';
 import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
@@ -45,16 +46,16 @@ export function SightingTimelineItem({
             {formatAge(sighting.observedAt, now)}
           </Text>
         </Row>
-        <Row gap="sm" align="baseline">
-          <Text variant="caption" color="textSecondary" isFlexible>
+        <Row
+          justify="space-between"
+          isWrapping
+          style={{ columnGap: SPACING.sm }}
+        >
+          <Text variant="caption" color="textSecondary">
             {caption}
           </Text>
           {distanceMi > 0 && (
-            <Text
-              variant="caption"
-              color="textSecondary"
-              style={{ flexShrink: 0 }}
-            >
+            <Text variant="caption" color="textSecondary">
               {strings.sightings.distance(distanceMi)}
             </Text>
           )}

@@ -8,6 +8,7 @@ import { InputFrame } from '@/core/components/form/input';
 import { Icon } from '@/core/components/icon';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { railroadPicker } from '@/features/railroads/presentation/railroad-picker';
 
@@ -40,7 +41,11 @@ export function IdentityFields({
           }
         >
           <InputFrame isInvalid={fieldState.invalid}>
-            <Text color={railroad ? 'text' : 'textSecondary'} isFlexible>
+            <Text
+              color={railroad ? 'text' : 'textSecondary'}
+              isFlexible
+              style={{ paddingVertical: SPACING.md }}
+            >
               {railroad?.name ?? strings.form.chooseRailroad}
             </Text>
             <Icon icon={ChevronRight} color="textSecondary" />

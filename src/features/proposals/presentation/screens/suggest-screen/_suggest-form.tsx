@@ -75,7 +75,7 @@ export function SuggestForm({
     <ScrollScreen
       kind="modal"
       title={
-        targetId ? strings.suggestCorrection : strings.newEntries[targetType]
+        targetId ? strings.form.correctionTitle : strings.newEntries[targetType]
       }
       offlineMessage={strings.form.offline}
       footer={
@@ -93,7 +93,7 @@ export function SuggestForm({
       }
     >
       {targetId ? (
-        <Row gap="sm">
+        <Row gap="sm" isWrapping>
           <LocomotiveChip railroadId={railroad?.id ?? null} number={entryKey} />
           <Text variant="callout" color="textSecondary">
             {railroad?.name}

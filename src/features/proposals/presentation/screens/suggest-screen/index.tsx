@@ -51,7 +51,7 @@ function CorrectionForm({
     return <SuggestForm target={target} initialEntry={query.data} />;
   }
   return (
-    <ScrollScreen kind="modal" title={strings.suggestCorrection}>
+    <ScrollScreen kind="modal" title={strings.form.correctionTitle}>
       <QueryFallback
         query={query}
         skeleton={<SkeletonCards height={SIZES.thumbnail} />}

@@ -7,6 +7,7 @@ import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
+import { MAX_CHROME_FONT_SCALE } from '@/core/theme/tokens';
 import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-suggest-edit';
 import {
   formatLocomotive,
@@ -64,7 +65,11 @@ export function LocomotivePage({
       </Column>
       <Column>
         <Row gap="sm" isWrapping>
-          <Text role="heading" variant="largeTitle">
+          <Text
+            role="heading"
+            variant="largeTitle"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {title}
           </Text>
           {detail?.entry?.isHeritage && <HeritageTag />}

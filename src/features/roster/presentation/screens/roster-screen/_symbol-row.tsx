@@ -36,7 +36,7 @@ export function SymbolRow({
             )}
           </Row>
           <Column>
-            <Text variant="callout" numberOfLines={2}>
+            <Text variant="callout">
               {(origin ?? destination)
                 ? strings.route(
                     origin ?? strings.unknown,
@@ -45,7 +45,7 @@ export function SymbolRow({
                 : strings.noRoute}
             </Text>
             {details !== '' && (
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              <Text variant="caption" color="textSecondary">
                 {details}
               </Text>
             )}

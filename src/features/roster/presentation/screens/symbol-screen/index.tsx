@@ -8,6 +8,7 @@ import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
+import { MAX_CHROME_FONT_SCALE } from '@/core/theme/tokens';
 import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-suggest-edit';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
@@ -39,7 +40,11 @@ export function SymbolScreen(): ReactNode {
       {symbol ? (
         <>
           <Column>
-            <Text role="heading" variant="largeTitle">
+            <Text
+              role="heading"
+              variant="largeTitle"
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            >
               {title}
             </Text>
             <Text variant="callout" color="textSecondary">
