@@ -76,7 +76,11 @@ test('giveaways with the longest text', async ({ createDevice }) => {
 
 test('giveaway form', async ({ moderatorPage: page }) => {
   await page.goto('/moderation/giveaways');
-  await page.getByRole('button', { name: 'Edit' }).click();
+  const editButton = page.getByRole('button', { name: 'Edit' });
+  await editButton.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'giveaway-manager-draft');
+
+  await editButton.click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
   await captureScreen(page, 'giveaway-form');
 
