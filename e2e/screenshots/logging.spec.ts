@@ -186,7 +186,7 @@ test('restored draft', async ({ createDevice }) => {
 
   await page.goto('/locomotive/NS/8100');
   await page.getByRole('button', { name: /^Log (it|a sighting)$/ }).click();
-  await expect(page.getByText(/start over with NS 8100/)).toBeVisible();
+  await expect(page.getByText(/Start over for NS 8100/)).toBeVisible();
   await captureScreen(page, 'log-draft-other-unit');
 });
 

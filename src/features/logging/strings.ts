@@ -32,7 +32,7 @@ export const strings = {
   },
   draft: {
     restored: (timeAgo: string, otherUnit?: string): string =>
-      `Draft from ${timeAgo.toLowerCase()}${otherUnit ? `. Finish it, or start over with ${otherUnit}.` : ''}`,
+      `Draft from ${timeAgo.toLowerCase()}${otherUnit ? `. Start over for ${otherUnit}.` : ''}`,
     startOver: 'Start over',
     closeTitle: 'Finish this sighting later?',
     keep: 'Save draft',

@@ -15,7 +15,7 @@ export const strings = {
   picker: {
     singleTitle: 'Railroad',
     multipleTitle: 'Railroads',
-    search: 'Name or reporting mark',
+    search: 'Name or mark',
     clear: 'Clear',
     includes: (marks: string): string => `Includes ${marks}`,
     apply: (selection: string): string => `Show ${selection}`,

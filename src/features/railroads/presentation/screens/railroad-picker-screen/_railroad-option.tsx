@@ -6,6 +6,7 @@ import { Icon } from '@/core/components/icon';
 import { ListRow } from '@/core/components/list-row';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { RADII } from '@/core/theme/tokens';
 
 import { useRailroads } from '../../../data/use-railroads';
@@ -28,6 +29,7 @@ export function RailroadOption({
   isSelected,
   onPress,
 }: RailroadOptionProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const subsidiaryMarks = useRailroads()
     .filter(({ parentId }) => parentId === railroad.id)
     .map(({ reportingMark }) => reportingMark)
@@ -40,9 +42,14 @@ export function RailroadOption({
       onPress={onPress}
     >
       <ListRow
-        leading={<ReportingMark railroad={railroad} style={MARK_STYLE} />}
+        leading={
+          !hasLargeText && (
+            <ReportingMark railroad={railroad} style={MARK_STYLE} />
+          )
+        }
         title={railroad.name}
         subtitle={joinDetails([
+          hasLargeText && railroad.reportingMark,
           strings.categories[railroad.category],
           isMultiple &&
             subsidiaryMarks &&
