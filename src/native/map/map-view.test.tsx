@@ -1,12 +1,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createRef } from 'react';
+import { createRef, type RefObject } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import type NativeMap from 'react-native-maps';
 
-import { ThemeContext, THEMES } from '@/core/theme/theme';
+import type { MapHandle, MapViewProps } from '@/core/services/map-view';
+import { type Theme, ThemeContext, THEMES } from '@/core/theme/theme';
 
 import { MapView } from './map-view';
 
-const mockMap = {
+const mockMap: jest.Mocked<
+  Pick<NativeMap, 'animateCamera' | 'getCamera' | 'getMapBoundaries'>
+> = {
   animateCamera: jest.fn(),
   getCamera: jest.fn(),
   getMapBoundaries: jest.fn(),
@@ -20,12 +24,12 @@ jest.mock('react-native-maps', () => {
   return {
     __esModule: true,
     PROVIDER_GOOGLE: 'google',
-    default: ({ ref, ...props }) => {
+    default: ({ ref, ...props }: { ref: RefObject<unknown> }) => {
       ref.current = mockMap;
       return <HostView testID="native-map" {...props} />;
     },
-    Marker: (props) => <HostView {...props} />,
-    Polyline: (props) => <HostView testID="polyline" {...props} />,
+    Marker: (props: object) => <HostView {...props} />,
+    Polyline: (props: object) => <HostView testID="polyline" {...props} />,
   };
 });
 
@@ -39,7 +43,7 @@ const MARKER = {
   accessibilityLabel: 'NS 8099',
 };
 
-function createMap(props, theme = THEMES.light) {
+function createMap(props?: Partial<MapViewProps>, theme: Theme = THEMES.light) {
   return (
     <ThemeContext value={theme}>
       <MapView
@@ -52,7 +56,7 @@ function createMap(props, theme = THEMES.light) {
   );
 }
 
-async function renderMap(props, theme) {
+async function renderMap(props?: Partial<MapViewProps>, theme?: Theme) {
   await render(createMap(props, theme));
   await fireEvent(screen.getByTestId('map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 844 } },
@@ -62,7 +66,12 @@ async function renderMap(props, theme) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  mockMap.getCamera.mockResolvedValue({ center: COORDINATE, zoom: 8 });
+  mockMap.getCamera.mockResolvedValue({
+    center: COORDINATE,
+    zoom: 8,
+    heading: 0,
+    pitch: 0,
+  });
   mockMap.getMapBoundaries.mockResolvedValue({
     southWest: COORDINATE,
     northEast: COORDINATE,
@@ -125,9 +134,9 @@ test.each([
 );
 
 test('defers a camera movement until the map is ready', async () => {
-  const ref = createRef();
+  const ref = createRef<MapHandle>();
   const map = await renderMap({ ref });
-  ref.current.moveCamera({ center: POSITION, zoom: 12 });
+  ref.current?.moveCamera({ center: POSITION, zoom: 12 });
   expect(mockMap.animateCamera).not.toHaveBeenCalled();
 
   await fireEvent(map, 'mapReady');
@@ -136,6 +145,25 @@ test('defers a camera movement until the map is ready', async () => {
     expect.objectContaining({ center: COORDINATE, zoom: 12 })
   );
 });
+
+test.each([
+  { isGesture: false, expectedCallCount: 1 },
+  { isGesture: true, expectedCallCount: 0 },
+])(
+  'a reattached map repeats its camera movement $expectedCallCount times after a move with isGesture $isGesture',
+  async ({ isGesture, expectedCallCount }) => {
+    const ref = createRef<MapHandle>();
+    const map = await renderMap({ ref });
+    await fireEvent(map, 'mapReady');
+    ref.current?.moveCamera({ center: POSITION, zoom: 12 });
+    await fireEvent(map, 'regionChangeStart', {}, { isGesture });
+    mockMap.animateCamera.mockClear();
+
+    await fireEvent(map, 'mapReady');
+
+    expect(mockMap.animateCamera).toHaveBeenCalledTimes(expectedCallCount);
+  }
+);
 
 test.each([
   ['press', [[POSITION]]],

@@ -46,15 +46,14 @@ export function MapView({
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const mapRef = useRef<NativeMap>(null);
   const isReadyRef = useRef(false);
-  const pendingCameraRef = useRef<MapCamera>(null);
+  /** The last camera that the app requested, until the user moves the map. */
+  const targetCameraRef = useRef<MapCamera>(null);
   const [layout, setLayout] = useState<LayoutRectangle>();
 
   function moveCamera(camera: MapCamera): void {
-    if (layout && isReadyRef.current) {
+    targetCameraRef.current = camera;
+    if (layout && isReadyRef.current)
       mapRef.current?.animateCamera(toNativeCamera(camera, layout.height));
-    } else {
-      pendingCameraRef.current = camera;
-    }
   }
   useImperativeHandle(ref, () => ({ moveCamera }));
 
@@ -73,10 +72,11 @@ export function MapView({
   const handlePaddingChange = useEffectEvent(reportViewport);
   useEffect(() => handlePaddingChange(), [padding?.top, padding?.bottom]);
 
+  // Android calls this again whenever the map's screen returns to the front,
+  // after it restores the padding with a camera update that ends any animation.
   function handleReady(): void {
     isReadyRef.current = true;
-    if (pendingCameraRef.current) moveCamera(pendingCameraRef.current);
-    pendingCameraRef.current = null;
+    if (targetCameraRef.current) moveCamera(targetCameraRef.current);
     reportViewport();
   }
 
@@ -109,6 +109,9 @@ export function MapView({
           rotateEnabled={false}
           pitchEnabled={false}
           onMapReady={handleReady}
+          onRegionChangeStart={(_region, { isGesture }) => {
+            if (isGesture) targetCameraRef.current = null;
+          }}
           onRegionChangeComplete={reportViewport}
           onPress={handlePress}
           onMarkerPress={({ nativeEvent }) => onMarkerPress?.(nativeEvent.id)}
