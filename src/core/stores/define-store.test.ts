@@ -87,18 +87,30 @@ test.each([
   expect(await AsyncStorage.getItem('account.list.unreadable')).toBe(json);
 });
 
-test('a later version migrates the stored state', async () => {
-  const store = defineStore({
+function openVersion2Store(migrate) {
+  return defineStore({
     scope: 'account',
     initialState: { names: [] },
-    persistence: {
-      name: 'list',
-      version: 2,
-      migrate: ({ items }) => ({ names: items }),
-    },
+    persistence: { name: 'list', version: 2, migrate },
   }).getStore({ keyPrefix: 'account' });
+}
+
+test('a later version migrates the stored state', async () => {
+  const store = openVersion2Store(({ items }) => ({ names: items }));
 
   await store.hydration;
 
   expect(store.getState()).toEqual({ names: ['stored'] });
+});
+
+test('a save keeps a copy of a value whose migration throws', async () => {
+  const store = openVersion2Store(() => {
+    throw new Error('Unexpected shape');
+  });
+
+  await store.saveState(() => ({ names: ['new'] }));
+
+  expect(await AsyncStorage.getItem('account.list.unreadable')).toBe(
+    '{"state":{"items":["stored"]},"version":1}'
+  );
 });

@@ -22,22 +22,32 @@ export interface Persistence<State> {
   readonly migrate?: (storedState: unknown, storedVersion: number) => State;
 }
 
+/** @returns null for a version that `persistence` has no migration for. */
+function parseValue<State>(
+  json: string,
+  { version, migrate }: Persistence<State>
+): StorageValue<State> | null {
+  const value: StorageValue<State> = JSON.parse(json);
+  const storedVersion = value.version ?? Infinity;
+  if (storedVersion === version) return value;
+  return migrate && storedVersion < version
+    ? { state: migrate(value.state, storedVersion), version }
+    : null;
+}
+
 /**
- * A value that is malformed, or whose version cannot be migrated, is copied to
+ * A value that is malformed, or that cannot be migrated, is copied to
  * `<key>.unreadable` and counts as absent.
  */
 async function readValue<State>(
   key: string,
-  { version, migrate }: Persistence<State>
+  persistence: Persistence<State>
 ): Promise<StorageValue<State> | null> {
   const json = await AsyncStorage.getItem(key);
   if (json === null) return null;
-  const [, value] = attempt((): StorageValue<State> => JSON.parse(json));
-  const storedVersion = value?.version ?? Infinity;
-  if (storedVersion === version || (migrate && storedVersion < version))
-    return value;
-  await AsyncStorage.setItem(`${key}.unreadable`, json);
-  return null;
+  const [, value] = attempt(() => parseValue(json, persistence));
+  if (!value) await AsyncStorage.setItem(`${key}.unreadable`, json);
+  return value;
 }
 
 /** A store in AsyncStorage, which writes nothing until a read has succeeded. */
@@ -50,7 +60,7 @@ export function createPersistedStore<State>(
   let readError: unknown;
   const store = createStore<State>()(
     persist(() => initialState, {
-      ...persistence,
+      version: persistence.version,
       name: `${keyPrefix}.${persistence.name}`,
       storage: {
         getItem: (key) => readValue(key, persistence),
