@@ -1,7 +1,8 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 import { err, ok } from 'neverthrow';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import type { CameraHandle } from '@/core/services/photos';
 import { PERMISSIONS } from '@/test/permissions';
@@ -15,7 +16,7 @@ async function takePicture() {
   await render(
     <camera.Preview
       ref={ref}
-      zoom={0}
+      zoom="wide"
       onReady={jest.fn()}
       onError={jest.fn()}
     />
@@ -34,6 +35,22 @@ test('is unavailable when the capture fails', async () => {
   takePictureAsync.mockRejectedValue(new Error('The camera is not ready'));
 
   expect(await takePicture()).toEqual(err('unavailable'));
+});
+
+test('converts the zoom to the scale of the platform', async () => {
+  await render(
+    <camera.Preview
+      ref={null}
+      zoom="medium"
+      onReady={jest.fn()}
+      onError={jest.fn()}
+    />
+  );
+
+  expect(screen.root).toHaveProp(
+    'zoom',
+    Platform.select({ ios: 0.15, android: 0.3 })
+  );
 });
 
 test('reports a denied permission', async () => {

@@ -1,9 +1,22 @@
 import { Camera, CameraView } from 'expo-camera';
 import { err, ok } from 'neverthrow';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import type { CameraPreviewProps, CameraService } from '@/core/services/photos';
+import type {
+  CameraPreviewProps,
+  CameraService,
+  CameraZoom,
+} from '@/core/services/photos';
+
+/**
+ * The magnification is `maxZoom ** value` on iOS, and `maxZoom * value` but at
+ * least 1 on Android, whose `maxZoom` can be as low as 4.
+ */
+const ZOOM_VALUES: Record<CameraZoom, number> =
+  Platform.OS === 'ios'
+    ? { wide: 0, medium: 0.15, tele: 0.35 }
+    : { wide: 0, medium: 0.3, tele: 0.6 };
 
 function CameraPreview({
   ref,
@@ -29,7 +42,7 @@ function CameraPreview({
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       facing="back"
-      zoom={zoom}
+      zoom={ZOOM_VALUES[zoom]}
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onError}

@@ -27,10 +27,11 @@ export interface CameraHandle {
   readonly takePicture: () => Promise<Result<LocalImage, DeviceError>>;
 }
 
+export type CameraZoom = 'wide' | 'medium' | 'tele';
+
 export interface CameraPreviewProps {
   readonly ref: Ref<CameraHandle>;
-  /** From 0 to 1. */
-  readonly zoom: number;
+  readonly zoom: CameraZoom;
   /** `takePicture` works only after this. */
   readonly onReady: () => void;
   readonly onError: () => void;

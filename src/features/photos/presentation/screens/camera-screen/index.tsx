@@ -7,7 +7,7 @@ import { Banner } from '@/core/components/banner';
 import { Column } from '@/core/components/layout';
 import { Screen } from '@/core/components/screen/screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
-import type { CameraHandle } from '@/core/services/photos';
+import type { CameraHandle, CameraZoom } from '@/core/services/photos';
 import { useServices } from '@/core/services/services-context';
 import { ThemeContext, THEMES } from '@/core/theme/theme';
 
@@ -18,10 +18,10 @@ import { CameraShutter } from './_camera-shutter';
 type CameraStatus = 'busy' | 'ready' | 'captureFailed' | 'unavailable';
 
 const ZOOM_OPTIONS = [
-  { value: 0, label: strings.camera.zoomLevels.wide },
-  { value: 0.15, label: strings.camera.zoomLevels.medium },
-  { value: 0.35, label: strings.camera.zoomLevels.tele },
-];
+  { value: 'wide', label: strings.camera.zoomLevels.wide },
+  { value: 'medium', label: strings.camera.zoomLevels.medium },
+  { value: 'tele', label: strings.camera.zoomLevels.tele },
+] as const;
 
 export function CameraScreen(): ReactNode {
   const { Preview } = useServices().camera;
@@ -29,7 +29,7 @@ export function CameraScreen(): ReactNode {
   const request = cameraPicker.useRequest();
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>('busy');
-  const [zoom, setZoom] = useState(0);
+  const [zoom, setZoom] = useState<CameraZoom>('wide');
   if (!request) return null;
 
   const takePicture = async (): Promise<void> => {
