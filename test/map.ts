@@ -57,7 +57,6 @@ export function createPinSet(
 
 export function createLocatedServices(position: Position = FOSTORIA) {
   const services = createFakeServices();
-  services.location.getPermissionStatus.mockResolvedValue('granted');
   services.location.getCurrentPosition.mockResolvedValue(ok(position));
   return services;
 }

@@ -3,7 +3,7 @@ import { useStoreState } from '../stores/use-store';
 
 interface Connectivity {
   readonly hasNetwork: boolean;
-  /** A phone can report a network that carries nothing, so failures count too. */
+  /** False after a failed request, which can happen while `hasNetwork` is true. */
   readonly isServerReachable: boolean;
   /** A request timed out. A health check tells whether the network caused it. */
   readonly hasTimedOut: boolean;
