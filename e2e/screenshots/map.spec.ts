@@ -9,6 +9,7 @@ import {
   getDemoAccount,
   holdResponse,
   logSighting,
+  replaceResponse,
   setOffline,
   test,
   transformResponse,
@@ -72,6 +73,16 @@ test('map search', async ({ createDevice }) => {
   await captureScreen(page, 'map-focused');
 });
 
+test('map search for an unseen locomotive', async ({ createDevice }) => {
+  const page = await createDevice();
+  await openMap(page);
+  await replaceResponse(page, '/sightings');
+  await pressButton(page, 'Town or locomotive');
+  await page.getByRole('searchbox').fill('ns 1069');
+  await expect(page.getByText(/^Not seen yet/)).toBeVisible();
+  await captureScreen(page, 'map-search-unseen');
+});
+
 test('map as a guest with location denied', async ({ createDevice }) => {
   const page = await createDevice({ deniedPermissions: ['geolocation'] });
   await openMap(page);
@@ -125,6 +136,17 @@ test('map after a failure', async ({ createDevice }) => {
   await page.goto('/');
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen(page, 'map-error');
+});
+
+test('map after a failed refresh', async ({ createDevice }) => {
+  const page = await createDevice();
+  await openMap(page);
+  await failResponse(page, '/map/pins');
+  await setOffline(page, true);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await setOffline(page, false);
+  await expect(page.getByText('The map couldn’t refresh.')).toBeVisible();
+  await captureScreen(page, 'map-refresh-error');
 });
 
 test('map search before typing, after a failure and offline', async ({
