@@ -57,7 +57,8 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={{
               flexGrow: 1,
-              flexShrink: 1,
+              // A single word cannot wrap.
+              flexShrink: option.label.includes(' ') ? 1 : 0,
               flexBasis,
               minHeight: SIZES.touchTarget,
               padding: SPACING.xs,
