@@ -1,3 +1,9 @@
+import { Dimensions } from 'react-native';
+
+// The preset's window is 750 points wide, and its text is at 200%.
+const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: WINDOW, screen: WINDOW });
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/src/mock')
 );
