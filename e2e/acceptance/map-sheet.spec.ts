@@ -26,3 +26,19 @@ test('the sheet stays half open after a visit to a sighting', async ({
 
   await expect(getRows(page).nth(1)).toBeInViewport();
 });
+
+test('the filter sheet fills a window that shrinks below its height', async ({
+  createDevice,
+}) => {
+  const page = await createDevice();
+  await page.goto('/');
+  await page.getByRole('button', { name: /^Distance filter/ }).click();
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  const heading = page.getByRole('heading', { name: 'Filters' });
+  await expect
+    .poll(async () => (await heading.boundingBox())?.y)
+    .toBeLessThan(100);
+});

@@ -5,6 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/core/components/button';
@@ -43,12 +44,15 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const closeSheet = (): void => sheetRef.current?.close();
   useAndroidBack(closeSheet);
 
   return (
     <MapSheet
+      // The sheet ignores a resize of its container that makes it full height.
+      key={`${height}:${insets.top}`}
       ref={sheetRef}
       topInset={insets.top + SPACING.sm}
       enablePanDownToClose
