@@ -1,4 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+} from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
@@ -131,3 +135,17 @@ describe('the sheet', () => {
     expect(await screen.findByText('1 sighting')).toBeOnTheScreen();
   });
 });
+
+test.each(['Town or locomotive', /^Time filter/])(
+  'the panel of %s hides the map from a screen reader',
+  async (name) => {
+    await renderMap([]);
+    const locateButton = screen.getByRole('button', {
+      name: 'Go to my location',
+    });
+
+    await pressButton(name);
+
+    expect(isHiddenFromAccessibility(locateButton)).toBe(true);
+  }
+);

@@ -75,41 +75,48 @@ export function MapScreen(): ReactNode {
 
   return (
     <Column isFlexible style={{ overflow: 'hidden' }}>
-      <SightingMap
-        camera={camera}
-        mapPins={mapPins}
-        focusId={selection.focusId}
-        now={now}
-        padding={layout.padding}
-        onPress={() => setSelection({})}
-        onClusterPress={openCluster}
-      />
-      <TopControls
-        pinQuery={mapPins.query}
-        onHeightChange={layout.setTopControlsHeight}
-        onSearchPress={() => setOpenPanel('search')}
-        onFiltersPress={() => setOpenPanel('filters')}
-        onFiltersChange={changeFilters}
-      />
-      <BottomControls
-        sheetTop={sheetTop}
-        topInset={layout.padding.top}
-        onLocate={(position) => {
-          setSelection({});
-          camera.showLocation(position);
-        }}
-      />
-      <SightingsSheet
-        ref={sheetRef}
-        layout={layout}
-        sheetTop={sheetTop}
-        mapPins={mapPins}
-        viewport={camera.viewport}
-        spot={selection.spot}
-        onSpotClear={() => setSelection({})}
-        onShowPins={showPositions}
-        onFiltersChange={changeFilters}
-      />
+      <Column
+        isFlexible
+        aria-hidden={openPanel !== undefined}
+        // Flattening would otherwise remount the map's native view.
+        collapsable={false}
+      >
+        <SightingMap
+          camera={camera}
+          mapPins={mapPins}
+          focusId={selection.focusId}
+          now={now}
+          padding={layout.padding}
+          onPress={() => setSelection({})}
+          onClusterPress={openCluster}
+        />
+        <TopControls
+          pinQuery={mapPins.query}
+          onHeightChange={layout.setTopControlsHeight}
+          onSearchPress={() => setOpenPanel('search')}
+          onFiltersPress={() => setOpenPanel('filters')}
+          onFiltersChange={changeFilters}
+        />
+        <BottomControls
+          sheetTop={sheetTop}
+          topInset={layout.padding.top}
+          onLocate={(position) => {
+            setSelection({});
+            camera.showLocation(position);
+          }}
+        />
+        <SightingsSheet
+          ref={sheetRef}
+          layout={layout}
+          sheetTop={sheetTop}
+          mapPins={mapPins}
+          viewport={camera.viewport}
+          spot={selection.spot}
+          onSpotClear={() => setSelection({})}
+          onShowPins={showPositions}
+          onFiltersChange={changeFilters}
+        />
+      </Column>
       {openPanel === 'search' && (
         <Search onSelect={showTarget} onClose={() => setOpenPanel(undefined)} />
       )}

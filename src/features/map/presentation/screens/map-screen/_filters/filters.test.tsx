@@ -16,6 +16,7 @@ const user = createCurrentUser(AT_FOSTORIA);
 async function chooseFilter(name) {
   await pressButton(/^Time filter/);
   await fireEvent.press(screen.getByRole('radio', { name }));
+  await fireEvent(screen.getByText('Filters'), 'close');
 }
 
 test('25 mi keeps the 8 mi sighting and drops the 40 mi one', async () => {
