@@ -9,7 +9,7 @@ import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { SkeletonCards } from '@/core/components/skeleton';
 import { SIZES } from '@/core/theme/tokens';
 import { useIsSuspended } from '@/features/auth/data/use-current-user';
-import { SuspensionNotice } from '@/features/auth/presentation/components/suspension-notice';
+import { SuspensionScreen } from '@/features/auth/presentation/components/suspension-screen';
 
 import type { SuggestionTarget } from '../../../domain/entry';
 import { strings } from '../../../strings';
@@ -62,13 +62,7 @@ function CorrectionForm({
 
 export function SuggestScreen(): ReactNode {
   const target = targetSchema.parse(useLocalSearchParams());
-  if (useIsSuspended()) {
-    return (
-      <ScrollScreen kind="modal" offlineMessage={null}>
-        <SuspensionNotice />
-      </ScrollScreen>
-    );
-  }
+  if (useIsSuspended()) return <SuspensionScreen kind="modal" />;
   return target.targetId ? (
     <CorrectionForm target={target} />
   ) : (
