@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { keepPreviousRecord } from '@/core/api/keep-previous-record';
 import { createQueryKey } from '@/core/api/query-keys';
 import type { Page } from '@/core/api/types';
 import { useApiQuery } from '@/core/api/use-api-query';
@@ -65,9 +66,7 @@ export function useSighting(id: string): SightingResult {
     {
       initialData: () => findListedSighting(queryClient, accountId, id),
       initialDataUpdatedAt: 0,
-      // Sign-in changes the key, and a control must stay mounted to resume its action.
-      placeholderData: (previous) =>
-        previous?.id === id ? previous : undefined,
+      placeholderData: keepPreviousRecord(id),
     }
   );
 

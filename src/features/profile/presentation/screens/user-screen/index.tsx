@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 
+import { keepPreviousRecord } from '@/core/api/keep-previous-record';
 import { EmptyState } from '@/core/components/empty-state';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
@@ -23,8 +24,7 @@ export function UserScreen(): ReactNode {
   const isViewer = useSession().session?.userId === id;
   const query = useProfile(id, {
     refetchOnMount: 'always',
-    // Keeps the controls mounted through a guest's sign-in, so they can resume.
-    placeholderData: (previous) => (previous?.id === id ? previous : undefined),
+    placeholderData: keepPreviousRecord(id),
   });
   const profile = query.data;
   useSightingChanges((changes) => {
