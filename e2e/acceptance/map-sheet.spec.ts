@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from '../support';
+import { setScreenSize } from '../support/screen-sizes';
 
 function getRows(page: Page): Locator {
   return page.getByRole('button').filter({ hasText: /bound/ });
@@ -35,7 +36,7 @@ test('the filter sheet fills a window that shrinks below its height', async ({
   await page.getByRole('button', { name: /^Distance filter/ }).click();
   await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
 
-  await page.setViewportSize({ width: 390, height: 480 });
+  await setScreenSize(page, 'small');
 
   const heading = page.getByRole('heading', { name: 'Filters' });
   await expect

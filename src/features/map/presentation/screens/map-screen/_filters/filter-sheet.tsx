@@ -51,7 +51,7 @@ export function FilterSheet({
 
   return (
     <MapSheet
-      // The sheet ignores a resize of its container that makes it full height.
+      // The sheet can ignore a resize of its container that makes it full height.
       key={`${height}:${insets.top}`}
       ref={sheetRef}
       topInset={insets.top + SPACING.sm}
