@@ -126,6 +126,13 @@ export const sightingLocomotives = pgTable(
     })
       .onUpdate('cascade')
       .onDelete('cascade'),
+    // Many railroads share a low number, so a unit needs an index of its own.
+    index('sighting_locomotives_owner_index').on(
+      table.number,
+      table.railroadId,
+      table.observedAt,
+      table.sightingId
+    ),
     index('sighting_locomotives_unit_index').on(
       table.number,
       table.observedAt,
