@@ -30,7 +30,7 @@ test('settings', async ({ createDevice }) => {
 });
 
 test('offline, with the longest handle', async ({ createDevice }) => {
-  const account = await createUser({ handle: 'W'.repeat(20) });
+  const account = await createUser({ handle: 'M'.repeat(20) });
   const page = await createDevice({ account });
   await page.goto('/settings');
   await expect(page.getByText(account.email)).toBeVisible();
