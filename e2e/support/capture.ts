@@ -45,9 +45,6 @@ const SYSTEM_BARS_CSS = `
   }
 `;
 
-/** On the web, a repeated `load` event can leave an expo-image faded out. */
-const OPAQUE_PHOTOS_CSS = '[data-expoimage] img { opacity: 1 !important; }';
-
 async function waitUntilDrawn(page: Page): Promise<void> {
   await page.waitForTimeout(RELAYOUT_DURATION_MS);
   await page.waitForFunction(() => {
@@ -77,7 +74,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await waitUntilDrawn(page);
     await page.screenshot({
       path: join(OUTPUT_DIRECTORY, `${name}.${size}-${colorScheme}.png`),
-      style: SYSTEM_BARS_CSS + OPAQUE_PHOTOS_CSS,
+      style: SYSTEM_BARS_CSS,
       // Ends a photo's fade-in.
       animations: 'disabled',
     });
