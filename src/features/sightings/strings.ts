@@ -69,7 +69,7 @@ export const strings = {
       title: 'This sighting is hidden',
       message: 'The Rollby team hid it for breaking the community rules.',
     },
-    openMap: 'Go to the map',
+    openMap: 'Open the map',
   },
   photoLabel: (position: number, count: number): string =>
     `Photo ${position} of ${count}`,
