@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Schemas } from '@/core/api/types';
 import { useApiQuery } from '@/core/api/use-api-query';
@@ -18,6 +18,16 @@ export function useCurrentUser(): UseQueryResult<CurrentUser> {
     {},
     { enabled: session !== null, meta: { isEssential: true } }
   );
+}
+
+/**
+ * The account once the server has sent it since this hook mounted. A response
+ * restored from the stored cache can predate the user's last changes.
+ */
+export function useFetchedUser(): CurrentUser | undefined {
+  const { data: user, dataUpdatedAt } = useCurrentUser();
+  const [mountTime] = useState(Date.now);
+  return dataUpdatedAt < mountTime ? undefined : user;
 }
 
 /** The signed-in user, unless the account is new, suspended or being deleted. */

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { useSession } from '@/core/session/session-context';
@@ -13,7 +13,7 @@ import {
   themePreferenceStore,
 } from '@/core/theme/theme-preference';
 
-import { useCurrentUser } from './use-current-user';
+import { useFetchedUser } from './use-current-user';
 import { useUpdateCurrentUser } from './use-update-current-user';
 
 /** A choice made on this device that the server has not stored yet. */
@@ -38,18 +38,15 @@ export function useChangeTheme(): (theme: ThemePreference) => void {
 
 /** Sends an unsaved choice to the account, or else applies the account's theme. */
 export function useThemeSync(): void {
-  const { data: user, dataUpdatedAt } = useCurrentUser();
-  const [launchTime] = useState(Date.now);
+  const user = useFetchedUser();
   const { mutate: updateUser } = useUpdateCurrentUser();
   const isOnline = useIsOnline();
   const deviceStore = useStoreApi(themePreferenceStore);
   const unsavedStore = useStoreApi(unsavedThemeStore);
   const isHydrated = useIsStoreHydrated(unsavedThemeStore);
   const unsavedTheme = useStoreState(unsavedThemeStore, (state) => state.theme);
-  // A restored response can be older than the device's theme. A new account
-  // takes the device's theme, which the handle step sends.
-  const isRestored = dataUpdatedAt < launchTime;
-  const accountTheme = user?.handle && !isRestored ? user.theme : null;
+  // A new account takes the device's theme, which the handle step sends.
+  const accountTheme = user?.handle ? user.theme : null;
 
   useEffect(() => {
     if (!isHydrated || unsavedTheme || !accountTheme) return;

@@ -1,7 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-import { useCurrentUser } from '../../data/use-current-user';
+import { useFetchedUser } from '../../data/use-current-user';
 import { useSessionRevocation } from '../../data/use-sign-out';
 import { useThemeSync } from '../../data/use-theme-sync';
 import { useTimeZoneSync } from '../../data/use-time-zone-sync';
@@ -12,7 +12,7 @@ import { getAccountRestriction } from '../../domain/account';
  * user sees it once per launch, and may then browse.
  */
 function useRestrictionRedirect(): void {
-  const { data: user } = useCurrentUser();
+  const user = useFetchedUser();
   const pathname = usePathname();
   const restriction = user && getAccountRestriction(user);
   const hasShownSuspension = useRef(false);

@@ -78,6 +78,23 @@ describe('an account without a handle', () => {
   });
 });
 
+test('a restart right after the handle step does not repeat the setup', async () => {
+  const app = await renderAccountSteps({ handle: null });
+  await screen.findByText('Pick your handle');
+  await app.advanceTime(5000);
+  await app.unmount();
+
+  const restartedApp = await renderScreen(SignInScreen, {
+    route: 'sign-in',
+    Background: AccountGate,
+    user: createCurrentUser({ handle: 'casey' }),
+    services: app.services,
+  });
+  await restartedApp.advanceTime(1000);
+
+  expect(restartedApp.getPathname()).toBe('/');
+});
+
 describe('an account with a pending deletion', () => {
   const deletionRequestedAt = '2027-01-10T12:00:00.000Z';
 
