@@ -1,16 +1,35 @@
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { err, ok } from 'neverthrow';
+import { Platform } from 'react-native';
 
 import type { LibraryImage, PhotoLibraryService } from '@/core/services/photos';
 
-function getImages(result: ImagePicker.ImagePickerResult): LibraryImage[] {
-  if (result.canceled) return [];
-  return result.assets.map(({ uri, width, height, exif }) => ({
-    uri,
-    width,
-    height,
-    exif: exif ?? {},
-  }));
+import { readExifOffset } from './exif-offset';
+
+/** Android's picker omits the time offset, but its copy of the file has it. */
+async function readTags({
+  uri,
+  exif,
+}: ImagePicker.ImagePickerAsset): Promise<LibraryImage['exif']> {
+  if (Platform.OS !== 'android' || !exif?.DateTimeOriginal) return exif ?? {};
+  const offset = await new File(uri)
+    .bytes()
+    .then(readExifOffset)
+    .catch(() => undefined);
+  return offset ? { ...exif, OffsetTimeOriginal: offset } : exif;
+}
+
+async function getImages(
+  result: ImagePicker.ImagePickerResult
+): Promise<LibraryImage[]> {
+  const images = [];
+  // In sequence, so that only one file is in memory.
+  for (const asset of result.assets ?? []) {
+    const { uri, width, height } = asset;
+    images.push({ uri, width, height, exif: await readTags(asset) });
+  }
+  return images;
 }
 
 /** The system picker runs outside the app, so it needs no permission. */
@@ -26,7 +45,7 @@ export const photoLibrary: PhotoLibraryService = {
         shouldDownloadFromNetwork: true,
       });
       // Android's fallback picker ignores selectionLimit.
-      return ok(getImages(result).slice(0, maxCount));
+      return ok((await getImages(result)).slice(0, maxCount));
     } catch {
       return err('unavailable');
     }

@@ -36,7 +36,7 @@ function parseTime(text: string, offset: string): Date {
   return parse(text + offset, `${TIME_FORMAT}XXX`, 0);
 }
 
-/** Android omits the offset tag, but the GPS tags hold the time in UTC. */
+/** For a photo without the offset tag. The GPS tags hold the time in UTC. */
 function readTimeFromGps(exif: unknown, localText: string): Date | undefined {
   const tags = gpsTimeTagsSchema.safeParse(exif).data;
   if (!tags) return undefined;
