@@ -11,10 +11,12 @@ const BACKGROUND_COLORS = { light: '#F5F6F4', dark: '#0E1211' };
 const INVALID_MAPS_KEY = 'unconfigured';
 
 const PURPOSE_STRINGS = {
-  camera: 'Rollby uses the camera to photograph the trains you log.',
-  photos: 'Rollby attaches the photos you choose to your sightings.',
+  camera:
+    'Rollby uses the camera to take photos for your sightings, profile and messages.',
+  photos:
+    'Rollby adds the photos you choose to your sightings, profile and messages.',
   location:
-    'Rollby uses your location to place your sightings and to center the map.',
+    'Rollby uses your location to place your sightings, center the map and set your home for nearby alerts.',
 };
 
 function getSetting(name: string): string | undefined {
