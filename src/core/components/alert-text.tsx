@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Text, type TextProps } from './text';
 
@@ -11,9 +11,8 @@ interface AlertTextProps extends TextProps {
 export function AlertText(props: AlertTextProps): ReactNode {
   const message = props.children;
   useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibility(message);
+    // The `alert` role is a live region only in a browser.
+    AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
-  return <Text role="alert" aria-live="polite" {...props} />;
+  return <Text role="alert" {...props} />;
 }

@@ -12,6 +12,9 @@ interface SpinnerProps {
 export function Spinner({ color = 'textSecondary' }: SpinnerProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <ActivityIndicator aria-label={strings.loading} color={colors[color]} />
+    <ActivityIndicator
+      accessibilityLabel={strings.loading}
+      color={colors[color]}
+    />
   );
 }

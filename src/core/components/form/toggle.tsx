@@ -25,9 +25,9 @@ export function Toggle({
   return (
     <Switch
       accessible
-      aria-label={accessibilityLabel}
-      aria-checked={value}
-      aria-disabled={isDisabled}
+      // The native switch ignores the `aria-*` props.
+      accessibilityLabel={accessibilityLabel}
+      accessibilityState={{ checked: value, disabled: isDisabled }}
       // The iOS default, `flex-start`, overrides the row's alignment.
       style={{ alignSelf: 'center' }}
       value={value}

@@ -1,6 +1,8 @@
 import Slider from '@react-native-community/slider';
+import { clamp } from 'es-toolkit';
 import Radar from 'lucide-react-native/icons/radar';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import type { AccessibilityActionEvent } from 'react-native';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { Column } from '@/core/components/layout';
@@ -15,6 +17,8 @@ import { useAlertSettings } from '../../hooks/use-alert-settings';
 
 const RADIUS_STEP_MI = 5;
 const SAVE_DELAY_MS = 1000;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const { minAlertRadiusMi, maxAlertRadiusMi } = LIMITS.accounts;
 
 export function AlertRadius({
   user,
@@ -25,13 +29,21 @@ export function AlertRadius({
   const { settings, saveSettings } = useAlertSettings(user);
   const isOnline = useIsOnline();
   const [draggedRadiusMi, setDraggedRadiusMi] = useState<number | null>(null);
-  const radiusText = strings.settings.miles(
-    draggedRadiusMi ?? settings.alertRadiusMi
-  );
+  const radiusMi = draggedRadiusMi ?? settings.alertRadiusMi;
+  const radiusText = strings.settings.miles(radiusMi);
 
   function saveRadius(alertRadiusMi: number): void {
     setDraggedRadiusMi(null);
     saveSettings({ alertRadiusMi });
+  }
+
+  function adjustRadius({ nativeEvent }: AccessibilityActionEvent): void {
+    if (!isOnline) return;
+    const stepMi =
+      nativeEvent.actionName === 'increment' ? RADIUS_STEP_MI : -RADIUS_STEP_MI;
+    setDraggedRadiusMi(
+      clamp(radiusMi + stepMi, minAlertRadiusMi, maxAlertRadiusMi)
+    );
   }
 
   // A screen reader changes the value without a release event.
@@ -46,7 +58,17 @@ export function AlertRadius({
   }, [draggedRadiusMi]);
 
   return (
-    <Column>
+    <Column
+      // On iOS the slider's container hides it from VoiceOver, and only
+      // `accessibilityRole` gives a view the adjustable trait.
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={strings.settings.radius}
+      aria-valuetext={radiusText}
+      aria-disabled={!isOnline}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={adjustRadius}
+    >
       <ListRow
         icon={Radar}
         tone="blue"
@@ -54,10 +76,10 @@ export function AlertRadius({
         value={radiusText}
       />
       <Slider
-        aria-label={strings.settings.radius}
-        aria-valuetext={radiusText}
-        minimumValue={LIMITS.accounts.minAlertRadiusMi}
-        maximumValue={LIMITS.accounts.maxAlertRadiusMi}
+        testID="radius-slider"
+        importantForAccessibility="no-hide-descendants"
+        minimumValue={minAlertRadiusMi}
+        maximumValue={maxAlertRadiusMi}
         step={RADIUS_STEP_MI}
         value={settings.alertRadiusMi}
         disabled={!isOnline}

@@ -48,7 +48,7 @@ export function ViewerControls({
             isDisabled={index === 0}
             onPress={() => onIndexChange(index - 1)}
           />
-          <Text variant="number" aria-live="polite">
+          <Text variant="number" accessibilityLiveRegion="polite">
             {strings.viewer.position(index + 1, photoCount)}
           </Text>
           <IconButton

@@ -47,7 +47,7 @@ function ConnectionStatus(): ReactNode {
       <Text
         variant="captionStrong"
         color={color}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
       >
         {strings.sheet[status]}

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Field } from './field';
 
-test('VoiceOver speaks the error', async () => {
+test('a screen reader speaks the error', async () => {
   await render(<Field label="Handle" error="That handle is taken." />);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
