@@ -1,10 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useStoreState } from '../../stores/use-store';
+import { useStoreApi, useStoreState } from '../../stores/use-store';
 import { UiKitProvider } from '../../theme/ui-kit-provider';
 import { ActionMenu } from './_action-menu';
 import { ConfirmationDialog } from './_confirmation-dialog';
@@ -17,6 +18,15 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
     overlayStore,
     (state) => state.menu !== null || state.confirmation !== null
   );
+  const store = useStoreApi(overlayStore);
+  const pathname = usePathname();
+
+  // A link or a notification can replace the screen that a modal acts on.
+  useLayoutEffect(
+    () => () => store.setState({ menu: null, confirmation: null }),
+    [pathname, store]
+  );
+
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>

@@ -154,3 +154,15 @@ test("completes a guest's follow after the sign-in", async () => {
     ])
   );
 });
+
+test("asks to confirm a guest's block after the sign-in", async () => {
+  await renderUser(SIGN_IN_HANDLERS, {
+    user: undefined,
+    routes: SIGN_IN_ROUTES,
+  });
+  await pressMenuItem('Block');
+
+  await completeSignIn();
+
+  expect(await screen.findByText('Block @iron_triangle?')).toBeOnTheScreen();
+});
