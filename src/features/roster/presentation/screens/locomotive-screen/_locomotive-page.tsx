@@ -53,36 +53,36 @@ export function LocomotivePage({
   return (
     <ScrollScreen
       title={title}
-      hidesLargeTitle
+      hidesLargeTitle={detail !== undefined || query.isFetching}
       actions={<WatchButton {...unit} />}
       onRefresh={() => cache.invalidate(['getLocomotive', 'listSightings'])}
     >
-      <Column paddingX="lg">
-        <LocomotiveIllustration
-          railroadId={railroad.id}
-          model={detail?.entry?.model}
-        />
-      </Column>
-      <Column>
-        <Row gap="sm" isWrapping>
-          <Text
-            role="heading"
-            variant="largeTitle"
-            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-          >
-            {title}
-          </Text>
-          {detail?.entry?.isHeritage && <HeritageTag />}
-        </Row>
-        <Text variant="callout" color="textSecondary">
-          {joinDetails([
-            railroad.name,
-            seenCount > 0 && strings.locomotive.seenCount(seenCount),
-          ])}
-        </Text>
-      </Column>
       {detail ? (
         <>
+          <Column paddingX="lg">
+            <LocomotiveIllustration
+              railroadId={railroad.id}
+              model={detail.entry?.model}
+            />
+          </Column>
+          <Column>
+            <Row gap="sm" isWrapping>
+              <Text
+                role="heading"
+                variant="largeTitle"
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              >
+                {title}
+              </Text>
+              {detail.entry?.isHeritage && <HeritageTag />}
+            </Row>
+            <Text variant="callout" color="textSecondary">
+              {joinDetails([
+                railroad.name,
+                seenCount > 0 && strings.locomotive.seenCount(seenCount),
+              ])}
+            </Text>
+          </Column>
           <LocomotiveFacts
             entry={detail.entry}
             onSuggestNew={openSuggestionForm}

@@ -165,3 +165,20 @@ test("completes a guest's watch after the sign-in", async () => {
     ])
   );
 });
+
+test.each([
+  ['is loading', () => new Promise(() => {})],
+  ['fails to load', () => throwApiError(500, 'internal_error')],
+])('draws no locomotive while the entry %s', async (_name, getLocomotive) => {
+  const app = await renderScreen(LocomotiveScreen, {
+    route: 'locomotive/[mark]/[number]',
+    url: '/locomotive/UP/4014',
+    api: { getLocomotive },
+  });
+
+  await app.advanceTime(2000);
+
+  expect(
+    screen.container.queryAll(({ props }) => props.vbWidth === 240)
+  ).toHaveLength(0);
+});
