@@ -16,30 +16,33 @@ export function ActionMenu(): ReactNode {
 
   const closeMenu = (): void => store.setState({ menu: null });
   return (
-    <ModalSurface position="bottom" onClose={closeMenu}>
-      <Column gap="sm" padding="lg">
-        {menu.title !== undefined && (
-          <Text role="heading" variant="sectionTitle">
-            {menu.title}
-          </Text>
-        )}
-        <Column>
-          {menu.items.map((item) => (
-            <ListRow
-              key={item.label}
-              title={item.label}
-              icon={item.icon}
-              tone={item.isDestructive ? 'error' : 'primary'}
-              requiresNetwork={item.requiresNetwork}
-              trailing={null}
-              onPress={() => {
-                closeMenu();
-                item.onPress();
-              }}
-            />
-          ))}
-        </Column>
+    <ModalSurface
+      position="bottom"
+      onClose={closeMenu}
+      footer={
         <Button label={strings.cancel} variant="neutral" onPress={closeMenu} />
+      }
+    >
+      {menu.title !== undefined && (
+        <Text role="heading" variant="sectionTitle">
+          {menu.title}
+        </Text>
+      )}
+      <Column>
+        {menu.items.map((item) => (
+          <ListRow
+            key={item.label}
+            title={item.label}
+            icon={item.icon}
+            tone={item.isDestructive ? 'error' : 'primary'}
+            requiresNetwork={item.requiresNetwork}
+            trailing={null}
+            onPress={() => {
+              closeMenu();
+              item.onPress();
+            }}
+          />
+        ))}
       </Column>
     </ModalSurface>
   );

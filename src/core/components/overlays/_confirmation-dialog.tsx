@@ -18,29 +18,34 @@ export function ConfirmationDialog(): ReactNode {
 
   const closeDialog = (): void => store.setState({ confirmation: null });
   return (
-    <ModalSurface position="center" onClose={closeDialog}>
-      <Column gap="sm" padding="xl">
-        <Text role="heading" variant="sectionTitle" isCentered>
-          {confirmation.title}
+    <ModalSurface
+      position="center"
+      onClose={closeDialog}
+      footer={
+        <>
+          <Button
+            label={confirmation.confirmLabel}
+            variant={confirmation.isDestructive ? 'destructive' : 'primary'}
+            onPress={() => {
+              closeDialog();
+              confirmation.onConfirm();
+            }}
+          />
+          <Button
+            label={confirmation.cancelLabel ?? strings.cancel}
+            variant="neutral"
+            onPress={closeDialog}
+          />
+        </>
+      }
+    >
+      <Text role="heading" variant="sectionTitle" isCentered>
+        {confirmation.title}
+      </Text>
+      <Column paddingY="xs">
+        <Text variant="callout" color="textSecondary" isCentered>
+          {confirmation.message}
         </Text>
-        <Column paddingY="xs">
-          <Text variant="callout" color="textSecondary" isCentered>
-            {confirmation.message}
-          </Text>
-        </Column>
-        <Button
-          label={confirmation.confirmLabel}
-          variant={confirmation.isDestructive ? 'destructive' : 'primary'}
-          onPress={() => {
-            closeDialog();
-            confirmation.onConfirm();
-          }}
-        />
-        <Button
-          label={confirmation.cancelLabel ?? strings.cancel}
-          variant="neutral"
-          onPress={closeDialog}
-        />
       </Column>
     </ModalSurface>
   );
