@@ -1,5 +1,6 @@
 export const strings = {
   back: 'Back',
+  goBack: 'Go back',
   close: 'Close',
   cancel: 'Cancel',
   retry: 'Try again',
@@ -19,7 +20,6 @@ export const strings = {
   moderatorsOnly: {
     title: 'Moderators only',
     message: 'This part of Rollby is for the team.',
-    action: 'Go back',
   },
   discardChanges: {
     title: 'Discard your changes?',

@@ -16,7 +16,7 @@ export const strings = {
   read: 'Read',
   photo: 'Photo',
   openPhoto: 'Open photo',
-  handle: (handle: string): string => (handle ? `@${handle}` : 'New user'),
+  newUser: 'New user',
   composer: {
     label: 'Message',
     placeholder: 'Message the team',

@@ -21,7 +21,7 @@ export function ModeratorGuard({
         <EmptyState
           icon={ShieldAlert}
           {...moderatorsOnly}
-          action={{ label: moderatorsOnly.action, onPress: goBack }}
+          action={{ label: strings.goBack, onPress: goBack }}
         />
       </ScrollScreen>
     );

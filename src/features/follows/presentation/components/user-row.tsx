@@ -5,6 +5,7 @@ import type { Schemas } from '@/core/api/types';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
@@ -21,6 +22,7 @@ export function UserRow({
   subtitle,
   children,
 }: PropsWithChildren<UserRowProps>): ReactNode {
+  const formatHandle = useFormatHandle();
   const hasLargeText = useHasLargeText();
   return (
     <Row gap="sm" paddingY="md">
@@ -33,7 +35,7 @@ export function UserRow({
         <Row gap="md">
           {!hasLargeText && <Avatar user={user} />}
           <Column isFlexible>
-            <Text variant="bodyStrong">@{user.handle}</Text>
+            <Text variant="bodyStrong">{formatHandle(user.handle)}</Text>
             {Boolean(subtitle) && (
               <Text variant="caption" color="textSecondary" numberOfLines={1}>
                 {subtitle}

@@ -1,23 +1,19 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/core/components/text';
+import { isLongHandle, useFormatHandle } from '@/core/hooks/use-format-handle';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
-
-const MAX_SHORT_HANDLE_LENGTH = 14;
-
-export function isLongHandle(handle: string): boolean {
-  return handle.length > MAX_SHORT_HANDLE_LENGTH;
-}
 
 export function ProfileHandle({
   handle,
 }: {
   readonly handle: string;
 }): ReactNode {
+  const formatHandle = useFormatHandle();
   const isCompact = useIsNarrowLayout() || isLongHandle(handle);
   return (
     <Text role="heading" variant={isCompact ? 'button' : 'title'}>
-      @{handle}
+      {formatHandle(handle)}
     </Text>
   );
 }

@@ -7,6 +7,7 @@ import { Column } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { Text } from '@/core/components/text';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
@@ -18,6 +19,7 @@ interface BlockedUserRowProps {
 }
 
 export function BlockedUserRow({ user }: BlockedUserRowProps): ReactNode {
+  const formatHandle = useFormatHandle();
   const { showApiError, showToast } = useOverlays();
   const hasLargeText = useHasLargeText();
   const { mutate, isPending } = useApiMutation('unblockUser', {
@@ -39,14 +41,14 @@ export function BlockedUserRow({ user }: BlockedUserRowProps): ReactNode {
   if (hasLargeText) {
     return (
       <Column gap="sm" paddingY="md">
-        <Text>@{user.handle}</Text>
+        <Text>{formatHandle(user.handle)}</Text>
         {button}
       </Column>
     );
   }
   return (
     <ListRow
-      title={`@${user.handle}`}
+      title={formatHandle(user.handle)}
       leading={<Avatar user={user} />}
       trailing={button}
     />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/core/components/icon-button';
 import { Column } from '@/core/components/layout';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { SPACING } from '@/core/theme/tokens';
 
 import type { NamedUser } from '../../../data/use-profile';
@@ -19,6 +20,7 @@ export function FollowerMenuButton({
   follower,
 }: FollowerMenuButtonProps): ReactNode {
   const { showMenu } = useOverlays();
+  const formatHandle = useFormatHandle();
   const items = [
     useRemoveFollowerMenuItem(follower),
     useBlockMenuItem(follower),
@@ -31,7 +33,9 @@ export function FollowerMenuButton({
         color="textSecondary"
         background="transparent"
         accessibilityLabel={strings.moreLabel(follower.handle)}
-        onPress={() => showMenu({ title: `@${follower.handle}`, items })}
+        onPress={() =>
+          showMenu({ title: formatHandle(follower.handle), items })
+        }
       />
     </Column>
   );

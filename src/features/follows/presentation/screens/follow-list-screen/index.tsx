@@ -6,6 +6,7 @@ import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { useSession } from '@/core/session/session-context';
 
 import { useProfile } from '../../../data/use-profile';
@@ -29,6 +30,7 @@ export function FollowListScreen(): ReactNode {
   const { id, list } = useLocalSearchParams<{ id: string; list?: string }>();
   const listName = list === 'following' ? 'following' : 'followers';
   const isOwnList = useSession().session?.userId === id;
+  const formatHandle = useFormatHandle();
   const handle = useProfile(id).data?.handle;
   const users = useApiList(LIST_OPERATIONS[listName], { path: { id } });
   const changeFollow = useChangeFollow();
@@ -38,7 +40,7 @@ export function FollowListScreen(): ReactNode {
 
   return (
     <ListScreen
-      title={handle ? `@${handle}` : text.title}
+      title={handle ? formatHandle(handle) : text.title}
       toolbar={
         <SegmentedControl
           accessibilityLabel={strings.lists.label}

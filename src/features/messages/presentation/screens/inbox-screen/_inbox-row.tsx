@@ -9,6 +9,7 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
 import { formatAge } from '@/core/format/time';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { useNow } from '@/core/hooks/use-now';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
@@ -23,7 +24,8 @@ export function InboxRow({
 }: InboxRowProps): ReactNode {
   const { inbox } = strings;
   const isUnread = unreadCount > 0;
-  const name = strings.handle(user.handle);
+  const formatHandle = useFormatHandle();
+  const name = user.handle ? formatHandle(user.handle) : strings.newUser;
   const age = formatAge(lastMessage.createdAt, useNow());
   const text = lastMessage.text || strings.photo;
   const preview = lastMessage.isFromTeam ? inbox.teamPreview(text) : text;

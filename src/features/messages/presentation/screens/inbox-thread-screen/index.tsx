@@ -7,6 +7,7 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { Banner } from '@/core/components/banner';
 import { EmptyState } from '@/core/components/empty-state';
 import { Touchable } from '@/core/components/touchable';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { useSession } from '@/core/session/session-context';
 import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
@@ -17,12 +18,18 @@ import { Thread } from '../../components/thread';
 function InboxThread(): ReactNode {
   const { inbox } = strings;
   const { userId } = useLocalSearchParams<{ userId: string }>();
+  const formatHandle = useFormatHandle();
   const { accountId } = useSession();
   const { data: thread } = useApiQuery('getThread', { path: { userId } });
 
   return (
     <Thread
-      title={thread && strings.handle(thread.user.handle)}
+      title={
+        thread &&
+        (thread.user.handle
+          ? formatHandle(thread.user.handle)
+          : strings.newUser)
+      }
       side={{ userId, isTeam: userId !== accountId }}
       actions={
         thread &&

@@ -8,6 +8,7 @@ import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { formatDate } from '@/core/format/time';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
 import { strings } from '../../../strings';
@@ -21,11 +22,12 @@ interface ReportUserProps {
 
 /** Links to the profile, unless a suspension hides it. */
 export function ReportUser({ user, bio }: ReportUserProps): ReactNode {
+  const formatHandle = useFormatHandle();
   const identity = (
     <Row gap="md">
       <Avatar user={user} />
       <Column isFlexible>
-        <Text variant="bodyStrong">@{user.handle}</Text>
+        <Text variant="bodyStrong">{formatHandle(user.handle)}</Text>
         {user.suspendedAt && (
           <Text variant="caption" color="error">
             {strings.queue.suspendedSince(formatDate(user.suspendedAt))}

@@ -7,6 +7,7 @@ import { Icon } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { isLongHandle } from '@/core/hooks/use-format-handle';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { SPACING } from '@/core/theme/tokens';
@@ -14,7 +15,7 @@ import type { CurrentUser } from '@/features/auth/data/use-current-user';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
 import { strings } from '../../../strings';
-import { isLongHandle, ProfileHandle } from '../../components/profile-handle';
+import { ProfileHandle } from '../../components/profile-handle';
 import { SettingsButton } from './_settings-button';
 
 export function OwnProfileHeader({

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/core/components/icon-button';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
 import type { Profile } from '@/features/follows/data/use-profile';
 import { useBlockMenuItem } from '@/features/follows/presentation/hooks/use-block-menu-item';
@@ -19,6 +20,7 @@ export function UserMenuButton({
   readonly profile: Profile;
 }): ReactNode {
   const { showMenu } = useOverlays();
+  const formatHandle = useFormatHandle();
   const removeFollowerItem = useRemoveFollowerMenuItem(profile);
   const blockItem = useBlockMenuItem(profile, { closesScreen: true });
   const openReport = useRequireSignIn(() =>
@@ -38,7 +40,7 @@ export function UserMenuButton({
     <IconButton
       icon={Ellipsis}
       accessibilityLabel={strings.more}
-      onPress={() => showMenu({ title: `@${profile.handle}`, items })}
+      onPress={() => showMenu({ title: formatHandle(profile.handle), items })}
     />
   );
 }

@@ -6,6 +6,7 @@ import { keepPreviousRecord } from '@/core/api/keep-previous-record';
 import { EmptyState } from '@/core/components/empty-state';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { strings as coreStrings } from '@/core/i18n/strings';
 import { goBack } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
@@ -26,6 +27,7 @@ export function UserScreen(): ReactNode {
     refetchOnMount: 'always',
     placeholderData: keepPreviousRecord(id),
   });
+  const formatHandle = useFormatHandle();
   const profile = query.data;
   useSightingChanges((changes) => {
     if (changes.filter(isPublished).some(({ userId }) => userId === id))
@@ -39,7 +41,7 @@ export function UserScreen(): ReactNode {
         <EmptyState
           {...strings.unavailable}
           icon={UserX}
-          action={{ label: coreStrings.back, onPress: goBack }}
+          action={{ label: coreStrings.goBack, onPress: goBack }}
         />
       </ScrollScreen>
     );
@@ -59,7 +61,7 @@ export function UserScreen(): ReactNode {
   };
   return (
     <SightingListScreen
-      title={`@${profile.handle}`}
+      title={formatHandle(profile.handle)}
       hidesLargeTitle
       actions={!isViewer && <UserMenuButton profile={profile} />}
       query={{ userId: id }}

@@ -4,6 +4,7 @@ import { Card } from '@/core/components/card';
 import { Column, Row } from '@/core/components/layout';
 import { Tag } from '@/core/components/tag';
 import { Text } from '@/core/components/text';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
@@ -12,6 +13,7 @@ import { strings } from '../../../strings';
 import { AccountFallback } from '../../components/account-fallback';
 
 export function AccountCard(): ReactNode {
+  const formatHandle = useFormatHandle();
   const { data: user } = useCurrentUser();
   const hasLargeText = useHasLargeText();
   if (!user) {
@@ -26,7 +28,7 @@ export function AccountCard(): ReactNode {
       <Row gap="md">
         {!hasLargeText && <Avatar user={user} />}
         <Column isFlexible>
-          <Text variant="button">@{user.handle}</Text>
+          <Text variant="button">{formatHandle(user.handle ?? '')}</Text>
           {user.email !== null && (
             <Text variant="callout" color="textSecondary">
               {user.email}
