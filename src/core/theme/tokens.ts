@@ -25,8 +25,6 @@ export const ICON_SIZES = { xs: 13, sm: 16, md: 20, lg: 24, xl: 32 } as const;
 export const SIZES = {
   touchTarget: 44,
   control: 52,
-  /** A screen's top bar, below the safe area. */
-  topBar: 60,
   thumbnail: 68,
   /** How far the tab bar's Log button rises above the bar. */
   tabButtonOverhang: 12,

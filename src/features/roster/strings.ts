@@ -7,7 +7,7 @@ export const strings = {
   segments: { locomotive: 'Locomotives', symbol: 'Symbols' },
   searchPlaceholders: {
     locomotive: 'Number, model or paint',
-    symbol: 'Symbol, train name or city',
+    symbol: 'Symbol, train or city',
   },
   results: 'Results',
   allSymbols: 'All symbols',

@@ -6,12 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '../../i18n/strings';
 import { goBack } from '../../navigation/go-back';
-import { ChromeFontScale } from '../../theme/font-scale-limit';
+import {
+  ChromeFontScale,
+  useBarFontScaleLimit,
+} from '../../theme/font-scale-limit';
 import { useTheme } from '../../theme/theme';
-import { MAX_CHROME_FONT_SCALE, SIZES } from '../../theme/tokens';
+import { SIZES } from '../../theme/tokens';
 import { OfflineBanner } from '../banner';
 import { IconButton } from '../icon-button';
 import { Column, Divider, Row } from '../layout';
+import { useBottomBarLayout } from '../overlays/snackbar-layout';
 import { Text } from '../text';
 
 const TITLE_VARIANTS = {
@@ -35,6 +39,25 @@ export interface ScreenProps {
   readonly onClose?: () => void;
 }
 
+function Footer({ children }: PropsWithChildren): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const handleLayout = useBottomBarLayout({ isKeyboardSticky: true });
+  return (
+    <KeyboardStickyView
+      testID="footer"
+      offset={{ opened: insets.bottom }}
+      onLayout={handleLayout}
+      style={{ paddingBottom: insets.bottom, backgroundColor: colors.surface }}
+    >
+      <Divider />
+      <Column gap="sm" paddingX="lg" paddingY="md">
+        <ChromeFontScale>{children}</ChromeFontScale>
+      </Column>
+    </KeyboardStickyView>
+  );
+}
+
 /** The frame of a screen: safe areas, top bar, offline banner and footer. */
 export function Screen({
   title,
@@ -48,6 +71,7 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const fontScaleLimit = useBarFontScaleLimit();
   const hasTopBar = kind !== 'tab' || title !== undefined;
   return (
     <Column
@@ -68,14 +92,14 @@ export function Screen({
               <Text
                 role="heading"
                 variant={TITLE_VARIANTS[kind]}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                numberOfLines={2}
+                maxFontSizeMultiplier={fontScaleLimit}
               >
                 {title}
               </Text>
             )}
           </Column>
-          <ChromeFontScale>{actions}</ChromeFontScale>
+          <ChromeFontScale limit={fontScaleLimit}>{actions}</ChromeFontScale>
           {kind === 'modal' && (
             <IconButton
               icon={X}
@@ -86,23 +110,10 @@ export function Screen({
           )}
         </Row>
         {offlineMessage !== null && <OfflineBanner message={offlineMessage} />}
-        {toolbar}
+        <ChromeFontScale>{toolbar}</ChromeFontScale>
       </Column>
       {children}
-      {footer && (
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          style={{
-            paddingBottom: insets.bottom,
-            backgroundColor: colors.surface,
-          }}
-        >
-          <Divider />
-          <Column gap="sm" paddingX="lg" paddingY="md">
-            <ChromeFontScale>{footer}</ChromeFontScale>
-          </Column>
-        </KeyboardStickyView>
-      )}
+      {footer && <Footer>{footer}</Footer>}
     </Column>
   );
 }

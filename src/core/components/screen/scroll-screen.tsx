@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SIZES, SPACING } from '../../theme/tokens';
+import { useSnackbarClearance } from '../overlays/snackbar-layout';
 import { Screen } from './screen';
 import { useRefreshControl } from './use-refresh-control';
 import { type ScrollFrameProps, useScrollFrame } from './use-scroll-frame';
@@ -21,10 +22,11 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactNode {
   const { barTitle, largeTitle, paddingBottom, onScroll } =
     useScrollFrame(props);
+  const snackbarClearance = useSnackbarClearance();
   return (
     <Screen {...props} title={barTitle}>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_CLEARANCE + snackbarClearance}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}
         onScroll={onScroll}
@@ -33,7 +35,7 @@ export function ScrollScreen({
           gap: SPACING.lg,
           paddingHorizontal: SPACING.lg,
           paddingTop: SPACING.xs,
-          paddingBottom,
+          paddingBottom: paddingBottom + snackbarClearance,
         }}
       >
         {largeTitle}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { IconCircle } from '@/core/components/icon';
 import { Column, Divider, Row } from '@/core/components/layout';
+import { useBottomBarLayout } from '@/core/components/overlays/snackbar-layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
@@ -36,8 +37,10 @@ export function AdBanner({
   onPress,
 }: AdBannerProps): ReactNode {
   const { colors } = useTheme();
+  const handleLayout = useBottomBarLayout();
   return (
     <Column
+      onLayout={handleLayout}
       style={{
         paddingBottom: SIZES.tabButtonOverhang,
         backgroundColor: colors.surface,

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { Row } from '@/core/components/layout';
+import { useBottomBarLayout } from '@/core/components/overlays/snackbar-layout';
 import { useTheme } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 import { usePendingSightings } from '@/features/logging/presentation/hooks/use-pending-sightings';
@@ -25,6 +26,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
+  const handleLayout = useBottomBarLayout();
   const pendingCount = usePendingSightings().length;
 
   function getTabProps(
@@ -49,6 +51,7 @@ export function TabBar({
   return (
     <Row
       role="tablist"
+      onLayout={handleLayout}
       align="flex-end"
       style={{
         paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, SPACING.xs),

@@ -2,15 +2,12 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FloatingSurface } from '@/core/components/floating-surface';
 import { IconButton } from '@/core/components/icon-button';
 import { Column, Row } from '@/core/components/layout';
+import { Snackbar } from '@/core/components/overlays/snackbar';
 import { Text } from '@/core/components/text';
 import { strings as coreStrings } from '@/core/i18n/strings';
-import { MAX_CHROME_FONT_SCALE, SIZES, SPACING } from '@/core/theme/tokens';
 
 import type { Badge } from '../../../data/use-badges';
 import { strings } from '../../../strings';
@@ -31,7 +28,6 @@ export function CelebrationCard({
   isPaused,
   onDismiss,
 }: CelebrationCardProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const dismissCard = useEffectEvent(onDismiss);
   const displayedMs = useRef(0);
 
@@ -56,46 +52,26 @@ export function CelebrationCard({
 
   if (isPaused) return null;
   return (
-    <Animated.View
-      entering={FadeInUp}
-      exiting={FadeOutUp}
-      style={{
-        position: 'absolute',
-        top: insets.top + SIZES.topBar + SPACING.sm,
-        left: SPACING.lg,
-        right: SPACING.lg,
-      }}
-    >
-      <FloatingSurface radius="sheet">
-        <Row gap="md" padding="md">
-          <Column align="center" justify="center">
-            <CelebrationSparks />
-            <BadgeMedal badge={badge} />
-          </Column>
-          <Column isFlexible>
-            <Text
-              variant="captionStrong"
-              color="primary"
-              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-            >
-              {strings.celebration.title}
-            </Text>
-            <Text
-              variant="sectionTitle"
-              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-            >
-              {badge.name}
-            </Text>
-          </Column>
-          <IconButton
-            icon={X}
-            color="textSecondary"
-            background="transparent"
-            accessibilityLabel={coreStrings.close}
-            onPress={onDismiss}
-          />
-        </Row>
-      </FloatingSurface>
-    </Animated.View>
+    <Snackbar isInteractive>
+      <Row gap="md" padding="md">
+        <Column align="center" justify="center">
+          <CelebrationSparks />
+          <BadgeMedal badge={badge} />
+        </Column>
+        <Column isFlexible>
+          <Text variant="captionStrong" color="primary">
+            {strings.celebration.title}
+          </Text>
+          <Text variant="sectionTitle">{badge.name}</Text>
+        </Column>
+        <IconButton
+          icon={X}
+          color="textSecondary"
+          background="transparent"
+          accessibilityLabel={coreStrings.close}
+          onPress={onDismiss}
+        />
+      </Row>
+    </Snackbar>
   );
 }

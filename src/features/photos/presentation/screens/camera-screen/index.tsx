@@ -1,15 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useRef, useState } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/core/components/banner';
 import { Column } from '@/core/components/layout';
+import { useBottomBarLayout } from '@/core/components/overlays/snackbar-layout';
 import { Screen } from '@/core/components/screen/screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import type { CameraHandle, CameraZoom } from '@/core/services/photos';
 import { useServices } from '@/core/services/services-context';
 import { ThemeContext, THEMES } from '@/core/theme/theme';
+import { SPACING } from '@/core/theme/tokens';
 
 import { strings } from '../../../strings';
 import { cameraPicker } from '../../camera-picker';
@@ -30,6 +31,7 @@ export function CameraScreen(): ReactNode {
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>('busy');
   const [zoom, setZoom] = useState<CameraZoom>('wide');
+  const handleLayout = useBottomBarLayout();
   if (!request) return null;
 
   const takePicture = async (): Promise<void> => {
@@ -52,7 +54,12 @@ export function CameraScreen(): ReactNode {
             onError={() => setStatus('unavailable')}
           />
         </Column>
-        <Column gap="lg" padding="lg">
+        <Column
+          gap="lg"
+          padding="lg"
+          onLayout={handleLayout}
+          style={{ paddingBottom: insets.bottom + SPACING.lg }}
+        >
           {(status === 'captureFailed' || status === 'unavailable') && (
             <Banner message={strings.camera[status]} />
           )}
@@ -67,7 +74,6 @@ export function CameraScreen(): ReactNode {
             onPress={takePicture}
           />
         </Column>
-        <View style={{ height: insets.bottom }} />
       </Screen>
     </ThemeContext>
   );

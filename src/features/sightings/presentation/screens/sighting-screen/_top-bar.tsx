@@ -12,13 +12,9 @@ import { Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { strings } from '@/core/i18n/strings';
 import { goBack } from '@/core/navigation/go-back';
+import { useBarFontScaleLimit } from '@/core/theme/font-scale-limit';
 import { useTheme } from '@/core/theme/theme';
-import {
-  DURATIONS_MS,
-  MAX_CHROME_FONT_SCALE,
-  SIZES,
-  SPACING,
-} from '@/core/theme/tokens';
+import { DURATIONS_MS, SIZES, SPACING } from '@/core/theme/tokens';
 
 export const TOP_BAR_HEIGHT = SIZES.touchTarget + 2 * SPACING.sm;
 
@@ -39,6 +35,7 @@ export function TopBar({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const fontScaleLimit = useBarFontScaleLimit();
   const hasScrim = isOverPhoto && !isOpaque;
   return (
     <Row
@@ -73,7 +70,7 @@ export function TopBar({
           variant="button"
           isFlexible
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          maxFontSizeMultiplier={fontScaleLimit}
         >
           {title}
         </Text>

@@ -1,0 +1,36 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { pressButton } from '@/test/press';
+import { renderScreen } from '@/test/render-screen';
+
+import { Button } from '../button';
+import { ScrollScreen } from '../screen/scroll-screen';
+import { useOverlays } from './use-overlays';
+
+function FormScreen() {
+  const { showToast } = useOverlays();
+  return (
+    <ScrollScreen
+      footer={<Button label="Save" onPress={() => showToast('Saved')} />}
+    />
+  );
+}
+
+beforeEach(async () => {
+  await renderScreen(FormScreen);
+  await fireEvent(await screen.findByTestId('footer'), 'layout', {
+    nativeEvent: { layout: { height: 77 } },
+  });
+  await pressButton('Save');
+});
+
+test('a toast shows above the footer', () => {
+  expect(screen.getByTestId('snackbar')).toHaveStyle({ marginBottom: 93 });
+});
+
+test('a toast ignores the footer of an unfocused screen', async () => {
+  await act(() => router.push('/other'));
+
+  expect(screen.getByTestId('snackbar')).toHaveStyle({ marginBottom: 16 });
+});
