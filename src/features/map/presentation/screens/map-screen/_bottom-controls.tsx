@@ -14,7 +14,10 @@ import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
 
 import { strings } from '../../../strings';
 import { LocateButton } from './_locate-button';
-import { BOTTOM_CONTROLS_HEIGHT } from './_use-map-layout';
+import {
+  BOTTOM_CONTROLS_HEIGHT,
+  BOTTOM_CONTROLS_MARGIN,
+} from './_use-map-layout';
 
 const AGE_BANDS = ['fresh', 'recent', 'old'] as const;
 
@@ -53,7 +56,9 @@ export function BottomControls({
   const positionStyle = useAnimatedStyle(() => {
     const top = sheetTop.get() - BOTTOM_CONTROLS_HEIGHT;
     return {
-      transform: [{ translateY: Math.max(top, topInset + SPACING.xl) }],
+      transform: [
+        { translateY: Math.max(top, topInset + BOTTOM_CONTROLS_MARGIN) },
+      ],
     };
   });
   return (

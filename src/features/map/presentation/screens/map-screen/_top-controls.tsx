@@ -13,8 +13,11 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { strings as coreStrings } from '@/core/i18n/strings';
-import { ChromeFontScale } from '@/core/theme/font-scale-limit';
-import { MAX_CHROME_FONT_SCALE, SIZES, SPACING } from '@/core/theme/tokens';
+import {
+  ChromeFontScale,
+  useBarFontScaleLimit,
+} from '@/core/theme/font-scale-limit';
+import { SIZES, SPACING } from '@/core/theme/tokens';
 import { AlertBellButton } from '@/features/alerts/presentation/components/alert-bell-button';
 
 import type { MapFilters } from '../../../domain/filters';
@@ -23,6 +26,8 @@ import type { MapPins } from '../../hooks/use-map-pins';
 import { FilterChips } from './_filters/filter-chips';
 
 interface TopControlsProps {
+  /** Hides the search bar and the bell, which the search panel replaces. */
+  readonly isSearchOpen: boolean;
   readonly pinQuery: MapPins['query'];
   readonly onHeightChange: (height: number) => void;
   readonly onSearchPress: () => void;
@@ -54,6 +59,7 @@ function PinNotice({
 }
 
 export function TopControls({
+  isSearchOpen,
   pinQuery,
   onHeightChange,
   onSearchPress,
@@ -61,6 +67,7 @@ export function TopControls({
   onFiltersChange,
 }: TopControlsProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const fontScaleLimit = useBarFontScaleLimit();
   return (
     <Column
       gap="xs"
@@ -71,7 +78,7 @@ export function TopControls({
       }
       style={[styles.container, { marginTop: insets.top }]}
     >
-      <Row gap="sm">
+      <Row gap="sm" style={{ opacity: isSearchOpen ? 0 : 1 }}>
         <Touchable onPress={onSearchPress} style={{ flex: 1 }}>
           <FloatingSurface radius="card">
             <Row gap="md" paddingX="lg" style={{ minHeight: SIZES.control }}>
@@ -79,7 +86,7 @@ export function TopControls({
               <Text
                 color="textSecondary"
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                maxFontSizeMultiplier={fontScaleLimit}
               >
                 {strings.search.placeholder}
               </Text>

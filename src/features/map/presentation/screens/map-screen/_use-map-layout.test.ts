@@ -9,7 +9,7 @@ jest.mock('react-native-safe-area-context', () => ({
 
 test.each([
   ['below the top controls', 112, 132],
-  ['over top controls that leave no room for the half sheet', 300, 214],
+  ['over top controls that leave no room for the half sheet', 300, 318],
 ])(
   'the expanded sheet ends %s',
   async (_name, controlsHeight, expectedInset) => {
@@ -23,3 +23,14 @@ test.each([
     expect(result.current.sheetTopInset).toBe(expectedInset);
   }
 );
+
+test('the half sheet leaves room for the locate button below a banner', async () => {
+  jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 2 });
+  const { result } = await renderHook(useMapLayout);
+
+  await act(() => result.current.setTopControlsHeight(180));
+
+  expect(result.current.sheetHeights.half).toBe(208);
+});

@@ -8,6 +8,8 @@ import { SIZES, SPACING } from '@/core/theme/tokens';
 export const SHEET_INDEXES = { collapsed: 0, half: 1, expanded: 2 } as const;
 /** The legend and the locate button, with the gap below them. */
 export const BOTTOM_CONTROLS_HEIGHT = SIZES.touchTarget + SPACING.md;
+/** The minimum distance from the top controls to the bottom controls. */
+export const BOTTOM_CONTROLS_MARGIN = SPACING.xl;
 
 /** Used until the parts are measured. */
 const ESTIMATED_HEIGHTS = { topControls: 112, sheetHeader: 82, tabBar: 80 };
@@ -43,16 +45,21 @@ export function useMapLayout(): MapLayout {
   const [sheetIndex, setSheetIndex] = useState<number>(SHEET_INDEXES.half);
 
   const { screenFraction, minHeight, maxHeight } = HALF_SHEET_LIST;
-  const half =
+  const topInset = insets.top + topControlsHeight;
+  const screenHeight = height - ESTIMATED_HEIGHTS.tabBar;
+  const preferredHalf =
     collapsed +
     clamp(Math.round(height * screenFraction), minHeight, maxHeight);
+  // A taller half sheet would cover the bottom controls.
+  const maxHalf =
+    screenHeight - topInset - BOTTOM_CONTROLS_MARGIN - BOTTOM_CONTROLS_HEIGHT;
+  const half = clamp(maxHalf, collapsed + SIZES.touchTarget, preferredHalf);
   // An expanded sheet keeps the half sheet's viewport, and so its list.
   const sheetHeight = sheetIndex === SHEET_INDEXES.collapsed ? collapsed : half;
   const padding = {
-    top: insets.top + topControlsHeight,
+    top: topInset,
     bottom: sheetHeight + BOTTOM_CONTROLS_HEIGHT,
   };
-  const screenHeight = height - ESTIMATED_HEIGHTS.tabBar;
   const mapHeight = screenHeight - padding.top - padding.bottom;
 
   return {

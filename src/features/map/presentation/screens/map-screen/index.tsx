@@ -91,6 +91,7 @@ export function MapScreen(): ReactNode {
           onClusterPress={openCluster}
         />
         <TopControls
+          isSearchOpen={openPanel === 'search'}
           pinQuery={mapPins.query}
           onHeightChange={layout.setTopControlsHeight}
           onSearchPress={() => setOpenPanel('search')}

@@ -16,6 +16,7 @@ import { BareInput } from '@/core/components/form/input';
 import { Icon } from '@/core/components/icon';
 import { IconButton } from '@/core/components/icon-button';
 import { Divider, Row } from '@/core/components/layout';
+import { useBarFontScaleLimit } from '@/core/theme/font-scale-limit';
 import { useTheme } from '@/core/theme/theme';
 import { DURATIONS_MS, SIZES, SPACING } from '@/core/theme/tokens';
 
@@ -38,6 +39,7 @@ export function Search({ onSelect, onClose }: SearchProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const fontScaleLimit = useBarFontScaleLimit();
   const [text, setText] = useState('');
   const search = useMapSearch(text);
   useAndroidBack(onClose);
@@ -79,6 +81,7 @@ export function Search({ onSelect, onClose }: SearchProps): ReactNode {
             placeholder={strings.search.placeholder}
             value={text}
             maxLength={LIMITS.geography.maxTownQueryLength}
+            maxFontSizeMultiplier={fontScaleLimit}
             autoFocus
             autoCapitalize="none"
             autoCorrect={false}
