@@ -6,7 +6,9 @@ import { SegmentedControl } from '@/core/components/segmented-control';
 import { useDebouncedValue } from '@/core/hooks/use-debounced-value';
 import { useServices } from '@/core/services/services-context';
 import type { TargetType } from '@/features/proposals/domain/entry';
+import { useRailroads } from '@/features/railroads/data/use-railroads';
 
+import { getLocomotiveQuery } from '../../../domain/locomotive-query';
 import { strings } from '../../../strings';
 import { HeritageList } from './_heritage-list';
 import { SearchResults } from './_search-results';
@@ -20,7 +22,12 @@ export function RosterScreen(): ReactNode {
   const { AdSlot } = useServices();
   const [targetType, setTargetType] = useState<TargetType>('locomotive');
   const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
+  const typedText = useDebouncedValue(text.trim());
+  const railroads = useRailroads();
+  const searchText =
+    targetType === 'locomotive'
+      ? getLocomotiveQuery(typedText, railroads)
+      : typedText;
   return (
     <Screen
       kind="tab"
