@@ -1,3 +1,5 @@
+import { intersectionBy } from 'es-toolkit';
+
 import type { ApiClient } from '@/core/api/api-client';
 import { ApiError } from '@/core/api/api-error';
 import type { Schemas } from '@/core/api/types';
@@ -66,18 +68,24 @@ export async function sendItem(
     photoKeys.push(await getStorageKey(id, photo, context));
   const body = toRequestFields(draft, photoKeys);
 
-  if (operation !== 'update') {
-    await updateItem(outbox, id, (item) => ({
-      ...item,
-      wasPostAttempted: true,
-    }));
-    if (signal.aborted) throw new Error('signal aborted before the POST');
-    // Not cancellable: the server may commit an aborted POST after the DELETE
-    // that a discard sends next.
-    const sighting = await api.call('createSighting', {
-      body: { ...body, id },
-    });
-    if (operation === 'create') return sighting;
-  }
-  return api.call('updateSighting', { path: { id }, body }, { signal });
+  const updateSighting = (): Promise<Schemas['Sighting']> =>
+    api.call('updateSighting', { path: { id }, body }, { signal });
+  if (operation === 'update') return updateSighting();
+
+  await updateItem(outbox, id, (item) => ({ ...item, wasPostAttempted: true }));
+  if (signal.aborted) throw new Error('signal aborted before the POST');
+  // Not cancellable: the server may commit an aborted POST after the DELETE
+  // that a discard sends next.
+  const createdSighting = await api.call('createSighting', {
+    body: { ...body, id },
+  });
+  if (operation === 'create') return createdSighting;
+
+  const sighting = await updateSighting();
+  const firstSeenLocomotives = intersectionBy(
+    sighting.locomotives,
+    createdSighting.firstSeenLocomotives,
+    ({ railroadId, number }) => `${railroadId} ${number}`
+  );
+  return { ...sighting, firstSeenLocomotives };
 }

@@ -7,6 +7,7 @@ import { createFakeServices } from '@/test/fake-services';
 import { createFakeNetwork } from '@/test/fake-services/network';
 import { renderLogging } from '@/test/log-form';
 import { pressButton } from '@/test/press';
+import { createSighting, createSightingLocomotive } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 import { createItem } from '../../../domain/outbox-item';
@@ -94,6 +95,27 @@ test('an edited item is posted with its changes', async () => {
   expect(app.api.getInputs('createSighting')).toMatchObject([
     { body: { id: 'first', symbol: '21M' } },
   ]);
+});
+
+test('an item that is edited after a refusal announces a first-seen unit', async () => {
+  const createSightingHandler = jest
+    .fn(() => ({
+      ...createSighting({ id: 'first' }),
+      firstSeenLocomotives: [createSightingLocomotive()],
+    }))
+    .mockImplementationOnce(() => throwApiError(400, 'invalid_input'));
+  const app = await openOfflineOutbox(['first'], {
+    api: { createSighting: createSightingHandler },
+  });
+  await restoreNetwork(app);
+
+  await pressButton('Edit');
+  await fireEvent.changeText(await screen.findByLabelText('Symbol'), '21M');
+  await pressButton('Save changes');
+
+  expect(
+    await screen.findByText('Posted. NS 8099 is new to your logbook!')
+  ).toBeOnTheScreen();
 });
 
 describe('another account on the same phone', () => {
