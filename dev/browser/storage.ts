@@ -20,7 +20,7 @@ async function readFile(name: string): Promise<Response | undefined> {
   return cache.match(`/${name}`);
 }
 
-async function writeFile(name: string, content: Blob | string): Promise<void> {
+async function writeFile(name: string, content: Blob): Promise<void> {
   const cache = await caches.open(CACHE_NAME);
   await cache.put(`/${name}`, new Response(content));
 }
@@ -40,8 +40,6 @@ export const files: FileStorage = {
     const cache = await caches.open(CACHE_NAME);
     await cache.delete(`/${name}`);
   },
-  readText: async (name) => (await readFile(name))?.text() ?? null,
-  writeText: writeFile,
   createUploadBody: async (uri) => {
     const body = new FormData();
     body.append('file', await fetchBlob(uri), 'photo.jpg');

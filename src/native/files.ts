@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { ResultAsync } from 'neverthrow';
 
@@ -35,16 +34,6 @@ export const files: FileStorage = {
   remove: async (name) => {
     const file = getFile(name);
     if (file.exists) file.delete();
-  },
-  readText: async (name) => {
-    const file = getFile(name);
-    return file.exists ? file.text() : null;
-  },
-  writeText: async (name, text) => {
-    // An interrupted write must not leave a truncated file under `name`.
-    const temporaryFile = new File(Paths.cache, randomUUID());
-    await temporaryFile.write(text);
-    await temporaryFile.move(getFile(name), { overwrite: true });
   },
   createUploadBody: async (uri) => {
     const body = new FormData();

@@ -34,8 +34,6 @@ export function createFakeFileStorage(
     getUri: async (name) =>
       contents.has(name) ? `${directoryUri}/${name}` : null,
     remove: async (name) => void contents.delete(name),
-    readText: async (name) => contents.get(name) ?? null,
-    writeText: async (name, text) => void contents.set(name, text),
     createUploadBody: async (uri) => {
       const body = new FormData();
       body.append('file', uri);

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
@@ -80,7 +81,7 @@ test('the stored cache of a signed-out account is erased at launch', async () =>
   });
   await guestApp.advanceTime(5000);
 
-  expect([...app.services.files.contents.values()].join()).not.toContain(
+  expect(String(await AsyncStorage.getItem('query-cache'))).not.toContain(
     'railfan'
   );
 });

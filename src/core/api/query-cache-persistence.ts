@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type {
   PersistedClient,
@@ -5,13 +6,15 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { orderBy } from 'es-toolkit';
 
-import type { FileStorage } from '../services/storage';
-
-const CACHE_FILE_NAME = 'query-cache.json';
+const CACHE_KEY = 'query-cache';
 const SAVE_INTERVAL_MS = 2000;
-const MAX_CACHE_LENGTH = 4_000_000;
+/**
+ * Android reads no AsyncStorage value above 2 MB, and holds 6 MB in all. The
+ * rest is for the outbox and the other stores.
+ */
+const MAX_CACHE_BYTES = 1_900_000;
 
-/** Keeps the essential queries, then the newest, within `MAX_CACHE_LENGTH` characters. */
+/** Keeps the essential queries, then the newest, within `MAX_CACHE_BYTES`. */
 function serializeCache(client: PersistedClient): string {
   const rankedQueries = orderBy(
     client.clientState.queries,
@@ -22,28 +25,25 @@ function serializeCache(client: PersistedClient): string {
     ['desc', 'desc']
   );
   const queries = [];
-  let remainingLength = MAX_CACHE_LENGTH;
+  const encoder = new TextEncoder();
+  let remainingBytes = MAX_CACHE_BYTES;
   for (const query of rankedQueries) {
     // A query whose last refetch failed is restored with its data, not its error.
     const state = { ...query.state, status: 'success', error: null };
-    const { length } = JSON.stringify(state);
-    if (length > remainingLength) continue;
-    remainingLength -= length;
-    queries.push({ ...query, state });
+    const storedQuery = { ...query, state };
+    const { byteLength } = encoder.encode(JSON.stringify(storedQuery));
+    if (byteLength > remainingBytes) continue;
+    remainingBytes -= byteLength;
+    queries.push(storedQuery);
   }
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-/** The cache has its own file, so it cannot use up the outbox's AsyncStorage. */
-export function createCachePersister(files: FileStorage): Persister {
+export function createCachePersister(): Persister {
   return createAsyncStoragePersister({
-    key: CACHE_FILE_NAME,
+    key: CACHE_KEY,
     throttleTime: SAVE_INTERVAL_MS,
     serialize: serializeCache,
-    storage: {
-      getItem: files.readText,
-      setItem: files.writeText,
-      removeItem: files.remove,
-    },
+    storage: AsyncStorage,
   });
 }

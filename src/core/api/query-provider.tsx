@@ -26,6 +26,8 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/** Up to version 0.2, this file held the cache, with its account's private data. */
+const LEGACY_CACHE_FILE_NAME = 'query-cache.json';
 const STALE_TIME_MS = 30_000;
 const GARBAGE_COLLECTION_TIME_MS = 24 * 60 * 60 * 1000;
 
@@ -51,15 +53,19 @@ function shouldStoreQuery(query: Query): boolean {
 }
 
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
-  const { files } = useServices();
+  const { files, reportError } = useServices();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => ({
-    persister: createCachePersister(files),
+    persister: createCachePersister(),
     maxAge: Infinity,
     // Another app version may expect other response shapes.
     buster: Constants.expoConfig?.version,
     dehydrateOptions: { shouldDehydrateQuery: shouldStoreQuery },
   }));
+
+  useEffect(() => {
+    files.remove(LEGACY_CACHE_FILE_NAME).catch(reportError);
+  }, [files, reportError]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>

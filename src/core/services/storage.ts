@@ -22,9 +22,6 @@ export interface FileStorage {
   readonly getUri: (name: string) => Promise<string | null>;
   /** Succeeds when the file does not exist. */
   readonly remove: (name: string) => Promise<void>;
-  /** Resolves to null when the file does not exist. */
-  readonly readText: (name: string) => Promise<string | null>;
-  readonly writeText: (name: string, text: string) => Promise<void>;
   /** A multipart body whose field `file` is the JPEG at `uri`. */
   readonly createUploadBody: (uri: string) => Promise<FormData>;
 }

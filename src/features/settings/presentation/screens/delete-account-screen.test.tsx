@@ -90,9 +90,10 @@ describe('with unsent sightings of two accounts on the device', () => {
 
   test("removes only the deleted account's photo files", async () => {
     const { files } = await deleteAccount();
-    expect(
-      [...files.contents.keys()].filter((name) => name.endsWith('.jpg'))
-    ).toEqual(['other-draft.jpg', 'other-queued.jpg']);
+    expect([...files.contents.keys()]).toEqual([
+      'other-draft.jpg',
+      'other-queued.jpg',
+    ]);
   });
 
   test("removes only the deleted account's draft and outbox", async () => {

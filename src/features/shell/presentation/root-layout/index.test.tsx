@@ -17,11 +17,10 @@ test('the app launches on the map and hides the splash screen', async () => {
 });
 
 test('the app launches when its stored theme and cache cannot be read', async () => {
-  const services = createFakeServices();
-  services.files.contents.set('query-cache.json', '{"timestamp":0}');
+  await AsyncStorage.setItem('query-cache', '{"timestamp":0}');
   jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('I/O'));
 
-  await renderApp({ services });
+  await renderApp();
 
   expect(await screen.findByTestId('map')).toBeOnTheScreen();
 });

@@ -109,9 +109,5 @@ test('a photo that is removed from a resumed draft leaves no file', async () => 
   await pressButton('Remove photo 1');
   await pressButton('Close');
 
-  expect(
-    [...app.services.files.contents.keys()].filter((name) =>
-      name.endsWith('.jpg')
-    )
-  ).toEqual([]);
+  expect([...app.services.files.contents.keys()]).toEqual([]);
 });
