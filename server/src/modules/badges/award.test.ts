@@ -13,8 +13,9 @@ beforeEach(async () => {
   user = await createUser(server);
 });
 
-function awardUserBadges(database = server.database) {
-  return awardBadges(database, user.id, server.clock.now());
+async function awardUserBadges(database = server.database) {
+  const awards = await awardBadges(database, user.id, server.clock.now());
+  return awards.map(({ code }) => code);
 }
 
 async function createSightings(sightingCount) {

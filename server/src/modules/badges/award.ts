@@ -1,5 +1,6 @@
+import type { BadgeAward } from './events.ts';
 import type { Database } from '../../db/client.ts';
-import { type BadgeCode, badges, userBadges } from '../../db/schema/badges.ts';
+import { badges, userBadges } from '../../db/schema/badges.ts';
 import { lockUser } from '../accounts/lock-user.ts';
 import { getBadgeProgress } from './progress.ts';
 
@@ -7,13 +8,13 @@ import { getBadgeProgress } from './progress.ts';
  * Awards each badge whose threshold the user has reached. Call it in the
  * transaction that publishes a sighting or approves an edit, after the write.
  *
- * @returns The codes that this call awarded.
+ * @returns The badges that this call awarded.
  */
 export async function awardBadges(
   transaction: Database,
   userId: string,
   now: Date
-): Promise<BadgeCode[]> {
+): Promise<BadgeAward[]> {
   // Without the lock, the concurrent 99th and 100th sightings both count 99.
   await lockUser(transaction, userId);
 
@@ -24,10 +25,9 @@ export async function awardBadges(
   );
   if (reachedBadges.length === 0) return [];
 
-  const insertedRows = await transaction
+  return transaction
     .insert(userBadges)
     .values(reachedBadges.map(({ code }) => ({ userId, code, earnedAt: now })))
     .onConflictDoNothing()
-    .returning({ code: userBadges.code });
-  return insertedRows.map((row) => row.code);
+    .returning({ userId: userBadges.userId, code: userBadges.code });
 }

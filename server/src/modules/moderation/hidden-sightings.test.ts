@@ -82,6 +82,32 @@ test('restoring puts the pin back on an open map', async () => {
   });
 });
 
+test('restoring awards a badge that the sighting completes', async () => {
+  const user = await createUser(server);
+  const hiddenSighting = await createSighting(server, user, {
+    status: 'hidden',
+  });
+
+  await moderateSighting('restore', hiddenSighting).expect(204);
+
+  const { body } = await user.client.get('/badges');
+  expect(body.items[0]).toMatchObject({ code: 'first_sighting', isNew: true });
+});
+
+test('restoring emits badge:earned to the author', async () => {
+  const user = await createUser(server);
+  const hiddenSighting = await createSighting(server, user, {
+    status: 'hidden',
+  });
+  const { waitForEvent } = await connectSocket(server, user);
+
+  await moderateSighting('restore', hiddenSighting).expect(204);
+
+  expect(await waitForEvent('badge:earned')).toEqual({
+    code: 'first_sighting',
+  });
+});
+
 test('a deleted sighting cannot be restored', async () => {
   const deletedSighting = await createSighting(server, author, {
     status: 'deleted',

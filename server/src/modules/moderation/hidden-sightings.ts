@@ -1,3 +1,6 @@
+import { emitBadgeAwards } from '../badges/events.ts';
+import { awardBadges } from '../badges/award.ts';
+import { createNotFoundError } from '../sightings/errors.ts';
 import { and, desc, eq, ne } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 
@@ -5,7 +8,6 @@ import type { Database } from '../../db/client.ts';
 import { reports } from '../../db/schema/reports.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { commonErrors } from '../../http/errors.ts';
 import {
   createPage,
   isAfterCursor,
@@ -36,7 +38,10 @@ export async function listHiddenSightings(
   return { items: compact(ids.map(findSighting)), nextCursor };
 }
 
-/** Hiding resolves the sighting's reports. A repeated call changes nothing. */
+/**
+ * Hiding resolves the sighting's reports, and restoring awards the badges that
+ * it completes. A repeated call changes nothing.
+ */
 export async function setSightingStatus(
   dependencies: Dependencies,
   moderatorId: string,
@@ -45,20 +50,19 @@ export async function setSightingStatus(
     status,
   }: { readonly id: string; readonly status: 'hidden' | 'published' }
 ): Promise<void> {
-  const now = dependencies.clock.now();
-  await dependencies.database.transaction(async (transaction) => {
+  const { database, clock, realtime } = dependencies;
+  const now = clock.now();
+  const awards = await database.transaction(async (transaction) => {
     const [sighting] = await transaction
       .select()
       .from(sightings)
       .where(and(eq(sightings.id, id), ne(sightings.status, 'deleted')))
       .for('no key update');
-    if (!sighting) {
-      throw commonErrors.create('not_found', `No sighting has id ${id}`);
-    }
+    if (!sighting) throw createNotFoundError(id);
     if (status === 'hidden') {
       await resolveReports(transaction, eq(reports.sightingId, id));
     }
-    if (sighting.status === status) return;
+    if (sighting.status === status) return [];
 
     await transaction
       .update(sightings)
@@ -71,6 +75,10 @@ export async function setSightingStatus(
       targetUserId: sighting.userId,
       createdAt: now,
     });
+    return status === 'published'
+      ? awardBadges(transaction, sighting.userId, now)
+      : [];
   });
+  emitBadgeAwards(realtime, awards);
   await broadcastSighting(dependencies, id);
 }

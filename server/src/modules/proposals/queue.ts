@@ -119,10 +119,8 @@ export function approveProposal(
   return database.transaction(async (transaction) => {
     const proposal = await recordDecision(transaction, decision, 'approved');
     await applyChanges(transaction, proposal, decision.now);
-    const userId = proposal.proposerId;
-    if (!userId) return [];
-    const codes = await awardBadges(transaction, userId, decision.now);
-    return codes.map((code) => ({ userId, code }));
+    if (!proposal.proposerId) return [];
+    return awardBadges(transaction, proposal.proposerId, decision.now);
   });
 }
 
