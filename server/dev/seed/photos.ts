@@ -1,3 +1,4 @@
+import { writePhotoFiles } from '../../src/modules/photos/store.ts';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -6,7 +7,6 @@ import { range } from 'es-toolkit';
 import { photos } from '../../src/db/schema/photos.ts';
 import { railroads } from '../../src/db/schema/railroads.ts';
 import type { PhotoStorage } from '../../src/gateways/photo-storage/photo-storage.ts';
-import { getFileKey } from '../../src/modules/photos/file-key.ts';
 import { processImage } from '../../src/modules/photos/image-processing.ts';
 import { OperatorError } from '../../src/operator-error.ts';
 import { createLookup, type SeedContext } from './context.ts';
@@ -73,11 +73,8 @@ export async function seedPhotos(
     order: number
   ): Promise<typeof photos.$inferInsert> => {
     const id = context.random.createId();
-    const { full, thumbnail, width, height } = await processImage(
-      await loadPhoto(sighting, id)
-    );
-    await photoStorage.write(getFileKey(id, 'full'), full);
-    await photoStorage.write(getFileKey(id, 'thumbnail'), thumbnail);
+    const image = await processImage(await loadPhoto(sighting, id));
+    await writePhotoFiles(photoStorage, id, image);
     return {
       id,
       storageKey: id,
@@ -85,8 +82,8 @@ export async function seedPhotos(
       purpose: 'sighting',
       sightingId: sighting.id,
       order,
-      width,
-      height,
+      width: image.width,
+      height: image.height,
       createdAt: sighting.observedAt,
     };
   };

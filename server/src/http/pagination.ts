@@ -77,3 +77,11 @@ export function createPage<Row>(
   const { time, id } = getCursor(lastItem);
   return { items, nextCursor: `${time.toISOString()}_${id}` };
 }
+
+/** The cursor of a list that is sorted by `createdAt`. */
+export function getCreationCursor(row: {
+  readonly createdAt: Date;
+  readonly id: string;
+}): Cursor {
+  return { time: row.createdAt, id: row.id };
+}

@@ -1,3 +1,4 @@
+import { getUnitKey } from '../../../src/modules/roster/unit.ts';
 import { and, eq, inArray } from 'drizzle-orm';
 import { groupBy, uniqBy } from 'es-toolkit';
 
@@ -58,6 +59,6 @@ export async function createConsistPicker({
     if (isFreight && random.getBoolean(DPU_PROBABILITY)) {
       units.push({ ...pickUnit(reportingMark), isDpu: true });
     }
-    return uniqBy(units, (unit) => `${unit.railroadId} ${unit.number}`);
+    return uniqBy(units, getUnitKey);
   };
 }

@@ -102,6 +102,8 @@ export const sightings = pgTable(
 
 export type SightingRow = typeof sightings.$inferSelect;
 
+export const LEADER_POSITION = 0;
+
 /** No foreign key to the roster: a unit that the roster lacks still logs. */
 export const sightingLocomotives = pgTable(
   'sighting_locomotives',
@@ -109,7 +111,7 @@ export const sightingLocomotives = pgTable(
     sightingId: uuid().notNull(),
     /** The sighting's, so that an index lists a unit's sightings in order. */
     observedAt: defineTimestampColumn().notNull(),
-    /** 0 is the leader. */
+    /** Counts from {@link LEADER_POSITION}. */
     position: smallint().notNull(),
     railroadId: integer()
       .notNull()

@@ -10,6 +10,7 @@ import {
   isAfterCursor,
   type Page,
   type PageQuery,
+  getCreationCursor,
 } from '../../http/pagination.ts';
 import { createSightingLookup } from '../sightings/lookup.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
@@ -53,10 +54,7 @@ export async function listAlerts(
       isRead: alert.readAt !== null,
     };
   });
-  return createPage(items, limit, ({ createdAt, id }) => ({
-    time: createdAt,
-    id,
-  }));
+  return createPage(items, limit, getCreationCursor);
 }
 
 export async function countUnreadAlerts(

@@ -1,7 +1,12 @@
+import { toBox } from '../../db/schema/geography.ts';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
-import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
+import {
+  sightingLocomotives,
+  sightings,
+  LEADER_POSITION,
+} from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import { ACCOUNT_LIMITS } from '../accounts/limits.ts';
 import {
@@ -17,14 +22,11 @@ import { createSummaryAlerts } from './summaries.ts';
 
 /** The condition that a row of `users` has nearby alerts on for `position`. */
 function isWithinAlertRadius(position: Position): SQL {
-  const { west, south, east, north } = getBoundsAround(
-    position,
-    ACCOUNT_LIMITS.maxAlertRadiusMi
-  );
+  const bounds = getBoundsAround(position, ACCOUNT_LIMITS.maxAlertRadiusMi);
   const home = { lat: users.homeLat, lng: users.homeLng };
   return sql`(${users.alertsOn}
     and point(${home.lng}, ${home.lat})
-      <@ box(point(${west}, ${south}), point(${east}, ${north}))
+      <@ ${toBox(bounds)}
     and ${selectDistanceMi(home, position)} <= ${users.alertRadiusMi})`;
 }
 
@@ -45,7 +47,10 @@ export async function createNearbyAlerts(
       eq(sightingLocomotives.sightingId, sightings.id)
     )
     .where(
-      and(eq(sightings.id, sightingId), eq(sightingLocomotives.position, 0))
+      and(
+        eq(sightings.id, sightingId),
+        eq(sightingLocomotives.position, LEADER_POSITION)
+      )
     );
   if (!sighting) return;
   const isNearby = isWithinAlertRadius(sighting.position);

@@ -1,3 +1,4 @@
+import { matchesUnit } from '../roster/unit.ts';
 import { subHours } from 'date-fns';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
@@ -46,13 +47,7 @@ export async function createWatchlistAlerts(
       sightingLocomotives,
       eq(sightingLocomotives.sightingId, sightings.id)
     )
-    .innerJoin(
-      watches,
-      and(
-        eq(watches.railroadId, sightingLocomotives.railroadId),
-        eq(watches.number, sightingLocomotives.number)
-      )
-    )
+    .innerJoin(watches, matchesUnit(watches, sightingLocomotives))
     .innerJoin(users, eq(users.id, watches.userId))
     .where(
       and(

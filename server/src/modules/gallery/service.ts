@@ -3,7 +3,11 @@ import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { railroads } from '../../db/schema/railroads.ts';
-import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
+import {
+  sightingLocomotives,
+  sightings,
+  LEADER_POSITION,
+} from '../../db/schema/sightings.ts';
 import {
   createNestedPage,
   getNestedOrder,
@@ -17,8 +21,6 @@ import {
 } from '../railroads/filter.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { GalleryPhoto, GalleryQuery } from './schemas.ts';
-
-const LEADER_POSITION = 0;
 
 const CURSOR_COLUMNS = {
   time: sightings.observedAt,

@@ -1,4 +1,5 @@
-import { and, eq } from 'drizzle-orm';
+import { matchesUnit } from '../roster/unit.ts';
+import { eq } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
 
 import type { Database } from '../../db/client.ts';
@@ -35,13 +36,7 @@ export async function getLogbookSummary(
       })
       .from(sightings)
       .innerJoin(sightingLocomotives, eq(sightingId, sightings.id))
-      .leftJoin(
-        locomotives,
-        and(
-          eq(locomotives.railroadId, railroadId),
-          eq(locomotives.number, number)
-        )
-      )
+      .leftJoin(locomotives, matchesUnit(locomotives, sightingLocomotives))
       .where(isLoggedBy(userId)),
     database.$count(locomotives, eq(locomotives.isHeritage, true)),
   ]);

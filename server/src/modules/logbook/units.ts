@@ -1,3 +1,4 @@
+import { matchesUnit } from '../roster/unit.ts';
 import { and, count, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
@@ -58,13 +59,7 @@ export async function listLogbookUnits(
     })
     .from(firstSightings)
     .innerJoin(railroads, eq(railroads.id, firstSightings.railroadId))
-    .leftJoin(
-      locomotives,
-      and(
-        eq(locomotives.railroadId, firstSightings.railroadId),
-        eq(locomotives.number, firstSightings.number)
-      )
-    )
+    .leftJoin(locomotives, matchesUnit(locomotives, firstSightings))
     .where(
       and(
         heritageOnly ? eq(locomotives.isHeritage, true) : undefined,

@@ -8,6 +8,7 @@ import {
   isAfterCursor,
   type Page,
   type PageQuery,
+  getCreationCursor,
 } from '../../http/pagination.ts';
 import type { Message } from './schemas.ts';
 
@@ -37,8 +38,5 @@ export async function listMessages(
     isAfterCursor(cursor, { time: messages.createdAt, id: messages.id })
   );
   const items = await selectMessages(database, condition, limit + 1);
-  return createPage(items, limit, ({ createdAt, id }) => ({
-    time: createdAt,
-    id,
-  }));
+  return createPage(items, limit, getCreationCursor);
 }

@@ -9,6 +9,7 @@ import {
   isAfterCursor,
   type Page,
   type PageQuery,
+  getCreationCursor,
 } from '../../http/pagination.ts';
 import type { ModerationLogEntry } from './schemas.ts';
 
@@ -39,8 +40,5 @@ export async function listModerationLog(
     .where(isAfterCursor(cursor, { time: createdAt, id }))
     .orderBy(desc(createdAt), desc(id))
     .limit(limit + 1);
-  return createPage(rows, limit, (entry) => ({
-    time: entry.createdAt,
-    id: entry.id,
-  }));
+  return createPage(rows, limit, getCreationCursor);
 }

@@ -12,6 +12,7 @@ import {
   isAfterCursor,
   type Page,
   type PageQuery,
+  getCreationCursor,
 } from '../../http/pagination.ts';
 import { createSightingLookup } from '../sightings/lookup.ts';
 import { recordModeration } from './log.ts';
@@ -54,7 +55,7 @@ export async function listOpenReports(
   return createPage(
     rows.map((row) => ({ ...row, sighting: findSighting(row.sightingId) })),
     limit,
-    ({ createdAt, id }) => ({ time: createdAt, id })
+    getCreationCursor
   );
 }
 

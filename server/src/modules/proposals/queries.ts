@@ -23,6 +23,7 @@ import {
   isAfterCursor,
   type Page,
   type PageQuery,
+  getCreationCursor,
 } from '../../http/pagination.ts';
 import { isUserVisible } from '../follows/user-visibility.ts';
 import { userSummaryColumns } from '../profiles/user-summary.ts';
@@ -77,10 +78,7 @@ export async function listProposals(
     .where(and(condition, isAfterCursor(cursor, sortColumns, order)))
     .orderBy(...Object.values(sortColumns).map(order === 'asc' ? asc : desc))
     .limit(limit + 1);
-  return createPage(rows, limit, ({ createdAt, id }) => ({
-    time: createdAt,
-    id,
-  }));
+  return createPage(rows, limit, getCreationCursor);
 }
 
 export async function getProposal(

@@ -1,3 +1,4 @@
+import { matchesUnit, type Unit } from './unit.ts';
 import { subDays } from 'date-fns';
 import { and, countDistinct, desc, eq, gte } from 'drizzle-orm';
 import type { z } from 'zod';
@@ -21,11 +22,6 @@ import type { heritageUnitSchema, locomotiveDetailSchema } from './schemas.ts';
 
 const MAX_HERITAGE_UNIT_COUNT = 20;
 
-interface Unit {
-  readonly railroadId: number;
-  readonly number: string;
-}
-
 async function countOwnSightings(
   database: Database,
   unit: Unit,
@@ -38,8 +34,7 @@ async function countOwnSightings(
     .where(
       and(
         eq(sightings.userId, userId),
-        eq(sightingLocomotives.railroadId, unit.railroadId),
-        eq(sightingLocomotives.number, unit.number),
+        matchesUnit(sightingLocomotives, unit),
         isSightingVisible(userId)
       )
     );
@@ -54,12 +49,7 @@ export async function getLocomotiveDetail(
   const [entry = null] = await database
     .select()
     .from(locomotives)
-    .where(
-      and(
-        eq(locomotives.railroadId, unit.railroadId),
-        eq(locomotives.number, unit.number)
-      )
-    );
+    .where(matchesUnit(locomotives, unit));
   const viewerSightingCount = viewerId
     ? await countOwnSightings(database, unit, viewerId)
     : 0;

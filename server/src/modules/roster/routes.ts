@@ -9,13 +9,13 @@ import {
   getTrainSymbol,
   listHeritageUnits,
 } from './entries.ts';
-import { locomotiveNumberSchema } from './field-schemas.ts';
 import {
   heritageUnitSchema,
   locomotiveDetailSchema,
   locomotiveSchema,
   searchQuerySchema,
   trainSymbolSchema,
+  unitParamsSchema,
 } from './schemas.ts';
 import { searchLocomotives, searchTrainSymbols } from './search.ts';
 
@@ -37,10 +37,7 @@ export const rosterRoutes = [
     method: 'get',
     path: '/roster/locomotives/{railroadId}/{number}',
     access: 'guest',
-    params: z.object({
-      railroadId: serialIdParameterSchema,
-      number: locomotiveNumberSchema,
-    }),
+    params: unitParamsSchema,
     response: locomotiveDetailSchema,
     handler: async ({ viewer, params }, { database }) => {
       await requireRailroads(database, [params.railroadId]);

@@ -1,3 +1,4 @@
+import { locomotiveNumberSchema } from './field-schemas.ts';
 import { z } from 'zod';
 
 import { pageQuerySchema } from '../../http/pagination.ts';
@@ -5,9 +6,15 @@ import {
   createTextSchema,
   serialIdSchema,
   timestampSchema,
+  serialIdParameterSchema,
 } from '../../http/schemas.ts';
 import { railroadFilterSchema } from '../railroads/schemas.ts';
 import { ROSTER_LIMITS } from './limits.ts';
+
+export const unitParamsSchema = z.object({
+  railroadId: serialIdParameterSchema,
+  number: locomotiveNumberSchema,
+});
 
 export const locomotiveSchema = z
   .object({

@@ -4,7 +4,7 @@ import { differenceBy } from 'es-toolkit';
 import type { Database } from '../../db/client.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import type { Sighting, SightingLocomotive } from './schemas.ts';
-import { getUnitKey } from './unit-key.ts';
+import { getUnitKey, matchesUnit } from '../roster/unit.ts';
 import { isSightingOfUnit } from './unit-sightings.ts';
 import { isSightingVisible } from './visibility.ts';
 
@@ -15,7 +15,7 @@ export async function listFirstSeenLocomotives(
 ): Promise<SightingLocomotive[]> {
   const { railroadId, number } = sightingLocomotives;
   const unitConditions = sighting.locomotives.map((unit) =>
-    and(eq(railroadId, unit.railroadId), eq(number, unit.number))
+    matchesUnit(sightingLocomotives, unit)
   );
   const seenUnits = await database
     .selectDistinct({ railroadId, number })

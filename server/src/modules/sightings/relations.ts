@@ -6,11 +6,12 @@ import { photos } from '../../db/schema/photos.ts';
 import {
   sightingLocomotives,
   type SightingRow,
+  LEADER_POSITION,
 } from '../../db/schema/sightings.ts';
 import { attachPhoto, releasePhotos } from '../photos/attachment.ts';
 import { requireRailroads } from '../railroads/service.ts';
 import type { LocomotiveInput } from './input-schemas.ts';
-import { getUnitKey } from './unit-key.ts';
+import { getUnitKey } from '../roster/unit.ts';
 
 /** Keeps the order, and the first of each owner and number. */
 export async function replaceLocomotives(
@@ -35,7 +36,7 @@ export async function replaceLocomotives(
       sightingId: sighting.id,
       observedAt: sighting.observedAt,
       position,
-      isDpu: position > 0 && unit.isDpu,
+      isDpu: position !== LEADER_POSITION && unit.isDpu,
     }))
   );
 }

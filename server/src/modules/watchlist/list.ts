@@ -1,4 +1,5 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { matchesUnit } from '../roster/unit.ts';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { locomotives } from '../../db/schema/roster.ts';
@@ -32,13 +33,7 @@ export function listWatches(
       },
     })
     .from(watches)
-    .leftJoin(
-      locomotives,
-      and(
-        eq(locomotives.railroadId, watches.railroadId),
-        eq(locomotives.number, watches.number)
-      )
-    )
+    .leftJoin(locomotives, matchesUnit(locomotives, watches))
     .leftJoinLateral(lastSighting, sql`true`)
     .where(eq(watches.userId, userId))
     .orderBy(

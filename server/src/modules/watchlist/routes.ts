@@ -1,7 +1,8 @@
+import { unitParamsSchema } from '../roster/schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { listWatches } from './list.ts';
-import { watchParamsSchema, watchSchema } from './schemas.ts';
+import { watchSchema } from './schemas.ts';
 import { unwatchLocomotive, watchLocomotive } from './watch.ts';
 
 export const watchlistRoutes = [
@@ -25,7 +26,7 @@ export const watchlistRoutes = [
     path: '/watchlist/{railroadId}/{number}',
     access: 'member',
     rateLimit: { name: 'watch', maxCount: 1000, windowSeconds: 3600 },
-    params: watchParamsSchema,
+    params: unitParamsSchema,
     handler: ({ viewer, params }, dependencies) =>
       watchLocomotive(dependencies, viewer.id, params),
   }),
@@ -36,7 +37,7 @@ export const watchlistRoutes = [
     method: 'delete',
     path: '/watchlist/{railroadId}/{number}',
     access: 'member',
-    params: watchParamsSchema,
+    params: unitParamsSchema,
     handler: ({ viewer, params }, { database }) =>
       unwatchLocomotive(database, viewer.id, params),
   }),

@@ -1,18 +1,6 @@
 import { z } from 'zod';
 
-import {
-  serialIdParameterSchema,
-  serialIdSchema,
-  timestampSchema,
-} from '../../http/schemas.ts';
-import { locomotiveNumberSchema } from '../roster/field-schemas.ts';
-
-export const watchParamsSchema = z.object({
-  railroadId: serialIdParameterSchema,
-  number: locomotiveNumberSchema,
-});
-
-export type WatchParams = z.infer<typeof watchParamsSchema>;
+import { serialIdSchema, timestampSchema } from '../../http/schemas.ts';
 
 /** `model`, `scheme` and `isHeritage` come from the roster, if it has the unit. */
 export const watchSchema = z

@@ -1,3 +1,4 @@
+import { matchesUnit, type Unit } from '../roster/unit.ts';
 import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
@@ -8,12 +9,11 @@ import { commonErrors } from '../../http/errors.ts';
 import { lockUser } from '../accounts/lock-user.ts';
 import { watchlistErrors } from './errors.ts';
 import { WATCHLIST_LIMITS } from './limits.ts';
-import type { WatchParams } from './schemas.ts';
 
 export async function watchLocomotive(
   { database, clock }: Dependencies,
   userId: string,
-  { railroadId, number }: WatchParams
+  { railroadId, number }: Unit
 ): Promise<void> {
   if (!(await database.$count(railroads, eq(railroads.id, railroadId)))) {
     throw commonErrors.create('not_found', `No railroad has id ${railroadId}`);
@@ -43,15 +43,9 @@ export async function watchLocomotive(
 export async function unwatchLocomotive(
   database: Database,
   userId: string,
-  { railroadId, number }: WatchParams
+  unit: Unit
 ): Promise<void> {
   await database
     .delete(watches)
-    .where(
-      and(
-        eq(watches.userId, userId),
-        eq(watches.railroadId, railroadId),
-        eq(watches.number, number)
-      )
-    );
+    .where(and(eq(watches.userId, userId), matchesUnit(watches, unit)));
 }
