@@ -1,7 +1,8 @@
 // The entry point of the end-to-end tests. It runs the dev server on a
 // temporary copy of a seeded database, and serves the app's web export.
+import { createServer } from 'node:http';
+import { listenOnLoopback } from './listen.ts';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
@@ -18,18 +19,12 @@ import { prepareSeedTemplate } from './seed-template.ts';
 import { spawnDevServer } from './spawn-dev-server.ts';
 
 async function serveWebExport(directory: string): Promise<string> {
-  const listener = express()
+  const app = express()
     .use(express.static(directory))
     .use((_request, response) =>
       response.sendFile('index.html', { root: directory })
-    )
-    .listen(0, '127.0.0.1')
-    .unref();
-  await once(listener, 'listening');
-  const address = listener.address();
-  if (typeof address !== 'object' || !address)
-    throw new Error('The web server has no port');
-  return `http://127.0.0.1:${address.port}`;
+    );
+  return `http://${await listenOnLoopback(createServer(app).unref())}`;
 }
 
 await runCommand(async () => {

@@ -1,5 +1,6 @@
+import { createServer } from 'node:http';
+import { listenOnLoopback } from '../dev/listen.ts';
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 
 import express from 'express';
 import {
@@ -62,10 +63,8 @@ export async function startIdentityServer() {
       state.revokedTokens.push(request.body.token);
       response.end();
     });
-  const httpServer = app.listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
-  const address = httpServer.address();
-  const origin = `http://127.0.0.1:${typeof address === 'object' && address?.port}`;
+  const httpServer = createServer(app);
+  const origin = `http://${await listenOnLoopback(httpServer)}`;
 
   beforeEach(
     () => void Object.assign(state, { isDown: false, revokedTokens: [] })

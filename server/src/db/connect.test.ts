@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { listenOnLoopback } from '../../dev/listen.ts';
 import { createServer } from 'node:net';
 
 import { expect, onTestFinished, test } from 'vitest';
@@ -12,14 +12,11 @@ function openConnection(databaseUrl) {
 
 test('an unreachable server gives one line that names DATABASE_URL', async () => {
   const listener = createServer((socket) => socket.destroy());
-  await once(listener.listen(0, '127.0.0.1'), 'listening');
+  const host = await listenOnLoopback(listener);
   onTestFinished(() => void listener.close());
-  const { port } = listener.address();
 
-  await expect(
-    openConnection(`postgres://127.0.0.1:${port}/rollby`)
-  ).rejects.toThrow(
-    `PostgreSQL at 127.0.0.1:${port} is unreachable. Check DATABASE_URL.`
+  await expect(openConnection(`postgres://${host}/rollby`)).rejects.toThrow(
+    `PostgreSQL at ${host} is unreachable. Check DATABASE_URL.`
   );
 });
 
@@ -35,7 +32,7 @@ test('a refused login gives one line that names the role', async () => {
 test('a malformed URL gives one line that names DATABASE_URL', async () => {
   const url = 'postgres://user:pass#word@database.invalid/rollby';
 
-  await expect(withClient(url, async () => {})).rejects.toThrow(
+  await expect(openConnection(url)).rejects.toThrow(
     'DATABASE_URL is not a URL'
   );
 });

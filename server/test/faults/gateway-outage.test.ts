@@ -1,26 +1,22 @@
+import { startMailServer } from '../../dev/mail-server.ts';
+import { listenOnLoopback } from '../../dev/listen.ts';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-import { SMTPServer } from 'smtp-server';
-import { expect, test } from 'vitest';
+import { expect, test, onTestFinished } from 'vitest';
 
 import { createUser } from '../factories.ts';
 import { createImage } from '../photos.ts';
 import { expectNoLoss, startPostingLoad } from './posting-load.ts';
 import { startServerProcess, usePeerServer } from './server-process.ts';
-import { listenOnFreePort, startTcpProxy } from './tcp-proxy.ts';
+import { startTcpProxy } from './tcp-proxy.ts';
 
 const peer = usePeerServer();
 
 async function startSmtpProxy() {
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData: (stream, _session, done) => stream.resume().on('end', done),
-  });
-  return startTcpProxy(
-    `smtp://127.0.0.1:${await listenOnFreePort(smtpServer.server)}`
-  );
+  const mailServer = await startMailServer();
+  onTestFinished(mailServer[Symbol.dispose]);
+  return startTcpProxy(mailServer.url);
 }
 
 /** Stores the body of each PUT under its path, and returns it to a GET. */
@@ -35,7 +31,8 @@ async function startObjectStoreProxy() {
     );
     response.end();
   });
-  return startTcpProxy(`http://127.0.0.1:${await listenOnFreePort(store)}`);
+  onTestFinished(() => void store.close());
+  return startTcpProxy(`http://${await listenOnLoopback(store)}`);
 }
 
 async function startWithObjectStore() {

@@ -1,16 +1,8 @@
-import { once } from 'node:events';
-import { connect, createServer, type Server, type Socket } from 'node:net';
+import { listenOnLoopback } from '../../dev/listen.ts';
+import { connect, createServer, type Socket } from 'node:net';
 
 import { noop } from 'es-toolkit';
 import { onTestFinished } from 'vitest';
-import { z } from 'zod';
-
-/** Listens on a free loopback port until the test finishes, and returns it. */
-export async function listenOnFreePort(server: Server) {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void server.close());
-  return z.object({ port: z.int() }).parse(server.address()).port;
-}
 
 /** Forwards TCP to the host of `targetUrl`, until the test injects a fault. */
 export async function startTcpProxy(targetUrl: string) {
@@ -44,7 +36,8 @@ export async function startTcpProxy(targetUrl: string) {
     forwardData(upstream, client);
   });
   const url = new URL(targetUrl);
-  url.host = `127.0.0.1:${await listenOnFreePort(server)}`;
+  url.host = await listenOnLoopback(server);
+  onTestFinished(() => void server.close());
   onTestFinished(closeConnections);
 
   return {

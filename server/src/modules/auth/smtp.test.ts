@@ -1,6 +1,5 @@
-import { text } from 'node:stream/consumers';
+import { startMailServer } from '../../../dev/mail-server.ts';
 
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
 import { useTestServer } from '../../../test/test-server.ts';
@@ -8,33 +7,22 @@ import { createSmtpMailer } from '../../gateways/mailer.ts';
 import { createLogger } from '../../logger.ts';
 
 const EMAIL = 'casey@example.com';
-let receivedMails;
 let logLines;
 let isRefusing;
 
-const smtpServer = new SMTPServer({
-  disabledCommands: ['STARTTLS', 'AUTH'],
-  disableReverseLookup: true,
+const mailServer = await startMailServer({
   onRcptTo: ({ address }, _session, callback) =>
     callback(isRefusing ? new Error(`No mailbox ${address}`) : null),
-  async onData(stream, _session, callback) {
-    receivedMails.push(await text(stream));
-    callback();
-  },
 });
-await new Promise((resolve) => smtpServer.listen(0, '127.0.0.1', resolve));
-afterAll(() => new Promise((resolve) => smtpServer.close(resolve)));
+afterAll(mailServer[Symbol.dispose]);
 
 const server = useTestServer({
-  mailer: createSmtpMailer(
-    `smtp://127.0.0.1:${smtpServer.server.address().port}`,
-    'Rollby <codes@example.com>'
-  ),
+  mailer: createSmtpMailer(mailServer.url, 'Rollby <codes@example.com>'),
   logger: createLogger('error', { write: (line) => logLines.push(line) }),
 });
 
 beforeEach(() => {
-  receivedMails = [];
+  mailServer.receivedMails.length = 0;
   logLines = [];
   isRefusing = false;
 });
@@ -43,19 +31,21 @@ function requestCode() {
   return server.guest.post('/auth/email-code').send({ email: EMAIL });
 }
 
-function verifyFirstCode() {
-  const [, code] = receivedMails[0].match(/^Subject: (\d{6})/m);
+function verifyReceivedCode() {
+  const code = mailServer.getLatestCode();
   return server.guest.post('/auth/verify').send({ email: EMAIL, code });
 }
 
 test('the code that arrives by SMTP signs in', async () => {
   await requestCode();
-  expect((await verifyFirstCode()).body.user.email).toBe(EMAIL);
+  expect((await verifyReceivedCode()).body.user.email).toBe(EMAIL);
 });
 
 test('the mail comes from the configured sender', async () => {
   await requestCode();
-  expect(receivedMails[0]).toContain('From: Rollby <codes@example.com>');
+  expect(mailServer.receivedMails[0]).toContain(
+    'From: Rollby <codes@example.com>'
+  );
 });
 
 test('an SMTP failure answers 503 with its own code', async () => {
@@ -68,7 +58,7 @@ test('an SMTP failure leaves the previous code valid', async () => {
   await requestCode();
   isRefusing = true;
   await requestCode();
-  expect((await verifyFirstCode()).status).toBe(200);
+  expect((await verifyReceivedCode()).status).toBe(200);
 });
 
 test('an SMTP failure is logged without the recipient', async () => {
