@@ -25,9 +25,7 @@ export function getPositionNorthOf(
 export async function getRailroadId(reportingMark: string): Promise<number> {
   const { data } = await createApiClient().get<{
     items: Schemas['Railroad'][];
-  }>('/railroads', {
-    params: { q: reportingMark },
-  });
+  }>('/railroads');
   const railroad = data.items.find(
     (item) => item.reportingMark === reportingMark
   );

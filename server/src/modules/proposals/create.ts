@@ -7,7 +7,7 @@ import { getOnlyRow } from '../../db/results.ts';
 import { proposals } from '../../db/schema/proposals.ts';
 import { commonErrors } from '../../http/errors.ts';
 import { lockUser } from '../accounts/lock-user.ts';
-import { requireRailroads } from '../railroads/service.ts';
+import { requireRailroads } from '../railroads/queries.ts';
 import { EMPTY_ENTRY, getDifferences, getFields } from './entry-values.ts';
 import { proposalErrors } from './errors.ts';
 import { PROPOSAL_LIMITS } from './limits.ts';

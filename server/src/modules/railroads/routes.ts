@@ -1,11 +1,8 @@
-import { z } from 'zod';
-
 import { railcams } from '../../db/schema/railroads.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema } from '../../http/pagination.ts';
-import { createTextSchema } from '../../http/schemas.ts';
 import { railcamSchema, railroadSchema } from './schemas.ts';
-import { listRailroads } from './service.ts';
+import { listRailroads, listRailcams } from './queries.ts';
 
 export const railroadRoutes = [
   defineRoute({
@@ -14,10 +11,9 @@ export const railroadRoutes = [
     method: 'get',
     path: '/railroads',
     access: 'guest',
-    query: z.object({ q: createTextSchema(100).optional() }),
     response: createPageSchema(railroadSchema),
-    handler: async ({ query }, { database }) => ({
-      items: await listRailroads(database, query.q),
+    handler: async (_input, { database }) => ({
+      items: await listRailroads(database),
       nextCursor: null,
     }),
   }),
@@ -30,10 +26,7 @@ export const railroadRoutes = [
     access: 'guest',
     response: createPageSchema(railcamSchema),
     handler: async (_input, { database }) => ({
-      items: await database
-        .select()
-        .from(railcams)
-        .orderBy(railcams.state, railcams.town),
+      items: await listRailcams(database),
       nextCursor: null,
     }),
   }),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { serialIdParameterSchema } from '../../http/schemas.ts';
-import { requireRailroads } from '../railroads/service.ts';
+import { requireRailroads } from '../railroads/queries.ts';
 import {
   getLocomotiveDetail,
   getTrainSymbol,

@@ -9,7 +9,7 @@ import {
   LEADER_POSITION,
 } from '../../db/schema/sightings.ts';
 import { attachPhoto, releasePhotos } from '../photos/attachment.ts';
-import { requireRailroads } from '../railroads/service.ts';
+import { requireRailroads } from '../railroads/queries.ts';
 import type { LocomotiveInput } from './input-schemas.ts';
 import { getUnitKey } from '../roster/unit.ts';
 

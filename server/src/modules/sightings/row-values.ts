@@ -1,7 +1,7 @@
 import type { Database } from '../../db/client.ts';
 import type { SightingRow } from '../../db/schema/sightings.ts';
 import { describePosition } from '../geography/locality.ts';
-import { requireRailroads } from '../railroads/service.ts';
+import { requireRailroads } from '../railroads/queries.ts';
 import { findTrainSymbolId } from '../roster/symbol-matching.ts';
 import type { SightingFields } from './input-schemas.ts';
 import { requireServiceArea, resolveRailcamName } from './rules.ts';

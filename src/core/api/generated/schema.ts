@@ -2238,9 +2238,7 @@ export interface operations {
     };
     listRailroads: {
         parameters: {
-            query?: {
-                q?: string;
-            };
+            query?: never;
             header?: never;
             path?: never;
             cookie?: never;

@@ -1,31 +1,28 @@
-import { asc, ilike, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { inArray, isNotNull } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
-import { escapeLikePattern } from '../../db/like.ts';
-import { type RailroadRow, railroads } from '../../db/schema/railroads.ts';
+import {
+  type RailroadRow,
+  railroads,
+  railcams,
+} from '../../db/schema/railroads.ts';
 import { commonErrors } from '../../http/errors.ts';
 
-export function listRailroads(
-  database: Database,
-  searchText = ''
-): Promise<RailroadRow[]> {
-  const pattern = `%${escapeLikePattern(searchText)}%`;
+/** Subsidiaries come last, and each group is in the order of the categories. */
+export function listRailroads(database: Database): Promise<RailroadRow[]> {
   return database
     .select()
     .from(railroads)
-    .where(
-      or(
-        ilike(railroads.reportingMark, pattern),
-        ilike(railroads.name, pattern),
-        sql`array_to_string(${railroads.aliases}, ' ') ilike ${pattern}`
-      )
-    )
-    .orderBy(
-      sql`${railroads.reportingMark} <> upper(${searchText})`,
-      isNotNull(railroads.parentId),
-      asc(railroads.category),
-      asc(railroads.id)
-    );
+    .orderBy(isNotNull(railroads.parentId), railroads.category, railroads.id);
+}
+
+export function listRailcams(
+  database: Database
+): Promise<(typeof railcams.$inferSelect)[]> {
+  return database
+    .select()
+    .from(railcams)
+    .orderBy(railcams.state, railcams.town);
 }
 
 /** @throws HttpError `invalid_input` when an id names no railroad. */
