@@ -1,3 +1,4 @@
+import { seedFollows } from './follows.ts';
 import { fileURLToPath } from 'node:url';
 
 import { differenceInMilliseconds } from 'date-fns';
@@ -23,12 +24,7 @@ import { createRandom } from './random.ts';
 import { shiftDemoTimes } from './shift-times.ts';
 import { seedSightings } from './sightings/index.ts';
 import { replaceReferenceTime } from './state.ts';
-import {
-  MODERATOR_HANDLE,
-  RAILFAN_HANDLE,
-  seedFollows,
-  seedUsers,
-} from './users.ts';
+import { MODERATOR_HANDLE, RAILFAN_HANDLE, seedUsers } from './users.ts';
 
 const CORRIDOR_FILE = fileURLToPath(
   new URL('data/main_line_corridors.geojson', import.meta.url)

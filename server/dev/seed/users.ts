@@ -1,7 +1,6 @@
 import getTimeZone from '@photostructure/tz-lookup';
 import { subDays } from 'date-fns';
 
-import { follows } from '../../src/db/schema/follows.ts';
 import { type UserRow, users } from '../../src/db/schema/users.ts';
 import { DEMO_EMAILS } from '../test-logins.ts';
 import type { SeedContext } from './context.ts';
@@ -64,20 +63,4 @@ export function seedUsers({
     })
   );
   return transaction.insert(users).values(rows).returning();
-}
-
-export async function seedFollows(context: SeedContext): Promise<void> {
-  const { transaction, now, random, railfan, members } = context;
-  const rows = [railfan, ...members].flatMap((followee) => {
-    const candidates = [railfan, ...members].filter(
-      (user) => user !== followee
-    );
-    const followerCount = followee === railfan ? 19 : random.getInteger(6, 16);
-    return random.pickItems(candidates, followerCount).map((follower) => ({
-      followerId: follower.id,
-      followeeId: followee.id,
-      createdAt: subDays(now, random.getInteger(1, 300)),
-    }));
-  });
-  await transaction.insert(follows).values(rows);
 }

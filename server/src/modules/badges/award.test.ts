@@ -1,8 +1,8 @@
+import { createProposal } from '../../../test/proposals.ts';
 import { beforeEach, expect, test } from 'vitest';
 
 import { createSighting, createUser } from '../../../test/factories.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
-import { createProposal } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { awardBadges } from './award.ts';
 

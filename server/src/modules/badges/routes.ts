@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { badgeCodeSchema, badgeSchema } from './schemas.ts';
-import { listBadges, markBadgeSeen } from './service.ts';
+import { listBadges, markBadgeSeen } from './queries.ts';
 
 export const badgeRoutes = [
   defineRoute({

@@ -1,3 +1,4 @@
+import { requireVisibleProfile } from './profile-visibility.ts';
 import { and, desc, eq, or } from 'drizzle-orm';
 import type { z } from 'zod';
 
@@ -16,7 +17,6 @@ import {
   type userSummarySchema,
 } from '../profiles/user-summary.ts';
 import { matchesFollow } from './follows.ts';
-import { requireVisibleProfile } from './listed-users.ts';
 import { changeRelationship } from './relationship.ts';
 import { isUserActive } from './user-visibility.ts';
 

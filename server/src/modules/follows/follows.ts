@@ -1,3 +1,7 @@
+import {
+  isProfileVisible,
+  requireVisibleProfile,
+} from './profile-visibility.ts';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
@@ -10,11 +14,7 @@ import {
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
-import {
-  getListedUserColumns,
-  isProfileVisible,
-  requireVisibleProfile,
-} from './listed-users.ts';
+import { getListedUserColumns } from './listed-users.ts';
 import { changeRelationship } from './relationship.ts';
 import type { ListedUser } from './schemas.ts';
 

@@ -1,12 +1,8 @@
 import { giveawayEntries } from '../../db/schema/giveaways.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { giveawayErrors } from './errors.ts';
+import { giveawayErrors, createNotFoundError } from './errors.ts';
 import { getPhase } from './phase.ts';
-import {
-  countPublishedSightings,
-  createNotFoundError,
-  lockGiveaway,
-} from './queries.ts';
+import { countPublishedSightings, lockGiveaway } from './queries.ts';
 
 export async function enterGiveaway(
   { database, clock }: Dependencies,

@@ -1,4 +1,8 @@
-import { defineErrors } from '../../http/errors.ts';
+import {
+  defineErrors,
+  commonErrors,
+  type HttpError,
+} from '../../http/errors.ts';
 
 export const giveawayErrors = defineErrors({
   too_few_sightings: 403,
@@ -9,3 +13,7 @@ export const giveawayErrors = defineErrors({
   giveaway_not_ended: 409,
   giveaway_already_drawn: 409,
 });
+
+export function createNotFoundError(id: string): HttpError {
+  return commonErrors.create('not_found', `No giveaway has id ${id}`);
+}

@@ -1,3 +1,4 @@
+import { createNotFoundError } from './errors.ts';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
@@ -9,7 +10,6 @@ import {
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { commonErrors } from '../../http/errors.ts';
 import {
   createPage,
   isAfterCursor,
@@ -89,10 +89,6 @@ export async function getGiveaway(
   const [giveaway] = items;
   if (giveaway) return giveaway;
   throw createNotFoundError(id);
-}
-
-export function createNotFoundError(id: string): Error {
-  return commonErrors.create('not_found', `No giveaway has id ${id}`);
 }
 
 /** Entries share the lock, and a moderator's change waits for them. */

@@ -1,6 +1,6 @@
+import { PROFILE_LIMITS } from './limits.ts';
 import type { Module } from '../module.ts';
 import { profileRoutes } from './routes.ts';
-import { PROFILE_LIMITS } from './schemas.ts';
 
 export const profilesModule: Module = {
   name: 'profiles',

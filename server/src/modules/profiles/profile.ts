@@ -1,3 +1,7 @@
+import {
+  createUserNotFoundError,
+  isProfileVisible,
+} from '../follows/profile-visibility.ts';
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
@@ -9,11 +13,7 @@ import {
   FOLLOW_LIST_COLUMNS,
   type FollowListName,
 } from '../follows/follows.ts';
-import {
-  createUserNotFoundError,
-  getListedUserColumns,
-  isProfileVisible,
-} from '../follows/listed-users.ts';
+import { getListedUserColumns } from '../follows/listed-users.ts';
 import { isFollowing, isUserVisible } from '../follows/user-visibility.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { Profile } from './schemas.ts';

@@ -1,13 +1,10 @@
+import { createQueuedProposal, postProposal } from '../../../test/proposals.ts';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createBlock, createUser } from '../../../test/factories.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
-import {
-  createLocomotive,
-  createQueuedProposal,
-  postProposal,
-} from '../../../test/roster.ts';
+import { createLocomotive } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 
 const server = useTestServer();

@@ -1,3 +1,4 @@
+import { createQueuedProposal, postProposal } from '../../../test/proposals.ts';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import {
@@ -6,11 +7,7 @@ import {
   createUser,
 } from '../../../test/factories.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
-import {
-  createLocomotive,
-  createQueuedProposal,
-  postProposal,
-} from '../../../test/roster.ts';
+import { createLocomotive } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { userBadges } from '../../db/schema/badges.ts';

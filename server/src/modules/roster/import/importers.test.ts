@@ -1,3 +1,4 @@
+import { createQueuedProposal } from '../../../../test/proposals.ts';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 
@@ -7,10 +8,7 @@ import {
   createUser,
 } from '../../../../test/factories.ts';
 import { RAILROADS } from '../../../../test/railroads.ts';
-import {
-  createLocomotive,
-  createQueuedProposal,
-} from '../../../../test/roster.ts';
+import { createLocomotive } from '../../../../test/roster.ts';
 import { useTestServer } from '../../../../test/test-server.ts';
 import { railroads } from '../../../db/schema/railroads.ts';
 import { locomotives, trainSymbols } from '../../../db/schema/roster.ts';
