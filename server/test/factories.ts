@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
 import { getOnlyRow } from '../src/db/results.ts';
@@ -34,12 +35,26 @@ export async function createUser(
       .values({ handle, email: `${handle}@example.com`, createdAt, ...values })
       .returning()
   );
-  const token = await createSession(server.database, user.id, createdAt);
-  return {
-    ...user,
-    token,
-    client: server.guest.auth(token, { type: 'bearer' }),
-  };
+  return { ...user, ...(await startSession(server, user)) };
+}
+
+/** Returns the `token` and an HTTP `client` of a new session of `user`. */
+export async function startSession(server: TestServer, user: { id: string }) {
+  const token = await createSession(
+    server.database,
+    user.id,
+    server.clock.now()
+  );
+  return { token, client: server.guest.auth(token, { type: 'bearer' }) };
+}
+
+/** Updates the row directly: no socket event follows. */
+export async function updateUser(
+  server: TestServer,
+  user: { id: string },
+  values: Partial<typeof users.$inferInsert>
+) {
+  await server.database.update(users).set(values).where(eq(users.id, user.id));
 }
 
 export function createModerator(server: TestServer) {

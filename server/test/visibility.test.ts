@@ -1,11 +1,9 @@
-import { eq } from 'drizzle-orm';
 import { mapValues, omitBy } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { alerts } from '../src/db/schema/alerts.ts';
 import { photos } from '../src/db/schema/photos.ts';
 import { sightings } from '../src/db/schema/sightings.ts';
-import { users } from '../src/db/schema/users.ts';
 import { watches } from '../src/db/schema/watches.ts';
 import { OPERATIONS } from './api/openapi.ts';
 import {
@@ -13,6 +11,7 @@ import {
   createFollow,
   createSighting,
   createUser,
+  updateUser,
 } from './factories.ts';
 import { createGiveaway } from './giveaways.ts';
 import { uploadPhoto } from './photos.ts';
@@ -81,18 +80,14 @@ const CONDITIONS = {
   'viewer blocks author': () => createBlock(server, viewer, author),
   'author blocks viewer': () => createBlock(server, author, viewer),
   'author suspended': () =>
-    updateUser(author, { suspendedAt: server.clock.now() }),
+    updateUser(server, author, { suspendedAt: server.clock.now() }),
   'viewer suspended': () =>
-    updateUser(viewer, { suspendedAt: server.clock.now() }),
+    updateUser(server, viewer, { suspendedAt: server.clock.now() }),
   'viewer pending deletion': () =>
-    updateUser(viewer, { deletionRequestedAt: server.clock.now() }),
+    updateUser(server, viewer, { deletionRequestedAt: server.clock.now() }),
   'author pending deletion': () =>
-    updateUser(author, { deletionRequestedAt: server.clock.now() }),
+    updateUser(server, author, { deletionRequestedAt: server.clock.now() }),
 };
-
-function updateUser(user, values) {
-  return server.database.update(users).set(values).where(eq(users.id, user.id));
-}
 
 /** Applies `conditions`, then maps each probe to whether it revealed content. */
 async function runProbes(probes, client, conditions) {

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, beforeAll } from 'vitest';
 
 import { createUser } from '../../test/factories.ts';
 import { useTestServer } from '../../test/test-server.ts';
@@ -113,11 +113,17 @@ describe('a socket handshake', () => {
   });
 });
 
-test('without a trusted proxy, X-Forwarded-For is ignored', async () => {
-  await exhaustAddress('203.0.113.1', directServer);
+describe('without a trusted proxy', () => {
+  // Every request has the loopback address, so the tests share its count.
+  beforeAll(() => exhaustAddress('203.0.113.1', directServer));
 
-  await sendRequest('203.0.113.2', null, directServer).expect(429);
-  await expect(
-    sendHandshake('203.0.113.2', null, directServer)
-  ).rejects.toThrow('rate_limited');
+  test('an HTTP request ignores X-Forwarded-For', async () => {
+    await sendRequest('203.0.113.2', null, directServer).expect(429);
+  });
+
+  test('a socket handshake ignores X-Forwarded-For', async () => {
+    await expect(
+      sendHandshake('203.0.113.2', null, directServer)
+    ).rejects.toThrow('rate_limited');
+  });
 });

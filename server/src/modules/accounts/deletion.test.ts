@@ -1,19 +1,17 @@
 import { expect, test } from 'vitest';
 
-import { createSighting, createUser } from '../../../test/factories.ts';
+import {
+  createSighting,
+  createUser,
+  startSession,
+} from '../../../test/factories.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
-import { createSession } from '../../http/sessions.ts';
 
 const server = useTestServer();
 
 async function createClient(user) {
-  const token = await createSession(
-    server.database,
-    user.id,
-    server.clock.now()
-  );
-  return server.guest.auth(token, { type: 'bearer' });
+  return (await startSession(server, user)).client;
 }
 
 function requestDeletion(client) {

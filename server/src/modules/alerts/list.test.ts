@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { expect, test, beforeEach, describe } from 'vitest';
 
 import { createRecipient, publishSighting } from '../../../test/alerts.ts';
 import {
@@ -73,25 +73,30 @@ test('pages through alerts that share a timestamp', async () => {
   expect(new Set(ids).size).toBe(3);
 });
 
-test.each([
+describe.each([
   { status: 'hidden' },
   { status: 'deleted' },
   { visibility: 'followers' },
-] as const)(
-  'neither lists nor counts an alert whose sighting became %o',
-  async (change) => {
-    const recipient = await createRecipient(server);
-    const { id } = await publishSighting(server);
+] as const)('an alert whose sighting became %o', (change) => {
+  let recipient;
 
+  beforeEach(async () => {
+    recipient = await createRecipient(server);
+    const { id } = await publishSighting(server);
     await server.database
       .update(sightings)
       .set(change)
       .where(eq(sightings.id, id));
+  });
 
+  test('is not listed', async () => {
     expect((await listAlerts(recipient)).items).toEqual([]);
+  });
+
+  test('is not counted as unread', async () => {
     expect(await countUnread(recipient)).toBe(0);
-  }
-);
+  });
+});
 
 test('drops an alert once its author blocks the user', async () => {
   const recipient = await createRecipient(server);

@@ -1,9 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { createUser } from '../../../test/factories.ts';
+import { createUser, startSession } from '../../../test/factories.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
-import { createSession } from '../../http/sessions.ts';
 
 const server = useTestServer();
 
@@ -22,14 +21,7 @@ test("signing out disconnects the session's socket", async () => {
 
 test("signing out keeps the user's other sessions", async () => {
   const user = await createUser(server);
-  const token = await createSession(
-    server.database,
-    user.id,
-    server.clock.now()
-  );
+  const otherSession = await startSession(server, user);
   await user.client.delete('/auth/session');
-  const response = await server.guest
-    .get('/me')
-    .auth(token, { type: 'bearer' });
-  expect(response.status).toBe(200);
+  expect((await otherSession.client.get('/me')).status).toBe(200);
 });

@@ -122,13 +122,22 @@ describe('listPins', () => {
     return listPins(server.database, filter, 1);
   }
 
-  test('keeps the newest pins and reports that it left others out', async () => {
+  test('keeps the newest pins', async () => {
     await createPinAged(2);
     const { id } = await createPinAged(1);
 
     const result = await listOnePin();
 
-    expect(result).toMatchObject({ pins: { id: [id] }, isTruncated: true });
+    expect(result.pins.id).toEqual([id]);
+  });
+
+  test('reports truncation above the limit', async () => {
+    await createPin();
+    await createPin();
+
+    const result = await listOnePin();
+
+    expect(result.isTruncated).toBe(true);
   });
 
   test('reports no truncation at exactly the limit', async () => {

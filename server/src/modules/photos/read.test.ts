@@ -8,6 +8,7 @@ import {
   createFollow,
   createModerator,
   createUser,
+  updateUser,
 } from '../../../test/factories.ts';
 import { uploadPhoto } from '../../../test/photos.ts';
 import { postSighting } from '../../../test/sightings.ts';
@@ -131,10 +132,7 @@ test("nobody reads a deleted sighting's photo", async () => {
 test('everyone unblocked reads an avatar', async () => {
   const { uploader, storageKey, attachAs, listReaders } = await setUpUpload();
   await attachAs('avatar');
-  await server.database
-    .update(users)
-    .set({ avatarKey: storageKey })
-    .where(eq(users.id, uploader.id));
+  await updateUser(server, uploader, { avatarKey: storageKey });
 
   expect(await listReaders()).toEqual(UNBLOCKED_ROLES);
 });

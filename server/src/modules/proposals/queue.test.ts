@@ -168,11 +168,18 @@ describe('approval', () => {
   });
 });
 
-test('rejection removes the proposal from the queue and keeps the entry', async () => {
-  await postDecision(await queueCorrection(), 'reject');
+describe('rejection', () => {
+  test('removes the proposal from the queue', async () => {
+    await postDecision(await queueCorrection(), 'reject');
 
-  expect(await listQueue()).toEqual([]);
-  expect(await selectLocomotives()).toMatchObject([{ model: 'C40-9' }]);
+    expect(await listQueue()).toEqual([]);
+  });
+
+  test('keeps the entry', async () => {
+    await postDecision(await queueCorrection(), 'reject').expect(204);
+
+    expect(await selectLocomotives()).toMatchObject([{ model: 'C40-9' }]);
+  });
 });
 
 test('of two concurrent decisions, one applies', async () => {

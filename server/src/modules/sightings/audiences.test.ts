@@ -1,9 +1,14 @@
 import { expect, test } from 'vitest';
 
-import { createFollow, createUser } from '../../../test/factories.ts';
+import {
+  createFollow,
+  createUser,
+  createSighting,
+  updateUser,
+} from '../../../test/factories.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
-import { getFollowerRooms } from './audiences.ts';
+import { getFollowerRooms, getAudience } from './audiences.ts';
 
 const server = useTestServer();
 
@@ -19,3 +24,12 @@ test.each(['suspendedAt', 'deletionRequestedAt'])(
     ]);
   }
 );
+
+test('the audience is empty when the author was suspended during the post', async () => {
+  const author = await createUser(server);
+  const sighting = await createSighting(server, author);
+
+  await updateUser(server, author, { suspendedAt: server.clock.now() });
+
+  expect(await getAudience(server.database, sighting)).toEqual({ rooms: [] });
+});

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
 import {
@@ -6,10 +5,10 @@ import {
   createFollow,
   createSighting,
   createUser,
+  updateUser,
 } from '../../../test/factories.ts';
 import { getItemIds } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
-import { users } from '../../db/schema/users.ts';
 import { broadcastUserSightings } from './broadcast.ts';
 
 const server = useTestServer();
@@ -93,10 +92,7 @@ test("tells a blocked user nothing of the blocker's sightings", async () => {
 
 test('removes the sightings of a suspended author', async () => {
   const { author, id, listChanges } = await setUpViewer();
-  await server.database
-    .update(users)
-    .set({ suspendedAt: server.clock.now() })
-    .where(eq(users.id, author.id));
+  await updateUser(server, author, { suspendedAt: server.clock.now() });
 
   await broadcastUserSightings(server.dependencies, author.id);
 

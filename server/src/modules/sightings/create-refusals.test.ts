@@ -67,7 +67,7 @@ test('refuses a photo of another sighting', async () => {
   expect(body.code).toBe('photo_in_use');
 });
 
-test('asks for a purged photo again, and stores nothing', async () => {
+test('refuses a purged photo with photo_missing', async () => {
   const author = await createUser(server);
   const photoKeys = [await uploadPhoto(author)];
   server.clock.advance({ hours: 25 });
@@ -76,5 +76,12 @@ test('asks for a purged photo again, and stores nothing', async () => {
   const { body } = await postSighting(author, { photoKeys });
 
   expect(body.code).toBe('photo_missing');
+});
+
+test('stores no sighting when a photo is missing', async () => {
+  const author = await createUser(server);
+
+  await postSighting(author, { photoKeys: [randomUUID()] }).expect(409);
+
   expect(await server.database.$count(sightings)).toBe(0);
 });

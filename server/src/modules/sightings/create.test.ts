@@ -1,3 +1,4 @@
+import { createTrainSymbol } from '../../../test/roster.ts';
 import { expect, test } from 'vitest';
 
 import { createUser } from '../../../test/factories.ts';
@@ -6,7 +7,7 @@ import { RAILROADS } from '../../../test/railroads.ts';
 import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { towns } from '../../db/schema/geography.ts';
-import { locomotives, trainSymbols } from '../../db/schema/roster.ts';
+import { locomotives } from '../../db/schema/roster.ts';
 
 const server = useTestServer();
 const { NS, UP } = RAILROADS;
@@ -16,17 +17,20 @@ async function publishSighting(values: object) {
   return (await postSighting(author, values).expect(201)).body;
 }
 
-test('returns the published sighting with its author', async () => {
-  const author = await createUser(server, { handle: 'ann' });
-
-  const { body } = await postSighting(author, { note: ' Late ' }).expect(201);
-
-  expect(body).toMatchObject({
+test('returns the published sighting', async () => {
+  expect(await publishSighting({ note: ' Late ' })).toMatchObject({
     status: 'published',
     locoNumbers: ['8099'],
     note: 'Late',
     observedAt: '2027-01-10T18:00:00.000Z',
   });
+});
+
+test("returns only the author's public fields", async () => {
+  const author = await createUser(server, { handle: 'ann' });
+
+  const { body } = await postSighting(author).expect(201);
+
   expect(body.author).toEqual({
     id: author.id,
     handle: 'ann',
@@ -75,14 +79,16 @@ test('describes a locomotive from the roster', async () => {
   expect(sighting.locomotives).toMatchObject([entry]);
 });
 
-test('stores the symbol as typed and links it to the roster', async () => {
-  await server.database
-    .insert(trainSymbols)
-    .values({ id: 7, railroadId: NS.id, code: '21M' });
+test('stores the symbol as typed', async () => {
+  await createTrainSymbol(server, { code: '21M' });
 
-  const sighting = await publishSighting({ symbol: '21m' });
+  expect((await publishSighting({ symbol: '21m' })).symbol).toBe('21m');
+});
 
-  expect(sighting).toMatchObject({ symbol: '21m', trainSymbolId: 7 });
+test('links the symbol to the roster', async () => {
+  const { id } = await createTrainSymbol(server, { code: '21M' });
+
+  expect((await publishSighting({ symbol: '21m' })).trainSymbolId).toBe(id);
 });
 
 test('accepts a symbol that the roster lacks', async () => {

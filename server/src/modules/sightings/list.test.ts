@@ -7,7 +7,7 @@ import {
   getPositionNorthOfFostoria,
 } from '../../../test/factories.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
-import { getItemIds } from '../../../test/sightings.ts';
+import { getItemIds, postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { trainSymbols } from '../../db/schema/roster.ts';
 
@@ -33,6 +33,19 @@ test('omits a sighting that the viewer may not see', async () => {
   const { id } = await addSighting({ visibility: 'followers' });
 
   expect(await listIds({ ids: id })).toEqual([]);
+});
+
+test("does not hold the author's home", async () => {
+  const author = await createUser(server, {
+    homeLat: 39.12345,
+    homeLng: -84.54321,
+  });
+  await postSighting(author, { source: 'railcam', railcamName: 'Fostoria' });
+
+  const { text } = await server.guest.get('/sightings');
+
+  expect(text).toContain('"railcamName":"Fostoria"');
+  expect(text).not.toMatch(/39\.12345|84\.54321/);
 });
 
 test.each([
