@@ -26,7 +26,7 @@ async function hashSeedInputs(): Promise<string> {
       recursive: true,
       withFileTypes: true,
     });
-    for (const entry of entries.filter((each) => each.isFile())) {
+    for (const entry of entries.filter((item) => item.isFile())) {
       hash.update(await readFile(join(entry.parentPath, entry.name)));
     }
   }

@@ -26,7 +26,7 @@ const NONCE = 'raw-nonce';
 export async function startIdentityServer() {
   const signingKeys = await generateKeyPair('RS256');
   const clientKeys = await generateKeyPair('ES256');
-  const state = { isDown: false, revokedTokens: new Array<string>() };
+  const state = { isUnavailable: false, revokedTokens: new Array<string>() };
 
   function signIdToken(claims: JWTPayload, key = signingKeys.privateKey) {
     const exp = Math.floor(Date.now() / 1000) + 600;
@@ -37,7 +37,7 @@ export async function startIdentityServer() {
 
   const app = express()
     .use((_request, response, next) =>
-      state.isDown ? response.sendStatus(503) : next()
+      state.isUnavailable ? response.sendStatus(503) : next()
     )
     .get('/auth/keys', async (_request, response) => {
       const key = await exportJWK(signingKeys.publicKey);
@@ -67,7 +67,7 @@ export async function startIdentityServer() {
   const origin = `http://${await listenOnLoopback(httpServer)}`;
 
   beforeEach(
-    () => void Object.assign(state, { isDown: false, revokedTokens: [] })
+    () => void Object.assign(state, { isUnavailable: false, revokedTokens: [] })
   );
   afterAll(() => void httpServer.close());
 

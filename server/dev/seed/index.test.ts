@@ -39,7 +39,7 @@ const unseeded = useSeedDependencies();
 const { database, clock } = seeded;
 beforeAll(() => seedDevDatabase(seeded), SEED_TIMEOUT_MS);
 
-function restartAfterThreeDays() {
+function runSeedAfterThreeDays() {
   clock.advance({ days: 3 });
   return seedDevDatabase(seeded);
 }
@@ -94,7 +94,7 @@ test('stores a thumbnail for a photo', async () => {
 test('adds no sightings on a later start', async () => {
   const sightingCount = await database.$count(sightings);
 
-  await restartAfterThreeDays();
+  await runSeedAfterThreeDays();
 
   expect(await database.$count(sightings)).toBe(sightingCount);
 });
@@ -107,7 +107,7 @@ test.each([
   async (_name, table, column) => {
     const before = await findRow(table);
 
-    await restartAfterThreeDays();
+    await runSeedAfterThreeDays();
 
     const after = await findRow(table, eq(table.id, before.id));
     expect(differenceInHours(after[column], before[column])).toBe(72);
@@ -119,7 +119,7 @@ test('keeps a sighting that a developer logged as a demo user', async () => {
   const { railroadId } = await findRow(sightings);
   const logged = await createSighting(seeded, railfan, { railroadId });
 
-  await restartAfterThreeDays();
+  await runSeedAfterThreeDays();
 
   expect(await findRow(sightings, eq(sightings.id, logged.id))).toEqual(logged);
 });
@@ -131,7 +131,7 @@ test('keeps a demo sighting that a developer edited', async () => {
     .where(like(sightings.note, 'The Katy%'))
     .returning();
 
-  await restartAfterThreeDays();
+  await runSeedAfterThreeDays();
 
   expect(await findRow(sightings, eq(sightings.id, edited.id))).toEqual(edited);
 });

@@ -21,14 +21,14 @@ function createTooLargeError(maxBytes: number): HttpError {
 }
 
 /** Both parsers would receive the whole body before they refuse it. */
-function declaresMoreThan(request: Request, byteCount: number): boolean {
+function isContentLengthAbove(request: Request, byteCount: number): boolean {
   return Number(request.headers['content-length']) > byteCount;
 }
 
 export function createJsonReader(): BodyReader {
   const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
   return async (request, response): Promise<unknown> => {
-    if (declaresMoreThan(request, MAX_JSON_BYTES))
+    if (isContentLengthAbove(request, MAX_JSON_BYTES))
       throw createTooLargeError(MAX_JSON_BYTES);
     await parseJson(request, response);
     return request.body;
@@ -43,7 +43,7 @@ export function createUploadReader(maxBytes: number): BodyReader {
     )
   );
   return async (request, response) => {
-    if (declaresMoreThan(request, maxBytes + MULTIPART_OVERHEAD_BYTES))
+    if (isContentLengthAbove(request, maxBytes + MULTIPART_OVERHEAD_BYTES))
       throw createTooLargeError(maxBytes);
     await parseUpload(request, response).catch((error: unknown) => {
       throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'

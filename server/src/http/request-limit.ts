@@ -6,7 +6,7 @@ import { consumePoint } from './rate-limiter.ts';
 import { getTokenHash } from './sessions.ts';
 
 const DEFAULT_REQUESTS_PER_MINUTE = 1200;
-/** A club outing, or a carrier's NAT, puts many phones on one address. */
+/** A Wi-Fi network's or a carrier's NAT gives many clients one address. */
 const ADDRESS_LIMIT_FACTOR = 10;
 
 export interface RequestLimiter {

@@ -14,13 +14,13 @@ import { startTcpProxy } from './tcp-proxy.ts';
 
 const peer = usePeerServer();
 
-async function startBehindProxy() {
+async function startProxiedServer() {
   const proxy = await startTcpProxy(peer.databaseUrl);
   const server = await startServerProcess(peer, { DATABASE_URL: proxy.url });
   return { proxy, server };
 }
 
-async function publishOnPeer() {
+async function publishPeerSighting() {
   const { body } = await postSighting(await createUser(peer), {
     observedAt: peer.clock.now(),
   }).expect(201);
@@ -28,7 +28,7 @@ async function publishOnPeer() {
 }
 
 test('connections closed in the middle of a post answer 503 and lose nothing', async () => {
-  const { proxy, server } = await startBehindProxy();
+  const { proxy, server } = await startProxiedServer();
   const load = await startPostingLoad(peer, server);
   const lock = await blockWriter(peer.databaseUrl, 'sighting_locomotives');
 
@@ -43,7 +43,7 @@ test('connections closed in the middle of a post answer 503 and lose nothing', a
 });
 
 test('a database that stops answering gives a 503, and the server recovers', async () => {
-  const { proxy, server } = await startBehindProxy();
+  const { proxy, server } = await startProxiedServer();
   await server.createClient().get('/sightings').expect(200);
 
   proxy.discardData();
@@ -58,7 +58,7 @@ test('a database that stops answering gives a 503, and the server recovers', asy
 });
 
 test('SIGTERM during an outage exits with 0', async () => {
-  const { proxy, server } = await startBehindProxy();
+  const { proxy, server } = await startProxiedServer();
   proxy.closeConnections();
   await server.waitForLogEntry('Database connection lost');
 
@@ -66,16 +66,16 @@ test('SIGTERM during an outage exits with 0', async () => {
 });
 
 test("a socket that missed another process's event reconnects and catches up", async () => {
-  const { proxy, server } = await startBehindProxy();
+  const { proxy, server } = await startProxiedServer();
   const { socket, getPayloads } = await connectSocket(server);
   const since = peer.clock.now().toISOString();
-  const firstId = await publishOnPeer();
+  const firstId = await publishPeerSighting();
   await vi.waitUntil(() => getPayloads('sighting:new').length, WAIT_OPTIONS);
   socket.io.reconnection(true);
   const reconnection = new Promise((resolve) => socket.on('connect', resolve));
 
   proxy.closeConnections();
-  const missedId = await publishOnPeer();
+  const missedId = await publishPeerSighting();
   proxy.resumeForwarding();
   await reconnection;
 
@@ -86,7 +86,7 @@ test("a socket that missed another process's event reconnects and catches up", a
   expect(getItemIds(changes).toSorted()).toEqual(
     [firstId, missedId].toSorted()
   );
-  const liveId = await publishOnPeer();
+  const liveId = await publishPeerSighting();
   await vi.waitFor(
     () =>
       expect(getPayloads('sighting:new').at(-1)).toMatchObject({ id: liveId }),

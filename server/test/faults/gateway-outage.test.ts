@@ -35,7 +35,7 @@ async function startObjectStoreProxy() {
   return startTcpProxy(`http://${await listenOnLoopback(store)}`);
 }
 
-async function startWithObjectStore() {
+async function startServerWithObjectStore() {
   const proxy = await startObjectStoreProxy();
   const server = await startServerProcess(peer, {
     PHOTO_DIRECTORY: undefined,
@@ -69,7 +69,7 @@ test.each(['closeConnections', 'discardData'])(
 );
 
 test('a photo storage outage under load answers 503 and loses nothing', async () => {
-  const { proxy, server } = await startWithObjectStore();
+  const { proxy, server } = await startServerWithObjectStore();
   const load = await startPostingLoad(peer, server);
 
   proxy.closeConnections();
@@ -81,7 +81,7 @@ test('a photo storage outage under load answers 503 and loses nothing', async ()
 });
 
 test('an upload and a download are a 503 when the photo storage stops answering', async () => {
-  const { proxy, server } = await startWithObjectStore();
+  const { proxy, server } = await startServerWithObjectStore();
   const client = server.createClient(await createUser(peer));
   const photo = await createImage().jpeg().toBuffer();
   const postPhoto = () =>

@@ -22,17 +22,17 @@ export interface DemoSighting extends SightingPlan {
 }
 
 /** Moves a trackside plan out of the map's 24 h window if it would be grouped. */
-function backdateIfCrowded(
+function backdateClusteredPlan(
   plan: SightingPlan,
   otherPlans: readonly SightingPlan[]
 ): SightingPlan {
   if (plan.railcamName || plan.ageMinutes >= minutesInDay) return plan;
-  const isCrowded = otherPlans.some(
+  const isClustered = otherPlans.some(
     (other) =>
       other.ageMinutes < minutesInDay &&
       getDistanceMi(other, plan) < MIN_PIN_SPACING_MI
   );
-  return isCrowded
+  return isClustered
     ? { ...plan, ageMinutes: plan.ageMinutes + minutesInDay }
     : plan;
 }
@@ -44,7 +44,7 @@ export async function seedSightings(
   const sites = await loadSites(context);
   const plans = await createTrailPlans(context, sites);
   for (const plan of await createRandomPlans(context, sites))
-    plans.push(backdateIfCrowded(plan, plans));
+    plans.push(backdateClusteredPlan(plan, plans));
   const demoSightings = plans.map((plan) => ({
     ...plan,
     id: random.createId(),

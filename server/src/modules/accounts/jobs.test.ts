@@ -148,7 +148,7 @@ test('a purge revokes the Apple refresh token', async () => {
 
 test('an Apple outage fails the revocation job but not the purge', async () => {
   await requestAppleAccountDeletion();
-  identityServer.state.isDown = true;
+  identityServer.state.isUnavailable = true;
   await expect(runPurgesAfter({ days: 14 })).rejects.toThrow('status 503');
   expect(await server.database.$count(users)).toBe(0);
 });

@@ -31,7 +31,7 @@ export const pushAlertsJob = defineJob({
   handler: (_payload, dependencies) => pushPendingAlerts(dependencies),
 });
 
-/** Sends what waits for room in the hour or for the end of quiet hours. */
+/** Sends the alerts that the hourly limit or quiet hours deferred. */
 export const deferredAlertsJob = defineScheduledJob({
   name: 'send-deferred-alerts',
   cron: '* * * * *',

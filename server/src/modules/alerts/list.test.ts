@@ -19,7 +19,7 @@ async function listAlerts(user, query = {}) {
   return (await user.client.get('/alerts').query(query).expect(200)).body;
 }
 
-async function countUnread(user) {
+async function countUnreadAlerts(user) {
   return (await user.client.get('/alerts/unread-count')).body.unreadCount;
 }
 
@@ -94,7 +94,7 @@ describe.each([
   });
 
   test('is not counted as unread', async () => {
-    expect(await countUnread(recipient)).toBe(0);
+    expect(await countUnreadAlerts(recipient)).toBe(0);
   });
 });
 
@@ -119,7 +119,7 @@ test('marking alerts read leaves a later one unread', async () => {
     .send({ createdUntil })
     .expect(204);
 
-  expect(await countUnread(recipient)).toBe(1);
+  expect(await countUnreadAlerts(recipient)).toBe(1);
 });
 
 test.each([

@@ -55,7 +55,7 @@ export async function createNearbyAlerts(
   if (!sighting) return;
   const isNearby = isWithinAlertRadius(sighting.position);
 
-  // Due summaries go first, or steady sightings would take every free slot.
+  // Summaries go first, or continuous sightings would defer them indefinitely.
   await createSummaryAlerts(transaction, now, isNearby);
 
   const recipients = await transaction

@@ -13,7 +13,7 @@ const server = useTestServer({ pushGateway });
 const DENVER_HOME = { homeLat: 39.7392, homeLng: -104.9903 };
 const RAILCAM = { source: 'railcam', railcamName: 'Fostoria, OH' };
 
-async function postAndRunJobs(author, values = {}) {
+async function postSightingAndRunJobs(author, values = {}) {
   await postSighting(author, values).expect(201);
   await server.runJobs();
 }
@@ -23,24 +23,26 @@ test('a retried POST sends one alert', async () => {
   const author = await createUser(server);
   const id = randomUUID();
 
-  await postAndRunJobs(author, { id });
-  await postAndRunJobs(author, { id });
+  await postSightingAndRunJobs(author, { id });
+  await postSightingAndRunJobs(author, { id });
 
   expect(pushGateway.sentPushes).toHaveLength(1);
 });
 
-test("a railcam sighting alerts the camera's neighbors, not the author's", async () => {
-  const cameraNeighbor = await createRecipient(server);
+test('a railcam sighting alerts the users near the camera, not those near the author', async () => {
+  const nearbyRecipient = await createRecipient(server);
   await createRecipient(server, DENVER_HOME);
 
-  await postAndRunJobs(await createUser(server, DENVER_HOME), RAILCAM);
+  await postSightingAndRunJobs(await createUser(server, DENVER_HOME), RAILCAM);
 
-  expect(pushGateway.sentPushes).toMatchObject([{ userId: cameraNeighbor.id }]);
+  expect(pushGateway.sentPushes).toMatchObject([
+    { userId: nearbyRecipient.id },
+  ]);
 });
 
 test("a railcam sighting's alert holds none of the author's home coordinates", async () => {
   const recipient = await createRecipient(server);
-  await postAndRunJobs(await createUser(server, DENVER_HOME), RAILCAM);
+  await postSightingAndRunJobs(await createUser(server, DENVER_HOME), RAILCAM);
 
   const { body } = await recipient.client.get('/alerts');
 
@@ -59,7 +61,7 @@ test('the alerts of a device that changed users stop reaching it', async () => {
       .send({ token: 'phone', platform: 'ios' });
   }
 
-  await postAndRunJobs(await createUser(server));
+  await postSightingAndRunJobs(await createUser(server));
 
   const pushesToPhone = pushGateway.sentPushes.filter((push) =>
     push.deviceTokens.includes('phone')

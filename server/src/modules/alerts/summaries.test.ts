@@ -16,19 +16,19 @@ const server = useTestServer({ pushGateway });
 const secondServer = useTestServer({ pushGateway }, server.databaseUrl);
 
 async function publishSightings(count) {
-  const published = [];
-  while (published.length < count)
-    published.push(await publishSighting(server));
-  return published;
+  const publishedSightings = [];
+  while (publishedSightings.length < count)
+    publishedSightings.push(await publishSighting(server));
+  return publishedSightings;
 }
 
-async function advanceAndSendDeferred(duration) {
+async function sendDeferredAlertsAfter(duration) {
   pushGateway.sentPushes.length = 0;
   server.clock.advance(duration);
   await deferredAlertsJob.run(server.dependencies);
 }
 
-function publishOnBothServers(count) {
+function publishSightingsOnBothServers(count) {
   return Promise.all(
     range(count).map((index) =>
       publishSighting(index % 2 ? server : secondServer)
@@ -39,14 +39,14 @@ function publishOnBothServers(count) {
 test('sends 6 of 20 sightings that arrive at once on two servers', async () => {
   await createRecipient(server);
 
-  await publishOnBothServers(20);
+  await publishSightingsOnBothServers(20);
 
   expect(pushGateway.sentPushes).toHaveLength(6);
 });
 
 test('two servers send one summary of the other 14 an hour later', async () => {
   await createRecipient(server);
-  await publishOnBothServers(20);
+  await publishSightingsOnBothServers(20);
   pushGateway.sentPushes.length = 0;
 
   await Promise.all(
@@ -59,11 +59,11 @@ test('two servers send one summary of the other 14 an hour later', async () => {
   expect(pushGateway.getTitles()).toEqual(['14 more sightings nearby']);
 });
 
-test('holds the summary while the hour is full', async () => {
+test('holds the summary while the hourly limit is reached', async () => {
   await createRecipient(server);
   await publishSightings(7);
 
-  await advanceAndSendDeferred({ minutes: 59 });
+  await sendDeferredAlertsAfter({ minutes: 59 });
 
   expect(pushGateway.sentPushes).toEqual([]);
 });
@@ -71,7 +71,7 @@ test('holds the summary while the hour is full', async () => {
 test('counts the summary toward the 6', async () => {
   await createRecipient(server);
   await publishSightings(7);
-  await advanceAndSendDeferred({ hours: 1 });
+  await sendDeferredAlertsAfter({ hours: 1 });
 
   await publishSightings(6);
 
@@ -81,7 +81,7 @@ test('counts the summary toward the 6', async () => {
   ]);
 });
 
-test('gives a free slot to the summary before a new sighting', async () => {
+test('sends the summary before a new sighting when the limit allows one alert', async () => {
   await createRecipient(server);
   await publishSightings(1);
   server.clock.advance({ minutes: 30 });
@@ -96,13 +96,13 @@ test('gives a free slot to the summary before a new sighting', async () => {
 
 test('leaves a sighting that was since hidden out of the count', async () => {
   await createRecipient(server);
-  const published = await publishSightings(9);
+  const publishedSightings = await publishSightings(9);
   await server.database
     .update(sightings)
     .set({ status: 'hidden' })
-    .where(eq(sightings.id, published[8].id));
+    .where(eq(sightings.id, publishedSightings[8].id));
 
-  await advanceAndSendDeferred({ hours: 1 });
+  await sendDeferredAlertsAfter({ hours: 1 });
 
   expect(pushGateway.getTitles()).toEqual(['2 more sightings nearby']);
 });
@@ -112,7 +112,7 @@ test('sends no summary after alerts are turned off', async () => {
   await publishSightings(7);
   await recipient.client.patch('/me').send({ alertsOn: false }).expect(200);
 
-  await advanceAndSendDeferred({ hours: 1 });
+  await sendDeferredAlertsAfter({ hours: 1 });
 
   expect(pushGateway.sentPushes).toEqual([]);
 });
@@ -131,7 +131,7 @@ test.each([
     });
     await publishSightings(7);
 
-    await advanceAndSendDeferred({ hours });
+    await sendDeferredAlertsAfter({ hours });
 
     expect(pushGateway.getTitles()).toEqual(expectedTitles);
   }

@@ -23,22 +23,25 @@ function verifyCode(code, email = EMAIL) {
   return server.guest.post('/auth/verify').send({ email, code });
 }
 
-function getWrongCode(code) {
+function getIncorrectCode(code) {
   return code === '000000' ? '000001' : '000000';
 }
 
-function sendWrongCodes(code, attemptCount) {
+function sendIncorrectCodes(code, attemptCount) {
   return Promise.all(
-    range(attemptCount).map(() => verifyCode(getWrongCode(code)))
+    range(attemptCount).map(() => verifyCode(getIncorrectCode(code)))
   );
 }
 
 describe('POST /auth/email-code', () => {
   test('answers the same whether or not the email has an account', async () => {
     const user = await createUser(server);
-    const known = await postEmail(user.email);
-    const unknown = await postEmail(EMAIL);
-    expect([known.status, known.text]).toEqual([unknown.status, unknown.text]);
+    const accountResponse = await postEmail(user.email);
+    const noAccountResponse = await postEmail(EMAIL);
+    expect([accountResponse.status, accountResponse.text]).toEqual([
+      noAccountResponse.status,
+      noAccountResponse.text,
+    ]);
   });
 
   test.each([
@@ -89,8 +92,8 @@ describe('POST /auth/verify', () => {
     'accepts a code split by %j',
     async (separator) => {
       const code = await requestCode();
-      const pasted = ` ${code.slice(0, 3)}${separator}${code.slice(3)}\n`;
-      expect((await verifyCode(pasted)).status).toBe(200);
+      const pastedCode = ` ${code.slice(0, 3)}${separator}${code.slice(3)}\n`;
+      expect((await verifyCode(pastedCode)).status).toBe(200);
     }
   );
 
@@ -100,8 +103,8 @@ describe('POST /auth/verify', () => {
     expect(JSON.stringify(rows)).not.toContain(body.token);
   });
 
-  test('refuses a wrong code', async () => {
-    const response = await verifyCode(getWrongCode(await requestCode()));
+  test('refuses an incorrect code', async () => {
+    const response = await verifyCode(getIncorrectCode(await requestCode()));
     expect(response.body.code).toBe('code_incorrect');
   });
 
@@ -131,20 +134,20 @@ describe('POST /auth/verify', () => {
     });
   });
 
-  test('accepts the right code on the fifth attempt', async () => {
+  test('accepts the correct code on the fifth attempt', async () => {
     const code = await requestCode();
-    await sendWrongCodes(code, 4);
+    await sendIncorrectCodes(code, 4);
     expect((await verifyCode(code)).status).toBe(200);
   });
 
-  test('refuses the right code on the sixth attempt', async () => {
+  test('refuses the correct code on the sixth attempt', async () => {
     const code = await requestCode();
-    await sendWrongCodes(code, 5);
+    await sendIncorrectCodes(code, 5);
     expect((await verifyCode(code)).body.code).toBe('code_attempts_exceeded');
   });
 
   test('checks only 5 of 20 racing attempts', async () => {
-    const responses = await sendWrongCodes(await requestCode(), 20);
+    const responses = await sendIncorrectCodes(await requestCode(), 20);
     expect(countBy(responses, ({ body }) => body.code)).toEqual({
       code_incorrect: 5,
       code_attempts_exceeded: 15,
@@ -152,7 +155,7 @@ describe('POST /auth/verify', () => {
   });
 
   test('gives a resent code its own attempts', async () => {
-    await sendWrongCodes(await requestCode(), 5);
+    await sendIncorrectCodes(await requestCode(), 5);
     expect((await verifyCode(await requestCode())).status).toBe(200);
   });
 });

@@ -14,7 +14,7 @@ export const CODES_PER_EMAIL: RateLimit = {
   windowSeconds: 3600,
 };
 
-// A club outing shares one client address, so these two allow for a crowd.
+// Many users can share one client address, so these two limits are high.
 
 export const CODES_PER_ADDRESS: RateLimit = {
   name: 'codes-per-address',

@@ -113,7 +113,7 @@ describe('Google', () => {
 
   test('a key set outage is not mistaken for an invalid token', async () => {
     const [, google] = createProviders();
-    state.isDown = true;
+    state.isUnavailable = true;
     await expect(google.verify(await createGoogleCredential())).rejects.toThrow(
       'Expected 200 OK'
     );
@@ -155,7 +155,7 @@ describe('Apple', () => {
   });
 
   test('answers 503 during an outage', async () => {
-    state.isDown = true;
+    state.isUnavailable = true;
     expect((await signIn(await createAppleCredential())).status).toBe(503);
   });
 });

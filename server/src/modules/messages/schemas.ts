@@ -9,7 +9,7 @@ import { photoSchema, storageKeySchema } from '../photos/schemas.ts';
 import { userSummarySchema } from '../profiles/user-summary.ts';
 import { MESSAGE_LIMITS } from './limits.ts';
 
-/** It omits the sender: a user hears from the team, not from one moderator. */
+/** It omits `senderId`, so that a reply does not identify its moderator. */
 export const messageSchema = z
   .object({
     id: z.uuid(),

@@ -1,13 +1,13 @@
 import type { Module } from '../module.ts';
 import { moderationErrors } from './errors.ts';
-import { hubRoutes } from './hub-routes.ts';
+import { overviewRoutes } from './overview-routes.ts';
 import { MODERATION_LIMITS } from './limits.ts';
 import { reportRoutes } from './report-routes.ts';
 import { sanctionRoutes } from './sanction-routes.ts';
 
 export const moderationModule: Module = {
   name: 'moderation',
-  routes: [...reportRoutes, ...sanctionRoutes, ...hubRoutes],
+  routes: [...reportRoutes, ...sanctionRoutes, ...overviewRoutes],
   errors: moderationErrors,
   limits: MODERATION_LIMITS,
 };

@@ -34,7 +34,7 @@ async function validateImage(content: Buffer): Promise<void> {
   );
 }
 
-async function encodeWithinByteLimit(
+async function encodeImageWithinByteLimit(
   image: Sharp,
   quality: number
 ): Promise<Omit<ProcessedImage, 'thumbnail'>> {
@@ -43,7 +43,7 @@ async function encodeWithinByteLimit(
     .toBuffer({ resolveWithObject: true })
     .catch(throwInvalidPhoto);
   return data.length > PHOTO_LIMITS.maxBytes
-    ? encodeWithinByteLimit(image, quality - QUALITY_STEP_PERCENT)
+    ? encodeImageWithinByteLimit(image, quality - QUALITY_STEP_PERCENT)
     : { full: data, width: info.width, height: info.height };
 }
 
@@ -63,7 +63,10 @@ export async function processImage(content: Buffer): Promise<ProcessedImage> {
       fit: 'inside',
       withoutEnlargement: true,
     });
-  const encoded = await encodeWithinByteLimit(scaledImage, jpegQualityPercent);
+  const encoded = await encodeImageWithinByteLimit(
+    scaledImage,
+    jpegQualityPercent
+  );
   const thumbnail = await sharp(encoded.full)
     .resize(thumbnailShortSidePx, thumbnailShortSidePx, {
       fit: 'outside',

@@ -20,7 +20,7 @@ async function setUpUpload() {
   const storageKey = await uploadPhoto(user);
   const { photoStorage } = server.dependencies;
 
-  async function purgeAndCount() {
+  async function purgeAndCountPhotos() {
     await purgePhotos(server.dependencies);
     const files = [
       await photoStorage.read(getFileKey(storageKey, 'full')),
@@ -31,7 +31,7 @@ async function setUpUpload() {
       fileCount: files.filter(Boolean).length,
     };
   }
-  return { user, storageKey, purgeAndCount };
+  return { user, storageKey, purgeAndCountPhotos };
 }
 
 async function setUpSightingPhoto() {
@@ -57,38 +57,38 @@ test.each([
   [23, KEPT],
   [24, PURGED],
 ])('leaves of an upload after %i hours: %j', async (hours, expected) => {
-  const { purgeAndCount } = await setUpUpload();
+  const { purgeAndCountPhotos } = await setUpUpload();
 
   server.clock.advance({ hours });
 
-  expect(await purgeAndCount()).toEqual(expected);
+  expect(await purgeAndCountPhotos()).toEqual(expected);
 });
 
 test.each([
   ['a sighting photo', setUpSightingPhoto],
   ['an avatar', setUpAvatar],
 ])('keeps %s', async (_name, setUp) => {
-  const { purgeAndCount } = await setUp();
+  const { purgeAndCountPhotos } = await setUp();
 
   server.clock.advance({ days: 30 });
 
-  expect(await purgeAndCount()).toEqual(KEPT);
+  expect(await purgeAndCountPhotos()).toEqual(KEPT);
 });
 
 test('purges the photo of a deleted sighting', async () => {
-  const { user, path, purgeAndCount } = await setUpSightingPhoto();
+  const { user, path, purgeAndCountPhotos } = await setUpSightingPhoto();
 
   await user.client.delete(path);
 
-  expect(await purgeAndCount()).toEqual(PURGED);
+  expect(await purgeAndCountPhotos()).toEqual(PURGED);
 });
 
 test('purges a photo that an edit removed', async () => {
-  const { user, path, purgeAndCount } = await setUpSightingPhoto();
+  const { user, path, purgeAndCountPhotos } = await setUpSightingPhoto();
 
   await user.client.patch(path).send({ photoKeys: [] });
 
-  expect(await purgeAndCount()).toEqual(PURGED);
+  expect(await purgeAndCountPhotos()).toEqual(PURGED);
 });
 
 test.each([
@@ -96,15 +96,15 @@ test.each([
   ['a sighting photo', setUpSightingPhoto],
   ['an avatar', setUpAvatar],
 ])('purges %s of a purged user', async (_name, setUp) => {
-  const { purgeAndCount } = await setUp();
+  const { purgeAndCountPhotos } = await setUp();
 
   await server.database.delete(users);
 
-  expect(await purgeAndCount()).toEqual(PURGED);
+  expect(await purgeAndCountPhotos()).toEqual(PURGED);
 });
 
 test('keeps the row for the next purge when the storage fails', async () => {
-  const { purgeAndCount } = await setUpUpload();
+  const { purgeAndCountPhotos } = await setUpUpload();
   server.clock.advance({ hours: 24 });
   const photoStorage = {
     ...server.dependencies.photoStorage,
@@ -115,5 +115,5 @@ test('keeps the row for the next purge when the storage fails', async () => {
     purgePhotos({ ...server.dependencies, photoStorage })
   ).rejects.toThrow('Storage is unavailable');
 
-  expect(await purgeAndCount()).toEqual(PURGED);
+  expect(await purgeAndCountPhotos()).toEqual(PURGED);
 });

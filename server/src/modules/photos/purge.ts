@@ -59,7 +59,7 @@ export async function purgePhotos(
   dependencies: PurgeDependencies
 ): Promise<void> {
   const { database, clock } = dependencies;
-  // Releasing first keeps a photo from being attached while its files go.
+  // A released photo cannot be attached while its files are being removed.
   await releasePhotos(database, isExpiredUpload(clock.now()));
   await releasePhotos(database, isOrphan());
   await removeReleasedPhotos(dependencies);

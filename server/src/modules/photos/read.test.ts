@@ -41,13 +41,13 @@ async function setUpUpload() {
     }
     return readers;
   }
-  const attachAs = (purpose: 'avatar' | 'message') =>
+  const attachUpload = (purpose: 'avatar' | 'message') =>
     attachPhoto(server.database, {
       storageKey,
       uploaderId: uploader.id,
       purpose,
     });
-  return { ...viewers, storageKey, listReaders, attachAs };
+  return { ...viewers, storageKey, listReaders, attachUpload };
 }
 
 async function setUpSightingPhoto(visibility = 'public') {
@@ -130,16 +130,18 @@ test("nobody reads a deleted sighting's photo", async () => {
 });
 
 test('everyone unblocked reads an avatar', async () => {
-  const { uploader, storageKey, attachAs, listReaders } = await setUpUpload();
-  await attachAs('avatar');
+  const { uploader, storageKey, attachUpload, listReaders } =
+    await setUpUpload();
+  await attachUpload('avatar');
   await updateUser(server, uploader, { avatarKey: storageKey });
 
   expect(await listReaders()).toEqual(UNBLOCKED_ROLES);
 });
 
 test("only the thread's user and moderators read a message photo", async () => {
-  const { uploader, storageKey, attachAs, listReaders } = await setUpUpload();
-  await attachAs('message');
+  const { uploader, storageKey, attachUpload, listReaders } =
+    await setUpUpload();
+  await attachUpload('message');
   await server.database.insert(messages).values({
     id: randomUUID(),
     userId: uploader.id,

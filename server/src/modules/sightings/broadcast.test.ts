@@ -18,7 +18,7 @@ async function setUpUsers() {
   const author = await createUser(server);
   const follower = await createUser(server);
   await createFollow(server, follower, author);
-  return { author, follower, stranger: await createUser(server) };
+  return { author, follower, nonFollower: await createUser(server) };
 }
 
 /** Returns a function that resolves to the events since the connection. */
@@ -54,7 +54,7 @@ test('a guest receives a new public sighting once, despite a retry', async () =>
 test.each([
   ['author', 1],
   ['follower', 1],
-  ['stranger', 0],
+  ['nonFollower', 0],
 ])('the %s receives %i followers-only sightings', async (role, count) => {
   const roles = await setUpUsers();
   const getEvents = await recordEvents(roles[role]);
@@ -66,11 +66,11 @@ test.each([
 });
 
 test.each([
-  ['author', 'stranger'],
-  ['stranger', 'author'],
+  ['author', 'nonFollower'],
+  ['nonFollower', 'author'],
 ])('no pin arrives after the %s blocks the %s', async (blocker, blocked) => {
   const roles = await setUpUsers();
-  const getEvents = await recordEvents(roles.stranger);
+  const getEvents = await recordEvents(roles.nonFollower);
   await createBlock(server, roles[blocker], roles[blocked]);
 
   await postSighting(roles.author);
@@ -99,7 +99,7 @@ test('a delete sends only the id and the status', async () => {
 });
 
 test.each([
-  ['stranger', 'hidden'],
+  ['nonFollower', 'hidden'],
   ['follower', 'published'],
 ])('a change to followers-only reaches a %s as %s', async (role, status) => {
   const roles = await setUpUsers();

@@ -52,7 +52,7 @@ test('lists a deleted sighting with only its id and status', async () => {
   expect((await listChanges()).body.items).toEqual([{ id, status: 'deleted' }]);
 });
 
-test('removes a sighting that became followers-only for a stranger', async () => {
+test('removes a sighting that became followers-only for a non-follower', async () => {
   const { author, id, listChanges } = await setUpViewer();
 
   await author.client
@@ -73,7 +73,7 @@ test('lists a followers-only sighting for a follower', async () => {
   ]);
 });
 
-test('tells a stranger nothing of a sighting that was never public', async () => {
+test('tells a non-follower nothing of a sighting that was never public', async () => {
   const { author, listChanges } = await setUpViewer();
 
   await createSighting(server, author, { visibility: 'followers' });

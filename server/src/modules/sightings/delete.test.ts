@@ -49,7 +49,9 @@ test('a repeated delete succeeds', async () => {
 
 test("refuses to delete another user's sighting", async () => {
   const { id } = await createSighting(server, await createUser(server));
-  const stranger = await createUser(server);
+  const nonFollower = await createUser(server);
 
-  expect((await stranger.client.delete(`/sightings/${id}`)).status).toBe(403);
+  expect((await nonFollower.client.delete(`/sightings/${id}`)).status).toBe(
+    403
+  );
 });

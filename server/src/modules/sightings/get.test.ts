@@ -18,11 +18,11 @@ test.each([
   ['not_found', { status: 'deleted' }],
   ['not_found', { visibility: 'followers' }],
   ['not_found', { visibility: 'followers', status: 'hidden' }],
-] as const)('a stranger gets %s for %j', async (code, values) => {
+] as const)('a non-follower gets %s for %j', async (code, values) => {
   const { id } = await createSighting(server, await createUser(server), values);
-  const stranger = await createUser(server);
+  const nonFollower = await createUser(server);
 
-  const { body } = await stranger.client.get(`/sightings/${id}`).expect(404);
+  const { body } = await nonFollower.client.get(`/sightings/${id}`).expect(404);
 
   expect(body.code).toBe(code);
 });

@@ -119,9 +119,11 @@ test.each([
   ['followers', 404],
 ])("refuses another user's %s sighting with %i", async (visibility, status) => {
   const { path } = await setUpSighting({ visibility });
-  const stranger = await createUser(server);
+  const nonFollower = await createUser(server);
 
-  const response = await stranger.client.patch(path).send({ direction: 'W' });
+  const response = await nonFollower.client
+    .patch(path)
+    .send({ direction: 'W' });
 
   expect(response.status).toBe(status);
 });

@@ -23,7 +23,7 @@ const MAJOR_CATEGORIES = ['class_1', 'passenger'];
 
 type ProgressListener = (fraction: number) => void;
 
-async function insertInBatches<Row>(
+async function insertRowsInBatches<Row>(
   rows: AsyncIterable<Row>,
   insertBatch: (batch: Row[]) => Promise<unknown>
 ): Promise<number> {
@@ -115,7 +115,7 @@ export function importTracks(
     const features = readFeatures(filePath, (fraction) =>
       onProgress(fraction / 2)
     );
-    const segmentCount = await insertInBatches(
+    const segmentCount = await insertRowsInBatches(
       generateSegments(transaction, features),
       (batch) => transaction.insert(trackSegments).values(batch)
     );
@@ -131,7 +131,7 @@ export function importTracks(
       chainedCount += count;
       onProgress((1 + chainedCount / segmentCount) / 2);
     });
-    await insertInBatches(lines, (batch) =>
+    await insertRowsInBatches(lines, (batch) =>
       transaction.insert(trackLines).values(batch)
     );
     await transaction.execute(sql`analyze ${trackLines}`);

@@ -50,7 +50,7 @@ const geometrySchema = z.object({
 
 export type ParsedSegment = Omit<TrackSegmentRow, 'id' | 'railroadId'>;
 
-function parseOrThrow<Output>(
+function validateFeature<Output>(
   schema: z.ZodType<Output>,
   feature: unknown,
   featureNumber: number
@@ -76,12 +76,12 @@ export function parseFeature(
   feature: unknown,
   featureNumber: number
 ): ParsedSegment[] {
-  const { properties } = parseOrThrow(featureSchema, feature, featureNumber);
+  const { properties } = validateFeature(featureSchema, feature, featureNumber);
   const isMain = properties.NET === MAIN_NETWORK_CODE;
   const isIndustrial = properties.NET === INDUSTRIAL_NETWORK_CODE;
   if (properties.COUNTRY !== 'US' || !(isMain || isIndustrial)) return [];
 
-  const { geometry } = parseOrThrow(geometrySchema, feature, featureNumber);
+  const { geometry } = validateFeature(geometrySchema, feature, featureNumber);
   const track = { ownerMark: properties.RROWNER1.toUpperCase(), isMain };
   return (geometry?.coordinates ?? []).map((line) => ({
     ...track,

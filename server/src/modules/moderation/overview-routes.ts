@@ -4,7 +4,7 @@ import { getModerationCounts } from './counts.ts';
 import { listModerationLog } from './log.ts';
 import { moderationCountsSchema, moderationLogEntrySchema } from './schemas.ts';
 
-export const hubRoutes = [
+export const overviewRoutes = [
   defineRoute({
     operationId: 'getModerationCounts',
     summary: 'Count what awaits a moderator',
