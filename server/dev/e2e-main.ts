@@ -1,9 +1,8 @@
 // The entry point of the end-to-end tests. It runs the dev server on a
 // temporary copy of a seeded database, and serves the app's web export.
-import { createServer } from 'node:http';
-import { listenOnLoopback } from './listen.ts';
 import { randomUUID } from 'node:crypto';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
@@ -15,6 +14,7 @@ import {
   dropDatabase,
   getSiblingDatabaseUrl,
 } from './database.ts';
+import { listenOnLoopback } from './listen.ts';
 import { prepareSeedTemplate } from './seed-template.ts';
 import { spawnDevServer } from './spawn-dev-server.ts';
 

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+
+import { eq } from 'drizzle-orm';
 
 import { getOnlyRow } from '../src/db/results.ts';
 import { blocks, follows } from '../src/db/schema/follows.ts';

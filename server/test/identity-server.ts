@@ -1,6 +1,5 @@
-import { createServer } from 'node:http';
-import { listenOnLoopback } from '../dev/listen.ts';
 import { createHash } from 'node:crypto';
+import { createServer } from 'node:http';
 
 import express from 'express';
 import {
@@ -12,6 +11,7 @@ import {
 } from 'jose';
 import { afterAll, beforeEach } from 'vitest';
 
+import { listenOnLoopback } from '../dev/listen.ts';
 import { createAppleProvider } from '../src/gateways/identity/apple.ts';
 import { createGoogleProvider } from '../src/gateways/identity/google.ts';
 

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns';
+
 import { getOnlyRow } from '../src/db/results.ts';
 import { type ProposalRow, proposals } from '../src/db/schema/proposals.ts';
 import { createUser, type TestUser } from './factories.ts';

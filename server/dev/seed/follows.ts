@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns';
+
 import { follows } from '../../src/db/schema/follows.ts';
 import type { SeedContext } from './context.ts';
 

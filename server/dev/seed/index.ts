@@ -1,4 +1,3 @@
-import { seedFollows } from './follows.ts';
 import { fileURLToPath } from 'node:url';
 
 import { differenceInMilliseconds } from 'date-fns';
@@ -15,6 +14,7 @@ import { importCatalog } from '../../src/modules/roster/import-catalog.ts';
 import { seedAlerts } from './alerts.ts';
 import { seedBadges } from './badges.ts';
 import { createLookup, type SeedContext } from './context.ts';
+import { seedFollows } from './follows.ts';
 import { seedGiveaways } from './giveaways.ts';
 import { seedMessages } from './messages.ts';
 import { seedModeration } from './moderation.ts';

@@ -1,4 +1,3 @@
-import { writePhotoFiles } from '../../src/modules/photos/store.ts';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -8,6 +7,7 @@ import { photos } from '../../src/db/schema/photos.ts';
 import { railroads } from '../../src/db/schema/railroads.ts';
 import type { PhotoStorage } from '../../src/gateways/photo-storage/photo-storage.ts';
 import { processImage } from '../../src/modules/photos/image-processing.ts';
+import { writePhotoFiles } from '../../src/modules/photos/store.ts';
 import { OperatorError } from '../../src/operator-error.ts';
 import { createLookup, type SeedContext } from './context.ts';
 import { createRandom } from './random.ts';

@@ -1,9 +1,9 @@
-import { listenOnLoopback } from '../../dev/listen.ts';
 import { createServer } from 'node:net';
 
 import { expect, onTestFinished, test } from 'vitest';
 
 import { DEV_DATABASE_URL } from '../../dev/database.ts';
+import { listenOnLoopback } from '../../dev/listen.ts';
 import { withClient } from './connect.ts';
 
 function openConnection(databaseUrl) {

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { describe, expect, test, beforeAll } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { createUser } from '../../test/factories.ts';
 import { useTestServer } from '../../test/test-server.ts';

@@ -1,10 +1,10 @@
-import { startMailServer } from '../../dev/mail-server.ts';
-import { listenOnLoopback } from '../../dev/listen.ts';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-import { expect, test, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
+import { listenOnLoopback } from '../../dev/listen.ts';
+import { startMailServer } from '../../dev/mail-server.ts';
 import { createUser } from '../factories.ts';
 import { createImage } from '../photos.ts';
 import { expectNoLoss, startPostingLoad } from './posting-load.ts';

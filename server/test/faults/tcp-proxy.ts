@@ -1,8 +1,9 @@
-import { listenOnLoopback } from '../../dev/listen.ts';
 import { connect, createServer, type Socket } from 'node:net';
 
 import { noop } from 'es-toolkit';
 import { onTestFinished } from 'vitest';
+
+import { listenOnLoopback } from '../../dev/listen.ts';
 
 /** Forwards TCP to the host of `targetUrl`, until the test injects a fault. */
 export async function startTcpProxy(targetUrl: string) {

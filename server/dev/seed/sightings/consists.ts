@@ -1,8 +1,8 @@
-import { getUnitKey } from '../../../src/modules/roster/unit.ts';
 import { and, eq, inArray } from 'drizzle-orm';
 import { groupBy, uniqBy } from 'es-toolkit';
 
 import { locomotives } from '../../../src/db/schema/roster.ts';
+import { getUnitKey } from '../../../src/modules/roster/unit.ts';
 import type { SeedContext } from '../context.ts';
 import type { Unit } from './plan.ts';
 

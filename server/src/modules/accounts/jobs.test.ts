@@ -1,4 +1,3 @@
-import { createProposal } from '../../../test/proposals.ts';
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 
@@ -13,6 +12,7 @@ import {
 } from '../../../test/factories.ts';
 import { startIdentityServer } from '../../../test/identity-server.ts';
 import { uploadPhoto } from '../../../test/photos.ts';
+import { createProposal } from '../../../test/proposals.ts';
 import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { messages } from '../../db/schema/messages.ts';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
-import { expect, test, beforeEach, describe } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { createRecipient, publishSighting } from '../../../test/alerts.ts';
 import {

@@ -7,10 +7,10 @@ import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import {
   createPage,
+  getCreationCursor,
   isAfterCursor,
   type Page,
   type PageQuery,
-  getCreationCursor,
 } from '../../http/pagination.ts';
 import { createSightingLookup } from '../sightings/lookup.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';

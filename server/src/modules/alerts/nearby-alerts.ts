@@ -1,11 +1,11 @@
-import { toBox } from '../../db/schema/geography.ts';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
+import { toBox } from '../../db/schema/geography.ts';
 import {
+  LEADER_POSITION,
   sightingLocomotives,
   sightings,
-  LEADER_POSITION,
 } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import { ACCOUNT_LIMITS } from '../accounts/limits.ts';

@@ -1,4 +1,3 @@
-import { matchesUnit } from '../roster/unit.ts';
 import { subHours } from 'date-fns';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
@@ -7,6 +6,7 @@ import { alerts } from '../../db/schema/alerts.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import { watches } from '../../db/schema/watches.ts';
+import { matchesUnit } from '../roster/unit.ts';
 import { isInQuietHours, quietHoursColumns } from './quiet-hours.ts';
 import { isEligibleRecipient } from './recipients.ts';
 import { insertAlerts } from './store.ts';

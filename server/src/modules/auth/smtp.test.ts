@@ -1,7 +1,6 @@
-import { startMailServer } from '../../../dev/mail-server.ts';
-
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
+import { startMailServer } from '../../../dev/mail-server.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { createSmtpMailer } from '../../gateways/mailer.ts';
 import { createLogger } from '../../logger.ts';

@@ -1,7 +1,7 @@
-import { createProposal } from '../../../test/proposals.ts';
 import { beforeEach, expect, test } from 'vitest';
 
 import { createSighting, createUser } from '../../../test/factories.ts';
+import { createProposal } from '../../../test/proposals.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { awardBadges } from './award.ts';

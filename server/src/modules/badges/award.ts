@@ -1,7 +1,7 @@
-import type { BadgeAward } from './events.ts';
 import type { Database } from '../../db/client.ts';
 import { badges, userBadges } from '../../db/schema/badges.ts';
 import { lockUser } from '../accounts/lock-user.ts';
+import type { BadgeAward } from './events.ts';
 import { getBadgeProgress } from './progress.ts';
 
 /**

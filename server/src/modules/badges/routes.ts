@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema } from '../../http/pagination.ts';
-import { badgeCodeSchema, badgeSchema } from './schemas.ts';
 import { listBadges, markBadgeSeen } from './queries.ts';
+import { badgeCodeSchema, badgeSchema } from './schemas.ts';
 
 export const badgeRoutes = [
   defineRoute({

@@ -1,4 +1,3 @@
-import { requireVisibleProfile } from './profile-visibility.ts';
 import { and, desc, eq, or } from 'drizzle-orm';
 import type { z } from 'zod';
 
@@ -17,6 +16,7 @@ import {
   type userSummarySchema,
 } from '../profiles/user-summary.ts';
 import { matchesFollow } from './follows.ts';
+import { requireVisibleProfile } from './profile-visibility.ts';
 import { changeRelationship } from './relationship.ts';
 import { isUserActive } from './user-visibility.ts';
 

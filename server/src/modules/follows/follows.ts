@@ -1,7 +1,3 @@
-import {
-  isProfileVisible,
-  requireVisibleProfile,
-} from './profile-visibility.ts';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
@@ -15,6 +11,10 @@ import {
   type PageQuery,
 } from '../../http/pagination.ts';
 import { getListedUserColumns } from './listed-users.ts';
+import {
+  isProfileVisible,
+  requireVisibleProfile,
+} from './profile-visibility.ts';
 import { changeRelationship } from './relationship.ts';
 import type { ListedUser } from './schemas.ts';
 

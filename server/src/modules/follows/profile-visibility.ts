@@ -1,4 +1,5 @@
 import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+
 import type { Database } from '../../db/client.ts';
 import { users } from '../../db/schema/users.ts';
 import { commonErrors, type HttpError } from '../../http/errors.ts';

@@ -4,9 +4,9 @@ import type { Database } from '../../db/client.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { railroads } from '../../db/schema/railroads.ts';
 import {
+  LEADER_POSITION,
   sightingLocomotives,
   sightings,
-  LEADER_POSITION,
 } from '../../db/schema/sightings.ts';
 import {
   createNestedPage,

@@ -1,7 +1,7 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema } from '../../http/pagination.ts';
-import { galleryPhotoSchema, galleryQuerySchema } from './schemas.ts';
 import { listGalleryPhotos } from './list.ts';
+import { galleryPhotoSchema, galleryQuerySchema } from './schemas.ts';
 
 export const galleryRoutes = [
   defineRoute({

@@ -1,6 +1,6 @@
 import { giveawayEntries } from '../../db/schema/giveaways.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { giveawayErrors, createNotFoundError } from './errors.ts';
+import { createNotFoundError, giveawayErrors } from './errors.ts';
 import { getPhase } from './phase.ts';
 import { countPublishedSightings, lockGiveaway } from './queries.ts';
 

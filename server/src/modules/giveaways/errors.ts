@@ -1,6 +1,6 @@
 import {
-  defineErrors,
   commonErrors,
+  defineErrors,
   type HttpError,
 } from '../../http/errors.ts';
 

@@ -1,4 +1,3 @@
-import { createNotFoundError } from './errors.ts';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
@@ -18,6 +17,7 @@ import {
 } from '../../http/pagination.ts';
 import { isUserVisible } from '../follows/user-visibility.ts';
 import { userSummaryColumns } from '../profiles/user-summary.ts';
+import { createNotFoundError } from './errors.ts';
 import { getPhase } from './phase.ts';
 import type { Giveaway } from './schemas.ts';
 

@@ -1,10 +1,10 @@
-import { matchesUnit } from '../roster/unit.ts';
 import { eq } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
 
 import type { Database } from '../../db/client.ts';
 import { locomotives } from '../../db/schema/roster.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
+import { matchesUnit } from '../roster/unit.ts';
 import type { LogbookSummary } from './schemas.ts';
 import { isLoggedBy } from './units.ts';
 

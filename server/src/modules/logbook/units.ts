@@ -1,4 +1,3 @@
-import { matchesUnit } from '../roster/unit.ts';
 import { and, count, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
@@ -11,6 +10,7 @@ import {
   isAfterNestedCursor,
 } from '../../http/nested-pagination.ts';
 import type { Page } from '../../http/pagination.ts';
+import { matchesUnit } from '../roster/unit.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { LogbookUnit, LogbookUnitQuery } from './schemas.ts';
 

@@ -5,10 +5,10 @@ import { messages } from '../../db/schema/messages.ts';
 import { photos } from '../../db/schema/photos.ts';
 import {
   createPage,
+  getCreationCursor,
   isAfterCursor,
   type Page,
   type PageQuery,
-  getCreationCursor,
 } from '../../http/pagination.ts';
 import type { Message } from './schemas.ts';
 

@@ -1,6 +1,3 @@
-import { emitBadgeAwards } from '../badges/events.ts';
-import { awardBadges } from '../badges/award.ts';
-import { createNotFoundError } from '../sightings/errors.ts';
 import { and, desc, eq, ne } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 
@@ -14,7 +11,10 @@ import {
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
+import { awardBadges } from '../badges/award.ts';
+import { emitBadgeAwards } from '../badges/events.ts';
 import { broadcastSighting } from '../sightings/broadcast.ts';
+import { createNotFoundError } from '../sightings/errors.ts';
 import { createSightingLookup } from '../sightings/lookup.ts';
 import type { Sighting } from '../sightings/schemas.ts';
 import { recordModeration } from './log.ts';

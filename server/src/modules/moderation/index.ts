@@ -1,7 +1,7 @@
 import type { Module } from '../module.ts';
 import { moderationErrors } from './errors.ts';
-import { overviewRoutes } from './overview-routes.ts';
 import { MODERATION_LIMITS } from './limits.ts';
+import { overviewRoutes } from './overview-routes.ts';
 import { reportRoutes } from './report-routes.ts';
 import { sanctionRoutes } from './sanction-routes.ts';
 

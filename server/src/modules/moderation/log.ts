@@ -6,10 +6,10 @@ import { moderationLog } from '../../db/schema/moderation-log.ts';
 import { users } from '../../db/schema/users.ts';
 import {
   createPage,
+  getCreationCursor,
   isAfterCursor,
   type Page,
   type PageQuery,
-  getCreationCursor,
 } from '../../http/pagination.ts';
 import type { ModerationLogEntry } from './schemas.ts';
 

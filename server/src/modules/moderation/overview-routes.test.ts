@@ -1,4 +1,3 @@
-import { createProposal } from '../../../test/proposals.ts';
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
@@ -6,6 +5,7 @@ import { expect, test } from 'vitest';
 import { createModerator, createUser } from '../../../test/factories.ts';
 import { createGiveaway } from '../../../test/giveaways.ts';
 import { postReport } from '../../../test/moderation.ts';
+import { createProposal } from '../../../test/proposals.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { messages } from '../../db/schema/messages.ts';
 

@@ -9,10 +9,10 @@ import type { Dependencies } from '../../dependencies.ts';
 import { commonErrors } from '../../http/errors.ts';
 import {
   createPage,
+  getCreationCursor,
   isAfterCursor,
   type Page,
   type PageQuery,
-  getCreationCursor,
 } from '../../http/pagination.ts';
 import { createSightingLookup } from '../sightings/lookup.ts';
 import { recordModeration } from './log.ts';

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { photos } from '../../db/schema/photos.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
-  throwStorageError,
   type PhotoStorage,
+  throwStorageError,
 } from '../../gateways/photo-storage/photo-storage.ts';
 import { getFileKey } from './file-key.ts';
-import { processImage, type ProcessedImage } from './image-processing.ts';
+import { type ProcessedImage, processImage } from './image-processing.ts';
 import { type Photo, photoSizeSchema } from './schemas.ts';
 
 export async function writePhotoFiles(

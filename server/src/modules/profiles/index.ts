@@ -1,5 +1,5 @@
-import { PROFILE_LIMITS } from './limits.ts';
 import type { Module } from '../module.ts';
+import { PROFILE_LIMITS } from './limits.ts';
 import { profileRoutes } from './routes.ts';
 
 export const profilesModule: Module = {

@@ -1,7 +1,3 @@
-import {
-  createUserNotFoundError,
-  isProfileVisible,
-} from '../follows/profile-visibility.ts';
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
@@ -14,6 +10,10 @@ import {
   type FollowListName,
 } from '../follows/follows.ts';
 import { getListedUserColumns } from '../follows/listed-users.ts';
+import {
+  createUserNotFoundError,
+  isProfileVisible,
+} from '../follows/profile-visibility.ts';
 import { isFollowing, isUserVisible } from '../follows/user-visibility.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { Profile } from './schemas.ts';

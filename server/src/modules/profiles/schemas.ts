@@ -1,9 +1,9 @@
-import { PROFILE_LIMITS } from './limits.ts';
 import { z } from 'zod';
 
 import { createTextSchema, timestampSchema } from '../../http/schemas.ts';
 import { badgeCodeSchema } from '../badges/schemas.ts';
 import { listedUserSchema } from '../follows/schemas.ts';
+import { PROFILE_LIMITS } from './limits.ts';
 
 export const profileSchema = z
   .object({

@@ -1,4 +1,3 @@
-import { isProfileVisible } from '../follows/profile-visibility.ts';
 import { and, desc, eq, ilike, max, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
@@ -6,6 +5,7 @@ import { escapeLikePattern } from '../../db/like.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import { getListedUserColumns } from '../follows/listed-users.ts';
+import { isProfileVisible } from '../follows/profile-visibility.ts';
 import type { ListedUser } from '../follows/schemas.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 

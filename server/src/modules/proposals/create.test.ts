@@ -1,8 +1,8 @@
-import { createQueuedProposal, postProposal } from '../../../test/proposals.ts';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createBlock, createUser } from '../../../test/factories.ts';
+import { createQueuedProposal, postProposal } from '../../../test/proposals.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { createLocomotive } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';

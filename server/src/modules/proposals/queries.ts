@@ -20,10 +20,10 @@ import { users } from '../../db/schema/users.ts';
 import { commonErrors } from '../../http/errors.ts';
 import {
   createPage,
+  getCreationCursor,
   isAfterCursor,
   type Page,
   type PageQuery,
-  getCreationCursor,
 } from '../../http/pagination.ts';
 import { isUserVisible } from '../follows/user-visibility.ts';
 import { userSummaryColumns } from '../profiles/user-summary.ts';

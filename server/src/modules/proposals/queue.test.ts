@@ -1,4 +1,3 @@
-import { createQueuedProposal, postProposal } from '../../../test/proposals.ts';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import {
@@ -6,6 +5,7 @@ import {
   createSighting,
   createUser,
 } from '../../../test/factories.ts';
+import { createQueuedProposal, postProposal } from '../../../test/proposals.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { createLocomotive } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';

@@ -1,13 +1,13 @@
+import { eq } from 'drizzle-orm';
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { createModerator, createUser } from '../../../test/factories.ts';
 import {
   createQueuedProposal,
   postProposal,
   postVote,
   postVotes,
 } from '../../../test/proposals.ts';
-import { eq } from 'drizzle-orm';
-import { beforeEach, describe, expect, test } from 'vitest';
-
-import { createModerator, createUser } from '../../../test/factories.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { proposals } from '../../db/schema/proposals.ts';

@@ -2,9 +2,9 @@ import { inArray, isNotNull } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import {
+  railcams,
   type RailroadRow,
   railroads,
-  railcams,
 } from '../../db/schema/railroads.ts';
 import { commonErrors } from '../../http/errors.ts';
 

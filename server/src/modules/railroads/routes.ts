@@ -1,8 +1,7 @@
-import { railcams } from '../../db/schema/railroads.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema } from '../../http/pagination.ts';
+import { listRailcams, listRailroads } from './queries.ts';
 import { railcamSchema, railroadSchema } from './schemas.ts';
-import { listRailroads, listRailcams } from './queries.ts';
 
 export const railroadRoutes = [
   defineRoute({

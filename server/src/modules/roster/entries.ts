@@ -1,4 +1,3 @@
-import { matchesUnit, type Unit } from './unit.ts';
 import { subDays } from 'date-fns';
 import { and, countDistinct, desc, eq, gte } from 'drizzle-orm';
 import type { z } from 'zod';
@@ -19,6 +18,7 @@ import {
 import { isSightingVisible } from '../sightings/visibility.ts';
 import { ROSTER_LIMITS } from './limits.ts';
 import type { heritageUnitSchema, locomotiveDetailSchema } from './schemas.ts';
+import { matchesUnit, type Unit } from './unit.ts';
 
 const MAX_HERITAGE_UNIT_COUNT = 20;
 

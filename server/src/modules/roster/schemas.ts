@@ -1,14 +1,14 @@
-import { locomotiveNumberSchema } from './field-schemas.ts';
 import { z } from 'zod';
 
 import { pageQuerySchema } from '../../http/pagination.ts';
 import {
   createTextSchema,
+  serialIdParameterSchema,
   serialIdSchema,
   timestampSchema,
-  serialIdParameterSchema,
 } from '../../http/schemas.ts';
 import { railroadFilterSchema } from '../railroads/schemas.ts';
+import { locomotiveNumberSchema } from './field-schemas.ts';
 import { ROSTER_LIMITS } from './limits.ts';
 
 export const unitParamsSchema = z.object({

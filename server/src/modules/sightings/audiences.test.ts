@@ -2,13 +2,13 @@ import { expect, test } from 'vitest';
 
 import {
   createFollow,
-  createUser,
   createSighting,
+  createUser,
   updateUser,
 } from '../../../test/factories.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
-import { getFollowerRooms, getAudience } from './audiences.ts';
+import { getAudience, getFollowerRooms } from './audiences.ts';
 
 const server = useTestServer();
 

@@ -1,9 +1,9 @@
-import { createTrainSymbol } from '../../../test/roster.ts';
 import { expect, test } from 'vitest';
 
 import { createUser } from '../../../test/factories.ts';
 import { uploadPhoto } from '../../../test/photos.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
+import { createTrainSymbol } from '../../../test/roster.ts';
 import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { towns } from '../../db/schema/geography.ts';

@@ -3,8 +3,8 @@ import { differenceBy } from 'es-toolkit';
 
 import type { Database } from '../../db/client.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
-import type { Sighting, SightingLocomotive } from './schemas.ts';
 import { getUnitKey, matchesUnit } from '../roster/unit.ts';
+import type { Sighting, SightingLocomotive } from './schemas.ts';
 import { isSightingOfUnit } from './unit-sightings.ts';
 import { isSightingVisible } from './visibility.ts';
 

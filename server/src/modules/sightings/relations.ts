@@ -4,14 +4,14 @@ import { uniqBy } from 'es-toolkit';
 import type { Database } from '../../db/client.ts';
 import { photos } from '../../db/schema/photos.ts';
 import {
+  LEADER_POSITION,
   sightingLocomotives,
   type SightingRow,
-  LEADER_POSITION,
 } from '../../db/schema/sightings.ts';
 import { attachPhoto, releasePhotos } from '../photos/attachment.ts';
 import { requireRailroads } from '../railroads/queries.ts';
-import type { LocomotiveInput } from './input-schemas.ts';
 import { getUnitKey } from '../roster/unit.ts';
+import type { LocomotiveInput } from './input-schemas.ts';
 
 /** Keeps the order, and the first of each owner and number. */
 export async function replaceLocomotives(

@@ -1,9 +1,9 @@
-import { matchesUnit } from '../roster/unit.ts';
 import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { locomotives } from '../../db/schema/roster.ts';
 import { watches } from '../../db/schema/watches.ts';
+import { matchesUnit } from '../roster/unit.ts';
 import { selectUnitSightings } from '../sightings/unit-sightings.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { Watch } from './schemas.ts';

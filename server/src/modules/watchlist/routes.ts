@@ -1,6 +1,6 @@
-import { unitParamsSchema } from '../roster/schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema } from '../../http/pagination.ts';
+import { unitParamsSchema } from '../roster/schemas.ts';
 import { listWatches } from './list.ts';
 import { watchSchema } from './schemas.ts';
 import { unwatchLocomotive, watchLocomotive } from './watch.ts';

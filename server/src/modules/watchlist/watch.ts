@@ -1,4 +1,3 @@
-import { matchesUnit, type Unit } from '../roster/unit.ts';
 import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
@@ -7,6 +6,7 @@ import { watches } from '../../db/schema/watches.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { commonErrors } from '../../http/errors.ts';
 import { lockUser } from '../accounts/lock-user.ts';
+import { matchesUnit, type Unit } from '../roster/unit.ts';
 import { watchlistErrors } from './errors.ts';
 import { WATCHLIST_LIMITS } from './limits.ts';
 

@@ -1,4 +1,3 @@
-import { createQueuedProposal } from '../../../../test/proposals.ts';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 
@@ -7,6 +6,7 @@ import {
   createSighting,
   createUser,
 } from '../../../../test/factories.ts';
+import { createQueuedProposal } from '../../../../test/proposals.ts';
 import { RAILROADS } from '../../../../test/railroads.ts';
 import { createLocomotive } from '../../../../test/roster.ts';
 import { useTestServer } from '../../../../test/test-server.ts';
