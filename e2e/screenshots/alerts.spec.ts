@@ -1,13 +1,13 @@
 import type { Page, Schemas } from '@/core/api/types';
 
 import {
+  captureOfflineScreen,
   captureScreen,
   createUser,
   expect,
   FOSTORIA,
   getDemoAccount,
   replaceResponse,
-  setOffline,
   test,
   testQueryStates,
   transformResponse,
@@ -20,9 +20,7 @@ test('alerts', async ({ createDevice }) => {
   await expect(page.getByText(/mi away/).first()).toBeVisible();
   await captureScreen(page, 'alerts');
 
-  await setOffline(page, true);
-  await expect(page.getByRole('alert')).toContainText('You’re offline');
-  await captureScreen(page, 'alerts-offline');
+  await captureOfflineScreen(page, 'alerts-offline');
 });
 
 testQueryStates({
@@ -30,13 +28,7 @@ testQueryStates({
   path: '/alerts',
   apiPath: '/alerts',
   emptyText: 'All quiet on the line',
-});
-
-test('alerts as a guest', async ({ createDevice }) => {
-  const page = await createDevice();
-  await page.goto('/alerts');
-  await expect(page.getByText('Sign in to continue')).toBeVisible();
-  await captureScreen(page, 'alerts-guest');
+  guestText: 'Sign in to continue',
 });
 
 test('alerts turned off', async ({ createDevice }) => {

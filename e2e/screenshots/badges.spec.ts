@@ -2,23 +2,10 @@ import {
   captureScreen,
   createUser,
   expect,
-  getDemoAccount,
   logSighting,
-  setOffline,
   test,
   testQueryStates,
 } from '../support';
-
-test('badges', async ({ createDevice }) => {
-  const page = await createDevice({ account: await getDemoAccount() });
-  await page.goto('/badges');
-  await expect(page.getByText('Ten Railroads')).toBeVisible();
-  await captureScreen(page, 'badges');
-
-  await setOffline(page, true);
-  await expect(page.getByRole('alert')).toContainText('You’re offline');
-  await captureScreen(page, 'badges-offline');
-});
 
 test('badge celebration', async ({ createDevice }) => {
   const account = await createUser();
@@ -30,11 +17,10 @@ test('badge celebration', async ({ createDevice }) => {
   await captureScreen(page, 'badges-celebration');
 });
 
-test('badges as a guest', async ({ createDevice }) => {
-  const page = await createDevice();
-  await page.goto('/badges');
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await captureScreen(page, 'badges-guest');
+testQueryStates({
+  name: 'badges',
+  path: '/badges',
+  apiPath: '/badges',
+  loadedText: 'Ten Railroads',
+  guestText: 'Sign in to continue',
 });
-
-testQueryStates({ name: 'badges', path: '/badges', apiPath: '/badges' });

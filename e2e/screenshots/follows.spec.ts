@@ -1,9 +1,9 @@
 import {
+  captureOfflineScreen,
   captureScreen,
   createUser,
   expect,
   getDemoAccount,
-  setOffline,
   test,
   testQueryStates,
 } from '../support';
@@ -15,9 +15,7 @@ test('followers', async ({ createDevice }) => {
   await expect(page.getByRole('link').first()).toBeVisible();
   await captureScreen(page, 'followers');
 
-  await setOffline(page, true);
-  await expect(page.getByRole('alert')).toContainText('You’re offline');
-  await captureScreen(page, 'followers-offline');
+  await captureOfflineScreen(page, 'followers-offline');
 });
 
 test('people search', async ({ createDevice }) => {

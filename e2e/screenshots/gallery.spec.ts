@@ -1,4 +1,5 @@
 import {
+  captureOfflineScreen,
   captureScreen,
   expect,
   getDemoAccount,
@@ -17,9 +18,7 @@ test('gallery', async ({ createDevice }) => {
   ).toBeVisible();
   await captureScreen(page, 'gallery');
 
-  await setOffline(page, true);
-  await expect(page.getByText('You’re offline')).toBeVisible();
-  await captureScreen(page, 'gallery-offline');
+  await captureOfflineScreen(page, 'gallery-offline');
 
   await setOffline(page, false);
   await replaceResponse(page, '/gallery');

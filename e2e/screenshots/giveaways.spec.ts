@@ -1,10 +1,10 @@
 import type { Page, Schemas } from '@/core/api/types';
 
 import {
+  captureOfflineScreen,
   captureScreen,
   expect,
   getDemoAccount,
-  setOffline,
   test,
   testQueryStates,
   transformResponse,
@@ -31,8 +31,7 @@ for (const { name, path, role } of SCREENS) {
     await captureScreen(page, `${name}-past`);
 
     await page.mouse.wheel(0, -5000);
-    await setOffline(page, true);
-    await captureScreen(page, `${name}-offline`);
+    await captureOfflineScreen(page, `${name}-offline`);
   });
 
   testQueryStates({

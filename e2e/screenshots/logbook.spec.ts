@@ -1,4 +1,5 @@
 import {
+  captureOfflineScreen,
   captureScreen,
   createUser,
   expect,
@@ -14,9 +15,7 @@ test('logbook', async ({ createDevice }) => {
   await expect(page.getByText('Heritage units')).toBeVisible();
   await captureScreen(page, 'logbook');
 
-  await setOffline(page, true);
-  await expect(page.getByRole('alert')).toContainText('You’re offline');
-  await captureScreen(page, 'logbook-offline');
+  await captureOfflineScreen(page, 'logbook-offline');
   await setOffline(page, false);
 
   await page.getByRole('radio', { name: 'By model' }).click();
@@ -36,11 +35,9 @@ test('empty logbook', async ({ createDevice }) => {
   await captureScreen(page, 'logbook-empty');
 });
 
-test('logbook as a guest', async ({ createDevice }) => {
-  const page = await createDevice();
-  await page.goto('/logbook');
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await captureScreen(page, 'logbook-guest');
+testQueryStates({
+  name: 'logbook',
+  path: '/logbook',
+  apiPath: '/logbook',
+  guestText: 'Sign in to continue',
 });
-
-testQueryStates({ name: 'logbook', path: '/logbook', apiPath: '/logbook' });

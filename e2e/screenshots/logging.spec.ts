@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { subDays } from 'date-fns';
 
 import {
+  captureOfflineScreen,
   captureScreen,
   createUser,
   expect,
@@ -13,6 +14,7 @@ import {
   pickPhotos,
   setOffline,
   test,
+  testGuestScreen,
   testQueryStates,
   uploadPhoto,
 } from '../support';
@@ -98,8 +100,7 @@ test('log form for a railcam outside the catalog, offline', async ({
   await captureScreen(page, 'log-railcam-picker-empty');
 
   await page.getByRole('button', { name: /^Use “Depot/ }).click();
-  await setOffline(page, true);
-  await captureScreen(page, 'log-railcam-offline');
+  await captureOfflineScreen(page, 'log-railcam-offline');
 
   await page.getByRole('button', { name: 'Drop a pin' }).click();
   await captureScreen(page, 'log-location-picker-empty');
@@ -222,9 +223,4 @@ test('edit form of a missing sighting', async ({ createDevice }) => {
   await captureScreen(page, 'log-edit-missing');
 });
 
-test('log form as a guest', async ({ createDevice }) => {
-  const page = await createDevice();
-  await page.goto('/log');
-  await expect(page.getByText('Sign in to log a sighting')).toBeVisible();
-  await captureScreen(page, 'log-guest');
-});
+testGuestScreen('log-guest', '/log', 'Sign in to log a sighting');

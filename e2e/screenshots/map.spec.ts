@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
+  captureOfflineScreen,
   captureScreen,
   createUser,
   expect,
@@ -35,8 +36,7 @@ test('map, its list and offline', async ({ createDevice }) => {
   await captureScreen(page, 'map-list');
 
   await pressButton(page, /In this area/);
-  await setOffline(page, true);
-  await captureScreen(page, 'map-offline');
+  await captureOfflineScreen(page, 'map-offline');
 });
 
 test('map filters', async ({ createDevice }) => {

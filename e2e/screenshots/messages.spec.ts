@@ -7,7 +7,6 @@ import {
   failResponse,
   getDemoAccount,
   pickPhotos,
-  setOffline,
   test,
   testQueryStates,
   uploadPhoto,
@@ -15,43 +14,22 @@ import {
 
 const MESSAGES_PATH = /^\/threads\/.+\/messages$/;
 
-const SCREENS = [
-  {
-    name: 'messages',
-    path: '/messages',
-    apiPath: MESSAGES_PATH,
-    role: 'user',
-    emptyText: 'Talk to the Rollby team',
-  },
-  {
-    name: 'inbox',
-    path: '/moderation/inbox',
-    apiPath: '/moderation/threads',
-    role: 'moderator',
-    emptyText: 'No messages yet',
-  },
-] as const;
+testQueryStates({
+  name: 'messages',
+  path: '/messages',
+  apiPath: MESSAGES_PATH,
+  loadedText: 'Good idea',
+  emptyText: 'Talk to the Rollby team',
+  guestText: 'Message the Rollby team',
+});
 
-for (const screen of SCREENS) {
-  const { name, path, role } = screen;
-  test(`${name} loaded and offline`, async ({ createDevice }) => {
-    const page = await createDevice({ account: await getDemoAccount(role) });
-    await page.goto(path);
-    await expect(page.getByText('Good idea')).toBeVisible();
-    await captureScreen(page, name);
-
-    await setOffline(page, true);
-    await captureScreen(page, `${name}-offline`);
-  });
-
-  testQueryStates(screen);
-}
-
-test('messages as a guest', async ({ createDevice }) => {
-  const page = await createDevice();
-  await page.goto('/messages');
-  await expect(page.getByText('Message the Rollby team')).toBeVisible();
-  await captureScreen(page, 'messages-guest');
+testQueryStates({
+  name: 'inbox',
+  path: '/moderation/inbox',
+  apiPath: '/moderation/threads',
+  role: 'moderator',
+  loadedText: 'Good idea',
+  emptyText: 'No messages yet',
 });
 
 test('messages with a failed send and an overlong draft', async ({

@@ -1,4 +1,5 @@
 import {
+  captureOfflineScreen,
   captureScreen,
   createUser,
   expect,
@@ -6,7 +7,6 @@ import {
   getDemoAccount,
   logSighting,
   pickPhotos,
-  setOffline,
   test,
   testQueryStates,
 } from '../support';
@@ -25,16 +25,7 @@ test('own profile', async ({ createDevice }) => {
   await captureScreen(page, 'profile-sightings');
 
   await page.mouse.wheel(0, -600);
-  await setOffline(page, true);
-  await expect(page.getByText('You’re offline')).toBeVisible();
-  await captureScreen(page, 'profile-offline');
-});
-
-test('guest profile', async ({ createDevice }) => {
-  const page = await createDevice();
-  await page.goto('/profile');
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await captureScreen(page, 'profile-guest');
+  await captureOfflineScreen(page, 'profile-offline');
 });
 
 test('editing a new profile to the longest text', async ({ createDevice }) => {
@@ -95,8 +86,7 @@ test('a profile without sightings, offline', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto(`/user/${(await createUser()).id}`);
   await expect(page.getByText('No sightings to show')).toBeVisible();
-  await setOffline(page, true);
-  await captureScreen(page, 'user-empty-offline');
+  await captureOfflineScreen(page, 'user-empty-offline');
 });
 
 test('an unavailable profile', async ({ createDevice }) => {
@@ -107,7 +97,12 @@ test('an unavailable profile', async ({ createDevice }) => {
   await captureScreen(page, 'user-unavailable');
 });
 
-testQueryStates({ name: 'profile', path: '/profile', apiPath: '/me' });
+testQueryStates({
+  name: 'profile',
+  path: '/profile',
+  apiPath: '/me',
+  guestText: 'Keep a record of every train',
+});
 testQueryStates({
   name: 'profile-moderator',
   path: '/profile',

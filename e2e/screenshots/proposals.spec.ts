@@ -1,8 +1,8 @@
 import {
+  captureOfflineScreen,
   captureScreen,
   expect,
   getDemoAccount,
-  setOffline,
   test,
   testQueryStates,
   transformResponse,
@@ -29,8 +29,7 @@ test('community edits', async ({ createDevice }) => {
 
   await page.getByRole('radio', { name: 'Mine' }).click();
   await expect(page.getByText('Approved')).toBeVisible();
-  await setOffline(page, true);
-  await captureScreen(page, 'edits-mine-offline');
+  await captureOfflineScreen(page, 'edits-mine-offline');
 });
 
 test('community edits as a guest', async ({ createDevice }) => {
@@ -48,8 +47,7 @@ test('suggest a correction', async ({ createDevice }) => {
   await captureScreen(page, 'suggest-correction');
 
   await page.getByLabel('Reason').fill(LONG_REASON);
-  await setOffline(page, true);
-  await captureScreen(page, 'suggest-correction-long-offline');
+  await captureOfflineScreen(page, 'suggest-correction-long-offline');
 });
 
 test('suggest a new symbol', async ({ createDevice }) => {
@@ -72,8 +70,7 @@ test('edit queue', async ({ moderatorPage: page }) => {
     .getByRole('button', { name: 'Reject' })
     .first()
     .scrollIntoViewIfNeeded();
-  await setOffline(page, true);
-  await captureScreen(page, 'edit-queue-offline');
+  await captureOfflineScreen(page, 'edit-queue-offline');
 });
 
 test('edit queue with a stale edit and the longest text', async ({

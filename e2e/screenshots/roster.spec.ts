@@ -1,9 +1,11 @@
 import {
+  captureOfflineScreen,
   captureScreen,
   expect,
   getDemoAccount,
   setOffline,
   test,
+  testGuestScreen,
   testQueryStates,
   transformResponse,
 } from '../support';
@@ -24,8 +26,7 @@ test('roster', async ({ createDevice }) => {
 
   await page.getByRole('searchbox').fill('WE 7016');
   await expect(page.getByText('No results')).toBeVisible();
-  await setOffline(page, true);
-  await captureScreen(page, 'roster-empty-offline');
+  await captureOfflineScreen(page, 'roster-empty-offline');
 });
 
 test('symbols', async ({ createDevice }) => {
@@ -54,8 +55,7 @@ test('locomotive', async ({ createDevice }) => {
   await page.getByText('Starter entries').scrollIntoViewIfNeeded();
   await captureScreen(page, 'locomotive-scrolled');
 
-  await setOffline(page, true);
-  await captureScreen(page, 'locomotive-offline');
+  await captureOfflineScreen(page, 'locomotive-offline');
   await setOffline(page, false);
 
   await page.goto('/locomotive/WE/7016');
@@ -78,12 +78,11 @@ test('locomotive with the longest text', async ({ createDevice }) => {
   await captureScreen(page, 'locomotive-long');
 });
 
-test('locomotive with an unknown reporting mark', async ({ createDevice }) => {
-  const page = await createDevice();
-  await page.goto('/locomotive/ZZZZ/1');
-  await expect(page.getByText('No railroad has the mark')).toBeVisible();
-  await captureScreen(page, 'locomotive-unknown-railroad');
-});
+testGuestScreen(
+  'locomotive-unknown-railroad',
+  '/locomotive/ZZZZ/1',
+  'No railroad has the mark'
+);
 
 test('symbol with the longest text', async ({ createDevice }) => {
   const page = await createDevice();

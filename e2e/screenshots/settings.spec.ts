@@ -1,10 +1,10 @@
 import {
+  captureOfflineScreen,
   captureScreen,
   createUser,
   expect,
   FOSTORIA,
   getDemoAccount,
-  setOffline,
   test,
   testQueryStates,
 } from '../support';
@@ -34,18 +34,15 @@ test('offline, with the longest handle', async ({ createDevice }) => {
   const page = await createDevice({ account });
   await page.goto('/settings');
   await expect(page.getByText(account.email)).toBeVisible();
-  await setOffline(page, true);
-  await captureScreen(page, 'settings-offline');
+  await captureOfflineScreen(page, 'settings-offline');
 });
 
-test('guest', async ({ createDevice }) => {
-  const page = await createDevice();
-  await page.goto('/settings');
-  await expect(page.getByText('You’re browsing as a guest')).toBeVisible();
-  await captureScreen(page, 'settings-guest');
+testQueryStates({
+  name: 'settings',
+  path: '/settings',
+  apiPath: '/me',
+  guestText: 'You’re browsing as a guest',
 });
-
-testQueryStates({ name: 'settings', path: '/settings', apiPath: '/me' });
 
 test('home location', async ({ createDevice }) => {
   const page = await createDevice({
@@ -55,8 +52,7 @@ test('home location', async ({ createDevice }) => {
   await expect(page.getByText('Fostoria, OH').last()).toBeVisible();
   await captureScreen(page, 'settings-home');
 
-  await setOffline(page, true);
-  await captureScreen(page, 'settings-home-offline');
+  await captureOfflineScreen(page, 'settings-home-offline');
 });
 
 for (const name of ['rules', 'privacy', 'credits', 'contact']) {

@@ -1,11 +1,12 @@
-import { captureScreen, expect, replaceResponse, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  replaceResponse,
+  test,
+  testGuestScreen,
+} from '../support';
 
-test('unknown link', async ({ createDevice }) => {
-  const page = await createDevice();
-  await page.goto('/unknown');
-  await expect(page.getByText('End of track')).toBeVisible();
-  await captureScreen(page, 'not-found');
-});
+testGuestScreen('not-found', '/unknown', 'End of track');
 
 test('recovery after a render error', async ({ createDevice }) => {
   const page = await createDevice();

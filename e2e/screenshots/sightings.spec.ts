@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  captureOfflineScreen,
   captureScreen,
   createUser,
   expect,
@@ -10,7 +11,6 @@ import {
   getPositionNorthOf,
   getRailroadId,
   logSighting,
-  setOffline,
   test,
   testQueryStates,
   uploadPhoto,
@@ -41,8 +41,7 @@ test('sighting', async ({ createDevice }) => {
   await captureScreen(page, 'sighting-photos');
 
   await page.getByRole('button', { name: 'Close' }).click();
-  await setOffline(page, true);
-  await captureScreen(page, 'sighting-offline');
+  await captureOfflineScreen(page, 'sighting-offline');
 });
 
 test('sighting without a photo, as a guest', async ({ createDevice }) => {

@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { setOffline } from './device';
 import { type ScreenSize, setScreenSize } from './screen-sizes';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -80,4 +81,16 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     });
   }
   await setScreenSize(page, 'regular');
+}
+
+/** Takes the device offline, and captures the screen with its offline banner. */
+export async function captureOfflineScreen(
+  page: Page,
+  name: string
+): Promise<void> {
+  await setOffline(page, true);
+  await expect(
+    page.getByText('You’re offline').filter({ visible: true }).first()
+  ).toBeVisible();
+  await captureScreen(page, name);
 }

@@ -1,57 +1,87 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { type Account, getDemoAccount } from './accounts';
-import { captureScreen } from './capture';
+import { captureOfflineScreen, captureScreen } from './capture';
 import { test } from './fixtures';
 import { failResponse, holdResponse, replaceResponse } from './responses';
 
 interface QueryScreen {
-  /** The captures are `<name>-loading`, `<name>-error` and `<name>-empty`. */
   readonly name: string;
   readonly path: string | ((account: Account) => string);
   /** The request that the screen's content waits for. */
   readonly apiPath: string | RegExp;
   readonly role?: 'user' | 'moderator';
-  /** Without it, the empty state is not captured. */
+  /** Text of the demo data. Adds the captures `<name>` and `<name>-offline`. */
+  readonly loadedText?: string;
+  /** Adds the capture `<name>-empty`. */
   readonly emptyText?: string;
+  /** Adds the capture `<name>-guest`. */
+  readonly guestText?: string;
 }
 
-/** Declares one test for each state that a screen has without content. */
+async function waitForText(page: Page, text: string): Promise<void> {
+  await expect(page.getByText(text).first()).toBeVisible();
+}
+
+/** Declares a test that captures `path` as a guest, once it shows `expectedText`. */
+export function testGuestScreen(
+  name: string,
+  path: QueryScreen['path'],
+  expectedText: string
+): void {
+  test(name, async ({ createDevice }) => {
+    const page = await createDevice();
+    await page.goto(
+      typeof path === 'string' ? path : path(await getDemoAccount())
+    );
+    await waitForText(page, expectedText);
+    await captureScreen(page, name);
+  });
+}
+
+/** Declares one test per state. It always captures `<name>-loading` and `<name>-error`. */
 export function testQueryStates({
   name,
   path,
   apiPath,
   role,
+  loadedText,
   emptyText,
+  guestText,
 }: QueryScreen): void {
-  const states = [
-    { state: 'loading', interceptResponse: holdResponse, expectedText: null },
-    {
-      state: 'error',
-      interceptResponse: failResponse,
-      expectedText: 'Try again',
-    },
-    ...(emptyText
-      ? [
-          {
-            state: 'empty',
-            interceptResponse: replaceResponse,
-            expectedText: emptyText,
-          },
-        ]
-      : []),
-  ];
-  for (const { state, interceptResponse, expectedText } of states) {
+  function testState(
+    state: string,
+    interceptResponse: typeof holdResponse | null,
+    captureState: (page: Page) => Promise<void>
+  ): void {
     test(`${name} ${state}`, async ({ createDevice }) => {
       const account = await getDemoAccount(role);
       const page = await createDevice({ account });
-      await interceptResponse(page, apiPath);
+      await interceptResponse?.(page, apiPath);
       await page.goto(typeof path === 'string' ? path : path(account));
-      const content = expectedText
-        ? page.getByText(expectedText)
-        : page.getByRole('progressbar', { name: 'Loading' });
-      await expect(content.first()).toBeVisible();
-      await captureScreen(page, `${name}-${state}`);
+      await captureState(page);
     });
   }
+
+  testState('loading', holdResponse, async (page) => {
+    const skeleton = page.getByRole('progressbar', { name: 'Loading' });
+    await expect(skeleton.first()).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+  });
+  testState('error', failResponse, async (page) => {
+    await waitForText(page, 'Try again');
+    await captureScreen(page, `${name}-error`);
+  });
+  if (emptyText)
+    testState('empty', replaceResponse, async (page) => {
+      await waitForText(page, emptyText);
+      await captureScreen(page, `${name}-empty`);
+    });
+  if (loadedText)
+    testState('loaded and offline', null, async (page) => {
+      await waitForText(page, loadedText);
+      await captureScreen(page, name);
+      await captureOfflineScreen(page, `${name}-offline`);
+    });
+  if (guestText) testGuestScreen(`${name}-guest`, path, guestText);
 }
