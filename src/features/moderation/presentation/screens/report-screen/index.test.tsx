@@ -91,3 +91,14 @@ test('shows a refusal and keeps the text', async () => {
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Details')).toHaveDisplayValue('It is mine.');
 });
+
+test('gives a guest the close button of a modal screen', async () => {
+  await renderScreen(ReportScreen, {
+    route: 'report',
+    url: '/report?userId=user-1',
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Close' })
+  ).toBeOnTheScreen();
+});

@@ -16,7 +16,7 @@ export function ReportScreen(): ReactNode {
   const { sightingTitle, userTitle, guestMessage } = strings.report;
   const title = sightingId ? sightingTitle : userTitle;
   return (
-    <SignInGuard title={title} message={guestMessage}>
+    <SignInGuard kind="modal" title={title} message={guestMessage}>
       <ReportForm
         title={title}
         target={sightingId ? { sightingId } : { userId }}
