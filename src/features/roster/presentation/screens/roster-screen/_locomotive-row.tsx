@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
@@ -6,12 +5,12 @@ import type { Schemas } from '@/core/api/types';
 import { Icon } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
-import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { LocomotiveLink } from '@/features/railroads/presentation/components/locomotive-link';
 import { SightingThumbnail } from '@/features/sightings/presentation/components/sighting-thumbnail';
 
 import { strings } from '../../../strings';
@@ -40,12 +39,7 @@ export function LocomotiveRow({
     !scheme && railroad?.name,
   ]);
   return (
-    <Touchable
-      isDisabled={!railroad}
-      onPress={() =>
-        router.push(`/locomotive/${railroad?.reportingMark}/${number}`)
-      }
-    >
+    <LocomotiveLink railroadId={railroadId} number={number}>
       <Row gap="md" paddingY="md">
         {!hasLargeText && (
           <SightingThumbnail railroadId={railroadId} model={model} />
@@ -64,6 +58,6 @@ export function LocomotiveRow({
         </Column>
         <Icon icon={ChevronRight} color="textSecondary" />
       </Row>
-    </Touchable>
+    </LocomotiveLink>
   );
 }

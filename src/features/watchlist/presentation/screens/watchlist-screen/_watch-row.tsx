@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 
@@ -7,7 +6,6 @@ import { IconButton } from '@/core/components/icon-button';
 import { Column, Row } from '@/core/components/layout';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { Text } from '@/core/components/text';
-import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
 import { formatTimeAgo } from '@/core/format/time';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
@@ -16,6 +14,7 @@ import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { LocomotiveLink } from '@/features/railroads/presentation/components/locomotive-link';
 import { getAgeBand } from '@/features/sightings/domain/age';
 import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
 import { SightingThumbnail } from '@/features/sightings/presentation/components/sighting-thumbnail';
@@ -70,12 +69,10 @@ export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
 
   return (
     <Row gap="sm" paddingY="md">
-      <Touchable
+      <LocomotiveLink
         role="link"
-        isDisabled={!railroad}
-        onPress={() =>
-          router.push(`/locomotive/${railroad?.reportingMark}/${number}`)
-        }
+        railroadId={railroadId}
+        number={number}
         style={{ flex: 1 }}
       >
         <Row gap="md">
@@ -96,7 +93,7 @@ export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
             <WatchLastSighting lastSighting={watch.lastSighting} />
           </Column>
         </Row>
-      </Touchable>
+      </LocomotiveLink>
       <IconButton
         icon={BellOff}
         color="textSecondary"

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createPage, throwApiError } from '@/test/fake-api';
+import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import { createMapSighting, getCamera, renderMap } from '@/test/map';
 import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
@@ -108,4 +108,13 @@ test('finds the town on retry after a failure', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Belen, NM')).toBeOnTheScreen();
+});
+
+test('disables a roster entry while its railroad is unknown', async () => {
+  await searchFor('4014', {
+    listRailroads: neverRespond,
+    searchLocomotives: () => createPage([BIG_BOY]),
+  });
+
+  expect(await screen.findByText('Big Boy')).toBeDisabled();
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
@@ -6,11 +5,11 @@ import type { Schemas } from '@/core/api/types';
 import { Icon } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
-import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
 import { SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { LocomotiveLink } from '@/features/railroads/presentation/components/locomotive-link';
 import { SightingRow } from '@/features/sightings/presentation/components/sighting-row';
 
 import type { MapSearch } from '../../../../data/use-map-search';
@@ -43,11 +42,7 @@ function RosterResult({
   const { railroadId, number, model, scheme } = entry;
   const railroad = useRailroad(railroadId);
   return (
-    <Touchable
-      onPress={() =>
-        router.navigate(`/locomotive/${railroad?.reportingMark}/${number}`)
-      }
-    >
+    <LocomotiveLink railroadId={railroadId} number={number}>
       <Row gap="md" paddingY="md">
         <Column gap="xs" align="flex-start" isFlexible>
           <LocomotiveChip railroadId={railroadId} number={number} />
@@ -57,7 +52,7 @@ function RosterResult({
         </Column>
         <Icon icon={ChevronRight} color="textSecondary" />
       </Row>
-    </Touchable>
+    </LocomotiveLink>
   );
 }
 
