@@ -1,9 +1,9 @@
 import type { BoundingBox, Camera, LatLng } from 'react-native-maps';
 
 import type { Position } from '@/core/geography/position';
+import { TILE_SIZE_PT } from '@/core/geography/web-mercator';
 import type { MapCamera, MapViewport } from '@/core/services/map-view';
 
-const TILE_SIZE_PT = 256;
 const EQUATOR_LENGTH_M = 40_075_016;
 const APPLE_FIELD_OF_VIEW_RAD = Math.PI / 6;
 

@@ -1,7 +1,9 @@
 import type { Bounds, Position } from '@/core/geography/position';
+import {
+  getLngDegreesPerPoint,
+  toRadians,
+} from '@/core/geography/web-mercator';
 import type { MapCamera, MapViewport } from '@/core/services/map-view';
-
-export const TILE_SIZE_PT = 256;
 
 export const ZOOMS = {
   region: 8.5,
@@ -16,11 +18,11 @@ const MILES_PER_DEGREE = 69.1;
 const CENTER_TOLERANCE_PT = 100;
 
 function getLatitudeScale(lat: number): number {
-  return Math.cos((lat * Math.PI) / 180);
+  return Math.cos(toRadians(lat));
 }
 
 function getDegreesPerPoint({ center, zoom }: MapCamera): Position {
-  const lng = 360 / (TILE_SIZE_PT * 2 ** zoom);
+  const lng = getLngDegreesPerPoint(zoom);
   return { lng, lat: lng * getLatitudeScale(center.lat) };
 }
 

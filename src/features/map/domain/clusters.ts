@@ -2,9 +2,9 @@ import { memoize } from 'es-toolkit';
 import Supercluster from 'supercluster';
 
 import { type Bounds, containsPosition } from '@/core/geography/position';
+import { TILE_SIZE_PT } from '@/core/geography/web-mercator';
 import { snapToGrid } from '@/features/tracks/domain/grid-viewport';
 
-import { TILE_SIZE_PT } from './camera';
 import { groupIntoCells } from './pin-cells';
 import type { Pin } from './pins';
 

@@ -1,4 +1,5 @@
-import { TILE_SIZE_PT } from './camera';
+import { getLngDegreesPerPoint } from '@/core/geography/web-mercator';
+
 import type { Pin } from './pins';
 
 const CELL_SIZE_PT = 22;
@@ -14,7 +15,7 @@ export interface PinCell {
  * smaller than a marker at `zoom`. The cell with the oldest pin comes first.
  */
 export function groupIntoCells(pins: readonly Pin[], zoom: number): PinCell[] {
-  const cellDegrees = (CELL_SIZE_PT * 360) / (TILE_SIZE_PT * 2 ** zoom);
+  const cellDegrees = CELL_SIZE_PT * getLngDegreesPerPoint(zoom);
   const columnCount = Math.ceil(360 / cellDegrees) + 1;
   const cellsByKey = new Map<number, PinCell>();
   for (const pin of [...pins].reverse()) {

@@ -1,19 +1,15 @@
 import { clamp } from 'es-toolkit';
 
 import type { Position } from '@/core/geography/position';
+import { TILE_SIZE_PT, toRadians } from '@/core/geography/web-mercator';
 import type { MapCamera } from '@/core/services/map-view';
 
-const WORLD_WIDTH_PT = 256;
 const MIN_ZOOM = 1;
 const TOWN_ZOOM = 11;
 
 interface Size {
   readonly width: number;
   readonly height: number;
-}
-
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
 }
 
 /** The nearest camera at which `positions` lie within `size` points. */
@@ -31,7 +27,7 @@ export function fitCamera(
     size.width / (east - west),
     size.height / (north - south)
   );
-  const zoom = Math.log2((2 * Math.PI * pointsPerUnit) / WORLD_WIDTH_PT);
+  const zoom = Math.log2((2 * Math.PI * pointsPerUnit) / TILE_SIZE_PT);
   return {
     center: {
       lat: Math.atan(Math.sinh((south + north) / 2)) / toRadians(1),
