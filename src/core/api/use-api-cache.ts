@@ -29,10 +29,7 @@ export interface ApiCache {
   /** Rewrites every cached `useApiList` page of the operation. */
   readonly updateItems: <Id extends PagedOperationId>(
     operationId: Id,
-    updatePage: (
-      items: readonly PageItem<Id>[],
-      pageIndex: number
-    ) => readonly PageItem<Id>[]
+    updatePage: (items: readonly PageItem<Id>[]) => readonly PageItem<Id>[]
   ) => void;
 }
 
@@ -78,9 +75,9 @@ export function useApiCache(): ApiCache {
             data &&
             discardIfUnchanged(data, {
               ...data,
-              pages: data.pages.map((page, index) => ({
+              pages: data.pages.map((page) => ({
                 ...page,
-                items: updatePage(page.items, index),
+                items: updatePage(page.items),
               })),
             })
         );

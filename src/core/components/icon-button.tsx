@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { RADII, SIZES } from '../theme/tokens';
-import { CountBadge } from './count-badge';
 import { FloatingSurface } from './floating-surface';
 import { Icon } from './icon';
 import { type ControlProps, Touchable } from './touchable';
@@ -24,7 +23,6 @@ interface IconButtonProps extends ControlProps {
   readonly color?: ColorName;
   /** `floating` has a shadow. Any colour name gives a flat circle. */
   readonly background?: 'floating' | ColorName;
-  readonly badgeCount?: number;
 }
 
 export function IconButton({
@@ -32,7 +30,7 @@ export function IconButton({
   accessibilityLabel,
   color,
   background = 'floating',
-  badgeCount = 0,
+
   ...props
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -46,7 +44,6 @@ export function IconButton({
           {glyph}
         </View>
       )}
-      <CountBadge count={badgeCount} isOverlaid />
     </Touchable>
   );
 }

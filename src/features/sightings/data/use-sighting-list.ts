@@ -14,15 +14,12 @@ export interface SightingListResult {
 }
 
 /** A paged list that follows live changes. */
-export function useSightingList(
-  query: SightingListQuery,
-  { enabled = true }: { readonly enabled?: boolean } = {}
-): SightingListResult {
+export function useSightingList(query: SightingListQuery): SightingListResult {
   // A list does not learn of new sightings while it is unmounted.
   const list = useApiList(
     'listSightings',
     { query },
-    { enabled, refetchOnMount: 'always' }
+    { refetchOnMount: 'always' }
   );
   const deletedIds = useDeletedSightingIds();
   const { data } = list;

@@ -4,19 +4,14 @@ import type { Sighting } from './sighting';
 
 export type SightingListQuery = Pick<
   NonNullable<Input<'listSightings'>['query']>,
-  | 'ids'
-  | 'userId'
-  | 'trainSymbolId'
-  | 'locomotiveRailroadId'
-  | 'locomotiveNumber'
-  | 'limit'
+  'userId' | 'trainSymbolId' | 'locomotiveRailroadId' | 'locomotiveNumber'
 >;
 
 export function matchesListQuery(
   sighting: Sighting,
   query: SightingListQuery
 ): boolean {
-  const { ids, userId, trainSymbolId, locomotiveNumber, locomotiveRailroadId } =
+  const { userId, trainSymbolId, locomotiveNumber, locomotiveRailroadId } =
     query;
   const hasLocomotive = sighting.locomotives.some(
     ({ number, railroadId }) =>
@@ -24,7 +19,6 @@ export function matchesListQuery(
       (!locomotiveRailroadId || railroadId === locomotiveRailroadId)
   );
   return (
-    (!ids || ids.includes(sighting.id)) &&
     (!userId || userId === sighting.userId) &&
     (!trainSymbolId || trainSymbolId === sighting.trainSymbolId) &&
     (!locomotiveNumber || hasLocomotive)

@@ -14,13 +14,15 @@ import { SPACING } from '@/core/theme/tokens';
 import { useSightingList } from '@/features/sightings/data/use-sighting-list';
 import type { SightingListQuery } from '@/features/sightings/domain/list-query';
 import type { Sighting } from '@/features/sightings/domain/sighting';
-import { SightingMiniMap } from '@/features/sightings/presentation/components/sighting-mini-map';
+import {
+  MINI_MAP_HEIGHT,
+  SightingMiniMap,
+} from '@/features/sightings/presentation/components/sighting-mini-map';
 
 import { strings } from '../../strings';
 import { SightingPhotos } from './sighting-photos';
 import { SightingTimelineItem } from './sighting-timeline-item';
 
-const MAP_HEIGHT = 160;
 const INITIAL_VISIBLE_COUNT = 4;
 const VISIBLE_COUNT_STEP = 10;
 
@@ -75,7 +77,7 @@ export function RecentSightings({
             query={list}
             skeleton={
               <Skeleton>
-                <SkeletonBlock height={2 * MAP_HEIGHT} radius="card" />
+                <SkeletonBlock height={2 * MINI_MAP_HEIGHT} radius="card" />
               </Skeleton>
             }
           />
@@ -95,11 +97,7 @@ export function RecentSightings({
         )}
         {visibleSightings.length > 0 && (
           <Card>
-            <SightingMiniMap
-              sightings={visibleSightings}
-              height={MAP_HEIGHT}
-              isTrail={isTrail}
-            />
+            <SightingMiniMap sightings={visibleSightings} isTrail={isTrail} />
             <Column paddingX="lg" style={{ paddingTop: SPACING.lg }}>
               {visibleSightings.map((sighting, index) => (
                 <SightingTimelineItem

@@ -12,7 +12,7 @@ import { strings } from '../../strings';
 import { showOnMap } from '../show-on-map';
 import { createSightingMarker, type MapSighting } from '../sighting-marker';
 
-const DEFAULT_HEIGHT = 160;
+export const MINI_MAP_HEIGHT = 160;
 const TRAIL_WIDTH = 3;
 /** Keeps a pin and its halo inside the map. */
 const PIN_CLEARANCE = SIZES.touchTarget + SPACING.xl;
@@ -20,19 +20,14 @@ const PIN_CLEARANCE = SIZES.touchTarget + SPACING.xl;
 interface SightingMiniMapProps {
   /** The newest first. */
   readonly sightings: readonly MapSighting[];
-  readonly height?: number;
   /** Joins the pins with a line. */
   readonly isTrail?: boolean;
-  /** Replaces opening the Map tab on the newest pin. */
-  readonly onPress?: () => void;
 }
 
 /** A still map as wide as a card. It has no frame of its own. */
 export function SightingMiniMap({
   sightings,
-  height = DEFAULT_HEIGHT,
   isTrail,
-  onPress,
 }: SightingMiniMapProps): ReactNode {
   const { colors } = useTheme();
   const now = useNow();
@@ -45,7 +40,7 @@ export function SightingMiniMap({
   );
   const camera = fitCamera(sightings, {
     width: width - PIN_CLEARANCE,
-    height: height - PIN_CLEARANCE,
+    height: MINI_MAP_HEIGHT - PIN_CLEARANCE,
   });
   const trail = {
     id: 'trail',
@@ -56,9 +51,12 @@ export function SightingMiniMap({
   return (
     <Touchable
       aria-label={strings.showOnMap}
-      onPress={onPress ?? (() => showOnMap(newestSighting.id, newestSighting))}
+      onPress={() => showOnMap(newestSighting.id, newestSighting)}
     >
-      <View aria-hidden style={{ height, pointerEvents: 'none' }}>
+      <View
+        aria-hidden
+        style={{ height: MINI_MAP_HEIGHT, pointerEvents: 'none' }}
+      >
         <TrackMap
           key={JSON.stringify(camera)}
           initialCamera={camera}
