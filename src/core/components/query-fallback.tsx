@@ -1,11 +1,12 @@
 import type { QueryObserverResult } from '@tanstack/react-query';
+import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { getErrorMessage } from '../api/error-message';
 import { strings } from '../i18n/strings';
-import { EmptyState } from './empty-state';
+import { EmptyState, type EmptyStateProps } from './empty-state';
 
 interface QueryFallbackProps {
   readonly query: Pick<
@@ -15,16 +16,21 @@ interface QueryFallbackProps {
     readonly refetch: () => unknown;
   };
   readonly skeleton: ReactNode;
+  /** Renders the offline and error states. Defaults to `EmptyState`. */
+  readonly Message?: ComponentType<
+    EmptyStateProps & { readonly icon: LucideIcon }
+  >;
 }
 
 /** What a query without data shows: offline, an error with retry, or `skeleton`. */
 export function QueryFallback({
   query,
   skeleton,
+  Message = EmptyState,
 }: QueryFallbackProps): ReactNode {
   if (query.isPaused) {
     return (
-      <EmptyState
+      <Message
         icon={WifiOff}
         title={strings.offlineTitle}
         message={strings.offlineMessage}
@@ -33,7 +39,7 @@ export function QueryFallback({
   }
   if (query.error && !query.isFetching) {
     return (
-      <EmptyState
+      <Message
         icon={CircleAlert}
         title={strings.errorTitle}
         message={getErrorMessage(query.error)}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
@@ -13,18 +12,18 @@ import {
   SIZES,
   SPACING,
 } from '@/core/theme/tokens';
-import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
+import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
 import { strings } from '../../strings';
 import { TAB_ITEM_STYLE } from './_tab-item';
 
 export function TabLogButton(): ReactNode {
   const { colors } = useTheme();
-  const openLog = useRequireSignIn(() => router.navigate('/log'));
+  const openLogForm = useOpenLogForm();
   return (
     <Touchable
       aria-label={strings.logSighting}
-      onPress={openLog}
+      onPress={openLogForm}
       style={[TAB_ITEM_STYLE, { marginTop: -SIZES.tabButtonOverhang }]}
     >
       <Column

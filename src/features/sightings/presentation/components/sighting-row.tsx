@@ -7,9 +7,7 @@ import { Column, Row } from '@/core/components/layout';
 import { SkeletonRows } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
-import { formatAge } from '@/core/format/time';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
-import { useNow } from '@/core/hooks/use-now';
 import {
   getPhotoPath,
   RemotePhoto,
@@ -17,11 +15,10 @@ import {
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 
-import { getAgeBand } from '../../domain/age';
-import type { Sighting, SightingSummary } from '../../domain/sighting';
+import type { SightingSummary } from '../../domain/sighting';
 import { strings } from '../../strings';
 import { formatSightingCaption } from '../wording';
-import { AgeDot } from './age-dot';
+import { SightingAge } from './sighting-age';
 import { SightingThumbnail } from './sighting-thumbnail';
 
 interface SightingRowProps {
@@ -36,16 +33,6 @@ interface SightingRowProps {
   readonly caption?: string;
 }
 
-function Age({ observedAt }: Pick<Sighting, 'observedAt'>): ReactNode {
-  const now = useNow();
-  return (
-    <Row gap="xs" paddingY="xxs">
-      <AgeDot ageBand={getAgeBand(observedAt, now)} />
-      <Text variant="captionStrong">{formatAge(observedAt, now)}</Text>
-    </Row>
-  );
-}
-
 export const SightingRow = memo(function SightingRow({
   sighting,
   onPress = () => router.push(`/sighting/${sighting.id}`),
@@ -57,7 +44,7 @@ export const SightingRow = memo(function SightingRow({
   const firstPhoto = sighting.photos?.[0];
   const hasLargeText = useHasLargeText();
   const lineCount = hasLargeText ? 2 : 1;
-  const age = <Age observedAt={sighting.observedAt} />;
+  const age = <SightingAge observedAt={sighting.observedAt} />;
   return (
     <Touchable onPress={onPress}>
       <Row gap="md" paddingY="md">

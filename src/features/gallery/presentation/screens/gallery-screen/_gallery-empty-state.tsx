@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/core/components/empty-state';
-import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
+import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
 import { strings } from '../../../strings';
 
@@ -17,7 +17,7 @@ export function GalleryEmptyState({
   followingOnly,
   onClearFilters,
 }: GalleryEmptyStateProps): ReactNode {
-  const openLog = useRequireSignIn(() => router.push('/log'));
+  const openLogForm = useOpenLogForm();
 
   function getContent(): Record<'title' | 'message' | 'label', string> & {
     onPress: () => void;
@@ -29,7 +29,7 @@ export function GalleryEmptyState({
         ...strings.emptyFollowing,
         onPress: () => router.push('/people'),
       };
-    return { ...strings.empty, onPress: openLog };
+    return { ...strings.empty, onPress: openLogForm };
   }
 
   const { title, message, ...action } = getContent();

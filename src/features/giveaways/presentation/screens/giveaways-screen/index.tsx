@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useApiList } from '@/core/api/use-api-list';
@@ -9,7 +8,7 @@ import { ListScreen } from '@/core/components/screen/list-screen';
 import { SectionHeader } from '@/core/components/section-header';
 import { useNow } from '@/core/hooks/use-now';
 import { SPACING } from '@/core/theme/tokens';
-import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
+import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
 import {
   advancePhases,
@@ -25,7 +24,7 @@ import { ResultPanel } from './_result-panel';
 export function GiveawaysScreen(): ReactNode {
   // Eligibility changes with each sighting that the viewer logs.
   const query = useApiList('listGiveaways', {}, { refetchOnMount: 'always' });
-  const openLog = useRequireSignIn(() => router.navigate('/log'));
+  const openLogForm = useOpenLogForm();
   const now = useNow();
   const giveaways = query.data && sortGiveaways(advancePhases(query.data, now));
   const firstFinished = giveaways?.find(isFinished);
@@ -42,7 +41,7 @@ export function GiveawaysScreen(): ReactNode {
         <EmptyState
           title={strings.emptyTitle}
           message={strings.emptyMessage}
-          action={{ label: strings.logSighting, onPress: openLog }}
+          action={{ label: strings.logSighting, onPress: openLogForm }}
         />
       }
       renderItem={(giveaway) => (

@@ -1,14 +1,10 @@
 import { isEqual } from 'es-toolkit';
-import { router } from 'expo-router';
 import Binoculars from 'lucide-react-native/icons/binoculars';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
-import { getErrorMessage } from '@/core/api/error-message';
-import { strings as coreStrings } from '@/core/i18n/strings';
-import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
+import { QueryFallback } from '@/core/components/query-fallback';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
+import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
 import { type MapFilters, WIDEST_FILTERS } from '../../../../domain/filters';
 import type { Pin } from '../../../../domain/pins';
@@ -34,7 +30,7 @@ function NoSightings({
   onFiltersChange,
 }: NoSightingsProps): ReactNode {
   const { filters } = useMapFilters();
-  const openLog = useRequireSignIn(() => router.navigate('/log'));
+  const openLogForm = useOpenLogForm();
   const { empty } = strings;
 
   function getNextStep(): readonly [
@@ -49,7 +45,7 @@ function NoSightings({
         () => onShowPins(pinsElsewhere),
       ];
     if (isEqual(filters, WIDEST_FILTERS))
-      return [empty.none, empty.log, openLog];
+      return [empty.none, empty.log, openLogForm];
     return [empty.filtered, empty.widen, () => onFiltersChange(WIDEST_FILTERS)];
   }
 
@@ -72,27 +68,11 @@ export function SheetFallback({
 }: SheetFallbackProps): ReactNode {
   const isLoadingOtherWindow = query.isPlaceholderData && query.isFetching;
   if (isLoaded && !isLoadingOtherWindow) return <NoSightings {...props} />;
-  if (query.isPaused) {
-    return (
-      <CompactMessage
-        icon={WifiOff}
-        title={coreStrings.offlineTitle}
-        message={coreStrings.offlineMessage}
-      />
-    );
-  }
-  if (query.error && !query.isFetching) {
-    return (
-      <CompactMessage
-        icon={CircleAlert}
-        title={coreStrings.errorTitle}
-        message={getErrorMessage(query.error)}
-        action={{
-          label: coreStrings.retry,
-          onPress: () => void query.refetch(),
-        }}
-      />
-    );
-  }
-  return <SightingRowsSkeleton count={3} />;
+  return (
+    <QueryFallback
+      query={query}
+      skeleton={<SightingRowsSkeleton count={3} />}
+      Message={CompactMessage}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { differenceInMinutes, format, isToday } from 'date-fns';
+import { differenceInMinutes, isToday } from 'date-fns';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { Field } from '@/core/components/form/field';
 import { FormTextField } from '@/core/components/form/form-text-field';
 import { Column, Row } from '@/core/components/layout';
-import { formatDateTime } from '@/core/format/time';
+import { formatDateTime, formatTime } from '@/core/format/time';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useNow } from '@/core/hooks/use-now';
 import { strings as coreStrings } from '@/core/i18n/strings';
@@ -24,7 +24,7 @@ import { TimePanel } from './_time-panel';
 function formatObservedAt(observedAt: string, now: Date): string {
   if (differenceInMinutes(now, observedAt) === 0) return coreStrings.now;
   return isToday(observedAt)
-    ? format(observedAt, 'h:mm a')
+    ? formatTime(observedAt)
     : formatDateTime(observedAt);
 }
 
