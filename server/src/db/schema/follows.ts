@@ -37,3 +37,11 @@ export const blocks = pgTable(
     index().on(table.blockedId),
   ]
 );
+
+/** When a follow or block last changed whose content the user may see. */
+export const visibilityChanges = pgTable('visibility_changes', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  changedAt: defineTimestampColumn().notNull(),
+});

@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
 import { followErrors } from './errors.ts';
 import { visibilityChangedEvent } from './events.ts';
+import { recordVisibilityChange } from './visibility-changes.ts';
 
 /**
  * Runs `write` under a lock on the pair of users, so that a follow cannot
@@ -13,7 +14,7 @@ import { visibilityChangedEvent } from './events.ts';
  * @param write - Resolves to the rows that it inserted or deleted.
  */
 export async function changeRelationship(
-  { database, realtime }: Dependencies,
+  { database, clock, realtime }: Dependencies,
   [userId, otherUserId]: readonly [string, string],
   write: (transaction: Database) => Promise<readonly unknown[]>
 ): Promise<void> {
@@ -21,14 +22,17 @@ export async function changeRelationship(
     throw followErrors.create('own_account', `${userId} is the viewer's id`);
   }
 
-  const lockKey = [userId, otherUserId].sort().join();
-  const changedRows = await database.transaction(async (transaction) => {
+  const sortedUserIds = [userId, otherUserId].sort();
+  const isChanged = await database.transaction(async (transaction) => {
     await transaction.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`
+      sql`select pg_advisory_xact_lock(hashtextextended(${sortedUserIds.join()}, 0))`
     );
-    return write(transaction);
+    const changedRows = await write(transaction);
+    if (changedRows.length === 0) return false;
+    await recordVisibilityChange(transaction, sortedUserIds, clock.now());
+    return true;
   });
-  if (changedRows.length === 0) return;
+  if (!isChanged) return;
 
   realtime.emit(
     visibilityChangedEvent,

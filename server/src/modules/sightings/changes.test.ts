@@ -90,6 +90,32 @@ test("tells a blocked user nothing of the blocker's sightings", async () => {
   expect((await listChanges()).body.items).toEqual([]);
 });
 
+test('tells a viewer of a block since the last query', async () => {
+  const { author, viewer, listChanges } = await setUpViewer();
+
+  await author.client
+    .post('/blocks')
+    .send({ blockedId: viewer.id })
+    .expect(204);
+
+  expect((await listChanges()).body.isVisibilityChanged).toBe(true);
+});
+
+test('does not repeat a block from before `since`', async () => {
+  const { author, viewer, listChanges } = await setUpViewer();
+  await author.client
+    .post('/blocks')
+    .send({ blockedId: viewer.id })
+    .expect(204);
+  server.clock.advance({ minutes: 1 });
+
+  const { body } = await listChanges({
+    since: server.clock.now().toISOString(),
+  });
+
+  expect(body.isVisibilityChanged).toBe(false);
+});
+
 test('removes the sightings of a suspended author', async () => {
   const { author, id, listChanges } = await setUpViewer();
   await updateUser(server, author, { suspendedAt: server.clock.now() });

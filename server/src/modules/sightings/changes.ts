@@ -14,6 +14,7 @@ import {
   isUserActive,
   isUserVisible,
 } from '../follows/user-visibility.ts';
+import { hasVisibilityChanged } from '../follows/visibility-changes.ts';
 import { createTombstone } from './events.ts';
 import { createSightingLookup } from './lookup.ts';
 import type { SightingChange } from './schemas.ts';
@@ -27,6 +28,7 @@ const OVERLAP_SECONDS = 30;
 
 interface ChangePage extends Page<SightingChange> {
   readonly nextSince: Date;
+  readonly isVisibilityChanged: boolean;
 }
 
 /** The viewer may see the sighting, or may hold a copy from before a change. */
@@ -52,13 +54,14 @@ export async function listSightingChanges(
   query: PageQuery & { readonly since?: Date }
 ): Promise<ChangePage> {
   const nextSince = subSeconds(clock.now(), OVERLAP_SECONDS);
+  const since = query.since ?? nextSince;
   const cursorColumns = { time: sightings.updatedAt, id: sightings.id };
   const rows = await database
     .select({ ...cursorColumns, status: sightings.status })
     .from(sightings)
     .where(
       and(
-        gte(sightings.updatedAt, query.since ?? nextSince),
+        gte(sightings.updatedAt, since),
         isAfterCursor(query.cursor, cursorColumns, 'asc'),
         isKnownToViewer(viewerId)
       )
@@ -75,5 +78,8 @@ export async function listSightingChanges(
   const items = page.items.map(
     (row) => findSighting(row.id) ?? createTombstone(row)
   );
-  return { items, nextCursor: page.nextCursor, nextSince };
+  const isVisibilityChanged =
+    viewerId !== null &&
+    (await hasVisibilityChanged(database, viewerId, since));
+  return { items, nextCursor: page.nextCursor, nextSince, isVisibilityChanged };
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import {
@@ -33,6 +35,11 @@ export const sightingReadRoutes = [
     query: pageQuerySchema.extend({ since: timestampInputSchema.optional() }),
     response: createPageSchema(sightingChangeSchema).extend({
       nextSince: timestampSchema,
+      isVisibilityChanged: z
+        .boolean()
+        .describe(
+          'A follow or block changed what the viewer may see, which `items` does not list'
+        ),
     }),
     handler: ({ viewer, query }, dependencies) =>
       listSightingChanges(dependencies, viewer?.id ?? null, query),

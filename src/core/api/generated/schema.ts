@@ -2544,6 +2544,8 @@ export interface operations {
                         nextCursor: string | null;
                         /** Format: date-time */
                         nextSince: string;
+                        /** @description A follow or block changed what the viewer may see, which `items` does not list */
+                        isVisibilityChanged: boolean;
                     };
                 };
             };

@@ -8,6 +8,7 @@ import { useServerEvent } from '@/core/realtime/use-realtime';
 import { useSession } from '@/core/session/session-context';
 import { defineStore } from '@/core/stores/define-store';
 import { useStoreApi } from '@/core/stores/use-store';
+import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operations';
 
 import { useApplySightingChanges } from './sighting-changes';
 
@@ -46,6 +47,8 @@ export function useCatchUp(): void {
       // After a long gap, reloading costs less than paging through the changes.
       if (page.nextCursor) void cache.invalidate(SIGHTING_OPERATIONS);
       else applyChanges(page.items);
+      if (page.isVisibilityChanged)
+        void cache.invalidate(VISIBILITY_OPERATIONS);
       await store.saveState(() => ({ since: page.nextSince }));
       return page.nextSince;
     },

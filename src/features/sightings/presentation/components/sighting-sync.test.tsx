@@ -165,3 +165,17 @@ test('more than a page of missed changes reloads the list', async () => {
 
   expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
 });
+
+test('a missed block reloads the list', async () => {
+  const app = await renderList();
+  app.api.handlers.listSightings = () => createPage([]);
+  app.api.handlers.listSightingChanges = () => ({
+    ...createPage([]),
+    nextSince: NEXT_SINCE,
+    isVisibilityChanged: true,
+  });
+
+  await act(() => app.socket.connect());
+
+  expect(await screen.findByText('Empty')).toBeOnTheScreen();
+});
