@@ -22,7 +22,29 @@ test.each([
   'a %s search for %j prefills railroadId %s and entryKey %s',
   (targetType, searchText, railroadId, entryKey) => {
     expect(
-      createNewEntryTarget(targetType, searchText, Object.values(RAILROADS))
+      createNewEntryTarget(
+        targetType,
+        { searchText, hasResults: true },
+        Object.values(RAILROADS)
+      )
     ).toEqual({ targetType, railroadId, entryKey });
+  }
+);
+
+test.each([
+  ['zlackck', 'ZLACKCK'],
+  ['bnsf zlackck', 'ZLACKCK'],
+  ['los angeles', undefined],
+  ['bnsf', undefined],
+])(
+  'a symbol search for %j without results prefills entryKey %s',
+  (searchText, expectedKey) => {
+    const target = createNewEntryTarget(
+      'symbol',
+      { searchText, hasResults: false },
+      Object.values(RAILROADS)
+    );
+
+    expect(target.entryKey).toBe(expectedKey);
   }
 );

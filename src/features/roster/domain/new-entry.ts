@@ -1,3 +1,4 @@
+import { LIMITS } from '@/core/api/generated/limits';
 import type {
   SuggestionTarget,
   TargetType,
@@ -13,10 +14,25 @@ const ROAD_NUMBER_PATTERN = /^\d/;
 /** A digit or a type prefix ("Z-WSPLAC") distinguishes a code from a city. */
 const SYMBOL_CODE_PATTERN = /\d|^[A-Z][\s-]/;
 
+interface Search {
+  readonly searchText: string;
+  readonly hasResults: boolean;
+}
+
+/** A single word can be a code ("ZLACKCK") or a city, which usually has results. */
+function isSymbolCode(text: string, hasResults: boolean): boolean {
+  if (SYMBOL_CODE_PATTERN.test(text)) return true;
+  return (
+    !hasResults &&
+    /^\S+$/.test(text) &&
+    text.length <= LIMITS.roster.maxCodeLength
+  );
+}
+
 /** Prefills a new entry with the railroad and the key that a search names. */
 export function createNewEntryTarget(
   targetType: TargetType,
-  searchText: string,
+  { searchText, hasResults }: Search,
   railroads: readonly Railroad[]
 ): SuggestionTarget {
   const words = searchText.toUpperCase().split(/\s+/);
@@ -24,7 +40,7 @@ export function createNewEntryTarget(
 
   if (targetType === 'symbol') {
     const code = words.slice(railroadId ? 1 : 0).join(' ');
-    const entryKey = SYMBOL_CODE_PATTERN.test(code) ? code : undefined;
+    const entryKey = isSymbolCode(code, hasResults) ? code : undefined;
     return { targetType, railroadId, entryKey };
   }
 

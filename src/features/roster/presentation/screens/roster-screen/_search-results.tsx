@@ -45,10 +45,13 @@ export function SearchResults({
   // Offline, the placeholder data would stay and be mistaken for the result.
   const items =
     query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  const hasResults = items?.length !== 0;
   const suggestNew = {
     label: proposalStrings.suggestNew,
     onPress: () =>
-      suggestEdit(createNewEntryTarget(targetType, searchText, railroads)),
+      suggestEdit(
+        createNewEntryTarget(targetType, { searchText, hasResults }, railroads)
+      ),
   };
   return (
     <QueryList
@@ -60,7 +63,7 @@ export function SearchResults({
         searchText === '' ? (
           <BrowseHeader title={strings.allSymbols} />
         ) : (
-          items?.length !== 0 && (
+          hasResults && (
             <SectionHeader title={strings.results} action={suggestNew} />
           )
         )
