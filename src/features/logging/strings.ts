@@ -126,6 +126,8 @@ export const strings = {
       new: { pending: 'Pending', refused: 'Not posted' },
       edit: { pending: 'Pending edit', refused: 'Not saved' },
     },
+    pendingEdit: 'Pending edit. Only you see it so far.',
+    refusedEdit: 'Your edit wasn’t saved.',
     sending: 'Sending…',
     waitingForNetwork: 'Sends when you’re online',
     retrying: 'Didn’t go through. Trying again soon',

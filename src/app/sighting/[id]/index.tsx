@@ -1,1 +1,1 @@
-export { SightingScreen as default } from '@/features/sightings/presentation/screens/sighting-screen';
+export { SightingWithEditScreen as default } from '@/features/logging/presentation/screens/sighting-with-edit-screen';

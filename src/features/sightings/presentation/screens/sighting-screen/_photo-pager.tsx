@@ -15,20 +15,48 @@ import { ProgressivePhoto } from '@/features/photos/presentation/components/prog
 
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
+import type { PendingEdit } from '../../pending-edit';
 
 const DOT_SIZE = 6;
 const INACTIVE_DOT_OPACITY = 0.45;
 
 interface PhotoPagerProps {
   readonly sighting: Sighting;
+  readonly pendingPhotos: PendingEdit['photos'];
   readonly height: number;
 }
 
-export function PhotoPager({ sighting, height }: PhotoPagerProps): ReactNode {
+export function PhotoPager({
+  sighting,
+  pendingPhotos,
+  height,
+}: PhotoPagerProps): ReactNode {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const [activeIndex, setActiveIndex] = useState(0);
   const { id, photos } = sighting;
+  // The viewer shows published photos only, so a pending one does not open it.
+  const pages =
+    pendingPhotos?.map((photo, index) => (
+      <View
+        key={photo.key}
+        accessible
+        role="img"
+        aria-label={strings.photoLabel(index + 1, pendingPhotos.length)}
+        style={{ width, height }}
+      >
+        {photo}
+      </View>
+    )) ??
+    photos.map(({ storageKey }, index) => (
+      <Touchable
+        key={storageKey}
+        aria-label={strings.photoLabel(index + 1, photos.length)}
+        onPress={() => router.push(`/sighting/${id}/photos?index=${index}`)}
+      >
+        <ProgressivePhoto storageKey={storageKey} size={{ width, height }} />
+      </Touchable>
+    ));
   return (
     <View style={{ height, backgroundColor: colors.field }}>
       <ScrollView
@@ -40,29 +68,18 @@ export function PhotoPager({ sighting, height }: PhotoPagerProps): ReactNode {
           setActiveIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
       >
-        {photos.map(({ storageKey }, index) => (
-          <Touchable
-            key={storageKey}
-            aria-label={strings.photoLabel(index + 1, photos.length)}
-            onPress={() => router.push(`/sighting/${id}/photos?index=${index}`)}
-          >
-            <ProgressivePhoto
-              storageKey={storageKey}
-              size={{ width, height }}
-            />
-          </Touchable>
-        ))}
+        {pages}
       </ScrollView>
-      {photos.length > 1 && (
+      {pages.length > 1 && (
         <Row
           gap="xs"
           paddingX="sm"
           paddingY="xs"
           style={[styles.dots, { backgroundColor: colors.scrim }]}
         >
-          {photos.map(({ storageKey }, index) => (
+          {pages.map(({ key }, index) => (
             <View
-              key={storageKey}
+              key={key}
               style={[
                 styles.dot,
                 { backgroundColor: colors.white },

@@ -12,6 +12,7 @@ import { useRailroad } from '@/features/railroads/data/use-railroads';
 
 import type { Sighting } from '../../../domain/sighting';
 import { SightingMiniMap } from '../../components/sighting-mini-map';
+import type { PendingEdit } from '../../pending-edit';
 import { formatSightingTitle } from '../../wording';
 import { AuthorCard } from './_author-card';
 import { Heading } from './_heading';
@@ -26,12 +27,14 @@ const HERO_RATIOS = { photo: 0.48, illustration: 0.3 };
 
 interface SightingPageProps {
   readonly sighting: Sighting;
+  readonly pendingEdit: PendingEdit | undefined;
   readonly actions: ReactNode;
   readonly onRefresh: () => Promise<unknown>;
 }
 
 export function SightingPage({
   sighting,
+  pendingEdit,
   actions,
   onRefresh,
 }: SightingPageProps): ReactNode {
@@ -42,11 +45,10 @@ export function SightingPage({
   const railroad = useRailroad(sighting.railroadId);
 
   const title = formatSightingTitle(sighting, railroad?.reportingMark);
-  const hasPhotos = sighting.photos.length > 0;
+  const hasPhotos = (pendingEdit?.photos ?? sighting.photos).length > 0;
   const exposedHeight =
     width * HERO_RATIOS[hasPhotos ? 'photo' : 'illustration'];
   const heroHeight = insets.top + TOP_BAR_HEIGHT + exposedHeight + RADII.sheet;
-  const Hero = hasPhotos ? PhotoPager : IllustrationHero;
   return (
     <Column isFlexible style={{ backgroundColor: colors.background }}>
       <TopBar
@@ -62,7 +64,15 @@ export function SightingPage({
           setIsHeroCovered(nativeEvent.contentOffset.y > exposedHeight)
         }
       >
-        <Hero sighting={sighting} height={heroHeight} />
+        {hasPhotos ? (
+          <PhotoPager
+            sighting={sighting}
+            pendingPhotos={pendingEdit?.photos}
+            height={heroHeight}
+          />
+        ) : (
+          <IllustrationHero sighting={sighting} height={heroHeight} />
+        )}
         <Column
           gap="md"
           padding="lg"
@@ -75,13 +85,17 @@ export function SightingPage({
           }}
         >
           <OfflineBanner />
+          {pendingEdit?.banner}
           <Heading sighting={sighting} title={title} />
           <LocomotiveList locomotives={sighting.locomotives} />
           <AuthorCard sighting={sighting} />
           <Card>
             <SightingMiniMap sightings={[sighting]} />
           </Card>
-          <TrainDetails sighting={sighting} />
+          <TrainDetails
+            sighting={sighting}
+            hasPendingEdit={pendingEdit !== undefined}
+          />
         </Column>
       </ScrollView>
     </Column>

@@ -12,11 +12,16 @@ import { useRailroad } from '@/features/railroads/data/use-railroads';
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
 
+interface TrainDetailsProps {
+  readonly sighting: Sighting;
+  /** The server has not yet matched the symbol of a pending edit to the roster. */
+  readonly hasPendingEdit: boolean;
+}
+
 export function TrainDetails({
   sighting: { railroadId, symbol, trainSymbolId, railcamName },
-}: {
-  readonly sighting: Sighting;
-}): ReactNode {
+  hasPendingEdit,
+}: TrainDetailsProps): ReactNode {
   const railroad = useRailroad(railroadId);
   const suggestSymbol = useRequireSignIn(() =>
     router.navigate({
@@ -24,6 +29,15 @@ export function TrainDetails({
       params: { targetType: 'symbol', railroadId, entryKey: symbol },
     })
   );
+  const symbolLink = trainSymbolId
+    ? {
+        subtitle: strings.detail.symbolHint,
+        onPress: () => router.push(`/symbol/${trainSymbolId}`),
+      }
+    : !hasPendingEdit && {
+        subtitle: strings.detail.notInRoster,
+        onPress: suggestSymbol,
+      };
   if (!railroad && !symbol && !railcamName) return null;
   return (
     <RowGroup>
@@ -32,16 +46,7 @@ export function TrainDetails({
           icon={Route}
           tone="blue"
           title={strings.detail.symbol(symbol)}
-          subtitle={
-            trainSymbolId
-              ? strings.detail.symbolHint
-              : strings.detail.notInRoster
-          }
-          onPress={
-            trainSymbolId
-              ? () => router.push(`/symbol/${trainSymbolId}`)
-              : suggestSymbol
-          }
+          {...symbolLink}
         />
       )}
       {railroad && (

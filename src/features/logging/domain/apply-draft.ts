@@ -1,0 +1,67 @@
+import { isEqual, pick } from 'es-toolkit';
+
+import type { Railroad } from '@/features/railroads/domain/railroad';
+import type { Sighting } from '@/features/sightings/domain/sighting';
+
+import type { ValidDraft } from './draft';
+
+function createLocomotives(
+  sighting: Sighting,
+  draft: ValidDraft,
+  railroads: readonly Railroad[]
+): Sighting['locomotives'] {
+  return draft.locomotives.map(({ number, isDpu, ...unit }) => {
+    const railroadId = unit.railroadId ?? draft.railroadId;
+    const publishedUnit = sighting.locomotives.find(
+      (other) => other.railroadId === railroadId && other.number === number
+    );
+    if (publishedUnit) return { ...publishedUnit, isDpu };
+    const railroad = railroads.find(({ id }) => id === railroadId);
+    return {
+      railroadId,
+      reportingMark: railroad?.reportingMark ?? '',
+      number,
+      isDpu,
+      model: null,
+      scheme: null,
+      isHeritage: false,
+    };
+  });
+}
+
+/**
+ * Returns `sighting` with the values of `draft`, except its photos. A field
+ * that the server derives is null when `draft` changes its input.
+ */
+export function applyDraft(
+  sighting: Sighting,
+  draft: ValidDraft,
+  railroads: readonly Railroad[]
+): Sighting {
+  const symbol = draft.symbol.trim() || null;
+  const hasSameSymbol =
+    symbol === sighting.symbol && draft.railroadId === sighting.railroadId;
+  const hasSamePosition = isEqual(
+    draft.position,
+    pick(sighting, ['lat', 'lng'])
+  );
+  return {
+    ...sighting,
+    ...pick(draft, [
+      'railroadId',
+      'direction',
+      'source',
+      'observedAt',
+      'visibility',
+    ]),
+    ...draft.position,
+    locoNumbers: draft.locomotives.map(({ number }) => number),
+    locomotives: createLocomotives(sighting, draft, railroads),
+    symbol,
+    trainSymbolId: hasSameSymbol ? sighting.trainSymbolId : null,
+    railcamName: draft.source === 'railcam' ? draft.railcamName : null,
+    locality: hasSamePosition ? sighting.locality : null,
+    subdivision: hasSamePosition ? sighting.subdivision : null,
+    note: draft.note.trim() || null,
+  };
+}

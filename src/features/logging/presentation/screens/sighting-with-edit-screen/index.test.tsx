@@ -1,0 +1,83 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { throwApiError } from '@/test/fake-api';
+import { renderLogging, typeLocomotives } from '@/test/log-form';
+import { pressButton } from '@/test/press';
+import { createSighting } from '@/test/sightings';
+
+import { SightingWithEditScreen } from '.';
+
+const sighting = createSighting({
+  note: 'Old paint',
+  photos: [{ storageKey: 'first', width: 400, height: 300 }],
+});
+
+async function openEditForm(api = {}) {
+  const app = await renderLogging({
+    url: `/sighting/${sighting.id}`,
+    routes: { 'sighting/[id]/index': SightingWithEditScreen },
+    api: { getSighting: () => sighting, ...api },
+  });
+  await screen.findByText('Old paint');
+  await app.setOnline(false);
+  await act(() => router.push(`/log?sightingId=${sighting.id}`));
+  await fireEvent.changeText(
+    await screen.findByLabelText('Note'),
+    'Fresh paint'
+  );
+  return app;
+}
+
+test('shows the values of an edit that is saved offline', async () => {
+  await openEditForm();
+  await typeLocomotives('UP 5432');
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText('Fresh paint')).toBeOnTheScreen();
+  expect(screen.getByLabelText('UP 5432')).toBeOnTheScreen();
+});
+
+test('marks an unsent edit as pending', async () => {
+  await openEditForm();
+
+  await pressButton('Save changes');
+
+  expect(
+    await screen.findByText('Pending edit. Only you see it so far.')
+  ).toBeOnTheScreen();
+});
+
+test('hides a photo that the edit removes', async () => {
+  await openEditForm();
+  await pressButton('Remove photo 1');
+
+  await pressButton('Save changes');
+
+  await screen.findByText('Fresh paint');
+  expect(screen.queryByLabelText('Photo 1 of 1')).not.toBeOnTheScreen();
+});
+
+test('does not call an unsent symbol missing from the roster', async () => {
+  await openEditForm();
+  await fireEvent.changeText(screen.getByLabelText('Symbol'), '171');
+
+  await pressButton('Save changes');
+
+  await screen.findByText('Fresh paint');
+  expect(screen.queryByText(/Not in the roster/)).not.toBeOnTheScreen();
+});
+
+test('shows the published values after the server refuses the edit', async () => {
+  const app = await openEditForm({
+    updateSighting: () => throwApiError(400, 'observed_in_future'),
+  });
+  await pressButton('Save changes');
+
+  await app.setOnline(true);
+  await app.advanceTime(1000);
+
+  expect(screen.getByText('Your edit wasn’t saved.')).toBeOnTheScreen();
+  expect(screen.getByText('Old paint')).toBeOnTheScreen();
+});

@@ -1,0 +1,12 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Sighting } from '../domain/sighting';
+
+/** The author's unsent edit, which the logging feature reads from the outbox. */
+export interface PendingEdit {
+  /** The values to show. */
+  readonly sighting: Sighting;
+  /** Replaces `sighting.photos` when set. Each element has a key and fills its parent. */
+  readonly photos?: readonly ReactElement[];
+  readonly banner: ReactNode;
+}
