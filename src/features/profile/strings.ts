@@ -31,7 +31,7 @@ export const strings = {
   },
   outbox: {
     pendingCount: (count: number): string =>
-      `${formatCount(count, 'sighting')} not posted yet`,
+      `${formatCount(count, 'sighting')} not sent yet`,
     open: 'Outbox',
   },
   ownEmpty: {

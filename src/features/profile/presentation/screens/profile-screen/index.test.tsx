@@ -75,6 +75,12 @@ test('lists a pending sighting instead of the empty state', async () => {
   expect(screen.queryByText('No sightings yet')).toBeNull();
 });
 
+test('counts the outbox as not sent, which holds for an edit too', async () => {
+  await renderWithPendingSighting();
+
+  expect(await screen.findByText('1 sighting not sent yet')).toBeOnTheScreen();
+});
+
 test('links to the outbox while a sighting is pending', async () => {
   const app = await renderWithPendingSighting();
 
