@@ -5,6 +5,7 @@ import {
   purgeAlertsJob,
   pushAlertsJob,
   sightingAlertsJob,
+  watchlistAlertsJob,
 } from './jobs.ts';
 import { ALERT_LIMITS } from './limits.ts';
 import { alertRoutes } from './routes.ts';
@@ -12,7 +13,13 @@ import { alertRoutes } from './routes.ts';
 export const alertsModule: Module = {
   name: 'alerts',
   routes: alertRoutes,
-  jobs: [sightingAlertsJob, pushAlertsJob, deferredAlertsJob, purgeAlertsJob],
+  jobs: [
+    sightingAlertsJob,
+    watchlistAlertsJob,
+    pushAlertsJob,
+    deferredAlertsJob,
+    purgeAlertsJob,
+  ],
   events: [newAlertEvent],
   limits: ALERT_LIMITS,
 };

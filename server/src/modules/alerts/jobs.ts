@@ -25,6 +25,18 @@ export const sightingAlertsJob = defineJob({
   },
 });
 
+/** For an edited sighting, which is not new and so sends no nearby alert. */
+export const watchlistAlertsJob = defineJob({
+  name: 'create-watchlist-alerts',
+  schema: z.object({ sightingId: z.uuid() }),
+  handler: async ({ sightingId }, dependencies) => {
+    await withAlertLock(dependencies.database, (transaction) =>
+      createWatchlistAlerts(transaction, sightingId, dependencies.clock.now())
+    );
+    await pushPendingAlerts(dependencies);
+  },
+});
+
 export const pushAlertsJob = defineJob({
   name: 'push-alerts',
   schema: z.object({}),

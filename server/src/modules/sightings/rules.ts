@@ -9,6 +9,10 @@ import { SIGHTING_LIMITS } from './limits.ts';
 
 const HOURS_PER_DAY = 24;
 
+export function exceedsMaxAge(observedAt: Date, now: Date): boolean {
+  return observedAt < subHours(now, SIGHTING_LIMITS.maxAgeDays * HOURS_PER_DAY);
+}
+
 /** @returns The time to store: `now` for one that is ahead by clock skew. */
 export function resolveObservedAt(observedAt: Date, now: Date): Date {
   const { maxAgeDays, maxClockSkewMinutes } = SIGHTING_LIMITS;
@@ -18,7 +22,7 @@ export function resolveObservedAt(observedAt: Date, now: Date): Date {
       observedAt: message,
     });
   }
-  if (observedAt < subHours(now, maxAgeDays * HOURS_PER_DAY)) {
+  if (exceedsMaxAge(observedAt, now)) {
     const message = `observedAt is more than ${maxAgeDays} days ago`;
     throw sightingErrors.create('observed_too_long_ago', message, {
       observedAt: message,

@@ -1,11 +1,14 @@
 import { addMilliseconds, isEqual, max } from 'date-fns';
 import { eq } from 'drizzle-orm';
+import { differenceBy } from 'es-toolkit';
 
 import type { Database } from '../../db/client.ts';
 import { getOnlyRow } from '../../db/results.ts';
 import { type SightingRow, sightings } from '../../db/schema/sightings.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { watchlistAlertsJob } from '../alerts/jobs.ts';
 import { awardBadges } from '../badges/award.ts';
+import { getUnitKey } from '../roster/unit.ts';
 import { broadcastSighting } from './broadcast.ts';
 import { createHiddenError, createNotFoundError } from './errors.ts';
 import { getSighting } from './get.ts';
@@ -13,7 +16,7 @@ import type { SightingPatch } from './input-schemas.ts';
 import { lockOwnSighting } from './ownership.ts';
 import { replaceLocomotives, replacePhotos } from './relations.ts';
 import { buildRowValues } from './row-values.ts';
-import { resolveObservedAt } from './rules.ts';
+import { exceedsMaxAge, resolveObservedAt } from './rules.ts';
 import type { Sighting } from './schemas.ts';
 
 async function updateRow(
@@ -46,13 +49,20 @@ async function updateRow(
   );
 }
 
+function hasNewPublicUnit(previous: Sighting, updated: Sighting): boolean {
+  if (updated.visibility !== 'public') return false;
+  const publicUnits =
+    previous.visibility === 'public' ? previous.locomotives : [];
+  return differenceBy(updated.locomotives, publicUnits, getUnitKey).length > 0;
+}
+
 export async function updateSighting(
   dependencies: Dependencies,
   userId: string,
   id: string,
   patch: SightingPatch
 ): Promise<Sighting> {
-  const { database, clock } = dependencies;
+  const { database, clock, jobQueue } = dependencies;
   const updatedSighting = await database.transaction(async (transaction) => {
     const current = await lockOwnSighting(transaction, userId, id);
     if (current.status === 'deleted') throw createNotFoundError(id);
@@ -60,11 +70,22 @@ export async function updateSighting(
 
     const now = clock.now();
     const { locomotives, photoKeys } = patch;
+    const previous = await getSighting(transaction, userId, id);
     const row = await updateRow(transaction, current, patch, now);
     if (locomotives) await replaceLocomotives(transaction, row, locomotives);
     if (photoKeys) await replacePhotos(transaction, row, photoKeys);
     await awardBadges(transaction, userId, now);
-    return getSighting(transaction, userId, id);
+
+    const updated = await getSighting(transaction, userId, id);
+    if (
+      hasNewPublicUnit(previous, updated) &&
+      !exceedsMaxAge(updated.observedAt, now)
+    ) {
+      await jobQueue.enqueue(transaction, watchlistAlertsJob, {
+        sightingId: id,
+      });
+    }
+    return updated;
   });
   await broadcastSighting(dependencies, id);
   return updatedSighting;

@@ -1,0 +1,90 @@
+import { expect, test } from 'vitest';
+
+import { createRecipient, usePushGateway } from '../../../test/alerts.ts';
+import { createUser } from '../../../test/factories.ts';
+import { RAILROADS } from '../../../test/railroads.ts';
+import { postSighting } from '../../../test/sightings.ts';
+import { useTestServer } from '../../../test/test-server.ts';
+
+const pushGateway = usePushGateway();
+const server = useTestServer({ pushGateway });
+
+const WATCHED_TRAIN = { locomotives: [{ number: '1069' }] };
+const EXTENDED_TRAIN = {
+  locomotives: [{ number: '8099' }, { number: '1069', isDpu: true }],
+};
+
+async function createWatcher() {
+  const { client } = await createUser(server);
+  await client.put(`/watchlist/${RAILROADS.NS.id}/1069`).expect(204);
+}
+
+/** Posts a sighting, and returns a function that edits it. Both run the jobs. */
+async function postEditableSighting(values = {}) {
+  const author = await createUser(server);
+  const { body } = await postSighting(author, values).expect(201);
+  await server.runJobs();
+  return async (patch) => {
+    await author.client.patch(`/sightings/${body.id}`).send(patch).expect(200);
+    await server.runJobs();
+  };
+}
+
+test('adding a watched unit alerts its watcher', async () => {
+  await createWatcher();
+  const editSighting = await postEditableSighting();
+
+  await editSighting(EXTENDED_TRAIN);
+
+  expect(pushGateway.getTitles()).toEqual(['Watchlist: NS 1069 eastbound']);
+});
+
+test('making a sighting public alerts the watcher of its unit', async () => {
+  await createWatcher();
+  const editSighting = await postEditableSighting({
+    ...WATCHED_TRAIN,
+    visibility: 'followers',
+  });
+
+  await editSighting({ visibility: 'public' });
+
+  expect(pushGateway.getTitles()).toEqual(['Watchlist: NS 1069 eastbound']);
+});
+
+test('an edit sends no second alert, even after an hour', async () => {
+  await createWatcher();
+  const editSighting = await postEditableSighting(WATCHED_TRAIN);
+  server.clock.advance({ hours: 2 });
+
+  await editSighting(EXTENDED_TRAIN);
+
+  expect(pushGateway.sentPushes).toHaveLength(1);
+});
+
+test('an edit that keeps the units does not alert a later watcher', async () => {
+  const editSighting = await postEditableSighting(WATCHED_TRAIN);
+  await createWatcher();
+
+  await editSighting({ ...WATCHED_TRAIN, note: 'Clean paint' });
+
+  expect(pushGateway.sentPushes).toEqual([]);
+});
+
+test('an edit of a sighting over 7 days old sends no alert', async () => {
+  await createWatcher();
+  const editSighting = await postEditableSighting();
+  server.clock.advance({ days: 8 });
+
+  await editSighting(EXTENDED_TRAIN);
+
+  expect(pushGateway.sentPushes).toEqual([]);
+});
+
+test('an edit sends no nearby alert', async () => {
+  const editSighting = await postEditableSighting();
+  await createRecipient(server);
+
+  await editSighting(EXTENDED_TRAIN);
+
+  expect(pushGateway.sentPushes).toEqual([]);
+});
