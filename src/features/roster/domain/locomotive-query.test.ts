@@ -13,7 +13,14 @@ test.each([
   expect(getLocomotiveQuery(text, railroads)).toBe(expected);
 });
 
-test.each(['csx 1776', '4-8-8-4', 'es44ac 8099', 'big boy', ''])(
+test.each([
+  ['NS 8099 (L)', 'NS 8099'],
+  ['up 5432 dpu', 'UP 5432'],
+])('the unit %j is searched without its role', (text, expected) => {
+  expect(getLocomotiveQuery(text, railroads)).toBe(expected);
+});
+
+test.each(['csx 1776', 'up15dc', '4-8-8-4', 'es44ac 8099', 'big boy', ''])(
   '%j is searched as typed',
   (text) => {
     expect(getLocomotiveQuery(text, railroads)).toBe(text);

@@ -4,7 +4,7 @@ import {
   type Railroad,
 } from '@/features/railroads/domain/railroad';
 
-/** A consist matches no single entry, so the query for one is its leader. */
+/** Reduces a consist to its leader, and drops a role such as "DPU". */
 export function getLocomotiveQuery(
   searchText: string,
   railroads: readonly Railroad[]
@@ -14,7 +14,12 @@ export function getLocomotiveQuery(
   // A model, such as "ES44AC" or "4-8-8-4", also parses as units.
   const hasModel =
     units.some(({ number }) => /^\D/.test(number)) || /\d-\d/.test(searchText);
-  if (!leader || units.length === 1 || hasModel) return searchText;
+  if (!leader || hasModel) return searchText;
+
+  // The server reads "MP15" both as a model and as MP's unit 15.
+  const isUnitWithoutRole =
+    units.length === 1 && searchText.toUpperCase().endsWith(leader.number);
+  if (isUnitWithoutRole) return searchText;
 
   const owner = railroads.find(({ id }) => id === leader.railroadId);
   return formatLocomotive(owner, leader.number);
