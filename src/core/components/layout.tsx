@@ -28,6 +28,8 @@ export function Column({
 }: LayoutProps): ReactNode {
   return (
     <View
+      // A phone flattens a layout-only view, and drops these props with it.
+      collapsable={!props['aria-label'] && !props['aria-live']}
       {...props}
       style={[
         {

@@ -37,3 +37,14 @@ test('mounts a failed photo again after reconnecting', async () => {
 
   expect(screen.getByTestId('photo') === failedPhoto).toBe(false);
 });
+
+test('a screen reader can focus a photo that has a label', async () => {
+  await renderScreen(() => (
+    <RemotePhoto path="/photos/key" accessibilityLabel="Attached photo" />
+  ));
+
+  expect(await screen.findByLabelText('Attached photo')).toHaveProp(
+    'accessible',
+    true
+  );
+});

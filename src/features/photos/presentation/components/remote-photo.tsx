@@ -47,6 +47,8 @@ export function RemotePhoto({
       recyclingKey={uri}
       cachePolicy="memory-disk"
       transition={DURATIONS_MS.short}
+      // On iOS, expo-image ignores the label of an image that is not accessible.
+      accessible={Boolean(props.accessibilityLabel)}
       accessibilityLabel=""
       {...props}
       style={[
