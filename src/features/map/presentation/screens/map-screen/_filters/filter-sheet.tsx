@@ -33,7 +33,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={BACKDROP_OPACITY}
-      accessibilityLabel={strings.filters.close}
+      // A screen reader would activate it with a tap at its centre, which the
+      // sheet covers.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
     />
   );
 }

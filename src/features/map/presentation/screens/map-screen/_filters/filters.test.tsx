@@ -112,3 +112,11 @@ test('the empty state widens the filters', async () => {
 
   expect(await screen.findByText('1 sighting')).toBeOnTheScreen();
 });
+
+test('a screen reader skips the backdrop', async () => {
+  await renderMap([]);
+
+  await pressButton(/^Time filter/);
+
+  expect(screen.getByHintText(/^Tap to close/)).toHaveProp('accessible', false);
+});

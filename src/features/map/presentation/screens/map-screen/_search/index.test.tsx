@@ -1,4 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+} from '@testing-library/react-native';
 
 import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import { createMapSighting, getCamera, renderMap } from '@/test/map';
@@ -117,4 +121,14 @@ test('disables a roster entry while its railroad is unknown', async () => {
   });
 
   expect(await screen.findByRole('button', { name: /Big Boy/ })).toBeDisabled();
+});
+
+test('a screen reader skips the backdrop', async () => {
+  await searchFor('');
+
+  const [backdrop] = screen.container.queryAll(
+    ({ props }) => props.role === 'dialog'
+  )[0].children;
+
+  expect(isHiddenFromAccessibility(backdrop)).toBe(true);
 });

@@ -61,6 +61,8 @@ export function Search({ onSelect, onClose }: SearchProps): ReactNode {
     >
       <Pressable
         accessible={false}
+        // TalkBack stops on any clickable view that is not hidden.
+        importantForAccessibility="no-hide-descendants"
         onPress={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
