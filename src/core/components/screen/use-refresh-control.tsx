@@ -4,9 +4,14 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useIsOnline } from '../../connectivity/connectivity-store';
 import { useTheme } from '../../theme/theme';
 
-/** The spinner shows for a pull only, not for a background refetch. */
+/**
+ * The spinner shows for a pull only, not for a background refetch.
+ *
+ * @param topInset - The part of the scroll view that is under the status bar.
+ */
 export function useRefreshControl(
-  onRefresh: (() => Promise<unknown>) | undefined
+  onRefresh: (() => Promise<unknown>) | undefined,
+  topInset = 0
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
@@ -15,6 +20,9 @@ export function useRefreshControl(
     onRefresh && (
       <RefreshControl
         refreshing={isRefreshing && isOnline}
+        progressViewOffset={topInset}
+        // iOS would draw an offset spinner behind the content.
+        style={topInset > 0 && { zIndex: 1 }}
         tintColor={colors.textSecondary}
         colors={[colors.primary]}
         progressBackgroundColor={colors.surfaceFloating}

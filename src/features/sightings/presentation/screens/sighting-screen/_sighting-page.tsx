@@ -58,7 +58,7 @@ export function SightingPage({
         actions={actions}
       />
       <ScrollView
-        refreshControl={useRefreshControl(onRefresh)}
+        refreshControl={useRefreshControl(onRefresh, insets.top)}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
           setIsHeroCovered(nativeEvent.contentOffset.y > exposedHeight)
