@@ -18,7 +18,9 @@ export function AlertRow({ alert }: { readonly alert: Alert }): ReactNode {
       sighting={
         isWatched ? { ...sighting, locomotives: [locomotive] } : sighting
       }
-      tag={isWatched && <Tag tone="primary" label={strings.watched} />}
+      tag={
+        isWatched ? <Tag tone="primary" label={strings.watched} /> : undefined
+      }
       caption={joinDetails([
         formatDirection(sighting.direction),
         distanceMi !== null && strings.distance(distanceMi),

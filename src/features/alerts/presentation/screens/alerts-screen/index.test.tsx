@@ -2,8 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAlert } from '@/test/alerts';
 import { createPage } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
+import { createSighting, createSightingLocomotive } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 import { AlertsScreen } from '.';
@@ -34,6 +36,15 @@ test('shows the watched unit instead of the leader', async () => {
   await renderAlerts([createAlert({ kind: 'watchlist', locomotive })]);
 
   expect(await screen.findByLabelText('NS 1069')).toBeOnTheScreen();
+});
+
+test('tags a nearby train that has a heritage unit', async () => {
+  const locomotives = [createSightingLocomotive({ isHeritage: true })];
+  await renderAlerts([
+    createAlert({ sighting: createSighting({ locomotives }) }),
+  ]);
+
+  expect(await screen.findByText('Heritage')).toBeOnTheScreen();
 });
 
 test('opens the sighting', async () => {
@@ -96,9 +107,7 @@ test('heads the unread and the read alerts once each', async () => {
 test('leads a user without alerts to the settings', async () => {
   const { getPathname } = await renderAlerts([]);
 
-  await fireEvent.press(
-    await screen.findByRole('button', { name: 'Set up alerts' })
-  );
+  await pressButton('Set up alerts');
 
   expect(getPathname()).toBe('/settings');
 });
