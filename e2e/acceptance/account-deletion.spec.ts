@@ -2,7 +2,7 @@ import {
   createApiClient,
   createUser,
   expect,
-  getEmailCode,
+  signInByEmail,
   test,
 } from '../support';
 
@@ -24,10 +24,7 @@ test('signing in after a deletion request offers to keep the account', async ({
   expect(await getProfileStatus()).toBe(404);
 
   await page.goto('/sign-in');
-  await page.getByLabel('Email address').fill(account.email);
-  await page.getByRole('button', { name: 'Email me a code' }).click();
-  await expect(page.getByText('Check your email')).toBeVisible();
-  await page.getByLabel('Sign-in code').fill(await getEmailCode(account.email));
+  await signInByEmail(page, account.email);
   await page.getByRole('button', { name: 'Keep my account' }).click();
 
   await expect(page).toHaveURL('/');

@@ -4,7 +4,6 @@ import {
   type Account,
   createUser,
   expect,
-  getDemoAccount,
   getRailroadId,
   test,
 } from '../support';
@@ -33,6 +32,7 @@ function getCard(page: Page, text: string) {
 
 test('a fifth vote queues an edit, and approval updates the roster', async ({
   createDevice,
+  moderatorPage,
 }) => {
   const proposalId = await proposeScheme(
     await createUser(),
@@ -51,9 +51,6 @@ test('a fifth vote queues an edit, and approval updates the roster', async ({
   await openCard.getByRole('button', { name: 'Vote up' }).click();
   await expect(openCard).toContainText('In review');
 
-  const moderatorPage = await createDevice({
-    account: await getDemoAccount('moderator'),
-  });
   await moderatorPage.goto('/moderation/edits');
   await getCard(moderatorPage, 'Warbonnet')
     .getByRole('button', { name: 'Approve' })

@@ -1,4 +1,4 @@
-import { createEmail, expect, getEmailCode, test } from '../support';
+import { createEmail, expect, signInByEmail, test } from '../support';
 
 test('a guest who taps Log signs up, sets a home and reaches the form', async ({
   createDevice,
@@ -8,10 +8,7 @@ test('a guest who taps Log signs up, sets a home and reaches the form', async ({
   await page.goto('/');
   await page.getByRole('button', { name: 'Log a sighting' }).click();
 
-  await page.getByLabel('Email address').fill(email);
-  await page.getByRole('button', { name: 'Email me a code' }).click();
-  await expect(page.getByText('Check your email')).toBeVisible();
-  await page.getByLabel('Sign-in code').fill(await getEmailCode(email));
+  await signInByEmail(page, email);
 
   await page
     .getByRole('textbox', { name: 'Handle' })

@@ -5,6 +5,7 @@ import {
   expect,
   getDemoAccount,
   logSighting,
+  markFirstBadgeSeen,
   test,
 } from '../support';
 
@@ -30,8 +31,7 @@ test('Enter is disabled with an explanation until the user has minSightings', as
   const account = await createUser();
   await logSighting(account, MISSOULA);
   await logSighting(account, MISSOULA);
-  // The badge celebration would cover the screen.
-  await account.api.post('/badges/first_sighting/seen');
+  await markFirstBadgeSeen(account);
   const page = await createDevice({ account });
   const card = page.getByRole('group', { name: TITLE });
   const enterButton = card.getByRole('button', { name: 'Enter' });

@@ -1,6 +1,13 @@
 import { format, subDays } from 'date-fns';
 
-import { createUser, expect, pickPhotos, setOffline, test } from '../support';
+import {
+  createUser,
+  expect,
+  listSightings,
+  pickPhotos,
+  setOffline,
+  test,
+} from '../support';
 import { startSighting } from '../support/log-form';
 
 /** Far from every demo sighting, and from each other. */
@@ -22,13 +29,11 @@ test('a first sighting with two units and a photo gets a pin and the badge', asy
   await page.getByRole('button', { name: 'Post sighting' }).click();
 
   await expect(page.getByText('First Sighting')).toBeVisible();
-  const { data } = await account.api.get('/sightings', {
-    params: { userId: account.id },
-  });
-  expect(data.items).toMatchObject([
+  const sightings = await listSightings(account);
+  expect(sightings).toMatchObject([
     { locoNumbers: ['8099', '5225'], photos: [{}] },
   ]);
-  await expect(page.getByTestId(`marker-${data.items[0].id}`)).toBeVisible();
+  await expect(page.getByTestId(`marker-${sightings[0]?.id}`)).toBeVisible();
 });
 
 test('a sighting logged offline is pending, and is published when the network returns', async ({
@@ -47,10 +52,8 @@ test('a sighting logged offline is pending, and is published when the network re
   await setOffline(page, false);
 
   await expect(page.getByText('Pending', { exact: true })).toBeHidden();
-  const { data } = await account.api.get('/sightings', {
-    params: { userId: account.id },
-  });
-  expect(data.items).toMatchObject([
+  const sightings = await listSightings(account);
+  expect(sightings).toMatchObject([
     { locoNumbers: ['1069'], status: 'published' },
   ]);
 });

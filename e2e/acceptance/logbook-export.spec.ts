@@ -1,13 +1,19 @@
 import { readFile } from 'node:fs/promises';
 
-import { createUser, expect, logSighting, test } from '../support';
+import {
+  createUser,
+  expect,
+  logSighting,
+  markFirstBadgeSeen,
+  test,
+} from '../support';
 
 test('the exported logbook is UTF-8 with a byte order mark and no formula', async ({
   createDevice,
 }) => {
   const account = await createUser();
   await logSighting(account, { note: '=Cañon City' });
-  await account.api.post('/badges/first_sighting/seen');
+  await markFirstBadgeSeen(account);
   const page = await createDevice({ account });
   await page.goto('/logbook');
 

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import {
-  type Account,
   createUser,
   expect,
+  listSightings,
   pickPhotos,
   setOffline,
   setPosition,
@@ -17,11 +17,6 @@ const ELKO = { lat: 40.832, lng: -115.763 };
 
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function listSightings({ api, id }: Account) {
-  const { data } = await api.get('/sightings', { params: { userId: id } });
-  return data.items;
 }
 
 test('a repeat sighting in the next town takes three taps and the number', async ({

@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { createUser, expect, logSighting, setOffline, test } from '../support';
+import {
+  createUser,
+  expect,
+  logSighting,
+  markFirstBadgeSeen,
+  setOffline,
+  test,
+} from '../support';
 
 const REALTIME_TIMEOUT_MS = 5000;
 
@@ -9,7 +16,7 @@ async function publishSighting(lat: number) {
   const author = await createUser();
   const position = { lat, lng: -107.5 };
   const id = await logSighting(author, position);
-  await author.api.post('/badges/first_sighting/seen');
+  await markFirstBadgeSeen(author);
   const mapUrl = `/?focusId=${id}&focusLat=${lat}&focusLng=${position.lng}`;
   return { author, id, mapUrl };
 }

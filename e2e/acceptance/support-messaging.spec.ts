@@ -1,21 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  createUser,
-  expect,
-  getDemoAccount,
-  pickPhotos,
-  test,
-} from '../support';
+import { createUser, expect, pickPhotos, test } from '../support';
 
 test("a message reaches the inbox, and the reply reaches the user's thread", async ({
   createDevice,
+  moderatorPage,
 }) => {
   const account = await createUser();
   const userPage = await createDevice({ account });
-  const moderatorPage = await createDevice({
-    account: await getDemoAccount('moderator'),
-  });
+
   await moderatorPage.goto('/moderation/inbox');
   await userPage.goto('/messages');
 

@@ -11,8 +11,10 @@ import {
   FOSTORIA,
   holdResponse,
   logSighting,
+  markFirstBadgeSeen,
   pickPhotos,
   setOffline,
+  SIGHTING_PATH,
   test,
   testGuestScreen,
   testQueryStates,
@@ -198,7 +200,7 @@ test('edit form', async ({ createDevice }) => {
     observedAt: subDays(new Date(), 2).toISOString(),
     photoKeys: [await uploadPhoto(account)],
   });
-  await account.api.post('/badges/first_sighting/seen');
+  await markFirstBadgeSeen(account);
   const page = await createDevice({ account });
   await page.goto(`/log?sightingId=${id}`);
   await expect(page.getByLabel('Symbol')).toHaveValue('21M');
@@ -213,7 +215,7 @@ test('edit form', async ({ createDevice }) => {
 testQueryStates({
   name: 'log-edit',
   path: `/log?sightingId=${randomUUID()}`,
-  apiPath: /^\/sightings\/[\da-f-]{36}$/,
+  apiPath: SIGHTING_PATH,
 });
 
 test('edit form of a missing sighting', async ({ createDevice }) => {

@@ -53,16 +53,14 @@ test('messages with a failed send and an overlong draft', async ({
   await captureScreen(page, 'messages-longest');
 });
 
-test('inbox thread with a photo', async ({ createDevice }) => {
+test('inbox thread with a photo', async ({ moderatorPage: page }) => {
   const account = await createUser({ handle: 'pennsylvania_railfan' });
   await account.api.post(`/threads/${account.id}/messages`, {
     id: randomUUID(),
     text: 'The roster lists this unit as retired, but it came through today.',
     photoKey: await uploadPhoto(account),
   });
-  const page = await createDevice({
-    account: await getDemoAccount('moderator'),
-  });
+
   await page.goto(`/moderation/inbox/${account.id}`);
   await expect(page.getByText('@pennsylvania_railfan')).toBeVisible();
   await captureScreen(page, 'inbox-thread');

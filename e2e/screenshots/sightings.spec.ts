@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { subDays } from 'date-fns';
+
 import {
   captureOfflineScreen,
   captureScreen,
@@ -11,12 +13,12 @@ import {
   getPositionNorthOf,
   getRailroadId,
   logSighting,
+  markFirstBadgeSeen,
+  SIGHTING_PATH,
   test,
   testQueryStates,
   uploadPhoto,
 } from '../support';
-
-const SIGHTING_PATH = /^\/sightings\/[\da-f-]{36}$/;
 
 test('sighting', async ({ createDevice }) => {
   const author = await createUser({ handle: 'diamond_watcher' });
@@ -87,10 +89,10 @@ test('own sighting with the longest text', async ({ createDevice }) => {
     })),
     note: 'Held at the home signal for a meet. '.repeat(14).slice(0, 500),
     visibility: 'followers',
-    observedAt: new Date(Date.now() - 3 * 86_400_000).toISOString(),
+    observedAt: subDays(new Date(), 3).toISOString(),
     photoKeys: await Promise.all([1, 2, 3, 4].map(() => uploadPhoto(account))),
   });
-  await account.api.post('/badges/first_sighting/seen');
+  await markFirstBadgeSeen(account);
   const page = await createDevice({ account });
   await page.goto(`/sighting/${id}`);
   await expect(page.getByText('Followers only')).toBeVisible();

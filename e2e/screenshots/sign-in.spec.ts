@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   captureScreen,
   createEmail,
@@ -7,14 +5,10 @@ import {
   expect,
   getDemoAccount,
   getEmailCode,
+  requestCode,
   test,
   transformResponse,
 } from '../support';
-
-async function requestCode(page: Page, email: string) {
-  await page.getByLabel('Email address').fill(email);
-  await page.getByRole('button', { name: 'Email me a code' }).click();
-}
 
 test('welcome', async ({ createDevice }) => {
   const page = await createDevice();

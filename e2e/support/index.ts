@@ -6,4 +6,5 @@ export * from './fixtures';
 export * from './query-states';
 export * from './responses';
 export * from './sightings';
+export * from './sign-in';
 export { expect } from '@playwright/test';

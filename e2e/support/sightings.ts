@@ -13,6 +13,8 @@ export const PHOTO_PATH = join(__dirname, 'train.jpg');
 /** The demo railfan's home, where the demo sightings are densest. */
 export const FOSTORIA: Position = { lat: 41.157, lng: -83.417 };
 
+export const SIGHTING_PATH = /^\/sightings\/[\da-f-]{36}$/;
+
 const MILES_PER_LATITUDE_DEGREE = 69.09;
 
 export function getPositionNorthOf(
@@ -67,4 +69,20 @@ export async function logSighting(
   };
   await api.post('/sightings', sighting);
   return sighting.id;
+}
+
+export async function listSightings({
+  api,
+  id,
+}: Account): Promise<Schemas['Sighting'][]> {
+  const { data } = await api.get<{ items: Schemas['Sighting'][] }>(
+    '/sightings',
+    { params: { userId: id } }
+  );
+  return data.items;
+}
+
+/** Prevents the badge's celebration, which would cover part of the screen. */
+export async function markFirstBadgeSeen({ api }: Account): Promise<void> {
+  await api.post('/badges/first_sighting/seen');
 }
