@@ -33,6 +33,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   )
 );
 
+beforeEach(() =>
+  jest.requireMock('@react-native-async-storage/async-storage').clear()
+);
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')
 );

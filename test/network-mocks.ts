@@ -6,7 +6,3 @@ jest.mock('@/core/api/api-client', () => ({
   ...jest.requireActual('@/core/api/api-client'),
   createApiClient: jest.fn(),
 }));
-
-beforeEach(() =>
-  jest.requireMock('@react-native-async-storage/async-storage').clear()
-);

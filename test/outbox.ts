@@ -5,10 +5,12 @@ import {
   outboxStore,
 } from '@/features/logging/data/outbox-store';
 import type { ValidDraft } from '@/features/logging/domain/draft';
+import { createItem } from '@/features/logging/domain/outbox-item';
 
 import { type ApiHandlers, createFakeApi } from './fake-api';
 import { createFakeFileStorage } from './fake-services/storage';
 import { createSighting } from './sightings';
+import { createCurrentUser } from './users';
 
 /** A server that accepts every upload and sighting. */
 export function createAcceptingHandlers(): ApiHandlers {
@@ -66,4 +68,15 @@ export async function openOutbox(
         reportError: jest.fn(),
       }),
   };
+}
+
+/** Stores a queued new sighting per draft, for the next render to load. */
+export function storeOutboxItems(
+  drafts: ValidDraft[],
+  userId = createCurrentUser().id
+) {
+  const items = drafts.map((draft) => createItem(draft, 'create', 0));
+  return outboxStore
+    .getStore({ keyPrefix: userId })
+    .saveState(() => ({ items }));
 }

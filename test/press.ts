@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 /** Waits for the control, then presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
@@ -7,4 +8,8 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
+}
+
+export function pressAndroidBack() {
+  return act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }

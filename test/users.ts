@@ -1,4 +1,8 @@
-import type { Schemas } from '@/core/api/types';
+import { waitFor } from '@testing-library/react-native';
+
+import type { Input, Schemas } from '@/core/api/types';
+
+import type { FakeApi } from './fake-api';
 
 export function createCurrentUser(
   values: Partial<Schemas['CurrentUser']> = {}
@@ -23,4 +27,14 @@ export function createCurrentUser(
     createdAt: '2026-06-01T12:00:00.000Z',
     ...values,
   };
+}
+
+/** Waits until `body` is the only account change that `api` has received. */
+export function waitForSavedChange(
+  api: FakeApi,
+  body: Input<'updateCurrentUser'>['body']
+) {
+  return waitFor(() =>
+    expect(api.getInputs('updateCurrentUser')).toEqual([{ body }])
+  );
 }

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { getLngDegreesPerPoint } from '@/core/geography/web-mercator';
 import type {
   MapCamera,
   MapViewport,
@@ -17,7 +18,7 @@ const MAP_SIZE_PT = { width: 390, height: 844 };
 
 /** The viewport of a phone-sized map, without Mercator distortion. */
 export function createViewport(camera: MapCamera): MapViewport {
-  const degreesPerPoint = 360 / (256 * 2 ** camera.zoom);
+  const degreesPerPoint = getLngDegreesPerPoint(camera.zoom);
   const lngRadius = (degreesPerPoint * MAP_SIZE_PT.width) / 2;
   const latRadius = (degreesPerPoint * MAP_SIZE_PT.height) / 2;
   const { lat, lng } = camera.center;

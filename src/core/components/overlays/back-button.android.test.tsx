@@ -1,7 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/press';
+import { pressAndroidBack, pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 
 import { Button } from '../button';
@@ -22,7 +21,7 @@ test('the back button closes a menu', async () => {
   await pressButton('Open');
   await screen.findByText('Options');
 
-  await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await pressAndroidBack();
 
   expect(screen.queryByText('Options')).toBeNull();
 });

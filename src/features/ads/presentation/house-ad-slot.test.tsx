@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { createPage } from '@/test/fake-api';
 import { createGiveaway } from '@/test/giveaways';
 import { pressControl } from '@/test/press';
@@ -33,9 +31,7 @@ test('invites a vote on edits once the open giveaway has passed its end', async 
   ]);
   await app.advanceTime(1000);
 
-  await userEvent.press(
-    screen.getByRole('link', { name: /Vote on community edits/ })
-  );
+  await pressControl('link', /Vote on community edits/);
 
   expect(app.getPathname()).toBe('/edits');
 });

@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { delay } from 'es-toolkit';
 
 import { createValidDraft } from '@/test/drafts';
 import { throwApiError } from '@/test/fake-api';
 import { createAcceptingHandlers, openOutbox } from '@/test/outbox';
-
-const MINUTE_MS = 60_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -26,7 +25,7 @@ describe('a discard during the POST', () => {
     const app = await startSlowPost();
 
     await app.actions.removeItem('first');
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInMinute);
 
     expect(app.api.getInputs('deleteSighting')).toEqual([
       { path: { id: 'first' } },
@@ -48,7 +47,7 @@ describe('a discard during the POST', () => {
     });
 
     await app.actions.removeItem('first');
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInMinute);
 
     expect(app.outbox.getState().items).toEqual([]);
   });
@@ -64,7 +63,7 @@ test('a discard during an upload sends no POST', async () => {
   await jest.advanceTimersByTimeAsync(1000);
 
   await app.actions.removeItem('first');
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInMinute);
 
   expect(app.api.getInputs('createSighting')).toEqual([]);
 });
@@ -76,7 +75,7 @@ test('an edit during the POST is followed by an update', async () => {
     createValidDraft({ note: 'Edited' }),
     'update'
   );
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInMinute);
 
   expect(
     app.api.getInputs('updateSighting').map(({ body }) => body.note)
@@ -88,7 +87,7 @@ describe('a sign-out during the POST', () => {
     const app = await startSlowPost();
 
     app.stopRunner();
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInMinute);
 
     expect(app.getSentIds()).toEqual([]);
   });
@@ -98,7 +97,7 @@ describe('a sign-out during the POST', () => {
     const nextSession = await openOutbox();
 
     nextSession.startRunner();
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInMinute);
 
     expect(nextSession.getSentIds()).toEqual(['first']);
   });
@@ -110,7 +109,7 @@ test('a draft that could not be stored is not sent', async () => {
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Full'));
 
   await expect(app.enqueueNewDraft(createValidDraft())).rejects.toThrow('Full');
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInMinute);
 
   expect(app.api.getInputs('createSighting')).toEqual([]);
 });
@@ -122,7 +121,7 @@ test('a failed read at launch loses no stored item', async () => {
 
   await app.enqueueNewDraft(createValidDraft({ id: 'second' }));
   app.startRunner();
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInMinute);
 
   expect(app.getSentIds()).toEqual(['first', 'second']);
 });

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { delay } from 'es-toolkit';
 
 import { createValidDraft } from '@/test/drafts';
@@ -9,7 +10,6 @@ const PHOTOS = [
   { fileName: 'a.jpg', storageKey: null },
   { fileName: 'b.jpg', storageKey: null },
 ];
-const MINUTE_MS = 60_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -22,7 +22,7 @@ function failFirstPost(status, code) {
   return { createSighting };
 }
 
-async function runOutbox(drafts, handlers, durationMs = MINUTE_MS) {
+async function runOutbox(drafts, handlers, durationMs = millisecondsInMinute) {
   const app = await openOutbox(handlers);
   for (const draft of drafts) await app.enqueueNewDraft(draft);
   app.startRunner();
@@ -75,7 +75,7 @@ describe('a sighting with photos', () => {
 
     const secondLaunch = await openOutbox({}, movedFiles);
     secondLaunch.startRunner();
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInMinute);
 
     expect(
       secondLaunch.api
@@ -86,13 +86,17 @@ describe('a sighting with photos', () => {
 
   test('does not hold up the next sighting when its upload times out', async () => {
     const uploadPhoto = () =>
-      delay(MINUTE_MS).then(() => throwApiError(null, 'timeout'));
+      delay(millisecondsInMinute).then(() => throwApiError(null, 'timeout'));
     const drafts = [
       createValidDraft({ photos: PHOTOS }),
       createValidDraft({ id: 'second' }),
     ];
 
-    const app = await runOutbox(drafts, { uploadPhoto }, MINUTE_MS + 1000);
+    const app = await runOutbox(
+      drafts,
+      { uploadPhoto },
+      millisecondsInMinute + 1000
+    );
 
     expect(app.getSentIds()).toEqual(['second']);
   });
@@ -159,7 +163,7 @@ test('an item is not sent while it is open in the form', async () => {
   app.activity.setState({ editingId: 'first' });
 
   app.startRunner();
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInMinute);
 
   expect(getPostedBodies(app)).toEqual([]);
 });
@@ -170,7 +174,7 @@ test('a stopped runner sends nothing more', async () => {
 
   stopRunner();
   await app.enqueueNewDraft(createValidDraft());
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInMinute);
 
   expect(getPostedBodies(app)).toEqual([]);
 });

@@ -51,9 +51,15 @@ describe('50 pins at one spot', () => {
     expect(new Set(cluster.getPins())).toEqual(new Set(pins));
   });
 
-  test('give their cluster its newest pin, and the oldest as its anchor', () => {
+  test('give their cluster its newest pin', () => {
     expect(clusterPins(pins, 20)).toMatchObject([
-      { newestPin: { id: 'pin-0' }, anchorPin: { id: 'pin-49' } },
+      { newestPin: { id: 'pin-0' } },
+    ]);
+  });
+
+  test('have the oldest as their anchor', () => {
+    expect(clusterPins(pins, 20)).toMatchObject([
+      { anchorPin: { id: 'pin-49' } },
     ]);
   });
 });

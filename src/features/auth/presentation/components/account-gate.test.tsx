@@ -1,7 +1,5 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { renderScreen } from '@/test/render-screen';
-import { createCurrentUser } from '@/test/users';
+import { createCurrentUser, waitForSavedChange } from '@/test/users';
 
 import { AccountGate } from './account-gate';
 
@@ -10,9 +8,5 @@ test("sends the device's time zone when the account has another", async () => {
     user: createCurrentUser({ timeZone: 'Pacific/Pago_Pago' }),
   });
 
-  await waitFor(() =>
-    expect(api.getInputs('updateCurrentUser')).toEqual([
-      { body: { timeZone: 'America/New_York' } },
-    ])
-  );
+  await waitForSavedChange(api, { timeZone: 'America/New_York' });
 });

@@ -2,11 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { draftStore } from '@/features/logging/data/draft-store';
-import { outboxStore } from '@/features/logging/data/outbox-store';
-import { createItem } from '@/features/logging/domain/outbox-item';
 import { createValidDraft } from '@/test/drafts';
 import { throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
+import { storeOutboxItems } from '@/test/outbox';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
@@ -73,9 +72,8 @@ describe('with unsent sightings of two accounts on the device', () => {
       files.contents.set(fileName, 'photo');
       return createValidDraft({ photos: [{ fileName, storageKey: null }] });
     });
-    const items = [createItem(queuedDraft, 'create', Date.now())];
     await draftStore.getStore({ keyPrefix }).saveState(() => ({ draft }));
-    await outboxStore.getStore({ keyPrefix }).saveState(() => ({ items }));
+    await storeOutboxItems([queuedDraft], keyPrefix);
   }
 
   async function deleteAccount() {

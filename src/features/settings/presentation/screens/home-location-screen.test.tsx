@@ -1,10 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { err } from 'neverthrow';
 
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
-import { createCurrentUser } from '@/test/users';
+import { createCurrentUser, waitForSavedChange } from '@/test/users';
 
 import { HomeLocationScreen } from './home-location-screen';
 
@@ -20,17 +20,11 @@ function renderHome(values) {
   });
 }
 
-function waitForSavedChange({ api }, body) {
-  return waitFor(() =>
-    expect(api.getInputs('updateCurrentUser')).toEqual([{ body }])
-  );
-}
-
 test('saves the current location', async () => {
   const app = await renderHome();
   await pressButton('Use current location');
   await pressButton('Save home location');
-  await waitForSavedChange(app, { homeLat: 41.157, homeLng: -83.417 });
+  await waitForSavedChange(app.api, { homeLat: 41.157, homeLng: -83.417 });
 });
 
 test('saves a pin dropped on the map', async () => {
@@ -40,7 +34,7 @@ test('saves a pin dropped on the map', async () => {
     lng: -111,
   });
   await pressButton('Save home location');
-  await waitForSavedChange(app, { homeLat: 35, homeLng: -111 });
+  await waitForSavedChange(app.api, { homeLat: 35, homeLng: -111 });
 });
 
 test('saves a dragged pin', async () => {
@@ -51,14 +45,14 @@ test('saves a dragged pin', async () => {
     { lat: 41, lng: -91 }
   );
   await pressButton('Save home location');
-  await waitForSavedChange(app, { homeLat: 41, homeLng: -91 });
+  await waitForSavedChange(app.api, { homeLat: 41, homeLng: -91 });
 });
 
 test('removes the home after a confirmation', async () => {
   const app = await renderHome(HOME);
   await pressButton('Remove');
   await pressButton('Remove home location');
-  await waitForSavedChange(app, { homeLat: null, homeLng: null });
+  await waitForSavedChange(app.api, { homeLat: null, homeLng: null });
 });
 
 test('links to the system settings when location is denied', async () => {

@@ -9,10 +9,16 @@ import { createCurrentUser } from '@/test/users';
 
 jest.mock('expo-splash-screen');
 
-test('the app launches on the map and hides the splash screen', async () => {
+test('the app launches on the map', async () => {
   await renderApp();
 
   expect(await screen.findByTestId('map')).toBeOnTheScreen();
+});
+
+test('a launch hides the splash screen', async () => {
+  await renderApp();
+
+  await screen.findByTestId('map');
   expect(hideSplashScreen).toHaveBeenCalled();
 });
 

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 
 import { RecoveryScreen } from './recovery-screen';
@@ -19,9 +20,7 @@ test('renders the app again on request', async () => {
   const retry = jest.fn();
   await renderScreen(() => <RecoveryScreen error={error} retry={retry} />);
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Try again' })
-  );
+  await pressButton('Try again');
 
   expect(retry).toHaveBeenCalledTimes(1);
 });

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { Button } from '@/core/components/button';
 import { goBack } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
-import { pressControl } from '@/test/press';
+import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 
 import { TabsLayout } from '.';
@@ -46,8 +46,8 @@ test('a tab opens its screen', async () => {
 test('a guest who signs in from the Log button continues to the form', async () => {
   const app = await renderTabs();
 
-  await pressControl('button', 'Log a sighting');
-  await pressControl('button', 'Sign in');
+  await pressButton('Log a sighting');
+  await pressButton('Sign in');
   await app.advanceTime(100);
 
   expect(app.getPathname()).toBe('/log');
@@ -56,8 +56,8 @@ test('a guest who signs in from the Log button continues to the form', async () 
 test('a guest who does not sign in returns to their tab', async () => {
   const app = await renderTabs();
 
-  await pressControl('button', 'Log a sighting');
-  await pressControl('button', 'Look around');
+  await pressButton('Log a sighting');
+  await pressButton('Look around');
   await app.advanceTime(100);
 
   expect(app.getPathname()).toBe('/gallery');

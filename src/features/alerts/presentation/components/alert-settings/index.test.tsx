@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
-import { createCurrentUser } from '@/test/users';
+import { createCurrentUser, waitForSavedChange } from '@/test/users';
 
 import { AlertSettings } from '.';
 
@@ -27,12 +28,6 @@ function getToggle(name = 'Nearby alerts') {
   return screen.getByRole('switch', { name });
 }
 
-function waitForSavedChange(api, body) {
-  return waitFor(() =>
-    expect(api.getInputs('updateCurrentUser')).toEqual([{ body }])
-  );
-}
-
 function createBlockedServices() {
   const services = createFakeServices();
   services.push.getPermissionStatus.mockResolvedValue('denied');
@@ -47,21 +42,31 @@ test('turns nearby alerts on', async () => {
   await waitForSavedChange(api, { alertsOn: true });
 });
 
-test('stays off and shows Blocked when the user denies the prompt', async () => {
-  const { api, services } = await renderSettings();
+test('shows Blocked when the user denies the prompt', async () => {
+  const { services } = await renderSettings();
   services.push.requestPermission.mockResolvedValue('denied');
   services.push.getPermissionStatus.mockResolvedValue('denied');
 
   await fireEvent(getToggle(), 'valueChange', true);
 
   expect(await screen.findByText('Blocked')).toBeOnTheScreen();
+});
+
+test('stays off when the user denies the prompt', async () => {
+  const { api, services } = await renderSettings();
+  services.push.requestPermission.mockResolvedValue('denied');
+  services.push.getPermissionStatus.mockResolvedValue('denied');
+
+  await fireEvent(getToggle(), 'valueChange', true);
+
+  await screen.findByText('Blocked');
   expect(api.getInputs('updateCurrentUser')).toEqual([]);
 });
 
 test("links to the phone's settings while blocked", async () => {
   const { services } = await renderSettings({}, createBlockedServices());
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+  await pressButton('Open Settings');
 
   expect(services.openSystemSettings).toHaveBeenCalled();
 });
@@ -77,10 +82,15 @@ test('can be turned off while blocked', async () => {
   await waitForSavedChange(api, { alertsOn: false });
 });
 
-test('is disabled, with a prompt, without a home', async () => {
+test('is disabled without a home', async () => {
   await renderSettings({ homeLat: null, homeLng: null });
 
   expect(getToggle()).toBeDisabled();
+});
+
+test('prompts a user without a home to set one', async () => {
+  await renderSettings({ homeLat: null, homeLng: null });
+
   expect(screen.getByRole('button', { name: 'Set home' })).toBeOnTheScreen();
 });
 

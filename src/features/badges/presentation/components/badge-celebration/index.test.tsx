@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { Button } from '@/core/components/button';
@@ -65,7 +65,7 @@ test('does not repeat when marking the badge fails', async () => {
     markBadgeSeen: () => throwApiError(500, 'internal_error'),
   });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
   await app.advanceTime(1000);
 
   expect(screen.queryByText('Badge earned')).toBeNull();
@@ -77,7 +77,7 @@ test('shows the next new badge after the first', async () => {
     { ...newBadge, code: 'editor', name: 'Editor' },
   ]);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 
   expect(screen.getByText('Editor')).toBeOnTheScreen();
 });

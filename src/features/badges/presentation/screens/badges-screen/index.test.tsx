@@ -14,11 +14,16 @@ function renderBadges(badge = createBadge()) {
   });
 }
 
-test('shows the criteria and progress of a locked badge', async () => {
+test('shows the criteria of a locked badge', async () => {
   await renderBadges();
 
   expect(await screen.findByText('Log 100 sightings.')).toBeOnTheScreen();
-  expect(screen.getByText('7 of 100')).toBeOnTheScreen();
+});
+
+test('shows the progress of a locked badge', async () => {
+  await renderBadges();
+
+  expect(await screen.findByText('7 of 100')).toBeOnTheScreen();
 });
 
 test('shows the date of an earned badge', async () => {

@@ -21,11 +21,18 @@ function findEnterButton() {
   return screen.findByRole('button', { name: 'Enter' });
 }
 
-test('disables Enter and explains when the user has too few sightings', async () => {
+test('disables Enter when the user has too few sightings', async () => {
   await renderGiveaway({ minSightings: 3, viewerSightingCount: 2 });
 
   expect(await findEnterButton()).toBeDisabled();
-  expect(screen.getByText('Log 1 more sighting to enter.')).toBeOnTheScreen();
+});
+
+test('says how many more sightings an entry needs', async () => {
+  await renderGiveaway({ minSightings: 3, viewerSightingCount: 2 });
+
+  expect(
+    await screen.findByText('Log 1 more sighting to enter.')
+  ).toBeOnTheScreen();
 });
 
 test('disables Enter before the start', async () => {

@@ -4,12 +4,11 @@ import { router } from 'expo-router';
 
 import { createValidDraft } from '@/test/drafts';
 import { fillRequiredFields, renderLogging } from '@/test/log-form';
+import { storeOutboxItems } from '@/test/outbox';
 import { pressButton } from '@/test/press';
 import { createCurrentUser } from '@/test/users';
 
 import { draftStore } from '../../../data/draft-store';
-import { outboxStore } from '../../../data/outbox-store';
-import { createItem } from '../../../domain/outbox-item';
 
 const SCOPE = { keyPrefix: createCurrentUser().id };
 
@@ -57,9 +56,7 @@ test('a posted draft is not stored again when its input loses focus', async () =
 test('a draft that reached the outbox before a kill is not resumed', async () => {
   const draft = createValidDraft();
   await draftStore.getStore(SCOPE).saveState(() => ({ draft }));
-  await outboxStore
-    .getStore(SCOPE)
-    .saveState(() => ({ items: [createItem(draft, 'create', 0)] }));
+  await storeOutboxItems([draft]);
 
   await renderLogging({ url: '/' });
 

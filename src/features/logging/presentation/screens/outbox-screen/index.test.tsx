@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createValidDraft } from '@/test/drafts';
@@ -6,21 +5,14 @@ import { throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { createFakeNetwork } from '@/test/fake-services/network';
 import { renderLogging } from '@/test/log-form';
+import { storeOutboxItems } from '@/test/outbox';
 import { pressButton } from '@/test/press';
 import { createSighting, createSightingLocomotive } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
-import { createItem } from '../../../domain/outbox-item';
-
 /** Opens the outbox offline, with a queued sighting of the default user per id. */
 async function openOfflineOutbox(ids, options) {
-  const items = ids.map((id) =>
-    createItem(createValidDraft({ id }), 'create', 0)
-  );
-  await AsyncStorage.setItem(
-    `${createCurrentUser().id}.outbox`,
-    JSON.stringify({ version: 1, state: { items } })
-  );
+  await storeOutboxItems(ids.map((id) => createValidDraft({ id })));
   const services = createFakeServices({ network: createFakeNetwork(false) });
   return renderLogging({ url: '/outbox', services, ...options });
 }

@@ -1,21 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { DeviceEventEmitter } from 'react-native';
 
 import { createMapSighting, renderMap } from '@/test/map';
-import { pressButton } from '@/test/press';
+import { pressAndroidBack, pressButton } from '@/test/press';
 
 import { SHEET_INDEXES } from './_use-map-layout';
-
-function pressBackButton() {
-  return act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-}
 
 test('back closes the search', async () => {
   await renderMap([]);
   await pressButton('Town or locomotive');
 
-  await pressBackButton();
+  await pressAndroidBack();
 
   expect(screen.queryByRole('searchbox')).toBeNull();
 });
@@ -29,7 +24,7 @@ test("back leaves a spot's expanded list", async () => {
     SHEET_INDEXES.expanded
   );
 
-  await pressBackButton();
+  await pressAndroidBack();
 
   expect(screen.getByText('In this area')).toBeOnTheScreen();
 });

@@ -90,9 +90,7 @@ describe('the locate button', () => {
     const app = await renderMap([], { services: createDeniedServices() });
     await pressButton('Go to my location');
 
-    await fireEvent.press(
-      await screen.findByRole('button', { name: 'Open Settings' })
-    );
+    await pressButton('Open Settings');
 
     expect(app.services.openSystemSettings).toHaveBeenCalled();
   });

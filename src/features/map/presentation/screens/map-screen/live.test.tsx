@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { processColor } from 'react-native';
 
 import { LIGHT_COLORS } from '@/core/theme/colors';
@@ -9,8 +10,6 @@ import {
   queryPins,
   renderMap,
 } from '@/test/map';
-
-const MINUTE_MS = 60_000;
 
 function hasPinColor(color) {
   const [pin] = queryPins();
@@ -98,7 +97,7 @@ test('a pin that is 59 minutes old changes color within two minutes', async () =
   const app = await renderMap([createMapSighting(1, { ageMinutes: 59 })]);
   expect(hasPinColor(LIGHT_COLORS.pinFresh)).toBe(true);
 
-  await app.advanceTime(2 * MINUTE_MS);
+  await app.advanceTime(2 * millisecondsInMinute);
 
   expect(hasPinColor(LIGHT_COLORS.pinRecent)).toBe(true);
 });
@@ -109,7 +108,7 @@ test('a pin goes when it leaves the time window', async () => {
   ]);
   expect(queryPins()).toHaveLength(1);
 
-  await app.advanceTime(2 * MINUTE_MS);
+  await app.advanceTime(2 * millisecondsInMinute);
 
   expect(queryPins()).toHaveLength(0);
 });

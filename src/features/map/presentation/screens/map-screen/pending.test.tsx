@@ -1,32 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { useEffect } from 'react';
 
-import { useStoreApi } from '@/core/stores/use-store';
-import { outboxStore } from '@/features/logging/data/outbox-store';
-import { createItem } from '@/features/logging/domain/outbox-item';
 import { createValidDraft } from '@/test/drafts';
 import { createMapSighting, FOSTORIA, queryPins, renderMap } from '@/test/map';
+import { storeOutboxItems } from '@/test/outbox';
 import { pressButton } from '@/test/press';
 import { createCurrentUser } from '@/test/users';
 
 const sighting = createMapSighting(1);
 
-function OutboxWithOneItem() {
-  const outbox = useStoreApi(outboxStore);
-  useEffect(() => {
-    const draft = createValidDraft({ id: sighting.id, position: FOSTORIA });
-    void outbox.saveState(() => ({
-      items: [createItem(draft, 'create', Date.now())],
-    }));
-  }, [outbox]);
-  return null;
-}
-
-function renderMapWithOutbox(sightings) {
-  return renderMap(sightings, {
-    user: createCurrentUser(),
-    Background: OutboxWithOneItem,
-  });
+async function renderMapWithOutbox(sightings) {
+  await storeOutboxItems([
+    createValidDraft({ id: sighting.id, position: FOSTORIA }),
+  ]);
+  return renderMap(sightings, { user: createCurrentUser() });
 }
 
 test('a pending pin opens the outbox', async () => {

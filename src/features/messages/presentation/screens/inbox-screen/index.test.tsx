@@ -56,7 +56,7 @@ test("replies in the user's thread", async () => {
   await openThread();
   await userEvent.type(await screen.findByLabelText('Message'), 'Yes');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton('Send');
 
   expect(api.getInputs('sendMessage')).toMatchObject([
     { path: { userId: 'amy' }, body: { text: 'Yes' } },

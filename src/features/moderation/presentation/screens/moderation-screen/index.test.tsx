@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createPage } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -40,7 +41,7 @@ test.each([
 ])('the row %s opens %s', async (name, pathname) => {
   const { getPathname } = await renderHub();
 
-  await fireEvent.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
 
   expect(getPathname()).toBe(pathname);
 });

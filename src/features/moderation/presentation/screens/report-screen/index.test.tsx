@@ -80,7 +80,7 @@ test('reports a missing reason at the field and in the footer', async () => {
   expect(await screen.findAllByText('Choose a reason.')).toHaveLength(2);
 });
 
-test('shows a refusal and keeps the text', async () => {
+test('shows a refusal', async () => {
   const { api } = await renderReport();
   api.handlers.createReport = () => throwApiError(404, 'not_found');
 
@@ -89,6 +89,15 @@ test('shows a refusal and keeps the text', async () => {
   expect(
     await screen.findByText('This is no longer available.')
   ).toBeOnTheScreen();
+});
+
+test('keeps the text after a refusal', async () => {
+  const { api } = await renderReport();
+  api.handlers.createReport = () => throwApiError(404, 'not_found');
+
+  await submitReport('Stolen photo', 'It is mine.');
+
+  await screen.findByText('This is no longer available.');
   expect(screen.getByLabelText('Details')).toHaveDisplayValue('It is mine.');
 });
 

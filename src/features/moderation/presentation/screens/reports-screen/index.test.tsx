@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
-import { pressButton } from '@/test/press';
+import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createSighting } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
@@ -65,7 +65,7 @@ test.each([
   'under %s, %s then %s calls %s',
   async (segment, label, confirmLabel, operationId, id) => {
     const { api } = await renderQueue();
-    await fireEvent.press(screen.getByRole('radio', { name: segment }));
+    await pressControl('radio', segment);
 
     await pressButton(label);
     await pressButton(confirmLabel);

@@ -1,33 +1,21 @@
 import { screen } from '@testing-library/react-native';
-import { useEffect } from 'react';
 
-import { useStoreApi } from '@/core/stores/use-store';
-import { outboxStore } from '@/features/logging/data/outbox-store';
-import { createItem } from '@/features/logging/domain/outbox-item';
 import { createBadge, createProfile } from '@/test/community';
 import { createValidDraft } from '@/test/drafts';
 import { createPage, throwApiError } from '@/test/fake-api';
 import { pullToRefresh } from '@/test/list-gestures';
+import { storeOutboxItems } from '@/test/outbox';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
 import { ProfileScreen } from '.';
 
-function PendingSightingSeed() {
-  const outbox = useStoreApi(outboxStore);
-  useEffect(() => {
-    const item = createItem(createValidDraft(), 'create', Date.now());
-    void outbox.saveState(() => ({ items: [item] }));
-  }, [outbox]);
-  return null;
-}
-
-function renderWithPendingSighting() {
+async function renderWithPendingSighting() {
+  await storeOutboxItems([createValidDraft()]);
   return renderScreen(ProfileScreen, {
     user: createCurrentUser(),
     api: { listSightings: () => createPage([]) },
-    Background: PendingSightingSeed,
   });
 }
 

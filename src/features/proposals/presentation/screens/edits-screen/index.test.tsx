@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
+import { pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createProposal } from '@/test/roster';
 import { createCurrentUser } from '@/test/users';
@@ -92,7 +93,7 @@ test('withdraws a vote that is pressed again', async () => {
   expect(app.api.getInputs('castVote')).toMatchObject([{ body: { value: 0 } }]);
 });
 
-test('restores the score when the vote is refused', async () => {
+test('says why a vote was refused', async () => {
   await renderEdits(createProposal(), {
     castVote: () => throwApiError(409, 'voting_closed'),
   });
@@ -102,6 +103,16 @@ test('restores the score when the vote is refused', async () => {
   expect(
     await screen.findByText('Voting on this edit has closed.')
   ).toBeOnTheScreen();
+});
+
+test('restores the score when the vote is refused', async () => {
+  await renderEdits(createProposal(), {
+    castVote: () => throwApiError(409, 'voting_closed'),
+  });
+
+  await userEvent.press(await findVoteUp());
+
+  await screen.findByText('Voting on this edit has closed.');
   expect(screen.getByLabelText('Score +2')).toBeOnTheScreen();
 });
 
@@ -148,7 +159,7 @@ test("shows the outcome of the viewer's edits under Mine", async () => {
       createPage([createProposal({ proposer: user, status: 'approved' })]),
   });
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Mine' }));
+  await pressControl('radio', 'Mine');
 
   expect(await screen.findByText('Approved')).toBeOnTheScreen();
 });

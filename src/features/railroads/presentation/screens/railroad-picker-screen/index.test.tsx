@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { throwApiError } from '@/test/fake-api';
+import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 
 import { RailroadFilterChip } from '../../components/railroad-filter-chip';
@@ -19,24 +20,16 @@ async function openPicker(options) {
     routes: { railroads: RailroadPickerScreen },
     ...options,
   });
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'All railroads' })
-  );
+  await pressButton('All railroads');
   return app;
 }
 
 test('returns the chosen railroads to the screen that opened it', async () => {
   await openPicker();
 
-  await userEvent.press(
-    await screen.findByRole('checkbox', { name: 'BNSF Railway' })
-  );
-  await userEvent.press(
-    screen.getByRole('checkbox', { name: 'Union Pacific Railroad' })
-  );
-  await userEvent.press(
-    screen.getByRole('button', { name: 'Show 2 railroads' })
-  );
+  await pressControl('checkbox', 'BNSF Railway');
+  await pressControl('checkbox', 'Union Pacific Railroad');
+  await pressButton('Show 2 railroads');
 
   expect(
     await screen.findByRole('button', { name: '2 railroads' })

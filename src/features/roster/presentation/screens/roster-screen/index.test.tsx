@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
-import { pressButton } from '@/test/press';
+import { pressButton, pressControl } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
 import { createLocomotive, createTrainSymbol } from '@/test/roster';
@@ -46,7 +46,7 @@ test('keeps the search when the segment changes', async () => {
   });
 
   await enterSearchText('chief');
-  await userEvent.press(screen.getByRole('radio', { name: 'Symbols' }));
+  await pressControl('radio', 'Symbols');
 
   expect(
     await screen.findByText('Chicago, IL to Los Angeles, CA')
@@ -81,4 +81,17 @@ test("does not show the previous search's results for an offline search", async 
   await enterSearchText('4014');
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+});
+
+test('a pasted consist finds its leader', async () => {
+  await renderScreen(RosterScreen, {
+    api: {
+      searchLocomotives: ({ query }) =>
+        createPage(query?.q === 'NS 1069' ? [createLocomotive()] : []),
+    },
+  });
+
+  await enterSearchText('NS 1069 (L), UP 5432 DPU');
+
+  expect(await screen.findByText('Virginian')).toBeOnTheScreen();
 });

@@ -1,13 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { AccountGate } from '@/features/auth/presentation/components/account-gate';
-import { outboxStore } from '@/features/logging/data/outbox-store';
-import { createItem } from '@/features/logging/domain/outbox-item';
 import { createValidDraft } from '@/test/drafts';
 import { throwApiError } from '@/test/fake-api';
+import { storeOutboxItems } from '@/test/outbox';
 import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
-import { createCurrentUser } from '@/test/users';
+import { createCurrentUser, waitForSavedChange } from '@/test/users';
 
 import { SettingsScreen } from '.';
 
@@ -43,11 +42,7 @@ describe('theme', () => {
     await app.setOnline(false);
     await pressControl('radio', 'Dark');
     await app.setOnline(true);
-    await waitFor(() =>
-      expect(app.api.getInputs('updateCurrentUser')).toEqual([
-        { body: { theme: 'dark' } },
-      ])
-    );
+    await waitForSavedChange(app.api, { theme: 'dark' });
   });
 
   test('an unsaved choice survives a restart', async () => {
@@ -73,10 +68,7 @@ describe('sign-out', () => {
   }
 
   test('warns about pending sightings', async () => {
-    const items = [createItem(createValidDraft(), 'create', Date.now())];
-    await outboxStore
-      .getStore({ keyPrefix: user.id })
-      .saveState(() => ({ items }));
+    await storeOutboxItems([createValidDraft()]);
     await renderSettings({ user });
     await pressButton('Sign out');
     expect(

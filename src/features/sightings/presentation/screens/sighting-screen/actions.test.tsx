@@ -93,13 +93,22 @@ test('lets a moderator hide the sighting after a confirmation', async () => {
   expect(app.api.getInputs('hideSighting')).toEqual([{ path: { id: 'a' } }]);
 });
 
-test('deletes after a confirmation, and leaves the screen', async () => {
-  const app = await openMenu(author, { deleteSighting: () => undefined });
+test('deletes after a confirmation', async () => {
+  await openMenu(author, { deleteSighting: () => undefined });
 
   await pressButton('Delete sighting');
   await pressButton('Delete');
 
   expect(await screen.findByText('Sighting deleted')).toBeOnTheScreen();
+});
+
+test('leaves the screen after a delete', async () => {
+  const app = await openMenu(author, { deleteSighting: () => undefined });
+
+  await pressButton('Delete sighting');
+  await pressButton('Delete');
+
+  await screen.findByText('Sighting deleted');
   expect(app.getPathname()).toBe('/');
 });
 
@@ -112,7 +121,7 @@ test('sends nothing when the confirmation is cancelled', async () => {
   expect(app.api.getInputs('deleteSighting')).toEqual([]);
 });
 
-test('keeps the sighting and says why when the delete fails', async () => {
+test('says why a delete failed', async () => {
   await openMenu(author, {
     deleteSighting: () => throwApiError(null, 'timeout'),
   });
@@ -121,6 +130,17 @@ test('keeps the sighting and says why when the delete fails', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
+});
+
+test('keeps the sighting when the delete fails', async () => {
+  await openMenu(author, {
+    deleteSighting: () => throwApiError(null, 'timeout'),
+  });
+
+  await pressButton('Delete sighting');
+  await pressButton('Delete');
+
+  await screen.findByText(/took too long/);
   expect(screen.getByText('NS eastbound')).toBeOnTheScreen();
 });
 
