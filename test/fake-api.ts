@@ -6,12 +6,8 @@ export type ApiHandlers = {
   [Id in OperationId]?: (input: Input<Id>) => Output<Id> | Promise<Output<Id>>;
 };
 
-export function throwApiError(
-  status: number | null,
-  code: ErrorCode,
-  fields?: Record<string, string>
-): never {
-  throw new ApiError(code, status, fields);
+export function throwApiError(status: number | null, code: ErrorCode): never {
+  throw new ApiError(code, status);
 }
 
 /** A response that never arrives, for a loading state. */

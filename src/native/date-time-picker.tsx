@@ -5,12 +5,11 @@ import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 
 import { Text } from '@/core/components/text';
+import { PRESSED_OPACITY } from '@/core/components/touchable';
 import { formatDateTime, formatTime } from '@/core/format/time';
 import type { DateTimePickerProps } from '@/core/services/app-services';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
-
-const PRESSED_OPACITY = 0.6;
 
 function IosPicker({
   mode,

@@ -10,8 +10,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     /** Null when no response arrived. */
-    readonly status: number | null,
-    readonly fields: Readonly<Record<string, string>> = {}
+    readonly status: number | null
   ) {
     super(`API request failed with code ${code} and status ${status}`);
   }
@@ -29,5 +28,5 @@ export function toApiError(error: unknown): ApiError {
   if (!response) return new ApiError('network_error', null);
   // A proxy's error page has no `code`.
   const code = response.data?.code ?? 'internal_error';
-  return new ApiError(code, response.status, response.data?.fields);
+  return new ApiError(code, response.status);
 }

@@ -12,8 +12,6 @@ export interface StoreScope {
   readonly keyPrefix: string;
 }
 
-export type { Store };
-
 interface StoreOptions<State> {
   readonly scope: 'device' | 'account';
   readonly initialState: State;

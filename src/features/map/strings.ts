@@ -47,7 +47,6 @@ export const strings = {
   markers: {
     cluster: (count: number): string =>
       `Group of ${formatNumber(count)} sightings`,
-    pending: 'Pending sighting',
   },
   truncated: (count: number): string =>
     `Showing only the newest ${formatNumber(count)} sightings. Zoom in to see the rest.`,

@@ -15,6 +15,7 @@ export const strings = {
   } satisfies Record<Schemas['Direction'], string | null>,
   sources: { trackside: 'Trackside', railcam: 'Railcam' },
   sighting: 'Sighting',
+  pendingSighting: 'Pending sighting',
   train: 'train',
   unknownLocality: 'Pinned location',
   followersOnly: 'Followers only',

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
-import { defineStore, type Store } from '@/core/stores/define-store';
+import { defineStore } from '@/core/stores/define-store';
+import type { Store } from '@/core/stores/persisted-store';
 
 import {
   type Draft,

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 
 import type { FileStorage } from '@/core/services/storage';
-import type { Store } from '@/core/stores/define-store';
+import type { Store } from '@/core/stores/persisted-store';
 
 import type { ValidDraft } from '../domain/draft';
 import {

@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 
 import { ApiError } from '@/core/api/api-error';
-import type { Store } from '@/core/stores/define-store';
+import type { Store } from '@/core/stores/persisted-store';
 
 import {
   canUploadAgain,

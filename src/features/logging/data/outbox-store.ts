@@ -1,4 +1,5 @@
-import { defineStore, type Store } from '@/core/stores/define-store';
+import { defineStore } from '@/core/stores/define-store';
+import type { Store } from '@/core/stores/persisted-store';
 
 import type { OutboxItem } from '../domain/outbox-item';
 

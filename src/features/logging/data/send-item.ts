@@ -4,7 +4,7 @@ import type { ApiClient } from '@/core/api/api-client';
 import { ApiError } from '@/core/api/api-error';
 import type { Schemas } from '@/core/api/types';
 import type { FileStorage } from '@/core/services/storage';
-import type { Store } from '@/core/stores/define-store';
+import type { Store } from '@/core/stores/persisted-store';
 import { uploadPhoto } from '@/features/photos/data/upload-photo';
 
 import { type DraftPhoto, toRequestFields } from '../domain/draft';

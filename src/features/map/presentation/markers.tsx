@@ -2,15 +2,15 @@ import { isEqual, omit } from 'es-toolkit';
 
 import type { MapMarker } from '@/core/services/map-view';
 import { getAgeBand } from '@/features/sightings/domain/age';
-import { SightingPin } from '@/features/sightings/presentation/components/sighting-pin';
-import { formatPinLabel } from '@/features/sightings/presentation/wording';
+import {
+  createSightingMarker,
+  MARKER_Z_INDEXES,
+} from '@/features/sightings/presentation/sighting-marker';
 
 import type { Cluster } from '../domain/clusters';
 import type { Pin } from '../domain/pins';
 import { strings } from '../strings';
 import { ClusterMarker } from './components/cluster-marker';
-
-const Z_INDEXES = { old: 1, recent: 2, fresh: 3, pending: 4, halo: 5 };
 
 export interface MarkerContext {
   readonly now: Date;
@@ -22,23 +22,11 @@ export function createPinMarker(
   { now, haloId }: MarkerContext,
   isPending = false
 ): MapMarker {
-  const { id, lat, lng, direction, source, observedAtMs } = pin;
-  const ageBand = getAgeBand(observedAtMs, now);
-  const hasHalo = id === haloId;
-  const appearance = { ageBand, direction, source, hasHalo, isPending };
-  const observedAt = new Date(observedAtMs);
-  return {
-    id,
-    position: { lat, lng },
-    content: <SightingPin {...appearance} />,
-    appearanceKey: Object.values(appearance).join(),
-    accessibilityLabel: isPending
-      ? strings.markers.pending
-      : formatPinLabel({ direction, source, observedAt }, now),
-    zIndex: hasHalo
-      ? Z_INDEXES.halo
-      : Z_INDEXES[isPending ? 'pending' : ageBand],
-  };
+  const sighting = { ...pin, observedAt: new Date(pin.observedAtMs) };
+  return createSightingMarker(sighting, now, {
+    hasHalo: pin.id === haloId,
+    isPending,
+  });
 }
 
 export function getClusterMarkerId({ anchorPin }: Cluster): string {
@@ -59,7 +47,7 @@ export function createClusterMarker(
     content: <ClusterMarker count={pinCount} ageBand={ageBand} />,
     appearanceKey: [ageBand, pinCount].join(),
     accessibilityLabel: strings.markers.cluster(pinCount),
-    zIndex: Z_INDEXES[ageBand],
+    zIndex: MARKER_Z_INDEXES[ageBand],
   };
 }
 

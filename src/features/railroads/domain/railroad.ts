@@ -52,7 +52,7 @@ export function includeSubsidiaries(
 
 /** "NS 1069", or the number alone while the railroad is unknown. */
 export function formatLocomotive(
-  railroad: Railroad | undefined,
+  railroad: Pick<Railroad, 'reportingMark'> | undefined,
   number: string
 ): string {
   return railroad ? `${railroad.reportingMark} ${number}` : number;

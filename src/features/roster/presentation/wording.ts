@@ -1,4 +1,5 @@
 import { joinDetails } from '@/core/format/text';
+import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import type { Sighting } from '@/features/sightings/domain/sighting';
 import { formatDirection } from '@/features/sightings/presentation/wording';
 
@@ -25,7 +26,7 @@ export function describeLeader({
   direction,
 }: Sighting): string {
   return joinDetails([
-    leader && strings.symbol.leader(`${leader.reportingMark} ${leader.number}`),
+    leader && strings.symbol.leader(formatLocomotive(leader, leader.number)),
     formatDirection(direction),
   ]);
 }

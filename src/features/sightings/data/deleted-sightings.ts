@@ -1,7 +1,8 @@
 import { takeRight, union } from 'es-toolkit';
 import { useMemo } from 'react';
 
-import { defineStore, type Store } from '@/core/stores/define-store';
+import { defineStore } from '@/core/stores/define-store';
+import type { Store } from '@/core/stores/persisted-store';
 import { useStoreState } from '@/core/stores/use-store';
 
 const MAX_TOMBSTONE_COUNT = 500;

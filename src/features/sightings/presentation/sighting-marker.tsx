@@ -2,29 +2,41 @@ import type { MapMarker } from '@/core/services/map-view';
 
 import { getAgeBand } from '../domain/age';
 import type { Sighting } from '../domain/sighting';
-import { SightingPin } from './components/sighting-pin';
+import { strings } from '../strings';
+import { SightingPin, type SightingPinProps } from './components/sighting-pin';
 import { formatPinLabel } from './wording';
+
+export const MARKER_Z_INDEXES = {
+  old: 1,
+  recent: 2,
+  fresh: 3,
+  pending: 4,
+  halo: 5,
+};
 
 export type MapSighting = Pick<
   Sighting,
-  'id' | 'lat' | 'lng' | 'direction' | 'source' | 'observedAt'
->;
+  'id' | 'lat' | 'lng' | 'direction' | 'source'
+> & { readonly observedAt: Date | string };
 
-/** @param index - The marker at 0 has the halo. */
 export function createSightingMarker(
   sighting: MapSighting,
-  index: number,
-  now: Date
+  now: Date,
+  { hasHalo, isPending }: Pick<SightingPinProps, 'hasHalo' | 'isPending'>
 ): MapMarker {
   const { id, lat, lng, direction, source } = sighting;
   const ageBand = getAgeBand(sighting.observedAt, now);
-  const pin = { ageBand, direction, source, hasHalo: index === 0 };
+  const appearance = { ageBand, direction, source, hasHalo, isPending };
   return {
     id,
     position: { lat, lng },
-    content: <SightingPin {...pin} />,
-    appearanceKey: JSON.stringify(pin),
-    accessibilityLabel: formatPinLabel(sighting, now),
-    zIndex: pin.hasHalo ? 1 : 0,
+    content: <SightingPin {...appearance} />,
+    appearanceKey: Object.values(appearance).join(),
+    accessibilityLabel: isPending
+      ? strings.pendingSighting
+      : formatPinLabel(sighting, now),
+    zIndex: hasHalo
+      ? MARKER_Z_INDEXES.halo
+      : MARKER_Z_INDEXES[isPending ? 'pending' : ageBand],
   };
 }

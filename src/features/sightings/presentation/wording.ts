@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { joinDetails } from '@/core/format/text';
 import { formatTimeAgo } from '@/core/format/time';
+import { formatLocomotive } from '@/features/railroads/domain/railroad';
 
 import type { Direction, Sighting, SightingSummary } from '../domain/sighting';
 import { strings } from '../strings';
@@ -93,8 +94,8 @@ export function formatShareText(
   reportingMark: string | undefined,
   url: string
 ): string {
-  const units = sighting.locomotives.map(
-    (unit) => `${unit.reportingMark} ${unit.number}`
+  const units = sighting.locomotives.map((unit) =>
+    formatLocomotive(unit, unit.number)
   );
   return strings.actions.shareText(
     joinDetails([

@@ -10,7 +10,6 @@ import { Column, Row } from '@/core/components/layout';
 import { Screen, type ScreenProps } from '@/core/components/screen/screen';
 import { Text } from '@/core/components/text';
 import type { Position } from '@/core/geography/position';
-import { MAX_CHROME_FONT_SCALE } from '@/core/theme/tokens';
 import { useLocality } from '@/features/tracks/data/use-locality';
 import { PinMap } from '@/features/tracks/presentation/components/pin-map';
 
@@ -84,11 +83,7 @@ export function HomeLocationEditor({
       {...screenProps}
       offlineMessage={strings.home.offline}
       toolbar={
-        <Text
-          variant="callout"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-        >
+        <Text variant="callout" color="textSecondary">
           {strings.home.purpose}
         </Text>
       }

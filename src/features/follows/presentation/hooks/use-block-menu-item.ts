@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 
 import { useApiMutation } from '@/core/api/use-api-mutation';
@@ -6,7 +5,7 @@ import {
   type MenuItem,
   useOverlays,
 } from '@/core/components/overlays/use-overlays';
-import { goBack } from '@/core/navigation/go-back';
+import { useGoBackIfFocused } from '@/core/navigation/go-back';
 import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
 
 import type { NamedUser } from '../../data/use-profile';
@@ -23,13 +22,13 @@ export function useBlockMenuItem(
   user: NamedUser,
   { closesScreen = false }: BlockOptions = {}
 ): MenuItem {
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const { showConfirmation, showApiError, showToast } = useOverlays();
   const { mutate } = useApiMutation('blockUser', {
     invalidates: VISIBILITY_OPERATIONS,
     onSuccess() {
       showToast(strings.block.done(user.handle));
-      if (closesScreen && navigation.isFocused()) goBack();
+      if (closesScreen) goBackIfFocused();
     },
     onError: (error) => showApiError(error, strings.errors),
   });

@@ -10,6 +10,7 @@ import {
 import { useServices } from '@/core/services/services-context';
 import { useStoreApi, useStoreState } from '@/core/stores/use-store';
 import { useRailroadsQuery } from '@/features/railroads/data/use-railroads';
+import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { useApplySightingChanges } from '@/features/sightings/data/sighting-changes';
 
 import { clearSubmittedDraft, draftStore } from '../../data/draft-store';
@@ -27,7 +28,7 @@ function getSentMessage(result: SendResult, { operation }: OutboxItem): string {
   const [unit] = newUnits;
   if (!unit) return strings.outbox.posted;
   return newUnits.length === 1
-    ? strings.outbox.postedFirst(`${unit.reportingMark} ${unit.number}`)
+    ? strings.outbox.postedFirst(formatLocomotive(unit, unit.number))
     : strings.outbox.postedFirsts(newUnits.length);
 }
 

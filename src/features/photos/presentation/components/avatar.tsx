@@ -9,7 +9,6 @@ import { RADII } from '@/core/theme/tokens';
 import { RemotePhoto } from './remote-photo';
 
 const AVATAR_SIZES = {
-  sm: { diameter: 28, textVariant: 'micro' },
   md: { diameter: 44, textVariant: 'calloutStrong' },
   lg: { diameter: 72, textVariant: 'headline' },
 } as const;

@@ -8,6 +8,7 @@ import { SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { getLocomotivePath } from '@/features/railroads/presentation/locomotive-path';
 
 import type { EntryValues } from '../../domain/entry';
 import { getChangedFields, type Proposal } from '../../domain/proposal';
@@ -20,7 +21,7 @@ function EntryLink({ proposal }: { readonly proposal: Proposal }): ReactNode {
   const chip = <LocomotiveChip railroadId={railroadId} number={entryKey} />;
   const path =
     targetType === 'locomotive'
-      ? railroad && `/locomotive/${railroad.reportingMark}/${entryKey}`
+      ? railroad && getLocomotivePath(railroad, entryKey)
       : targetId && `/symbol/${targetId}`;
   if (!path) return chip;
   return (

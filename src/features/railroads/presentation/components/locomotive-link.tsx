@@ -4,6 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Touchable } from '@/core/components/touchable';
 
 import { useRailroad } from '../../data/use-railroads';
+import { getLocomotivePath } from '../locomotive-path';
 
 interface LocomotiveLinkProps extends Pick<
   ComponentProps<typeof Touchable>,
@@ -25,7 +26,7 @@ export function LocomotiveLink({
       {...props}
       isDisabled={!railroad}
       onPress={() =>
-        router.push(`/locomotive/${railroad?.reportingMark}/${number}`)
+        railroad && router.push(getLocomotivePath(railroad, number))
       }
     />
   );

@@ -9,7 +9,7 @@ import { useTheme } from '@/core/theme/theme';
 import { BackgroundTasks } from './_background-tasks';
 
 /**
- * These rise like a modal but stay cards, because a native iOS modal would
+ * These are cards with a modal animation, because a native iOS modal would
  * cover the dialogs, menus and toasts of {@link OverlayHost}.
  */
 const MODAL_ROUTES = [

@@ -36,7 +36,7 @@ export function SightingMiniMap({
   if (!newestSighting) return null;
 
   const markers = sightings.map((sighting, index) =>
-    createSightingMarker(sighting, index, now)
+    createSightingMarker(sighting, now, { hasHalo: index === 0 })
   );
   const camera = fitCamera(sightings, {
     width: width - PIN_CLEARANCE,

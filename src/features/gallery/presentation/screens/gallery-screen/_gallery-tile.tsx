@@ -17,6 +17,7 @@ import {
   getPhotoPath,
   RemotePhoto,
 } from '@/features/photos/presentation/components/remote-photo';
+import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 
 import { getTownName } from '../../../domain/town-name';
@@ -41,10 +42,7 @@ export function GalleryTile({ photo, index }: GalleryTileProps): ReactNode {
     <Touchable
       role="link"
       aria-label={joinDetails([
-        strings.photoLabel(
-          `${leader.reportingMark} ${leader.number}`,
-          locality
-        ),
+        strings.photoLabel(formatLocomotive(leader, leader.number), locality),
         isFollowersOnly && strings.followersOnly,
       ])}
       onPress={() => router.push(`/sighting/${photo.sightingId}`)}

@@ -1,5 +1,4 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
@@ -11,6 +10,7 @@ import { Column } from '@/core/components/layout';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { Text } from '@/core/components/text';
 import { useSession } from '@/core/session/session-context';
+import { SIGN_IN_ACTION } from '@/features/auth/presentation/sign-in-action';
 
 import {
   getMissingSightingCount,
@@ -79,10 +79,7 @@ export function EntryPanel({ giveaway }: EntryProps): ReactNode {
       {session ? (
         <EnterButton giveaway={giveaway} />
       ) : (
-        <Button
-          label={strings.entry.signIn}
-          onPress={() => router.navigate('/sign-in')}
-        />
+        <Button {...SIGN_IN_ACTION} label={strings.entry.signIn} />
       )}
     </Column>
   );

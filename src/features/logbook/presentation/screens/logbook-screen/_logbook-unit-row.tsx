@@ -10,6 +10,7 @@ import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { getLocomotivePath } from '@/features/railroads/presentation/locomotive-path';
 import {
   formatDateInZone,
   formatHeritageName,
@@ -26,9 +27,7 @@ export function LogbookUnitRow({ unit }: LogbookUnitRowProps): ReactNode {
   return (
     <Touchable
       role="link"
-      onPress={() =>
-        router.push(`/locomotive/${unit.reportingMark}/${unit.number}`)
-      }
+      onPress={() => router.push(getLocomotivePath(unit, unit.number))}
     >
       <Row gap="md" paddingY="md">
         <Column gap="xs" isFlexible>

@@ -10,6 +10,7 @@ import { Row } from '@/core/components/layout';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { Text } from '@/core/components/text';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
+import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
 import { strings } from '../../../strings';
 import { LogbookChart } from './_logbook-chart';
@@ -22,6 +23,7 @@ function Logbook(): ReactNode {
   const [heritageOnly, setHeritageOnly] = useState(false);
   const summaryQuery = useApiQuery('getLogbookSummary', {});
   const units = useApiList('listLogbookUnits', { query: { heritageOnly } });
+  const openLogForm = useOpenLogForm();
   const summary = summaryQuery.data;
   const hasUnits = summary !== undefined && summary.unitCount > 0;
   const { action, ...emptyText } = heritageOnly
@@ -63,9 +65,7 @@ function Logbook(): ReactNode {
           action={{
             label: action,
             onPress: () =>
-              heritageOnly
-                ? router.dismissTo('/roster')
-                : router.navigate('/log'),
+              heritageOnly ? router.dismissTo('/roster') : openLogForm(),
           }}
         />
       }

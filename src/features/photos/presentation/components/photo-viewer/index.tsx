@@ -1,5 +1,4 @@
 import { once } from 'es-toolkit';
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -63,8 +62,6 @@ export function PhotoViewer({
 
   return (
     <ThemeContext value={THEMES.dark}>
-      {/* From iOS 26, a swipe anywhere goes back, instead of to the previous photo. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <StatusBar style="light" />
       <View style={{ flex: 1, backgroundColor: THEMES.dark.colors.black }}>
         <Gallery

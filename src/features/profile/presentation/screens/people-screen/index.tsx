@@ -1,8 +1,7 @@
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
 
-import { useApiList } from '@/core/api/use-api-list';
-import { usePreviousData } from '@/core/api/use-previous-data';
+import { useSearchList } from '@/core/api/use-search-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { SearchField } from '@/core/components/form/search-field';
 import { ListScreen } from '@/core/components/screen/list-screen';
@@ -21,14 +20,7 @@ export function PeopleScreen(): ReactNode {
   const q = useDebouncedValue(searchText.trim());
   const changeFollow = useChangeFollow();
   const isSearching = q !== '';
-  const users = useApiList(
-    'searchUsers',
-    { query: { q } },
-    { placeholderData: usePreviousData(), meta: { isTransient: isSearching } }
-  );
-  // Offline, the previous results would stay on screen under the new text.
-  const items =
-    users.isPaused && users.isPlaceholderData ? undefined : users.data;
+  const { query, items } = useSearchList('searchUsers', { query: { q } });
 
   return (
     <ListScreen
@@ -44,7 +36,7 @@ export function PeopleScreen(): ReactNode {
         !isSearching &&
         Boolean(items?.length) && <SectionHeader title={people.recent} />
       }
-      query={users}
+      query={query}
       items={items}
       getKey={(user) => user.id}
       renderItem={(user) => (

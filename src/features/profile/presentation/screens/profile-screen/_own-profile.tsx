@@ -12,6 +12,7 @@ import type { CurrentUser } from '@/features/auth/data/use-current-user';
 import { PendingSightingRows } from '@/features/logging/presentation/components/pending-sighting-rows';
 import { usePendingSightings } from '@/features/logging/presentation/hooks/use-pending-sightings';
 import { SightingListScreen } from '@/features/sightings/presentation/components/sighting-list-screen';
+import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
 import { strings } from '../../../strings';
 import { OwnProfileHeader } from './_own-profile-header';
@@ -34,6 +35,7 @@ export function OwnProfile({
   readonly user: CurrentUser;
 }): ReactNode {
   const cache = useApiCache();
+  const openLogForm = useOpenLogForm();
   const pendingCount = usePendingSightings().length;
   const { action, ...emptyText } = strings.ownEmpty;
   return (
@@ -69,7 +71,7 @@ export function OwnProfile({
         ) : (
           <EmptyState
             {...emptyText}
-            action={{ label: action, onPress: () => router.push('/log') }}
+            action={{ label: action, onPress: openLogForm }}
           />
         )
       }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useApiQuery } from '@/core/api/use-api-query';
@@ -9,6 +8,7 @@ import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
 import { isPublished } from '@/features/sightings/domain/sighting';
 import { SightingAge } from '@/features/sightings/presentation/components/sighting-age';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
+import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
 import { strings } from '../../../strings';
 import { BrowseHeader } from './_browse-header';
@@ -16,6 +16,7 @@ import { LocomotiveRow } from './_locomotive-row';
 
 export function HeritageList(): ReactNode {
   const query = useApiQuery('listHeritageUnits', {});
+  const openLogForm = useOpenLogForm();
 
   useSightingChanges((changes) => {
     const mayAffectList = changes.some(
@@ -43,10 +44,7 @@ export function HeritageList(): ReactNode {
       empty={
         <EmptyState
           {...strings.heritageEmpty}
-          action={{
-            label: strings.logSighting,
-            onPress: () => router.navigate('/log'),
-          }}
+          action={{ label: strings.logSighting, onPress: openLogForm }}
         />
       }
     />

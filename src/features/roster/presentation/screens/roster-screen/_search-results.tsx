@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useApiList } from '@/core/api/use-api-list';
-import { usePreviousData } from '@/core/api/use-previous-data';
+import { useSearchList } from '@/core/api/use-search-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { QueryList } from '@/core/components/screen/query-list';
 import { SectionHeader } from '@/core/components/section-header';
@@ -34,17 +33,9 @@ export function SearchResults({
 }: SearchResultsProps): ReactNode {
   const railroads = useRailroads();
   const suggestEdit = useSuggestEdit();
-  const query = useApiList(
-    OPERATIONS[targetType],
-    { query: { q: searchText } },
-    {
-      placeholderData: usePreviousData(),
-      meta: { isTransient: searchText !== '' },
-    }
-  );
-  // Offline, the placeholder data would stay and be mistaken for the result.
-  const items =
-    query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  const { query, items } = useSearchList(OPERATIONS[targetType], {
+    query: { q: searchText },
+  });
   const hasResults = items?.length !== 0;
   const suggestNew = {
     label: proposalStrings.suggestNew,

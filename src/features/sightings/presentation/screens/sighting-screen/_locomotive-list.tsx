@@ -12,6 +12,7 @@ import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 import { LocomotiveIllustration } from '@/features/railroads/presentation/components/locomotive-illustration';
+import { getLocomotivePath } from '@/features/railroads/presentation/locomotive-path';
 
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
@@ -28,7 +29,7 @@ function LocomotiveRow({
   locomotive,
   isLeader,
 }: LocomotiveRowProps): ReactNode {
-  const { railroadId, reportingMark, number, model, scheme } = locomotive;
+  const { railroadId, number, model, scheme } = locomotive;
   const hasLargeText = useHasLargeText();
   const details = joinDetails([
     isLeader && strings.detail.leader,
@@ -38,7 +39,7 @@ function LocomotiveRow({
   return (
     <Touchable
       role="link"
-      onPress={() => router.push(`/locomotive/${reportingMark}/${number}`)}
+      onPress={() => router.push(getLocomotivePath(locomotive, number))}
     >
       <Row gap="md" paddingY="md">
         {!hasLargeText && (

@@ -1,8 +1,6 @@
-import { useNavigation } from 'expo-router';
-
 import { useApiMutation } from '@/core/api/use-api-mutation';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
-import { goBack } from '@/core/navigation/go-back';
+import { useGoBackIfFocused } from '@/core/navigation/go-back';
 
 import {
   OWN_SIGHTING_OPERATIONS,
@@ -17,7 +15,7 @@ interface SightingDeletion {
 }
 
 export function useDeleteSighting(id: string): SightingDeletion {
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const applyChanges = useApplySightingChanges();
   const { showConfirmation, showToast, showApiError } = useOverlays();
   const { mutate, isPending, isSuccess } = useApiMutation('deleteSighting', {
@@ -25,7 +23,7 @@ export function useDeleteSighting(id: string): SightingDeletion {
     onSuccess() {
       applyChanges([{ id, status: 'deleted' }]);
       showToast(strings.actions.deleted);
-      if (navigation.isFocused()) goBack();
+      goBackIfFocused();
     },
     onError: (error) => showApiError(error),
   });

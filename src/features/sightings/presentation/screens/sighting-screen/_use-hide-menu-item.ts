@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import { useApiMutation } from '@/core/api/use-api-mutation';
@@ -6,14 +5,14 @@ import {
   type MenuItem,
   useOverlays,
 } from '@/core/components/overlays/use-overlays';
-import { goBack } from '@/core/navigation/go-back';
+import { useGoBackIfFocused } from '@/core/navigation/go-back';
 import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operations';
 
 import { strings } from '../../../strings';
 
 /** A moderator's menu item that hides sighting `id` and closes the screen. */
 export function useHideMenuItem(id: string): MenuItem {
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const { showConfirmation, showToast, showApiError } = useOverlays();
   const { mutate } = useApiMutation('hideSighting', {
     invalidates: [
@@ -23,7 +22,7 @@ export function useHideMenuItem(id: string): MenuItem {
     ],
     onSuccess() {
       showToast(strings.actions.hidden);
-      if (navigation.isFocused()) goBack();
+      goBackIfFocused();
     },
     onError: (error) => showApiError(error),
   });

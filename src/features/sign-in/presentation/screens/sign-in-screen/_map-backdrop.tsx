@@ -49,7 +49,7 @@ export function MapBackdrop(): ReactNode {
           isInteractive={false}
           padding={PADDING}
           markers={sightings.map((sighting, index) =>
-            createSightingMarker(sighting, index, now)
+            createSightingMarker(sighting, now, { hasHalo: index === 0 })
           )}
         />
       </View>

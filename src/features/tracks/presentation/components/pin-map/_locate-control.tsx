@@ -50,17 +50,18 @@ export function LocateControl({
         />
       </Column>
       <ChromeFontScale>
-        {status === 'unavailable' && (
-          <Banner tone="warning" message={strings.locationErrors[status]} />
-        )}
-        {status === 'permission_denied' && (
+        {status !== 'idle' && status !== 'locating' && (
           <Banner
             tone="warning"
             message={strings.locationErrors[status]}
-            action={{
-              label: coreStrings.openSettings,
-              onPress: openSystemSettings,
-            }}
+            action={
+              status === 'permission_denied'
+                ? {
+                    label: coreStrings.openSettings,
+                    onPress: openSystemSettings,
+                  }
+                : undefined
+            }
           />
         )}
       </ChromeFontScale>

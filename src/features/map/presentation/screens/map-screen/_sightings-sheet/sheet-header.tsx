@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Dot } from '@/core/components/dot';
 import { IconButton } from '@/core/components/icon-button';
 import { Column, Row } from '@/core/components/layout';
 import { Spinner } from '@/core/components/spinner';
@@ -9,8 +9,7 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { useIsRealtimeConnected } from '@/core/realtime/use-realtime';
-import { useTheme } from '@/core/theme/theme';
-import { MAX_CHROME_FONT_SCALE, RADII, SPACING } from '@/core/theme/tokens';
+import { MAX_CHROME_FONT_SCALE, SPACING } from '@/core/theme/tokens';
 
 import { strings } from '../../../../strings';
 
@@ -30,20 +29,12 @@ interface SheetHeaderProps {
 }
 
 function ConnectionStatus(): ReactNode {
-  const { colors } = useTheme();
   const onlineStatus = useIsRealtimeConnected() ? 'live' : 'reconnecting';
   const status = useIsOnline() ? onlineStatus : 'offline';
   const color = STATUS_COLORS[status];
   return (
     <Row gap="sm">
-      <View
-        style={{
-          width: SPACING.sm,
-          height: SPACING.sm,
-          borderRadius: RADII.full,
-          backgroundColor: colors[color],
-        }}
-      />
+      <Dot color={color} />
       <Text
         variant="captionStrong"
         color={color}
