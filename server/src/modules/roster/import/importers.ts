@@ -57,12 +57,15 @@ async function resolveRailroads<Row extends { reportingMark: string }>(
 
 const importRailroads: Importer = async (transaction, bytes) => {
   const records = readCsv(bytes, railroadRowSchema);
-  const rowCount = await upsertRows(
-    transaction,
-    railroads,
-    [railroads.reportingMark],
-    records.map(({ row }) => omit(row, ['parentMark']))
-  );
+  // Railroads are listed by id, and a batch would not assign ids in file order.
+  for (const { row } of records) {
+    await upsertRows(
+      transaction,
+      railroads,
+      [railroads.reportingMark],
+      [omit(row, ['parentMark'])]
+    );
+  }
   // A parent can follow its subsidiary in the file, so links are set last.
   const index = await loadRailroadIndex(transaction);
   for (const { lineNumber, row } of records) {
@@ -78,7 +81,7 @@ const importRailroads: Importer = async (transaction, bytes) => {
       .set({ parentId })
       .where(eq(railroads.reportingMark, row.reportingMark));
   }
-  return rowCount;
+  return uniq(records.map(({ row }) => row.reportingMark)).length;
 };
 
 const importLocomotives: Importer = async (transaction, bytes) => {
