@@ -158,6 +158,14 @@ test('opening the time panel closes the keyboard', async () => {
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
+test('a consist of 10 units does not prompt for another', async () => {
+  await renderLogging();
+
+  await typeLocomotives('1, 2, 3, 4, 5, 6, 7, 8, 9, 10,');
+
+  expect(screen.getByLabelText('Locomotives')).not.toHaveProp('placeholder');
+});
+
 test('the footer repeats the error of the topmost invalid field', async () => {
   await renderLogging();
   await typeLocomotives('93??,');

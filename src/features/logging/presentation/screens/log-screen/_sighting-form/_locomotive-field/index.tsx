@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { LIMITS } from '@/core/api/generated/limits';
 import { Field } from '@/core/components/form/field';
 import { BareInput, InputFrame } from '@/core/components/form/input';
 import { Row } from '@/core/components/layout';
@@ -18,6 +19,13 @@ import { LocomotiveToken } from './_locomotive-token';
 /** Longer text, such as "BNSF 5225", does not fit the gap after the chips. */
 const SHORT_TEXT_LENGTH = 5;
 const INPUT_MIN_WIDTHS = { short: 64, long: '50%' } as const;
+
+function getPlaceholder(unitCount: number): string | undefined {
+  if (unitCount >= LIMITS.sightings.maxLocomotiveCount) return undefined;
+  return unitCount > 0
+    ? strings.locomotives.nextPlaceholder
+    : strings.locomotives.placeholder;
+}
 
 /** Typed text becomes chips on a comma, on return, and on leaving the field. */
 export function LocomotiveField(): ReactNode {
@@ -78,11 +86,7 @@ export function LocomotiveField(): ReactNode {
         ))}
         <BareInput
           aria-label={strings.locomotives.label}
-          placeholder={
-            chips.value.length > 0
-              ? strings.locomotives.nextPlaceholder
-              : strings.locomotives.placeholder
-          }
+          placeholder={getPlaceholder(chips.value.length)}
           value={text.value}
           onChangeText={changeText}
           onSubmitEditing={commitText}
