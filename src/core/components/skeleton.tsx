@@ -66,32 +66,33 @@ export function SkeletonRows({
   const size = leading === 'avatar' ? SIZES.touchTarget : SIZES.thumbnail;
   return (
     <Skeleton>
-      {range(count).map((index) => (
-        <Row key={index} gap="md">
-          <SkeletonBlock
-            width={size}
-            height={size}
-            radius={leading === 'avatar' ? 'full' : 'field'}
-          />
-          <Column gap="sm" isFlexible>
-            <SkeletonBlock width="45%" />
-            <SkeletonBlock width="75%" height={SPACING.md} />
-          </Column>
-        </Row>
-      ))}
+      <Column gap="xl">
+        {range(count).map((index) => (
+          <Row key={index} gap="md">
+            <SkeletonBlock
+              width={size}
+              height={size}
+              radius={leading === 'avatar' ? 'full' : 'field'}
+            />
+            <Column gap="sm" isFlexible>
+              <SkeletonBlock width="45%" />
+              <SkeletonBlock width="75%" height={SPACING.md} />
+            </Column>
+          </Row>
+        ))}
+      </Column>
     </Skeleton>
   );
 }
 
-export function SkeletonCards({
-  height,
-}: {
-  readonly height: number;
-}): ReactNode {
+export function SkeletonFields(): ReactNode {
   return (
     <Skeleton>
-      {range(3).map((index) => (
-        <SkeletonBlock key={index} height={height} radius="card" />
+      {range(5).map((index) => (
+        <Column key={index} gap="sm">
+          <SkeletonBlock width="25%" height={SPACING.md} />
+          <SkeletonBlock height={SIZES.control} radius="field" />
+        </Column>
       ))}
     </Skeleton>
   );

@@ -81,7 +81,11 @@ export function QueryList<Item>({
   getKey,
   renderItem,
   empty,
-  skeleton = <SkeletonRows />,
+  skeleton = (
+    <Column paddingY="md">
+      <SkeletonRows />
+    </Column>
+  ),
   header,
   separator = 'divider',
   onRefresh,

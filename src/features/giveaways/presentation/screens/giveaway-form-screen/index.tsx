@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
-import { SkeletonCards } from '@/core/components/skeleton';
-import { SIZES } from '@/core/theme/tokens';
+import { SkeletonFields } from '@/core/components/skeleton';
 import { ModeratorGuard } from '@/features/auth/presentation/components/moderator-guard';
 
 import { strings } from '../../../strings';
@@ -23,10 +22,7 @@ function DraftEditor(): ReactNode {
   if (query.data) return <GiveawayForm draft={query.data} />;
   return (
     <ScrollScreen title={strings.form.editTitle}>
-      <QueryFallback
-        query={query}
-        skeleton={<SkeletonCards height={SIZES.thumbnail} />}
-      />
+      <QueryFallback query={query} skeleton={<SkeletonFields />} />
     </ScrollScreen>
   );
 }

@@ -1,10 +1,9 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
-import { SkeletonCards } from '@/core/components/skeleton';
+import { SkeletonFields } from '@/core/components/skeleton';
 import { useDiscardGuard } from '@/core/navigation/use-discard-guard';
 import { useServices } from '@/core/services/services-context';
 import { useStoreApi } from '@/core/stores/use-store';
-import { SIZES } from '@/core/theme/tokens';
 import { useSighting } from '@/features/sightings/data/use-sighting';
 import { SightingFallback } from '@/features/sightings/presentation/components/sighting-fallback';
 
@@ -72,7 +71,7 @@ function EditPublishedSighting({ id }: { readonly id: string }): ReactNode {
         {...result}
         kind="modal"
         title={strings.form.editTitle}
-        skeleton={<SkeletonCards height={2 * SIZES.control} />}
+        skeleton={<SkeletonFields />}
       />
     );
   }

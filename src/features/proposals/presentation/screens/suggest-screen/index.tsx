@@ -6,8 +6,7 @@ import { z } from 'zod';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
-import { SkeletonCards } from '@/core/components/skeleton';
-import { SIZES } from '@/core/theme/tokens';
+import { SkeletonFields } from '@/core/components/skeleton';
 import { useIsSuspended } from '@/features/auth/data/use-current-user';
 import { SuspensionScreen } from '@/features/auth/presentation/components/suspension-screen';
 
@@ -52,10 +51,7 @@ function CorrectionForm({
   }
   return (
     <ScrollScreen kind="modal" title={strings.form.correctionTitle}>
-      <QueryFallback
-        query={query}
-        skeleton={<SkeletonCards height={SIZES.thumbnail} />}
-      />
+      <QueryFallback query={query} skeleton={<SkeletonFields />} />
     </ScrollScreen>
   );
 }

@@ -68,7 +68,7 @@ export function SymbolScreen(): ReactNode {
           />
         </>
       ) : (
-        <QueryFallback query={query} skeleton={<EntrySkeleton />} />
+        <QueryFallback query={query} skeleton={<EntrySkeleton hasTitle />} />
       )}
     </ScrollScreen>
   );
