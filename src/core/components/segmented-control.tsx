@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useHasLargeText } from '../hooks/use-has-large-text';
+import { useIsNarrowLayout } from '../hooks/use-is-narrow-layout';
 import { useTheme } from '../theme/theme';
 import {
   MAX_CHROME_FONT_SCALE,
@@ -32,8 +32,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
-  // Large labels share the width by their length, so that no word breaks.
-  const flexBasis = useHasLargeText() ? 'auto' : 0;
+  // In a narrow layout, an equal share of the width cannot hold a long label.
+  const flexBasis = useIsNarrowLayout() ? 'auto' : 0;
   const selectedStyle = {
     borderRadius: RADII.field - SPACING.xs,
     backgroundColor: colors.surfaceRaised,
