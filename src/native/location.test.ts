@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { err, ok } from 'neverthrow';
 
+import { neverRespond } from '@/test/fake-api';
 import { PERMISSIONS } from '@/test/permissions';
 
 import { location } from './location';
@@ -74,7 +75,7 @@ test('is unavailable when location services are off', async () => {
 
 test('is unavailable after 15 seconds without a fix', async () => {
   jest.useFakeTimers();
-  sdk.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  sdk.getCurrentPositionAsync.mockReturnValue(neverRespond());
 
   const result = location.getCurrentPosition();
   await jest.advanceTimersByTimeAsync(15_000);

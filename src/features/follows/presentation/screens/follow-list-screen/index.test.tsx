@@ -1,5 +1,4 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { createProfile } from '@/test/community';
 import { createPage } from '@/test/fake-api';
@@ -11,6 +10,7 @@ import {
   SIGN_IN_ROUTES,
 } from '@/test/sign-in';
 import { createCurrentUser } from '@/test/users';
+import { mockWindow } from '@/test/window';
 
 import { FollowListScreen } from '.';
 
@@ -72,10 +72,7 @@ test('follows a listed user optimistically', async () => {
 });
 
 test('keeps the Follow button beside the menu on a narrow screen', async () => {
-  const window = Dimensions.get('window');
-  jest
-    .spyOn(Dimensions, 'get')
-    .mockReturnValue({ ...window, width: 320, fontScale: 1 });
+  mockWindow({ width: 320 });
 
   await renderList(user.id);
 

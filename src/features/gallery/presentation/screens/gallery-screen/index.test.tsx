@@ -9,6 +9,7 @@ import { pullToRefresh } from '@/test/list-gestures';
 import { pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
+import { mockWindow } from '@/test/window';
 
 import { GalleryScreen } from '.';
 
@@ -47,8 +48,7 @@ describe('in a list 400 pt wide', () => {
   ])(
     'a font scale of %d makes a tile %d pt wide',
     async (fontScale, expectedWidth) => {
-      const window = { ...Dimensions.get('window'), fontScale };
-      jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+      mockWindow({ fontScale });
 
       await renderGallery();
 

@@ -1,5 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+
+import { mockWindow } from '@/test/window';
 
 import { useMapLayout } from './_use-map-layout';
 
@@ -13,9 +14,7 @@ test.each([
 ])(
   'the expanded sheet ends %s',
   async (_name, controlsHeight, expectedInset) => {
-    jest
-      .spyOn(Dimensions, 'get')
-      .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 2 });
+    mockWindow({ width: 320, height: 568, fontScale: 2 });
     const { result } = await renderHook(useMapLayout);
 
     await act(() => result.current.setTopControlsHeight(controlsHeight));
@@ -25,9 +24,7 @@ test.each([
 );
 
 test('the half sheet leaves room for the locate button below a banner', async () => {
-  jest
-    .spyOn(Dimensions, 'get')
-    .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 2 });
+  mockWindow({ width: 320, height: 568, fontScale: 2 });
   const { result } = await renderHook(useMapLayout);
 
   await act(() => result.current.setTopControlsHeight(180));

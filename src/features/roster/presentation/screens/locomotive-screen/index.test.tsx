@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createPage, throwApiError } from '@/test/fake-api';
+import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
@@ -167,7 +167,7 @@ test("completes a guest's watch after the sign-in", async () => {
 });
 
 test.each([
-  ['is loading', () => new Promise(() => {})],
+  ['is loading', neverRespond],
   ['fails to load', () => throwApiError(500, 'internal_error')],
 ])('draws no locomotive while the entry %s', async (_name, getLocomotive) => {
   const app = await renderScreen(LocomotiveScreen, {

@@ -7,7 +7,7 @@ import {
   queryPins,
   renderMap,
 } from '@/test/map';
-import { pressButton } from '@/test/press';
+import { pressButton, pressControl } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { createCurrentUser } from '@/test/users';
 
@@ -15,7 +15,7 @@ const user = createCurrentUser(AT_FOSTORIA);
 
 async function chooseFilter(name) {
   await pressButton(/^Time filter/);
-  await fireEvent.press(screen.getByRole('radio', { name }));
+  await pressControl('radio', name);
   await fireEvent(screen.getByText('Filters'), 'close');
 }
 
