@@ -14,7 +14,6 @@ interface SearchFieldProps {
   readonly placeholder: string;
   readonly value: string;
   readonly onChangeText: (text: string) => void;
-  readonly autoFocus?: boolean;
 }
 
 export function SearchField(props: SearchFieldProps): ReactNode {

@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { defineStore } from '../../stores/define-store';
 import { useStoreApi, useStoreState } from '../../stores/use-store';
+import { createHeightListener } from '../height-listener';
 
 interface BottomBar {
   /** The lowest bar's height includes the bottom safe-area inset. */
@@ -49,9 +50,7 @@ export function useBottomBarLayout({
       }));
   }, [store, id, isFocused, height, isKeyboardSticky]);
 
-  // A screen under another one can report no height.
-  return ({ nativeEvent: { layout } }) =>
-    layout.height > 0 && setHeight(layout.height);
+  return createHeightListener(setHeight);
 }
 
 /** The height that a snackbar occupies above the open keyboard, or 0. */

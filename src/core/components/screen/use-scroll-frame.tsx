@@ -2,12 +2,8 @@ import { type ReactNode, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  MAX_CHROME_FONT_SCALE,
-  SPACING,
-  TEXT_STYLES,
-} from '../../theme/tokens';
-import { Text } from '../text';
+import { SPACING, TEXT_STYLES } from '../../theme/tokens';
+import { LargeTitle } from './large-title';
 import type { ScreenProps } from './screen';
 
 export interface ScrollFrameProps extends ScreenProps {
@@ -37,13 +33,7 @@ export function useScrollFrame({
   return {
     barTitle: isTitleInContent && !isScrolled ? undefined : title,
     largeTitle: isTitleInContent && !hidesLargeTitle && title !== undefined && (
-      <Text
-        role="heading"
-        variant="largeTitle"
-        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-      >
-        {title}
-      </Text>
+      <LargeTitle>{title}</LargeTitle>
     ),
     paddingBottom: SPACING.xl + (reachesScreenEdge ? insets.bottom : 0),
     onScroll: ({ nativeEvent }) =>

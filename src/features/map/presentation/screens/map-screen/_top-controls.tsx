@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIMITS } from '@/core/api/generated/limits';
 import { Banner, OfflineBanner } from '@/core/components/banner';
 import { FloatingSurface } from '@/core/components/floating-surface';
+import { createHeightListener } from '@/core/components/height-listener';
 import { Icon } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
@@ -72,10 +73,7 @@ export function TopControls({
     <Column
       gap="xs"
       paddingX="lg"
-      // A screen under another one can report no height.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && onHeightChange(layout.height)
-      }
+      onLayout={createHeightListener(onHeightChange)}
       style={[styles.container, { marginTop: insets.top }]}
     >
       <Row gap="sm" style={{ opacity: isSearchOpen ? 0 : 1 }}>

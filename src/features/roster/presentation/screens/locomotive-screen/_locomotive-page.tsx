@@ -4,10 +4,10 @@ import { useApiCache } from '@/core/api/use-api-cache';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { Column, Row } from '@/core/components/layout';
 import { QueryFallback } from '@/core/components/query-fallback';
+import { LargeTitle } from '@/core/components/screen/large-title';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
-import { MAX_CHROME_FONT_SCALE } from '@/core/theme/tokens';
 import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-suggest-edit';
 import {
   formatLocomotive,
@@ -67,13 +67,7 @@ export function LocomotivePage({
           </Column>
           <Column>
             <Row gap="sm" isWrapping>
-              <Text
-                role="heading"
-                variant="largeTitle"
-                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-              >
-                {title}
-              </Text>
+              <LargeTitle>{title}</LargeTitle>
               {detail.entry?.isHeritage && <HeritageTag />}
             </Row>
             <Text variant="callout" color="textSecondary">

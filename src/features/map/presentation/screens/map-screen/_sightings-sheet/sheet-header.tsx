@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { Dot } from '@/core/components/dot';
+import { createHeightListener } from '@/core/components/height-listener';
 import { IconButton } from '@/core/components/icon-button';
 import { Column, Row } from '@/core/components/layout';
 import { Spinner } from '@/core/components/spinner';
@@ -60,10 +61,7 @@ export function SheetHeader({
       gap="md"
       paddingX="lg"
       style={{ paddingTop: SPACING.xxs, paddingBottom: SPACING.md }}
-      // A screen under another one can report no height.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && onHeightChange(layout.height)
-      }
+      onLayout={createHeightListener(onHeightChange)}
     >
       <Touchable
         accessibilityHint={strings.sheet.toggleHint}
