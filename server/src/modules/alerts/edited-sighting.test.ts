@@ -1,10 +1,16 @@
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { createRecipient, usePushGateway } from '../../../test/alerts.ts';
+import {
+  createRecipient,
+  publishSighting,
+  usePushGateway,
+} from '../../../test/alerts.ts';
 import { createUser } from '../../../test/factories.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
+import { deferredAlertsJob } from './jobs.ts';
 
 const pushGateway = usePushGateway();
 const server = useTestServer({ pushGateway });
@@ -49,6 +55,41 @@ test('making a sighting public alerts the watcher of its unit', async () => {
   await editSighting({ visibility: 'public' });
 
   expect(pushGateway.getTitles()).toEqual(['Watchlist: NS 1069 eastbound']);
+});
+
+/** The sighting is the 7th near its watcher's home, and gains the watched unit. */
+async function addWatchedUnitToFoldedSighting() {
+  const { client } = await createRecipient(server);
+  await client.put(`/watchlist/${RAILROADS.NS.id}/1069`).expect(204);
+  await Promise.all(range(6).map(() => publishSighting(server)));
+  const editSighting = await postEditableSighting();
+  pushGateway.sentPushes.length = 0;
+  await editSighting(EXTENDED_TRAIN);
+}
+
+test('adding a watched unit alerts a watcher at the nearby limit', async () => {
+  await addWatchedUnitToFoldedSighting();
+
+  expect(pushGateway.getTitles()).toEqual(['Watchlist: NS 1069 eastbound']);
+});
+
+test('a summary omits the sighting whose edit alerted its watcher', async () => {
+  await addWatchedUnitToFoldedSighting();
+  server.clock.advance({ hours: 1 });
+
+  await deferredAlertsJob.run(server.dependencies);
+
+  expect(pushGateway.getTitles()).not.toContain('1 more sighting nearby');
+});
+
+test('removing the alerted unit does not reset its hourly limit', async () => {
+  await createWatcher();
+  const editSighting = await postEditableSighting(WATCHED_TRAIN);
+  await editSighting({ locomotives: [{ number: '8099' }] });
+
+  await publishSighting(server, WATCHED_TRAIN);
+
+  expect(pushGateway.sentPushes).toHaveLength(1);
 });
 
 test('an edit sends no second alert, even after an hour', async () => {

@@ -12,8 +12,9 @@ import { isEligibleRecipient } from './recipients.ts';
 import { insertAlerts } from './store.ts';
 
 /**
- * An alert covers every unit of its train, not only the one that it names. With
- * a join, the planner could read the unit's whole history for each watcher.
+ * An alert covers the unit that it names, even after an edit removes it, and
+ * every other unit of its train. With a join, the planner could read the unit's
+ * whole history for each watcher.
  */
 function hasNoRecentAlert(now: Date): SQL {
   return sql`(
@@ -22,9 +23,13 @@ function hasNoRecentAlert(now: Date): SQL {
       and recent_alert.created_at > ${subHours(now, 1)}
       and recent_alert.kind = 'watchlist'
       and (
-        select bool_or(railroad_id = ${watches.railroadId} and number = ${watches.number})
-        from ${sightingLocomotives} alerted_locomotive
-        where alerted_locomotive.sighting_id = recent_alert.sighting_id
+        (recent_alert.locomotive_railroad_id = ${watches.railroadId}
+          and recent_alert.locomotive_number = ${watches.number})
+        or (
+          select bool_or(railroad_id = ${watches.railroadId} and number = ${watches.number})
+          from ${sightingLocomotives} alerted_locomotive
+          where alerted_locomotive.sighting_id = recent_alert.sighting_id
+        )
       )
   ) = 0`;
 }
@@ -57,18 +62,29 @@ export async function createWatchlistAlerts(
       )
     )
     .orderBy(users.id, sightingLocomotives.position);
+  const recipients = watchers.filter((user) => !isInQuietHours(user, now));
+  if (recipients.length === 0) return;
 
+  // A folded alert is unsent, and would block the insert after an edit.
+  const userIds = sql.param(recipients.map(({ userId }) => userId));
+  await transaction
+    .delete(alerts)
+    .where(
+      and(
+        eq(alerts.sightingId, sightingId),
+        eq(alerts.status, 'folded'),
+        sql`${alerts.userId} = any(${userIds})`
+      )
+    );
   await insertAlerts(
     transaction,
-    watchers
-      .filter((watcher) => !isInQuietHours(watcher, now))
-      .map(({ userId, railroadId, number }) => ({
-        userId,
-        kind: 'watchlist',
-        sightingId,
-        locomotiveRailroadId: railroadId,
-        locomotiveNumber: number,
-        createdAt: now,
-      }))
+    recipients.map(({ userId, railroadId, number }) => ({
+      userId,
+      kind: 'watchlist',
+      sightingId,
+      locomotiveRailroadId: railroadId,
+      locomotiveNumber: number,
+      createdAt: now,
+    }))
   );
 }
