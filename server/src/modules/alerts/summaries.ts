@@ -27,8 +27,8 @@ export async function createSummaryAlerts(
       userId: users.id,
       ...quietHoursColumns,
       sightingCount: sql<number>`count(*) filter (
-        where ${users.alertsOn} and ${isUserActive(users.id)}
-          and ${isSightingVisible(users.id)}
+        where ${users.alertsOn} and ${users.homeLat} is not null
+          and ${isUserActive(users.id)} and ${isSightingVisible(users.id)}
       )::int`,
     })
     .from(alerts)
