@@ -20,18 +20,17 @@ function clearLeaderDpu(consist: Consist): TypedLocomotive[] {
   );
 }
 
-/** The draft's chips, followed by the units in its typed text. */
+/** The draft's chips, and the units in its typed text. */
 export function readConsist(
   draft: Pick<Draft, 'locomotives' | 'locomotiveText' | 'railroadId'>,
   railroads: readonly Railroad[]
 ): Result<TypedLocomotive[], LocomotiveParseError> {
-  return parseLocomotives(draft.locomotiveText, railroads).map((typedUnits) =>
-    clearLeaderDpu(
-      removeDuplicateLocomotives(
-        [...draft.locomotives, ...typedUnits],
-        draft.railroadId
-      )
-    )
+  return parseLocomotives(
+    draft.locomotiveText,
+    railroads,
+    draft.locomotives
+  ).map((units) =>
+    clearLeaderDpu(removeDuplicateLocomotives(units, draft.railroadId))
   );
 }
 

@@ -1,4 +1,4 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 import { err, ok, Result } from 'neverthrow';
 
 import { LIMITS } from '@/core/api/generated/limits';
@@ -86,23 +86,28 @@ function parseGroup(
     : ok(units);
 }
 
-/** Parses a consist as railfans type it: "NS 8099 (L), BNSF 6500/7401 DPU". */
+/**
+ * Parses a consist as railfans type it: "NS 8099 (L), BNSF 6500/7401 DPU".
+ *
+ * @param precedingUnits - They come first, unless `text` marks a leader.
+ */
 export function parseLocomotives(
   text: string,
-  railroads: readonly Railroad[]
+  railroads: readonly Railroad[],
+  precedingUnits: readonly TypedLocomotive[] = []
 ): Result<TypedLocomotive[], LocomotiveParseError> {
   const groups = text.normalize('NFKC').toUpperCase().split(GROUP_SEPARATOR);
   return Result.combine(
     groups.map((group) => parseGroup(group, railroads))
-  ).map((units) =>
-    sortBy(units.flat(), [(unit) => !unit.isLeader]).map(
-      ({ railroadId, number, isDpu }) => ({
-        railroadId,
-        number,
-        isDpu,
-      })
-    )
-  );
+  ).map((units) => {
+    const [leaders, otherUnits] = partition(
+      units.flat(),
+      (unit) => unit.isLeader
+    );
+    return [...leaders, ...precedingUnits, ...otherUnits].map(
+      ({ railroadId, number, isDpu }) => ({ railroadId, number, isDpu })
+    );
+  });
 }
 
 /** @param defaultRailroadId - The owner of a unit that names none. */
