@@ -66,7 +66,7 @@ export function useMapPins(
   const findLoadedPin = (id: string | undefined): Pin | undefined =>
     loadedPins?.find((pin) => pin.id === id);
   const pendingPins = pendingSightings
-    .filter(({ id }) => !findLoadedPin(id))
+    .filter(({ id }) => !findLoadedPin(id) && !deletedIds.has(id))
     .map(toPin);
 
   const isFocusable =
