@@ -1,3 +1,4 @@
+import type { UserRow } from '../db/schema/users.ts';
 import { commonErrors } from './errors.ts';
 import type { Viewer } from './sessions.ts';
 
@@ -6,11 +7,14 @@ function requireAccount(viewer: Viewer | null): Viewer {
   throw commonErrors.create('unauthenticated', 'A Bearer token is required');
 }
 
+export function requireUnsuspended(user: UserRow): void {
+  if (!user.suspendedAt) return;
+  throw commonErrors.create('account_suspended', 'The account is suspended');
+}
+
 function requireMember(viewer: Viewer | null): Viewer {
   const account = requireAccount(viewer);
-  if (account.suspendedAt) {
-    throw commonErrors.create('account_suspended', 'The account is suspended');
-  }
+  requireUnsuspended(account);
   if (account.deletionRequestedAt) {
     throw commonErrors.create(
       'deletion_pending',

@@ -13,7 +13,7 @@ export type BodyReader = (
   response: Response
 ) => Promise<unknown>;
 
-function createTooLargeError(maxBytes: number): HttpError {
+export function createTooLargeError(maxBytes: number): HttpError {
   return commonErrors.create(
     'payload_too_large',
     `The content exceeds ${maxBytes} bytes`

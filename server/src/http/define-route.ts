@@ -36,8 +36,6 @@ export interface Route extends RouteContract {
   readonly createHandler: (dependencies: Dependencies) => RequestHandler;
 }
 
-type InputSchema<Output> = z.ZodType<Output>;
-
 interface RouteDefinition<
   Level extends Access,
   Params,
@@ -46,9 +44,9 @@ interface RouteDefinition<
   Result,
 > extends RouteContract {
   readonly access: Level;
-  readonly params?: z.ZodObject & InputSchema<Params>;
-  readonly query?: z.ZodObject & InputSchema<Query>;
-  readonly body?: InputSchema<Body>;
+  readonly params?: z.ZodObject & z.ZodType<Params>;
+  readonly query?: z.ZodObject & z.ZodType<Query>;
+  readonly body?: z.ZodType<Body>;
   readonly response?: z.ZodType<unknown, Result>;
   readonly handler: (
     input: {
@@ -63,7 +61,7 @@ interface RouteDefinition<
 
 /** A route without a schema for an input receives undefined for it. */
 function parseInput<Output>(
-  schema: InputSchema<Output> | undefined,
+  schema: z.ZodType<Output> | undefined,
   input: unknown
 ): Output;
 function parseInput(schema: z.ZodType | undefined, input: unknown): unknown {

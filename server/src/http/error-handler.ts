@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 
 import { isTransientDatabaseError } from '../db/transient-error.ts';
 import { PhotoStorageError } from '../gateways/photo-storage/photo-storage.ts';
-import { MAX_JSON_BYTES } from './body.ts';
+import { createTooLargeError, MAX_JSON_BYTES } from './body.ts';
 import { commonErrors, HttpError, RateLimitError } from './errors.ts';
 
 /** Express, its router and its body parser mark a client error by `status`. */
@@ -15,12 +15,7 @@ function getClientErrorStatus(error: unknown): number | null {
 function toHttpError(error: unknown, logger: Logger): HttpError {
   if (error instanceof HttpError) return error;
   const status = getClientErrorStatus(error);
-  if (status === 413) {
-    return commonErrors.create(
-      'payload_too_large',
-      `The body exceeds ${MAX_JSON_BYTES} bytes`
-    );
-  }
+  if (status === 413) return createTooLargeError(MAX_JSON_BYTES);
   if (status !== null) {
     return commonErrors.create('invalid_input', 'The request is malformed');
   }

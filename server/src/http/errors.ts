@@ -59,3 +59,10 @@ export const commonErrors = defineErrors({
   internal_error: 500,
   service_unavailable: 503,
 });
+
+export function createNotFoundError(
+  resourceName: string,
+  id: string | number
+): HttpError {
+  return commonErrors.create('not_found', `No ${resourceName} has id ${id}`);
+}

@@ -4,7 +4,7 @@ import type { Database } from '../../db/client.ts';
 import { getOnlyRow, isConstraintViolation } from '../../db/results.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { type UserRow, users } from '../../db/schema/users.ts';
-import { commonErrors } from '../../http/errors.ts';
+import { requireUnsuspended } from '../../http/access.ts';
 import { attachPhoto, releasePhotos } from '../photos/attachment.ts';
 import { accountErrors } from './errors.ts';
 import type { UserChanges } from './schemas.ts';
@@ -15,9 +15,7 @@ function requireProfileAccess(user: UserRow, changes: UserChanges): void {
   const changesProfile = [handle, bio, avatarKey].some(
     (value) => value !== undefined
   );
-  if (changesProfile && user.suspendedAt) {
-    throw commonErrors.create('account_suspended', 'The account is suspended');
-  }
+  if (changesProfile) requireUnsuspended(user);
 }
 
 async function replaceAvatar(

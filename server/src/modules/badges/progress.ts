@@ -5,6 +5,7 @@ import { getOnlyRow } from '../../db/results.ts';
 import type { BadgeCode } from '../../db/schema/badges.ts';
 import { proposals } from '../../db/schema/proposals.ts';
 import { sightings } from '../../db/schema/sightings.ts';
+import { isPublishedBy } from '../sightings/visibility.ts';
 
 /** Includes followers-only sightings, so only `userId` may see the result. */
 export async function getBadgeProgress(
@@ -18,9 +19,7 @@ export async function getBadgeProgress(
         railroadCount: countDistinct(sightings.railroadId),
       })
       .from(sightings)
-      .where(
-        and(eq(sightings.userId, userId), eq(sightings.status, 'published'))
-      )
+      .where(isPublishedBy(userId))
   );
   const approvedEditCount = await database.$count(
     proposals,

@@ -2,7 +2,7 @@ import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { users } from '../../db/schema/users.ts';
-import { commonErrors, type HttpError } from '../../http/errors.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import { isUserVisible } from './user-visibility.ts';
 
 /** The condition that a row of `users` has a profile that the viewer may see. */
@@ -10,12 +10,10 @@ export function isProfileVisible(viewerId: string | null): SQL {
   return sql`(${isNotNull(users.handle)} and ${isUserVisible(users.id, viewerId)})`;
 }
 
-/** A block is refused like an unknown id, so the blocked user is not told. */
-export function createUserNotFoundError(userId: string): HttpError {
-  return commonErrors.create('not_found', `No visible user has id ${userId}`);
-}
-
-/** @throws HttpError `not_found` when the viewer may not see the profile. */
+/**
+ * @throws HttpError `not_found` when the viewer may not see the profile. A block
+ * is refused like an unknown id, so the blocked user is not told.
+ */
 export async function requireVisibleProfile(
   database: Database,
   userId: string,
@@ -25,5 +23,5 @@ export async function requireVisibleProfile(
     users,
     and(eq(users.id, userId), isProfileVisible(viewerId))
   );
-  if (rowCount === 0) throw createUserNotFoundError(userId);
+  if (rowCount === 0) throw createNotFoundError('user', userId);
 }

@@ -19,6 +19,13 @@ export const positionQuerySchema = z.object({
   lng: longitudeParameterSchema,
 });
 
+export const boundsQuerySchema = z.object({
+  west: longitudeParameterSchema,
+  south: latitudeParameterSchema,
+  east: longitudeParameterSchema,
+  north: latitudeParameterSchema,
+});
+
 export const localitySchema = z
   .object({
     locality: z.string().nullable(),
@@ -41,10 +48,7 @@ export const townSchema = z
 export const trackQuerySchema = z
   .object({
     zoom: createNumberParameterSchema(z.int().min(0).max(maxTrackZoom)),
-    west: longitudeParameterSchema,
-    south: latitudeParameterSchema,
-    east: longitudeParameterSchema,
-    north: latitudeParameterSchema,
+    ...boundsQuerySchema.shape,
   })
   .refine(
     ({ zoom, west, south, east, north }) =>

@@ -1,6 +1,7 @@
 import { giveawayEntries } from '../../db/schema/giveaways.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { createNotFoundError, giveawayErrors } from './errors.ts';
+import { createNotFoundError } from '../../http/errors.ts';
+import { giveawayErrors } from './errors.ts';
 import { getPhase } from './phase.ts';
 import { countPublishedSightings, lockGiveaway } from './queries.ts';
 
@@ -12,7 +13,7 @@ export async function enterGiveaway(
   await database.transaction(async (transaction) => {
     const giveaway = await lockGiveaway(transaction, giveawayId, 'share');
     const phase = getPhase(giveaway, clock.now());
-    if (phase === 'draft') throw createNotFoundError(giveawayId);
+    if (phase === 'draft') throw createNotFoundError('giveaway', giveawayId);
     if (phase !== 'open') {
       throw giveawayErrors.create(
         'giveaway_not_open',

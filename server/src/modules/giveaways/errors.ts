@@ -1,8 +1,4 @@
-import {
-  commonErrors,
-  defineErrors,
-  type HttpError,
-} from '../../http/errors.ts';
+import { defineErrors } from '../../http/errors.ts';
 
 export const giveawayErrors = defineErrors({
   too_few_sightings: 403,
@@ -13,7 +9,3 @@ export const giveawayErrors = defineErrors({
   giveaway_not_ended: 409,
   giveaway_already_drawn: 409,
 });
-
-export function createNotFoundError(id: string): HttpError {
-  return commonErrors.create('not_found', `No giveaway has id ${id}`);
-}

@@ -9,6 +9,7 @@ import {
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import {
   createPage,
   isAfterCursor,
@@ -17,7 +18,7 @@ import {
 } from '../../http/pagination.ts';
 import { isUserVisible } from '../follows/user-visibility.ts';
 import { userSummaryColumns } from '../profiles/user-summary.ts';
-import { createNotFoundError } from './errors.ts';
+import { isPublishedBy } from '../sightings/visibility.ts';
 import { getPhase } from './phase.ts';
 import type { Giveaway } from './schemas.ts';
 
@@ -25,10 +26,7 @@ export async function countPublishedSightings(
   database: Database,
   userId: string
 ): Promise<number> {
-  return database.$count(
-    sightings,
-    and(eq(sightings.userId, userId), eq(sightings.status, 'published'))
-  );
+  return database.$count(sightings, isPublishedBy(userId));
 }
 
 /** Lists the giveaways that meet `condition`, the latest end first. */
@@ -88,7 +86,7 @@ export async function getGiveaway(
   );
   const [giveaway] = items;
   if (giveaway) return giveaway;
-  throw createNotFoundError(id);
+  throw createNotFoundError('giveaway', id);
 }
 
 /** Entries share the lock, and a moderator's change waits for them. */
@@ -103,5 +101,5 @@ export async function lockGiveaway(
     .where(eq(giveaways.id, id))
     .for(lockStrength);
   if (giveaway) return giveaway;
-  throw createNotFoundError(id);
+  throw createNotFoundError('giveaway', id);
 }

@@ -43,7 +43,7 @@ export const giveawayInputSchema = z
   })
   .refine(({ startsAt, endsAt }) => startsAt < endsAt, {
     path: ['endsAt'],
-    message: 'endsAt must be later than startsAt',
+    error: 'endsAt must be later than startsAt',
   })
   .meta({ id: 'GiveawayInput' });
 

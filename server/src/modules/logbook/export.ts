@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { railroads } from '../../db/schema/railroads.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
-import { isLoggedBy } from './units.ts';
+import { isLoggedBy } from '../sightings/visibility.ts';
 
 const COLUMN_HEADERS = {
   date: 'Date',

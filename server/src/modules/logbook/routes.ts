@@ -41,7 +41,7 @@ export const logbookRoutes = [
     method: 'get',
     path: '/logbook/export',
     access: 'member',
-    rateLimit: { name: 'logbook_exports', maxCount: 60, windowSeconds: 3600 },
+    rateLimit: { name: 'export-logbook', maxCount: 60, windowSeconds: 3600 },
     response: z.string(),
     contentType: 'text/csv',
     handler: ({ viewer }, { database }) =>

@@ -6,6 +6,7 @@ import {
   serialIdSchema,
   timestampSchema,
 } from '../../http/schemas.ts';
+import { unitDetailsSchema } from '../roster/unit-details.ts';
 
 export const logbookSummarySchema = z
   .object({
@@ -29,9 +30,7 @@ export const logbookUnitSchema = z
     railroadId: serialIdSchema,
     reportingMark: z.string(),
     number: z.string(),
-    model: z.string().nullable(),
-    scheme: z.string().nullable(),
-    isHeritage: z.boolean(),
+    ...unitDetailsSchema.shape,
     firstSeenAt: timestampSchema,
     /** The zone of the first sighting. */
     timeZone: z.string(),

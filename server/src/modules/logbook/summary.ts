@@ -5,8 +5,8 @@ import type { Database } from '../../db/client.ts';
 import { locomotives } from '../../db/schema/roster.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import { matchesUnit } from '../roster/unit.ts';
+import { isLoggedBy } from '../sightings/visibility.ts';
 import type { LogbookSummary } from './schemas.ts';
-import { isLoggedBy } from './units.ts';
 
 /** Counts equal values: the largest count first, ties in ascending value. */
 function countUnits<Value extends string | number>(

@@ -1,4 +1,4 @@
-import { and, count, eq, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { railroads } from '../../db/schema/railroads.ts';
@@ -11,12 +11,9 @@ import {
 } from '../../http/nested-pagination.ts';
 import type { Page } from '../../http/pagination.ts';
 import { matchesUnit } from '../roster/unit.ts';
-import { isSightingVisible } from '../sightings/visibility.ts';
+import { unitDetailsColumns } from '../roster/unit-details.ts';
+import { isLoggedBy } from '../sightings/visibility.ts';
 import type { LogbookUnit, LogbookUnitQuery } from './schemas.ts';
-
-export function isLoggedBy(userId: string): SQL | undefined {
-  return and(eq(sightings.userId, userId), isSightingVisible(userId));
-}
 
 export async function listLogbookUnits(
   database: Database,
@@ -48,9 +45,7 @@ export async function listLogbookUnits(
       railroadId: firstSightings.railroadId,
       reportingMark: railroads.reportingMark,
       number: firstSightings.number,
-      model: locomotives.model,
-      scheme: locomotives.scheme,
-      isHeritage: sql<boolean>`${locomotives.isHeritage} is true`,
+      ...unitDetailsColumns,
       firstSeenAt: firstSightings.time,
       timeZone: firstSightings.timeZone,
       sightingCount: firstSightings.sightingCount,

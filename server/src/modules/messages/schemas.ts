@@ -33,7 +33,7 @@ export const messageInputSchema = z
   })
   .refine(({ text, photoKey }) => text !== '' || photoKey !== undefined, {
     path: ['text'],
-    message: 'text must not be empty without photoKey',
+    error: 'text must not be empty without photoKey',
   });
 
 export type MessageInput = z.infer<typeof messageInputSchema>;

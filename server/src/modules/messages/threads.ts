@@ -3,7 +3,7 @@ import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { messages, messageThreads } from '../../db/schema/messages.ts';
 import { users } from '../../db/schema/users.ts';
-import { commonErrors } from '../../http/errors.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import {
   createPage,
   isAfterCursor,
@@ -34,7 +34,7 @@ export async function getThread(
     .from(users)
     .where(eq(users.id, userId));
   if (thread) return thread;
-  throw commonErrors.create('not_found', `No user has id ${userId}`);
+  throw createNotFoundError('user', userId);
 }
 
 /** Omits the moderator's own thread, in which they are not the team. */

@@ -6,7 +6,7 @@ import { reports } from '../../db/schema/reports.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { commonErrors } from '../../http/errors.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import {
   createPage,
   getCreationCursor,
@@ -77,7 +77,7 @@ export async function dismissReport(
   id: string
 ): Promise<void> {
   if (!(await database.$count(reports, eq(reports.id, id)))) {
-    throw commonErrors.create('not_found', `No report has id ${id}`);
+    throw createNotFoundError('report', id);
   }
   await database.transaction(async (transaction) => {
     const [report] = await resolveReports(transaction, eq(reports.id, id));

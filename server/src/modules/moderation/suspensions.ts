@@ -4,7 +4,7 @@ import type { Database } from '../../db/client.ts';
 import { reports } from '../../db/schema/reports.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { commonErrors } from '../../http/errors.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import {
   createPage,
   isAfterCursor,
@@ -56,7 +56,7 @@ export async function setUserSuspension(
       .from(users)
       .where(eq(users.id, id))
       .for('no key update');
-    if (!user) throw commonErrors.create('not_found', `No user has id ${id}`);
+    if (!user) throw createNotFoundError('user', id);
     if (isSuspended && user.role === 'moderator') {
       throw moderationErrors.create(
         'moderator_not_suspendable',

@@ -5,15 +5,13 @@ import { badges, userBadges } from '../../db/schema/badges.ts';
 import { follows } from '../../db/schema/follows.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import {
   FOLLOW_LIST_COLUMNS,
   type FollowListName,
 } from '../follows/follows.ts';
 import { getListedUserColumns } from '../follows/listed-users.ts';
-import {
-  createUserNotFoundError,
-  isProfileVisible,
-} from '../follows/profile-visibility.ts';
+import { isProfileVisible } from '../follows/profile-visibility.ts';
 import { isFollowing, isUserVisible } from '../follows/user-visibility.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { Profile } from './schemas.ts';
@@ -46,7 +44,7 @@ export async function getProfile(
     })
     .from(users)
     .where(and(eq(users.id, userId), isProfileVisible(viewerId)));
-  if (!profile) throw createUserNotFoundError(userId);
+  if (!profile) throw createNotFoundError('user', userId);
 
   const earnedBadges = await database
     .select({

@@ -5,7 +5,7 @@ import { pick } from 'es-toolkit';
 import type { Database } from '../../db/client.ts';
 import { getOnlyRow } from '../../db/results.ts';
 import { proposals } from '../../db/schema/proposals.ts';
-import { commonErrors } from '../../http/errors.ts';
+import { commonErrors, createNotFoundError } from '../../http/errors.ts';
 import { lockUser } from '../accounts/lock-user.ts';
 import { requireRailroads } from '../railroads/queries.ts';
 import { EMPTY_ENTRY, getDifferences, getFields } from './entry-values.ts';
@@ -35,12 +35,7 @@ async function getExistingEntry(
   id: number
 ): Promise<Entry> {
   const entry = await findEntry(database, input.targetType, { id });
-  if (!entry) {
-    throw commonErrors.create(
-      'not_found',
-      `No ${input.targetType} has id ${id}`
-    );
-  }
+  if (!entry) throw createNotFoundError(input.targetType, id);
   const { railroadId = entry.railroadId, entryKey = entry.entryKey } =
     getProposedIdentity(input);
   if (railroadId === entry.railroadId && entryKey === entry.entryKey) {

@@ -17,7 +17,7 @@ import {
   votes,
 } from '../../db/schema/proposals.ts';
 import { users } from '../../db/schema/users.ts';
-import { commonErrors } from '../../http/errors.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import {
   createPage,
   getCreationCursor,
@@ -109,5 +109,5 @@ export async function lockProposal(
     .where(and(eq(proposals.id, id), isProposerVisible(viewerId)))
     .for('update');
   if (proposal) return proposal;
-  throw commonErrors.create('not_found', `No proposal has id ${id}`);
+  throw createNotFoundError('proposal', id);
 }

@@ -10,12 +10,12 @@ import {
   trainSymbols,
 } from '../../db/schema/roster.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
-import { commonErrors } from '../../http/errors.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import {
   isSightingOfUnit,
   selectUnitSightings,
 } from '../sightings/unit-sightings.ts';
-import { isSightingVisible } from '../sightings/visibility.ts';
+import { isLoggedBy, isSightingVisible } from '../sightings/visibility.ts';
 import { ROSTER_LIMITS } from './limits.ts';
 import type { heritageUnitSchema, locomotiveDetailSchema } from './schemas.ts';
 import { matchesUnit, type Unit } from './unit.ts';
@@ -31,13 +31,7 @@ async function countOwnSightings(
     .select({ count: countDistinct(sightings.id) })
     .from(sightings)
     .innerJoin(sightingLocomotives, isSightingOfUnit)
-    .where(
-      and(
-        eq(sightings.userId, userId),
-        matchesUnit(sightingLocomotives, unit),
-        isSightingVisible(userId)
-      )
-    );
+    .where(and(isLoggedBy(userId), matchesUnit(sightingLocomotives, unit)));
   return getOnlyRow(rows).count;
 }
 
@@ -65,7 +59,7 @@ export async function getTrainSymbol(
     .from(trainSymbols)
     .where(eq(trainSymbols.id, id));
   if (symbol) return symbol;
-  throw commonErrors.create('not_found', `No train symbol has id ${id}`);
+  throw createNotFoundError('train symbol', id);
 }
 
 /** Lists heritage units by their latest visible sighting, newest first. */

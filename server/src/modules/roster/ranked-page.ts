@@ -39,7 +39,9 @@ async function selectMatches(
   const branches = rankConditions.map((rankCondition, rank) => {
     const condition = and(
       rankCondition,
-      ...rankConditions.slice(0, rank).map((better) => not(sql`(${better})`)),
+      ...rankConditions
+        .slice(0, rank)
+        .map((higherRankCondition) => not(sql`(${higherRankCondition})`)),
       matchesRailroadFilter(railroadId, railroadIds),
       rank === cursor?.rank
         ? sql`(${railroadId}, ${key}) > (${cursor.railroadId}, ${cursor.key})`

@@ -8,7 +8,7 @@ import { getFollowerRooms, getPublicAudience } from './audiences.ts';
 import { createTombstone, sightingUpdateEvent } from './events.ts';
 import { SIGHTING_LIMITS } from './limits.ts';
 import { selectSightings } from './select.ts';
-import { isSightingVisible } from './visibility.ts';
+import { isPublishedBy, isSightingVisible } from './visibility.ts';
 
 /**
  * Sends each sighting to those who may see it, and its tombstone to those who
@@ -74,9 +74,7 @@ export async function broadcastUserSightings(
 ): Promise<void> {
   const now = dependencies.clock.now();
   const windowStart = subHours(now, SIGHTING_LIMITS.maxWindowHours);
-  const isOnMap = sql`${eq(sightings.userId, userId)}
-    and ${eq(sightings.status, 'published')}
-    and ${gte(sightings.observedAt, windowStart)}`;
+  const isOnMap = sql`${isPublishedBy(userId)} and ${gte(sightings.observedAt, windowStart)}`;
   await dependencies.database
     .update(sightings)
     .set({ updatedAt: now })

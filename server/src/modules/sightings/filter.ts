@@ -4,11 +4,7 @@ import { z } from 'zod';
 
 import { sightings } from '../../db/schema/sightings.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import {
-  createNumberParameterSchema,
-  latitudeSchema,
-  longitudeSchema,
-} from '../../http/schemas.ts';
+import { createNumberParameterSchema } from '../../http/schemas.ts';
 import type { Viewer } from '../../http/sessions.ts';
 import {
   type Bounds,
@@ -16,6 +12,7 @@ import {
   type Position,
   selectDistanceMi,
 } from '../geography/distance.ts';
+import { boundsQuerySchema } from '../geography/schemas.ts';
 import {
   matchesRailroadFilter,
   resolveRailroadFilter,
@@ -35,10 +32,7 @@ export const sightingFilterSchema = z.object({
   distanceMi: createNumberParameterSchema(
     z.int().min(1).max(SIGHTING_LIMITS.maxDistanceMi)
   ).optional(),
-  west: createNumberParameterSchema(longitudeSchema).optional(),
-  south: createNumberParameterSchema(latitudeSchema).optional(),
-  east: createNumberParameterSchema(longitudeSchema).optional(),
-  north: createNumberParameterSchema(latitudeSchema).optional(),
+  ...boundsQuerySchema.partial().shape,
 });
 
 export type SightingFilter = z.infer<typeof sightingFilterSchema>;
@@ -71,7 +65,7 @@ function requireHome(viewer: Viewer | null): Position {
 }
 
 function intersectBounds(filter: SightingFilter, area: Bounds): Bounds {
-  const { west = -180, south = -90, east = 180, north = 90 } = filter;
+  const { west, south, east, north } = { ...WORLD_BOUNDS, ...filter };
   return {
     // Bounds with `west > east` cross the antimeridian. The service area lies
     // in their eastern part.

@@ -1,4 +1,4 @@
-import { and, eq, lte, ne, or } from 'drizzle-orm';
+import { and, lte, ne, or } from 'drizzle-orm';
 import { differenceBy } from 'es-toolkit';
 
 import type { Database } from '../../db/client.ts';
@@ -6,7 +6,7 @@ import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import { getUnitKey, matchesUnit } from '../roster/unit.ts';
 import type { Sighting, SightingLocomotive } from './schemas.ts';
 import { isSightingOfUnit } from './unit-sightings.ts';
-import { isSightingVisible } from './visibility.ts';
+import { isLoggedBy } from './visibility.ts';
 
 /** The units of `sighting` that its author had not logged before it. */
 export async function listFirstSeenLocomotives(
@@ -24,10 +24,9 @@ export async function listFirstSeenLocomotives(
     .where(
       and(
         or(...unitConditions),
-        eq(sightings.userId, sighting.userId),
+        isLoggedBy(sighting.userId),
         ne(sightings.id, sighting.id),
-        lte(sightings.createdAt, sighting.createdAt),
-        isSightingVisible(sighting.userId)
+        lte(sightings.createdAt, sighting.createdAt)
       )
     );
   return differenceBy(sighting.locomotives, seenUnits, getUnitKey);

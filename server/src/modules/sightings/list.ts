@@ -41,7 +41,7 @@ export const sightingListQuerySchema = z
   })
   .refine((query) => !query.locomotiveRailroadId || query.locomotiveNumber, {
     path: ['locomotiveNumber'],
-    message: 'Required with locomotiveRailroadId',
+    error: 'Required with locomotiveRailroadId',
   });
 
 type SightingListQuery = z.infer<typeof sightingListQuerySchema>;

@@ -9,6 +9,7 @@ import {
 import { serialIdSchema, timestampSchema } from '../../http/schemas.ts';
 import { photoSchema } from '../photos/schemas.ts';
 import { userSummarySchema } from '../profiles/user-summary.ts';
+import { unitDetailsSchema } from '../roster/unit-details.ts';
 
 export const directionSchema = z
   .enum(directionEnum.enumValues)
@@ -16,16 +17,13 @@ export const directionSchema = z
 export const sourceSchema = z.enum(sourceEnum.enumValues);
 export const visibilitySchema = z.enum(visibilityEnum.enumValues);
 
-/** `model`, `scheme` and `isHeritage` come from the roster, if it has the unit. */
 export const sightingLocomotiveSchema = z
   .object({
     railroadId: serialIdSchema,
     reportingMark: z.string(),
     number: z.string(),
     isDpu: z.boolean(),
-    model: z.string().nullable(),
-    scheme: z.string().nullable(),
-    isHeritage: z.boolean(),
+    ...unitDetailsSchema.shape,
   })
   .meta({ id: 'SightingLocomotive' });
 

@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { sightings } from '../../db/schema/sightings.ts';
 import {
@@ -26,4 +26,14 @@ export function isSightingVisible(viewerId: UserIdOperand | null): SQL {
   return sql`(${sightings.status} = 'published'
     and (${sightings.visibility} = 'public' or ${isInAudience})
     and ${isUserVisible(sightings.userId, viewerId)})`;
+}
+
+/** The user's own sightings, as the logbook shows them. */
+export function isLoggedBy(userId: string): SQL | undefined {
+  return and(eq(sightings.userId, userId), isSightingVisible(userId));
+}
+
+/** Unlike {@link isLoggedBy}, it also holds while the account is inactive. */
+export function isPublishedBy(userId: string): SQL | undefined {
+  return and(eq(sightings.userId, userId), eq(sightings.status, 'published'));
 }

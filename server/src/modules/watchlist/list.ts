@@ -4,6 +4,7 @@ import type { Database } from '../../db/client.ts';
 import { locomotives } from '../../db/schema/roster.ts';
 import { watches } from '../../db/schema/watches.ts';
 import { matchesUnit } from '../roster/unit.ts';
+import { unitDetailsColumns } from '../roster/unit-details.ts';
 import { selectUnitSightings } from '../sightings/unit-sightings.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { Watch } from './schemas.ts';
@@ -24,9 +25,7 @@ export function listWatches(
     .select({
       railroadId: watches.railroadId,
       number: watches.number,
-      model: locomotives.model,
-      scheme: locomotives.scheme,
-      isHeritage: sql<boolean>`coalesce(${locomotives.isHeritage}, false)`,
+      ...unitDetailsColumns,
       lastSighting: {
         observedAt: lastSighting.observedAt,
         locality: lastSighting.locality,

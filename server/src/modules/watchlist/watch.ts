@@ -1,11 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
-import { railroads } from '../../db/schema/railroads.ts';
 import { watches } from '../../db/schema/watches.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { commonErrors } from '../../http/errors.ts';
 import { lockUser } from '../accounts/lock-user.ts';
+import { requireRailroads } from '../railroads/queries.ts';
 import { matchesUnit, type Unit } from '../roster/unit.ts';
 import { watchlistErrors } from './errors.ts';
 import { WATCHLIST_LIMITS } from './limits.ts';
@@ -15,9 +14,7 @@ export async function watchLocomotive(
   userId: string,
   { railroadId, number }: Unit
 ): Promise<void> {
-  if (!(await database.$count(railroads, eq(railroads.id, railroadId)))) {
-    throw commonErrors.create('not_found', `No railroad has id ${railroadId}`);
-  }
+  await requireRailroads(database, [railroadId]);
   await database.transaction(async (transaction) => {
     // The row lock makes concurrent requests count each other's watches.
     await lockUser(transaction, userId);
