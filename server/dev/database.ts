@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import pg from 'pg';
 
 import { withClient } from '../src/db/connect.ts';
@@ -5,6 +7,11 @@ import { withClient } from '../src/db/connect.ts';
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ??
   'postgres://postgres:postgres@localhost:5432/rollby_dev';
+
+/** A name for a temporary database, which no concurrent run shares. */
+export function createDatabaseName(purpose: string): string {
+  return `rollby_${purpose}_${randomUUID().slice(0, 8)}`;
+}
 
 /** The address of another database on the dev database's server. */
 export function getSiblingDatabaseUrl(name: string): string {

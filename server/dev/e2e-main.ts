@@ -1,6 +1,5 @@
 // The entry point of the end-to-end tests. It runs the dev server on a
 // temporary copy of a seeded database, and serves the app's web export.
-import { randomUUID } from 'node:crypto';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
@@ -8,9 +7,11 @@ import { join, resolve } from 'node:path';
 
 import express from 'express';
 
-import { runCommand, waitForShutdownSignal } from '../src/cli/run-command.ts';
+import { runCommand } from '../src/cli/run-command.ts';
+import { waitForShutdownSignal } from '../src/shutdown-signal.ts';
 import {
   createDatabaseIfAbsent,
+  createDatabaseName,
   dropDatabase,
   getSiblingDatabaseUrl,
 } from './database.ts';
@@ -30,18 +31,17 @@ async function serveWebExport(directory: string): Promise<string> {
 await runCommand(async () => {
   const shutdownSignal = waitForShutdownSignal();
   const template = await prepareSeedTemplate();
-  const databaseName = `rollby_e2e_${randomUUID().slice(0, 8)}`;
+  const databaseName = createDatabaseName('e2e');
   const photoDirectory = await mkdtemp(join(tmpdir(), 'rollby-photos-'));
   try {
     await createDatabaseIfAbsent(databaseName, template.databaseName);
     await cp(template.photoDirectory, photoDirectory, { recursive: true });
-    const server = await spawnDevServer(databaseName, photoDirectory);
+    await using server = await spawnDevServer(databaseName, photoDirectory);
     const webUrl = await serveWebExport(resolve(process.argv[2] ?? '.'));
     console.log(
       `api=${server.url} web=${webUrl} database=${getSiblingDatabaseUrl(databaseName)}`
     );
     await shutdownSignal;
-    await server.stopProcess();
   } finally {
     await dropDatabase(databaseName);
     await rm(photoDirectory, { recursive: true });

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import pretty from 'pino-pretty';
 
-import { runCommand, waitForShutdownSignal } from '../src/cli/run-command.ts';
+import { runCommand } from '../src/cli/run-command.ts';
 import { systemClock } from '../src/clock.ts';
 import { parseSettings, serverSettingsSchema } from '../src/config.ts';
 import { createDatabase } from '../src/db/client.ts';
@@ -11,6 +11,7 @@ import { migrateDatabase } from '../src/db/migrate.ts';
 import { createDiskPhotoStorage } from '../src/gateways/photo-storage/disk.ts';
 import { createLogger } from '../src/logger.ts';
 import { startServer } from '../src/server.ts';
+import { waitForShutdownSignal } from '../src/shutdown-signal.ts';
 import { createDatabaseIfAbsent, DEV_DATABASE_URL } from './database.ts';
 import { createDevApp } from './dev-app.ts';
 import { createFakeIdentityProvider } from './fake-identity-provider.ts';

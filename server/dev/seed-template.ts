@@ -50,7 +50,7 @@ export async function prepareSeedTemplate(): Promise<SeedTemplate> {
     await rm(TEMPLATE_DIRECTORY, { recursive: true, force: true });
     await mkdir(photoDirectory, { recursive: true });
     const server = await spawnDevServer(databaseName, photoDirectory);
-    await server.stopProcess();
+    await server[Symbol.asyncDispose]();
     await writeFile(stampPath, '');
   }
   return { databaseName, photoDirectory };

@@ -1,7 +1,7 @@
 import { withTimeout } from 'es-toolkit';
 
 import { createApp } from './app.ts';
-import { runCommand, waitForShutdownSignal } from './cli/run-command.ts';
+import { runCommand } from './cli/run-command.ts';
 import { systemClock } from './clock.ts';
 import { parseSettings, serverSettingsSchema } from './config.ts';
 import { createIdentityProviders } from './gateways/identity/index.ts';
@@ -9,6 +9,7 @@ import { createSmtpMailer } from './gateways/mailer.ts';
 import { createPhotoStorage } from './gateways/photo-storage/index.ts';
 import { createLogger } from './logger.ts';
 import { startServer } from './server.ts';
+import { waitForShutdownSignal } from './shutdown-signal.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 

@@ -4,7 +4,6 @@
  */
 import assert from 'node:assert/strict';
 import { execFile, spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -14,6 +13,7 @@ import { promisify } from 'node:util';
 
 import {
   createDatabaseIfAbsent,
+  createDatabaseName,
   dropDatabase,
   getSiblingDatabaseUrl,
 } from '../dev/database.ts';
@@ -27,7 +27,7 @@ const RELEASE_PATHS = [
   'data',
 ];
 
-const databaseName = `rollby_release_${randomUUID().slice(0, 8)}`;
+const databaseName = createDatabaseName('release');
 const directory = await mkdtemp(path.join(tmpdir(), 'rollby-release-'));
 const options = {
   cwd: directory,

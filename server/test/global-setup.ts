@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import type { TestProject } from 'vitest/node';
 
 import {
   createDatabaseIfAbsent,
+  createDatabaseName,
   dropDatabase,
   getSiblingDatabaseUrl,
 } from '../dev/database.ts';
@@ -17,7 +16,7 @@ declare module 'vitest' {
 
 /** Migrates one template database, which each test file clones. */
 export default async function setUpTemplateDatabase(project: TestProject) {
-  const name = `rollby_template_${randomUUID().slice(0, 8)}`;
+  const name = createDatabaseName('template');
   await createDatabaseIfAbsent(name);
   await migrateDatabase(getSiblingDatabaseUrl(name));
   project.provide('templateDatabaseName', name);

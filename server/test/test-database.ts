@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, inject } from 'vitest';
 
 import {
   createDatabaseIfAbsent,
+  createDatabaseName,
   dropDatabase,
   getSiblingDatabaseUrl,
 } from '../dev/database.ts';
@@ -14,7 +13,7 @@ import { RAILROADS } from './railroads.ts';
 
 /** Gives the test file a migrated database of its own, and returns its URL. */
 export function useTestDatabase() {
-  const name = `rollby_test_${randomUUID().slice(0, 8)}`;
+  const name = createDatabaseName('test');
   beforeAll(() => createDatabaseIfAbsent(name, inject('templateDatabaseName')));
   afterAll(() => dropDatabase(name));
   return getSiblingDatabaseUrl(name);

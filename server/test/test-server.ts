@@ -17,6 +17,7 @@ import {
   startServer,
 } from '../src/server.ts';
 import { createFakeClock, TEST_START_TIME } from './fake-clock.ts';
+import { runQueuedJobs } from './queued-jobs.ts';
 import { resetDatabase, useTestDatabase } from './test-database.ts';
 
 type TestServerOptions = Partial<Gateways> &
@@ -87,7 +88,6 @@ export function useTestServer(
     get guest() {
       return supertest.agent(this.url);
     },
-    runJobs: () =>
-      server.dependencies.jobQueue.runQueuedJobs(server.dependencies),
+    runJobs: () => runQueuedJobs(databaseUrl, server.dependencies),
   };
 }

@@ -13,9 +13,10 @@ import { importTracks } from '../../src/modules/geography/tracks/import-tracks.t
 import { importCatalog } from '../../src/modules/roster/import-catalog.ts';
 import { seedAlerts } from './alerts.ts';
 import { seedBadges } from './badges.ts';
-import { createLookup, type SeedContext } from './context.ts';
+import type { SeedContext } from './context.ts';
 import { seedFollows } from './follows.ts';
 import { seedGiveaways } from './giveaways.ts';
+import { createLookup } from './lookup.ts';
 import { seedMessages } from './messages.ts';
 import { seedModeration } from './moderation.ts';
 import { seedPhotos } from './photos.ts';

@@ -9,7 +9,8 @@ import type { PhotoStorage } from '../../src/gateways/photo-storage/photo-storag
 import { processImage } from '../../src/modules/photos/image-processing.ts';
 import { writePhotoFiles } from '../../src/modules/photos/store.ts';
 import { OperatorError } from '../../src/operator-error.ts';
-import { createLookup, type SeedContext } from './context.ts';
+import type { SeedContext } from './context.ts';
+import { createLookup } from './lookup.ts';
 import { createRandom } from './random.ts';
 import { renderScene } from './scenes/scene.ts';
 import type { DemoSighting } from './sightings/index.ts';

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import path from 'node:path';
 
 import { databaseSettingsSchema, parseSettings } from '../config.ts';
@@ -37,8 +36,4 @@ export function runDatabaseCommand(
       await command(createDatabase(client));
     })
   );
-}
-
-export async function waitForShutdownSignal(): Promise<void> {
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -9,13 +8,14 @@ import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import {
   createDatabaseIfAbsent,
+  createDatabaseName,
   dropDatabase,
   getSiblingDatabaseUrl,
 } from '../../dev/database.ts';
 import { withClient } from './connect.ts';
 import { migrateDatabase, requireCurrentSchema } from './migrate.ts';
 
-const name = `rollby_test_${randomUUID().slice(0, 8)}`;
+const name = createDatabaseName('test');
 const databaseUrl = getSiblingDatabaseUrl(name);
 const EXPECTED_MESSAGE = `Database ${name} has pending migrations. Run "npm run db:migrate".`;
 

@@ -8,8 +8,8 @@ import {
 } from 'rate-limiter-flexible';
 
 import { rateLimits } from '../db/schema/infrastructure.ts';
+import { hashSecret } from '../hash-secret.ts';
 import { RateLimitError } from './errors.ts';
-import { hashSecret } from './sessions.ts';
 
 export interface RateLimit {
   readonly name: string;

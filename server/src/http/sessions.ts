@@ -1,19 +1,16 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.ts';
 import { definePreparedQuery } from '../db/prepared.ts';
 import { sessions, type UserRow, users } from '../db/schema/users.ts';
+import { hashSecret } from '../hash-secret.ts';
 import { commonErrors } from './errors.ts';
 
 /** The signed-in user behind a request or a socket. */
 export interface Viewer extends UserRow {
   readonly tokenHash: string;
-}
-
-export function hashSecret(secret: string): string {
-  return createHash('sha256').update(secret).digest('base64url');
 }
 
 /** @param authorization - A token, with or without the `Bearer` scheme. */

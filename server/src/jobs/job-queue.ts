@@ -29,8 +29,6 @@ export interface JobQueue {
   ) => Promise<void>;
   /** Starts processing queued and scheduled jobs in this process. */
   readonly startWorkers: (dependencies: Dependencies) => Promise<void>;
-  /** Runs each queued job once, without workers. Rejects if one fails. */
-  readonly runQueuedJobs: (dependencies: Dependencies) => Promise<void>;
   readonly close: () => Promise<void>;
 }
 
@@ -69,16 +67,6 @@ export async function createJobQueue(
     });
   }
 
-  async function runQueuedJobs(dependencies: Dependencies): Promise<void> {
-    for (const job of jobs) {
-      const [queuedJob] = await boss.fetch(job.name);
-      if (!queuedJob) continue;
-      await job.run(dependencies, queuedJob.data);
-      await boss.complete(job.name, queuedJob.id);
-      return runQueuedJobs(dependencies);
-    }
-  }
-
   return {
     async enqueue(transaction, job, payload) {
       await boss.send(job.name, payload, { db: fromDrizzle(transaction, sql) });
@@ -86,7 +74,7 @@ export async function createJobQueue(
     async startWorkers(dependencies) {
       for (const job of jobs) await startWorker(job, dependencies);
     },
-    runQueuedJobs,
+
     close: () => boss.stop(),
   };
 }

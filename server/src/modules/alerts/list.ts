@@ -1,7 +1,6 @@
-import { and, count, desc, eq, isNull, lte } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
-import { getOnlyRow } from '../../db/results.ts';
 import { alerts } from '../../db/schema/alerts.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
@@ -55,36 +54,4 @@ export async function listAlerts(
     };
   });
   return createPage(items, limit, getCreationCursor);
-}
-
-export async function countUnreadAlerts(
-  database: Database,
-  userId: string
-): Promise<number> {
-  const rows = await database
-    .select({ unreadCount: count() })
-    .from(alerts)
-    .leftJoin(sightings, eq(sightings.id, alerts.sightingId))
-    .where(
-      and(eq(alerts.userId, userId), isNull(alerts.readAt), isAlertVisible())
-    );
-  return getOnlyRow(rows).unreadCount;
-}
-
-/** Leaves an alert that was created after `createdUntil` unread. */
-export async function markAlertsRead(
-  database: Database,
-  userId: string,
-  { createdUntil, now }: { readonly createdUntil: Date; readonly now: Date }
-): Promise<void> {
-  await database
-    .update(alerts)
-    .set({ readAt: now })
-    .where(
-      and(
-        eq(alerts.userId, userId),
-        isNull(alerts.readAt),
-        lte(alerts.createdAt, createdUntil)
-      )
-    );
 }

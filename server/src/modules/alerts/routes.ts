@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { timestampInputSchema } from '../../http/schemas.ts';
-import { countUnreadAlerts, listAlerts, markAlertsRead } from './list.ts';
+import { listAlerts } from './list.ts';
 import { alertSchema, deviceTokenSchema } from './schemas.ts';
+import { countUnreadAlerts, markAlertsRead } from './unread.ts';
 
 export const alertRoutes = [
   defineRoute({

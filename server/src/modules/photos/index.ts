@@ -1,7 +1,7 @@
 import type { Module } from '../module.ts';
 import { photoErrors } from './errors.ts';
+import { purgePhotosJob } from './jobs.ts';
 import { PHOTO_LIMITS } from './limits.ts';
-import { purgePhotosJob } from './purge.ts';
 import { photoRoutes } from './routes.ts';
 
 export const photosModule: Module = {

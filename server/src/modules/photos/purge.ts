@@ -5,7 +5,6 @@ import { messages } from '../../db/schema/messages.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { defineScheduledJob } from '../../jobs/define-job.ts';
 import { releasePhotos } from './attachment.ts';
 import { getFileKey } from './file-key.ts';
 import { PHOTO_LIMITS } from './limits.ts';
@@ -64,9 +63,3 @@ export async function purgePhotos(
   await releasePhotos(database, isOrphan());
   await removeReleasedPhotos(dependencies);
 }
-
-export const purgePhotosJob = defineScheduledJob({
-  name: 'purge-photos',
-  cron: '*/15 * * * *',
-  handler: purgePhotos,
-});
