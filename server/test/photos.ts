@@ -6,7 +6,7 @@ export function createImage(width = 640, height = 480) {
   return sharp({ create: { width, height, channels: 3, background: 'navy' } });
 }
 
-export function postPhoto(user: TestUser, content: Buffer) {
+export function postPhoto(user: Pick<TestUser, 'client'>, content: Buffer) {
   return user.client.post('/photos').attach('file', content, 'photo.jpg');
 }
 

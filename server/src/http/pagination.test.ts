@@ -4,7 +4,12 @@ import { expect, test } from 'vitest';
 
 import { useTestServer } from '../../test/test-server.ts';
 import { users } from '../db/schema/users.ts';
-import { createPage, isAfterCursor, pageQuerySchema } from './pagination.ts';
+import {
+  createPage,
+  getCreationCursor,
+  isAfterCursor,
+  pageQuerySchema,
+} from './pagination.ts';
 
 const server = useTestServer();
 
@@ -17,19 +22,16 @@ function insertUsers(userCount) {
 
 async function readPage(query, order = 'desc') {
   const { cursor, limit } = pageQuerySchema.parse(query);
-  const sortBy = { asc, desc }[order];
+  const orderColumn = { asc, desc }[order];
   const rows = await server.database
     .select()
     .from(users)
     .where(
       isAfterCursor(cursor, { time: users.createdAt, id: users.id }, order)
     )
-    .orderBy(sortBy(users.createdAt), sortBy(users.id))
+    .orderBy(orderColumn(users.createdAt), orderColumn(users.id))
     .limit(limit + 1);
-  return createPage(rows, limit, (row) => ({
-    time: row.createdAt,
-    id: row.id,
-  }));
+  return createPage(rows, limit, getCreationCursor);
 }
 
 test.each(['asc', 'desc'])(

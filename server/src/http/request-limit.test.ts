@@ -34,7 +34,7 @@ function exhaustAddress(forwardedFor, server = proxiedServer) {
 }
 
 describe('an HTTP request', () => {
-  test("past the session's limit is a 429 with Retry-After", async () => {
+  test("past the session's limit is a 429", async () => {
     const user = await createUser(proxiedServer);
     await sendRequest('192.0.2.1', user).expect(200);
 
@@ -44,6 +44,13 @@ describe('an HTTP request', () => {
       code: 'rate_limited',
       message: 'requests-per-session allows 1 requests per 60 s',
     });
+  });
+
+  test('past a limit has a Retry-After header', async () => {
+    await exhaustAddress('192.0.2.8');
+
+    const response = await sendRequest('192.0.2.8').expect(429);
+
     expect(range(1, 61)).toContain(Number(response.headers['retry-after']));
   });
 

@@ -27,7 +27,8 @@ async function publishPeerSighting() {
   return body.id;
 }
 
-test('connections closed in the middle of a post answer 503 and lose nothing', async () => {
+/** Closes the database connections in the middle of a post, then recovers. */
+async function interruptPostingLoad() {
   const { proxy, server } = await startProxiedServer();
   const load = await startPostingLoad(peer, server);
   const lock = await blockWriter(peer.databaseUrl, 'sighting_locomotives');
@@ -36,10 +37,14 @@ test('connections closed in the middle of a post answer 503 and lose nothing', a
   await lock.unlock();
   await server.createClient().get('/health').expect(503);
   proxy.resumeForwarding();
+  return { server, load };
+}
+
+test('connections closed in the middle of a post answer 503 and lose nothing', async () => {
+  const { server, load } = await interruptPostingLoad();
 
   await expectNoLoss(peer, server, await load.finish());
   expect([...load.statuses]).toEqual([201, 503]);
-  expect(await server.stopProcess('SIGTERM')).toBe(0);
 });
 
 test('a database that stops answering gives a 503, and the server recovers', async () => {
@@ -61,6 +66,13 @@ test('SIGTERM during an outage exits with 0', async () => {
   const { proxy, server } = await startProxiedServer();
   proxy.closeConnections();
   await server.waitForLogEntry('Database connection lost');
+
+  expect(await server.stopProcess('SIGTERM')).toBe(0);
+});
+
+test('SIGTERM after an outage that interrupted a post exits with 0', async () => {
+  const { server, load } = await interruptPostingLoad();
+  await load.finish();
 
   expect(await server.stopProcess('SIGTERM')).toBe(0);
 });

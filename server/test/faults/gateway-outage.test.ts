@@ -1,12 +1,12 @@
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { listenOnLoopback } from '../../dev/listen.ts';
 import { startMailServer } from '../../dev/mail-server.ts';
 import { createUser } from '../factories.ts';
-import { createImage } from '../photos.ts';
+import { createImage, postPhoto } from '../photos.ts';
 import { expectNoLoss, startPostingLoad } from './posting-load.ts';
 import { startServerProcess, usePeerServer } from './server-process.ts';
 import { startTcpProxy } from './tcp-proxy.ts';
@@ -47,24 +47,37 @@ async function startServerWithObjectStore() {
   return { proxy, server };
 }
 
-test.each(['closeConnections', 'discardData'])(
-  'a sign-in code is a 503 during the SMTP fault %s, and is sent afterwards',
-  async (fault) => {
-    const proxy = await startSmtpProxy();
-    const server = await startServerProcess(peer, { SMTP_URL: proxy.url });
-    const requestCode = () =>
-      server
-        .createClient()
-        .post('/auth/email-code')
-        .send({ email: 'casey@example.com' });
+describe.each(['closeConnections', 'discardData'])(
+  'after the SMTP fault %s',
+  (fault) => {
+    async function requestCodeDuringFault() {
+      const proxy = await startSmtpProxy();
+      const server = await startServerProcess(peer, { SMTP_URL: proxy.url });
+      const requestCode = () =>
+        server
+          .createClient()
+          .post('/auth/email-code')
+          .send({ email: 'casey@example.com' });
+      proxy[fault]();
+      const response = await requestCode().expect(503);
+      proxy.resumeForwarding();
+      return { server, response, requestCode };
+    }
 
-    proxy[fault]();
-    const response = await requestCode().expect(503);
-    proxy.resumeForwarding();
+    test('the refused request for a code succeeds on a retry', async () => {
+      const { response, requestCode } = await requestCodeDuringFault();
 
-    expect(response.body.code).toBe('mail_unavailable');
-    await requestCode().expect(204);
-    expect(JSON.stringify(server.logEntries)).not.toContain('casey');
+      expect(response.body.code).toBe('mail_unavailable');
+      await requestCode().expect(204);
+    });
+
+    test('the log does not hold the recipient', async () => {
+      const { server } = await requestCodeDuringFault();
+
+      await server.waitForLogEntry('Sending a sign-in code failed');
+
+      expect(JSON.stringify(server.logEntries)).not.toContain('casey');
+    });
   }
 );
 
@@ -84,13 +97,12 @@ test('an upload and a download are a 503 when the photo storage stops answering'
   const { proxy, server } = await startServerWithObjectStore();
   const client = server.createClient(await createUser(peer));
   const photo = await createImage().jpeg().toBuffer();
-  const postPhoto = () =>
-    client.post('/photos').attach('file', photo, 'photo.jpg');
-  const { body } = await postPhoto().expect(201);
+
+  const { body } = await postPhoto({ client }, photo).expect(201);
 
   proxy.discardData();
   const responses = await Promise.all([
-    postPhoto(),
+    postPhoto({ client }, photo),
     client.get(`/photos/${body.storageKey}`),
   ]);
 

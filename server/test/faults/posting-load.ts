@@ -8,7 +8,7 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { alerts } from '../../src/db/schema/alerts.ts';
 import { createRecipient } from '../alerts.ts';
 import { createUser, type TestUser } from '../factories.ts';
-import { createImage } from '../photos.ts';
+import { createImage, postPhoto } from '../photos.ts';
 import { createSightingBody, getItemIds } from '../sightings.ts';
 import type { TestServer } from '../test-server.ts';
 import { type ServerProcess, WAIT_OPTIONS } from './server-process.ts';
@@ -48,10 +48,7 @@ export async function startPostingLoad(
   async function postSightings(author: TestUser) {
     while (state === 'posting') {
       const { storageKey } = await sendUntilAcknowledged(() =>
-        target
-          .createClient(author)
-          .post('/photos')
-          .attach('file', photo, 'photo.jpg')
+        postPhoto({ client: target.createClient(author) }, photo)
       );
       const id = randomUUID();
       const body = createSightingBody({

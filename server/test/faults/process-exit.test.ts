@@ -30,7 +30,7 @@ test.each([
   await expectNoLoss(peer, server, await load.finish());
 });
 
-test('a starting process runs the jobs that wait', async () => {
+test('a starting process runs the queued jobs', async () => {
   await createRecipient(peer);
   const { body } = await postSighting(await createUser(peer), {
     observedAt: peer.clock.now(),

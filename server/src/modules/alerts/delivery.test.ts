@@ -109,7 +109,7 @@ test("alerts a giveaway's winner, even with nearby alerts off", async () => {
   ]);
 });
 
-test("holds the winner's push until quiet hours end", async () => {
+test("defers the winner's push until quiet hours end", async () => {
   server.clock.set('2027-01-10T23:00Z');
   await alertWinner(
     await createUser(server, {

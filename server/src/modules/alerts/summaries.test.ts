@@ -59,7 +59,7 @@ test('two servers send one summary of the other 14 an hour later', async () => {
   expect(pushGateway.getTitles()).toEqual(['14 more sightings nearby']);
 });
 
-test('holds the summary while the hourly limit is reached', async () => {
+test('defers the summary while the hourly limit is reached', async () => {
   await createRecipient(server);
   await publishSightings(7);
 

@@ -134,7 +134,7 @@ test('does not count toward the nearby limit', async () => {
   expect(pushGateway.sentPushes).toHaveLength(7);
 });
 
-test('is silent in quiet hours', async () => {
+test('sends nothing in quiet hours', async () => {
   server.clock.set('2027-01-10T23:00Z');
   await watchUnit(
     await createUser(server, {

@@ -32,7 +32,7 @@ async function getPinIds(query = {}, client = server.guest) {
 }
 
 describe('GET /map/pins', () => {
-  test('returns what a pin needs, as parallel arrays', async () => {
+  test('returns the pin fields as parallel arrays', async () => {
     server.clock.set(new Date('2027-01-10T12:00:00.123Z'));
     const { id } = await createPin({ direction: 'NW', source: 'railcam' });
 
@@ -87,7 +87,7 @@ describe('GET /map/pins', () => {
     expect(await getPinIds({ distanceMi: 25 }, client)).toEqual([id]);
   });
 
-  test('keeps to the bounds', async () => {
+  test('filters by bounds', async () => {
     const { id } = await createPin();
     await createPin(getPositionNorthOfFostoria(100));
     const bounds = { west: -84, south: 41, east: -83, north: 42 };

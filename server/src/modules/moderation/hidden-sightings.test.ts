@@ -68,7 +68,7 @@ test('lists the sighting hidden last first', async () => {
   ).toMatchObject([{ id: secondSighting.id }, { id: sighting.id }]);
 });
 
-test('restoring puts the pin back on an open map', async () => {
+test('restoring sends the pin to an open map', async () => {
   const hiddenSighting = await createSighting(server, author, {
     status: 'hidden',
   });

@@ -63,7 +63,7 @@ describe('POST /proposals/{id}/vote', () => {
     expect((await getOwnProposal()).status).toBe(status);
   });
 
-  test('queues a proposal when a withdrawn vote lifts it to +5', async () => {
+  test('queues a proposal when a withdrawn vote raises its score to +5', async () => {
     await postVote(voter, proposalId, -1);
     await postVotes(server, proposalId, [1, 1, 1, 1, 1]);
 
@@ -137,7 +137,7 @@ describe('a purged account', () => {
     expect((await getOwnProposal()).score).toBe(0);
   });
 
-  test('no longer holds a proposal below the threshold', async () => {
+  test('no longer keeps a proposal below the threshold', async () => {
     await postVote(voter, proposalId, -1);
     await postVotes(server, proposalId, [1, 1, 1, 1, 1]);
 

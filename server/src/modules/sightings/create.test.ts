@@ -3,11 +3,10 @@ import { expect, test } from 'vitest';
 import { createUser } from '../../../test/factories.ts';
 import { uploadPhoto } from '../../../test/photos.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
-import { createTrainSymbol } from '../../../test/roster.ts';
+import { createLocomotive, createTrainSymbol } from '../../../test/roster.ts';
 import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { towns } from '../../db/schema/geography.ts';
-import { locomotives } from '../../db/schema/roster.ts';
 
 const server = useTestServer();
 const { NS, UP } = RAILROADS;
@@ -70,9 +69,7 @@ test('never stores the leader as a DPU', async () => {
 
 test('describes a locomotive from the roster', async () => {
   const entry = { model: 'ES44AC', scheme: 'Southern', isHeritage: true };
-  await server.database
-    .insert(locomotives)
-    .values({ railroadId: NS.id, number: '8099', ...entry });
+  await createLocomotive(server, entry);
 
   const sighting = await publishSighting({});
 
@@ -97,7 +94,7 @@ test('accepts a symbol that the roster lacks', async () => {
   expect(sighting).toMatchObject({ symbol: 'XYZ', trainSymbolId: null });
 });
 
-test("labels the sighting with the train's town and time zone", async () => {
+test('labels the sighting with the nearest town', async () => {
   const position = { lat: 41.92, lng: -89.07 };
   await server.database.insert(towns).values({
     id: 1,
@@ -108,10 +105,13 @@ test("labels the sighting with the train's town and time zone", async () => {
     ...position,
   });
 
-  expect(await publishSighting(position)).toMatchObject({
-    locality: 'Rochelle, IL',
-    timeZone: 'America/Chicago',
-  });
+  expect((await publishSighting(position)).locality).toBe('Rochelle, IL');
+});
+
+test('takes the time zone of the position', async () => {
+  const sighting = await publishSighting({ lat: 41.92, lng: -89.07 });
+
+  expect(sighting.timeZone).toBe('America/Chicago');
 });
 
 test('stores now for a time that is 5 minutes ahead', async () => {

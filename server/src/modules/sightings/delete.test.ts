@@ -6,7 +6,7 @@ import { sightings } from '../../db/schema/sightings.ts';
 
 const server = useTestServer();
 
-test('a deleted sighting is gone for its author too', async () => {
+test('a deleted sighting is not found, even for its author', async () => {
   const author = await createUser(server);
   const { id } = await createSighting(server, author);
 

@@ -7,9 +7,9 @@ import {
   getPositionNorthOfFostoria,
 } from '../../../test/factories.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
+import { createTrainSymbol } from '../../../test/roster.ts';
 import { getItemIds, postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
-import { trainSymbols } from '../../db/schema/roster.ts';
 
 const server = useTestServer();
 const { CPKC, KCS, UP } = RAILROADS;
@@ -84,9 +84,7 @@ test('filters by ids', async () => {
 });
 
 test('filters by train symbol', async () => {
-  await server.database
-    .insert(trainSymbols)
-    .values({ id: 7, railroadId: UP.id, code: 'ZG4LA' });
+  await createTrainSymbol(server, { id: 7 });
   const { id } = await addSighting({ trainSymbolId: 7 });
   await addSighting();
 

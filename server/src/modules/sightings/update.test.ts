@@ -77,23 +77,25 @@ test('raises updatedAt also within one millisecond', async () => {
   expect(body.updatedAt).toBe('2027-01-10T18:00:00.001Z');
 });
 
-test('adds, reorders and removes photos', async () => {
+test.each([
+  ['adds a photo', [0, 1, 2]],
+  ['reorders the photos', [1, 0]],
+  ['removes a photo', [1]],
+])('%s', async (_name, uploadIndexes) => {
   const author = await createUser(server);
-  const [keptKey, removedKey, addedKey] = await Promise.all(
+  const uploadKeys = await Promise.all(
     [1, 2, 3].map(() => uploadPhoto(author))
   );
   const created = await postSighting(author, {
-    photoKeys: [keptKey, removedKey],
+    photoKeys: uploadKeys.slice(0, 2),
   });
+  const photoKeys = uploadIndexes.map((index) => uploadKeys[index]);
 
   const { body } = await author.client
     .patch(`/sightings/${created.body.id}`)
-    .send({ photoKeys: [addedKey, keptKey] });
+    .send({ photoKeys });
 
-  expect(body.photos).toMatchObject([
-    { storageKey: addedKey },
-    { storageKey: keptKey },
-  ]);
+  expect(body.photos.map((photo) => photo.storageKey)).toEqual(photoKeys);
 });
 
 test('changes nothing when a photo is refused', async () => {

@@ -4,8 +4,8 @@ import { expect, test } from 'vitest';
 
 import { createSighting, createUser } from '../../../test/factories.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
+import { createLocomotive } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';
-import { locomotives } from '../../db/schema/roster.ts';
 import { watches } from '../../db/schema/watches.ts';
 
 const server = useTestServer();
@@ -28,7 +28,7 @@ test('lists a watched unit with its roster entry', async () => {
     model: 'ES44AC',
     isHeritage: true,
   };
-  await server.database.insert(locomotives).values(entry);
+  await createLocomotive(server, entry);
 
   await watchUnit(user).expect(204);
 

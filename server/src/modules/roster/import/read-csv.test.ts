@@ -52,7 +52,7 @@ describe('readCsv', () => {
     [`${HEADER}\nAMTK,5?,Chicago`, 'Line 2, column code: "5?": Expected 1 to'],
     [`${HEADER}\nAMTK,5,Chicago, IL`, 'Line 2: 4 cells under 3 columns'],
     [`${HEADER}\nAMTK,5,"Chicago\nAMTK,6,`, 'After line 1: Quote Not Closed'],
-  ])('names the fault in %j', (content, expectedMessage) => {
+  ])('names the error in %j', (content, expectedMessage) => {
     expect(() => readSymbols(content)).toThrow(expectedMessage);
   });
 
