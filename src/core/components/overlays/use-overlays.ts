@@ -37,11 +37,18 @@ interface OverlayState {
   readonly confirmation: Confirmation | null;
   readonly menu: Menu | null;
   readonly toast: Toast | null;
+  /** The number of mounted `useSnackbarSuppression` callers. */
+  readonly suppressionCount: number;
 }
 
 export const overlayStore = defineStore<OverlayState>({
   scope: 'device',
-  initialState: { confirmation: null, menu: null, toast: null },
+  initialState: {
+    confirmation: null,
+    menu: null,
+    toast: null,
+    suppressionCount: 0,
+  },
 });
 
 interface Overlays {

@@ -25,7 +25,10 @@ function AccountCelebration(): ReactNode {
     ({ code, isNew }) => isNew && !shownCodes.includes(code)
   );
   // Posting a sighting also shows a toast, in the same position.
-  const hasToast = useStoreState(overlayStore, ({ toast }) => toast !== null);
+  const isPaused = useStoreState(
+    overlayStore,
+    ({ toast, suppressionCount }) => toast !== null || suppressionCount > 0
+  );
   if (!badge) return null;
 
   const { code } = badge;
@@ -33,7 +36,7 @@ function AccountCelebration(): ReactNode {
     <CelebrationCard
       key={code}
       badge={badge}
-      isPaused={hasToast}
+      isPaused={isPaused}
       onDismiss={() => {
         setShownCodes([...shownCodes, code]);
         markBadgeSeen({ path: { code } });
@@ -42,7 +45,7 @@ function AccountCelebration(): ReactNode {
   );
 }
 
-/** Shows each newly earned badge once, above whichever screen is open. */
+/** Shows each newly earned badge once, above any screen that does not suppress it. */
 export function BadgeCelebration(): ReactNode {
   return <AccountCelebration key={useSession().accountId} />;
 }

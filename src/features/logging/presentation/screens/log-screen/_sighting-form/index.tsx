@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { FormTextField } from '@/core/components/form/form-text-field';
+import { useSnackbarSuppression } from '@/core/components/overlays/use-snackbar-suppression';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 
 import type { ValidDraft } from '../../../../domain/draft';
@@ -35,6 +36,8 @@ export function SightingFormScreen({
 }: SightingFormScreenProps): ReactNode {
   const isNew = mode === 'new';
   const photoImport = usePhotoImport(form);
+  // On a short screen, a snackbar covers the direction pad.
+  useSnackbarSuppression();
   return (
     <FormProvider {...form}>
       <ScrollScreen
