@@ -8,7 +8,7 @@ import {
   pushPayloadSchema,
 } from './push-gateway.ts';
 
-export const newAlertEvent: ServerEvent<PushPayload> = {
+export const alertNewEvent: ServerEvent<PushPayload> = {
   name: 'alert:new',
   schema: pushPayloadSchema,
 };
@@ -34,7 +34,7 @@ export function createSocketPushGateway(
         .onConflictDoUpdate({ target: deviceTokens.token, set: registration });
     },
     async send(userId, payload) {
-      realtime.emit(newAlertEvent, payload, { rooms: [getUserRoom(userId)] });
+      realtime.emit(alertNewEvent, payload, { rooms: [getUserRoom(userId)] });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { newAlertEvent } from '../../gateways/push/socket.ts';
+import { alertNewEvent } from '../../gateways/push/socket.ts';
 import type { Module } from '../module.ts';
 import {
   deferredAlertsJob,
@@ -20,6 +20,6 @@ export const alertsModule: Module = {
     deferredAlertsJob,
     purgeAlertsJob,
   ],
-  events: [newAlertEvent],
+  events: [alertNewEvent],
   limits: ALERT_LIMITS,
 };

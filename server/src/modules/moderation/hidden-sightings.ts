@@ -5,6 +5,7 @@ import type { Database } from '../../db/client.ts';
 import { reports } from '../../db/schema/reports.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import {
   createPage,
   isAfterCursor,
@@ -14,7 +15,6 @@ import {
 import { awardBadges } from '../badges/award.ts';
 import { emitBadgeAwards } from '../badges/events.ts';
 import { broadcastSighting } from '../sightings/broadcast.ts';
-import { createNotFoundError } from '../sightings/errors.ts';
 import { createSightingLookup } from '../sightings/lookup.ts';
 import type { Sighting } from '../sightings/schemas.ts';
 import { recordModeration } from './log.ts';
@@ -58,7 +58,7 @@ export async function setSightingStatus(
       .from(sightings)
       .where(and(eq(sightings.id, id), ne(sightings.status, 'deleted')))
       .for('no key update');
-    if (!sighting) throw createNotFoundError(id);
+    if (!sighting) throw createNotFoundError('sighting', id);
     if (status === 'hidden') {
       await resolveReports(transaction, eq(reports.sightingId, id));
     }

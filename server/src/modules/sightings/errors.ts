@@ -1,8 +1,4 @@
-import {
-  commonErrors,
-  defineErrors,
-  type HttpError,
-} from '../../http/errors.ts';
+import { defineErrors, type HttpError } from '../../http/errors.ts';
 
 export const sightingErrors = defineErrors({
   observed_in_future: 400,
@@ -12,10 +8,6 @@ export const sightingErrors = defineErrors({
   home_required: 409,
   sighting_id_taken: 409,
 });
-
-export function createNotFoundError(id: string): HttpError {
-  return commonErrors.create('not_found', `No sighting has id ${id}`);
-}
 
 export function createHiddenError(id: string): HttpError {
   return sightingErrors.create(

@@ -2,7 +2,8 @@ import { and, eq, or } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { sightings } from '../../db/schema/sightings.ts';
-import { createHiddenError, createNotFoundError } from './errors.ts';
+import { createNotFoundError } from '../../http/errors.ts';
+import { createHiddenError } from './errors.ts';
 import type { Sighting } from './schemas.ts';
 import { selectSightings } from './select.ts';
 import { isSightingVisible } from './visibility.ts';
@@ -34,5 +35,7 @@ export async function getSighting(
       )
     )
   );
-  throw hiddenCount > 0 ? createHiddenError(id) : createNotFoundError(id);
+  throw hiddenCount > 0
+    ? createHiddenError(id)
+    : createNotFoundError('sighting', id);
 }

@@ -6,11 +6,12 @@ import type { Database } from '../../db/client.ts';
 import { getOnlyRow } from '../../db/results.ts';
 import { type SightingRow, sightings } from '../../db/schema/sightings.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import { watchlistAlertsJob } from '../alerts/jobs.ts';
 import { awardBadges } from '../badges/award.ts';
 import { getUnitKey } from '../roster/unit.ts';
 import { broadcastSighting } from './broadcast.ts';
-import { createHiddenError, createNotFoundError } from './errors.ts';
+import { createHiddenError } from './errors.ts';
 import { getSighting } from './get.ts';
 import type { SightingPatch } from './input-schemas.ts';
 import { lockOwnSighting } from './ownership.ts';
@@ -65,7 +66,7 @@ export async function updateSighting(
   const { database, clock, jobQueue } = dependencies;
   const updatedSighting = await database.transaction(async (transaction) => {
     const current = await lockOwnSighting(transaction, userId, id);
-    if (current.status === 'deleted') throw createNotFoundError(id);
+    if (current.status === 'deleted') throw createNotFoundError('sighting', id);
     if (current.status === 'hidden') throw createHiddenError(id);
 
     const now = clock.now();
