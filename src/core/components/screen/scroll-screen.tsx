@@ -1,14 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { SIZES, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { useSnackbarClearance } from '../overlays/snackbar-layout';
+import { useKeyboardClearance } from './_use-keyboard-clearance';
 import { Screen } from './screen';
 import { useRefreshControl } from './use-refresh-control';
 import { type ScrollFrameProps, useScrollFrame } from './use-scroll-frame';
-
-/** Keeps a focused input and its error clear of the footer above the keyboard. */
-const KEYBOARD_CLEARANCE = 2 * SIZES.control + SPACING.xl;
 
 interface ScrollScreenProps extends PropsWithChildren<ScrollFrameProps> {
   readonly onRefresh?: () => Promise<unknown>;
@@ -26,7 +24,7 @@ export function ScrollScreen({
   return (
     <Screen {...props} title={barTitle}>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE + snackbarClearance}
+        {...useKeyboardClearance()}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}
         onScroll={onScroll}

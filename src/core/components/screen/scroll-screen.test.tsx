@@ -1,0 +1,103 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  KeyboardController,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+
+import { pressButton } from '@/test/press';
+import { renderScreen } from '@/test/render-screen';
+
+import { SPACING } from '../../theme/tokens';
+import { Button } from '../button';
+import { Input } from '../form/input';
+import { useOverlays } from '../overlays/use-overlays';
+import { ScrollScreen } from './scroll-screen';
+
+const FOOTER_HEIGHT = 77;
+const TOAST_HEIGHT = 56;
+const TOAST_TOP_OFFSET = FOOTER_HEIGHT + SPACING.lg + TOAST_HEIGHT;
+
+function FormScreen() {
+  const { showToast } = useOverlays();
+  return (
+    <ScrollScreen
+      footer={<Button label="Save" onPress={() => showToast('Saved')} />}
+    >
+      <Input aria-label="Note" />
+    </ScrollScreen>
+  );
+}
+
+function getScrollView() {
+  const [scrollView] = screen.container.queryAll(
+    ({ props }) => 'bottomOffset' in props
+  );
+  if (!scrollView) throw new Error('No element has a bottomOffset prop');
+  return scrollView;
+}
+
+function getBottomOffset(): number {
+  return getScrollView().props.bottomOffset;
+}
+
+async function setHeight(testId: string, height: number): Promise<void> {
+  await fireEvent(await screen.findByTestId(testId), 'layout', {
+    nativeEvent: { layout: { height } },
+  });
+}
+
+async function openToast(): Promise<void> {
+  await pressButton('Save');
+  await setHeight('snackbar', TOAST_HEIGHT);
+}
+
+beforeEach(async () => {
+  jest
+    .mocked(useKeyboardState)
+    .mockImplementation((selector) =>
+      selector?.({ ...KeyboardController.state(), isVisible: true })
+    );
+  await renderScreen(FormScreen);
+  await setHeight('footer', FOOTER_HEIGHT);
+});
+
+test('the focused input stays above a toast', async () => {
+  await openToast();
+
+  expect(getBottomOffset()).toBeGreaterThan(TOAST_TOP_OFFSET);
+});
+
+test('the focused input stays above a footer that an error banner enlarges', async () => {
+  await setHeight('footer', 137);
+
+  expect(getBottomOffset()).toBeGreaterThan(137);
+});
+
+test('a new toast does not scroll a dragged form back to its focused input', async () => {
+  const bottomOffset = getBottomOffset();
+  await fireEvent(getScrollView(), 'scrollBeginDrag');
+
+  await openToast();
+
+  expect(getBottomOffset()).toBe(bottomOffset);
+});
+
+test('an expiring toast does not scroll a dragged form back to its focused input', async () => {
+  await openToast();
+  const bottomOffset = getBottomOffset();
+  await fireEvent(getScrollView(), 'scrollBeginDrag');
+
+  await act(() => jest.advanceTimersByTime(4000));
+
+  expect(screen.queryByTestId('snackbar')).toBeNull();
+  expect(getBottomOffset()).toBe(bottomOffset);
+});
+
+test('an input that is focused after a drag stays above a toast', async () => {
+  await fireEvent(getScrollView(), 'scrollBeginDrag');
+  await openToast();
+
+  await fireEvent(getScrollView(), 'focus');
+
+  expect(getBottomOffset()).toBeGreaterThan(TOAST_TOP_OFFSET);
+});
