@@ -115,6 +115,20 @@ describe('the locomotive field', () => {
     ).toBeOnTheScreen();
   });
 
+  test('clears the unknown-railroad error once the railroads load', async () => {
+    const railroadResponse = Promise.withResolvers();
+    const app = await renderLogging({
+      api: { listRailroads: () => railroadResponse.promise },
+    });
+    await typeLocomotives('UP 1,');
+    await screen.findAllByText(/know the railroad in “UP 1”/);
+
+    railroadResponse.resolve(createPage(Object.values(RAILROADS)));
+    await app.advanceTime(100);
+
+    expect(screen.queryAllByText(/know the railroad/)).toHaveLength(0);
+  });
+
   test('keeps invalid text in the field', async () => {
     await renderLogging();
 

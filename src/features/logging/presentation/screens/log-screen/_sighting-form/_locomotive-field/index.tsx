@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { Field } from '@/core/components/form/field';
@@ -42,6 +42,12 @@ export function LocomotiveField(): ReactNode {
     { railroadId, locomotives: chips.value, locomotiveText: text.value },
     railroads
   );
+
+  const { getFieldState, trigger } = form;
+  // An error from before `railroads` loaded may name a valid reporting mark.
+  useEffect(() => {
+    if (getFieldState('locomotiveText').invalid) void trigger('locomotiveText');
+  }, [railroads, getFieldState, trigger]);
 
   function commitText(): void {
     if (form.getValues('locomotiveText').trim() === '') return;
