@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '@/core/api/types';
 import { useApiMutation } from '@/core/api/use-api-mutation';
 import { Button } from '@/core/components/button';
-import { Column } from '@/core/components/layout';
-import { ListRow } from '@/core/components/list-row';
+import { Column, Row } from '@/core/components/layout';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { Text } from '@/core/components/text';
 import { useFormatHandle } from '@/core/hooks/use-format-handle';
@@ -41,16 +40,18 @@ export function BlockedUserRow({ user }: BlockedUserRowProps): ReactNode {
   if (hasLargeText) {
     return (
       <Column gap="sm" paddingY="md">
-        <Text>{formatHandle(user.handle)}</Text>
+        <Text variant="bodyStrong">{formatHandle(user.handle)}</Text>
         {button}
       </Column>
     );
   }
   return (
-    <ListRow
-      title={formatHandle(user.handle)}
-      leading={<Avatar user={user} />}
-      trailing={button}
-    />
+    <Row gap="md" paddingY="md">
+      <Avatar user={user} />
+      <Text variant="bodyStrong" isFlexible>
+        {formatHandle(user.handle)}
+      </Text>
+      {button}
+    </Row>
   );
 }
