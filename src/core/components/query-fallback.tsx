@@ -8,7 +8,7 @@ import { getErrorMessage } from '../api/error-message';
 import { strings } from '../i18n/strings';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 
-interface QueryFallbackProps {
+export interface QueryFallbackProps {
   readonly query: Pick<
     QueryObserverResult,
     'error' | 'isPaused' | 'isFetching'

@@ -15,7 +15,7 @@ import { strings } from '../../i18n/strings';
 import { SPACING } from '../../theme/tokens';
 import { Banner } from '../banner';
 import { Column, Divider } from '../layout';
-import { QueryFallback } from '../query-fallback';
+import { QueryFallback, type QueryFallbackProps } from '../query-fallback';
 import { SkeletonRows } from '../skeleton';
 import { Spinner } from '../spinner';
 import { VirtualList } from '../virtual-list';
@@ -55,7 +55,10 @@ export function ListFooter({
   );
 }
 
-export interface QueryListProps<Item> {
+export interface QueryListProps<Item> extends Pick<
+  QueryFallbackProps,
+  'Message'
+> {
   /** A `useApiList` result pages as the user scrolls. */
   readonly query: ApiList<unknown> | UseQueryResult;
   /** Undefined while the query has no data. */
@@ -86,6 +89,7 @@ export function QueryList<Item>({
       <SkeletonRows />
     </Column>
   ),
+  Message,
   header,
   separator = 'divider',
   onRefresh,
@@ -103,7 +107,11 @@ export function QueryList<Item>({
       ItemSeparatorComponent={SEPARATORS[separator]}
       ListHeaderComponent={<>{header}</>}
       ListEmptyComponent={
-        items ? empty : <QueryFallback query={query} skeleton={skeleton} />
+        items ? (
+          empty
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} Message={Message} />
+        )
       }
       ListFooterComponent={list && <ListFooter list={list} />}
       refreshControl={useRefreshControl(() =>

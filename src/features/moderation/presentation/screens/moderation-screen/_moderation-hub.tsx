@@ -3,9 +3,9 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 
 import { useApiList } from '@/core/api/use-api-list';
-import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { SectionHeader } from '@/core/components/section-header';
+import { SectionState } from '@/core/components/section-state';
 
 import { useModerationCounts } from '../../../data/use-moderation-counts';
 import { strings } from '../../../strings';
@@ -33,7 +33,8 @@ export function ModerationHub(): ReactNode {
       items={log.data}
       getKey={(entry) => entry.id}
       renderItem={(entry) => <ModerationLogRow entry={entry} />}
-      empty={<EmptyState icon={ScrollText} {...strings.hub.empty} />}
+      empty={<SectionState icon={ScrollText} {...strings.hub.empty} />}
+      Message={SectionState}
       onRefresh={counts.refetch}
     />
   );
