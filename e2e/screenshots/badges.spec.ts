@@ -1,3 +1,5 @@
+import { addMinutes } from 'date-fns';
+
 import {
   captureScreen,
   createUser,
@@ -7,13 +9,27 @@ import {
   testQueryStates,
 } from '../support';
 
+const CLOCK_STEP_MS = 100;
+const ANIMATION_DURATION_MS = 1000;
+
 test('badge celebration', async ({ createDevice }) => {
   const account = await createUser();
   const page = await createDevice({ account });
-  await page.goto('/badges');
-  await expect(page.getByText('0 of 100')).toBeVisible();
   await logSighting(account);
-  await expect(page.getByText('Badge earned')).toBeVisible();
+  // The card has a dismissal timeout, so the clock advances only on request.
+  await page.clock.install();
+  await page.clock.pauseAt(addMinutes(Date.now(), 1));
+  await page.goto('/badges');
+  await expect
+    .poll(
+      async () => {
+        await page.clock.runFor(CLOCK_STEP_MS);
+        return page.getByText('Badge earned').isVisible();
+      },
+      { intervals: [CLOCK_STEP_MS] }
+    )
+    .toBe(true);
+  await page.clock.runFor(ANIMATION_DURATION_MS);
   await captureScreen(page, 'badges-celebration');
 });
 

@@ -4,6 +4,7 @@ import {
   createUser,
   expect,
   getDemoAccount,
+  setOffline,
   test,
   testQueryStates,
 } from '../support';
@@ -24,6 +25,9 @@ test('people search', async ({ createDevice }) => {
   await expect(page.getByText('Recently trackside')).toBeVisible();
   await captureScreen(page, 'people');
 
+  await captureOfflineScreen(page, 'people-offline');
+  await setOffline(page, false);
+
   await page.getByRole('searchbox').fill('zzz');
   await expect(page.getByText('No one has that handle')).toBeVisible();
   await captureScreen(page, 'people-empty');
@@ -37,6 +41,9 @@ test('blocked people', async ({ createDevice }) => {
   await page.goto('/settings/blocked');
   await expect(page.getByText('@wrong_side_of_tracks')).toBeVisible();
   await captureScreen(page, 'blocked');
+
+  await captureOfflineScreen(page, 'blocked-offline');
+  await setOffline(page, false);
 
   await page.getByRole('button', { name: 'Unblock' }).click();
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
@@ -54,4 +61,5 @@ testQueryStates({
   name: 'blocked',
   path: '/settings/blocked',
   apiPath: '/blocks',
+  guestText: 'Sign in to continue',
 });

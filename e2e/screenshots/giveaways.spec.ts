@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page, Schemas } from '@/core/api/types';
 
 import {
@@ -87,4 +89,11 @@ test('giveaway form', async ({ moderatorPage: page }) => {
   await page.getByRole('button', { name: 'Save draft' }).click();
   await expect(page.getByText('Enter a title.')).toBeVisible();
   await captureScreen(page, 'giveaway-form-invalid');
+});
+
+testQueryStates({
+  name: 'giveaway-form',
+  path: `/moderation/giveaways/${randomUUID()}`,
+  apiPath: /^\/moderation\/giveaways\/.+/,
+  role: 'moderator',
 });

@@ -7,6 +7,7 @@ import {
   getDemoAccount,
   logSighting,
   pickPhotos,
+  setOffline,
   test,
   testQueryStates,
 } from '../support';
@@ -32,7 +33,11 @@ test('editing a new profile to the longest text', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto('/profile');
   await expect(page.getByText('0 of 100')).toBeVisible();
-  await captureScreen(page, 'profile-empty');
+  await captureScreen(
+    page,
+    'profile-empty',
+    page.getByText(/^Log the next train you see/)
+  );
 
   await page.getByRole('button', { name: 'Edit profile' }).click();
   await page.getByRole('button', { name: 'Add photo' }).click();
@@ -45,6 +50,9 @@ test('editing a new profile to the longest text', async ({ createDevice }) => {
     page.getByRole('button', { name: 'Remove photo' })
   ).toBeVisible();
   await captureScreen(page, 'profile-edit');
+
+  await captureOfflineScreen(page, 'profile-edit-offline');
+  await setOffline(page, false);
 
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(

@@ -4,6 +4,7 @@ import {
   expect,
   getDemoAccount,
   test,
+  testGuestScreen,
   testQueryStates,
   transformResponse,
 } from '../support';
@@ -104,6 +105,8 @@ testQueryStates({
   path: '/edits/new?targetType=symbol&targetId=1',
   apiPath: '/roster/symbols/1',
 });
+
+testGuestScreen('suggest-guest', '/edits/new', 'Road number');
 
 testQueryStates({
   name: 'edit-queue',

@@ -44,6 +44,8 @@ test('symbols', async ({ createDevice }) => {
   await page.getByRole('img', { name: 'NS 21M' }).click();
   await expect(page.getByText('leading').first()).toBeVisible();
   await captureScreen(page, 'symbol');
+
+  await captureOfflineScreen(page, 'symbol-offline');
 });
 
 test('locomotive', async ({ createDevice }) => {

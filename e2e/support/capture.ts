@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { setOffline } from './device';
 import { type ScreenSize, setScreenSize } from './screen-sizes';
@@ -57,8 +57,9 @@ async function waitUntilDrawn(page: Page): Promise<void> {
       '[data-expoimage] > div:empty'
     );
     for (const image of document.images) image.loading = 'eager';
+    // expo-image keeps a complete image transparent until its load handler runs.
     const loadingImages = [...document.images].filter(
-      (image) => !image.complete
+      (image) => !image.complete || getComputedStyle(image).opacity === '0'
     );
     return [...busyMaps, ...fetchingPhotos, ...loadingImages].every(
       (element) => !element.checkVisibility()
@@ -66,12 +67,21 @@ async function waitUntilDrawn(page: Page): Promise<void> {
   });
 }
 
-/** Writes `screenshots/<name>.<size>-<scheme>.png` for both sizes and schemes. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/**
+ * Writes `screenshots/<name>.<size>-<scheme>.png` for both sizes and schemes.
+ *
+ * @param subject - Scrolled into view at each size.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  subject?: Locator
+): Promise<void> {
   const variants = process.env.QUICK_CAPTURE ? QUICK_VARIANTS : ALL_VARIANTS;
   for (const [size, colorScheme] of variants) {
     await setScreenSize(page, size);
     await page.emulateMedia({ colorScheme });
+    await subject?.scrollIntoViewIfNeeded();
     await waitUntilDrawn(page);
     await page.screenshot({
       path: join(OUTPUT_DIRECTORY, `${name}.${size}-${colorScheme}.png`),
