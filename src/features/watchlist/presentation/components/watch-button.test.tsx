@@ -40,7 +40,7 @@ test('stops watching a watched unit', async () => {
   );
 });
 
-test('reverts and says why when the watchlist is full', async () => {
+test('reverts when the watchlist is full', async () => {
   await renderButton({
     api: { watchLocomotive: () => throwApiError(409, 'watchlist_full') },
   });

@@ -94,7 +94,7 @@ test('prompts a user without a home to set one', async () => {
   expect(screen.getByRole('button', { name: 'Set home' })).toBeOnTheScreen();
 });
 
-test('reverts the toggle and says why when the save fails', async () => {
+test('reverts the toggle when the save fails', async () => {
   const { api } = await renderSettings();
   api.handlers.updateCurrentUser = () => throwApiError(500, 'internal_error');
 

@@ -5,10 +5,10 @@ import { useApiCache } from '@/core/api/use-api-cache';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { Column } from '@/core/components/layout';
 import { QueryFallback } from '@/core/components/query-fallback';
+import { LargeTitle } from '@/core/components/screen/large-title';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
-import { MAX_CHROME_FONT_SCALE } from '@/core/theme/tokens';
 import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-suggest-edit';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
@@ -40,13 +40,7 @@ export function SymbolScreen(): ReactNode {
       {symbol ? (
         <>
           <Column>
-            <Text
-              role="heading"
-              variant="largeTitle"
-              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-            >
-              {title}
-            </Text>
+            <LargeTitle>{title}</LargeTitle>
             <Text variant="callout" color="textSecondary">
               {joinDetails([symbol.name, railroad?.name])}
             </Text>
