@@ -30,7 +30,7 @@ function formatWord(word: string): string {
     (INITIALS_PATTERN.test(word)
       ? word
       : word
-          .split(/(?<=^MC)/)
+          .split(/(?<=^MC|^[DO]')/)
           .map(capitalize)
           .join(''))
   );
