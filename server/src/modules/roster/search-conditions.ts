@@ -1,6 +1,6 @@
-import { and, eq, like, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, like, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { uniq } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import type { Database } from '../../db/client.ts';
 import {
@@ -13,6 +13,8 @@ import { toSearchKey } from './search-key.ts';
 const MIN_INFIX_LENGTH = 3;
 /** Each mention of a railroad can cost a query. */
 const MAX_MENTION_COUNT = 3;
+/** A wheel arrangement (`4-8-4`), or a train number and its date (`5-1`). */
+const HYPHENATED_DIGITS_PATTERN = /\d\p{Pd}\d/u;
 
 /** One way to read a query: `MP15` is a model, and also MP's unit 15. */
 export interface Interpretation {
@@ -28,15 +30,15 @@ export interface SearchColumns {
   readonly searchText: PgColumn;
 }
 
-function getTerms(text: string): string[] {
-  return uniq(text.split(/\s+/).map(toSearchKey).filter(Boolean));
+function getWords(text: string): string[] {
+  return uniqBy(text.split(/\s+/).filter(toSearchKey), toSearchKey);
 }
 
 export async function interpretQuery(
   database: Database,
   text: string
 ): Promise<Interpretation[]> {
-  const hasOnlyPunctuation = text !== '' && getTerms(text).length === 0;
+  const hasOnlyPunctuation = text !== '' && getWords(text).length === 0;
   if (hasOnlyPunctuation) return [];
   // A road number alone names no railroad.
   if (/^\d*$/.test(text)) return [{ remainingText: text }];
@@ -66,10 +68,18 @@ export function matchesRailroad(
   return railroadId ? eq(columns.railroadId, railroadId) : undefined;
 }
 
-/**
- * The condition that the railroad is as named, each number is the entry's key,
- * and each other term is a whole word.
- */
+/** A number must be the entry's key, and any other `word` a whole word. */
+function matchesWord(columns: SearchColumns, word: string): SQL | undefined {
+  const term = toSearchKey(word);
+  const isWholeWord = like(columns.searchText, `% ${term} %`);
+  if (!/^\d+$/.test(term)) return isWholeWord;
+
+  return HYPHENATED_DIGITS_PATTERN.test(word)
+    ? and(isWholeWord, ne(columns.key, term))
+    : eq(columns.key, term);
+}
+
+/** The condition that the railroad is as named, and that each word matches. */
 export function matchesExactly(
   columns: SearchColumns,
   interpretations: readonly Interpretation[]
@@ -77,10 +87,8 @@ export function matchesExactly(
   return matchesAny(interpretations, (interpretation) =>
     and(
       matchesRailroad(columns, interpretation),
-      ...getTerms(interpretation.remainingText).map((term) =>
-        /^\d+$/.test(term)
-          ? eq(columns.key, term)
-          : like(columns.searchText, `% ${term} %`)
+      ...getWords(interpretation.remainingText).map((word) =>
+        matchesWord(columns, word)
       )
     )
   );
@@ -111,8 +119,8 @@ export function getPartialConditions(
       return (
         and(
           matchesRailroadFilter(columns.railroadId, railroadIds),
-          ...getTerms(remainingText).map((term) =>
-            like(columns.searchText, getPartialPattern(term))
+          ...getWords(remainingText).map((word) =>
+            like(columns.searchText, getPartialPattern(toSearchKey(word)))
           )
         ) ?? sql`true`
       );

@@ -86,6 +86,18 @@ describe('GET /roster/locomotives', () => {
     ]);
   });
 
+  test('lists a wheel arrangement before the road number with its digits', async () => {
+    await createLocomotive(server, {
+      railroadId: RAILROADS.BNSF.id,
+      number: '4884',
+    });
+
+    expect(await searchRoster(path, { q: '4-8-8-4' })).toEqual([
+      'UP 4014',
+      'BNSF 4884',
+    ]);
+  });
+
   test('filters by railroadId', async () => {
     const query = { q: '4014', railroadId: RAILROADS.CSXT.id };
     expect(await searchRoster(path, query)).toEqual(['CSXT 4014']);
@@ -143,6 +155,7 @@ describe('GET /roster/symbols', () => {
     ['amtrak 3', ['AMTK 3', 'AMTK 302']],
     ['amtrak 03', ['AMTK 3']],
     ['30', ['AMTK 302']],
+    ['3-02', ['AMTK 3', 'AMTK 302']],
   ])('finds "%s"', async (q, expected) => {
     expect(await searchRoster('/roster/symbols', { q })).toEqual(expected);
   });
