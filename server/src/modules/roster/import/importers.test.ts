@@ -105,6 +105,23 @@ describe('the railroad importer', () => {
     expect(findRailroad('AA')?.parentId).toBe(findRailroad('BB')?.id);
   });
 
+  test('keeps the file order of rows whose empty cells differ', async () => {
+    await importLines(
+      'railroads',
+      'reporting_mark,name,color',
+      'AA,First,#112233',
+      'BB,Second,',
+      'CC,Third,#445566'
+    );
+
+    const { body } = await server.guest.get('/railroads');
+
+    const importedMarks = body.items
+      .map((railroad) => railroad.reportingMark)
+      .filter((mark) => !(mark in RAILROADS));
+    expect(importedMarks).toEqual(['AA', 'BB', 'CC']);
+  });
+
   test('changes nothing when a parent is unknown', async () => {
     await expect(
       importLines('railroads', header, 'AA,Branch,ZZ')
