@@ -45,18 +45,26 @@ test('a starting process runs the queued jobs', async () => {
   }, WAIT_OPTIONS);
 });
 
-test('SIGTERM under load exits with 0 and loses nothing', async () => {
+test('SIGTERM under load exits with 0', async () => {
+  const server = await startServerProcess(peer);
+  await startPostingLoad(peer, server);
+
+  expect(await server.stopProcess('SIGTERM')).toBe(0);
+});
+
+test('SIGTERM under load loses nothing', async () => {
   const server = await startServerProcess(peer);
   const load = await startPostingLoad(peer, server);
 
-  expect(await server.stopProcess('SIGTERM')).toBe(0);
+  await server.stopProcess('SIGTERM');
   await server.restart();
 
   await expectNoLoss(peer, server, await load.finish());
   expect([...load.statuses]).toEqual([201]);
 });
 
-test('SIGTERM finishes the request in progress, and closes its keep-alive connection', async () => {
+/** Sends SIGTERM while a post on a keep-alive connection waits for a lock. */
+async function stopServerDuringPost() {
   const server = await startServerProcess(peer);
   const author = await createUser(peer);
   let response;
@@ -79,6 +87,17 @@ test('SIGTERM finishes the request in progress, and closes its keep-alive connec
   await server.waitForLogEntry('Server stopping');
   await lock.unlock();
 
-  expect((await response).status).toBe(201);
-  expect(await exitCode).toBe(0);
+  return { response: await response, exitCode: await exitCode };
+}
+
+test('SIGTERM finishes the request in progress', async () => {
+  const { response } = await stopServerDuringPost();
+
+  expect(response.status).toBe(201);
+});
+
+test('SIGTERM exits with 0 despite a keep-alive connection', async () => {
+  const { exitCode } = await stopServerDuringPost();
+
+  expect(exitCode).toBe(0);
 });

@@ -107,10 +107,13 @@ test('leaves a sighting that was since hidden out of the count', async () => {
   expect(pushGateway.getTitles()).toEqual(['2 more sightings nearby']);
 });
 
-test('sends no summary after alerts are turned off', async () => {
+test.each([
+  ['alerts are turned off', { alertsOn: false }],
+  ['the home location is removed', { homeLat: null, homeLng: null }],
+])('sends no summary after %s', async (_description, changes) => {
   const recipient = await createRecipient(server);
   await publishSightings(7);
-  await recipient.client.patch('/me').send({ alertsOn: false }).expect(200);
+  await recipient.client.patch('/me').send(changes).expect(200);
 
   await sendDeferredAlertsAfter({ hours: 1 });
 
