@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useApiQuery } from '@/core/api/use-api-query';
-import { EmptyState } from '@/core/components/empty-state';
 import { QueryList } from '@/core/components/screen/query-list';
+import { SectionState } from '@/core/components/section-state';
 import { joinDetails } from '@/core/format/text';
 import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
 import { isPublished } from '@/features/sightings/domain/sighting';
@@ -41,8 +41,9 @@ export function HeritageList(): ReactNode {
         />
       )}
       skeleton={<SightingRowsSkeleton />}
+      Message={SectionState}
       empty={
-        <EmptyState
+        <SectionState
           {...strings.heritageEmpty}
           action={{ label: strings.logSighting, onPress: openLogForm }}
         />

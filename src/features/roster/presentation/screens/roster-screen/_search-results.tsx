@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useSearchList } from '@/core/api/use-search-list';
-import { EmptyState } from '@/core/components/empty-state';
 import { QueryList } from '@/core/components/screen/query-list';
 import { SectionHeader } from '@/core/components/section-header';
+import { SectionState } from '@/core/components/section-state';
 import type { TargetType } from '@/features/proposals/domain/entry';
 import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-suggest-edit';
 import { strings as proposalStrings } from '@/features/proposals/strings';
@@ -68,8 +68,9 @@ export function SearchResults({
         )
       }
       skeleton={<SightingRowsSkeleton />}
+      Message={SectionState}
       empty={
-        <EmptyState
+        <SectionState
           title={strings.noResults}
           message={strings.noResultsMessages[targetType]}
           action={suggestNew}
