@@ -16,7 +16,6 @@ export const strings = {
     title: 'Filters',
     reset: 'Reset',
     done: 'Done',
-    close: 'Close filters',
     time: 'Seen in the last',
     window: (hours: number): string =>
       hours > 24 ? `${hours / 24} d` : `${hours} h`,
