@@ -20,6 +20,8 @@ interface BannerProps {
   readonly message: string;
   readonly tone?: Tone;
   readonly icon?: LucideIcon;
+  /** Whether a screen reader speaks `message`. Defaults to true for the error tone only. */
+  readonly isAnnounced?: boolean;
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 
@@ -28,12 +30,12 @@ export function Banner({
   message,
   tone = 'error',
   icon = CircleAlert,
+  isAnnounced = tone === 'error',
   action,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
-  // Each mounted screen has an offline banner, so only a refusal is spoken.
-  const Message = tone === 'error' ? AlertText : Text;
+  const Message = isAnnounced ? AlertText : Text;
   const hasLargeText = useHasLargeText();
   const button = action && <Button {...action} variant="plain" isCompact />;
   return (

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { err } from 'neverthrow';
+import { AccessibilityInfo } from 'react-native';
 
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
@@ -63,6 +64,15 @@ test('links to the system settings when location is denied', async () => {
   await pressButton('Use current location');
   await pressButton('Open Settings');
   expect(services.openSystemSettings).toHaveBeenCalled();
+});
+
+test('announces a location failure to a screen reader', async () => {
+  const { services } = await renderHome();
+  services.location.getCurrentPosition.mockResolvedValue(err('unavailable'));
+  await pressButton('Use current location');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'No GPS fix. Tap the map to drop the pin.'
+  );
 });
 
 test('explains a pin outside the service area', async () => {

@@ -53,6 +53,7 @@ export function LocateControl({
         {status !== 'idle' && status !== 'locating' && (
           <Banner
             tone="warning"
+            isAnnounced
             message={strings.locationErrors[status]}
             action={
               status === 'permission_denied'
