@@ -65,8 +65,9 @@ test('log form without permissions, and its pickers', async ({
     deniedPermissions: ['geolocation', 'camera'],
   });
   await page.goto('/log');
-  await expect(page.getByText(/Location is off/)).toBeVisible();
-  await captureScreen(page, 'log-location-denied');
+  const locationNotice = page.getByText(/Location is off/);
+  await expect(locationNotice).toBeVisible();
+  await captureScreen(page, 'log-location-denied', locationNotice);
 
   await page.getByRole('button', { name: 'Post sighting' }).click();
   await captureScreen(page, 'log-invalid');
@@ -226,3 +227,4 @@ test('edit form of a missing sighting', async ({ createDevice }) => {
 });
 
 testGuestScreen('log-guest', '/log', 'Sign in to log a sighting');
+testGuestScreen('outbox-guest', '/outbox', 'All posted');

@@ -68,3 +68,10 @@ test('inbox thread with a photo', async ({ moderatorPage: page }) => {
   await page.getByRole('button', { name: 'Open photo' }).click();
   await captureScreen(page, 'message-photo');
 });
+
+testQueryStates({
+  name: 'inbox-thread',
+  path: `/moderation/inbox/${randomUUID()}`,
+  apiPath: /^\/threads\//,
+  role: 'moderator',
+});
