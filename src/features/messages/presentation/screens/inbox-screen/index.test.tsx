@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createPage } from '@/test/fake-api';
+import { createPage, neverRespond } from '@/test/fake-api';
 import { createMessage } from '@/test/messages';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -70,5 +70,17 @@ test("says that a thread's user is suspended", async () => {
 
   expect(
     await screen.findByText('This account is suspended.')
+  ).toBeOnTheScreen();
+});
+
+test('a thread has a title while it loads', async () => {
+  const { api } = await renderInbox([THREAD]);
+  api.handlers.getThread = neverRespond;
+
+  await openThread();
+
+  await screen.findByLabelText('Message');
+  expect(
+    screen.getByRole('heading', { name: 'Support inbox' })
   ).toBeOnTheScreen();
 });

@@ -21,15 +21,12 @@ function InboxThread(): ReactNode {
   const formatHandle = useFormatHandle();
   const { accountId } = useSession();
   const { data: thread } = useApiQuery('getThread', { path: { userId } });
+  const handle = thread?.user.handle;
+  const userName = handle ? formatHandle(handle) : strings.newUser;
 
   return (
     <Thread
-      title={
-        thread &&
-        (thread.user.handle
-          ? formatHandle(thread.user.handle)
-          : strings.newUser)
-      }
+      title={thread ? userName : inbox.title}
       side={{ userId, isTeam: userId !== accountId }}
       actions={
         thread &&
