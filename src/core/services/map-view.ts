@@ -39,7 +39,7 @@ export interface MapHandle {
 export interface MapViewProps {
   readonly ref?: Ref<MapHandle>;
   readonly initialCamera: MapCamera;
-  /** Later polylines draw above earlier ones. */
+  /** In ascending order of `width`. A wider polyline draws above a narrower one. */
   readonly polylines: readonly MapPolyline[];
   readonly markers: readonly MapMarker[];
   /** False for a preview that ignores gestures. Defaults to true. */

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
 import { createRef, type RefObject } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import type NativeMap from 'react-native-maps';
@@ -19,6 +20,7 @@ const mockMap: jest.Mocked<
 jest.mock('../build-settings', () => ({
   getBuildSettings: () => ({ hasIosMapsKey: false }),
 }));
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 jest.mock('react-native-maps', () => {
   const { View: HostView } = jest.requireActual('react-native');
   return {
@@ -42,6 +44,7 @@ const MARKER = {
   appearanceKey: 'fresh',
   accessibilityLabel: 'NS 8099',
 };
+const POLYLINE = { id: 'main', positions: [POSITION], color: 'gray', width: 2 };
 
 function createMap(props?: Partial<MapViewProps>, theme: Theme = THEMES.light) {
   return (
@@ -64,8 +67,14 @@ async function renderMap(props?: Partial<MapViewProps>, theme?: Theme) {
   return screen.getByTestId('native-map');
 }
 
+async function setScreenFocus(isFocused: boolean) {
+  jest.mocked(useIsFocused).mockReturnValue(isFocused);
+  await screen.rerender(createMap());
+}
+
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.mocked(useIsFocused).mockReturnValue(true);
   mockMap.getCamera.mockResolvedValue({
     center: COORDINATE,
     zoom: 8,
@@ -237,17 +246,62 @@ test.each([
   );
 });
 
-test('draws later polylines above earlier ones', async () => {
-  const line = { positions: [POSITION], color: 'gray', width: 2 };
-
+test('draws a wider polyline above a narrower one', async () => {
   await renderMap({
-    polylines: [
-      { ...line, id: 'yard' },
-      { ...line, id: 'main' },
-    ],
+    polylines: [{ ...POLYLINE, id: 'yard', width: 1.9 }, POLYLINE],
   });
 
-  expect(
-    screen.getAllByTestId('polyline').map(({ props }) => props.zIndex)
-  ).toEqual([0, 1]);
+  const [yard, main] = screen.getAllByTestId('polyline');
+  expect(main?.props.zIndex).toBeGreaterThan(yard?.props.zIndex);
+});
+
+test('keeps the zIndex of a polyline whose index changed', async () => {
+  await renderMap({ polylines: [POLYLINE] });
+  const { zIndex } = screen.getByTestId('polyline').props;
+
+  await screen.rerender(
+    createMap({ polylines: [{ ...POLYLINE, id: 'yard', width: 1 }, POLYLINE] })
+  );
+
+  expect(screen.getAllByTestId('polyline')[1]).toHaveProp('zIndex', zIndex);
+});
+
+test.each([
+  { color: 'red' },
+  { width: 3 },
+  { positions: [{ lat: 42, lng: -83 }] },
+])('remounts a polyline after the change %j', async (change) => {
+  await renderMap({ polylines: [POLYLINE] });
+  const polyline = screen.getByTestId('polyline');
+
+  await screen.rerender(createMap({ polylines: [{ ...POLYLINE, ...change }] }));
+
+  expect(polyline).not.toBeOnTheScreen();
+});
+
+test('keeps an equal polyline mounted', async () => {
+  await renderMap({ polylines: [POLYLINE] });
+  const polyline = screen.getByTestId('polyline');
+
+  await screen.rerender(createMap({ polylines: [structuredClone(POLYLINE)] }));
+
+  expect(polyline).toBeOnTheScreen();
+});
+
+test('remounts a map whose screen lost focus before it was ready', async () => {
+  const map = await renderMap();
+
+  await setScreenFocus(false);
+  await setScreenFocus(true);
+
+  expect(screen.getByTestId('native-map') === map).toBe(false);
+});
+
+test('keeps a ready map mounted when its screen loses focus', async () => {
+  const map = await renderMap();
+  await fireEvent(map, 'mapReady');
+
+  await setScreenFocus(false);
+
+  expect(map).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { isRunningInExpoGo } from 'expo';
+import { useIsFocused } from 'expo-router';
 import {
   type ReactElement,
   useEffect,
@@ -49,6 +50,10 @@ export function MapView({
   /** The last camera that the app requested, until the user moves the map. */
   const targetCameraRef = useRef<MapCamera>(null);
   const [layout, setLayout] = useState<LayoutRectangle>();
+  // An Android map that detaches from its window before it is ready draws no
+  // overlays when it reattaches, so it unmounts instead.
+  const [canDetach, setCanDetach] = useState(false);
+  const shouldMount = useIsFocused() || canDetach;
 
   function moveCamera(camera: MapCamera): void {
     targetCameraRef.current = camera;
@@ -76,6 +81,7 @@ export function MapView({
   // after it restores the padding with a camera update that ends any animation.
   function handleReady(): void {
     isReadyRef.current = true;
+    setCanDetach(true);
     if (targetCameraRef.current) moveCamera(targetCameraRef.current);
     reportViewport();
   }
@@ -92,7 +98,7 @@ export function MapView({
       pointerEvents={isInteractive ? 'auto' : 'none'}
       onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
     >
-      {layout && (
+      {layout && shouldMount && (
         <NativeMap
           ref={mapRef}
           style={StyleSheet.absoluteFill}
@@ -116,12 +122,8 @@ export function MapView({
           onPress={handlePress}
           onMarkerPress={({ nativeEvent }) => onMarkerPress?.(nativeEvent.id)}
         >
-          {polylines.map((polyline, index) => (
-            <PolylineOverlay
-              key={polyline.id}
-              polyline={polyline}
-              zIndex={index}
-            />
+          {polylines.map((polyline) => (
+            <PolylineOverlay key={polyline.id} polyline={polyline} />
           ))}
           {markers.map((marker) => (
             <MarkerOverlay

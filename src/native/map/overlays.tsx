@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { memo, type ReactElement, useEffect, useState } from 'react';
 import { Marker, Polyline } from 'react-native-maps';
 
@@ -12,6 +13,8 @@ import { toLatLng, toPosition } from './conversions';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** The time that a marker's content gets to draw before its bitmap is final. */
 const DRAW_DURATION_MS = 500;
+/** iOS truncates `zIndex` to an integer. */
+const Z_INDEXES_PER_PT = 100;
 
 interface MarkerOverlayProps {
   readonly marker: MapMarker;
@@ -57,19 +60,23 @@ export const MarkerOverlay = memo(function MarkerOverlay({
 
 interface PolylineOverlayProps {
   readonly polyline: MapPolyline;
-  readonly zIndex: number;
 }
 
+/**
+ * Android restores a polyline's initial props when the map reattaches
+ * (react-native-maps#5901), so any change to them remounts it.
+ */
 export const PolylineOverlay = memo(function PolylineOverlay({
-  polyline,
-  zIndex,
+  polyline: { positions, color, width },
 }: PolylineOverlayProps): ReactElement {
+  const checksum = sumBy(positions, ({ lat, lng }) => lat * lng);
   return (
     <Polyline
-      coordinates={polyline.positions.map(toLatLng)}
-      strokeColor={polyline.color}
-      strokeWidth={polyline.width}
-      zIndex={zIndex}
+      key={`${color}:${width}:${checksum}`}
+      coordinates={positions.map(toLatLng)}
+      strokeColor={color}
+      strokeWidth={width}
+      zIndex={Math.round(width * Z_INDEXES_PER_PT)}
     />
   );
 });
