@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { err, ok } from 'neverthrow';
 import { useImperativeHandle } from 'react';
 
@@ -35,6 +36,25 @@ test('returns the compressed picture from the camera', async () => {
   expect(onPhoto.mock.calls).toMatchObject([
     [{ uri: 'file:///cache/camera.jpg.encoded.jpg', width: 2048 }],
   ]);
+});
+
+test('unmounts the camera preview when its screen loses focus', async () => {
+  await pickFrom('Take a photo');
+  const preview = await screen.findByTestId('camera-preview');
+
+  await act(() => router.push('/alerts'));
+
+  expect(preview).not.toBeOnTheScreen();
+});
+
+test('takes a picture after the camera screen regains focus', async () => {
+  const onPhoto = await pickFrom('Take a photo');
+  await act(() => router.push('/alerts'));
+  await act(() => router.back());
+
+  await pressButton('Take picture');
+
+  expect(onPhoto).toHaveBeenCalledTimes(1);
 });
 
 test('takes another picture after a failed one', async () => {

@@ -1,5 +1,4 @@
 import { once } from 'es-toolkit';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,6 +10,7 @@ import {
 } from 'react-native-zoom-toolkit';
 
 import type { Schemas } from '@/core/api/types';
+import { LightStatusBar } from '@/core/components/light-status-bar';
 import { goBack } from '@/core/navigation/go-back';
 import { ThemeContext, THEMES } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
@@ -62,7 +62,7 @@ export function PhotoViewer({
 
   return (
     <ThemeContext value={THEMES.dark}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <View style={{ flex: 1, backgroundColor: THEMES.dark.colors.black }}>
         <Gallery
           ref={galleryRef}

@@ -1,9 +1,10 @@
-import { StatusBar } from 'expo-status-bar';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/core/components/banner';
 import { Column } from '@/core/components/layout';
+import { LightStatusBar } from '@/core/components/light-status-bar';
 import { useBottomBarLayout } from '@/core/components/overlays/snackbar-layout';
 import { Screen } from '@/core/components/screen/screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
@@ -32,27 +33,31 @@ export function CameraScreen(): ReactNode {
   const [status, setStatus] = useState<CameraStatus>('busy');
   const [zoom, setZoom] = useState<CameraZoom>('wide');
   const handleLayout = useBottomBarLayout();
+  // A mounted preview keeps the camera running below another screen.
+  const isFocused = useIsFocused();
   if (!request) return null;
 
   const takePicture = async (): Promise<void> => {
     setStatus('busy');
     const result = await cameraRef.current?.takePicture();
-    // The ref is empty if the user closed the screen during the capture.
+    // The ref is empty if the user left the screen during the capture.
     if (cameraRef.current)
       result?.match(request.submitResult, () => setStatus('captureFailed'));
   };
 
   return (
     <ThemeContext value={THEMES.dark}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <Screen kind="modal" title={strings.takePhoto} offlineMessage={null}>
         <Column isFlexible>
-          <Preview
-            ref={cameraRef}
-            zoom={zoom}
-            onReady={() => setStatus('ready')}
-            onError={() => setStatus('unavailable')}
-          />
+          {isFocused && (
+            <Preview
+              ref={cameraRef}
+              zoom={zoom}
+              onReady={() => setStatus('ready')}
+              onError={() => setStatus('unavailable')}
+            />
+          )}
         </Column>
         <Column
           gap="lg"

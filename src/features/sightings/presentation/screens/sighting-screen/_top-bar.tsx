@@ -1,6 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/core/components/icon-button';
 import { Row } from '@/core/components/layout';
+import { LightStatusBar } from '@/core/components/light-status-bar';
 import { Text } from '@/core/components/text';
 import { strings } from '@/core/i18n/strings';
 import { goBack } from '@/core/navigation/go-back';
@@ -34,7 +33,6 @@ export function TopBar({
 }: TopBarProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const fontScaleLimit = useBarFontScaleLimit();
   const hasScrim = isOverPhoto && !isOpaque;
   return (
@@ -47,7 +45,7 @@ export function TopBar({
         { paddingTop: insets.top, height: insets.top + TOP_BAR_HEIGHT },
       ]}
     >
-      {hasScrim && isFocused && <StatusBar style="light" />}
+      {hasScrim && <LightStatusBar />}
       {hasScrim && (
         <LinearGradient
           colors={[colors.scrim, colors.transparent]}
