@@ -42,6 +42,16 @@ function updateCache(
     items: mergeChanges(page.items, changes),
   }));
   cache.updateItems('listSightings', (items) => mergeChanges(items, changes));
+  cache.updateItems('listAlerts', (alerts) =>
+    alerts.flatMap((alert) =>
+      alert.sighting
+        ? mergeChanges([alert.sighting], changes).map((sighting) => ({
+            ...alert,
+            sighting,
+          }))
+        : alert
+    )
+  );
   cache.updateItems('listGalleryPhotos', (photos) =>
     photos.filter(
       (photo) => !changes.some((change) => removesPhoto(change, photo))

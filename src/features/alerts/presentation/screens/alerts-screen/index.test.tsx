@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
 import { createAlert } from '@/test/alerts';
 import { createPage } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
@@ -17,6 +18,7 @@ function renderAlerts(alerts, user = createCurrentUser()) {
     route: 'alerts',
     url: '/alerts',
     user,
+    Background: SightingSync,
     api: {
       listAlerts: () => createPage(alerts),
       markAlertsRead: () => undefined,
@@ -54,6 +56,29 @@ test('opens the sighting', async () => {
   await fireEvent.press(await screen.findByText('Fostoria, OH'));
 
   expect(getPathname()).toBe(`/sighting/${alert.sighting.id}`);
+});
+
+test.each(['deleted', 'hidden'])(
+  'removes the alert of a sighting that is %s while the list is open',
+  async (status) => {
+    const alert = createAlert();
+    const app = await renderAlerts([alert]);
+    await screen.findByText('Fostoria, OH');
+
+    await app.emit('sighting:update', { id: alert.sighting.id, status });
+
+    expect(await screen.findByText('No alerts yet')).toBeOnTheScreen();
+  }
+);
+
+test("shows an edit of an alert's sighting without a refresh", async () => {
+  const alert = createAlert();
+  const app = await renderAlerts([alert]);
+  await screen.findByText('Fostoria, OH');
+
+  await app.emit('sighting:update', { ...alert.sighting, direction: 'W' });
+
+  expect(await screen.findByText('Westbound · 10 mi away')).toBeOnTheScreen();
 });
 
 test('shows how many sightings a summary stands for', async () => {

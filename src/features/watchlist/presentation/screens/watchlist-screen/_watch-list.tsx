@@ -25,11 +25,13 @@ export function WatchList(): ReactNode {
   const watches = query.data?.items;
 
   useSightingChanges((changes) => {
-    const hasWatchedUnit = changes
-      .filter(isPublished)
-      .flatMap((sighting) => sighting.locomotives)
-      .some((unit) => includesUnit(watches ?? [], unit));
-    if (hasWatchedUnit) void query.refetch();
+    // The change of a removed sighting does not list its units.
+    const mayAffectList = changes.some(
+      (change) =>
+        !isPublished(change) ||
+        change.locomotives.some((unit) => includesUnit(watches ?? [], unit))
+    );
+    if (mayAffectList) void query.refetch();
   });
 
   return (

@@ -48,6 +48,16 @@ test('shows a new sighting of a watched unit without a refresh', async () => {
   expect(await screen.findByText(/Lima, OH/)).toBeOnTheScreen();
 });
 
+test('removes a last sighting that is deleted while the list is open', async () => {
+  const sighting = createSighting();
+  const app = await renderWatchlist(createWatch({ lastSighting: sighting }));
+  app.api.handlers.listWatches = () => createPage([createWatch()]);
+
+  await app.emit('sighting:update', { id: sighting.id, status: 'deleted' });
+
+  expect(await screen.findByText('No sightings yet')).toBeOnTheScreen();
+});
+
 test('does not refetch for a sighting of another unit', async () => {
   const app = await renderWatchlist();
 
