@@ -70,12 +70,15 @@ export async function openOutbox(
   };
 }
 
-/** Stores a queued new sighting per draft, for the next render to load. */
+/** Stores a queued item per draft, for the next render to load. */
 export function storeOutboxItems(
   drafts: ValidDraft[],
-  userId = createCurrentUser().id
+  {
+    userId = createCurrentUser().id,
+    operation = 'create',
+  }: { userId?: string; operation?: 'create' | 'update' } = {}
 ) {
-  const items = drafts.map((draft) => createItem(draft, 'create', 0));
+  const items = drafts.map((draft) => createItem(draft, operation, 0));
   return outboxStore
     .getStore({ keyPrefix: userId })
     .saveState(() => ({ items }));

@@ -4,7 +4,11 @@ import { createSighting } from '@/test/sightings';
 import { applyDraft } from './apply-draft';
 import { createDraftFromSighting, type ValidDraft } from './draft';
 
-const sighting = createSighting({ symbol: '21M', trainSymbolId: 7 });
+const sighting = createSighting({
+  symbol: '21M',
+  trainSymbolId: 7,
+  subdivision: 'Fostoria District',
+});
 
 function applyChanges(changes: Partial<ValidDraft>) {
   const draft = { ...createDraftFromSighting(sighting), ...changes };

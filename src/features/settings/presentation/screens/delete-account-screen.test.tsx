@@ -73,7 +73,7 @@ describe('with unsent sightings of two accounts on the device', () => {
       return createValidDraft({ photos: [{ fileName, storageKey: null }] });
     });
     await draftStore.getStore({ keyPrefix }).saveState(() => ({ draft }));
-    await storeOutboxItems([queuedDraft], keyPrefix);
+    await storeOutboxItems([queuedDraft], { userId: keyPrefix });
   }
 
   async function deleteAccount() {

@@ -55,7 +55,7 @@ test('opening the log form dismisses the previous post’s toast', async () => {
 
 test('opening the log form keeps an error toast', async () => {
   const app = await renderLogForm({
-    createSighting: () => throwApiError(400, 'validation_failed'),
+    createSighting: () => throwApiError(400, 'invalid_input'),
   });
   await fillRequiredFields();
   await postSighting(app);

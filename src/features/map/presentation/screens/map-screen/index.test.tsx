@@ -27,7 +27,7 @@ describe('pins', () => {
     expect(app.getPathname()).toBe(`/sighting/${sighting.id}`);
   });
 
-  test('a cluster zooms in until its pins come apart', async () => {
+  test('a cluster zooms in until its pins separate', async () => {
     await renderMap([
       createMapSighting(1),
       createMapSighting(2, { distanceMi: 2 }),
@@ -79,6 +79,13 @@ describe('pins', () => {
     await renderMap([], { services, api: { listPins: neverRespond } });
 
     expect(await screen.findByText('Town 1')).toBeOnTheScreen();
+  });
+
+  test('shows the offline banner without a network', async () => {
+    const app = await renderMap([]);
+
+    await app.setOnline(false);
+
     expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
   });
 });

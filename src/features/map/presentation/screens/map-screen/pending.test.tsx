@@ -8,10 +8,11 @@ import { createCurrentUser } from '@/test/users';
 
 const sighting = createMapSighting(1);
 
-async function renderMapWithOutbox(sightings) {
-  await storeOutboxItems([
-    createValidDraft({ id: sighting.id, position: FOSTORIA }),
-  ]);
+async function renderMapWithOutbox(sightings, operation = 'create') {
+  await storeOutboxItems(
+    [createValidDraft({ id: sighting.id, position: FOSTORIA })],
+    { operation }
+  );
   return renderMap(sightings, { user: createCurrentUser() });
 }
 
@@ -23,7 +24,7 @@ test('a pending pin opens the outbox', async () => {
   expect(app.getPathname()).toBe('/outbox');
 });
 
-test('the sheet counts pending sightings apart', async () => {
+test('the sheet counts pending sightings separately', async () => {
   await renderMapWithOutbox([]);
 
   expect(screen.getByText('In this area · 1 pending')).toBeOnTheScreen();
@@ -33,5 +34,14 @@ test('a sighting that is published but still in the outbox has one pin', async (
   await renderMapWithOutbox([sighting]);
 
   expect(queryPins()).toHaveLength(1);
+  expect(screen.queryByLabelText('Pending sighting')).toBeNull();
+});
+
+test('a deleted sighting with an unsent edit has no pin', async () => {
+  const app = await renderMapWithOutbox([sighting], 'update');
+
+  await app.emit('sighting:update', { id: sighting.id, status: 'deleted' });
+  await app.advanceTime(100);
+
   expect(screen.queryByLabelText('Pending sighting')).toBeNull();
 });

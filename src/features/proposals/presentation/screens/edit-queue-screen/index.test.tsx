@@ -55,5 +55,12 @@ test('shows a stale edit against the current value', async () => {
   expect(
     await screen.findByLabelText('Model: from C40-9W to AC44C6M')
   ).toBeOnTheScreen();
-  expect(screen.getByText(/Voters saw Model: C40-9\.$/)).toBeOnTheScreen();
+});
+
+test('shows the value that the voters of a stale edit saw', async () => {
+  await renderQueue({ currentValues: { model: 'C40-9W' }, isStale: true });
+
+  expect(
+    await screen.findByText(/Voters saw Model: C40-9\.$/)
+  ).toBeOnTheScreen();
 });

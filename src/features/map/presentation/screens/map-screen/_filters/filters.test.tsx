@@ -31,6 +31,13 @@ test('25 mi keeps the 8 mi sighting and drops the 40 mi one', async () => {
   await chooseFilter('25 mi');
 
   expect(queryPins()).toHaveLength(1);
+});
+
+test('the sheet names the distance filter', async () => {
+  await renderMap([createMapSighting(1, { distanceMi: 8 })], { user });
+
+  await chooseFilter('25 mi');
+
   expect(screen.getByText('Within 25 mi of home')).toBeOnTheScreen();
 });
 
