@@ -14,10 +14,10 @@ const PATHS = [
   '/legal/rules',
 ];
 /** Photos cover much of the gallery. A light screen measures below 0.1. */
-const MIN_DARK_SHARE = 0.3;
+const MIN_DARK_FRACTION = 0.3;
 
-/** The share of the screen's pixels whose every channel is below 25%. */
-async function measureDarkShare(page: Page) {
+/** The fraction of the screen's pixels whose every channel is below 25%. */
+async function measureDarkFraction(page: Page) {
   const screenshot = await page.screenshot();
   return page.evaluate(async (base64) => {
     const response = await fetch(`data:image/png;base64,${base64}`);
@@ -42,13 +42,13 @@ test('with the dark theme, every screen and the map are dark', async ({
   const page = await createDevice({ account: await createUser() });
   await page.goto('/settings');
   await expect(page.getByText('Appearance')).toBeVisible();
-  expect(await measureDarkShare(page)).toBeLessThan(0.1);
+  expect(await measureDarkFraction(page)).toBeLessThan(0.1);
 
   await page.getByRole('radio', { name: 'Dark' }).click();
 
   await expect
-    .poll(() => measureDarkShare(page))
-    .toBeGreaterThan(MIN_DARK_SHARE);
+    .poll(() => measureDarkFraction(page))
+    .toBeGreaterThan(MIN_DARK_FRACTION);
   for (const path of PATHS) {
     await page.goto(path);
     await expect(page.getByRole('heading').first()).toBeVisible();
@@ -57,7 +57,9 @@ test('with the dark theme, every screen and the map are dark', async ({
         'aria-busy',
         'false'
       );
-    expect(await measureDarkShare(page), path).toBeGreaterThan(MIN_DARK_SHARE);
+    expect(await measureDarkFraction(page), path).toBeGreaterThan(
+      MIN_DARK_FRACTION
+    );
   }
 });
 

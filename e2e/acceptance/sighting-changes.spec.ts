@@ -84,7 +84,7 @@ test('a delete removes the pin on a second device', async ({
   await expect(pin).toBeHidden({ timeout: REALTIME_TIMEOUT_MS });
 });
 
-test('a pin deleted while a map is disconnected goes on reconnect', async ({
+test('a pin deleted while a map is disconnected is removed on reconnect', async ({
   createDevice,
 }) => {
   const { author, id, mapUrl } = await publishSighting(44.6);

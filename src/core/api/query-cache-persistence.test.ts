@@ -31,7 +31,7 @@ test('an oversized cache keeps its newest queries', async () => {
   expect(await getRestoredNames(queries)).toEqual(['query 5', 'query 4']);
 });
 
-test('an essential query outlasts newer ones', async () => {
+test('an essential query has priority over newer ones', async () => {
   const queries = [
     createQuery('railroads', { meta: { isEssential: true } }),
     createQuery('newer', { dataUpdatedAt: 1 }),

@@ -13,7 +13,7 @@ export interface SessionControls {
   /** The user id, or `guest`. It separates each account's cache and stores. */
   readonly accountId: string;
   readonly startSession: (session: Session) => Promise<void>;
-  /** Forgets the session on this device. It sends no request. */
+  /** Removes the session from this device. It sends no request. */
   readonly endSession: () => Promise<void>;
 }
 

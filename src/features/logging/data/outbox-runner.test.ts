@@ -84,7 +84,7 @@ describe('a sighting with photos', () => {
     ).toEqual(['file:///moved/a.jpg', 'file:///moved/b.jpg']);
   });
 
-  test('does not hold up the next sighting when its upload times out', async () => {
+  test('does not block the next sighting when its upload times out', async () => {
     const uploadPhoto = () =>
       delay(millisecondsInMinute).then(() => throwApiError(null, 'timeout'));
     const drafts = [
@@ -145,7 +145,7 @@ describe('a failed POST', () => {
     ]);
   });
 
-  test('that is refused does not hold up later items', async () => {
+  test('that is refused does not block later items', async () => {
     const drafts = [createValidDraft(), createValidDraft({ id: 'second' })];
 
     const app = await runOutbox(

@@ -7,7 +7,7 @@ import type { OutboxItem } from '../domain/outbox-item';
 import { createOutboxActions, type OutboxActions } from './outbox-actions';
 import { outboxStore } from './outbox-store';
 
-/** The items that the user sees: a discarded one is gone for them. */
+/** The items to display, which excludes those with a queued `delete`. */
 export function useOutboxItems(): readonly OutboxItem[] {
   const items = useStoreState(outboxStore, (state) => state.items);
   return useMemo(

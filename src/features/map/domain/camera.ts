@@ -9,7 +9,7 @@ export const ZOOMS = {
   region: 8.5,
   town: 11,
   sighting: 13,
-  /** Pins that need a nearer zoom to come apart are at one spot. */
+  /** Pins that need a higher zoom to separate are at one spot. */
   spot: 17,
 } as const;
 

@@ -15,7 +15,7 @@ export interface SightingListResult {
 
 /** A paged list that follows live changes. */
 export function useSightingList(query: SightingListQuery): SightingListResult {
-  // A list does not learn of new sightings while it is unmounted.
+  // A list receives no changes while it is unmounted.
   const list = useApiList(
     'listSightings',
     { query },

@@ -48,7 +48,7 @@ function getUnavailability({
   error,
 }: UseQueryResult<Sighting>): Unavailability | null {
   if (error?.code === 'sighting_hidden') return 'hidden';
-  // A damaged link holds a malformed id.
+  // A link with a malformed id gives `invalid_input`.
   const isRefused =
     error?.code === 'not_found' || error?.code === 'invalid_input';
   if (isRefused || data?.status === 'deleted') return 'missing';

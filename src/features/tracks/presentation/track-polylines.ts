@@ -16,7 +16,7 @@ const LINE_WIDTHS_PT = { major: 1.6, minor: 1.2, industrial: 1 };
 const HIGHLIGHT_WIDTH_FACTOR = 1.8;
 /** Lines have their nominal width at this zoom, and are thinner farther out. */
 const NOMINAL_ZOOM = 8;
-/** A darker livery, such as black or navy, would vanish on the dark map. */
+/** A darker livery, such as black or navy, lacks contrast on the dark map. */
 const MIN_DARK_MAP_LUMINANCE = 0.1;
 const LIGHTENING_FRACTION = 0.5;
 

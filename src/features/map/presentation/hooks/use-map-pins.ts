@@ -62,7 +62,7 @@ export function useMapPins(
     [loadedPins, filters, now, home, railroads, focusId, deletedIds]
   );
 
-  // The server can publish a sighting before the outbox hears the response.
+  // The server can publish a sighting before the outbox receives the response.
   const findLoadedPin = (id: string | undefined): Pin | undefined =>
     loadedPins?.find((pin) => pin.id === id);
   const pendingPins = pendingSightings

@@ -50,7 +50,7 @@ export function FollowListScreen(): ReactNode {
         />
       }
       query={users}
-      // A refusal outranks a cached list, which may predate a block.
+      // A refusal overrides a cached list, which may predate a block.
       items={users.error?.isTransient === false ? undefined : users.data}
       getKey={(user) => user.id}
       renderItem={(user) => (

@@ -46,7 +46,7 @@ export function LogbookBar({
           height: BAR_HEIGHT,
           borderRadius: RADII.full,
           backgroundColor: color,
-          // Black and navy liveries would vanish on a dark card.
+          // Black and navy liveries lack contrast on a dark card.
           borderWidth: scheme === 'dark' ? 1 : 0,
           borderColor: colors.pinOld,
         }}

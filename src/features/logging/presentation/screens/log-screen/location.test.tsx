@@ -153,7 +153,7 @@ describe('a railcam sighting', () => {
     ).toBeOnTheScreen();
   });
 
-  test('gives up its railroad when the user returns to trackside', async () => {
+  test('resets its railroad when the user returns to trackside', async () => {
     await renderLogging({ api: { getLocality } });
     await chooseRailcam('berea', /^Berea depot/);
     await screen.findByRole('checkbox', { name: 'NS', checked: true });

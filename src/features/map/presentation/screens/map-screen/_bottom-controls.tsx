@@ -47,7 +47,7 @@ function Legend(): ReactNode {
   );
 }
 
-/** Rides on the sheet's top edge, and slides under it as the sheet expands. */
+/** Positioned above `sheetTop`, but below `topInset`, where the sheet covers it. */
 export function BottomControls({
   sheetTop,
   topInset,

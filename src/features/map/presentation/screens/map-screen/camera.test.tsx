@@ -116,7 +116,7 @@ describe('a focused sighting', () => {
     expect(queryPins()).toHaveLength(1);
   });
 
-  test('is ignored when its link is damaged', async () => {
+  test('is ignored when its link is malformed', async () => {
     await renderMap([], { url: '/?focusId=1&focusLat=north&focusLng=999' });
 
     expect(getCamera().center).toEqual(FOSTORIA);

@@ -23,7 +23,7 @@ import { SightingsSheet } from './_sightings-sheet';
 import { TopControls } from './_top-controls';
 import { SHEET_INDEXES, useMapLayout } from './_use-map-layout';
 
-/** One sighting that stands out, or a spot whose sightings the sheet lists. */
+/** One highlighted sighting, or a spot whose sightings the sheet lists. */
 interface Selection {
   readonly focusId?: string;
   readonly spot?: Bounds;

@@ -52,7 +52,7 @@ test('a sighting that is logged while the pins load is kept', async () => {
 });
 
 test.each(['deleted', 'hidden'] as const)(
-  'a slow response does not bring back a %s sighting',
+  'a slow response does not restore a %s sighting',
   async (status) => {
     const sighting = createMapSighting(1);
     const app = await renderLoadingMap();
@@ -64,7 +64,7 @@ test.each(['deleted', 'hidden'] as const)(
   }
 );
 
-test('a pin deleted while disconnected goes on reconnect', async () => {
+test('a pin deleted while disconnected is removed on reconnect', async () => {
   const sighting = createMapSighting(1);
   const app = await renderMap([sighting], {
     api: {
@@ -102,7 +102,7 @@ test('a pin that is 59 minutes old changes color within two minutes', async () =
   expect(hasPinColor(LIGHT_COLORS.pinRecent)).toBe(true);
 });
 
-test('a pin goes when it leaves the time window', async () => {
+test('a pin is removed when it leaves the time window', async () => {
   const app = await renderMap([
     createMapSighting(1, { ageMinutes: 24 * 60 - 1 }),
   ]);

@@ -95,7 +95,7 @@ test('retries a failed message with the same id', async () => {
   expect(retry).toEqual(first);
 });
 
-test('clears the failure when the message turns out to have arrived', async () => {
+test('clears the failure when the socket reports the message as delivered', async () => {
   const app = await sendFailingMessage();
   const [{ body }] = app.api.getInputs('sendMessage');
   app.api.handlers.listMessages = undefined;
@@ -126,7 +126,7 @@ test('keeps a draft through a restart', async () => {
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
-test('forgets a failed message that a refetch shows as delivered', async () => {
+test('removes a failed message that a refetch shows as delivered', async () => {
   const app = await sendFailingMessage();
   const [{ body }] = app.api.getInputs('sendMessage');
   const deliveredMessage = createMessage({ ...body, isFromTeam: false });

@@ -34,7 +34,7 @@ export function UserScreen(): ReactNode {
       void query.refetch();
   });
 
-  // A refusal outranks a cached profile, which may predate a block.
+  // A refusal overrides a cached profile, which may predate a block.
   if (query.error?.isTransient === false) {
     return (
       <ScrollScreen>
