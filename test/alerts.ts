@@ -20,18 +20,3 @@ export function createAlert(
     ...values,
   };
 }
-
-/** A watch of NS 1069. */
-export function createWatch(
-  values: Partial<Schemas['Watch']> = {}
-): Schemas['Watch'] {
-  return {
-    railroadId: RAILROADS.NS.id,
-    number: '1069',
-    model: 'SD70ACe',
-    scheme: 'Virginian',
-    isHeritage: true,
-    lastSighting: null,
-    ...values,
-  };
-}

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createProfile } from '@/test/community';
 import { neverRespond, throwApiError } from '@/test/fake-api';
+import { createProfile } from '@/test/profiles';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 

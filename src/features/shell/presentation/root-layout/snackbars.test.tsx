@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createBadge } from '@/test/community';
+import { createBadge } from '@/test/badges';
 import { createPage, throwApiError } from '@/test/fake-api';
 import { fillRequiredFields, postSighting } from '@/test/log-form';
 import { createAcceptingHandlers } from '@/test/outbox';

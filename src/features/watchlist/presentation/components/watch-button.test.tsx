@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createWatch } from '@/test/alerts';
 import { createPage, throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
+import { createWatch } from '@/test/watchlist';
 
 import { WatchButton } from './watch-button';
 

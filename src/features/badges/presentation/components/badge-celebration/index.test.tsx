@@ -3,7 +3,7 @@ import { notificationAsync } from 'expo-haptics';
 
 import { Button } from '@/core/components/button';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
-import { createBadge } from '@/test/community';
+import { createBadge } from '@/test/badges';
 import { createPage, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';

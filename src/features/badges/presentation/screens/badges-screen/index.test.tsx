@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createBadge } from '@/test/community';
+import { createBadge } from '@/test/badges';
 import { createPage } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createProfile } from '@/test/community';
 import { createPage } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
+import { createProfile } from '@/test/profiles';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 

@@ -1,8 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createProfile } from '@/test/community';
 import { createPage } from '@/test/fake-api';
 import { pressButton, pressControl } from '@/test/press';
+import { createProfile } from '@/test/profiles';
 import { renderScreen } from '@/test/render-screen';
 import {
   completeSignIn,

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { Dimensions } from 'react-native';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
-import { createGalleryPhoto } from '@/test/community';
 import { createPage } from '@/test/fake-api';
+import { createGalleryPhoto } from '@/test/gallery';
 import { pullToRefresh } from '@/test/list-gestures';
 import { pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';

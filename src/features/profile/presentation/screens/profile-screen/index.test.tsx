@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBadge, createProfile } from '@/test/community';
+import { createBadge } from '@/test/badges';
 import { createValidDraft } from '@/test/drafts';
 import { createPage, throwApiError } from '@/test/fake-api';
 import { pullToRefresh } from '@/test/list-gestures';
 import { storeOutboxItems } from '@/test/outbox';
 import { pressButton } from '@/test/press';
+import { createProfile } from '@/test/profiles';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 

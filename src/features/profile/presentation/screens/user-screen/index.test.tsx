@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
-import { createProfile } from '@/test/community';
 import { createPage, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
+import { createProfile } from '@/test/profiles';
 import { renderScreen } from '@/test/render-screen';
 import { createSighting } from '@/test/sightings';
 import {

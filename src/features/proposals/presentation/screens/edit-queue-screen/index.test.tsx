@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
+import { createProposal } from '@/test/proposals';
 import { renderScreen } from '@/test/render-screen';
-import { createProposal } from '@/test/roster';
 import { createCurrentUser } from '@/test/users';
 
 import { EditQueueScreen } from '.';

@@ -2,8 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import { pressControl } from '@/test/press';
+import { createProposal } from '@/test/proposals';
 import { renderScreen } from '@/test/render-screen';
-import { createProposal } from '@/test/roster';
 import { createCurrentUser } from '@/test/users';
 
 import { EditsScreen } from '.';

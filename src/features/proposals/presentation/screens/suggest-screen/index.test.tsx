@@ -2,9 +2,10 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
+import { createProposal } from '@/test/proposals';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
-import { createLocomotiveDetail, createProposal } from '@/test/roster';
+import { createLocomotiveDetail } from '@/test/roster';
 import { createCurrentUser } from '@/test/users';
 
 import { SuggestScreen } from '.';

@@ -2,12 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns';
 
 import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
-import { createWatch } from '@/test/alerts';
 import { createPage } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createSighting, createSightingLocomotive } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
+import { createWatch } from '@/test/watchlist';
 
 import { WatchlistScreen } from '.';
 
