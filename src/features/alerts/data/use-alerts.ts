@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Schemas } from '@/core/api/types';
 import { type ApiList, useApiList } from '@/core/api/use-api-list';
@@ -8,18 +8,27 @@ import { useIsOnline } from '@/core/connectivity/connectivity-store';
 
 export type Alert = Schemas['Alert'];
 
-/**
- * Lists the alerts and marks those on screen as read. The list is not reloaded
- * after that, so the user can still tell which were new.
- */
-export function useAlerts(): ApiList<Alert> {
+interface AlertListState {
+  readonly list: ApiList<Alert>;
+  /** An alert that was unread since mount keeps `isRead: false` here. */
+  readonly alerts: readonly Alert[] | undefined;
+}
+
+/** Lists the alerts, and marks those on screen as read. */
+export function useAlerts(): AlertListState {
   const list = useApiList('listAlerts', {}, { staleTime: 0 });
   const { mutate: markRead } = useApiMutation('markAlertsRead', {
-    invalidates: ['countUnreadAlerts'],
+    invalidates: ['countUnreadAlerts', 'listAlerts'],
   });
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const createdUntil = list.data?.find((alert) => !alert.isRead)?.createdAt;
+  const unreadAlerts = list.data?.filter((alert) => !alert.isRead) ?? [];
+  const createdUntil = unreadAlerts[0]?.createdAt;
+
+  const [newIds, setNewIds] = useState<ReadonlySet<string>>(new Set());
+  if (unreadAlerts.some(({ id }) => !newIds.has(id))) {
+    setNewIds(new Set([...newIds, ...unreadAlerts.map(({ id }) => id)]));
+  }
 
   useEffect(() => {
     if (createdUntil && isFocused && isOnline) {
@@ -27,5 +36,8 @@ export function useAlerts(): ApiList<Alert> {
     }
   }, [createdUntil, isFocused, isOnline, markRead]);
 
-  return list;
+  const alerts = list.data?.map((alert) =>
+    newIds.has(alert.id) ? { ...alert, isRead: false } : alert
+  );
+  return { list, alerts };
 }

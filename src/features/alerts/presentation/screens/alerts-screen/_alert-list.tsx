@@ -74,7 +74,7 @@ function WatchlistLink(): ReactNode {
 }
 
 export function AlertList(): ReactNode {
-  const list = useAlerts();
+  const { list, alerts } = useAlerts();
   const hasHome = useHomePosition() !== null;
   const alertsOn = useCurrentUser().data?.alertsOn === true && hasHome;
   return (
@@ -92,13 +92,13 @@ export function AlertList(): ReactNode {
       }
       header={alertsOn && <PushPermissionBanner />}
       query={list}
-      items={list.data}
+      items={alerts}
       getKey={(alert) => alert.id}
       renderItem={(alert, index) => (
         <Column>
           <AlertGroupHeading
             alert={alert}
-            previousAlert={list.data?.[index - 1]}
+            previousAlert={alerts?.[index - 1]}
           />
           <AlertRow alert={alert} />
         </Column>

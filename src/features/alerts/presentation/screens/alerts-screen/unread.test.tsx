@@ -1,0 +1,68 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createAlert } from '@/test/alerts';
+import { createPage } from '@/test/fake-api';
+import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+import { AlertListener } from '../../components/alert-listener';
+import { AlertsScreen } from '.';
+
+/** Resolves once the server has marked the one listed alert as read. */
+async function renderUnreadAlert() {
+  const listAlerts = jest.fn(() => createPage([createAlert()]));
+  const app = await renderScreen(AlertsScreen, {
+    route: 'alerts',
+    url: '/alerts',
+    user: createCurrentUser(),
+    Background: AlertListener,
+    api: {
+      listAlerts,
+      markAlertsRead() {
+        listAlerts.mockReturnValue(createPage([createAlert({ isRead: true })]));
+      },
+    },
+  });
+  await screen.findByRole('heading', { name: 'New' });
+  await app.advanceTime(2000);
+  return app;
+}
+
+test('keeps the New heading when a socket connection reloads the list', async () => {
+  const { socket, advanceTime } = await renderUnreadAlert();
+
+  await act(() => socket.connect());
+  await advanceTime(100);
+
+  expect(screen.getByRole('heading', { name: 'New' })).toBeOnTheScreen();
+});
+
+test('drops the New heading when the screen is opened again', async () => {
+  const { advanceTime } = await renderUnreadAlert();
+  await act(() => router.replace('/'));
+
+  await act(() => router.push('/alerts'));
+  await screen.findByText('Fostoria, OH');
+  await advanceTime(100);
+
+  expect(screen.queryByRole('heading', { name: 'New' })).toBeNull();
+});
+
+test('drops the New heading after a restart', async () => {
+  const { services, unmount } = await renderUnreadAlert();
+  await unmount();
+
+  const { advanceTime } = await renderScreen(AlertsScreen, {
+    user: createCurrentUser(),
+    services,
+    api: {
+      listAlerts: () => createPage([createAlert({ isRead: true })]),
+      markAlertsRead: () => undefined,
+    },
+  });
+  await screen.findByText('Fostoria, OH');
+  await advanceTime(100);
+
+  expect(screen.queryByRole('heading', { name: 'New' })).toBeNull();
+});
