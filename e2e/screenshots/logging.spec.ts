@@ -153,13 +153,10 @@ test('outbox', async ({ createDevice }) => {
   await page.getByText('Pending', { exact: true }).click();
   await captureScreen(page, 'outbox-offline');
 
-  await page.route('**/sightings', (route) =>
-    route.fulfill({
-      status: 400,
-      json: { code: 'observed_too_long_ago' },
-      headers: { 'Access-Control-Allow-Origin': '*' },
-    })
-  );
+  await failResponse(page, '/sightings', {
+    status: 400,
+    code: 'observed_too_long_ago',
+  });
   await setOffline(page, false);
   await expect(
     page.getByRole('alert').getByText(/more than 7 days old/)
