@@ -22,6 +22,14 @@ describe('readCsv', () => {
     ['a byte order mark and CRLF', `\uFEFF${HEADER}\r\n${ROW}\r\n`],
     ['semicolons', 'reporting_mark;code;origin\nAMTK;5;Montréal, QC'],
     ['tabs', 'reporting_mark\tname\tcode\torigin\nAMTK\t\t5\tMontréal, QC'],
+    [
+      'semicolons and quoted cells',
+      '"reporting_mark";"code";"origin"\n"AMTK";5;"Montréal, QC"',
+    ],
+    [
+      'tabs and a quoted first cell',
+      'origin\tname\treporting_mark\tcode\n"Montréal, QC"\t\tAMTK\t5',
+    ],
     ['a title above the header', `Amtrak trains,,\n\n${HEADER}\n${ROW}`],
     ['empty rows', `${HEADER}\n,,\n${ROW}\n\n,,\n`],
     ['a repeated header', `${HEADER}\n${HEADER}\n${ROW}`],

@@ -32,7 +32,12 @@ export function createCellError(
   );
 }
 
-function parseLines(bytes: Buffer, delimiter: string, to?: number): CsvLine[] {
+/** `lines` holds those that precede the first syntax error, if there is one. */
+function parseLines(
+  bytes: Buffer,
+  delimiter: string,
+  to?: number
+): { readonly lines: CsvLine[]; readonly error?: CsvError } {
   const lines: CsvLine[] = [];
   try {
     parse(bytes, {
@@ -54,10 +59,9 @@ function parseLines(bytes: Buffer, delimiter: string, to?: number): CsvLine[] {
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const lastLineNumber = lines.at(-1)?.lineNumber ?? 0;
-    throw new OperatorError(`After line ${lastLineNumber}: ${error.message}`);
+    return { lines, error };
   }
-  return lines;
+  return { lines };
 }
 
 function getColumnNames(header: CsvLine): string[] {
@@ -70,7 +74,9 @@ function findHeader(
   requiredColumns: readonly string[]
 ): CsvLine & { readonly delimiter: string } {
   for (const delimiter of DELIMITERS) {
-    const header = parseLines(bytes, delimiter, MAX_HEADER_ROW).find((line) =>
+    // With another delimiter than the file's, a quoted cell is a syntax error.
+    const { lines } = parseLines(bytes, delimiter, MAX_HEADER_ROW);
+    const header = lines.find((line) =>
       requiredColumns.every((name) => getColumnNames(line).includes(name))
     );
     if (header) return { ...header, delimiter };
@@ -134,7 +140,12 @@ export function readCsv<Schema extends z.ZodObject>(
     throw createCellError(header.lineNumber, repeatedField, 'It appears twice');
   }
 
-  return parseLines(bytes, header.delimiter)
+  const { lines, error } = parseLines(bytes, header.delimiter);
+  if (error) {
+    const lastLineNumber = lines.at(-1)?.lineNumber;
+    throw new OperatorError(`After line ${lastLineNumber}: ${error.message}`);
+  }
+  return lines
     .filter((line) => line.lineNumber > header.lineNumber)
     .filter((line) => !isEqual(line.cells, header.cells))
     .map((line) => ({
