@@ -75,6 +75,11 @@ describe('output', () => {
     expect((await postToRoute({})).status).toBe(204);
   });
 
+  test('a refusal forbids caching', async () => {
+    const { headers } = await postToRoute({ access: 'member' }).expect(401);
+    expect(headers['cache-control']).toBe('no-store');
+  });
+
   test("an unexpected error's message stays on the server", async () => {
     const { body } = await postToRoute({
       handler: () => Promise.reject(new Error('secret')),

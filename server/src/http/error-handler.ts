@@ -39,6 +39,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (error instanceof RateLimitError) {
       response.set('Retry-After', String(error.retryAfterSeconds));
     }
+    response.set('Cache-Control', 'no-store');
     response.status(status).json({ code, message, fields });
   };
 }
