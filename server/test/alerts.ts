@@ -2,8 +2,17 @@ import { beforeEach } from 'vitest';
 
 import { createRecordingPushGateway } from '../dev/recording-push-gateway.ts';
 import { sightingAlertsJob } from '../src/modules/alerts/jobs.ts';
-import { createSighting, createUser, FOSTORIA } from './factories.ts';
+import {
+  createSighting,
+  createUser,
+  FOSTORIA,
+  type TestUser,
+} from './factories.ts';
+import { RAILROADS } from './railroads.ts';
 import type { TestServer } from './test-server.ts';
+
+/** The values of a sighting of the unit that {@link watchUnit} defaults to. */
+export const WATCHED_TRAIN = { locomotives: [{ number: '1069' }] };
 
 /** Returns a recording push gateway that is emptied before each test. */
 export function usePushGateway() {
@@ -29,6 +38,12 @@ export function createRecipient(
     alertRadiusMi: 25,
     ...values,
   });
+}
+
+/** Adds an NS unit to the watchlist of `user`, and returns `user`. */
+export async function watchUnit(user: TestUser, number = '1069') {
+  await user.client.put(`/watchlist/${RAILROADS.NS.id}/${number}`).expect(204);
+  return user;
 }
 
 export function runSightingAlerts(

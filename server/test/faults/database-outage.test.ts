@@ -47,15 +47,26 @@ test('connections closed in the middle of a post answer 503 and lose nothing', a
   expect([...load.statuses]).toEqual([201, 503]);
 });
 
-test('a database that stops answering gives a 503, and the server recovers', async () => {
+/** Sends a request while the database's data is discarded, then recovers. */
+async function requestDuringOutage() {
   const { proxy, server } = await startProxiedServer();
   await server.createClient().get('/sightings').expect(200);
 
   proxy.discardData();
   const response = await server.createClient().get('/sightings').expect(503);
   proxy.resumeForwarding();
+  return { server, response };
+}
+
+test('a database that stops answering gives a 503', async () => {
+  const { response } = await requestDuringOutage();
 
   expect(response.body.code).toBe('service_unavailable');
+});
+
+test('the server recovers when the database answers again', async () => {
+  const { server } = await requestDuringOutage();
+
   await vi.waitFor(
     () => server.createClient().get('/sightings').expect(200),
     WAIT_OPTIONS
@@ -77,7 +88,8 @@ test('SIGTERM after an outage that interrupted a post exits with 0', async () =>
   expect(await server.stopProcess('SIGTERM')).toBe(0);
 });
 
-test("a socket that missed another process's event reconnects and catches up", async () => {
+/** Resolves when a socket that missed another process's event has reconnected. */
+async function reconnectAfterMissedEvent() {
   const { proxy, server } = await startProxiedServer();
   const { socket, getPayloads } = await connectSocket(server);
   const since = peer.clock.now().toISOString();
@@ -90,15 +102,25 @@ test("a socket that missed another process's event reconnects and catches up", a
   const missedId = await publishPeerSighting();
   proxy.resumeForwarding();
   await reconnection;
+  return { server, getPayloads, since, sightingIds: [firstId, missedId] };
+}
+
+test('a client that reconnects after an outage catches up', async () => {
+  const { server, since, sightingIds } = await reconnectAfterMissedEvent();
 
   const changes = await server
     .createClient()
     .get('/sightings/changes')
     .query({ since });
-  expect(getItemIds(changes).toSorted()).toEqual(
-    [firstId, missedId].toSorted()
-  );
+
+  expect(getItemIds(changes).toSorted()).toEqual(sightingIds.toSorted());
+});
+
+test('a socket that reconnects after an outage receives new events', async () => {
+  const { getPayloads } = await reconnectAfterMissedEvent();
+
   const liveId = await publishPeerSighting();
+
   await vi.waitFor(
     () =>
       expect(getPayloads('sighting:new').at(-1)).toMatchObject({ id: liveId }),

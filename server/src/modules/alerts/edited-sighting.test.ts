@@ -5,9 +5,10 @@ import {
   createRecipient,
   publishSighting,
   usePushGateway,
+  WATCHED_TRAIN,
+  watchUnit,
 } from '../../../test/alerts.ts';
 import { createUser } from '../../../test/factories.ts';
-import { RAILROADS } from '../../../test/railroads.ts';
 import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { deferredAlertsJob } from './jobs.ts';
@@ -15,14 +16,12 @@ import { deferredAlertsJob } from './jobs.ts';
 const pushGateway = usePushGateway();
 const server = useTestServer({ pushGateway });
 
-const WATCHED_TRAIN = { locomotives: [{ number: '1069' }] };
 const EXTENDED_TRAIN = {
   locomotives: [{ number: '8099' }, { number: '1069', isDpu: true }],
 };
 
 async function createWatcher() {
-  const { client } = await createUser(server);
-  await client.put(`/watchlist/${RAILROADS.NS.id}/1069`).expect(204);
+  await watchUnit(await createUser(server));
 }
 
 /** Posts a sighting, and returns a function that edits it. Both run the jobs. */
@@ -59,8 +58,7 @@ test('making a sighting public alerts the watcher of its unit', async () => {
 
 /** The sighting is the 7th near its watcher's home, and gains the watched unit. */
 async function addWatchedUnitToFoldedSighting() {
-  const { client } = await createRecipient(server);
-  await client.put(`/watchlist/${RAILROADS.NS.id}/1069`).expect(204);
+  await watchUnit(await createRecipient(server));
   await Promise.all(range(6).map(() => publishSighting(server)));
   const editSighting = await postEditableSighting();
   pushGateway.sentPushes.length = 0;

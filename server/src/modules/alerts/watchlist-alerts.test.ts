@@ -5,6 +5,8 @@ import {
   createRecipient,
   publishSighting,
   usePushGateway,
+  WATCHED_TRAIN,
+  watchUnit,
 } from '../../../test/alerts.ts';
 import {
   createBlock,
@@ -17,13 +19,6 @@ import { useTestServer } from '../../../test/test-server.ts';
 
 const pushGateway = usePushGateway();
 const server = useTestServer({ pushGateway });
-
-const WATCHED_TRAIN = { locomotives: [{ number: '1069' }] };
-
-async function watchUnit(user, number = '1069') {
-  await user.client.put(`/watchlist/${RAILROADS.NS.id}/${number}`).expect(204);
-  return user;
-}
 
 test('alerts a watcher who has no home and nearby alerts off', async () => {
   await watchUnit(await createUser(server));

@@ -65,7 +65,7 @@ describe('POST /auth/email-code', () => {
     );
   });
 
-  test('serves 60 people at one client address', async () => {
+  test('serves 60 users at one client address', async () => {
     await Promise.all(range(60).map((index) => postEmail(`${index}${EMAIL}`)));
     expect(server.mailer.sentMails).toHaveLength(60);
   });

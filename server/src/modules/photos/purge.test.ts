@@ -56,7 +56,7 @@ async function setUpAvatar() {
 test.each([
   [23, KEPT],
   [24, PURGED],
-])('leaves of an upload after %i hours: %j', async (hours, expected) => {
+])('an unattached upload after %i hours has %j', async (hours, expected) => {
   const { purgeAndCountPhotos } = await setUpUpload();
 
   server.clock.advance({ hours });

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { createUser, FOSTORIA } from '../../../test/factories.ts';
+import { createRecipient } from '../../../test/alerts.ts';
+import { createUser } from '../../../test/factories.ts';
 import { uploadPhoto } from '../../../test/photos.ts';
 import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
@@ -13,20 +14,19 @@ import { sightings } from '../../db/schema/sightings.ts';
 const server = useTestServer();
 const id = randomUUID();
 
-test('a retry leaves one sighting, one alert and one badge', async () => {
+test.each([
+  ['sighting', sightings],
+  ['alert', alerts],
+  ['badge', userBadges],
+])('a retry leaves one %s', async (_name, table) => {
   const author = await createUser(server);
-  const home = { homeLat: FOSTORIA.lat, homeLng: FOSTORIA.lng };
-  await createUser(server, { ...home, alertsOn: true });
+  await createRecipient(server);
 
   await postSighting(author, { id }).expect(201);
   await postSighting(author, { id }).expect(201);
   await server.runJobs();
 
-  expect({
-    sightingCount: await server.database.$count(sightings),
-    alertCount: await server.database.$count(alerts),
-    badgeCount: await server.database.$count(userBadges),
-  }).toEqual({ sightingCount: 1, alertCount: 1, badgeCount: 1 });
+  expect(await server.database.$count(table)).toBe(1);
 });
 
 test('concurrent retries all receive the same sighting', async () => {
