@@ -22,7 +22,8 @@ interface ParsedUnit extends TypedLocomotive {
   readonly isLeader: boolean;
 }
 
-const GROUP_SEPARATOR = /[,;\n]|\bAND\b|\s&\s/;
+const GROUP_SEPARATOR = /[,;\n]/;
+const CONJUNCTION_PATTERN = /(\w*)\s*(?:\bAND\b|\s&\s)/g;
 const WORD_SEPARATOR = /[\s/+#()–—-]+|\.(?:\s|$)/;
 export const LOCOMOTIVE_NUMBER_PATTERN = new RegExp(
   `^[A-Z0-9]{1,${LIMITS.sightings.maxLocomotiveNumberLength}}$`
@@ -36,6 +37,17 @@ const ROLE_WORDS: Readonly<Record<string, Partial<ParsedUnit>>> = {
   DP: { isDpu: true },
   DPU: { isDpu: true },
 };
+
+/** A conjunction separates groups, except in a name: "READING & NORTHERN". */
+function splitGroups(text: string): string[] {
+  return text
+    .replace(CONJUNCTION_PATTERN, (_match, previousWord: string) => {
+      const isInName =
+        /^[A-Z]+$/.test(previousWord) && !(previousWord in ROLE_WORDS);
+      return previousWord + (isInName ? ' & ' : ',');
+    })
+    .split(GROUP_SEPARATOR);
+}
 
 /** Splits "UP4014" too, but leaves a number such as "F40" whole. */
 function splitWords(group: string, railroads: readonly Railroad[]): string[] {
@@ -96,7 +108,7 @@ export function parseLocomotives(
   railroads: readonly Railroad[],
   precedingUnits: readonly TypedLocomotive[] = []
 ): Result<TypedLocomotive[], LocomotiveParseError> {
-  const groups = text.normalize('NFKC').toUpperCase().split(GROUP_SEPARATOR);
+  const groups = splitGroups(text.normalize('NFKC').toUpperCase());
   return Result.combine(
     groups.map((group) => parseGroup(group, railroads))
   ).map((units) => {
