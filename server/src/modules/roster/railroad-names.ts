@@ -9,7 +9,7 @@ export type RailroadNames = Pick<
   'id' | 'reportingMark' | 'name' | 'aliases'
 >;
 
-/** Railroad ids by the search key of their mark, name or alias. */
+/** Railroad ids by mark, name or alias: in upper case, and as a search key. */
 export type RailroadIndex = ReadonlyMap<string, number>;
 
 export interface RailroadMention {
@@ -30,7 +30,9 @@ export function createRailroadIndex(
 ): RailroadIndex {
   const index = new Map<string, number>();
   for (const { id, name, aliases } of rows) {
-    for (const alias of [name, ...aliases]) index.set(toSearchKey(alias), id);
+    for (const alias of [name, ...aliases]) {
+      index.set(toSearchKey(alias), id).set(alias.toUpperCase(), id);
+    }
   }
   for (const { id, reportingMark } of rows) index.set(reportingMark, id);
   return index;
@@ -44,6 +46,17 @@ export async function loadRailroadIndex(
   );
 }
 
+/** Ignores punctuation only without an exact match: `L&I` is not the mark LI. */
+export function findRailroadId(
+  text: string,
+  railroadIndex: RailroadIndex
+): number | undefined {
+  return (
+    railroadIndex.get(text.toUpperCase()) ??
+    railroadIndex.get(toSearchKey(text))
+  );
+}
+
 /** Finds each run of words in `text` that names a railroad, as in `up4014`. */
 export function findRailroadMentions(
   text: string,
@@ -54,7 +67,8 @@ export function findRailroadMentions(
   return range(words.length).flatMap((start) =>
     range(start + 1, words.length + 1).flatMap((end) => {
       if (!keys[start] || !keys[end - 1]) return [];
-      const railroadId = railroadIndex.get(keys.slice(start, end).join(''));
+      const name = words.slice(start, end).join(' ');
+      const railroadId = findRailroadId(name, railroadIndex);
       if (railroadId === undefined) return [];
       const remainingWords = [...words.slice(0, start), ...words.slice(end)];
       return { railroadId, remainingText: remainingWords.join(' ') };

@@ -1,6 +1,6 @@
 import { RAILROADS } from '@/test/railroads';
 
-import { includeSubsidiaries, searchRailroads } from './railroad';
+import { findRailroad, includeSubsidiaries, searchRailroads } from './railroad';
 
 const railroads = Object.values(RAILROADS);
 
@@ -16,6 +16,13 @@ test('a search lists the exact reporting mark first', () => {
 
 test('a search ignores case and punctuation', () => {
   expect(searchMarks('w&le')).toEqual(['WE']);
+});
+
+test('an exact alias takes precedence over a mark with the same letters', () => {
+  const longIsland = { ...RAILROADS.AMTK, reportingMark: 'LI' };
+  const louisville = { ...RAILROADS.WE, aliases: ['L&I'] };
+
+  expect(findRailroad([longIsland, louisville], 'l&i')).toBe(louisville);
 });
 
 test('the CPKC filter includes CP and KCS', () => {

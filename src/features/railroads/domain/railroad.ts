@@ -14,13 +14,21 @@ function getSearchKeys(railroad: Railroad): string[] {
   );
 }
 
-/** Finds by mark, else by name or alias, ignoring case and punctuation. */
+/**
+ * Finds by mark, else by alias or name, ignoring case. Punctuation is ignored
+ * only without an exact match: the alias "L&I" is not the mark LI.
+ */
 export function findRailroad(
   railroads: readonly Railroad[],
   text: string
 ): Railroad | undefined {
   const key = toSearchKey(text);
+  const exactText = text.trim().toUpperCase();
   return (
+    railroads.find(({ reportingMark }) => reportingMark === exactText) ??
+    railroads.find(({ aliases }) =>
+      aliases.some((alias) => alias.toUpperCase() === exactText)
+    ) ??
     railroads.find((railroad) => railroad.reportingMark === key) ??
     railroads.find((railroad) => getSearchKeys(railroad).includes(key))
   );

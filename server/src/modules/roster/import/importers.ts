@@ -4,8 +4,11 @@ import { omit, uniq } from 'es-toolkit';
 import type { Database } from '../../../db/client.ts';
 import { railcams, railroads } from '../../../db/schema/railroads.ts';
 import { locomotives, trainSymbols } from '../../../db/schema/roster.ts';
-import { loadRailroadIndex, type RailroadIndex } from '../railroad-names.ts';
-import { toSearchKey } from '../search-key.ts';
+import {
+  findRailroadId,
+  loadRailroadIndex,
+  type RailroadIndex,
+} from '../railroad-names.ts';
 import { linkSightingsToSymbols } from '../symbol-matching.ts';
 import { createCellError, type CsvRecord, readCsv } from './read-csv.ts';
 import {
@@ -29,7 +32,7 @@ function getRailroadId(
   lineNumber: number,
   field: string
 ): number {
-  const railroadId = railroadIndex.get(toSearchKey(mark));
+  const railroadId = findRailroadId(mark, railroadIndex);
   if (railroadId !== undefined) return railroadId;
   throw createCellError(
     lineNumber,
