@@ -60,7 +60,8 @@ export function CodeInput({
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
+        // `caretHidden` would disable Android's paste menu (react-native#14457).
+        selectionHandleColor="transparent"
         style={[StyleSheet.absoluteFill, { opacity: HIDDEN_OPACITY }]}
       />
     </Column>

@@ -74,6 +74,15 @@ describe('email', () => {
 });
 
 describe('code', () => {
+  test('the input keeps the caret that the paste menu requires', async () => {
+    await renderSignIn();
+    await submitEmail();
+    expect(await screen.findByLabelText('Sign-in code')).not.toHaveProp(
+      'caretHidden',
+      true
+    );
+  });
+
   test('a pasted code is sent as its digits', async () => {
     const { api } = await renderSignIn();
     await completeSignIn(' 481 516 ');
