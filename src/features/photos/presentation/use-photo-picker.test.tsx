@@ -57,6 +57,18 @@ test('takes a picture after the camera screen regains focus', async () => {
   expect(onPhoto).toHaveBeenCalledTimes(1);
 });
 
+test('disables the shutter until a remounted preview is ready', async () => {
+  const Preview = jest.fn(() => null);
+  const camera = { requestPermission: async () => true, Preview };
+  await pickFrom('Take a photo', createFakeServices({ camera }));
+  await act(() => Preview.mock.lastCall[0].onReady());
+
+  await act(() => router.push('/alerts'));
+  await act(() => router.back());
+
+  expect(screen.getByRole('button', { name: 'Take picture' })).toBeDisabled();
+});
+
 test('takes another picture after a failed one', async () => {
   const takePicture = jest
     .fn()

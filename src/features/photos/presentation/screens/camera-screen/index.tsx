@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useRef, useState } from 'react';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/core/components/banner';
@@ -35,6 +35,7 @@ export function CameraScreen(): ReactNode {
   const handleLayout = useBottomBarLayout();
   // A mounted preview keeps the camera running below another screen.
   const isFocused = useIsFocused();
+  useFocusEffect(useCallback(() => () => setStatus('busy'), []));
   if (!request) return null;
 
   const takePicture = async (): Promise<void> => {
