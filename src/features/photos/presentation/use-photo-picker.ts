@@ -6,7 +6,9 @@ import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { strings as coreStrings } from '@/core/i18n/strings';
 import type { LibraryImage, LocalImage } from '@/core/services/photos';
 import { useServices } from '@/core/services/services-context';
+import { useStoreApi } from '@/core/stores/use-store';
 
+import { selectionStore } from '../data/selection-store';
 import { compressPhoto } from '../domain/compress-photo';
 import { type PhotoOrigin, readPhotoOrigin } from '../domain/exif';
 import { strings } from '../strings';
@@ -22,19 +24,25 @@ interface PhotoPicker {
   readonly choosePhotos: (maxCount: number) => Promise<void>;
   /** Asks whether to use the camera or the library, for one photo. */
   readonly showSourceMenu: () => void;
-  /** Finishes a library selection during which Android ended the app. */
+  /** Finishes this form's library selection during which Android ended the app. */
   readonly resumeSelection: () => Promise<void>;
   readonly isProcessing: boolean;
 }
 
-/** Handles permissions and compression, then calls `onPhoto` for each photo. */
+/**
+ * Handles permissions and compression, then calls `onPhoto` for each photo.
+ *
+ * @param formKey - Identifies the caller across a restart. `resumeSelection` requires it.
+ */
 export function usePhotoPicker(
-  onPhoto: (photo: PickedPhoto) => void | Promise<void>
+  onPhoto: (photo: PickedPhoto) => void | Promise<void>,
+  formKey?: string
 ): PhotoPicker {
-  const { camera, photoLibrary, encodeJpeg, openSystemSettings } =
+  const { camera, photoLibrary, encodeJpeg, openSystemSettings, reportError } =
     useServices();
   const { showConfirmation, showErrorToast, showMenu } = useOverlays();
   const openCamera = cameraPicker.useOpen();
+  const store = useStoreApi(selectionStore);
   const [isProcessing, setIsProcessing] = useState(false);
 
   function offerSettings(prompt: { title: string; message: string }): void {
@@ -64,6 +72,9 @@ export function usePhotoPicker(
   }
 
   async function choosePhotos(maxCount: number): Promise<void> {
+    await store
+      .saveState(() => ({ formKey: formKey ?? null }))
+      .catch(reportError);
     const result = await photoLibrary.pickImages(maxCount);
     if (result.isOk()) await processImages(result.value.slice(0, maxCount));
     else if (result.error === 'permission_denied')
@@ -71,12 +82,17 @@ export function usePhotoPicker(
     else showErrorToast(strings.unreadable);
   }
 
+  async function resumeSelection(): Promise<void> {
+    await store.hydration;
+    if (store.getState().formKey === formKey)
+      await processImages(await photoLibrary.getInterruptedSelection());
+  }
+
   return {
     takePhoto,
     choosePhotos,
     isProcessing,
-    resumeSelection: () =>
-      photoLibrary.getInterruptedSelection().then(processImages),
+    resumeSelection,
     showSourceMenu: () =>
       showMenu({
         items: [

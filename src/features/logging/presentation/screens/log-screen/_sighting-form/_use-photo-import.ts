@@ -21,7 +21,10 @@ export interface PhotoImport {
 }
 
 /** Adds picked photos to `form`. */
-export function usePhotoImport(form: SightingForm): PhotoImport {
+export function usePhotoImport(
+  form: SightingForm,
+  isNew: boolean
+): PhotoImport {
   const { files } = useServices();
   const { showErrorToast } = useOverlays();
   const [origin, setOrigin] = useState<PhotoOrigin | null>(null);
@@ -42,7 +45,8 @@ export function usePhotoImport(form: SightingForm): PhotoImport {
       setOrigin((currentOrigin) => currentOrigin ?? photo.origin);
   }
 
-  const picker = usePhotoPicker(addPhoto);
+  // An empty draft is not stored, so its id changes on a restart.
+  const picker = usePhotoPicker(addPhoto, isNew ? 'new' : form.getValues('id'));
   const resumeSelection = useEffectEvent(picker.resumeSelection);
   useEffect(() => void resumeSelection(), []);
 

@@ -35,7 +35,7 @@ export function SightingFormScreen({
   children,
 }: SightingFormScreenProps): ReactNode {
   const isNew = mode === 'new';
-  const photoImport = usePhotoImport(form);
+  const photoImport = usePhotoImport(form, isNew);
   // On a short screen, a snackbar covers the direction pad.
   useSnackbarSuppression();
   return (

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { Button } from '@/core/components/button';
+import { usePhotoPicker } from '@/features/photos/presentation/use-photo-picker';
+import { neverRespond } from '@/test/fake-api';
+import { LIBRARY_IMAGE } from '@/test/fake-services';
+import { renderLogging } from '@/test/log-form';
+import { pressButton } from '@/test/press';
+import { renderScreen } from '@/test/render-screen';
+import { createSighting } from '@/test/sightings';
+import { createCurrentUser } from '@/test/users';
+
+/** Ends the app while the picker is open, then opens the form for a new sighting. */
+async function restartDuringSelection({ services, unmount, advanceTime }) {
+  services.photoLibrary.pickImages.mockImplementation(neverRespond);
+  await pressButton('Choose from library');
+  await advanceTime(100);
+  await unmount();
+  services.photoLibrary.getInterruptedSelection.mockResolvedValueOnce([
+    LIBRARY_IMAGE,
+  ]);
+  await renderLogging({ services });
+}
+
+test('a new sighting recovers the photo that was selected for it', async () => {
+  await restartDuringSelection(await renderLogging());
+
+  expect(screen.getByLabelText('Remove photo 1')).toBeOnTheScreen();
+});
+
+test('a new sighting ignores a photo that was selected for an edit', async () => {
+  const sighting = createSighting();
+  const app = await renderLogging({
+    url: `/log?sightingId=${sighting.id}`,
+    api: { getSighting: () => sighting },
+  });
+
+  await restartDuringSelection(app);
+
+  expect(screen.queryByLabelText('Remove photo 1')).toBeNull();
+});
+
+test('a new sighting ignores a photo that was selected on another screen', async () => {
+  function PickerScreen() {
+    const { showSourceMenu } = usePhotoPicker(jest.fn());
+    return <Button label="Add" onPress={showSourceMenu} />;
+  }
+  const app = await renderScreen(PickerScreen, { user: createCurrentUser() });
+  await pressButton('Add');
+
+  await restartDuringSelection(app);
+
+  expect(screen.queryByLabelText('Remove photo 1')).toBeNull();
+});

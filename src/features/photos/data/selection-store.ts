@@ -1,0 +1,13 @@
+import { defineStore } from '@/core/stores/define-store';
+
+interface SelectionState {
+  /** Identifies the form that last opened the library picker, if it has a key. */
+  readonly formKey: string | null;
+}
+
+/** Persisted, because Android can end the app while the picker is open. */
+export const selectionStore = defineStore<SelectionState>({
+  scope: 'account',
+  initialState: { formKey: null },
+  persistence: { name: 'photo-selection', version: 1 },
+});
