@@ -6,7 +6,7 @@ import { useTestServer } from '../../test/test-server.ts';
 import { connectSocket } from '../../test/test-socket.ts';
 
 // Each allows 1 request a minute per session, and so 10 per client address.
-// The counts outlast a test, so each test has an address of its own.
+// The counts persist across tests, so each test has an address of its own.
 const proxiedServer = useTestServer({
   requestsPerMinute: 1,
   trustedProxyCount: 1,
@@ -60,7 +60,7 @@ describe('an HTTP request', () => {
     await sendRequest('192.0.2.2', await createUser(proxiedServer)).expect(200);
   });
 
-  test('with an invented token counts toward its address', async () => {
+  test('with an invalid token counts toward its address', async () => {
     await Promise.all(
       range(10).map((index) =>
         sendRequest('192.0.2.3', { token: `${index}` }).expect(401)

@@ -42,7 +42,7 @@ export function createRequestLimiter(
   );
   return {
     async consume(address, authorization) {
-      // The token is not verified yet, so the address bounds invented ones.
+      // The token is unverified, so only the address limit bounds invalid ones.
       await consumePoint(addressLimiter, getAddressKey(address));
       if (authorization) {
         await consumePoint(sessionLimiter, getTokenHash(authorization));

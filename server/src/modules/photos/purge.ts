@@ -22,7 +22,7 @@ function isExpiredUpload(now: Date): SQL {
   return sql`${photos.purpose} is null and ${lte(photos.createdAt, cutoff)}`;
 }
 
-/** The sighting, user or message that the photo belonged to is gone. */
+/** The sighting, user or message that the photo belonged to was deleted. */
 function isOrphan(): SQL {
   return sql`${photos.purpose} is not null and ${photos.sightingId} is null
     and not exists (

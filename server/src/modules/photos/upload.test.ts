@@ -65,7 +65,7 @@ test('makes a thumbnail with a 400 px short side', async () => {
   expect(metadata).toMatchObject({ width: 800, height: 400 });
 });
 
-test('accepts a JPEG with stray bytes between its segments', async () => {
+test('accepts a JPEG with extraneous bytes between its segments', async () => {
   const jpeg = await createImage().jpeg().toBuffer();
   const scanOffset = jpeg.indexOf(Buffer.from([0xff, 0xda]));
   const content = Buffer.concat([

@@ -147,7 +147,7 @@ function countBlockedStatements() {
 
 test('concurrent repeats create one proposal', async () => {
   let responses;
-  // The table lock holds back the first insert until both requests have begun.
+  // The table lock blocks the first insert until both requests have begun.
   await server.database.transaction(async (transaction) => {
     await transaction.execute(sql`lock table proposals in share mode`);
     responses = Promise.all([postProposal(proposer), postProposal(proposer)]);
