@@ -22,9 +22,16 @@ test('a launch hides the splash screen', async () => {
   expect(hideSplashScreen).toHaveBeenCalled();
 });
 
-test('the app launches when its stored theme and cache cannot be read', async () => {
-  await AsyncStorage.setItem('query-cache', '{"timestamp":0}');
+test('the app launches when its stored theme cannot be read', async () => {
   jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('I/O'));
+
+  await renderApp();
+
+  expect(await screen.findByTestId('map')).toBeOnTheScreen();
+});
+
+test('the app launches when its stored cache is malformed', async () => {
+  await AsyncStorage.setItem('query-cache', '{"timestamp":0}');
 
   await renderApp();
 

@@ -84,17 +84,25 @@ describe('a correction', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  test('keeps the typed text when the server refuses it', async () => {
-    await renderForm(CORRECTION, {
-      createProposal: () => throwApiError(409, 'duplicate_proposal'),
+  describe('that the server refuses', () => {
+    const REFUSAL = 'You’ve already suggested this change.';
+
+    beforeEach(async () => {
+      await renderForm(CORRECTION, {
+        createProposal: () => throwApiError(409, 'duplicate_proposal'),
+      });
+      await submitForm({ Model: 'SD70ACC' });
     });
 
-    await submitForm({ Model: 'SD70ACC' });
+    test('shows the reason', async () => {
+      expect(await screen.findByText(REFUSAL)).toBeOnTheScreen();
+    });
 
-    expect(
-      await screen.findByText('You’ve already suggested this change.')
-    ).toBeOnTheScreen();
-    expect(screen.getByLabelText('Model')).toHaveDisplayValue('SD70ACC');
+    test('keeps the typed text', async () => {
+      await screen.findByText(REFUSAL);
+
+      expect(screen.getByLabelText('Model')).toHaveDisplayValue('SD70ACC');
+    });
   });
 
   test('keeps the typed text when the session has ended', async () => {
