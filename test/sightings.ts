@@ -53,3 +53,12 @@ export function createSighting(
     ...values,
   };
 }
+
+/** The version of `sighting` that the server sends after an edit of `values`. */
+export function createEditedSighting(
+  sighting: Schemas['Sighting'],
+  values: Partial<Schemas['Sighting']>
+): Schemas['Sighting'] {
+  const updatedAt = new Date(Date.parse(sighting.updatedAt) + 1).toISOString();
+  return { ...sighting, ...values, updatedAt };
+}

@@ -26,14 +26,14 @@ export function useSightingList(query: SightingListQuery): SightingListResult {
 
   useSightingChanges((changes) => {
     if (!data) return;
-    const isMembershipChanged = changes
-      .filter(isPublished)
-      .some(
-        (sighting) =>
-          matchesListQuery(sighting, query) !==
-          data.some(({ id }) => id === sighting.id)
-      );
-    if (isMembershipChanged) void list.refetch({ cancelRefetch: false });
+    // Merging a change into the cache neither adds nor moves an item.
+    const isListStale = changes.filter(isPublished).some((sighting) => {
+      const listedSighting = data.find(({ id }) => id === sighting.id);
+      return matchesListQuery(sighting, query)
+        ? listedSighting?.observedAt !== sighting.observedAt
+        : listedSighting !== undefined;
+    });
+    if (isListStale) void list.refetch();
   });
 
   const sightings = useMemo(

@@ -20,6 +20,23 @@ export function mergeChanges(
     .filter(isPublished);
 }
 
+/**
+ * True when `changes` can alter a result that is derived from the sightings
+ * that satisfy `predicate`. A removal or an edit always can, because it does
+ * not carry the sighting's previous values.
+ */
+export function mayAffectResult(
+  changes: readonly SightingChange[],
+  predicate: (sighting: Sighting) => boolean
+): boolean {
+  return changes.some(
+    (change) =>
+      !isPublished(change) ||
+      change.updatedAt !== change.createdAt ||
+      predicate(change)
+  );
+}
+
 /** True when `change` removes the photo, or the whole of its sighting. */
 export function removesPhoto(
   change: SightingChange,

@@ -5,8 +5,9 @@ import { AppState } from 'react-native';
 import { Text } from '@/core/components/text';
 import { createPage, neverRespond } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
-import { createSighting } from '@/test/sightings';
+import { createEditedSighting, createSighting } from '@/test/sightings';
 
+import { useSightingList } from '../../data/use-sighting-list';
 import { SightingListScreen } from './sighting-list-screen';
 import { SightingSync } from './sighting-sync';
 
@@ -71,6 +72,45 @@ test('a new sighting joins the list that it matches', async () => {
   await app.emit('sighting:new', deshler);
 
   expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
+});
+
+test('a new sighting joins a list whose reload is in flight', async () => {
+  const app = await renderList();
+  const tiffin = createSighting({ id: 'c', locality: 'Tiffin, OH' });
+  const staleResponse = Promise.withResolvers();
+  app.api.handlers.listSightings = () => staleResponse.promise;
+  await app.emit('sighting:new', deshler);
+  app.api.handlers.listSightings = () =>
+    createPage([tiffin, deshler, fostoria]);
+
+  await app.emit('sighting:new', tiffin);
+  staleResponse.resolve(createPage([deshler, fostoria]));
+
+  expect(await screen.findByText('Tiffin, OH')).toBeOnTheScreen();
+});
+
+test('an edit of the time reorders the list', async () => {
+  function LocalityScreen() {
+    const { sightings } = useSightingList({ userId: fostoria.userId });
+    return (
+      <Text>{sightings?.map(({ locality }) => locality).join(' > ')}</Text>
+    );
+  }
+  const app = await renderScreen(LocalityScreen, {
+    Background: SightingSync,
+    api: { listSightings: () => createPage([deshler, fostoria]) },
+  });
+  await screen.findByText('Deshler, OH > Fostoria, OH');
+  const edited = createEditedSighting(deshler, {
+    observedAt: '2020-01-01T12:00:00.000Z',
+  });
+  app.api.handlers.listSightings = () => createPage([fostoria, edited]);
+
+  await app.emit('sighting:update', edited);
+
+  expect(
+    await screen.findByText('Fostoria, OH > Deshler, OH')
+  ).toBeOnTheScreen();
 });
 
 test('a reopened list has the sighting that arrived while it was closed', async () => {

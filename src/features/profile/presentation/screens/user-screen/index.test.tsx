@@ -130,6 +130,14 @@ describe('the sighting count', () => {
     expect(await screen.findByLabelText('999 Sightings')).toBeOnTheScreen();
   });
 
+  test('is reloaded when a sighting is deleted', async () => {
+    const app = await renderOutdatedCount({ Background: SightingSync });
+
+    await app.emit('sighting:update', { id: 'a', status: 'deleted' });
+
+    expect(await screen.findByLabelText('999 Sightings')).toBeOnTheScreen();
+  });
+
   test('is reloaded when the user posts', async () => {
     const app = await renderOutdatedCount({ Background: SightingSync });
 

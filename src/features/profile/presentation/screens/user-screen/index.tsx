@@ -12,7 +12,7 @@ import { goBack } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
 import { useProfile } from '@/features/follows/data/use-profile';
 import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
-import { isPublished } from '@/features/sightings/domain/sighting';
+import { mayAffectResult } from '@/features/sightings/domain/changes';
 import { SightingListScreen } from '@/features/sightings/presentation/components/sighting-list-screen';
 
 import { strings } from '../../../strings';
@@ -30,7 +30,7 @@ export function UserScreen(): ReactNode {
   const formatHandle = useFormatHandle();
   const profile = query.data;
   useSightingChanges((changes) => {
-    if (changes.filter(isPublished).some(({ userId }) => userId === id))
+    if (mayAffectResult(changes, ({ userId }) => userId === id))
       void query.refetch();
   });
 

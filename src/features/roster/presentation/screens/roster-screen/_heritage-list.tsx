@@ -5,7 +5,7 @@ import { QueryList } from '@/core/components/screen/query-list';
 import { SectionState } from '@/core/components/section-state';
 import { joinDetails } from '@/core/format/text';
 import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
-import { isPublished } from '@/features/sightings/domain/sighting';
+import { mayAffectResult } from '@/features/sightings/domain/changes';
 import { SightingAge } from '@/features/sightings/presentation/components/sighting-age';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
@@ -19,12 +19,10 @@ export function HeritageList(): ReactNode {
   const openLogForm = useOpenLogForm();
 
   useSightingChanges((changes) => {
-    const mayAffectList = changes.some(
-      (change) =>
-        !isPublished(change) ||
-        change.locomotives.some((unit) => unit.isHeritage)
+    const mayAffectList = mayAffectResult(changes, ({ locomotives }) =>
+      locomotives.some((unit) => unit.isHeritage)
     );
-    if (mayAffectList) void query.refetch({ cancelRefetch: false });
+    if (mayAffectList) void query.refetch();
   });
 
   return (

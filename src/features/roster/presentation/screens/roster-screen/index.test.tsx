@@ -1,10 +1,16 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
 import { createPage } from '@/test/fake-api';
 import { pressButton, pressControl } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
 import { createLocomotive, createTrainSymbol } from '@/test/roster';
+import {
+  createEditedSighting,
+  createSighting,
+  createSightingLocomotive,
+} from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 import { RosterScreen } from '.';
@@ -13,17 +19,36 @@ async function enterSearchText(text) {
   await userEvent.paste(await screen.findByRole('searchbox'), text);
 }
 
-test('shows the heritage units seen lately before a search', async () => {
+function renderHeritageUnit() {
   const unit = {
     locomotive: createLocomotive(),
     lastSeenAt: new Date().toISOString(),
     lastLocality: 'Fostoria, OH',
   };
-  await renderScreen(RosterScreen, {
+  return renderScreen(RosterScreen, {
+    Background: SightingSync,
     api: { listHeritageUnits: () => createPage([unit]) },
   });
+}
+
+test('shows the heritage units seen lately before a search', async () => {
+  await renderHeritageUnit();
 
   expect(await screen.findByText('Fostoria, OH · SD70ACe')).toBeOnTheScreen();
+});
+
+test('removes a heritage unit when an edit removes it from its sighting', async () => {
+  const app = await renderHeritageUnit();
+  await screen.findByText('Fostoria, OH · SD70ACe');
+  app.api.handlers.listHeritageUnits = () => createPage([]);
+  const locomotives = [createSightingLocomotive({ number: '1096' })];
+
+  await app.emit(
+    'sighting:update',
+    createEditedSighting(createSighting(), { locomotives })
+  );
+
+  expect(await screen.findByText('None this week')).toBeOnTheScreen();
 });
 
 test("opens a result's page", async () => {

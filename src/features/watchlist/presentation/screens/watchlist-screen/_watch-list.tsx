@@ -9,7 +9,7 @@ import { ListScreen } from '@/core/components/screen/list-screen';
 import { Text } from '@/core/components/text';
 import { PushPermissionBanner } from '@/features/alerts/presentation/components/push-permission-banner';
 import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
-import { isPublished } from '@/features/sightings/domain/sighting';
+import { mayAffectResult } from '@/features/sightings/domain/changes';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
 import { includesUnit } from '../../../domain/watch';
@@ -25,11 +25,8 @@ export function WatchList(): ReactNode {
   const watches = query.data?.items;
 
   useSightingChanges((changes) => {
-    // The change of a removed sighting does not list its units.
-    const mayAffectList = changes.some(
-      (change) =>
-        !isPublished(change) ||
-        change.locomotives.some((unit) => includesUnit(watches ?? [], unit))
+    const mayAffectList = mayAffectResult(changes, ({ locomotives }) =>
+      locomotives.some((unit) => includesUnit(watches ?? [], unit))
     );
     if (mayAffectList) void query.refetch();
   });

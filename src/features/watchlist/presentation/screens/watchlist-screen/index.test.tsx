@@ -5,7 +5,11 @@ import { SightingSync } from '@/features/sightings/presentation/components/sight
 import { createPage } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
-import { createSighting, createSightingLocomotive } from '@/test/sightings';
+import {
+  createEditedSighting,
+  createSighting,
+  createSightingLocomotive,
+} from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 import { createWatch } from '@/test/watchlist';
 
@@ -54,6 +58,22 @@ test('removes a last sighting that is deleted while the list is open', async () 
   app.api.handlers.listWatches = () => createPage([createWatch()]);
 
   await app.emit('sighting:update', { id: sighting.id, status: 'deleted' });
+
+  expect(await screen.findByText('No sightings yet')).toBeOnTheScreen();
+});
+
+test('removes a last sighting when an edit removes the unit from it', async () => {
+  const sighting = createSighting({
+    locomotives: [createSightingLocomotive({ number: '1069' })],
+  });
+  const app = await renderWatchlist(createWatch({ lastSighting: sighting }));
+  app.api.handlers.listWatches = () => createPage([createWatch()]);
+  const locomotives = [createSightingLocomotive({ number: '1096' })];
+
+  await app.emit(
+    'sighting:update',
+    createEditedSighting(sighting, { locomotives })
+  );
 
   expect(await screen.findByText('No sightings yet')).toBeOnTheScreen();
 });
