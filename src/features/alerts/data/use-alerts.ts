@@ -1,10 +1,10 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import type { Schemas } from '@/core/api/types';
 import { type ApiList, useApiList } from '@/core/api/use-api-list';
 import { useApiMutation } from '@/core/api/use-api-mutation';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
+import { useIsScreenVisible } from '@/core/hooks/use-is-screen-visible';
 
 export type Alert = Schemas['Alert'];
 
@@ -20,7 +20,7 @@ export function useAlerts(): AlertListState {
   const { mutate: markRead } = useApiMutation('markAlertsRead', {
     invalidates: ['countUnreadAlerts', 'listAlerts'],
   });
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
   const unreadAlerts = list.data?.filter((alert) => !alert.isRead) ?? [];
   const createdUntil = unreadAlerts[0]?.createdAt;
@@ -31,10 +31,10 @@ export function useAlerts(): AlertListState {
   }
 
   useEffect(() => {
-    if (createdUntil && isFocused && isOnline) {
+    if (createdUntil && isVisible && isOnline) {
       markRead({ body: { createdUntil } });
     }
-  }, [createdUntil, isFocused, isOnline, markRead]);
+  }, [createdUntil, isVisible, isOnline, markRead]);
 
   const alerts = list.data?.map((alert) =>
     newIds.has(alert.id) ? { ...alert, isRead: false } : alert

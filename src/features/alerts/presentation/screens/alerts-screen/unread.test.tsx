@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -8,6 +9,8 @@ import { createCurrentUser } from '@/test/users';
 
 import { AlertListener } from '../../components/alert-listener';
 import { AlertsScreen } from '.';
+
+afterEach(() => act(() => focusManager.setFocused(undefined)));
 
 /** Resolves once the server has marked the one listed alert as read. */
 async function renderUnreadAlert() {
@@ -65,4 +68,26 @@ test('drops the New heading after a restart', async () => {
   await advanceTime(100);
 
   expect(screen.queryByRole('heading', { name: 'New' })).toBeNull();
+});
+
+test('leaves an alert unread while the app is in the background', async () => {
+  const listAlerts = jest.fn(() => createPage([]));
+  const app = await renderScreen(AlertsScreen, {
+    user: createCurrentUser(),
+    Background: AlertListener,
+    api: {
+      listAlerts,
+      markAlertsRead() {
+        listAlerts.mockReturnValue(createPage([createAlert({ isRead: true })]));
+      },
+    },
+  });
+  await app.advanceTime(100);
+
+  await act(() => focusManager.setFocused(false));
+  listAlerts.mockReturnValue(createPage([createAlert()]));
+  await app.emit('alert:new', { id: 'a', title: 't', body: 'b', path: '/' });
+  await app.advanceTime(100);
+
+  expect(app.api.getInputs('markAlertsRead')).toEqual([]);
 });

@@ -1,9 +1,8 @@
-import { focusManager } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useApiMutation } from '@/core/api/use-api-mutation';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
+import { useIsScreenVisible } from '@/core/hooks/use-is-screen-visible';
 
 import { MESSAGE_OPERATIONS } from '../../../data/use-message-cache';
 import {
@@ -22,11 +21,8 @@ export function useReadMarker(
   side: ThreadSide
 ): string | undefined {
   const { userId } = side;
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused()
-  );
   const isOnline = useIsOnline();
-  const canMarkRead = useIsFocused() && isInForeground && isOnline;
+  const canMarkRead = useIsScreenVisible() && isOnline;
   const { mutate } = useApiMutation('markMessagesRead', {
     invalidates: MESSAGE_OPERATIONS,
   });
