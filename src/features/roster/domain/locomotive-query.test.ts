@@ -20,9 +20,14 @@ test.each([
   expect(getLocomotiveQuery(text, railroads)).toBe(expected);
 });
 
-test.each(['csx 1776', 'up15dc', '4-8-8-4', 'es44ac 8099', 'big boy', ''])(
-  '%j is searched as typed',
-  (text) => {
-    expect(getLocomotiveQuery(text, railroads)).toBe(text);
-  }
-);
+test.each([
+  'csx 1776',
+  'up15dc',
+  'up36ph-3c',
+  '4-8-8-4',
+  'es44ac 8099',
+  'big boy',
+  '',
+])('%j is searched as typed', (text) => {
+  expect(getLocomotiveQuery(text, railroads)).toBe(text);
+});

@@ -11,9 +11,10 @@ export function getLocomotiveQuery(
 ): string {
   const units = parseLocomotives(searchText, railroads).unwrapOr([]);
   const [leader] = units;
-  // A model, such as "ES44AC" or "4-8-8-4", also parses as units.
+  // A model, such as "ES44AC", "4-8-8-4" or "MP36PH-3C", also parses as units.
   const hasModel =
-    units.some(({ number }) => /^\D/.test(number)) || /\d-\d/.test(searchText);
+    units.some(({ number }) => /^\D/.test(number)) ||
+    /\d[a-z]*-\d/i.test(searchText);
   if (!leader || hasModel) return searchText;
 
   // The server reads "MP15" both as a model and as MP's unit 15.
