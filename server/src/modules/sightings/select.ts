@@ -8,6 +8,8 @@ import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Photo } from '../photos/schemas.ts';
 import { userSummaryColumns } from '../profiles/user-summary.ts';
+import { matchesUnit } from '../roster/unit.ts';
+import { unitDetailsColumns } from '../roster/unit-details.ts';
 import type { Sighting, SightingLocomotive } from './schemas.ts';
 
 const locomotivesColumn = sql<SightingLocomotive[]>`(
@@ -19,14 +21,12 @@ const locomotivesColumn = sql<SightingLocomotive[]>`(
     ),
     'number', ${sightingLocomotives.number},
     'isDpu', ${sightingLocomotives.isDpu},
-    'model', ${locomotives.model},
-    'scheme', ${locomotives.scheme},
-    'isHeritage', coalesce(${locomotives.isHeritage}, false)
+    'model', ${unitDetailsColumns.model},
+    'scheme', ${unitDetailsColumns.scheme},
+    'isHeritage', ${unitDetailsColumns.isHeritage}
   ) order by ${sightingLocomotives.position}), '[]')
   from ${sightingLocomotives}
-  left join ${locomotives}
-    on ${locomotives.railroadId} = ${sightingLocomotives.railroadId}
-    and ${locomotives.number} = ${sightingLocomotives.number}
+  left join ${locomotives} on ${matchesUnit(locomotives, sightingLocomotives)}
   where ${sightingLocomotives.sightingId} = ${sightings.id}
 )`;
 
