@@ -59,6 +59,24 @@ test('recovers a selection that was interrupted', async () => {
   ]);
 });
 
+test('discards an interrupted selection when the picker opens again', async () => {
+  sdk.getPendingResultAsync
+    .mockResolvedValueOnce({ canceled: false, assets: [ASSET] })
+    .mockResolvedValue(null);
+  selectAssets();
+
+  await photoLibrary.pickImages(1);
+
+  expect(await photoLibrary.getInterruptedSelection()).toEqual([]);
+});
+
+test('opens the picker when an interrupted selection is unreadable', async () => {
+  sdk.getPendingResultAsync.mockRejectedValueOnce(new Error('Unreadable file'));
+  selectAssets(ASSET);
+
+  expect((await photoLibrary.pickImages(1)).unwrapOr([])).toHaveLength(1);
+});
+
 test.each([null, { code: 'E_FAILED', message: 'Failed' }])(
   'recovers nothing from the pending result %j',
   async (result) => {

@@ -1,3 +1,4 @@
+import { attemptAsync } from 'es-toolkit';
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { err, ok } from 'neverthrow';
@@ -35,6 +36,9 @@ async function getImages(
 /** The system picker runs outside the app, so it needs no permission. */
 export const photoLibrary: PhotoLibraryService = {
   pickImages: async (maxCount) => {
+    // Android keeps an interrupted selection until it is read, so it would be
+    // mistaken for the result of this call.
+    await attemptAsync(ImagePicker.getPendingResultAsync);
     try {
       const result = await ImagePicker.launchImageLibraryAsync({
         mediaTypes: 'images',
