@@ -36,13 +36,13 @@ export function createCellError(
 function parseLines(
   bytes: Buffer,
   delimiter: string,
-  to?: number
+  maxRowCount?: number
 ): { readonly lines: CsvLine[]; readonly error?: CsvError } {
   const lines: CsvLine[] = [];
   try {
     parse(bytes, {
       delimiter,
-      to,
+      to: maxRowCount,
       bom: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
