@@ -11,8 +11,7 @@ import { strings as coreStrings } from '@/core/i18n/strings';
 import { goBack } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
 import { useProfile } from '@/features/follows/data/use-profile';
-import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
-import { mayAffectResult } from '@/features/sightings/domain/changes';
+import { useRefetchOnChanges } from '@/features/sightings/data/use-refetch-on-changes';
 import { SightingListScreen } from '@/features/sightings/presentation/components/sighting-list-screen';
 
 import { strings } from '../../../strings';
@@ -29,10 +28,7 @@ export function UserScreen(): ReactNode {
   });
   const formatHandle = useFormatHandle();
   const profile = query.data;
-  useSightingChanges((changes) => {
-    if (mayAffectResult(changes, ({ userId }) => userId === id))
-      void query.refetch();
-  });
+  useRefetchOnChanges(query, ({ userId }) => userId === id);
 
   // A refusal overrides a cached profile, which may predate a block.
   if (query.error?.isTransient === false) {

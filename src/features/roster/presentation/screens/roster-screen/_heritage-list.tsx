@@ -4,8 +4,7 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { QueryList } from '@/core/components/screen/query-list';
 import { SectionState } from '@/core/components/section-state';
 import { joinDetails } from '@/core/format/text';
-import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
-import { mayAffectResult } from '@/features/sightings/domain/changes';
+import { useRefetchOnChanges } from '@/features/sightings/data/use-refetch-on-changes';
 import { SightingAge } from '@/features/sightings/presentation/components/sighting-age';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
@@ -18,12 +17,9 @@ export function HeritageList(): ReactNode {
   const query = useApiQuery('listHeritageUnits', {});
   const openLogForm = useOpenLogForm();
 
-  useSightingChanges((changes) => {
-    const mayAffectList = mayAffectResult(changes, ({ locomotives }) =>
-      locomotives.some((unit) => unit.isHeritage)
-    );
-    if (mayAffectList) void query.refetch();
-  });
+  useRefetchOnChanges(query, ({ locomotives }) =>
+    locomotives.some((unit) => unit.isHeritage)
+  );
 
   return (
     <QueryList

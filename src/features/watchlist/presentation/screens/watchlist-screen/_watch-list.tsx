@@ -8,8 +8,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { Text } from '@/core/components/text';
 import { PushPermissionBanner } from '@/features/alerts/presentation/components/push-permission-banner';
-import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
-import { mayAffectResult } from '@/features/sightings/domain/changes';
+import { useRefetchOnChanges } from '@/features/sightings/data/use-refetch-on-changes';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
 import { includesUnit } from '../../../domain/watch';
@@ -24,12 +23,9 @@ export function WatchList(): ReactNode {
   const query = useApiQuery('listWatches', {}, { staleTime: 0 });
   const watches = query.data?.items;
 
-  useSightingChanges((changes) => {
-    const mayAffectList = mayAffectResult(changes, ({ locomotives }) =>
-      locomotives.some((unit) => includesUnit(watches ?? [], unit))
-    );
-    if (mayAffectList) void query.refetch();
-  });
+  useRefetchOnChanges(query, ({ locomotives }) =>
+    locomotives.some((unit) => includesUnit(watches ?? [], unit))
+  );
 
   return (
     <ListScreen
