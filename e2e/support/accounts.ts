@@ -63,10 +63,8 @@ export async function createUser({
   return loadAccount(data.token);
 }
 
-export async function createModerator(
-  options?: AccountOptions
-): Promise<Account> {
-  const account = await createUser(options);
+export async function createModerator(): Promise<Account> {
+  const account = await createUser();
   await promisify(execFile)(
     'npm',
     ['run', 'grant-moderator', '--', account.email],

@@ -28,10 +28,14 @@ export function holdResponse(page: Page, path: ApiPath): Promise<void> {
 export function failResponse(
   page: Page,
   path: ApiPath,
-  { status = 500, code = 'internal_error', message = 'Simulated failure' } = {}
+  { status = 500, code = 'internal_error' } = {}
 ): Promise<void> {
   return interceptRequests(page, path, (route) =>
-    route.fulfill({ status, headers: CORS_HEADERS, json: { code, message } })
+    route.fulfill({
+      status,
+      headers: CORS_HEADERS,
+      json: { code, message: 'Simulated failure' },
+    })
   );
 }
 

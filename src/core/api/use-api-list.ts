@@ -25,12 +25,7 @@ type ListQueryOptions<Item> = UseInfiniteQueryOptions<
 
 type ApiListOptions<Item> = Pick<
   ListQueryOptions<Item>,
-  | 'enabled'
-  | 'meta'
-  | 'placeholderData'
-  | 'staleTime'
-  | 'gcTime'
-  | 'refetchOnMount'
+  'enabled' | 'meta' | 'placeholderData' | 'staleTime' | 'refetchOnMount'
 >;
 
 interface PageRequest<Id extends PagedOperationId> {

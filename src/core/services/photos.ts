@@ -15,7 +15,7 @@ export interface LibraryImage extends LocalImage {
 }
 
 export interface PhotoLibraryService {
-  /** Resolves to no images when the user cancels. */
+  /** Resolves to at most `maxCount` images, and to none when the user cancels. */
   readonly pickImages: (
     maxCount: number
   ) => Promise<Result<LibraryImage[], DeviceError>>;

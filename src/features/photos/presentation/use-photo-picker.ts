@@ -76,7 +76,7 @@ export function usePhotoPicker(
       .saveState(() => ({ formKey: formKey ?? null }))
       .catch(reportError);
     const result = await photoLibrary.pickImages(maxCount);
-    if (result.isOk()) await processImages(result.value.slice(0, maxCount));
+    if (result.isOk()) await processImages(result.value);
     else if (result.error === 'permission_denied')
       offerSettings(strings.libraryDenied);
     else showErrorToast(strings.unreadable);
