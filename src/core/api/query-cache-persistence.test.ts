@@ -13,14 +13,14 @@ function createQuery(
   };
 }
 
-async function storeAndRestore(queries) {
+async function roundTripQueries(queries) {
   const persister = createCachePersister();
   await persister.persistClient({ clientState: { queries, mutations: [] } });
   return (await persister.restoreClient()).clientState.queries;
 }
 
 async function getRestoredNames(queries) {
-  return (await storeAndRestore(queries)).map((query) => query.queryKey[0]);
+  return (await roundTripQueries(queries)).map((query) => query.queryKey[0]);
 }
 
 test('an oversized cache keeps its newest queries', async () => {
@@ -42,7 +42,7 @@ test('an essential query has priority over newer ones', async () => {
 });
 
 test('the cache is one value in AsyncStorage', async () => {
-  await storeAndRestore([createQuery('pins'), createQuery('gallery')]);
+  await roundTripQueries([createQuery('pins'), createQuery('gallery')]);
 
   expect(await AsyncStorage.getAllKeys()).toEqual(['query-cache']);
 });
@@ -50,7 +50,7 @@ test('the cache is one value in AsyncStorage', async () => {
 test('a query whose UTF-8 exceeds 2 MB is not stored', async () => {
   const query = { queryKey: ['notes'], state: { data: '…'.repeat(700_000) } };
 
-  expect(await storeAndRestore([query])).toEqual([]);
+  expect(await roundTripQueries([query])).toEqual([]);
 });
 
 test('a query whose refetch failed is restored as loaded', async () => {
@@ -59,7 +59,7 @@ test('a query whose refetch failed is restored as loaded', async () => {
     state: { data: [], status: 'error', error: {} },
   };
 
-  expect(await storeAndRestore([failedQuery])).toMatchObject([
+  expect(await roundTripQueries([failedQuery])).toMatchObject([
     { state: { status: 'success', error: null } },
   ]);
 });

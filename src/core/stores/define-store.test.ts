@@ -43,13 +43,21 @@ test('concurrent saves after a failed read keep the stored items', async () => {
   expect(await readStoredItems()).toEqual(['stored', 'first', 'second']);
 });
 
-test('a save rejects and overwrites nothing while reads fail', async () => {
-  failNextRead();
-  failNextRead();
+describe('a save while reads fail', () => {
+  beforeEach(() => {
+    failNextRead();
+    failNextRead();
+  });
 
-  await expect(addItem(openStore(), 'new')).rejects.toThrow('I/O');
+  test('rejects', async () => {
+    await expect(addItem(openStore(), 'new')).rejects.toThrow('I/O');
+  });
 
-  expect(await readStoredItems()).toEqual(['stored']);
+  test('keeps the stored items', async () => {
+    await Promise.allSettled([addItem(openStore(), 'new')]);
+
+    expect(await readStoredItems()).toEqual(['stored']);
+  });
 });
 
 test('malformed JSON does not block saves', async () => {

@@ -13,7 +13,7 @@ import { CameraScreen } from './screens/camera-screen';
 import { usePhotoPicker } from './use-photo-picker';
 
 /** @returns The mock that receives each picked photo. */
-async function pickFrom(source, services = createFakeServices()) {
+async function pickPhoto(source, services = createFakeServices()) {
   const onPhoto = jest.fn();
   function PickerScreen() {
     const { showSourceMenu } = usePhotoPicker(onPhoto);
@@ -29,7 +29,7 @@ async function pickFrom(source, services = createFakeServices()) {
 }
 
 test('returns the compressed picture from the camera', async () => {
-  const onPhoto = await pickFrom('Take a photo');
+  const onPhoto = await pickPhoto('Take a photo');
 
   await pressButton('Take picture');
 
@@ -39,7 +39,7 @@ test('returns the compressed picture from the camera', async () => {
 });
 
 test('unmounts the camera preview when its screen loses focus', async () => {
-  await pickFrom('Take a photo');
+  await pickPhoto('Take a photo');
   const preview = await screen.findByTestId('camera-preview');
 
   await act(() => router.push('/alerts'));
@@ -48,7 +48,7 @@ test('unmounts the camera preview when its screen loses focus', async () => {
 });
 
 test('takes a picture after the camera screen regains focus', async () => {
-  const onPhoto = await pickFrom('Take a photo');
+  const onPhoto = await pickPhoto('Take a photo');
   await act(() => router.push('/alerts'));
   await act(() => router.back());
 
@@ -60,7 +60,7 @@ test('takes a picture after the camera screen regains focus', async () => {
 test('disables the shutter until a remounted preview is ready', async () => {
   const Preview = jest.fn(() => null);
   const camera = { requestPermission: async () => true, Preview };
-  await pickFrom('Take a photo', createFakeServices({ camera }));
+  await pickPhoto('Take a photo', createFakeServices({ camera }));
   await act(() => Preview.mock.lastCall[0].onReady());
 
   await act(() => router.push('/alerts'));
@@ -79,7 +79,7 @@ test('takes another picture after a failed one', async () => {
     return <FakeCameraPreview {...props} />;
   }
   const camera = { requestPermission: async () => true, Preview };
-  const onPhoto = await pickFrom(
+  const onPhoto = await pickPhoto(
     'Take a photo',
     createFakeServices({ camera })
   );
@@ -94,7 +94,7 @@ test('takes another picture after a failed one', async () => {
 test('links to the system settings when the library is denied', async () => {
   const services = createFakeServices();
   services.photoLibrary.pickImages.mockResolvedValue(err('permission_denied'));
-  await pickFrom('Choose from library', services);
+  await pickPhoto('Choose from library', services);
 
   await pressButton('Open Settings');
 
@@ -105,7 +105,7 @@ test('reports a photo that cannot be decoded', async () => {
   const services = createFakeServices();
   services.encodeJpeg.mockResolvedValue(err('unavailable'));
 
-  await pickFrom('Choose from library', services);
+  await pickPhoto('Choose from library', services);
 
   expect(await screen.findByText(/photo can’t be read/)).toBeOnTheScreen();
 });

@@ -12,10 +12,9 @@ import { AlertsScreen } from '.';
 
 afterEach(() => act(() => focusManager.setFocused(undefined)));
 
-/** Resolves once the server has marked the one listed alert as read. */
-async function renderUnreadAlert() {
-  const listAlerts = jest.fn(() => createPage([createAlert()]));
-  const app = await renderScreen(AlertsScreen, {
+/** `markAlertsRead` makes `listAlerts` return one read alert. */
+function renderAlerts(listAlerts) {
+  return renderScreen(AlertsScreen, {
     route: 'alerts',
     url: '/alerts',
     user: createCurrentUser(),
@@ -27,6 +26,11 @@ async function renderUnreadAlert() {
       },
     },
   });
+}
+
+/** Resolves once the server has marked the one listed alert as read. */
+async function renderUnreadAlert() {
+  const app = await renderAlerts(jest.fn(() => createPage([createAlert()])));
   await screen.findByRole('heading', { name: 'New' });
   await app.advanceTime(2000);
   return app;
@@ -72,16 +76,7 @@ test('drops the New heading after a restart', async () => {
 
 test('leaves an alert unread while the app is in the background', async () => {
   const listAlerts = jest.fn(() => createPage([]));
-  const app = await renderScreen(AlertsScreen, {
-    user: createCurrentUser(),
-    Background: AlertListener,
-    api: {
-      listAlerts,
-      markAlertsRead() {
-        listAlerts.mockReturnValue(createPage([createAlert({ isRead: true })]));
-      },
-    },
-  });
+  const app = await renderAlerts(listAlerts);
   await app.advanceTime(100);
 
   await act(() => focusManager.setFocused(false));

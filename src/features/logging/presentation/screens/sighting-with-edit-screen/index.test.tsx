@@ -69,15 +69,21 @@ test('does not call an unsent symbol missing from the roster', async () => {
   expect(screen.queryByText(/Not in the roster/)).not.toBeOnTheScreen();
 });
 
-test('shows the published values after the server refuses the edit', async () => {
-  const app = await openEditForm({
-    updateSighting: () => throwApiError(400, 'observed_in_future'),
+describe('after the server refuses the edit', () => {
+  beforeEach(async () => {
+    const app = await openEditForm({
+      updateSighting: () => throwApiError(400, 'observed_in_future'),
+    });
+    await pressButton('Save changes');
+    await app.setOnline(true);
+    await app.advanceTime(1000);
   });
-  await pressButton('Save changes');
 
-  await app.setOnline(true);
-  await app.advanceTime(1000);
+  test('reports the refusal', () => {
+    expect(screen.getByText('Your edit wasn’t saved.')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Your edit wasn’t saved.')).toBeOnTheScreen();
-  expect(screen.getByText('Old paint')).toBeOnTheScreen();
+  test('shows the published values', () => {
+    expect(screen.getByText('Old paint')).toBeOnTheScreen();
+  });
 });

@@ -26,11 +26,11 @@ async function renderLoadingMap() {
   const listPins = () =>
     new Promise<never>((resolve) => (resolveRequest = resolve));
   const app = await renderMap([], { api: { listPins } });
-  const respondWith = async (sightings) => {
+  const resolvePins = async (sightings) => {
     resolveRequest(createPinSet(sightings));
     await app.advanceTime(100);
   };
-  return { ...app, respondWith };
+  return { ...app, resolvePins };
 }
 
 test('a new sighting appears without a reload', async () => {
@@ -46,7 +46,7 @@ test('a sighting that is logged while the pins load is kept', async () => {
   const app = await renderLoadingMap();
   await app.emit('sighting:new', createMapSighting(1));
 
-  await app.respondWith([]);
+  await app.resolvePins([]);
 
   expect(queryPins()).toHaveLength(1);
 });
@@ -58,7 +58,7 @@ test.each(['deleted', 'hidden'] as const)(
     const app = await renderLoadingMap();
     await app.emit('sighting:update', { id: sighting.id, status });
 
-    await app.respondWith([sighting]);
+    await app.resolvePins([sighting]);
 
     expect(screen.getByText('0 sightings')).toBeOnTheScreen();
   }

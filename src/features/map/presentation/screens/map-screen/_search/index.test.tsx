@@ -18,7 +18,7 @@ const BIG_BOY = {
   scheme: null,
 };
 
-async function searchFor(text, api = {}) {
+async function searchMap(text, api = {}) {
   const app = await renderMap([], {
     api: {
       searchTowns: () => createPage([]),
@@ -33,7 +33,7 @@ async function searchFor(text, api = {}) {
 }
 
 test('a town moves the map to it', async () => {
-  await searchFor('belen', {
+  await searchMap('belen', {
     searchTowns: () =>
       createPage([{ id: 1, name: 'Belen', state: 'NM', ...BELEN }]),
   });
@@ -44,7 +44,7 @@ test('a town moves the map to it', async () => {
 });
 
 test('a locomotive moves the map to its last sighting', async () => {
-  await searchFor('8099', {
+  await searchMap('8099', {
     listSightings: () => createPage([createMapSighting(1, BELEN)]),
   });
 
@@ -54,7 +54,7 @@ test('a locomotive moves the map to its last sighting', async () => {
 });
 
 test('reads a unit as the log form does', async () => {
-  const app = await searchFor('csx #1776');
+  const app = await searchMap('csx #1776');
 
   expect(app.api.getInputs('listSightings')).toMatchObject([
     {
@@ -67,7 +67,7 @@ test('reads a unit as the log form does', async () => {
 });
 
 test('an unseen locomotive opens its roster page', async () => {
-  const app = await searchFor('UP4014', {
+  const app = await searchMap('UP4014', {
     searchLocomotives: () => createPage([BIG_BOY]),
   });
 
@@ -77,7 +77,7 @@ test('an unseen locomotive opens its roster page', async () => {
 });
 
 test('does not call a locomotive unseen when its sightings fail to load', async () => {
-  const app = await searchFor('UP4014', {
+  const app = await searchMap('UP4014', {
     searchLocomotives: () => createPage([BIG_BOY]),
     listSightings: () => throwApiError(500, 'internal_error'),
   });
@@ -88,13 +88,13 @@ test('does not call a locomotive unseen when its sightings fail to load', async 
 });
 
 test('names an entry that it cannot read', async () => {
-  await searchFor('ZZZZ 12');
+  await searchMap('ZZZZ 12');
 
   expect(screen.getByText(/railroad in “ZZZZ 12”/)).toBeOnTheScreen();
 });
 
 test('says when nothing matches', async () => {
-  await searchFor('atlantis');
+  await searchMap('atlantis');
 
   expect(
     await screen.findByText('Nothing matches “atlantis”')
@@ -102,7 +102,7 @@ test('says when nothing matches', async () => {
 });
 
 test('finds the town on retry after a failure', async () => {
-  const app = await searchFor('belen', {
+  const app = await searchMap('belen', {
     searchTowns: () => throwApiError(500, 'internal_error'),
   });
   await app.advanceTime(2000);
@@ -115,7 +115,7 @@ test('finds the town on retry after a failure', async () => {
 });
 
 test('disables a roster entry while its railroad is unknown', async () => {
-  await searchFor('4014', {
+  await searchMap('4014', {
     listRailroads: neverRespond,
     searchLocomotives: () => createPage([BIG_BOY]),
   });
@@ -124,7 +124,7 @@ test('disables a roster entry while its railroad is unknown', async () => {
 });
 
 test('a screen reader skips the backdrop', async () => {
-  await searchFor('');
+  await searchMap('');
 
   const [backdrop] = screen.container.queryAll(
     ({ props }) => props.role === 'dialog'
