@@ -11,6 +11,7 @@ import { outboxStore } from '../../../data/outbox-store';
 import { strings } from '../../../strings';
 import { EditSighting } from './_edit-sighting';
 import { NewSighting } from './_new-sighting';
+import { useFormKey } from './_use-form-key';
 
 const leaderParamsSchema = z
   .object({
@@ -29,12 +30,16 @@ function SightingEditor(): ReactNode {
   }>();
   const isDraftLoaded = useIsStoreHydrated(draftStore);
   const isOutboxLoaded = useIsStoreHydrated(outboxStore);
+  const formKey = useFormKey(!sightingId);
 
   if (!isDraftLoaded || !isOutboxLoaded) return null;
   return sightingId ? (
     <EditSighting id={sightingId} />
   ) : (
-    <NewSighting leader={leaderParamsSchema.safeParse(params).data} />
+    <NewSighting
+      key={formKey}
+      leader={leaderParamsSchema.safeParse(params).data}
+    />
   );
 }
 
