@@ -18,6 +18,7 @@ export const strings = {
     symbol:
       'Railfans keep this roster current. Add the symbol and others will confirm it.',
   },
+  missingUnitHint: 'Watch it or log it',
   editsHint: 'Vote on roster changes',
   heritageTitle: 'Heritage units seen lately',
   heritageEmpty: {

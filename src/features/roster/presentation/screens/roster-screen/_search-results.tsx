@@ -10,10 +10,12 @@ import { strings as proposalStrings } from '@/features/proposals/strings';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
+import { findMissingUnit } from '../../../domain/missing-unit';
 import { createNewEntryTarget } from '../../../domain/new-entry';
 import { strings } from '../../../strings';
 import { BrowseHeader } from './_browse-header';
 import { LocomotiveRow } from './_locomotive-row';
+import { MissingUnitRow } from './_missing-unit-row';
 import { SymbolRow } from './_symbol-row';
 
 const OPERATIONS = {
@@ -37,6 +39,11 @@ export function SearchResults({
     query: { q: searchText },
   });
   const hasResults = items?.length !== 0;
+  const locomotives = items?.filter((entry) => 'number' in entry);
+  const missingUnit =
+    targetType === 'locomotive' && locomotives && !query.isPlaceholderData
+      ? findMissingUnit(searchText, locomotives, railroads)
+      : undefined;
   const suggestNew = {
     label: proposalStrings.suggestNew,
     onPress: () =>
@@ -54,9 +61,12 @@ export function SearchResults({
         searchText === '' ? (
           <BrowseHeader title={strings.allSymbols} />
         ) : (
-          hasResults && (
-            <SectionHeader title={strings.results} action={suggestNew} />
-          )
+          <>
+            {missingUnit && <MissingUnitRow {...missingUnit} />}
+            {hasResults && (
+              <SectionHeader title={strings.results} action={suggestNew} />
+            )}
+          </>
         )
       }
       getKey={({ id }) => String(id)}

@@ -120,3 +120,14 @@ test('a pasted consist finds its leader', async () => {
 
   expect(await screen.findByText('Virginian')).toBeOnTheScreen();
 });
+
+test('opens the page of a unit that the roster lacks', async () => {
+  const app = await renderScreen(RosterScreen, {
+    api: { searchLocomotives: () => createPage([]) },
+  });
+
+  await enterSearchText('we 7016');
+  await userEvent.press(await screen.findByText('WE 7016'));
+
+  expect(app.getPathname()).toBe('/locomotive/WE/7016');
+});

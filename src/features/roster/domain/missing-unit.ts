@@ -1,0 +1,33 @@
+import type { Schemas } from '@/core/api/types';
+import type { Railroad } from '@/features/railroads/domain/railroad';
+
+import { createNewEntryTarget } from './new-entry';
+
+export interface MissingUnit {
+  readonly railroad: Railroad;
+  readonly number: string;
+}
+
+/** The unit that `searchText` names by owner and number, unless `results` has it. */
+export function findMissingUnit(
+  searchText: string,
+  results: readonly Schemas['Locomotive'][],
+  railroads: readonly Railroad[]
+): MissingUnit | undefined {
+  const { railroadId, entryKey: number } = createNewEntryTarget(
+    'locomotive',
+    { searchText, hasResults: results.length > 0 },
+    railroads
+  );
+  const railroad = railroads.find(({ id }) => id === railroadId);
+  if (!railroad || !number) return undefined;
+
+  const hasUnit = results.some(
+    (entry) => entry.railroadId === railroadId && entry.number === number
+  );
+  // The model "MP15" also parses as MP's unit 15.
+  const isModel = results.some(({ model }) =>
+    model?.toUpperCase().startsWith(searchText.toUpperCase())
+  );
+  return hasUnit || isModel ? undefined : { railroad, number };
+}
