@@ -71,7 +71,12 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
     const subscription = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active')
     );
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Android can destroy the activity but keep `focusManager`. The next
+      // root mounts after the `active` event, and would remain unfocused.
+      focusManager.setFocused(undefined);
+    };
   }, []);
 
   return (
