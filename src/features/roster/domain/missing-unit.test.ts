@@ -26,6 +26,12 @@ test('a model that starts with a reporting mark is not a unit', () => {
   expect(findMissingUnit('up15', results, railroads)).toBeUndefined();
 });
 
+test('a model that starts with a digit is not a unit', () => {
+  const results = [createLocomotive({ model: '2GS12B' })];
+
+  expect(findMissingUnit('ns 2gs12b', results, railroads)).toBeUndefined();
+});
+
 test.each(['7016', 'ns', 'ns es44ac'])('%j names no unit', (text) => {
   expect(findMissingUnit(text, [], railroads)).toBeUndefined();
 });

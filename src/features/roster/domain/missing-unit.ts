@@ -25,9 +25,11 @@ export function findMissingUnit(
   const hasUnit = results.some(
     (entry) => entry.railroadId === railroadId && entry.number === number
   );
-  // The model "MP15" also parses as MP's unit 15.
-  const isModel = results.some(({ model }) =>
-    model?.toUpperCase().startsWith(searchText.toUpperCase())
-  );
+  // The models "MP15" and "AMTK 2GS12B" also parse as an owner and a number.
+  const isModel = results
+    .map(({ model }) => model?.toUpperCase())
+    .some(
+      (model) => model === number || model?.startsWith(searchText.toUpperCase())
+    );
   return hasUnit || isModel ? undefined : { railroad, number };
 }
