@@ -7,6 +7,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { getErrorMessage } from '../api/error-message';
 import { strings } from '../i18n/strings';
 import { EmptyState, type EmptyStateProps } from './empty-state';
+import { useReportCacheMiss } from './screen/cache-miss';
 
 export interface QueryFallbackProps {
   readonly query: Pick<
@@ -28,6 +29,7 @@ export function QueryFallback({
   skeleton,
   Message = EmptyState,
 }: QueryFallbackProps): ReactNode {
+  useReportCacheMiss(query.isPaused);
   if (query.isPaused) {
     return (
       <Message

@@ -11,6 +11,7 @@ export const strings = {
   justNow: 'Just now',
   ago: (age: string): string => `${age} ago`,
   offlineBanner: 'You’re offline. Showing saved results.',
+  uncachedOfflineBanner: 'You’re offline.',
   offlineTitle: 'You’re offline',
   offlineMessage:
     'This isn’t saved on your phone yet. It loads when you’re back online.',

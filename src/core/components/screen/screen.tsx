@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,7 @@ import { IconButton } from '../icon-button';
 import { Column, Divider, Row } from '../layout';
 import { useBottomBarLayout } from '../overlays/snackbar-layout';
 import { Text } from '../text';
+import { CacheMissContext } from './cache-miss';
 
 const TITLE_VARIANTS = {
   tab: 'largeTitle',
@@ -72,6 +73,9 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const fontScaleLimit = useBarFontScaleLimit();
+  const [cacheMissCount, setCacheMissCount] = useState(0);
+  const defaultOfflineMessage =
+    cacheMissCount > 0 ? strings.uncachedOfflineBanner : strings.offlineBanner;
   const hasTopBar = kind !== 'tab' || title !== undefined;
   return (
     <Column
@@ -109,10 +113,12 @@ export function Screen({
             />
           )}
         </Row>
-        {offlineMessage !== null && <OfflineBanner message={offlineMessage} />}
+        {offlineMessage !== null && (
+          <OfflineBanner message={offlineMessage ?? defaultOfflineMessage} />
+        )}
         <ChromeFontScale>{toolbar}</ChromeFontScale>
       </Column>
-      {children}
+      <CacheMissContext value={setCacheMissCount}>{children}</CacheMissContext>
       {footer && <Footer>{footer}</Footer>}
     </Column>
   );

@@ -108,6 +108,15 @@ test("does not show the previous search's results for an offline search", async 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });
 
+test('the offline banner mentions no saved results for an uncached search', async () => {
+  const app = await renderScreen(RosterScreen);
+  await app.setOnline(false);
+
+  await enterSearchText('4014');
+
+  expect(await screen.findByText('You’re offline.')).toBeOnTheScreen();
+});
+
 test('a pasted consist finds its leader', async () => {
   await renderScreen(RosterScreen, {
     api: {
