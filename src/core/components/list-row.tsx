@@ -12,6 +12,7 @@ import { type ControlProps, Touchable } from './touchable';
 
 interface ListRowProps extends Partial<ControlProps> {
   readonly title: string;
+  readonly titleVariant?: 'body' | 'bodyStrong';
   readonly subtitle?: string;
   /** Secondary text at the row's end. */
   readonly value?: string;
@@ -25,6 +26,7 @@ interface ListRowProps extends Partial<ControlProps> {
 
 export function ListRow({
   title,
+  titleVariant = 'body',
   subtitle,
   value,
   icon,
@@ -48,7 +50,12 @@ export function ListRow({
     <Row gap="md" paddingY="md" style={{ minHeight: SIZES.control }}>
       {leading}
       <Column isFlexible>
-        <Text color={tone === 'error' ? 'error' : 'text'}>{title}</Text>
+        <Text
+          variant={titleVariant}
+          color={tone === 'error' ? 'error' : 'text'}
+        >
+          {title}
+        </Text>
         {subtitle !== undefined && (
           <Text variant="caption" color="textSecondary">
             {subtitle}

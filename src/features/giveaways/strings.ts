@@ -40,7 +40,6 @@ export const strings = {
     pending: 'The winner will be drawn soon.',
     pendingEntered: 'You’re entered. The winner will be drawn soon.',
     winner: 'Winner',
-    handle: (handle: string): string => `@${handle}`,
     viewerWon: 'You won!',
     claimPrize: 'Message the team to claim your prize',
     hiddenWinner: 'The winner’s profile isn’t available.',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/core/components/list-row';
 import { Text } from '@/core/components/text';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
 import type { Giveaway } from '../../domain/giveaway';
@@ -14,6 +15,7 @@ export function GiveawayWinner({
 }: {
   readonly giveaway: Giveaway;
 }): ReactNode {
+  const formatHandle = useFormatHandle();
   if (!winner) {
     return (
       <Text variant="callout" color="textSecondary">
@@ -24,7 +26,8 @@ export function GiveawayWinner({
   return (
     <ListRow
       leading={<Avatar user={winner} />}
-      title={strings.result.handle(winner.handle)}
+      title={formatHandle(winner.handle)}
+      titleVariant="bodyStrong"
       subtitle={strings.result.winner}
       onPress={() => router.push(`/user/${winner.id}`)}
     />
