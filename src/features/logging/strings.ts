@@ -78,6 +78,7 @@ export const strings = {
     adjustLabel: 'Adjust location',
     pickerTitle: 'Where was it?',
     noPin: 'No pin yet',
+    emptyPickerHelp: 'Tap the map where the train was.',
     pickerHelp: 'Tap the map, or hold and drag the pin.',
     pin: 'Sighting location',
     confirm: 'Use this spot',

@@ -47,7 +47,9 @@ export function LocationPicker({
                 : strings.location.noPin}
             </Text>
             <Text variant="caption" color="textSecondary" isCentered>
-              {strings.location.pickerHelp}
+              {position
+                ? strings.location.pickerHelp
+                : strings.location.emptyPickerHelp}
             </Text>
           </Column>
           <Button

@@ -98,6 +98,20 @@ describe('a trackside sighting', () => {
     ).toBeOnTheScreen();
   });
 
+  test('says how to drop a pin when there is none to move', async () => {
+    const services = createFakeServices();
+    services.location.getCurrentPosition.mockResolvedValue(
+      err('permission_denied')
+    );
+    await renderLogging({ services });
+
+    await pressButton('Drop a pin');
+
+    expect(
+      await screen.findByText('Tap the map where the train was.')
+    ).toBeOnTheScreen();
+  });
+
   test('near home asks before it posts', async () => {
     await renderLogging({
       user: createCurrentUser({ homeLat: 41.159, homeLng: -83.417 }),
