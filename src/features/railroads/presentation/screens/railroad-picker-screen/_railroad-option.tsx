@@ -60,7 +60,7 @@ export function RailroadOption({
             <Icon
               icon={isSelected ? CircleCheck : Circle}
               size="lg"
-              color={isSelected ? 'primary' : 'trackOther'}
+              color={isSelected ? 'primary' : 'textSecondary'}
             />
           )
         }
