@@ -3,13 +3,27 @@ import type { ReactNode } from 'react';
 import { Button } from '@/core/components/button';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { goBack } from '@/core/navigation/go-back';
+import { SIZES } from '@/core/theme/tokens';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { useUpdateCurrentUser } from '@/features/auth/data/use-update-current-user';
 import { HomeLocationEditor } from '@/features/auth/presentation/components/home-location-editor';
 
 import { strings } from '../../strings';
 import { AccountFallback } from '../components/account-fallback';
+
+const MAP_SKELETON_HEIGHT = 300;
+
+function EditorSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="75%" />
+      <SkeletonBlock height={MAP_SKELETON_HEIGHT} radius="card" />
+      <SkeletonBlock height={SIZES.control} radius="field" />
+    </Skeleton>
+  );
+}
 
 export function HomeLocationScreen(): ReactNode {
   const { data: user } = useCurrentUser();
@@ -26,7 +40,7 @@ export function HomeLocationScreen(): ReactNode {
   if (!user) {
     return (
       <ScrollScreen title={strings.account.home}>
-        <AccountFallback />
+        <AccountFallback skeleton={<EditorSkeleton />} />
       </ScrollScreen>
     );
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/core/components/card';
 import { Column, Row } from '@/core/components/layout';
+import { SkeletonRows } from '@/core/components/skeleton';
 import { Tag } from '@/core/components/tag';
 import { Text } from '@/core/components/text';
 import { useFormatHandle } from '@/core/hooks/use-format-handle';
@@ -19,7 +20,7 @@ export function AccountCard(): ReactNode {
   if (!user) {
     return (
       <Card padding="md">
-        <AccountFallback />
+        <AccountFallback skeleton={<SkeletonRows count={1} />} />
       </Card>
     );
   }

@@ -1,18 +1,31 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Spinner } from '@/core/components/spinner';
+import { Column } from '@/core/components/layout';
+import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { PhotoViewer } from '@/features/photos/presentation/components/photo-viewer';
 
 import { useSighting } from '../../../data/use-sighting';
 import { SightingFallback } from '../../components/sighting-fallback';
+
+const PHOTO_SKELETON_HEIGHT = 240;
+
+function PhotoSkeleton(): ReactNode {
+  return (
+    <Column isFlexible justify="center">
+      <Skeleton>
+        <SkeletonBlock height={PHOTO_SKELETON_HEIGHT} radius="card" />
+      </Skeleton>
+    </Column>
+  );
+}
 
 export function PhotoViewerScreen(): ReactNode {
   const { id, index } = useLocalSearchParams<{ id: string; index?: string }>();
   const result = useSighting(id);
   const photos = result.query.data?.photos;
   if (!photos || result.unavailability) {
-    return <SightingFallback {...result} skeleton={<Spinner />} />;
+    return <SightingFallback {...result} skeleton={<PhotoSkeleton />} />;
   }
   if (photos.length === 0) return <Redirect href={`/sighting/${id}`} />;
 
