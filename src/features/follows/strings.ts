@@ -43,6 +43,7 @@ export const strings = {
   },
   blocked: {
     title: 'Blocked people',
+    guestMessage: 'The people you block are kept with your account.',
     emptyTitle: 'You haven’t blocked anyone',
     emptyMessage:
       'To block someone, open their profile and tap the three dots.',

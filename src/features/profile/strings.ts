@@ -65,6 +65,7 @@ export const strings = {
   },
   edit: {
     title: 'Edit profile',
+    guestMessage: 'Choose the handle, photo and bio that other railfans see.',
     addPhoto: 'Add photo',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',

@@ -47,6 +47,7 @@ export const strings = {
   homeSaved: 'Home location saved.',
   deletion: {
     title: 'Delete account',
+    guestMessage: 'Use the account that you want to delete.',
     offline: 'You’re offline. Reconnect to delete your account.',
     hidden: {
       title: 'Hidden right away',

@@ -5,9 +5,12 @@ import { createCurrentUser } from '@/test/users';
 import { SignInGuard } from './sign-in-guard';
 
 test('leads a suspended user to the team instead of the screen', async () => {
-  const app = await renderScreen(() => <SignInGuard title="Logbook" />, {
-    user: createCurrentUser({ suspendedAt: '2027-01-10T12:00:00.000Z' }),
-  });
+  const app = await renderScreen(
+    () => <SignInGuard title="Logbook" message="Keep a logbook." />,
+    {
+      user: createCurrentUser({ suspendedAt: '2027-01-10T12:00:00.000Z' }),
+    }
+  );
 
   await pressButton('Message the team');
 

@@ -14,7 +14,7 @@ interface SignInGuardProps extends Pick<ScreenProps, 'kind'> {
   /** The title of the guarded screen. */
   readonly title: string;
   readonly guestTitle?: string;
-  readonly message?: string;
+  readonly message: string;
   /** For a screen whose operations have the `account` access level. */
   readonly allowsSuspended?: boolean;
 }

@@ -88,7 +88,11 @@ function DeletionRequest(): ReactNode {
 
 export function DeleteAccountScreen(): ReactNode {
   return (
-    <SignInGuard title={strings.deletion.title} allowsSuspended>
+    <SignInGuard
+      title={strings.deletion.title}
+      message={strings.deletion.guestMessage}
+      allowsSuspended
+    >
       <DeletionRequest />
     </SignInGuard>
   );

@@ -31,7 +31,10 @@ function BlockedUserList(): ReactNode {
 
 export function BlockedUsersScreen(): ReactNode {
   return (
-    <SignInGuard title={strings.blocked.title}>
+    <SignInGuard
+      title={strings.blocked.title}
+      message={strings.blocked.guestMessage}
+    >
       <BlockedUserList />
     </SignInGuard>
   );

@@ -37,7 +37,7 @@ function ProfileEditor(): ReactNode {
 
 export function EditProfileScreen(): ReactNode {
   return (
-    <SignInGuard title={strings.edit.title}>
+    <SignInGuard title={strings.edit.title} message={strings.edit.guestMessage}>
       <ProfileEditor />
     </SignInGuard>
   );
