@@ -20,9 +20,12 @@ test('gallery', async ({ createDevice }) => {
 
   await captureOfflineScreen(page, 'gallery-offline');
 
-  await setOffline(page, false);
-  await replaceResponse(page, '/gallery');
   await page.getByRole('checkbox', { name: 'Following' }).click();
+  await expect(page.getByText(/^This isn’t saved/)).toBeVisible();
+  await captureScreen(page, 'gallery-offline-uncached');
+
+  await replaceResponse(page, '/gallery');
+  await setOffline(page, false);
   await expect(
     page.getByText('No photos from people you follow')
   ).toBeVisible();
@@ -59,6 +62,8 @@ test('gallery as a guest, with long captions and a filter', async ({
   await replaceResponse(page, '/gallery');
   await page.getByRole('button', { name: 'All railroads' }).click();
   await page.getByText('CSX Transportation').click();
+  await captureScreen(page, 'railroad-filter');
+
   await page.getByRole('button', { name: 'Show CSXT' }).click();
   await expect(
     page.getByRole('button', { name: 'Clear filters' })

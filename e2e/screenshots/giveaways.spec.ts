@@ -7,6 +7,7 @@ import {
   captureScreen,
   expect,
   getDemoAccount,
+  setOffline,
   test,
   testQueryStates,
   transformResponse,
@@ -78,12 +79,14 @@ test('giveaways with the longest text', async ({ createDevice }) => {
 test('giveaway form', async ({ moderatorPage: page }) => {
   await page.goto('/moderation/giveaways');
   const editButton = page.getByRole('button', { name: 'Edit' });
-  await editButton.scrollIntoViewIfNeeded();
-  await captureScreen(page, 'giveaway-manager-draft');
+  await captureScreen(page, 'giveaway-manager-draft', editButton);
 
   await editButton.click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
   await captureScreen(page, 'giveaway-form');
+
+  await captureOfflineScreen(page, 'giveaway-form-offline');
+  await setOffline(page, false);
 
   await page.goto('/moderation/giveaways/new');
   await page.getByRole('button', { name: 'Save draft' }).click();

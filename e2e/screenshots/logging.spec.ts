@@ -50,7 +50,11 @@ test('log form', async ({ createDevice }) => {
     page.getByRole('button', { name: 'Remove photo 4' })
   ).toBeVisible();
   await page.getByRole('radio', { name: 'Followers' }).click();
-  await captureScreen(page, 'log-photos');
+  await captureScreen(
+    page,
+    'log-photos',
+    page.getByText('Note', { exact: true })
+  );
 
   await page.getByRole('button', { name: 'Post sighting' }).click();
   await expect(page.getByText('This pin is near your home')).toBeVisible();

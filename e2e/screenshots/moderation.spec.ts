@@ -71,11 +71,11 @@ test('reports queue with the longest content', async ({ createDevice }) => {
   await expect(page.getByText('Reported by @deshler_diamond')).toBeVisible();
   await captureScreen(page, 'moderation-reports-longest');
 
-  await page
-    .getByRole('button', { name: 'Dismiss' })
-    .first()
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'moderation-reports-longest-actions');
+  await captureScreen(
+    page,
+    'moderation-reports-longest-actions',
+    page.getByRole('button', { name: 'Dismiss' }).first()
+  );
 });
 
 test('report form', async ({ createDevice }) => {
@@ -106,6 +106,7 @@ testQueryStates({
   role: 'moderator',
   loadedText: 'Suspended @free_rail_passes',
   emptyText: 'No activity yet',
+  guestText: 'Sign in to continue',
 });
 
 testQueryStates({

@@ -121,6 +121,7 @@ testQueryStates({
   name: 'profile-edit',
   path: '/edit-profile',
   apiPath: '/me',
+  guestText: 'Sign in to continue',
 });
 testQueryStates({
   name: 'user',

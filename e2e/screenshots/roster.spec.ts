@@ -54,8 +54,11 @@ test('locomotive', async ({ createDevice }) => {
   await expect(page.getByText('Leading').first()).toBeVisible();
   await captureScreen(page, 'locomotive');
 
-  await page.getByText('Starter entries').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'locomotive-scrolled');
+  await captureScreen(
+    page,
+    'locomotive-scrolled',
+    page.getByText('Starter entries')
+  );
 
   await captureOfflineScreen(page, 'locomotive-offline');
   await setOffline(page, false);

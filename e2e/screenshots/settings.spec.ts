@@ -5,7 +5,9 @@ import {
   expect,
   FOSTORIA,
   getDemoAccount,
+  setOffline,
   test,
+  testGuestScreen,
   testQueryStates,
 } from '../support';
 
@@ -15,19 +17,26 @@ test('settings', async ({ createDevice }) => {
   await expect(page.getByText('@iron_triangle')).toBeVisible();
   await captureScreen(page, 'settings');
 
-  await page
-    .getByRole('button', { name: 'Delete account' })
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-end');
+  const deleteButton = page.getByRole('button', { name: 'Delete account' });
+  await captureScreen(page, 'settings-end', deleteButton);
 
-  await page.getByRole('button', { name: 'Delete account' }).click();
+  await deleteButton.click();
   await expect(page.getByText('Hidden right away')).toBeVisible();
   await captureScreen(page, 'settings-delete-account');
+
+  await captureOfflineScreen(page, 'settings-delete-account-offline');
+  await setOffline(page, false);
 
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByText('Delete your account?')).toBeVisible();
   await captureScreen(page, 'settings-delete-account-confirmation');
 });
+
+testGuestScreen(
+  'settings-delete-account-guest',
+  '/settings/delete-account',
+  'Sign in to continue'
+);
 
 test('offline, with the longest handle', async ({ createDevice }) => {
   const account = await createUser({ handle: 'M'.repeat(20) });
@@ -53,6 +62,13 @@ test('home location', async ({ createDevice }) => {
   await captureScreen(page, 'settings-home');
 
   await captureOfflineScreen(page, 'settings-home-offline');
+});
+
+testQueryStates({
+  name: 'settings-home',
+  path: '/settings/home',
+  apiPath: '/me',
+  guestText: 'You’re browsing as a guest',
 });
 
 for (const name of ['rules', 'privacy', 'credits', 'contact']) {

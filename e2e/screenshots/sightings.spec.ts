@@ -98,8 +98,11 @@ test('own sighting with the longest text', async ({ createDevice }) => {
   await expect(page.getByText('Followers only')).toBeVisible();
   await captureScreen(page, 'sighting-longest');
 
-  await page.getByText('Railroad', { exact: true }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'sighting-longest-end');
+  await captureScreen(
+    page,
+    'sighting-longest-end',
+    page.getByText('Railroad', { exact: true })
+  );
 
   await page.getByRole('button', { name: 'More options' }).click();
   await captureScreen(page, 'sighting-menu');
@@ -120,6 +123,12 @@ test('sighting menu of a moderator', async ({ moderatorPage: page }) => {
 testQueryStates({
   name: 'sighting',
   path: `/sighting/${randomUUID()}`,
+  apiPath: SIGHTING_PATH,
+});
+
+testQueryStates({
+  name: 'sighting-photos',
+  path: `/sighting/${randomUUID()}/photos`,
   apiPath: SIGHTING_PATH,
 });
 
