@@ -3,6 +3,7 @@ export const strings = {
   goBack: 'Go back',
   close: 'Close',
   cancel: 'Cancel',
+  notNow: 'Not now',
   retry: 'Try again',
   loading: 'Loading',
   clearSearch: 'Clear search',

@@ -12,7 +12,6 @@ export const strings = {
     message:
       'Allow Rollby to use the camera in Settings, or carry on without a photo.',
   },
-  notNow: 'Not now',
   viewer: {
     position: (position: number, count: number): string =>
       `${position} of ${count}`,

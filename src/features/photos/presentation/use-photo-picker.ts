@@ -49,7 +49,7 @@ export function usePhotoPicker(
     showConfirmation({
       ...prompt,
       confirmLabel: coreStrings.openSettings,
-      cancelLabel: strings.notNow,
+      cancelLabel: coreStrings.notNow,
       onConfirm: openSystemSettings,
     });
   }

@@ -29,6 +29,7 @@ export function LocateButton({ onLocate }: LocateButtonProps): ReactNode {
       title: strings.locate.deniedTitle,
       message: strings.locate.deniedMessage,
       confirmLabel: coreStrings.openSettings,
+      cancelLabel: coreStrings.notNow,
       onConfirm: openSystemSettings,
     });
   }
