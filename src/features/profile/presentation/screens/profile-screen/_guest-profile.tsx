@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Gift from 'lucide-react-native/icons/gift';
-import Pencil from 'lucide-react-native/icons/pencil';
 import UserSearch from 'lucide-react-native/icons/user-search';
+import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/core/components/button';
@@ -40,7 +40,7 @@ export function GuestProfile(): ReactNode {
         />
         <ListRow
           title={strings.links.edits}
-          icon={Pencil}
+          icon={Vote}
           tone="blue"
           onPress={() => router.push('/edits')}
         />

@@ -4,9 +4,9 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gift from 'lucide-react-native/icons/gift';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Shield from 'lucide-react-native/icons/shield';
 import UserSearch from 'lucide-react-native/icons/user-search';
+import Vote from 'lucide-react-native/icons/vote';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { useApiQuery } from '@/core/api/use-api-query';
@@ -103,7 +103,7 @@ export function OwnProfileLinks({
         <Chip
           label={links.editsShort}
           accessibilityLabel={links.edits}
-          icon={Pencil}
+          icon={Vote}
           onPress={() => router.push('/edits')}
         />
       </ChipRow>
