@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { emitLayout } from '@/test/layout';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 
@@ -19,9 +20,7 @@ function FormScreen() {
 
 beforeEach(async () => {
   await renderScreen(FormScreen);
-  await fireEvent(await screen.findByTestId('footer'), 'layout', {
-    nativeEvent: { layout: { height: 77 } },
-  });
+  await emitLayout('footer', { height: 77 });
   await pressButton('Save');
 });
 

@@ -4,6 +4,7 @@ import {
   useKeyboardState,
 } from 'react-native-keyboard-controller';
 
+import { emitLayout } from '@/test/layout';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 
@@ -40,15 +41,9 @@ function getBottomOffset(): number {
   return getScrollView().props.bottomOffset;
 }
 
-async function setHeight(testId: string, height: number): Promise<void> {
-  await fireEvent(await screen.findByTestId(testId), 'layout', {
-    nativeEvent: { layout: { height } },
-  });
-}
-
 async function openToast(): Promise<void> {
   await pressButton('Save');
-  await setHeight('snackbar', TOAST_HEIGHT);
+  await emitLayout('snackbar', { height: TOAST_HEIGHT });
 }
 
 beforeEach(async () => {
@@ -58,7 +53,7 @@ beforeEach(async () => {
       selector?.({ ...KeyboardController.state(), isVisible: true })
     );
   await renderScreen(FormScreen);
-  await setHeight('footer', FOOTER_HEIGHT);
+  await emitLayout('footer', { height: FOOTER_HEIGHT });
 });
 
 test('the focused input stays above a toast', async () => {
@@ -68,7 +63,7 @@ test('the focused input stays above a toast', async () => {
 });
 
 test('the focused input stays above a footer that an error banner enlarges', async () => {
-  await setHeight('footer', 137);
+  await emitLayout('footer', { height: 137 });
 
   expect(getBottomOffset()).toBeGreaterThan(137);
 });
