@@ -1,9 +1,28 @@
 import { focusManager } from '@tanstack/react-query';
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { AccountScreen } from '@/test/account-screen';
+import { neverRespond } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
+
+test('a response is shown again after a restart', async () => {
+  const user = createCurrentUser({ id: 'first' });
+  const app = await renderScreen(AccountScreen, { user });
+  await screen.findByText('first sees railfan');
+  await app.advanceTime(5000);
+  await app.unmount();
+
+  await renderScreen(AccountScreen, {
+    user,
+    services: app.services,
+    api: { getCurrentUser: neverRespond },
+  });
+
+  expect(await screen.findByText('first sees railfan')).toBeOnTheScreen();
+});
 
 test('a launch removes the cache file of version 0.2', async () => {
   const services = createFakeServices();
