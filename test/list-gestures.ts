@@ -1,9 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-/** Pulls down the screen's list. */
-export async function pullToRefresh() {
-  const [list] = screen.container.queryAll(({ props }) =>
+export function getRefreshControl() {
+  const [scrollView] = screen.container.queryAll(({ props }) =>
     Boolean(props.refreshControl)
   );
-  await act(() => list?.props.refreshControl.props.onRefresh());
+  if (!scrollView) throw new Error('No element has a refreshControl prop');
+  return scrollView.props.refreshControl;
+}
+
+/** Pulls down the screen's list. */
+export async function pullToRefresh() {
+  await act(() => getRefreshControl().props.onRefresh());
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getRefreshControl } from '@/test/list-gestures';
 import { renderSighting } from '@/test/sighting-screen';
 
 jest.mock('react-native-safe-area-context', () => ({
@@ -11,9 +12,5 @@ test('the refresh spinner is below the notch', async () => {
   await renderSighting();
   await screen.findByRole('heading');
 
-  const [scrollView] = screen.container.queryAll(
-    ({ props }) => props.refreshControl
-  );
-
-  expect(scrollView.props.refreshControl.props.progressViewOffset).toBe(59);
+  expect(getRefreshControl().props.progressViewOffset).toBe(59);
 });
