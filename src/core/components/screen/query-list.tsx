@@ -9,16 +9,13 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '../../api/error-message';
 import type { ApiList } from '../../api/use-api-list';
-import { strings } from '../../i18n/strings';
 import { SPACING } from '../../theme/tokens';
-import { Banner } from '../banner';
 import { Column, Divider } from '../layout';
 import { QueryFallback, type QueryFallbackProps } from '../query-fallback';
 import { SkeletonRows } from '../skeleton';
-import { Spinner } from '../spinner';
 import { VirtualList } from '../virtual-list';
+import { handleEndReached, ListFooter } from './list-paging';
 import { useRefreshControl } from './use-refresh-control';
 
 function Gap(): ReactNode {
@@ -26,34 +23,6 @@ function Gap(): ReactNode {
 }
 
 const SEPARATORS = { divider: Divider, gap: Gap };
-
-/** After a failed page, only the footer's retry button requests it again. */
-export function handleEndReached(list: ApiList<unknown>): void {
-  if (list.hasNextPage && !list.isFetchNextPageError) {
-    void list.fetchNextPage({ cancelRefetch: false });
-  }
-}
-
-export function ListFooter({
-  list,
-}: {
-  readonly list: ApiList<unknown>;
-}): ReactNode {
-  return (
-    <Column paddingY="md">
-      {list.isFetchingNextPage && <Spinner />}
-      {list.isFetchNextPageError && !list.isFetching && (
-        <Banner
-          message={getErrorMessage(list.error)}
-          action={{
-            label: strings.retry,
-            onPress: () => void list.fetchNextPage(),
-          }}
-        />
-      )}
-    </Column>
-  );
-}
 
 export interface QueryListProps<Item> extends Pick<
   QueryFallbackProps,

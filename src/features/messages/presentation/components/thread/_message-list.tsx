@@ -7,7 +7,7 @@ import { QueryFallback } from '@/core/components/query-fallback';
 import {
   handleEndReached,
   ListFooter,
-} from '@/core/components/screen/query-list';
+} from '@/core/components/screen/list-paging';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { SIZES, SPACING } from '@/core/theme/tokens';
 
