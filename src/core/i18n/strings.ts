@@ -17,12 +17,6 @@ export const strings = {
   offlineMessage:
     'This isn’t saved on your phone yet. It loads when you’re back online.',
   errorTitle: 'That didn’t load',
-  signIn: 'Sign in',
-  guestTitle: 'Sign in to continue',
-  moderatorsOnly: {
-    title: 'Moderators only',
-    message: 'This part of Rollby is for the team.',
-  },
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here will be lost.',

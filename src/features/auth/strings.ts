@@ -4,6 +4,12 @@ import { LIMITS } from '@/core/api/generated/limits';
 const { minHandleLength, maxHandleLength } = LIMITS.accounts;
 
 export const strings = {
+  signIn: 'Sign in',
+  guestTitle: 'Sign in to continue',
+  moderatorsOnly: {
+    title: 'Moderators only',
+    message: 'This part of Rollby is for the team.',
+  },
   handle: {
     invalidLength: `Use ${minHandleLength} to ${maxHandleLength} characters.`,
     invalidCharacters: 'Use only letters, digits and underscores.',

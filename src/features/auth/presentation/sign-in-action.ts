@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { strings } from '@/core/i18n/strings';
+import { strings } from '../strings';
 
 /** The action of an empty state that a guest sees. */
 export const SIGN_IN_ACTION = {

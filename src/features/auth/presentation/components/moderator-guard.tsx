@@ -3,10 +3,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 import { EmptyState } from '@/core/components/empty-state';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
-import { strings } from '@/core/i18n/strings';
+import { strings as coreStrings } from '@/core/i18n/strings';
 import { goBack } from '@/core/navigation/go-back';
 
 import { useCurrentUser } from '../../data/use-current-user';
+import { strings } from '../../strings';
 import { SignInGuard } from './sign-in-guard';
 
 /** Replaces a whole screen for anyone else whom a link brings to it. */
@@ -21,7 +22,7 @@ export function ModeratorGuard({
         <EmptyState
           icon={ShieldAlert}
           {...moderatorsOnly}
-          action={{ label: strings.goBack, onPress: goBack }}
+          action={{ label: coreStrings.goBack, onPress: goBack }}
         />
       </ScrollScreen>
     );

@@ -3,10 +3,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { EmptyState } from '@/core/components/empty-state';
 import type { ScreenProps } from '@/core/components/screen/screen';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
-import { strings } from '@/core/i18n/strings';
 import { useSession } from '@/core/session/session-context';
 
 import { useIsSuspended } from '../../data/use-current-user';
+import { strings } from '../../strings';
 import { SIGN_IN_ACTION } from '../sign-in-action';
 import { SuspensionScreen } from './suspension-screen';
 
