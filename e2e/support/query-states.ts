@@ -3,13 +3,18 @@ import { expect, type Page } from '@playwright/test';
 import { type Account, getDemoAccount } from './accounts';
 import { captureOfflineScreen, captureScreen } from './capture';
 import { test } from './fixtures';
-import { failResponse, holdResponse, replaceResponse } from './responses';
+import {
+  type ApiPath,
+  failResponse,
+  holdResponse,
+  replaceResponse,
+} from './responses';
 
 interface QueryScreen {
   readonly name: string;
   readonly path: string | ((account: Account) => string);
   /** The request that the screen's content waits for. */
-  readonly apiPath: string | RegExp;
+  readonly apiPath: ApiPath;
   readonly role?: 'user' | 'moderator';
   /** Text of the demo data. Adds the captures `<name>` and `<name>-offline`. */
   readonly loadedText?: string;

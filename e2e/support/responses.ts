@@ -3,7 +3,7 @@ import type { Page, Route } from '@playwright/test';
 import { getServerUrl } from './environment';
 
 /** A whole API path without its query, or a pattern for one. */
-type ApiPath = string | RegExp;
+export type ApiPath = string | RegExp;
 
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 

@@ -11,7 +11,7 @@ import { ChromeFontScale } from '../theme/font-scale-limit';
 import { useTheme } from '../theme/theme';
 import { RADII } from '../theme/tokens';
 import { AlertText } from './alert-text';
-import { Button } from './button';
+import { Button, type ButtonAction } from './button';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -22,7 +22,7 @@ interface BannerProps {
   readonly icon?: LucideIcon;
   /** Whether a screen reader speaks `message`. Defaults to true for the error tone only. */
   readonly isAnnounced?: boolean;
-  readonly action?: { readonly label: string; readonly onPress: () => void };
+  readonly action?: ButtonAction;
 }
 
 /** An inline notice. With the default tone, it shows a refusal. */

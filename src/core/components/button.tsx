@@ -20,6 +20,12 @@ const VARIANTS = {
   Record<'foreground' | 'background', ColorName>
 >;
 
+/** The optional button of a banner, an empty state or a section header. */
+export interface ButtonAction {
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
 interface ButtonProps extends ControlProps {
   readonly label: string;
   readonly accessibilityLabel?: string;

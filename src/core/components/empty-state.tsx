@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
 import { useTheme } from '../theme/theme';
-import { Button } from './button';
+import { Button, type ButtonAction } from './button';
 import { IconCircle } from './icon';
 import { Column } from './layout';
 import { LocomotiveDrawing } from './locomotive-drawing';
@@ -16,7 +16,7 @@ export interface EmptyStateProps {
   readonly message?: string;
   /** Replaces the greyed-out locomotive. */
   readonly icon?: LucideIcon;
-  readonly action?: { readonly label: string; readonly onPress: () => void };
+  readonly action?: ButtonAction;
 }
 
 export function EmptyState({

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { SPACING } from '../theme/tokens';
-import { Button } from './button';
+import { Button, type ButtonAction } from './button';
 import { Row } from './layout';
 import { Text } from './text';
 
 interface SectionHeaderProps {
   readonly title: string;
-  readonly action?: { readonly label: string; readonly onPress: () => void };
+  readonly action?: ButtonAction;
 }
 
 export function SectionHeader({

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { ThemePreference } from '../theme/theme-preference';
 import type { LocationService } from './location';
 import type { MapViewComponent } from './map-view';
 import type { CameraService, JpegEncoder, PhotoLibraryService } from './photos';
@@ -53,9 +54,7 @@ export interface AppServices {
   readonly socialSignInProviders: readonly SocialSignInProvider[];
   readonly openSystemSettings: () => void;
   /** Applies the theme to system UI: keyboard, pickers and system bars. */
-  readonly setSystemColorScheme: (
-    preference: 'system' | 'light' | 'dark'
-  ) => void;
+  readonly setSystemColorScheme: (preference: ThemePreference) => void;
   readonly reportError: (error: unknown) => void;
   readonly MapView: MapViewComponent;
   /** An inline control that shows `value` and lets the user change it. */
