@@ -23,9 +23,6 @@ async function openRecipientMap(
   return page;
 }
 
-// The tests share a home, so their sightings must not overlap in time.
-test.describe.configure({ mode: 'default' });
-
 test('a sighting 10 mi from home sends a push, and one at 60 mi sends nothing', async ({
   createDevice,
 }) => {
