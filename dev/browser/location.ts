@@ -6,6 +6,7 @@ import { queryPermission } from './permissions';
 
 const FIX_TIMEOUT_MS = 15_000;
 
+/** Ignores `maxErrorM` and `isSilent`. */
 export const location: LocationService = {
   getPermissionStatus: () => queryPermission('geolocation'),
   getCurrentPosition: () =>

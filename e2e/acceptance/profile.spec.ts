@@ -1,7 +1,7 @@
 import { createUser, expect, test } from '../support';
 import { setScreenSize } from '../support/screen-sizes';
 
-test('the widest handle is whole on a small phone', async ({
+test('the widest handle does not overflow on a small phone', async ({
   createDevice,
 }) => {
   const account = await createUser({ handle: 'W'.repeat(20) });

@@ -44,7 +44,10 @@ export interface FakeServices extends AppServices {
   readonly share: jest.Mocked<ShareService>;
 }
 
-/** A connected device that grants every permission. Its calls are Jest mocks. */
+/**
+ * A connected device that grants every permission. Its storage and network are
+ * in-memory fakes, and its other functions are Jest mocks.
+ */
 export function createFakeServices(
   overrides: Partial<FakeServices> = {}
 ): FakeServices {

@@ -15,7 +15,7 @@ const PULSE_STYLE = {
   animationIterationCount: 'infinite',
 } as const;
 
-/** Pulses the {@link SkeletonBlock}s within it, and announces the wait. */
+/** Pulses the {@link SkeletonBlock}s within it, and has the `progressbar` role. */
 export function Skeleton({ children }: PropsWithChildren): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (

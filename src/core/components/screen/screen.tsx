@@ -33,7 +33,7 @@ export interface ScreenProps {
   readonly actions?: ReactNode;
   /** Fixed below the top bar, such as a search field or filters. */
   readonly toolbar?: ReactNode;
-  /** Fixed at the foot, and above the keyboard. */
+  /** Fixed at the bottom, and above the keyboard. */
   readonly footer?: ReactNode;
   /** Replaces the offline banner's text. Null hides the banner. */
   readonly offlineMessage?: string | null;
