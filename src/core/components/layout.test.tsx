@@ -2,11 +2,8 @@ import { render, screen } from '@testing-library/react-native';
 
 import { Column } from './layout';
 
-test.each([
-  ['aria-label', 'Followers only'],
-  ['aria-live', 'polite'],
-])('a column with %s keeps its native view', async (name, value) => {
-  await render(<Column testID="column" {...{ [name]: value }} />);
+test('a column with a label keeps its native view', async () => {
+  await render(<Column testID="column" aria-label="Followers only" />);
 
   expect(screen.getByTestId('column')).toHaveProp('collapsable', false);
 });

@@ -28,8 +28,8 @@ export function Column({
 }: LayoutProps): ReactNode {
   return (
     <View
-      // A phone flattens a layout-only view, and drops these props with it.
-      collapsable={!props['aria-label'] && !props['aria-live']}
+      // A phone flattens a layout-only view, and drops its label with it.
+      collapsable={!props['aria-label']}
       {...props}
       style={[
         {

@@ -8,6 +8,7 @@ import { Button } from '@/core/components/button';
 import { IconCircle } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
 import { Screen, type ScreenProps } from '@/core/components/screen/screen';
+import { StatusText } from '@/core/components/status-text';
 import { Text } from '@/core/components/text';
 import type { Position } from '@/core/geography/position';
 import { useLocality } from '@/features/tracks/data/use-locality';
@@ -33,12 +34,12 @@ function PinSummary({
         tone={position ? 'primary' : 'neutral'}
         size="md"
       />
-      <Column isFlexible aria-live="polite">
-        <Text variant="bodyStrong">
+      <Column isFlexible>
+        <StatusText variant="bodyStrong">
           {position
             ? (localityName ?? strings.home.pinDropped)
             : strings.home.noPin}
-        </Text>
+        </StatusText>
         {position && (
           <Text variant="caption" color="textSecondary">
             {strings.home.adjustPin}

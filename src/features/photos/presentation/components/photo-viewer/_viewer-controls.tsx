@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FloatingSurface } from '@/core/components/floating-surface';
 import { IconButton } from '@/core/components/icon-button';
 import { Column } from '@/core/components/layout';
-import { Text } from '@/core/components/text';
+import { StatusText } from '@/core/components/status-text';
 import { strings as coreStrings } from '@/core/i18n/strings';
 import { goBack } from '@/core/navigation/go-back';
 import { SPACING } from '@/core/theme/tokens';
@@ -48,9 +48,9 @@ export function ViewerControls({
             isDisabled={index === 0}
             onPress={() => onIndexChange(index - 1)}
           />
-          <Text variant="number" accessibilityLiveRegion="polite">
+          <StatusText variant="number">
             {strings.viewer.position(index + 1, photoCount)}
-          </Text>
+          </StatusText>
           <IconButton
             icon={ChevronRight}
             background="transparent"

@@ -6,6 +6,7 @@ import { createHeightListener } from '@/core/components/height-listener';
 import { IconButton } from '@/core/components/icon-button';
 import { Column, Row } from '@/core/components/layout';
 import { Spinner } from '@/core/components/spinner';
+import { StatusText } from '@/core/components/status-text';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
@@ -36,14 +37,13 @@ function ConnectionStatus(): ReactNode {
   return (
     <Row gap="sm">
       <Dot color={color} />
-      <Text
+      <StatusText
         variant="captionStrong"
         color={color}
-        accessibilityLiveRegion="polite"
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
       >
         {strings.sheet[status]}
-      </Text>
+      </StatusText>
     </Row>
   );
 }
