@@ -1,8 +1,8 @@
 import { router, useRouter } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { defineStore } from '../stores/define-store';
-import { useStoreApi, useStoreState } from '../stores/use-store';
+import { useStoreApi } from '../stores/use-store';
 import { goBack } from './go-back';
 
 interface PickerRequest<Input, Result> {
@@ -43,7 +43,10 @@ export function definePickerRoute<Input, Result>(
       };
     },
     useRequest() {
-      const request = useStoreState(requestStore, (state) => state.request);
+      const store = useStoreApi(requestStore);
+      const [request] = useState(store.getState().request);
+      // A later deep link would otherwise reuse `request`.
+      useEffect(() => store.setState({ request: null }), [store]);
       // The imported `router` throws while a link is still launching the app.
       const { dismissTo } = useRouter();
       useEffect(() => {

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { throwApiError } from '@/test/fake-api';
@@ -62,4 +63,13 @@ test('shows the offline banner when the network goes', async () => {
   expect(
     await screen.findByText('You’re offline. Showing saved results.')
   ).toBeOnTheScreen();
+});
+
+test('a link does not reopen a request that has ended', async () => {
+  const app = await openPicker();
+  await pressButton('Close');
+
+  await act(() => router.navigate('/railroads'));
+
+  await waitFor(() => expect(app.getPathname()).toBe('/'));
 });
