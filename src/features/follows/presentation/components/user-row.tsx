@@ -29,6 +29,7 @@ export function UserRow({
       <Touchable
         role="link"
         aria-label={strings.openProfile(user.handle)}
+        accessibilityHint={subtitle}
         onPress={() => router.push(`/user/${user.id}`)}
         style={{ flex: 1 }}
       >

@@ -34,11 +34,17 @@ export function RailroadOption({
     .filter(({ parentId }) => parentId === railroad.id)
     .map(({ reportingMark }) => reportingMark)
     .join(', ');
+  const subtitle = joinDetails([
+    hasLargeText && railroad.reportingMark,
+    strings.categories[railroad.category],
+    isMultiple && subsidiaryMarks && strings.picker.includes(subsidiaryMarks),
+  ]);
   return (
     <Touchable
       role={isMultiple ? 'checkbox' : 'radio'}
       aria-checked={isSelected}
       aria-label={railroad.name}
+      accessibilityHint={subtitle}
       onPress={onPress}
     >
       <ListRow
@@ -48,13 +54,7 @@ export function RailroadOption({
           )
         }
         title={railroad.name}
-        subtitle={joinDetails([
-          hasLargeText && railroad.reportingMark,
-          strings.categories[railroad.category],
-          isMultiple &&
-            subsidiaryMarks &&
-            strings.picker.includes(subsidiaryMarks),
-        ])}
+        subtitle={subtitle}
         trailing={
           (isSelected || isMultiple) && (
             <Icon

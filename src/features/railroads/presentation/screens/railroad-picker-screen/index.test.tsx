@@ -73,3 +73,11 @@ test('a link does not reopen a request that has ended', async () => {
 
   await waitFor(() => expect(app.getPathname()).toBe('/'));
 });
+
+test("gives a screen reader an option's details", async () => {
+  await openPicker();
+
+  expect(
+    await screen.findByRole('checkbox', { name: 'BNSF Railway' })
+  ).toHaveProp('accessibilityHint', expect.stringContaining('Class I'));
+});

@@ -1,0 +1,16 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderScreen } from '@/test/render-screen';
+
+import { UserRow } from './user-row';
+
+const USER = { id: 'user-1', handle: 'iron_triangle', avatarUrl: null };
+
+test('gives a screen reader the subtitle', async () => {
+  await renderScreen(() => <UserRow user={USER} subtitle="12 sightings" />);
+
+  expect(await screen.findByRole('link')).toHaveProp(
+    'accessibilityHint',
+    '12 sightings'
+  );
+});
