@@ -38,7 +38,7 @@ export const blocks = pgTable(
   ]
 );
 
-/** When a follow or block last changed whose content the user may see. */
+/** When a follow, block or own suspension last changed what the user may see. */
 export const visibilityChanges = pgTable('visibility_changes', {
   userId: uuid()
     .primaryKey()

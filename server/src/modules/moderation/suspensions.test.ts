@@ -43,6 +43,28 @@ test("suspending removes the user's pins from an open map", async () => {
   });
 });
 
+test.each([
+  ['suspend', null],
+  ['reinstate', new Date(0)],
+])('%s emits visibility:changed to the user', async (action, suspendedAt) => {
+  const targetUser = await createUser(server, { suspendedAt });
+  const { waitForEvent } = await connectSocket(server, targetUser);
+
+  await moderateUser(action, targetUser);
+
+  expect(await waitForEvent('visibility:changed')).toEqual({
+    userId: targetUser.id,
+  });
+});
+
+test("the user's catch-up query reports a suspension", async () => {
+  await moderateUser('suspend');
+
+  const { body } = await user.client.get('/sightings/changes');
+
+  expect(body.isVisibilityChanged).toBe(true);
+});
+
 test('suspending resolves reports of the user, not of their sightings', async () => {
   const reporter = await createUser(server);
   const { id } = await createSighting(server, user);

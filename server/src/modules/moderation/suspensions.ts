@@ -11,6 +11,9 @@ import {
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
+import { getUserRoom } from '../../realtime/rooms.ts';
+import { visibilityChangedEvent } from '../follows/events.ts';
+import { recordVisibilityChange } from '../follows/visibility-changes.ts';
 import { broadcastUserSightings } from '../sightings/broadcast.ts';
 import { moderationErrors } from './errors.ts';
 import { recordModeration } from './log.ts';
@@ -76,6 +79,7 @@ export async function setUserSuspension(
       .update(users)
       .set({ suspendedAt: isSuspended ? now : null })
       .where(eq(users.id, id));
+    await recordVisibilityChange(transaction, [id], now);
     await recordModeration(transaction, {
       moderatorId,
       action: isSuspended ? 'suspend_user' : 'reinstate_user',
@@ -84,5 +88,10 @@ export async function setUserSuspension(
       createdAt: now,
     });
   });
+  dependencies.realtime.emit(
+    visibilityChangedEvent,
+    { userId: id },
+    { rooms: [getUserRoom(id)] }
+  );
   await broadcastUserSightings(dependencies, id);
 }

@@ -38,7 +38,7 @@ export const sightingReadRoutes = [
       isVisibilityChanged: z
         .boolean()
         .describe(
-          'A follow or block changed what the viewer may see, which `items` does not list'
+          "A follow, a block or the viewer's suspension or reinstatement changed what the viewer may see, which `items` does not list"
         ),
     }),
     handler: ({ viewer, query }, dependencies) =>

@@ -2544,7 +2544,7 @@ export interface operations {
                         nextCursor: string | null;
                         /** Format: date-time */
                         nextSince: string;
-                        /** @description A follow or block changed what the viewer may see, which `items` does not list */
+                        /** @description A follow, a block or the viewer's suspension or reinstatement changed what the viewer may see, which `items` does not list */
                         isVisibilityChanged: boolean;
                     };
                 };

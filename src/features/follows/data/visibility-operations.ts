@@ -18,3 +18,9 @@ export const VISIBILITY_OPERATIONS: readonly OperationId[] = [
   'listWatches',
   'searchUsers',
 ];
+
+/** The server also reports the viewer's suspension as a visibility change. */
+export const VISIBILITY_EVENT_OPERATIONS: readonly OperationId[] = [
+  ...VISIBILITY_OPERATIONS,
+  'getCurrentUser',
+];

@@ -8,7 +8,7 @@ import { useServerEvent } from '@/core/realtime/use-realtime';
 import { useSession } from '@/core/session/session-context';
 import { defineStore } from '@/core/stores/define-store';
 import { useStoreApi } from '@/core/stores/use-store';
-import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operations';
+import { VISIBILITY_EVENT_OPERATIONS } from '@/features/follows/data/visibility-operations';
 
 import { useApplySightingChanges } from './sighting-changes';
 
@@ -48,7 +48,7 @@ export function useCatchUp(): void {
       if (page.nextCursor) void cache.invalidate(SIGHTING_OPERATIONS);
       else applyChanges(page.items);
       if (page.isVisibilityChanged)
-        void cache.invalidate(VISIBILITY_OPERATIONS);
+        void cache.invalidate(VISIBILITY_EVENT_OPERATIONS);
       await store.saveState(() => ({ since: page.nextSince }));
       return page.nextSince;
     },
