@@ -81,6 +81,14 @@ describe('GET /roster/heritage-units', () => {
     expect(await listLocalities(server.guest)).toEqual(['Elkhart, IN']);
   });
 
+  test('returns the id of the latest sighting', async () => {
+    const { id } = await createSighting(server, author);
+
+    const { body } = await server.guest.get('/roster/heritage-units');
+
+    expect(body.items).toMatchObject([{ lastSightingId: id }]);
+  });
+
   test('omits a unit that is not heritage', async () => {
     await createLocomotive(server, { number: '9354' });
     await createSighting(server, author, { locomotives: [{ number: '9354' }] });

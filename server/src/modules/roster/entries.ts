@@ -79,6 +79,7 @@ export function listHeritageUnits(
   return database
     .select({
       locomotive: locomotives,
+      lastSightingId: latest.id,
       lastSeenAt: latest.observedAt,
       lastLocality: latest.locality,
     })

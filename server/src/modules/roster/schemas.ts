@@ -42,6 +42,7 @@ export const locomotiveDetailSchema = z
 export const heritageUnitSchema = z
   .object({
     locomotive: locomotiveSchema,
+    lastSightingId: z.uuid(),
     lastSeenAt: timestampSchema,
     lastLocality: z.string().nullable(),
   })

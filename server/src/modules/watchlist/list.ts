@@ -27,6 +27,7 @@ export function listWatches(
       number: watches.number,
       ...unitDetailsColumns,
       lastSighting: {
+        id: lastSighting.id,
         observedAt: lastSighting.observedAt,
         locality: lastSighting.locality,
       },

@@ -55,7 +55,7 @@ test('shows the latest sighting that the user may see', async () => {
     locality: 'Gary, IN',
     observedAt: subHours(now, 9),
   });
-  await createSighting(server, author, {
+  const { id } = await createSighting(server, author, {
     locality: 'Lima, OH',
     observedAt: subHours(now, 1),
   });
@@ -63,7 +63,10 @@ test('shows the latest sighting that the user may see', async () => {
 
   await watchUnit(user);
 
-  expect((await listWatches(user))[0].lastSighting.locality).toBe('Lima, OH');
+  expect((await listWatches(user))[0].lastSighting).toMatchObject({
+    id,
+    locality: 'Lima, OH',
+  });
 });
 
 test('lists a unit that was seen before one that was not', async () => {

@@ -10,7 +10,11 @@ export const watchSchema = z
     ...unitDetailsSchema.shape,
     /** The latest that the user may see. */
     lastSighting: z
-      .object({ observedAt: timestampSchema, locality: z.string().nullable() })
+      .object({
+        id: z.uuid(),
+        observedAt: timestampSchema,
+        locality: z.string().nullable(),
+      })
       .nullable(),
   })
   .meta({ id: 'Watch' });

@@ -1551,6 +1551,8 @@ export interface components {
         };
         HeritageUnit: {
             locomotive: components["schemas"]["Locomotive"];
+            /** Format: uuid */
+            lastSightingId: string;
             /** Format: date-time */
             lastSeenAt: string;
             lastLocality: string | null;
@@ -1750,6 +1752,8 @@ export interface components {
             scheme: string | null;
             isHeritage: boolean;
             lastSighting: {
+                /** Format: uuid */
+                id: string;
                 /** Format: date-time */
                 observedAt: string;
                 locality: string | null;

@@ -20,6 +20,9 @@ const SIGHTING_OPERATIONS: readonly OperationId[] = [
   'listSightings',
   'getSighting',
   'listGalleryPhotos',
+  'listHeritageUnits',
+  'listWatches',
+  'getProfile',
 ];
 
 /** `since` is a server time, so the phone's clock does not matter. */

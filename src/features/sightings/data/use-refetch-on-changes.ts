@@ -1,15 +1,53 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { throttle } from 'es-toolkit';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { mayAffectResult } from '../domain/changes';
-import type { Sighting } from '../domain/sighting';
+import {
+  isPublished,
+  type Sighting,
+  type SightingChange,
+} from '../domain/sighting';
 import { useSightingChanges } from './sighting-changes';
 
-/** Keeps current a `query` that is derived from the sightings that satisfy `predicate`. */
+const REMOVAL_REFETCH_INTERVAL_MS = 30_000;
+
+/**
+ * Refetches a query when a changed sighting satisfies `predicate`, or is one of
+ * `sightingIds`, from which the query's data is derived.
+ */
 export function useRefetchOnChanges(
-  query: UseQueryResult,
-  predicate: (sighting: Sighting) => boolean
+  { isFetching, refetch }: UseQueryResult,
+  predicate: (sighting: Sighting) => boolean,
+  sightingIds: readonly string[] = []
 ): void {
+  // A response in flight can predate a change, and hold other `sightingIds`.
+  const deferredChanges = useRef<SightingChange[]>([]);
+
+  function refetchIfAffected(changes: readonly SightingChange[]): void {
+    if (mayAffectResult(changes, predicate, sightingIds)) void refetch();
+  }
+
   useSightingChanges((changes) => {
-    if (mayAffectResult(changes, predicate)) void query.refetch();
+    if (isFetching) deferredChanges.current.push(...changes);
+    else refetchIfAffected(changes);
+  });
+  useEffect(() => {
+    if (!isFetching) refetchIfAffected(deferredChanges.current.splice(0));
+  });
+}
+
+/**
+ * For a query whose data has no sighting ids, such as a count. A tombstone has
+ * only an id, so any removal can affect that data, and the refetch is throttled.
+ */
+export function useRefetchOnRemovals({ refetch }: UseQueryResult): void {
+  const throttledRefetch = useMemo(
+    () => throttle(() => void refetch(), REMOVAL_REFETCH_INTERVAL_MS),
+    [refetch]
+  );
+  useEffect(() => () => throttledRefetch.cancel(), [throttledRefetch]);
+  useSightingChanges((changes) => {
+    if (!changes.every(isPublished)) throttledRefetch();
   });
 }

@@ -21,19 +21,18 @@ export function mergeChanges(
 }
 
 /**
- * True when `changes` can alter a result that is derived from the sightings
- * that satisfy `predicate`. A removal or an edit always can, because it does
- * not carry the sighting's previous values.
+ * True when `changes` can alter a result that is derived from `sightingIds`,
+ * and that any sighting that satisfies `predicate` can join.
  */
 export function mayAffectResult(
   changes: readonly SightingChange[],
-  predicate: (sighting: Sighting) => boolean
+  predicate: (sighting: Sighting) => boolean,
+  sightingIds: readonly string[]
 ): boolean {
   return changes.some(
     (change) =>
-      !isPublished(change) ||
-      change.updatedAt !== change.createdAt ||
-      predicate(change)
+      sightingIds.includes(change.id) ||
+      (isPublished(change) && predicate(change))
   );
 }
 

@@ -7,7 +7,7 @@ import { createPage, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { createProfile } from '@/test/profiles';
 import { renderScreen } from '@/test/render-screen';
-import { createSighting } from '@/test/sightings';
+import { createEditedSighting, createSighting } from '@/test/sightings';
 import {
   completeSignIn,
   SIGN_IN_HANDLERS,
@@ -136,6 +136,40 @@ describe('the sighting count', () => {
     await app.emit('sighting:update', { id: 'a', status: 'deleted' });
 
     expect(await screen.findByLabelText('999 Sightings')).toBeOnTheScreen();
+  });
+
+  test('is reloaded at most once per 30 s for removals', async () => {
+    const app = await renderOutdatedCount({ Background: SightingSync });
+
+    for (const id of ['a', 'b', 'c']) {
+      await app.emit('sighting:update', { id, status: 'deleted' });
+      await app.advanceTime(9000);
+    }
+
+    // The initial request, and one for the first removal.
+    expect(app.api.getInputs('getProfile')).toHaveLength(2);
+  });
+
+  test('is reloaded within 30 s of a throttled removal', async () => {
+    const app = await renderUser({}, { Background: SightingSync });
+    await screen.findByText('No sightings to show');
+    await app.emit('sighting:update', { id: 'a', status: 'deleted' });
+    await app.advanceTime(100);
+    app.api.handlers.getProfile = () => ({ ...profile, sightingCount: 999 });
+
+    await app.emit('sighting:update', { id: 'b', status: 'deleted' });
+    await app.advanceTime(30_000);
+
+    expect(await screen.findByLabelText('999 Sightings')).toBeOnTheScreen();
+  });
+
+  test("is not reloaded for another author's edit", async () => {
+    const app = await renderOutdatedCount({ Background: SightingSync });
+    const sighting = createSighting({ userId: 'other' });
+
+    await app.emit('sighting:update', createEditedSighting(sighting, {}));
+
+    expect(app.api.getInputs('getProfile')).toHaveLength(1);
   });
 
   test('is reloaded when the user posts', async () => {

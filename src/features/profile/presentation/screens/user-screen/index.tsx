@@ -11,7 +11,10 @@ import { strings as coreStrings } from '@/core/i18n/strings';
 import { goBack } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
 import { useProfile } from '@/features/follows/data/use-profile';
-import { useRefetchOnChanges } from '@/features/sightings/data/use-refetch-on-changes';
+import {
+  useRefetchOnChanges,
+  useRefetchOnRemovals,
+} from '@/features/sightings/data/use-refetch-on-changes';
 import { SightingListScreen } from '@/features/sightings/presentation/components/sighting-list-screen';
 
 import { strings } from '../../../strings';
@@ -29,6 +32,7 @@ export function UserScreen(): ReactNode {
   const formatHandle = useFormatHandle();
   const profile = query.data;
   useRefetchOnChanges(query, ({ userId }) => userId === id);
+  useRefetchOnRemovals(query);
 
   // A refusal overrides a cached profile, which may predate a block.
   if (query.error?.isTransient === false) {

@@ -17,8 +17,10 @@ export function HeritageList(): ReactNode {
   const query = useApiQuery('listHeritageUnits', {});
   const openLogForm = useOpenLogForm();
 
-  useRefetchOnChanges(query, ({ locomotives }) =>
-    locomotives.some((unit) => unit.isHeritage)
+  useRefetchOnChanges(
+    query,
+    ({ locomotives }) => locomotives.some((unit) => unit.isHeritage),
+    query.data?.items.map((unit) => unit.lastSightingId)
   );
 
   return (

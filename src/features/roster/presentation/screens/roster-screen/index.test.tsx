@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
 import { createPage } from '@/test/fake-api';
@@ -15,6 +15,11 @@ import { createCurrentUser } from '@/test/users';
 
 import { RosterScreen } from '.';
 
+const EMPTY_CHANGE_PAGE = {
+  ...createPage([]),
+  nextSince: '2027-01-10T18:00:00.000Z',
+};
+
 async function enterSearchText(text) {
   await userEvent.paste(await screen.findByRole('searchbox'), text);
 }
@@ -22,12 +27,16 @@ async function enterSearchText(text) {
 function renderHeritageUnit() {
   const unit = {
     locomotive: createLocomotive(),
+    lastSightingId: createSighting().id,
     lastSeenAt: new Date().toISOString(),
     lastLocality: 'Fostoria, OH',
   };
   return renderScreen(RosterScreen, {
     Background: SightingSync,
-    api: { listHeritageUnits: () => createPage([unit]) },
+    api: {
+      listHeritageUnits: () => createPage([unit]),
+      listSightingChanges: () => EMPTY_CHANGE_PAGE,
+    },
   });
 }
 
@@ -47,6 +56,35 @@ test('removes a heritage unit when an edit removes it from its sighting', async 
     'sighting:update',
     createEditedSighting(createSighting(), { locomotives })
   );
+
+  expect(await screen.findByText('None this week')).toBeOnTheScreen();
+});
+
+test.each([
+  ['an edited', createEditedSighting(createSighting({ id: 'other' }), {})],
+  ['a deleted', { id: 'other', status: 'deleted' }],
+])(
+  'does not refetch the heritage units for %s sighting of another unit',
+  async (_description, change) => {
+    const app = await renderHeritageUnit();
+    await screen.findByText('Fostoria, OH · SD70ACe');
+
+    await app.emit('sighting:update', change);
+
+    expect(app.api.getInputs('listHeritageUnits')).toHaveLength(1);
+  }
+);
+
+test('refetches the heritage units after more than a page of missed changes', async () => {
+  const app = await renderHeritageUnit();
+  await screen.findByText('Fostoria, OH · SD70ACe');
+  app.api.handlers.listHeritageUnits = () => createPage([]);
+  app.api.handlers.listSightingChanges = () => ({
+    ...EMPTY_CHANGE_PAGE,
+    nextCursor: 'cursor',
+  });
+
+  await act(() => app.socket.connect());
 
   expect(await screen.findByText('None this week')).toBeOnTheScreen();
 });

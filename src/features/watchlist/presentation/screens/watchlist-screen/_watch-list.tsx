@@ -23,8 +23,11 @@ export function WatchList(): ReactNode {
   const query = useApiQuery('listWatches', {}, { staleTime: 0 });
   const watches = query.data?.items;
 
-  useRefetchOnChanges(query, ({ locomotives }) =>
-    locomotives.some((unit) => includesUnit(watches ?? [], unit))
+  useRefetchOnChanges(
+    query,
+    ({ locomotives }) =>
+      locomotives.some((unit) => includesUnit(watches ?? [], unit)),
+    watches?.flatMap((watch) => watch.lastSighting?.id ?? [])
   );
 
   return (

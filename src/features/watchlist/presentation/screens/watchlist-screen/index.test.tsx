@@ -78,13 +78,39 @@ test('removes a last sighting when an edit removes the unit from it', async () =
   expect(await screen.findByText('No sightings yet')).toBeOnTheScreen();
 });
 
-test('does not refetch for a sighting of another unit', async () => {
+test('removes a last sighting that is deleted during a refetch', async () => {
   const app = await renderWatchlist();
+  const sighting = createSighting({
+    locomotives: [createSightingLocomotive({ number: '1069' })],
+  });
+  const staleResponse = Promise.withResolvers();
+  app.api.handlers.listWatches = () => staleResponse.promise;
+  await app.emit('sighting:new', sighting);
+  await app.advanceTime(100);
+  app.api.handlers.listWatches = () => createPage([createWatch()]);
 
-  await app.emit('sighting:new', createSighting());
+  await app.emit('sighting:update', { id: sighting.id, status: 'deleted' });
+  staleResponse.resolve(createPage([createWatch({ lastSighting: sighting })]));
+  await app.advanceTime(100);
 
-  expect(app.api.getInputs('listWatches')).toHaveLength(1);
+  expect(await screen.findByText('No sightings yet')).toBeOnTheScreen();
 });
+
+test.each([
+  ['a new', 'sighting:new', createSighting()],
+  ['an edited', 'sighting:update', createEditedSighting(createSighting(), {})],
+  ['a deleted', 'sighting:update', { id: 'other', status: 'deleted' }],
+])(
+  'does not refetch for %s sighting of another unit',
+  async (_description, eventName, change) => {
+    const lastSighting = createSighting({ id: 'listed' });
+    const app = await renderWatchlist(createWatch({ lastSighting }));
+
+    await app.emit(eventName, change);
+
+    expect(app.api.getInputs('listWatches')).toHaveLength(1);
+  }
+);
 
 test("opens the unit's page", async () => {
   const { getPathname } = await renderWatchlist();
