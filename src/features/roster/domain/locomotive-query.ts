@@ -1,8 +1,14 @@
-import { parseLocomotives } from '@/features/railroads/domain/parse-locomotives';
+import {
+  type LocomotiveParseError,
+  parseLocomotives,
+} from '@/features/railroads/domain/parse-locomotives';
 import {
   formatLocomotive,
   type Railroad,
 } from '@/features/railroads/domain/railroad';
+
+/** A last word that starts with a digit, unlike a model such as "SD70ACe". */
+const TRAILING_NUMBER_PATTERN = /(?:^|\s)\d\S*$/;
 
 /** Reduces a consist to its leader, and drops a role such as "DPU". */
 export function getLocomotiveQuery(
@@ -24,4 +30,15 @@ export function getLocomotiveQuery(
 
   const owner = railroads.find(({ id }) => id === leader.railroadId);
   return formatLocomotive(owner, leader.number);
+}
+
+/** The parser's error for an entry of `searchText` that has a road number. */
+export function findUnitError(
+  searchText: string,
+  railroads: readonly Railroad[]
+): LocomotiveParseError | undefined {
+  const result = parseLocomotives(searchText, railroads);
+  return result.isErr() && TRAILING_NUMBER_PATTERN.test(result.error.entry)
+    ? result.error
+    : undefined;
 }

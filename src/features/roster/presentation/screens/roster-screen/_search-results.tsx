@@ -8,8 +8,10 @@ import type { TargetType } from '@/features/proposals/domain/entry';
 import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-suggest-edit';
 import { strings as proposalStrings } from '@/features/proposals/strings';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
+import { strings as railroadStrings } from '@/features/railroads/strings';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
+import { findUnitError } from '../../../domain/locomotive-query';
 import { findMissingUnit } from '../../../domain/missing-unit';
 import { createNewEntryTarget } from '../../../domain/new-entry';
 import { strings } from '../../../strings';
@@ -44,6 +46,8 @@ export function SearchResults({
     targetType === 'locomotive' && locomotives && !query.isPlaceholderData
       ? findMissingUnit(searchText, locomotives, railroads)
       : undefined;
+  const unitError =
+    targetType === 'locomotive' && findUnitError(searchText, railroads);
   const suggestNew = {
     label: proposalStrings.suggestNew,
     onPress: () =>
@@ -82,7 +86,11 @@ export function SearchResults({
       empty={
         <SectionState
           title={strings.noResults}
-          message={strings.noResultsMessages[targetType]}
+          message={
+            unitError
+              ? railroadStrings.parseErrors[unitError.reason](unitError.entry)
+              : strings.noResultsMessages[targetType]
+          }
           action={suggestNew}
         />
       }
