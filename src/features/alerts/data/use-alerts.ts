@@ -5,6 +5,7 @@ import { type ApiList, useApiList } from '@/core/api/use-api-list';
 import { useApiMutation } from '@/core/api/use-api-mutation';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { useIsScreenVisible } from '@/core/hooks/use-is-screen-visible';
+import { useDeletedSightingIds } from '@/features/sightings/data/deleted-sightings';
 
 export type Alert = Schemas['Alert'];
 
@@ -22,6 +23,7 @@ export function useAlerts(): AlertListState {
   });
   const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
+  const deletedIds = useDeletedSightingIds();
   const unreadAlerts = list.data?.filter((alert) => !alert.isRead) ?? [];
   const createdUntil = unreadAlerts[0]?.createdAt;
 
@@ -36,8 +38,10 @@ export function useAlerts(): AlertListState {
     }
   }, [createdUntil, isVisible, isOnline, markRead]);
 
-  const alerts = list.data?.map((alert) =>
-    newIds.has(alert.id) ? { ...alert, isRead: false } : alert
-  );
+  const alerts = list.data
+    ?.filter(({ sighting }) => !sighting || !deletedIds.has(sighting.id))
+    .map((alert) =>
+      newIds.has(alert.id) ? { ...alert, isRead: false } : alert
+    );
   return { list, alerts };
 }

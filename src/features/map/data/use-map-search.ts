@@ -7,6 +7,7 @@ import {
   type LocomotiveParseError,
   parseLocomotives,
 } from '@/features/railroads/domain/parse-locomotives';
+import { useDeletedSightingIds } from '@/features/sightings/data/deleted-sightings';
 import type { Sighting } from '@/features/sightings/domain/sighting';
 
 const MAX_SIGHTING_COUNT = 2;
@@ -29,6 +30,7 @@ export interface MapSearch {
 export function useMapSearch(typedText: string): MapSearch {
   const text = useDebouncedValue(typedText.trim());
   const railroads = useRailroads();
+  const deletedIds = useDeletedSightingIds();
   const parsed = /\d/.test(text)
     ? parseLocomotives(text, railroads)
     : undefined;
@@ -63,6 +65,7 @@ export function useMapSearch(typedText: string): MapSearch {
     },
     { enabled: unit !== undefined, meta }
   );
+  const sightings = (unit && sightingQuery.data?.items) ?? [];
   const queries = [townQuery, sightingQuery, rosterQuery];
   const failedQueries = queries.filter((query) => query.isError);
 
@@ -72,7 +75,7 @@ export function useMapSearch(typedText: string): MapSearch {
       text === typedText.trim() && queries.every((query) => !query.isLoading),
     towns: townQuery.data?.items ?? [],
     parseError: parsed?.isErr() ? parsed.error : undefined,
-    sightings: (unit && sightingQuery.data?.items) ?? [],
+    sightings: sightings.filter(({ id }) => !deletedIds.has(id)),
     rosterEntries: (unit && rosterQuery.data?.items) ?? [],
     error: failedQueries[0]?.error ?? null,
     retryFailedQueries() {

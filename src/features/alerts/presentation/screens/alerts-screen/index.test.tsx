@@ -71,6 +71,25 @@ test.each(['deleted', 'hidden'])(
   }
 );
 
+test('a slow response does not undo a delete', async () => {
+  const alert = createAlert();
+  const response = Promise.withResolvers();
+  const app = await renderScreen(AlertsScreen, {
+    user: createCurrentUser(),
+    Background: SightingSync,
+    api: { listAlerts: () => response.promise },
+  });
+  await app.advanceTime(100);
+
+  await app.emit('sighting:update', {
+    id: alert.sighting.id,
+    status: 'deleted',
+  });
+  response.resolve(createPage([alert]));
+
+  expect(await screen.findByText('No alerts yet')).toBeOnTheScreen();
+});
+
 test("shows an edit of an alert's sighting without a refresh", async () => {
   const alert = createAlert();
   const app = await renderAlerts([alert]);

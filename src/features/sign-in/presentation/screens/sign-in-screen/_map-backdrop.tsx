@@ -9,6 +9,7 @@ import { getDistanceMi } from '@/core/geography/position';
 import { useNow } from '@/core/hooks/use-now';
 import { useTheme } from '@/core/theme/theme';
 import { SIZES } from '@/core/theme/tokens';
+import { useDeletedSightingIds } from '@/features/sightings/data/deleted-sightings';
 import { createSightingMarker } from '@/features/sightings/presentation/sighting-marker';
 import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 
@@ -26,11 +27,12 @@ export function MapBackdrop(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const now = useNow();
+  const deletedIds = useDeletedSightingIds();
   const { data } = useApiQuery('listSightings', {
     query: { ...PIN_BOUNDS, windowHours: 24 },
   });
   const sightings = uniqWith(
-    data?.items ?? [],
+    data?.items.filter(({ id }) => !deletedIds.has(id)) ?? [],
     (first, second) => getDistanceMi(first, second) < MIN_PIN_DISTANCE_MI
   );
 

@@ -53,6 +53,19 @@ test('a locomotive moves the map to its last sighting', async () => {
   expect(getCamera().center).toEqual(BELEN);
 });
 
+test('a slow response does not undo a delete', async () => {
+  const sighting = createMapSighting(1);
+  const response = Promise.withResolvers();
+  const app = await searchMap('8099', {
+    listSightings: () => response.promise,
+  });
+
+  await app.emit('sighting:update', { id: sighting.id, status: 'deleted' });
+  response.resolve(createPage([sighting]));
+
+  expect(await screen.findByText('Nothing matches “8099”')).toBeOnTheScreen();
+});
+
 test('reads a unit as the log form does', async () => {
   const app = await searchMap('csx #1776');
 
