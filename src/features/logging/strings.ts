@@ -158,7 +158,10 @@ export const strings = {
       `Posted. ${unit} is new to your logbook!`,
     postedFirsts: (count: number): string =>
       `Posted. ${formatCount(count, 'unit')} are new to your logbook!`,
-    refusedToast: 'A sighting wasn’t posted. Your outbox shows why.',
+    refusedToasts: {
+      new: 'A sighting wasn’t posted. Your outbox shows why.',
+      edit: 'An edit wasn’t saved. Your outbox shows why.',
+    },
   },
   errors: {
     observed_too_long_ago: `It’s more than ${maxAgeDays} days old. Edit its time or discard it.`,

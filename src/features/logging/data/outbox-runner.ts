@@ -17,7 +17,7 @@ import { type SendContext, sendItem, type SendResult } from './send-item';
 export interface RunnerOptions extends Omit<SendContext, 'signal'> {
   readonly activity: Store<OutboxActivity>;
   readonly onSent: (result: SendResult, item: OutboxItem) => void;
-  readonly onRefused: () => void;
+  readonly onRefused: (item: OutboxItem) => void;
   readonly reportError: (error: unknown) => void;
 }
 
@@ -45,7 +45,7 @@ async function recordFailure(
   }
   // The user no longer sees a discarded item, and could not act on its refusal.
   if (item.operation === 'delete') return updateItem(outbox, id, () => null);
-  onRefused();
+  onRefused(item);
   return updateItem(outbox, id, (stored) => ({
     ...stored,
     state: { status: 'refused', code: error.code },

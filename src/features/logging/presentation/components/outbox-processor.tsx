@@ -58,8 +58,10 @@ export function OutboxProcessor(): null {
     showToast(getSentMessage(result, item));
   });
 
-  const onRefused = useEffectEvent(() =>
-    showErrorToast(strings.outbox.refusedToast)
+  const onRefused = useEffectEvent(({ operation }: OutboxItem) =>
+    showErrorToast(
+      strings.outbox.refusedToasts[operation === 'update' ? 'edit' : 'new']
+    )
   );
 
   useEffect(() => {
@@ -71,7 +73,7 @@ export function OutboxProcessor(): null {
       activity,
       reportError,
       onSent: (result, item) => onSent(result, item),
-      onRefused: () => onRefused(),
+      onRefused: (item) => onRefused(item),
     });
   }, [hasNetwork, api, files, outbox, activity, reportError]);
 

@@ -83,6 +83,12 @@ describe('after the server refuses the edit', () => {
     expect(screen.getByText('Your edit wasn’t saved.')).toBeOnTheScreen();
   });
 
+  test('words the toast for an edit', () => {
+    expect(
+      screen.getByText('An edit wasn’t saved. Your outbox shows why.')
+    ).toBeOnTheScreen();
+  });
+
   test('shows the published values', () => {
     expect(screen.getByText('Old paint')).toBeOnTheScreen();
   });
