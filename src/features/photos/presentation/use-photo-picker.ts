@@ -3,7 +3,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState } from 'react';
 
 import { useOverlays } from '@/core/components/overlays/use-overlays';
-import { strings as coreStrings } from '@/core/i18n/strings';
+import { useSettingsPrompt } from '@/core/components/overlays/use-settings-prompt';
 import type { LibraryImage, LocalImage } from '@/core/services/photos';
 import { useServices } from '@/core/services/services-context';
 import { useStoreApi } from '@/core/stores/use-store';
@@ -38,21 +38,12 @@ export function usePhotoPicker(
   onPhoto: (photo: PickedPhoto) => void | Promise<void>,
   formKey?: string
 ): PhotoPicker {
-  const { camera, photoLibrary, encodeJpeg, openSystemSettings, reportError } =
-    useServices();
-  const { showConfirmation, showErrorToast, showMenu } = useOverlays();
+  const { camera, photoLibrary, encodeJpeg, reportError } = useServices();
+  const { showErrorToast, showMenu } = useOverlays();
+  const showSettingsPrompt = useSettingsPrompt();
   const openCamera = cameraPicker.useOpen();
   const store = useStoreApi(selectionStore);
   const [isProcessing, setIsProcessing] = useState(false);
-
-  function offerSettings(prompt: { title: string; message: string }): void {
-    showConfirmation({
-      ...prompt,
-      confirmLabel: coreStrings.openSettings,
-      cancelLabel: coreStrings.notNow,
-      onConfirm: openSystemSettings,
-    });
-  }
 
   async function processImages(images: readonly LibraryImage[]): Promise<void> {
     setIsProcessing(images.length > 0);
@@ -67,7 +58,7 @@ export function usePhotoPicker(
 
   async function takePhoto(): Promise<void> {
     if (!(await camera.requestPermission()))
-      return offerSettings(strings.cameraDenied);
+      return showSettingsPrompt(strings.cameraDenied);
     openCamera(null, (image) => void processImages([{ ...image, exif: {} }]));
   }
 
@@ -78,7 +69,7 @@ export function usePhotoPicker(
     const result = await photoLibrary.pickImages(maxCount);
     if (result.isOk()) await processImages(result.value);
     else if (result.error === 'permission_denied')
-      offerSettings(strings.libraryDenied);
+      showSettingsPrompt(strings.libraryDenied);
     else showErrorToast(strings.unreadable);
   }
 

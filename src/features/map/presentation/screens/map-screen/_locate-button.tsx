@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 
 import { IconButton } from '@/core/components/icon-button';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { useSettingsPrompt } from '@/core/components/overlays/use-settings-prompt';
 import type { Position } from '@/core/geography/position';
-import { strings as coreStrings } from '@/core/i18n/strings';
 import { useServices } from '@/core/services/services-context';
 
 import { strings } from '../../../strings';
@@ -14,8 +14,9 @@ interface LocateButtonProps {
 }
 
 export function LocateButton({ onLocate }: LocateButtonProps): ReactNode {
-  const { location, openSystemSettings } = useServices();
-  const { showConfirmation, showErrorToast } = useOverlays();
+  const { location } = useServices();
+  const { showErrorToast } = useOverlays();
+  const showSettingsPrompt = useSettingsPrompt();
   const [isLocating, setIsLocating] = useState(false);
 
   async function locateDevice(): Promise<void> {
@@ -25,12 +26,9 @@ export function LocateButton({ onLocate }: LocateButtonProps): ReactNode {
     if (result.isOk()) return onLocate(result.value);
     if (result.error !== 'permission_denied')
       return showErrorToast(strings.locate.unavailable);
-    showConfirmation({
+    showSettingsPrompt({
       title: strings.locate.deniedTitle,
       message: strings.locate.deniedMessage,
-      confirmLabel: coreStrings.openSettings,
-      cancelLabel: coreStrings.notNow,
-      onConfirm: openSystemSettings,
     });
   }
 
