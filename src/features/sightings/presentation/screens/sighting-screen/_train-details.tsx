@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { RowGroup } from '@/core/components/card';
 import { ListRow } from '@/core/components/list-row';
-import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
+import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-suggest-edit';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 
 import type { Sighting } from '../../../domain/sighting';
@@ -23,12 +23,7 @@ export function TrainDetails({
   hasPendingEdit,
 }: TrainDetailsProps): ReactNode {
   const railroad = useRailroad(railroadId);
-  const suggestSymbol = useRequireSignIn(() =>
-    router.navigate({
-      pathname: '/edits/new',
-      params: { targetType: 'symbol', railroadId, entryKey: symbol },
-    })
-  );
+  const suggestEdit = useSuggestEdit();
   const symbolLink = trainSymbolId
     ? {
         subtitle: strings.detail.symbolHint,
@@ -36,7 +31,12 @@ export function TrainDetails({
       }
     : !hasPendingEdit && {
         subtitle: strings.detail.notInRoster,
-        onPress: suggestSymbol,
+        onPress: () =>
+          suggestEdit({
+            targetType: 'symbol',
+            railroadId,
+            entryKey: symbol ?? undefined,
+          }),
       };
   if (!railroad && !symbol && !railcamName) return null;
   return (
