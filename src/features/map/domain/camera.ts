@@ -26,18 +26,6 @@ function getDegreesPerPoint({ center, zoom }: MapCamera): Position {
   return { lng, lat: lng * getLatitudeScale(center.lat) };
 }
 
-export function getBounds(positions: readonly Position[]): Bounds {
-  return positions.reduce(
-    ({ west, south, east, north }, { lat, lng }) => ({
-      west: Math.min(west, lng),
-      south: Math.min(south, lat),
-      east: Math.max(east, lng),
-      north: Math.max(north, lat),
-    }),
-    { west: 180, south: 90, east: -180, north: -90 }
-  );
-}
-
 /** Two opposite corners of the square around a circle. */
 export function getCircleCorners(
   { lat, lng }: Position,

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 
-import type { Position } from '@/core/geography/position';
+import { getBounds, type Position } from '@/core/geography/position';
 import { TILE_SIZE_PT, toRadians } from '@/core/geography/web-mercator';
 import type { MapCamera } from '@/core/services/map-view';
 
@@ -12,17 +12,20 @@ interface Size {
   readonly height: number;
 }
 
+function toMercatorY(lat: number): number {
+  return Math.asinh(Math.tan(toRadians(lat)));
+}
+
 /** The nearest camera at which `positions` lie within `size` points. */
 export function fitCamera(
   positions: readonly Position[],
   size: Size,
   maxZoom = TOWN_ZOOM
 ): MapCamera {
+  const bounds = getBounds(positions);
   // In Web Mercator, where the world is 2π wide.
-  const xs = positions.map(({ lng }) => toRadians(lng));
-  const ys = positions.map(({ lat }) => Math.asinh(Math.tan(toRadians(lat))));
-  const [west, east] = [Math.min(...xs), Math.max(...xs)];
-  const [south, north] = [Math.min(...ys), Math.max(...ys)];
+  const [west, east] = [toRadians(bounds.west), toRadians(bounds.east)];
+  const [south, north] = [toMercatorY(bounds.south), toMercatorY(bounds.north)];
   const pointsPerUnit = Math.min(
     size.width / (east - west),
     size.height / (north - south)

@@ -4,11 +4,15 @@ import { useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Column } from '@/core/components/layout';
-import type { Bounds, Position } from '@/core/geography/position';
+import {
+  type Bounds,
+  getBounds,
+  type Position,
+} from '@/core/geography/position';
 import { useNow } from '@/core/hooks/use-now';
 import { fitCamera } from '@/features/sightings/domain/fit-camera';
 
-import { getBounds, getCircleCorners, ZOOMS } from '../../../domain/camera';
+import { getCircleCorners, ZOOMS } from '../../../domain/camera';
 import type { Cluster } from '../../../domain/clusters';
 import type { MapFilters } from '../../../domain/filters';
 import { type FocusTarget, useFocusParams } from '../../hooks/use-focus-params';
