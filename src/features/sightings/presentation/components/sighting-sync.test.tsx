@@ -29,7 +29,7 @@ function respondWithChanges(items, nextCursor = null) {
   return () => ({ items, nextCursor, nextSince: NEXT_SINCE });
 }
 
-function renderApp(listSightings, services) {
+function renderListScreen(listSightings, services) {
   return renderScreen(ListScreen, {
     Background: SightingSync,
     services,
@@ -38,7 +38,7 @@ function renderApp(listSightings, services) {
 }
 
 async function renderList() {
-  const app = await renderApp(() => createPage([fostoria]));
+  const app = await renderListScreen(() => createPage([fostoria]));
   await screen.findByText('Fostoria, OH');
   return app;
 }
@@ -137,13 +137,11 @@ test("another author's sighting causes no request", async () => {
 });
 
 async function receiveListAfterDelete() {
-  let resolveResponse;
-  const app = await renderApp(
-    () => new Promise((resolve) => (resolveResponse = resolve))
-  );
+  const listResponse = Promise.withResolvers();
+  const app = await renderListScreen(() => listResponse.promise);
   await app.advanceTime(100);
   await app.emit('sighting:update', deletion);
-  await act(async () => resolveResponse(createPage([fostoria, deshler])));
+  await act(async () => listResponse.resolve(createPage([fostoria, deshler])));
   await screen.findByText('Deshler, OH');
   return app;
 }
@@ -159,7 +157,7 @@ test('a slow list response does not undo a delete after a restart', async () => 
   await app.advanceTime(5000);
   await app.unmount();
 
-  await renderApp(neverRespond, app.services);
+  await renderListScreen(neverRespond, app.services);
 
   expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
   expect(screen.queryByText('Fostoria, OH')).toBeNull();

@@ -201,14 +201,12 @@ describe('a railcam sighting', () => {
 
   test('ignores a GPS fix that arrives late', async () => {
     const services = createFakeServices();
-    let deliverFix;
-    services.location.getCurrentPosition.mockReturnValue(
-      new Promise((resolve) => (deliverFix = resolve))
-    );
+    const gpsFix = Promise.withResolvers();
+    services.location.getCurrentPosition.mockReturnValue(gpsFix.promise);
     await renderLogging({ services });
     await pressControl('radio', 'Railcam');
 
-    await act(() => deliverFix(ok(DEVICE_POSITION)));
+    await act(() => gpsFix.resolve(ok(DEVICE_POSITION)));
 
     expect(
       screen.getByRole('button', { name: 'Drop a pin' })

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { err, ok } from 'neverthrow';
 
 import { createFakeServices } from '@/test/fake-services';
@@ -60,9 +61,8 @@ describe('the first camera', () => {
 
   test('stays where the user moved it when a slow fix arrives', async () => {
     const services = createLocatedServices();
-    services.location.getCurrentPosition.mockImplementation(
-      () =>
-        new Promise((resolve) => setTimeout(() => resolve(ok(FOSTORIA)), 5000))
+    services.location.getCurrentPosition.mockImplementation(() =>
+      delay(5000).then(() => ok(FOSTORIA))
     );
     const app = await renderMap([], { services });
     await fireEvent(screen.getByTestId('map'), 'cameraMove', {

@@ -20,14 +20,13 @@ function hasPinColor(color) {
   );
 }
 
-/** Renders the map, and returns a function that answers its pin request. */
+/** The pin request stays pending until `resolvePins` is called. */
 async function renderLoadingMap() {
-  let resolveRequest;
-  const listPins = () =>
-    new Promise<never>((resolve) => (resolveRequest = resolve));
+  const pinResponse = Promise.withResolvers();
+  const listPins = () => pinResponse.promise;
   const app = await renderMap([], { api: { listPins } });
   const resolvePins = async (sightings) => {
-    resolveRequest(createPinSet(sightings));
+    pinResponse.resolve(createPinSet(sightings));
     await app.advanceTime(100);
   };
   return { ...app, resolvePins };

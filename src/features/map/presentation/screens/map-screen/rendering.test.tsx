@@ -3,6 +3,7 @@ import Supercluster from 'supercluster';
 
 import { SightingPin } from '@/features/sightings/presentation/components/sighting-pin';
 import { formatSightingCaption } from '@/features/sightings/presentation/wording';
+import { createPage } from '@/test/fake-api';
 import { createMapSighting, getCamera, renderMap } from '@/test/map';
 
 // A marker renders SightingPin, and a row formats one caption, once per render.
@@ -30,10 +31,7 @@ async function receiveLiveSighting() {
   await screen.findByText('Town 2');
   jest.mocked(SightingPin).mockClear();
   jest.mocked(formatSightingCaption).mockClear();
-  app.api.handlers.listSightings = () => ({
-    items: [LIVE_SIGHTING],
-    nextCursor: null,
-  });
+  app.api.handlers.listSightings = () => createPage([LIVE_SIGHTING]);
 
   await app.emit('sighting:new', LIVE_SIGHTING);
   await screen.findByText('Town 3');

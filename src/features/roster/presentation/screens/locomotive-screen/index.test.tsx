@@ -95,7 +95,7 @@ describe('with earlier sightings on the next page', () => {
         listSightings: ({ query }) =>
           query?.cursor
             ? throwApiError(500, 'internal_error')
-            : { items: [createSighting()], nextCursor: 'page-2' },
+            : createPage([createSighting()], 'page-2'),
       },
     });
   }
