@@ -6,6 +6,7 @@ import type { Schemas } from '@/core/api/types';
 import type { FileStorage } from '@/core/services/storage';
 import type { Store } from '@/core/stores/persisted-store';
 import { uploadPhoto } from '@/features/photos/data/upload-photo';
+import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 
 import { type DraftPhoto, toRequestFields } from '../domain/draft';
 import { type OutboxItem, recordUpload } from '../domain/outbox-item';
@@ -85,7 +86,7 @@ export async function sendItem(
   const firstSeenLocomotives = intersectionBy(
     sighting.locomotives,
     createdSighting.firstSeenLocomotives,
-    ({ railroadId, number }) => `${railroadId} ${number}`
+    getLocomotiveKey
   );
   return { ...sighting, firstSeenLocomotives };
 }

@@ -1,5 +1,6 @@
 import { isEqual, pick } from 'es-toolkit';
 
+import { isSameLocomotive } from '@/features/railroads/domain/locomotive-identity';
 import type { Railroad } from '@/features/railroads/domain/railroad';
 import type { Sighting } from '@/features/sightings/domain/sighting';
 
@@ -12,8 +13,8 @@ function createLocomotives(
 ): Sighting['locomotives'] {
   return draft.locomotives.map(({ number, isDpu, ...unit }) => {
     const railroadId = unit.railroadId ?? draft.railroadId;
-    const publishedUnit = sighting.locomotives.find(
-      (other) => other.railroadId === railroadId && other.number === number
+    const publishedUnit = sighting.locomotives.find((other) =>
+      isSameLocomotive(other, { railroadId, number })
     );
     if (publishedUnit) return { ...publishedUnit, isDpu };
     const railroad = railroads.find(({ id }) => id === railroadId);

@@ -3,6 +3,7 @@ import { err, ok, Result } from 'neverthrow';
 
 import { LIMITS } from '@/core/api/generated/limits';
 
+import { getLocomotiveKey } from './locomotive-identity';
 import { findRailroad, type Railroad } from './railroad';
 
 export interface TypedLocomotive {
@@ -127,8 +128,7 @@ export function removeDuplicateLocomotives(
   locomotives: readonly TypedLocomotive[],
   defaultRailroadId: number | null
 ): TypedLocomotive[] {
-  return uniqBy(
-    locomotives,
-    ({ railroadId, number }) => `${railroadId ?? defaultRailroadId} ${number}`
+  return uniqBy(locomotives, ({ railroadId, number }) =>
+    getLocomotiveKey({ railroadId: railroadId ?? defaultRailroadId, number })
   );
 }

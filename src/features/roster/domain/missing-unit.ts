@@ -1,4 +1,5 @@
 import type { Schemas } from '@/core/api/types';
+import { isSameLocomotive } from '@/features/railroads/domain/locomotive-identity';
 import type { Railroad } from '@/features/railroads/domain/railroad';
 
 import { createNewEntryTarget } from './new-entry';
@@ -22,8 +23,8 @@ export function findMissingUnit(
   const railroad = railroads.find(({ id }) => id === railroadId);
   if (!railroad || !number) return undefined;
 
-  const hasUnit = results.some(
-    (entry) => entry.railroadId === railroadId && entry.number === number
+  const hasUnit = results.some((entry) =>
+    isSameLocomotive(entry, { railroadId: railroad.id, number })
   );
   // The models "MP15" and "AMTK 2GS12B" also parse as an owner and a number.
   const isModel = results

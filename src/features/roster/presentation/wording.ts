@@ -1,4 +1,5 @@
 import { joinDetails } from '@/core/format/text';
+import { isSameLocomotive } from '@/features/railroads/domain/locomotive-identity';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import type { Sighting } from '@/features/sightings/domain/sighting';
 import { formatDirection } from '@/features/sightings/presentation/wording';
@@ -10,10 +11,7 @@ export function describeUnitRole(
   { locomotives, symbol, direction }: Sighting,
   unit: { readonly railroadId: number; readonly number: string }
 ): string {
-  const index = locomotives.findIndex(
-    ({ railroadId, number }) =>
-      railroadId === unit.railroadId && number === unit.number
-  );
+  const index = locomotives.findIndex((other) => isSameLocomotive(other, unit));
   const { leader, trailing, dpu } = strings.locomotive.roles;
   const otherRole = locomotives[index]?.isDpu ? dpu : trailing;
   const role = index === 0 ? leader : otherRole;

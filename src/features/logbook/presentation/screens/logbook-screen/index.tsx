@@ -10,6 +10,7 @@ import { Row } from '@/core/components/layout';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { Text } from '@/core/components/text';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
+import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
 import { strings } from '../../../strings';
@@ -56,7 +57,7 @@ function Logbook(): ReactNode {
       query={summary ? units : summaryQuery}
       items={summary && units.data}
       onRefresh={summaryQuery.refetch}
-      getKey={(unit) => `${unit.railroadId} ${unit.number}`}
+      getKey={getLocomotiveKey}
       renderItem={(unit) => <LogbookUnitRow unit={unit} />}
       skeleton={summary ? undefined : <LogbookSkeleton />}
       empty={

@@ -12,6 +12,7 @@ import {
   getPhotoPath,
   RemotePhoto,
 } from '@/features/photos/presentation/components/remote-photo';
+import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 import type { Sighting } from '@/features/sightings/domain/sighting';
 import { formatDirection } from '@/features/sightings/presentation/wording';
@@ -41,7 +42,7 @@ export function ReportSighting({
       <Row gap="xs" isWrapping>
         {sighting.locomotives.map(({ railroadId, number }) => (
           <LocomotiveChip
-            key={`${railroadId}/${number}`}
+            key={getLocomotiveKey({ railroadId, number })}
             railroadId={railroadId}
             number={number}
           />

@@ -9,6 +9,7 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
+import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 import { LocomotiveIllustration } from '@/features/railroads/presentation/components/locomotive-illustration';
@@ -75,7 +76,7 @@ export function LocomotiveList({
     <RowGroup>
       {locomotives.map((locomotive, index) => (
         <LocomotiveRow
-          key={`${locomotive.railroadId} ${locomotive.number}`}
+          key={getLocomotiveKey(locomotive)}
           locomotive={locomotive}
           isLeader={index === 0}
         />

@@ -6,6 +6,7 @@ import { BareInput, InputFrame } from '@/core/components/form/input';
 import { Row } from '@/core/components/layout';
 import { SIZES } from '@/core/theme/tokens';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
+import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 
 import { readConsist } from '../../../../../domain/consist';
 import { strings } from '../../../../../strings';
@@ -83,7 +84,7 @@ export function LocomotiveField(): ReactNode {
       >
         {chips.value.map((unit) => (
           <LocomotiveToken
-            key={`${unit.railroadId} ${unit.number}`}
+            key={getLocomotiveKey(unit)}
             unit={unit}
             consist={chips.value}
             defaultRailroadId={railroadId}
@@ -116,15 +117,13 @@ export function LocomotiveField(): ReactNode {
         />
       </InputFrame>
       <Row gap="xs" isWrapping>
-        {consist
-          .unwrapOr(chips.value)
-          .map(({ railroadId: ownerId, number }) => (
-            <LocomotiveHint
-              key={`${ownerId} ${number}`}
-              railroadId={ownerId ?? railroadId}
-              number={number}
-            />
-          ))}
+        {consist.unwrapOr(chips.value).map((unit) => (
+          <LocomotiveHint
+            key={getLocomotiveKey(unit)}
+            railroadId={unit.railroadId ?? railroadId}
+            number={unit.number}
+          />
+        ))}
       </Row>
     </Field>
   );
