@@ -41,7 +41,7 @@ export function getMissingSightingCount(giveaway: Giveaway): number {
 
 const MANAGER_PHASE_ORDER = ['ended', 'draft', 'open', 'upcoming', 'closed'];
 
-/** Those that wait for a moderator come first. */
+/** The phases that require a moderator's action, `ended` and `draft`, come first. */
 export function sortManagedGiveaways(
   giveaways: readonly Giveaway[]
 ): Giveaway[] {

@@ -21,8 +21,8 @@ export interface SendContext {
 
 export type SendResult = Schemas['CreatedSighting'] | Schemas['SightingChange'];
 
-/** Records the upload at once, so that a retry does not repeat it. */
-async function getStorageKey(
+/** Returns the `storageKey`, which it records so that a retry skips the upload. */
+async function ensurePhotoUploaded(
   id: string,
   photo: DraftPhoto,
   context: SendContext
@@ -66,7 +66,7 @@ export async function sendItem(
 
   const photoKeys = [];
   for (const photo of draft.photos)
-    photoKeys.push(await getStorageKey(id, photo, context));
+    photoKeys.push(await ensurePhotoUploaded(id, photo, context));
   const body = toRequestFields(draft, photoKeys);
 
   const updateSighting = (): Promise<Schemas['Sighting']> =>

@@ -49,7 +49,7 @@ export const INITIAL_DEFAULTS: DraftDefaults = {
   visibility: 'public',
 };
 
-/** What the next sighting starts from. Only a railcam stays where it was. */
+/** The next draft's defaults. `position` is kept only when `source` is `railcam`. */
 export function getNextDefaults(draft: ValidDraft): DraftDefaults {
   const { source, railcamName, railroadId, position, visibility } = draft;
   return {

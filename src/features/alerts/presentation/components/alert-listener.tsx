@@ -30,7 +30,7 @@ export function AlertListener(): ReactNode {
 
   useEffect(() => push.subscribeToTaps(openAlertPath), [push, openAlertPath]);
 
-  // An alert tells how far a town is from its user's home.
+  // A notification reveals the distance from home, so a sign-out removes it.
   useEffect(() => {
     if (isGuest) push.dismissNotifications().catch(reportError);
   }, [isGuest, push, reportError]);

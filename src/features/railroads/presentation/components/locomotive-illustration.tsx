@@ -18,7 +18,7 @@ interface LocomotiveIllustrationProps extends Omit<
   readonly model?: string | null;
 }
 
-/** Stands in for a photo, in the railroad's colour. */
+/** The placeholder for a photo, in the railroad's colour. */
 export function LocomotiveIllustration({
   railroadId,
   model,

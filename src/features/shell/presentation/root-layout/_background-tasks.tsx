@@ -8,7 +8,7 @@ import { OutboxProcessor } from '@/features/logging/presentation/components/outb
 import { MessageListener } from '@/features/messages/presentation/components/message-listener';
 import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
 
-/** What runs whichever screen is open. */
+/** The listeners and processors that stay mounted on every route. */
 export function BackgroundTasks(): ReactNode {
   return (
     <>
