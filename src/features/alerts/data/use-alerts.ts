@@ -15,7 +15,7 @@ interface AlertListState {
   readonly alerts: readonly Alert[] | undefined;
 }
 
-/** Lists the alerts, and marks those on screen as read. */
+/** Lists the alerts. While the screen is visible, marks all up to the newest as read. */
 export function useAlerts(): AlertListState {
   const list = useApiList('listAlerts', {}, { staleTime: 0 });
   const { mutate: markRead } = useApiMutation('markAlertsRead', {
