@@ -10,7 +10,7 @@ import { useCurrentUser } from '../../data/use-current-user';
 import { strings } from '../../strings';
 import { SignInGuard } from './sign-in-guard';
 
-/** Replaces a whole screen for anyone else whom a link brings to it. */
+/** Replaces a whole screen for a guest, and for a user who is not a moderator. */
 export function ModeratorGuard({
   title,
   children,
