@@ -8,6 +8,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { Text } from '@/core/components/text';
 import { PushPermissionBanner } from '@/features/alerts/presentation/components/push-permission-banner';
+import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 import { useRefetchOnChanges } from '@/features/sightings/data/use-refetch-on-changes';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
@@ -52,7 +53,7 @@ export function WatchList(): ReactNode {
       }
       query={query}
       items={watches}
-      getKey={({ railroadId, number }) => `${railroadId}/${number}`}
+      getKey={getLocomotiveKey}
       renderItem={(watch) => <WatchRow watch={watch} />}
       skeleton={<SightingRowsSkeleton />}
       empty={
