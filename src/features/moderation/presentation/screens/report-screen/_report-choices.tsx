@@ -1,13 +1,11 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import { RowGroup } from '@/core/components/card';
 import { Field } from '@/core/components/form/field';
-import { Icon } from '@/core/components/icon';
 import { Column } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
+import { SelectionIcon } from '@/core/components/selection-icon';
 import { Touchable } from '@/core/components/touchable';
 
 import type { ReportFormValues } from '../../../domain/report-form';
@@ -38,13 +36,7 @@ export function ReportChoices({
               >
                 <ListRow
                   title={choice}
-                  trailing={
-                    <Icon
-                      icon={isChosen ? CircleCheck : Circle}
-                      size="lg"
-                      color={isChosen ? 'primary' : 'textSecondary'}
-                    />
-                  }
+                  trailing={<SelectionIcon isSelected={isChosen} />}
                 />
               </Touchable>
             );

@@ -1,9 +1,7 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/core/components/icon';
 import { ListRow } from '@/core/components/list-row';
+import { SelectionIcon } from '@/core/components/selection-icon';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
@@ -57,11 +55,7 @@ export function RailroadOption({
         subtitle={subtitle}
         trailing={
           (isSelected || isMultiple) && (
-            <Icon
-              icon={isSelected ? CircleCheck : Circle}
-              size="lg"
-              color={isSelected ? 'primary' : 'textSecondary'}
-            />
+            <SelectionIcon isSelected={isSelected} />
           )
         }
       />
