@@ -7,6 +7,7 @@ import { type UserRow, users } from '../../db/schema/users.ts';
 import { requireUnsuspended } from '../../http/access.ts';
 import { attachPhoto, releasePhotos } from '../photos/attachment.ts';
 import { accountErrors } from './errors.ts';
+import { lockUser } from './lock-user.ts';
 import type { UserChanges } from './schemas.ts';
 
 /** A suspended user may still change the settings that only they can see. */
@@ -41,17 +42,18 @@ async function applyChanges(
   userId: string,
   changes: UserChanges
 ): Promise<UserRow> {
-  const matchesId = eq(users.id, userId);
-  const user = getOnlyRow(
-    await transaction.select().from(users).where(matchesId).for('no key update')
-  );
+  const user = await lockUser(transaction, userId);
   requireProfileAccess(user, changes);
   if (Object.keys(changes).length === 0) return user;
   if (changes.avatarKey !== undefined) {
     await replaceAvatar(transaction, user, changes.avatarKey);
   }
   return getOnlyRow(
-    await transaction.update(users).set(changes).where(matchesId).returning()
+    await transaction
+      .update(users)
+      .set(changes)
+      .where(eq(users.id, userId))
+      .returning()
   );
 }
 

@@ -1,6 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
+import { equalsAny } from '../../db/equals-any.ts';
 import { alerts } from '../../db/schema/alerts.ts';
 import { railroads } from '../../db/schema/railroads.ts';
 import { sightings } from '../../db/schema/sightings.ts';
@@ -81,7 +82,7 @@ export async function pushPendingAlerts({
     await transaction
       .update(alerts)
       .set({ status: 'sent' })
-      .where(sql`${alerts.id} = any(${sql.param(sentIds)})`);
+      .where(equalsAny(alerts.id, sentIds));
   });
 
   if (errors.length > 0) {

@@ -2,11 +2,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { toBox } from '../../db/schema/geography.ts';
-import {
-  LEADER_POSITION,
-  sightingLocomotives,
-  sightings,
-} from '../../db/schema/sightings.ts';
+import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import { ACCOUNT_LIMITS } from '../accounts/limits.ts';
 import {
@@ -14,6 +10,7 @@ import {
   type Position,
   selectDistanceMi,
 } from '../geography/distance.ts';
+import { isLeaderOfSighting } from '../sightings/leader.ts';
 import { isUnderHourlyLimit } from './hourly-limit.ts';
 import { isInQuietHours, quietHoursColumns } from './quiet-hours.ts';
 import { isEligibleRecipient } from './recipients.ts';
@@ -42,16 +39,8 @@ export async function createNearbyAlerts(
       leader: sightingLocomotives,
     })
     .from(sightings)
-    .innerJoin(
-      sightingLocomotives,
-      eq(sightingLocomotives.sightingId, sightings.id)
-    )
-    .where(
-      and(
-        eq(sightings.id, sightingId),
-        eq(sightingLocomotives.position, LEADER_POSITION)
-      )
-    );
+    .innerJoin(sightingLocomotives, isLeaderOfSighting)
+    .where(eq(sightings.id, sightingId));
   if (!sighting) return;
   const isNearby = isWithinAlertRadius(sighting.position);
 

@@ -1,6 +1,7 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
+import { equalsAny } from '../../db/equals-any.ts';
 import { alerts } from '../../db/schema/alerts.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
@@ -40,11 +41,11 @@ export async function createSummaryAlerts(
   const recipients = candidates.filter((user) => !isInQuietHours(user, now));
   if (recipients.length === 0) return;
 
-  const userIds = sql.param(recipients.map(({ userId }) => userId));
+  const userIds = recipients.map(({ userId }) => userId);
   await transaction
     .update(alerts)
     .set({ status: 'summarized' })
-    .where(and(isFolded, sql`${alerts.userId} = any(${userIds})`));
+    .where(and(isFolded, equalsAny(alerts.userId, userIds)));
   await insertAlerts(
     transaction,
     recipients

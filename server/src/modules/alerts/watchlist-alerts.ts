@@ -2,6 +2,7 @@ import { subHours } from 'date-fns';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
+import { equalsAny } from '../../db/equals-any.ts';
 import { alerts } from '../../db/schema/alerts.ts';
 import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
@@ -66,14 +67,14 @@ export async function createWatchlistAlerts(
   if (recipients.length === 0) return;
 
   // A folded alert is unsent, and would block the insert after an edit.
-  const userIds = sql.param(recipients.map(({ userId }) => userId));
+  const userIds = recipients.map(({ userId }) => userId);
   await transaction
     .delete(alerts)
     .where(
       and(
         eq(alerts.sightingId, sightingId),
         eq(alerts.status, 'folded'),
-        sql`${alerts.userId} = any(${userIds})`
+        equalsAny(alerts.userId, userIds)
       )
     );
   await insertAlerts(

@@ -3,11 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { railroads } from '../../db/schema/railroads.ts';
-import {
-  LEADER_POSITION,
-  sightingLocomotives,
-  sightings,
-} from '../../db/schema/sightings.ts';
+import { sightingLocomotives, sightings } from '../../db/schema/sightings.ts';
 import {
   createNestedPage,
   getNestedOrder,
@@ -19,6 +15,7 @@ import {
   matchesRailroadFilter,
   resolveRailroadFilter,
 } from '../railroads/filter.ts';
+import { isLeaderOfSighting } from '../sightings/leader.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 import type { GalleryPhoto, GalleryQuery } from './schemas.ts';
 
@@ -74,13 +71,7 @@ export async function listGalleryPhotos(
       photos,
       and(eq(photos.sightingId, page.id), eq(photos.order, page.position))
     )
-    .innerJoin(
-      sightingLocomotives,
-      and(
-        eq(sightingLocomotives.sightingId, sightings.id),
-        eq(sightingLocomotives.position, LEADER_POSITION)
-      )
-    )
+    .innerJoin(sightingLocomotives, isLeaderOfSighting)
     .innerJoin(railroads, eq(railroads.id, sightingLocomotives.railroadId))
     .orderBy(...getNestedOrder(page));
   return createNestedPage(rows, limit, (row) => ({

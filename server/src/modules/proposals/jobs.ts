@@ -1,7 +1,8 @@
-import { and, eq, isNull, lte, ne } from 'drizzle-orm';
+import { and, isNull, ne } from 'drizzle-orm';
 
 import { proposals } from '../../db/schema/proposals.ts';
 import { defineScheduledJob } from '../../jobs/define-job.ts';
+import { isExpiryDue } from './queries.ts';
 import { applyThresholds } from './voting.ts';
 
 /**
@@ -17,7 +18,7 @@ export const closeProposalsJob = defineScheduledJob({
     await database
       .update(proposals)
       .set({ status: 'expired' })
-      .where(and(eq(proposals.status, 'open'), lte(proposals.expiresAt, now)));
+      .where(isExpiryDue(now));
     await database
       .delete(proposals)
       .where(

@@ -5,6 +5,7 @@ import {
   eq,
   getTableColumns,
   gt,
+  lte,
   type SQL,
   sql,
 } from 'drizzle-orm';
@@ -45,6 +46,11 @@ export function isProposalOpen(now: Date): SQL | undefined {
   return and(eq(proposals.status, 'open'), gt(proposals.expiresAt, now));
 }
 
+/** The condition that a proposal has expired, but is still stored as open. */
+export function isExpiryDue(now: Date): SQL | undefined {
+  return and(eq(proposals.status, 'open'), lte(proposals.expiresAt, now));
+}
+
 /** @param viewerId - Null to disregard blocks. */
 export function isProposerVisible(viewerId: string | null): SQL {
   return sql`(${proposals.proposerId} is not null
@@ -63,8 +69,7 @@ export async function listProposals(
     .select({
       ...getTableColumns(proposals),
       // The expiry job lags the deadline by minutes.
-      status: sql<ProposalRow['status']>`case
-        when ${proposals.status} = 'open' and ${proposals.expiresAt} <= ${now}
+      status: sql<ProposalRow['status']>`case when ${isExpiryDue(now)}
         then 'expired' else ${proposals.status} end`,
       proposer: userSummaryColumns,
       score: proposalScore,
