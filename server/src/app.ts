@@ -7,7 +7,7 @@ import { createErrorHandler } from './http/error-handler.ts';
 import { commonErrors } from './http/errors.ts';
 import { createRequestLimit } from './http/request-limit.ts';
 import { createRequestLog } from './http/request-log.ts';
-import { MODULES } from './modules/index.ts';
+import { ROUTES } from './modules/index.ts';
 
 function toExpressPath(openApiPath: string): string {
   return openApiPath.replace(/\{(\w+)\}/g, ':$1');
@@ -24,7 +24,7 @@ export function createApp(dependencies: Dependencies): Express {
   // At the default level, gzip costs as much as the rest of a map request.
   app.use(compression({ level: 1 }));
 
-  for (const route of MODULES.flatMap((module) => module.routes)) {
+  for (const route of ROUTES) {
     app[route.method](
       toExpressPath(route.path),
       route.createHandler(dependencies)

@@ -12,7 +12,7 @@ import { drainConnections } from './http/drain-connections.ts';
 import { createRateLimiter } from './http/rate-limiter.ts';
 import { createRequestLimiter } from './http/request-limit.ts';
 import { createJobQueue } from './jobs/job-queue.ts';
-import { MODULES } from './modules/index.ts';
+import { JOBS } from './modules/index.ts';
 import { OperatorError } from './operator-error.ts';
 import { createRealtime } from './realtime/realtime.ts';
 
@@ -56,8 +56,7 @@ export async function startServer(
 
   const pool = createPool(databaseUrl, logger, options.databasePoolSize);
   const database = createDatabase(pool);
-  const jobs = MODULES.flatMap((module) => module.jobs ?? []);
-  const jobQueue = await createJobQueue(databaseUrl, jobs, logger);
+  const jobQueue = await createJobQueue(databaseUrl, JOBS, logger);
   const adapterPool = createPool(databaseUrl, logger, ADAPTER_POOL_SIZE);
   const requestLimiter = createRequestLimiter(options.requestsPerMinute);
   const realtime = createRealtime(adapterPool, logger, {

@@ -1,9 +1,7 @@
 import { PgBoss } from 'pg-boss';
 
 import type { Dependencies } from '../src/dependencies.ts';
-import { MODULES } from '../src/modules/index.ts';
-
-const JOBS = MODULES.flatMap((module) => module.jobs ?? []);
+import { JOBS } from '../src/modules/index.ts';
 
 async function drainQueues(boss: PgBoss, dependencies: Dependencies) {
   for (const job of JOBS) {

@@ -42,3 +42,7 @@ export const MODULES: readonly Module[] = [
   messagesModule,
   moderationModule,
 ];
+
+export const ROUTES = MODULES.flatMap((module) => module.routes);
+
+export const JOBS = MODULES.flatMap((module) => module.jobs ?? []);
