@@ -1,5 +1,9 @@
 import { distance } from '@turf/distance';
-import { earthRadius } from '@turf/helpers';
+import {
+  degreesToRadians,
+  lengthToDegrees,
+  radiansToLength,
+} from '@turf/helpers';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 export interface Position {
@@ -20,9 +24,7 @@ export interface PositionOperand {
   readonly lng: number | SQLWrapper;
 }
 
-const METERS_PER_MILE = 1609.344;
-const EARTH_RADIUS_MI = earthRadius / METERS_PER_MILE;
-const MILES_PER_DEGREE = (EARTH_RADIUS_MI * Math.PI) / 180;
+const EARTH_RADIUS_MI = radiansToLength(1, 'miles');
 
 /** GeoJSON order: longitude first. */
 export function toCoordinates({ lat, lng }: Position): [number, number] {
@@ -48,9 +50,9 @@ export function selectDistanceMi(
 
 /** Bounds that contain the circle, for an index scan before `selectDistanceMi`. */
 export function getBoundsAround(center: Position, radiusMi: number): Bounds {
-  const latRadius = radiusMi / MILES_PER_DEGREE;
+  const latRadius = lengthToDegrees(radiusMi, 'miles');
   const polewardLat = Math.min(Math.abs(center.lat) + latRadius, 89);
-  const lngRadius = latRadius / Math.cos((polewardLat * Math.PI) / 180);
+  const lngRadius = latRadius / Math.cos(degreesToRadians(polewardLat));
   return {
     west: center.lng - lngRadius,
     south: center.lat - latRadius,
