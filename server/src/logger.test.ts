@@ -36,7 +36,7 @@ async function refuseUserWrites() {
 
 test('a sign-in logs no email, code or token', async () => {
   await server.guest.post('/auth/email-code').send({ email: EMAIL });
-  const code = server.mailer.sentMails[0].subject.slice(0, 6);
+  const code = server.getLatestCode();
   const { body } = await server.guest
     .post('/auth/verify')
     .send({ email: EMAIL, code })

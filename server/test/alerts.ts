@@ -9,21 +9,22 @@ import {
   type TestUser,
 } from './factories.ts';
 import { RAILROADS } from './railroads.ts';
-import type { TestServer } from './test-server.ts';
+import { type TestServer, useTestServer } from './test-server.ts';
 
 /** The values of a sighting of the unit that {@link watchUnit} defaults to. */
 export const WATCHED_TRAIN = { locomotives: [{ number: '1069' }] };
 
-/** Returns a recording push gateway that is emptied before each test. */
-export function usePushGateway() {
-  const pushGateway = createRecordingPushGateway();
+/** Runs a test server with a push gateway that records each test's pushes. */
+export function useAlertTestServer() {
+  const gateway = createRecordingPushGateway();
+  const pushGateway = {
+    ...gateway,
+    getTitles: () => gateway.sentPushes.map(({ payload }) => payload.title),
+  };
   beforeEach(() => {
     pushGateway.sentPushes.length = 0;
   });
-  return {
-    ...pushGateway,
-    getTitles: () => pushGateway.sentPushes.map(({ payload }) => payload.title),
-  };
+  return { server: useTestServer({ pushGateway }), pushGateway };
 }
 
 /** Creates a user with nearby alerts on, within 25 mi of Fostoria. */
@@ -44,6 +45,14 @@ export function createRecipient(
 export async function watchUnit(user: TestUser, number = '1069') {
   await user.client.put(`/watchlist/${RAILROADS.NS.id}/${number}`).expect(204);
   return user;
+}
+
+/** Creates a user without nearby alerts who watches {@link WATCHED_TRAIN}. */
+export async function createWatcher(
+  server: TestServer,
+  values: Parameters<typeof createUser>[1] = {}
+) {
+  return watchUnit(await createUser(server, values));
 }
 
 export function runSightingAlerts(

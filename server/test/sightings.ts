@@ -23,7 +23,3 @@ export function createSightingBody(values: object = {}) {
 export function postSighting(author: TestUser, values: object = {}) {
   return author.client.post('/sightings').send(createSightingBody(values));
 }
-
-export function getItemIds(response: { body: { items: { id: string }[] } }) {
-  return response.body.items.map((item) => item.id);
-}

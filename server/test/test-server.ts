@@ -88,6 +88,8 @@ export function useTestServer(
     get guest() {
       return supertest.agent(this.url);
     },
+    /** The sign-in code of the latest mail. */
+    getLatestCode: () => mailer.sentMails.at(-1)?.text.match(/\d{6}/)?.[0],
     runJobs: () => runQueuedJobs(databaseUrl, server.dependencies),
   };
 }

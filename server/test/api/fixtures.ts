@@ -134,7 +134,7 @@ export async function createFixtures(server: TestServer) {
   return {
     callers,
     email: user.email,
-    code: server.mailer.sentMails.at(-1).subject.slice(0, 6),
+    code: server.getLatestCode(),
     ids: {
       userId: user.id,
       thirdPartyId: thirdParty.id,

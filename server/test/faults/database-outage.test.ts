@@ -1,7 +1,8 @@
 import { expect, test, vi } from 'vitest';
 
 import { createUser } from '../factories.ts';
-import { getItemIds, postSighting } from '../sightings.ts';
+import { getItemIds } from '../pages.ts';
+import { postSighting } from '../sightings.ts';
 import { connectSocket } from '../test-socket.ts';
 import { expectNoLoss, startPostingLoad } from './posting-load.ts';
 import {

@@ -8,8 +8,9 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { alerts } from '../../src/db/schema/alerts.ts';
 import { createRecipient } from '../alerts.ts';
 import { createUser, type TestUser } from '../factories.ts';
+import { getItemIds } from '../pages.ts';
 import { createImage, postPhoto } from '../photos.ts';
-import { createSightingBody, getItemIds } from '../sightings.ts';
+import { createSightingBody } from '../sightings.ts';
 import type { TestServer } from '../test-server.ts';
 import { type ServerProcess, WAIT_OPTIONS } from './server-process.ts';
 

@@ -5,7 +5,7 @@ import {
   createRecipient,
   publishSighting,
   runSightingAlerts,
-  usePushGateway,
+  useAlertTestServer,
 } from '../../../test/alerts.ts';
 import {
   createSighting,
@@ -18,8 +18,7 @@ import { enqueueGiveawayAlert } from './giveaway-alert.ts';
 import { deferredAlertsJob } from './jobs.ts';
 import { createNearbyAlerts } from './nearby-alerts.ts';
 
-const pushGateway = usePushGateway();
-const server = useTestServer({ pushGateway });
+const { server, pushGateway } = useAlertTestServer();
 const secondServer = useTestServer({ pushGateway }, server.databaseUrl);
 
 async function alertWinner(winner) {

@@ -3,26 +3,21 @@ import { expect, test } from 'vitest';
 
 import {
   createRecipient,
+  createWatcher,
   publishSighting,
-  usePushGateway,
+  useAlertTestServer,
   WATCHED_TRAIN,
   watchUnit,
 } from '../../../test/alerts.ts';
 import { createUser } from '../../../test/factories.ts';
 import { postSighting } from '../../../test/sightings.ts';
-import { useTestServer } from '../../../test/test-server.ts';
 import { deferredAlertsJob } from './jobs.ts';
 
-const pushGateway = usePushGateway();
-const server = useTestServer({ pushGateway });
+const { server, pushGateway } = useAlertTestServer();
 
 const EXTENDED_TRAIN = {
   locomotives: [{ number: '8099' }, { number: '1069', isDpu: true }],
 };
-
-async function createWatcher() {
-  await watchUnit(await createUser(server));
-}
 
 /** Posts a sighting, and returns a function that edits it. Both run the jobs. */
 async function postEditableSighting(values = {}) {
@@ -36,7 +31,7 @@ async function postEditableSighting(values = {}) {
 }
 
 test('adding a watched unit alerts its watcher', async () => {
-  await createWatcher();
+  await createWatcher(server);
   const editSighting = await postEditableSighting();
 
   await editSighting(EXTENDED_TRAIN);
@@ -45,7 +40,7 @@ test('adding a watched unit alerts its watcher', async () => {
 });
 
 test('making a sighting public alerts the watcher of its unit', async () => {
-  await createWatcher();
+  await createWatcher(server);
   const editSighting = await postEditableSighting({
     ...WATCHED_TRAIN,
     visibility: 'followers',
@@ -81,7 +76,7 @@ test('a summary omits the sighting whose edit alerted its watcher', async () => 
 });
 
 test('removing the alerted unit does not reset its hourly limit', async () => {
-  await createWatcher();
+  await createWatcher(server);
   const editSighting = await postEditableSighting(WATCHED_TRAIN);
   await editSighting({ locomotives: [{ number: '8099' }] });
 
@@ -91,7 +86,7 @@ test('removing the alerted unit does not reset its hourly limit', async () => {
 });
 
 test('an edit sends no second alert, even after an hour', async () => {
-  await createWatcher();
+  await createWatcher(server);
   const editSighting = await postEditableSighting(WATCHED_TRAIN);
   server.clock.advance({ hours: 2 });
 
@@ -102,7 +97,7 @@ test('an edit sends no second alert, even after an hour', async () => {
 
 test('an edit that keeps the units does not alert a later watcher', async () => {
   const editSighting = await postEditableSighting(WATCHED_TRAIN);
-  await createWatcher();
+  await createWatcher(server);
 
   await editSighting({ ...WATCHED_TRAIN, note: 'Clean paint' });
 
@@ -110,7 +105,7 @@ test('an edit that keeps the units does not alert a later watcher', async () => 
 });
 
 test('an edit of a sighting over 7 days old sends no alert', async () => {
-  await createWatcher();
+  await createWatcher(server);
   const editSighting = await postEditableSighting();
   server.clock.advance({ days: 8 });
 

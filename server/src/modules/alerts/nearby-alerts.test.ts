@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import {
   createRecipient,
   publishSighting,
-  usePushGateway,
+  useAlertTestServer,
 } from '../../../test/alerts.ts';
 import {
   createBlock,
@@ -13,10 +13,8 @@ import {
   FOSTORIA,
   getPositionNorthOfFostoria,
 } from '../../../test/factories.ts';
-import { useTestServer } from '../../../test/test-server.ts';
 
-const pushGateway = usePushGateway();
-const server = useTestServer({ pushGateway });
+const { server, pushGateway } = useAlertTestServer();
 
 test('pushes the unit, direction, town, distance and age', async () => {
   const recipient = await createRecipient(server);

@@ -2,13 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { createRecipient, usePushGateway } from '../../../test/alerts.ts';
+import { createRecipient, useAlertTestServer } from '../../../test/alerts.ts';
 import { createUser } from '../../../test/factories.ts';
 import { postSighting } from '../../../test/sightings.ts';
-import { useTestServer } from '../../../test/test-server.ts';
 
-const pushGateway = usePushGateway();
-const server = useTestServer({ pushGateway });
+const { server, pushGateway } = useAlertTestServer();
 
 const DENVER_HOME = { homeLat: 39.7392, homeLng: -104.9903 };
 const RAILCAM = { source: 'railcam', railcamName: 'Fostoria, OH' };

@@ -3,13 +3,11 @@ import { expect, test } from 'vitest';
 import {
   createRecipient,
   publishSighting,
-  usePushGateway,
+  useAlertTestServer,
 } from '../../../test/alerts.ts';
-import { useTestServer } from '../../../test/test-server.ts';
 import { isInQuietHours } from './quiet-hours.ts';
 
-const pushGateway = usePushGateway();
-const server = useTestServer({ pushGateway });
+const { server, pushGateway } = useAlertTestServer();
 
 test.each([
   ['2027-01-15T21:59-06:00', 1],

@@ -5,19 +5,18 @@ import { expect, test } from 'vitest';
 import {
   createRecipient,
   publishSighting,
-  usePushGateway,
+  useAlertTestServer,
 } from '../../../test/alerts.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import { deferredAlertsJob } from './jobs.ts';
 
-const pushGateway = usePushGateway();
-const server = useTestServer({ pushGateway });
+const { server, pushGateway } = useAlertTestServer();
 const secondServer = useTestServer({ pushGateway }, server.databaseUrl);
 
-async function publishSightings(count) {
+async function publishSightings(sightingCount) {
   const publishedSightings = [];
-  while (publishedSightings.length < count)
+  while (publishedSightings.length < sightingCount)
     publishedSightings.push(await publishSighting(server));
   return publishedSightings;
 }
@@ -28,9 +27,9 @@ async function sendDeferredAlertsAfter(duration) {
   await deferredAlertsJob.run(server.dependencies);
 }
 
-function publishSightingsOnBothServers(count) {
+function publishSightingsOnBothServers(sightingCount) {
   return Promise.all(
-    range(count).map((index) =>
+    range(sightingCount).map((index) =>
       publishSighting(index % 2 ? server : secondServer)
     )
   );

@@ -3,8 +3,9 @@ import { expect, test } from 'vitest';
 
 import {
   createRecipient,
+  createWatcher,
   publishSighting,
-  usePushGateway,
+  useAlertTestServer,
   WATCHED_TRAIN,
   watchUnit,
 } from '../../../test/alerts.ts';
@@ -15,13 +16,11 @@ import {
   getPositionNorthOfFostoria,
 } from '../../../test/factories.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
-import { useTestServer } from '../../../test/test-server.ts';
 
-const pushGateway = usePushGateway();
-const server = useTestServer({ pushGateway });
+const { server, pushGateway } = useAlertTestServer();
 
 test('alerts a watcher who has no home and nearby alerts off', async () => {
-  await watchUnit(await createUser(server));
+  await createWatcher(server);
 
   await publishSighting(server, WATCHED_TRAIN);
 
@@ -47,7 +46,7 @@ test('alerts far outside the radius', async () => {
 });
 
 test('names the watched unit when it trails as foreign power', async () => {
-  await watchUnit(await createUser(server));
+  await createWatcher(server);
 
   await publishSighting(server, {
     railroadId: RAILROADS.UP.id,
@@ -61,7 +60,7 @@ test('names the watched unit when it trails as foreign power', async () => {
 });
 
 test("ignores another railroad's unit with the same number", async () => {
-  await watchUnit(await createUser(server));
+  await createWatcher(server);
 
   await publishSighting(server, {
     ...WATCHED_TRAIN,
@@ -87,7 +86,7 @@ test.each([
 ])(
   'two sightings $minutes minutes apart send $pushCount',
   async ({ minutes, pushCount }) => {
-    await watchUnit(await createUser(server));
+    await createWatcher(server);
     await publishSighting(server, WATCHED_TRAIN);
     server.clock.advance({ minutes });
 
@@ -98,7 +97,7 @@ test.each([
 );
 
 test('limits each unit separately', async () => {
-  await watchUnit(await watchUnit(await createUser(server)), '8099');
+  await watchUnit(await createWatcher(server), '8099');
   await publishSighting(server, WATCHED_TRAIN);
 
   await publishSighting(server, {
@@ -131,13 +130,11 @@ test('does not count toward the nearby limit', async () => {
 
 test('sends nothing in quiet hours', async () => {
   server.clock.set('2027-01-10T23:00Z');
-  await watchUnit(
-    await createUser(server, {
-      quietStart: '22:00',
-      quietEnd: '07:00',
-      timeZone: 'UTC',
-    })
-  );
+  await createWatcher(server, {
+    quietStart: '22:00',
+    quietEnd: '07:00',
+    timeZone: 'UTC',
+  });
 
   await publishSighting(server, WATCHED_TRAIN);
 
@@ -146,7 +143,7 @@ test('sends nothing in quiet hours', async () => {
 
 test('sends no followers-only sighting, even to a follower', async () => {
   const author = await createUser(server);
-  await createFollow(server, await watchUnit(await createUser(server)), author);
+  await createFollow(server, await createWatcher(server), author);
 
   await publishSighting(
     server,
@@ -159,7 +156,7 @@ test('sends no followers-only sighting, even to a follower', async () => {
 
 test('skips a watcher whom the author has blocked', async () => {
   const author = await createUser(server);
-  await createBlock(server, author, await watchUnit(await createUser(server)));
+  await createBlock(server, author, await createWatcher(server));
 
   await publishSighting(server, WATCHED_TRAIN, author);
 

@@ -16,7 +16,7 @@ function postEmail(email) {
 
 async function requestCode(email = EMAIL) {
   await postEmail(email).expect(204);
-  return server.mailer.sentMails.at(-1).text.match(/\d{6}/)[0];
+  return server.getLatestCode();
 }
 
 function verifyCode(code, email = EMAIL) {

@@ -5,7 +5,7 @@ import {
   createFollow,
   createUser,
 } from '../../../test/factories.ts';
-import { getItemIds } from '../../../test/sightings.ts';
+import { getItemIds } from '../../../test/pages.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { follows } from '../../db/schema/follows.ts';

@@ -5,6 +5,7 @@ import {
   createSighting,
   createUser,
 } from '../../../test/factories.ts';
+import { listAllItems } from '../../../test/pages.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { photos } from '../../db/schema/photos.ts';
@@ -70,16 +71,9 @@ test('pages through photos that share a timestamp, each once', async () => {
   await createPhotos(['a', 'b', 'c']);
   await createPhotos(['d', 'e']);
 
-  const keys = [];
-  let cursor;
-  do {
-    const { body } = await server.guest
-      .get('/gallery')
-      .query({ limit: 2, cursor });
-    keys.push(...body.items.map((photo) => photo.storageKey));
-    cursor = body.nextCursor;
-  } while (cursor);
+  const items = await listAllItems(server.guest, '/gallery', { limit: 2 });
 
+  const keys = items.map((photo) => photo.storageKey);
   expect(keys.sort()).toEqual(['a', 'b', 'c', 'd', 'e']);
 });
 

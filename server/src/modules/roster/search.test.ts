@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { listAllItems } from '../../../test/pages.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { createLocomotive, createTrainSymbol } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';
@@ -106,17 +107,9 @@ describe('GET /roster/locomotives', () => {
   test.each(['sd70ace', ''])(
     'pages through each match of "%s" once',
     async (q) => {
-      const pagedEntries: string[] = [];
-      let cursor;
-      do {
-        const { body } = await server.guest
-          .get(path)
-          .query({ q, cursor, limit: 1 });
-        pagedEntries.push(...body.items.map(formatEntry));
-        cursor = body.nextCursor;
-      } while (cursor);
+      const items = await listAllItems(server.guest, path, { q, limit: 1 });
 
-      expect(pagedEntries).toEqual(await searchRoster(path, { q }));
+      expect(items.map(formatEntry)).toEqual(await searchRoster(path, { q }));
     }
   );
 

@@ -7,7 +7,7 @@ import {
   createUser,
   updateUser,
 } from '../../../test/factories.ts';
-import { getItemIds } from '../../../test/sightings.ts';
+import { getItemIds } from '../../../test/pages.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { broadcastUserSightings } from './broadcast.ts';
 

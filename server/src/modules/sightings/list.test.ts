@@ -6,9 +6,10 @@ import {
   FOSTORIA,
   getPositionNorthOfFostoria,
 } from '../../../test/factories.ts';
+import { getItemIds } from '../../../test/pages.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { createTrainSymbol } from '../../../test/roster.ts';
-import { getItemIds, postSighting } from '../../../test/sightings.ts';
+import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 
 const server = useTestServer();

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { createSighting, createUser } from '../../../test/factories.ts';
+import { getItemIds } from '../../../test/pages.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
-import { getItemIds } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 
 const server = useTestServer();
