@@ -10,6 +10,6 @@ test.each([
   ['Edmonton', 53.55, -113.49, false],
   ['Mexico City', 19.43, -99.13, false],
   ['0, 0', 0, 0, false],
-])('isInServiceArea decides for %s', (_name, lat, lng, expected) => {
+])('%s (%d, %d) is in the service area: %s', (_name, lat, lng, expected) => {
   expect(isInServiceArea({ lat, lng })).toBe(expected);
 });

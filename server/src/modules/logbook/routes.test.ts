@@ -61,10 +61,13 @@ describe('GET /logbook/units', () => {
   });
 
   test('dates a unit by its first sighting', async () => {
-    expect((await getPage()).items[2]).toMatchObject({
-      firstSeenAt: '2027-01-08T12:00:00.000Z',
-      sightingCount: 2,
-    });
+    expect((await getPage()).items[2].firstSeenAt).toBe(
+      '2027-01-08T12:00:00.000Z'
+    );
+  });
+
+  test("counts a unit's sightings", async () => {
+    expect((await getPage()).items[2].sightingCount).toBe(2);
   });
 
   test('continues a page that ended within one sighting', async () => {

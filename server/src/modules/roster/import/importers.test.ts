@@ -102,7 +102,7 @@ describe('the railroad importer', () => {
     const rows = await server.database.select().from(railroads);
     const findRailroad = (mark) =>
       rows.find((row) => row.reportingMark === mark);
-    expect(findRailroad('AA')?.parentId).toBe(findRailroad('BB')?.id);
+    expect(findRailroad('AA').parentId).toBe(findRailroad('BB').id);
   });
 
   test('keeps the file order of rows whose empty cells differ', async () => {
