@@ -13,7 +13,10 @@ export interface Random {
   readonly getInteger: (min: number, max: number) => number;
   readonly getBoolean: (probability: number) => boolean;
   readonly pickItem: <Item>(items: readonly Item[]) => Item;
-  readonly pickItems: <Item>(items: readonly Item[], count: number) => Item[];
+  readonly pickItems: <Item>(
+    items: readonly Item[],
+    itemCount: number
+  ) => Item[];
   /** A UUID that starts with {@link DEMO_ID_PREFIX}. */
   readonly createId: () => string;
 }
@@ -33,10 +36,10 @@ export function createRandom(seed: string): Random {
       if (item === undefined) throw new Error('items must not be empty');
       return item;
     },
-    pickItems(items, count) {
+    pickItems(items, itemCount) {
       const rankedItems = items.map((item) => ({ item, rank: getFraction() }));
       return sortBy(rankedItems, ['rank'])
-        .slice(0, count)
+        .slice(0, itemCount)
         .map(({ item }) => item);
     },
     createId: () => `${DEMO_ID_PREFIX}${getNextHash().toString('hex', 0, 6)}`,

@@ -2,7 +2,9 @@ import { importCatalog } from '../modules/roster/import-catalog.ts';
 import { runDatabaseCommand } from './run-command.ts';
 
 await runDatabaseCommand(async (database) => {
-  const counts = Object.entries(await importCatalog(database));
-  const summary = counts.map(([kind, count]) => `${count} ${kind}`);
+  const entryCounts = Object.entries(await importCatalog(database));
+  const summary = entryCounts.map(
+    ([kind, entryCount]) => `${entryCount} ${kind}`
+  );
   console.log(`Imported ${summary.join(', ')}.`);
 });

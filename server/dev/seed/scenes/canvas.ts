@@ -18,10 +18,12 @@ export interface Canvas {
 // Shapes use fill-opacity, which renders twice as fast as opacity.
 
 export function repeatShape(
-  count: number,
+  shapeCount: number,
   drawShape: (index: number) => string
 ): string {
-  return Array.from({ length: count }, (_, index) => drawShape(index)).join('');
+  return Array.from({ length: shapeCount }, (_, index) =>
+    drawShape(index)
+  ).join('');
 }
 
 export function positionShape(

@@ -17,7 +17,10 @@ import { createTrainPicker } from './symbols.ts';
 
 type AgeRange = readonly [minMinutes: number, maxMinutes: number];
 
-/** The three pin colours. Most are older, so the default map is not all clusters. */
+/**
+ * One range for each pin colour, then four outside the map's default 24 h
+ * window, so that the map is not all clusters.
+ */
 const RECENT_AGES: readonly AgeRange[] = [
   [6, minutesInHour],
   [minutesInHour, 6 * minutesInHour],
@@ -78,12 +81,12 @@ export async function createRandomPlans(
 
   const createTracksidePlans = (
     author: UserRow,
-    count: number,
+    planCount: number,
     radiusMi: number,
     { ages = RECENT_AGES, center = getHome(author) } = {}
   ): SightingPlan[] => {
     const nearbySites = findSitesNear(sites, center, radiusMi);
-    return Array.from({ length: count }, () =>
+    return Array.from({ length: planCount }, () =>
       createPlan(author, random.pickItem(nearbySites), ages)
     );
   };

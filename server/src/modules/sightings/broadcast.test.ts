@@ -55,14 +55,14 @@ test.each([
   ['author', 1],
   ['follower', 1],
   ['nonFollower', 0],
-])('the %s receives %i followers-only sightings', async (role, count) => {
+])('the %s receives %i followers-only sightings', async (role, eventCount) => {
   const roles = await setUpUsers();
   const getEvents = await recordEvents(roles[role]);
 
   await postSighting(roles.author, { visibility: 'followers' });
 
   const { created, updated } = await getEvents();
-  expect([...created, ...updated]).toHaveLength(count);
+  expect([...created, ...updated]).toHaveLength(eventCount);
 });
 
 test.each([

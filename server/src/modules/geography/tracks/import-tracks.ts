@@ -127,8 +127,8 @@ export function importTracks(
     await transaction.execute(sql`analyze ${trackSegments}`);
 
     let chainedCount = 0;
-    const lines = generateLines(transaction, (count) => {
-      chainedCount += count;
+    const lines = generateLines(transaction, (chainLength) => {
+      chainedCount += chainLength;
       onProgress((1 + chainedCount / segmentCount) / 2);
     });
     await insertRowsInBatches(lines, (batch) =>
