@@ -4,7 +4,6 @@ import type { Database } from '../../db/client.ts';
 import { reports } from '../../db/schema/reports.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { createNotFoundError } from '../../http/errors.ts';
 import {
   createPage,
   isAfterCursor,
@@ -12,6 +11,7 @@ import {
   type PageQuery,
 } from '../../http/pagination.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
+import { lockUser } from '../accounts/lock-user.ts';
 import { visibilityChangedEvent } from '../follows/events.ts';
 import { recordVisibilityChange } from '../follows/visibility-changes.ts';
 import { broadcastUserSightings } from '../sightings/broadcast.ts';
@@ -54,12 +54,7 @@ export async function setUserSuspension(
 ): Promise<void> {
   const now = dependencies.clock.now();
   await dependencies.database.transaction(async (transaction) => {
-    const [user] = await transaction
-      .select()
-      .from(users)
-      .where(eq(users.id, id))
-      .for('no key update');
-    if (!user) throw createNotFoundError('user', id);
+    const user = await lockUser(transaction, id);
     if (isSuspended && user.role === 'moderator') {
       throw moderationErrors.create(
         'moderator_not_suspendable',
