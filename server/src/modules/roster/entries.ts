@@ -28,11 +28,11 @@ async function countOwnSightings(
   userId: string
 ): Promise<number> {
   const rows = await database
-    .select({ count: countDistinct(sightings.id) })
+    .select({ sightingCount: countDistinct(sightings.id) })
     .from(sightings)
     .innerJoin(sightingLocomotives, isSightingOfUnit)
     .where(and(isLoggedBy(userId), matchesUnit(sightingLocomotives, unit)));
-  return getOnlyRow(rows).count;
+  return getOnlyRow(rows).sightingCount;
 }
 
 export async function getLocomotiveDetail(
