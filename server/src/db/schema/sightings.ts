@@ -71,7 +71,7 @@ export const sightings = pgTable(
     restrictedAt: defineTimestampColumn(),
     status: sightingStatusEnum().notNull().default('published'),
     createdAt: defineTimestampColumn().notNull(),
-    /** Every change sets it: the realtime catch-up query reads it. */
+    /** Every visible change sets it: the realtime catch-up query reads it. */
     updatedAt: defineTimestampColumn().notNull(),
   },
   (table) => [

@@ -6,8 +6,10 @@ import {
   createUser,
 } from '../../../test/factories.ts';
 import { listModerationItems, postReport } from '../../../test/moderation.ts';
+import { createTrainSymbol } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
+import { linkSightingsToSymbols } from '../roster/symbol-matching.ts';
 
 const server = useTestServer();
 
@@ -66,6 +68,25 @@ test('lists the sighting hidden last first', async () => {
   expect(
     await listModerationItems(moderator, 'hidden-sightings')
   ).toMatchObject([{ id: secondSighting.id }, { id: sighting.id }]);
+});
+
+test('a new roster symbol does not reorder the hidden sightings', async () => {
+  const symbolSighting = await createSighting(server, author, {
+    symbol: '21M',
+  });
+  await moderateSighting('hide', symbolSighting);
+  await moderateSighting('hide');
+  const { id, railroadId } = await createTrainSymbol(server, { code: '21M' });
+  server.clock.advance({ minutes: 1 });
+
+  await linkSightingsToSymbols(server.database, railroadId, server.clock.now());
+
+  expect(
+    await listModerationItems(moderator, 'hidden-sightings')
+  ).toMatchObject([
+    { id: sighting.id },
+    { id: symbolSighting.id, trainSymbolId: id },
+  ]);
 });
 
 test('restoring sends the pin to an open map', async () => {

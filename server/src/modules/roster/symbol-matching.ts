@@ -71,7 +71,12 @@ export async function linkSightingsToSymbols(
 
   await database
     .update(sightings)
-    .set({ trainSymbolId: sql`link.id`, updatedAt: now })
+    .set({
+      trainSymbolId: sql`link.id`,
+      // The moderators' list of hidden sightings is sorted by `updatedAt`.
+      updatedAt: sql`case when ${sightings.status} = 'hidden'
+        then ${sightings.updatedAt} else ${now} end`,
+    })
     .from(
       sql`jsonb_to_recordset(${JSON.stringify(newLinks)}) as link(symbol text, id integer)`
     )
