@@ -2,9 +2,8 @@ import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getUserRoom } from '../../realtime/rooms.ts';
 import { followErrors } from './errors.ts';
-import { visibilityChangedEvent } from './events.ts';
+import { emitVisibilityChange } from './events.ts';
 import { recordVisibilityChange } from './visibility-changes.ts';
 
 /**
@@ -34,14 +33,6 @@ export async function changeRelationship(
   });
   if (!isChanged) return;
 
-  realtime.emit(
-    visibilityChangedEvent,
-    { userId: otherUserId },
-    { rooms: [getUserRoom(userId)] }
-  );
-  realtime.emit(
-    visibilityChangedEvent,
-    { userId },
-    { rooms: [getUserRoom(otherUserId)] }
-  );
+  emitVisibilityChange(realtime, userId, otherUserId);
+  emitVisibilityChange(realtime, otherUserId, userId);
 }

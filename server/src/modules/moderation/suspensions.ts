@@ -10,9 +10,8 @@ import {
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
-import { getUserRoom } from '../../realtime/rooms.ts';
 import { lockUser } from '../accounts/lock-user.ts';
-import { visibilityChangedEvent } from '../follows/events.ts';
+import { emitVisibilityChange } from '../follows/events.ts';
 import { recordVisibilityChange } from '../follows/visibility-changes.ts';
 import { broadcastUserSightings } from '../sightings/broadcast.ts';
 import { moderationErrors } from './errors.ts';
@@ -83,10 +82,6 @@ export async function setUserSuspension(
       createdAt: now,
     });
   });
-  dependencies.realtime.emit(
-    visibilityChangedEvent,
-    { userId: id },
-    { rooms: [getUserRoom(id)] }
-  );
+  emitVisibilityChange(dependencies.realtime, id, id);
   await broadcastUserSightings(dependencies, id);
 }
