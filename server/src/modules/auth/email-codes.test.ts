@@ -163,7 +163,8 @@ describe('POST /auth/verify', () => {
 test('the cleanup job deletes only expired codes', async () => {
   await requestCode('early@example.com');
   server.clock.advance({ minutes: 10 });
-  await requestCode();
+  const code = await requestCode();
   await deleteExpiredCodesJob.run(server.dependencies);
   expect(await server.database.$count(signInCodes)).toBe(1);
+  expect((await verifyCode(code)).status).toBe(200);
 });
