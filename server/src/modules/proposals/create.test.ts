@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { createBlock, createUser } from '../../../test/factories.ts';
-import { createQueuedProposal, postProposal } from '../../../test/proposals.ts';
+import { createUser } from '../../../test/factories.ts';
+import { postProposal } from '../../../test/proposals.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { createLocomotive } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';
@@ -111,30 +111,6 @@ describe('POST /proposals', () => {
     await postProposal(proposer);
 
     expect((await postProposal(proposer)).body.code).toBe('duplicate_proposal');
-  });
-});
-
-describe('GET /proposals', () => {
-  test('lists open proposals, newest first', async () => {
-    const older = await postProposal(proposer);
-    server.clock.advance({ minutes: 1 });
-    const newer = await postCorrection({ model: 'SD40' });
-    await createQueuedProposal(server, await createUser(server));
-
-    const { body } = await server.guest.get('/proposals');
-
-    expect(body.items.map(({ id }) => id)).toEqual([
-      newer.body.id,
-      older.body.id,
-    ]);
-  });
-
-  test("hides a blocked user's proposals", async () => {
-    const viewer = await createUser(server);
-    await createBlock(server, viewer, proposer);
-    await postProposal(proposer);
-
-    expect((await viewer.client.get('/proposals')).body.items).toEqual([]);
   });
 });
 
