@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 
 import { sql } from 'drizzle-orm';
@@ -11,11 +10,11 @@ import {
   createUser,
 } from '../../../test/factories.ts';
 import { startIdentityServer } from '../../../test/identity-server.ts';
+import { postMessage } from '../../../test/messages.ts';
 import { uploadPhoto } from '../../../test/photos.ts';
 import { createProposal } from '../../../test/proposals.ts';
 import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
-import { messages } from '../../db/schema/messages.ts';
 import { proposals, votes } from '../../db/schema/proposals.ts';
 import { users } from '../../db/schema/users.ts';
 import { queueAccountPurgesJob } from './jobs.ts';
@@ -25,7 +24,7 @@ const server = useTestServer({
   identityProviders: identityServer.createProviders(),
 });
 
-function createDeletedUser() {
+function createUserPendingDeletion() {
   return createUser(server, { deletionRequestedAt: server.clock.now() });
 }
 
@@ -56,13 +55,13 @@ async function requestAppleAccountDeletion() {
 }
 
 test('an account stays until 14 days have passed', async () => {
-  await createDeletedUser();
+  await createUserPendingDeletion();
   await runPurgesAfter({ days: 13, hours: 23 });
   expect(await server.database.$count(users)).toBe(1);
 });
 
 test('a cancellation after the purge is queued keeps the account', async () => {
-  const user = await createDeletedUser();
+  const user = await createUserPendingDeletion();
   await queuePurgesAfter({ days: 14 });
   await user.client.delete('/account/deletion');
   await server.runJobs();
@@ -70,19 +69,15 @@ test('a cancellation after the purge is queued keeps the account', async () => {
 });
 
 test("no row holds a purged user's id, handle or email", async () => {
-  const [user, other] = [await createDeletedUser(), await createUser(server)];
+  const [user, other] = [
+    await createUserPendingDeletion(),
+    await createUser(server),
+  ];
   await createSighting(server, user);
   await createFollow(server, other, user);
   await createBlock(server, user, other);
   await createProposal(server, user, 'approved');
-  await server.database.insert(messages).values({
-    id: randomUUID(),
-    userId: user.id,
-    senderId: user.id,
-    isFromTeam: false,
-    text: `I am ${user.handle}`,
-    createdAt: server.clock.now(),
-  });
+  await postMessage(user, user, { text: `I am ${user.handle}` }).expect(201);
 
   await runPurgesAfter({ days: 14 });
 
@@ -113,7 +108,7 @@ test('no file of a purged user remains', async () => {
 });
 
 test('an approved edit stays, without an author', async () => {
-  await createProposal(server, await createDeletedUser(), 'approved');
+  await createProposal(server, await createUserPendingDeletion(), 'approved');
   await runPurgesAfter({ days: 14 });
   expect(await server.database.select().from(proposals)).toMatchObject([
     { proposerId: null },
@@ -121,7 +116,10 @@ test('an approved edit stays, without an author', async () => {
 });
 
 test("a purge removes only that user's vote", async () => {
-  const [user, other] = [await createDeletedUser(), await createUser(server)];
+  const [user, other] = [
+    await createUserPendingDeletion(),
+    await createUser(server),
+  ];
   const proposal = await createProposal(
     server,
     await createUser(server),

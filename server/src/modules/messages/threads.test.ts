@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { createModerator, createUser } from '../../../test/factories.ts';
 import { postMessage } from '../../../test/messages.ts';
+import { listModerationItems } from '../../../test/moderation.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 
@@ -82,11 +83,11 @@ describe('GET /moderation/threads', () => {
       server.clock.advance({ minutes: 1 });
       await postMessage(user, user, { text });
     }
-    const { client } = await createModerator(server);
+    const moderator = await createModerator(server);
 
-    const { body } = await client.get('/moderation/threads');
+    const threads = await listModerationItems(moderator, 'threads');
 
-    expect(body.items).toMatchObject([
+    expect(threads).toMatchObject([
       {
         user: { handle: 'amy' },
         lastMessage: { text: 'Third' },
@@ -104,8 +105,8 @@ describe('GET /moderation/threads', () => {
     const moderator = await createModerator(server);
     await postMessage(moderator, moderator);
 
-    const { body } = await moderator.client.get('/moderation/threads');
+    const threads = await listModerationItems(moderator, 'threads');
 
-    expect(body.items).toEqual([]);
+    expect(threads).toEqual([]);
   });
 });

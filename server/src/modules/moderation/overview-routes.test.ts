@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from 'vitest';
 
 import { createModerator, createUser } from '../../../test/factories.ts';
 import { createGiveaway } from '../../../test/giveaways.ts';
+import { postMessage } from '../../../test/messages.ts';
 import { postReport } from '../../../test/moderation.ts';
 import { createProposal } from '../../../test/proposals.ts';
 import { useTestServer } from '../../../test/test-server.ts';
-import { messages } from '../../db/schema/messages.ts';
 
 const server = useTestServer();
 
@@ -21,20 +19,15 @@ test('counts the threads with an unread message from their user', async () => {
     await createUser(server),
     await createUser(server),
   ];
-  const now = server.clock.now();
-  await server.database.insert(messages).values(
-    [
-      { userId: waitingUser.id, isFromTeam: false },
-      { userId: waitingUser.id, isFromTeam: false },
-      { userId: answeredUser.id, isFromTeam: false, readAt: now },
-      { userId: answeredUser.id, isFromTeam: true },
-    ].map((values) => ({
-      ...values,
-      id: randomUUID(),
-      text: 'Hi',
-      createdAt: now,
-    }))
-  );
+  const moderator = await createModerator(server);
+  for (const user of [waitingUser, waitingUser, answeredUser]) {
+    await postMessage(user, user).expect(201);
+  }
+  await moderator.client
+    .post(`/threads/${answeredUser.id}/read`)
+    .send({ until: server.clock.now() })
+    .expect(204);
+  await postMessage(moderator, answeredUser).expect(201);
 
   expect((await getCounts()).unreadThreadCount).toBe(1);
 });

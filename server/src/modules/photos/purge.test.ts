@@ -6,7 +6,6 @@ import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { users } from '../../db/schema/users.ts';
-import { attachPhoto } from './attachment.ts';
 import { getFileKey } from './file-key.ts';
 import { purgePhotos } from './purge.ts';
 
@@ -44,12 +43,7 @@ async function setUpSightingPhoto() {
 async function setUpAvatar() {
   const upload = await setUpUpload();
   const { storageKey, user } = upload;
-  await attachPhoto(server.database, {
-    storageKey,
-    uploaderId: user.id,
-    purpose: 'avatar',
-  });
-  await server.database.update(users).set({ avatarKey: storageKey });
+  await user.client.patch('/me').send({ avatarKey: storageKey }).expect(200);
   return upload;
 }
 

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
@@ -8,16 +6,14 @@ import {
   createFollow,
   createModerator,
   createUser,
-  updateUser,
 } from '../../../test/factories.ts';
+import { postMessage } from '../../../test/messages.ts';
 import { uploadPhoto } from '../../../test/photos.ts';
 import { postSighting } from '../../../test/sightings.ts';
 import { useTestServer } from '../../../test/test-server.ts';
-import { messages } from '../../db/schema/messages.ts';
 import { reports } from '../../db/schema/reports.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
-import { attachPhoto } from './attachment.ts';
 
 const server = useTestServer();
 
@@ -41,13 +37,7 @@ async function setUpUpload() {
     }
     return readers;
   }
-  const attachUpload = (purpose: 'avatar' | 'message') =>
-    attachPhoto(server.database, {
-      storageKey,
-      uploaderId: uploader.id,
-      purpose,
-    });
-  return { ...viewers, storageKey, listReaders, attachUpload };
+  return { ...viewers, storageKey, listReaders };
 }
 
 async function setUpSightingPhoto(visibility = 'public') {
@@ -130,26 +120,18 @@ test("nobody reads a deleted sighting's photo", async () => {
 });
 
 test('everyone unblocked reads an avatar', async () => {
-  const { uploader, storageKey, attachUpload, listReaders } =
-    await setUpUpload();
-  await attachUpload('avatar');
-  await updateUser(server, uploader, { avatarKey: storageKey });
+  const { uploader, storageKey, listReaders } = await setUpUpload();
+  await uploader.client
+    .patch('/me')
+    .send({ avatarKey: storageKey })
+    .expect(200);
 
   expect(await listReaders()).toEqual(UNBLOCKED_ROLES);
 });
 
 test("only the thread's user and moderators read a message photo", async () => {
-  const { uploader, storageKey, attachUpload, listReaders } =
-    await setUpUpload();
-  await attachUpload('message');
-  await server.database.insert(messages).values({
-    id: randomUUID(),
-    userId: uploader.id,
-    isFromTeam: false,
-    text: '',
-    photoKey: storageKey,
-    createdAt: server.clock.now(),
-  });
+  const { uploader, storageKey, listReaders } = await setUpUpload();
+  await postMessage(uploader, uploader, { photoKey: storageKey }).expect(201);
 
   expect(await listReaders()).toEqual(['uploader', 'moderator']);
 });

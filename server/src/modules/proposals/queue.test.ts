@@ -5,6 +5,7 @@ import {
   createSighting,
   createUser,
 } from '../../../test/factories.ts';
+import { listModerationItems } from '../../../test/moderation.ts';
 import { createQueuedProposal, postProposal } from '../../../test/proposals.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { createLocomotive } from '../../../test/roster.ts';
@@ -28,8 +29,8 @@ function postDecision(id, decision, user = moderator) {
   return user.client.post(`/moderation/proposals/${id}/${decision}`);
 }
 
-async function listQueue() {
-  return (await moderator.client.get('/moderation/proposals')).body.items;
+function listQueue() {
+  return listModerationItems(moderator, 'proposals');
 }
 
 async function queueCorrection() {
