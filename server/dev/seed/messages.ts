@@ -6,14 +6,14 @@ import { insertMessage } from '../../src/modules/messages/send.ts';
 import type { SeedContext } from './context.ts';
 import { RAILFAN_HANDLE } from './users.ts';
 
-type Line = readonly [
+type DemoMessage = readonly [
   sender: 'user' | 'team',
   ageMinutes: number,
   text: string,
 ];
 
 // prettier-ignore
-const THREADS: Readonly<Record<string, readonly Line[]>> = {
+const THREADS: Readonly<Record<string, readonly DemoMessage[]>> = {
   [RAILFAN_HANDLE]: [
     ['user', 2950, 'Is there a way to log a unit that was mid-train? I had a UP motor about 80 cars back.'],
     ['team', 2890, 'There is. Add it like any other unit, then tap its chip and mark it as a DPU.'],
@@ -38,9 +38,9 @@ const THREADS: Readonly<Record<string, readonly Line[]>> = {
 /** Only the last message of each thread is unread. */
 export async function seedMessages(context: SeedContext): Promise<void> {
   const { transaction, now, random, moderator, getUser } = context;
-  for (const [handle, lines] of Object.entries(THREADS)) {
+  for (const [handle, threadMessages] of Object.entries(THREADS)) {
     const userId = getUser(handle).id;
-    for (const [sender, ageMinutes, text] of lines) {
+    for (const [sender, ageMinutes, text] of threadMessages) {
       const isTeam = sender === 'team';
       const createdAt = subMinutes(now, ageMinutes);
       await transaction

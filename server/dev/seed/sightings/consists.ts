@@ -4,7 +4,7 @@ import { groupBy, uniqBy } from 'es-toolkit';
 import { locomotives } from '../../../src/db/schema/roster.ts';
 import { getUnitKey } from '../../../src/modules/roster/unit.ts';
 import type { SeedContext } from '../context.ts';
-import type { Unit } from './plan.ts';
+import type { ConsistUnit } from './plan.ts';
 
 const FREIGHT_MARKS = ['BNSF', 'UP', 'CSXT', 'NS', 'CN', 'CPKC'];
 /** The railroads whose trains the demo sightings show. */
@@ -24,7 +24,7 @@ export async function createConsistPicker({
   transaction,
   random,
   getRailroadId,
-}: SeedContext): Promise<(reportingMark: string) => Unit[]> {
+}: SeedContext): Promise<(reportingMark: string) => ConsistUnit[]> {
   const roadUnits = await transaction
     .select({ railroadId: locomotives.railroadId, number: locomotives.number })
     .from(locomotives)
@@ -37,7 +37,7 @@ export async function createConsistPicker({
     .orderBy(locomotives.railroadId, locomotives.number);
   const fleets = groupBy(roadUnits, (unit) => unit.railroadId);
 
-  const pickUnit = (reportingMark: string): Unit => {
+  const pickUnit = (reportingMark: string): ConsistUnit => {
     // CPKC's units still carry its predecessors' marks.
     const ownerMark =
       reportingMark === 'CPKC' ? random.pickItem(['CP', 'KCS']) : reportingMark;

@@ -1,14 +1,11 @@
-import type {
-  locomotives,
-  trainSymbols,
-} from '../../../src/db/schema/roster.ts';
+import type { trainSymbols } from '../../../src/db/schema/roster.ts';
 import type { SightingRow } from '../../../src/db/schema/sightings.ts';
 import type { Position } from '../../../src/modules/geography/distance.ts';
+import type { Unit } from '../../../src/modules/roster/unit.ts';
 
-export type Unit = Pick<
-  typeof locomotives.$inferSelect,
-  'railroadId' | 'number'
-> & { readonly isDpu?: boolean };
+export interface ConsistUnit extends Unit {
+  readonly isDpu?: boolean;
+}
 
 export interface TrainIdentity {
   readonly symbol: string | null;
@@ -21,7 +18,7 @@ export interface TrainIdentity {
 export interface SightingPlan extends TrainIdentity, Position {
   readonly userId: string;
   readonly railroadId: number;
-  readonly units: readonly Unit[];
+  readonly units: readonly ConsistUnit[];
   readonly railcamName: string | null;
   readonly ageMinutes: number;
   readonly note: string | null;
