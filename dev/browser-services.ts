@@ -1,3 +1,5 @@
+import './browser/text-input.css';
+
 import type { AppServices } from '@/core/services/app-services';
 
 import { camera } from './browser/camera';

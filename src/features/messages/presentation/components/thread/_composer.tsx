@@ -76,7 +76,6 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
         )}
         <BareInput
           multiline
-          numberOfLines={draft.text === '' ? 1 : undefined}
           aria-label={composer.label}
           placeholder={isNarrow ? composer.label : placeholder}
           value={draft.text}

@@ -54,6 +54,13 @@ test('moves the text from the composer to the thread at once', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
+// Android resets a removed `numberOfLines` to 1, and then draws only one line.
+test('sets no line limit on the empty composer', async () => {
+  await renderThread();
+
+  expect(screen.getByLabelText('Message')).not.toHaveProp('numberOfLines');
+});
+
 test.each([
   ['blank text', ' \n'],
   ['2,001 characters', 'a'.repeat(2001)],
