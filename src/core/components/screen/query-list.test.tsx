@@ -2,6 +2,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { screen, userEvent } from '@testing-library/react-native';
 import { Tabs } from 'expo-router/js-tabs';
 import { createRef } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardController,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 
 import { renderScreen } from '@/test/render-screen';
 
@@ -44,4 +49,25 @@ test('a press on the selected tab scrolls its list to the top', async () => {
   await app.advanceTime(100);
 
   expect(scrollToTop).toHaveBeenCalledTimes(1);
+});
+
+test('the content ends above the open keyboard', async () => {
+  const keyboardState = {
+    ...KeyboardController.state(),
+    isVisible: true,
+    height: 300,
+  };
+  jest
+    .mocked(useKeyboardState)
+    .mockImplementation((selector) => selector?.(keyboardState));
+
+  await renderScreen(RailroadList);
+  await screen.findByText('BNSF Railway');
+
+  const [scrollView] = screen.container.queryAll(
+    ({ props }) => 'contentContainerStyle' in props
+  );
+  expect(
+    StyleSheet.flatten(scrollView.props.contentContainerStyle).paddingBottom
+  ).toBe(324);
 });

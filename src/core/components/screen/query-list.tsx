@@ -8,6 +8,7 @@ import {
   useRef,
 } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ApiList } from '../../api/use-api-list';
 import { SPACING } from '../../theme/tokens';
@@ -68,6 +69,9 @@ export function QueryList<Item>({
   const ownRef = useRef<FlashListRef<Item>>(null);
   const listRef = listProps?.ref ?? ownRef;
   useScrollToTop(listRef);
+  const keyboardHeight = useKeyboardState((state) =>
+    state.isVisible ? state.height : 0
+  );
   return (
     <VirtualList
       data={items}
@@ -95,6 +99,8 @@ export function QueryList<Item>({
       contentContainerStyle={[
         { paddingHorizontal: SPACING.lg },
         listProps?.contentContainerStyle,
+        // The keyboard overlaps the list without resizing it.
+        keyboardHeight > 0 && { paddingBottom: keyboardHeight + SPACING.xl },
       ]}
     />
   );
