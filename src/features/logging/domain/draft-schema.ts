@@ -4,8 +4,8 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { isInServiceArea } from '@/core/geography/service-area';
+import { formatParseError } from '@/features/railroads/domain/format-parse-error';
 import type { Railroad } from '@/features/railroads/domain/railroad';
-import { strings as railroadStrings } from '@/features/railroads/strings';
 
 import { strings } from '../strings';
 import { readConsist } from './consist';
@@ -51,10 +51,7 @@ function checkRailcam({ source, railcamName }: Draft): ErrorMessage {
 
 function checkConsist(draft: Draft, { railroads }: DraftContext): ErrorMessage {
   const consist = readConsist(draft, railroads);
-  if (consist.isErr())
-    return railroadStrings.parseErrors[consist.error.reason](
-      consist.error.entry
-    );
+  if (consist.isErr()) return formatParseError(consist.error);
   if (consist.value.length === 0) return messages.noLocomotives;
   return consist.value.length > limits.maxLocomotiveCount
     ? messages.tooManyLocomotives

@@ -11,7 +11,7 @@ import { SkeletonRows } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { strings as coreStrings } from '@/core/i18n/strings';
-import { strings as railroadStrings } from '@/features/railroads/strings';
+import { formatParseError } from '@/features/railroads/domain/format-parse-error';
 
 import type { MapSearch } from '../../../../data/use-map-search';
 import { strings } from '../../../../strings';
@@ -85,11 +85,7 @@ export function SearchResults({
     <CompactMessage
       icon={SearchX}
       title={strings.search.noResults(text)}
-      message={
-        parseError
-          ? railroadStrings.parseErrors[parseError.reason](parseError.entry)
-          : strings.search.hint
-      }
+      message={parseError ? formatParseError(parseError) : strings.search.hint}
     />
   );
 }
