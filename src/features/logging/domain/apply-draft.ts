@@ -4,15 +4,14 @@ import { isSameLocomotive } from '@/features/railroads/domain/locomotive-identit
 import type { Railroad } from '@/features/railroads/domain/railroad';
 import type { Sighting } from '@/features/sightings/domain/sighting';
 
-import type { ValidDraft } from './draft';
+import { resolveLocomotives, type ValidDraft } from './draft';
 
 function createLocomotives(
   sighting: Sighting,
   draft: ValidDraft,
   railroads: readonly Railroad[]
 ): Sighting['locomotives'] {
-  return draft.locomotives.map(({ number, isDpu, ...unit }) => {
-    const railroadId = unit.railroadId ?? draft.railroadId;
+  return resolveLocomotives(draft).map(({ railroadId, number, isDpu }) => {
     const publishedUnit = sighting.locomotives.find((other) =>
       isSameLocomotive(other, { railroadId, number })
     );

@@ -82,7 +82,10 @@ export function createDraft(
   };
 }
 
-/** False when `draft` holds only defaults and `prefilledUnits`: it is not stored. */
+/**
+ * True when `draft` has typed text, a photo, or a unit besides
+ * `prefilledUnits`. Only such a draft is stored.
+ */
 export function hasContent(
   draft: Draft,
   prefilledUnits: readonly TypedLocomotive[] = []
@@ -123,6 +126,16 @@ export function createDraftFromSighting(sighting: Sighting): Draft {
   };
 }
 
+/** The draft's units. One that names no owner takes `draft.railroadId`. */
+export function resolveLocomotives(
+  draft: ValidDraft
+): (TypedLocomotive & { readonly railroadId: number })[] {
+  return draft.locomotives.map((locomotive) => ({
+    ...locomotive,
+    railroadId: locomotive.railroadId ?? draft.railroadId,
+  }));
+}
+
 export function toRequestFields(
   draft: ValidDraft,
   photoKeys: string[]
@@ -138,10 +151,7 @@ export function toRequestFields(
   } = draft;
   return {
     railroadId,
-    locomotives: draft.locomotives.map((locomotive) => ({
-      ...locomotive,
-      railroadId: locomotive.railroadId ?? railroadId,
-    })),
+    locomotives: resolveLocomotives(draft),
     symbol,
     direction,
     source,

@@ -9,6 +9,7 @@ import { SightingRow } from '@/features/sightings/presentation/components/sighti
 import { useLocality } from '@/features/tracks/data/use-locality';
 
 import { outboxActivityStore } from '../../data/outbox-store';
+import { resolveLocomotives } from '../../domain/draft';
 import type { OutboxItem } from '../../domain/outbox-item';
 import { strings } from '../../strings';
 import { formatPosition } from '../format-position';
@@ -45,10 +46,7 @@ export function OutboxRow({ item, onPress }: OutboxRowProps): ReactNode {
         photos: [],
         locality:
           locality ?? (draft.railcamName || formatPosition(draft.position)),
-        locomotives: draft.locomotives.map(({ railroadId, number }) => ({
-          railroadId: railroadId ?? draft.railroadId,
-          number,
-        })),
+        locomotives: resolveLocomotives(draft),
       }}
       photo={firstPhoto && <DraftPhotoImage {...firstPhoto} />}
       caption={useCaption(item)}
