@@ -13,6 +13,13 @@ export function formatCount(
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** "Under 1 mi", "12 mi". */
+export function formatDistance(distanceMi: number): string {
+  return distanceMi < 1
+    ? 'Under 1 mi'
+    : `${formatNumber(Math.round(distanceMi))} mi`;
+}
+
 /** Joins the parts that are present: "Eastbound · 21M · 3 units". */
 export function joinDetails(
   parts: readonly (string | false | null | undefined)[]

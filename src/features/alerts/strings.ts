@@ -1,4 +1,4 @@
-import { formatCount, formatNumber } from '@/core/format/text';
+import { formatCount, formatDistance } from '@/core/format/text';
 
 export const strings = {
   title: 'Alerts',
@@ -12,9 +12,7 @@ export const strings = {
   guestMessage:
     'Hear when a train is logged near your home, or a unit you watch turns up.',
   distance: (distanceMi: number): string =>
-    distanceMi < 1
-      ? 'Under 1 mi away'
-      : `${formatNumber(Math.round(distanceMi))} mi away`,
+    `${formatDistance(distanceMi)} away`,
   summaryTitle: (count: number): string =>
     `${formatCount(count, 'more sighting')} nearby`,
   summaryMessage: 'See them on the map.',

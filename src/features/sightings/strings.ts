@@ -1,5 +1,5 @@
 import type { Schemas } from '@/core/api/types';
-import { formatCount, formatNumber } from '@/core/format/text';
+import { formatCount, formatDistance } from '@/core/format/text';
 
 export const strings = {
   directions: {
@@ -23,9 +23,7 @@ export const strings = {
   showOnMap: 'Show on the map',
   detail: {
     distanceFromHome: (distanceMi: number): string =>
-      distanceMi < 1
-        ? 'Under 1 mi from home'
-        : `${formatNumber(Math.round(distanceMi))} mi from home`,
+      `${formatDistance(distanceMi)} from home`,
     leader: 'Leader',
     dpu: 'DPU',
     trailing: 'Trailing',
