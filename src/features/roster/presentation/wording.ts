@@ -2,7 +2,7 @@ import { joinDetails } from '@/core/format/text';
 import { isSameLocomotive } from '@/features/railroads/domain/locomotive-identity';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import type { Sighting } from '@/features/sightings/domain/sighting';
-import { formatDirection } from '@/features/sightings/presentation/wording';
+import { formatDirection } from '@/features/sightings/presentation/formatters';
 
 import { strings } from '../strings';
 

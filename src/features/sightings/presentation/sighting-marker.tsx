@@ -4,7 +4,7 @@ import { getAgeBand } from '../domain/age';
 import type { Sighting } from '../domain/sighting';
 import { strings } from '../strings';
 import { SightingPin, type SightingPinProps } from './components/sighting-pin';
-import { formatPinLabel } from './wording';
+import { formatPinLabel } from './formatters';
 
 export const MARKER_Z_INDEXES = {
   old: 1,

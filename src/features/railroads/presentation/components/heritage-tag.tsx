@@ -4,11 +4,17 @@ import type { ReactNode } from 'react';
 import { Tag } from '@/core/components/tag';
 
 import { strings } from '../../strings';
+import { formatHeritageName } from '../format-heritage-name';
+
+interface HeritageTagProps {
+  /** The unit's paint scheme, whose name becomes the label. */
+  readonly scheme?: string | null;
+  readonly label?: string;
+}
 
 export function HeritageTag({
-  label = strings.heritage,
-}: {
-  readonly label?: string;
-}): ReactNode {
+  scheme,
+  label = scheme ? formatHeritageName(scheme) : strings.heritage,
+}: HeritageTagProps): ReactNode {
   return <Tag tone="warning" icon={Star} isIconFilled label={label} />;
 }

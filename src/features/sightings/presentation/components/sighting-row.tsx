@@ -17,7 +17,7 @@ import { LocomotiveChip } from '@/features/railroads/presentation/components/loc
 
 import type { SightingSummary } from '../../domain/sighting';
 import { strings } from '../../strings';
-import { formatSightingCaption } from '../wording';
+import { formatSightingCaption } from '../formatters';
 import { SightingAge } from './sighting-age';
 import { SightingThumbnail } from './sighting-thumbnail';
 

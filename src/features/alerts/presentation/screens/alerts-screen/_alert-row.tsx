@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Tag } from '@/core/components/tag';
 import { joinDetails } from '@/core/format/text';
 import { SightingRow } from '@/features/sightings/presentation/components/sighting-row';
-import { formatDirection } from '@/features/sightings/presentation/wording';
+import { formatDirection } from '@/features/sightings/presentation/formatters';
 
 import type { Alert } from '../../../data/use-alerts';
 import { strings } from '../../../strings';

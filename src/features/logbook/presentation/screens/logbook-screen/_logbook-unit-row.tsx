@@ -11,10 +11,7 @@ import { joinDetails } from '@/core/format/text';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 import { getLocomotivePath } from '@/features/railroads/presentation/locomotive-path';
-import {
-  formatDateInZone,
-  formatHeritageName,
-} from '@/features/sightings/presentation/wording';
+import { formatDateInZone } from '@/features/sightings/presentation/formatters';
 
 import { strings } from '../../../strings';
 
@@ -34,13 +31,7 @@ export function LogbookUnitRow({ unit }: LogbookUnitRowProps): ReactNode {
           <Row gap="sm" isWrapping>
             <LocomotiveChip railroadId={unit.railroadId} number={unit.number} />
             {unit.model && <Text variant="calloutStrong">{unit.model}</Text>}
-            {unit.isHeritage && (
-              <HeritageTag
-                label={
-                  unit.scheme ? formatHeritageName(unit.scheme) : undefined
-                }
-              />
-            )}
+            {unit.isHeritage && <HeritageTag scheme={unit.scheme} />}
           </Row>
           <Text variant="caption" color="textSecondary">
             {joinDetails([

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import Supercluster from 'supercluster';
 
 import { SightingPin } from '@/features/sightings/presentation/components/sighting-pin';
-import { formatSightingCaption } from '@/features/sightings/presentation/wording';
+import { formatSightingCaption } from '@/features/sightings/presentation/formatters';
 import { createPage } from '@/test/fake-api';
 import { createMapSighting, getCamera, renderMap } from '@/test/map';
 
@@ -10,13 +10,13 @@ import { createMapSighting, getCamera, renderMap } from '@/test/map';
 jest.mock('@/features/sightings/presentation/components/sighting-pin', () => ({
   SightingPin: jest.fn(() => null),
 }));
-jest.mock('@/features/sightings/presentation/wording', () => {
-  const wording = jest.requireActual(
-    '@/features/sightings/presentation/wording'
+jest.mock('@/features/sightings/presentation/formatters', () => {
+  const formatters = jest.requireActual(
+    '@/features/sightings/presentation/formatters'
   );
   return {
-    ...wording,
-    formatSightingCaption: jest.fn(wording.formatSightingCaption),
+    ...formatters,
+    formatSightingCaption: jest.fn(formatters.formatSightingCaption),
   };
 });
 

@@ -15,7 +15,7 @@ import {
 import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 import type { Sighting } from '@/features/sightings/domain/sighting';
-import { formatDirection } from '@/features/sightings/presentation/wording';
+import { formatDirection } from '@/features/sightings/presentation/formatters';
 
 import { strings } from '../../../strings';
 

@@ -8,7 +8,7 @@ import { Column } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { TEXT_FIELDS } from '@/features/proposals/domain/entry';
 import { strings as proposalStrings } from '@/features/proposals/strings';
-import { formatHeritageName } from '@/features/sightings/presentation/wording';
+import { formatHeritageName } from '@/features/railroads/presentation/format-heritage-name';
 
 import { strings } from '../../../strings';
 import { Fact, FactList } from '../../components/fact-list';

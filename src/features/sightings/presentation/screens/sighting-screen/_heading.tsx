@@ -15,7 +15,7 @@ import { getAgeBand } from '../../../domain/age';
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
 import { AgeDot } from '../../components/age-dot';
-import { formatObservedTime } from '../../wording';
+import { formatObservedTime } from '../../formatters';
 
 interface HeadingProps {
   readonly sighting: Sighting;

@@ -17,7 +17,6 @@ import { getLocomotivePath } from '@/features/railroads/presentation/locomotive-
 
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
-import { formatHeritageName } from '../../wording';
 
 const ILLUSTRATION_WIDTH = '27%';
 
@@ -53,11 +52,7 @@ function LocomotiveRow({
         <Column gap="xxs" isFlexible>
           <Row gap="xs" isWrapping>
             <LocomotiveChip railroadId={railroadId} number={number} />
-            {locomotive.isHeritage && (
-              <HeritageTag
-                label={scheme ? formatHeritageName(scheme) : undefined}
-              />
-            )}
+            {locomotive.isHeritage && <HeritageTag scheme={scheme} />}
           </Row>
           <Text variant="caption" color="textSecondary">
             {details || strings.detail.trailing}

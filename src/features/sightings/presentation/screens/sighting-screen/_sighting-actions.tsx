@@ -22,7 +22,7 @@ import { useRailroad } from '@/features/railroads/data/use-railroads';
 
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
-import { formatShareText } from '../../wording';
+import { formatShareText } from '../../formatters';
 import { useHideMenuItem } from './_use-hide-menu-item';
 
 interface SightingActionsProps {

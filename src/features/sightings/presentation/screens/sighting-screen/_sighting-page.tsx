@@ -12,8 +12,8 @@ import { useRailroad } from '@/features/railroads/data/use-railroads';
 
 import type { Sighting } from '../../../domain/sighting';
 import { SightingMiniMap } from '../../components/sighting-mini-map';
+import { formatSightingTitle } from '../../formatters';
 import type { PendingEdit } from '../../pending-edit';
-import { formatSightingTitle } from '../../wording';
 import { AuthorCard } from './_author-card';
 import { Heading } from './_heading';
 import { IllustrationHero } from './_illustration-hero';

@@ -15,10 +15,10 @@ import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 import { LocomotiveLink } from '@/features/railroads/presentation/components/locomotive-link';
+import { formatHeritageName } from '@/features/railroads/presentation/format-heritage-name';
 import { getAgeBand } from '@/features/sightings/domain/age';
 import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
 import { SightingThumbnail } from '@/features/sightings/presentation/components/sighting-thumbnail';
-import { formatHeritageName } from '@/features/sightings/presentation/wording';
 
 import { useWatchMutation } from '../../../data/use-watch-mutation';
 import { strings } from '../../../strings';

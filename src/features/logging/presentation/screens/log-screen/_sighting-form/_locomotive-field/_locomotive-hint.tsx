@@ -6,8 +6,8 @@ import { joinDetails } from '@/core/format/text';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
+import { formatHeritageName } from '@/features/railroads/presentation/format-heritage-name';
 import { strings as railroadStrings } from '@/features/railroads/strings';
-import { formatHeritageName } from '@/features/sightings/presentation/wording';
 
 import { strings } from '../../../../../strings';
 

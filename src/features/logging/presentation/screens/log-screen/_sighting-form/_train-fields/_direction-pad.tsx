@@ -7,7 +7,7 @@ import { Touchable } from '@/core/components/touchable';
 import { useTheme } from '@/core/theme/theme';
 import { MAX_CHROME_FONT_SCALE, RADII } from '@/core/theme/tokens';
 import type { Direction } from '@/features/sightings/domain/sighting';
-import { formatDirection } from '@/features/sightings/presentation/wording';
+import { formatDirection } from '@/features/sightings/presentation/formatters';
 
 import { strings } from '../../../../../strings';
 import { useDraftField } from '../../_use-sighting-form';

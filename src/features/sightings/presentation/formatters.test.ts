@@ -1,4 +1,4 @@
-import { formatObservedTime, formatSightingTitle } from './wording';
+import { formatObservedTime, formatSightingTitle } from './formatters';
 
 test.each([
   ['21M', 'E', 'NS 21M eastbound'],

@@ -12,11 +12,6 @@ export function formatDirection(direction: Direction): string | null {
   return strings.directions[direction];
 }
 
-/** "Virginian" for the paint scheme "Virginian heritage". */
-export function formatHeritageName(scheme: string): string {
-  return scheme.replace(/ heritage$/i, '');
-}
-
 /** "NS 21M eastbound", or without a symbol "NS eastbound". */
 export function formatSightingTitle(
   { symbol, direction }: Pick<Sighting, 'symbol' | 'direction'>,
