@@ -55,9 +55,9 @@ export const strings = {
     count: (count: number): string => formatCount(count, 'sighting'),
     inView: 'In this area',
     nearHome: (distanceMi: number): string => `Within ${distanceMi} mi of home`,
-    atSpot: 'At this spot',
+    inSelection: 'At this spot',
     pendingCount: (count: number): string => `${formatNumber(count)} pending`,
-    clearSpot: 'Show the whole area',
+    clearSelection: 'Show the whole area',
     toggleHint: 'Expands or collapses the list',
     live: 'Live',
     reconnecting: 'Reconnecting',
@@ -66,9 +66,9 @@ export const strings = {
   },
   empty: {
     title: 'No sightings match these filters',
-    elsewhere: (count: number): string =>
+    offscreenCount: (count: number): string =>
       `${formatCount(count, 'sighting')} elsewhere.`,
-    showElsewhere: 'Show me',
+    showOffscreen: 'Show me',
     filtered: 'Widen them to see more trains.',
     widen: 'Widen filters',
     none: 'All quiet this week. Be the first to log a train.',

@@ -42,7 +42,7 @@ describe.each([0, 3, 5.7, 9, 14, 21])('10,000 pins at zoom %d', (zoom) => {
   });
 });
 
-describe('50 pins at one spot', () => {
+describe('50 pins at one position', () => {
   const pins = range(50).map((index) => createPin(index, 41, -83));
 
   test('are all in one cluster', () => {

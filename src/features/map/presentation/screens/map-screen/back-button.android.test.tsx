@@ -15,7 +15,7 @@ test('back closes the search', async () => {
   expect(screen.queryByRole('searchbox')).toBeNull();
 });
 
-test("back leaves a spot's expanded list", async () => {
+test("back leaves a cluster's expanded list", async () => {
   await renderMap(range(2).map((index) => createMapSighting(index)));
   await pressButton('Group of 2 sightings');
   await fireEvent(

@@ -27,10 +27,10 @@ import { SightingsSheet } from './_sightings-sheet';
 import { TopControls } from './_top-controls';
 import { SHEET_INDEXES, useMapLayout } from './_use-map-layout';
 
-/** One highlighted sighting, or a spot whose sightings the sheet lists. */
+/** One highlighted sighting, or the bounds of a cluster that no zoom separates. */
 interface Selection {
   readonly focusId?: string;
-  readonly spot?: Bounds;
+  readonly bounds?: Bounds;
 }
 
 export function MapScreen(): ReactNode {
@@ -64,9 +64,9 @@ export function MapScreen(): ReactNode {
     const pins = cluster.getPins();
     const { center, zoom } = fitCamera(pins, layout.fitSize, Infinity);
     const nextZoom = Math.max(zoom, Math.floor(camera.viewport?.zoom ?? 0) + 1);
-    const isOneSpot = nextZoom > ZOOMS.spot;
-    setSelection({ spot: isOneSpot ? getBounds(pins) : undefined });
-    if (isOneSpot) sheetRef.current?.snapToIndex(SHEET_INDEXES.expanded);
+    const isInseparable = nextZoom > ZOOMS.spot;
+    setSelection({ bounds: isInseparable ? getBounds(pins) : undefined });
+    if (isInseparable) sheetRef.current?.snapToIndex(SHEET_INDEXES.expanded);
     else camera.moveCamera({ center, zoom: nextZoom });
   }
 
@@ -116,8 +116,8 @@ export function MapScreen(): ReactNode {
           sheetTop={sheetTop}
           mapPins={mapPins}
           viewport={camera.viewport}
-          spot={selection.spot}
-          onSpotClear={() => setSelection({})}
+          selectedBounds={selection.bounds}
+          onSelectionClear={() => setSelection({})}
           onShowPins={showPositions}
           onFiltersChange={changeFilters}
         />

@@ -31,8 +31,8 @@ interface SightingsSheetProps {
   readonly mapPins: MapPins;
   readonly viewport: MapViewport | undefined;
   /** Replaces the viewport as the area whose sightings are listed. */
-  readonly spot: Bounds | undefined;
-  readonly onSpotClear: () => void;
+  readonly selectedBounds: Bounds | undefined;
+  readonly onSelectionClear: () => void;
   readonly onShowPins: (pins: readonly Pin[]) => void;
   readonly onFiltersChange: (changes: Partial<MapFilters>) => void;
 }
@@ -43,8 +43,8 @@ export function SightingsSheet({
   sheetTop,
   mapPins: { query, pins, focusedPin, pendingPins },
   viewport,
-  spot,
-  onSpotClear,
+  selectedBounds,
+  onSelectionClear,
   onShowPins,
   onFiltersChange,
 }: SightingsSheetProps): ReactNode {
@@ -56,13 +56,14 @@ export function SightingsSheet({
   );
 
   const area =
-    spot ??
+    selectedBounds ??
     (viewport && extendViewport(viewport, { bottom: BOTTOM_CONTROLS_HEIGHT }));
   const allPins = compact([focusedPin, ...pins]);
   const listedPins = area
     ? allPins.filter((pin) => containsPosition(area, pin))
     : [];
   const isLoaded = query.data !== undefined && area !== undefined;
+  const isLoadingOtherWindow = query.isPlaceholderData && query.isFetching;
   const isAllNearHome =
     distanceMi !== null && listedPins.length === pins.length && !focusedPin;
   const areaLabel = isAllNearHome
@@ -71,7 +72,7 @@ export function SightingsSheet({
   const isExpanded = layout.sheetIndex === SHEET_INDEXES.expanded;
 
   function returnToMap(): void {
-    onSpotClear();
+    onSelectionClear();
     ref.current?.snapToIndex(SHEET_INDEXES.half);
   }
   useAndroidBack(returnToMap, isExpanded);
@@ -94,17 +95,17 @@ export function SightingsSheet({
             : strings.sheet.title
         }
         subtitle={joinDetails([
-          spot ? strings.sheet.atSpot : areaLabel,
+          selectedBounds ? strings.sheet.inSelection : areaLabel,
           pendingPins.length > 0 &&
             strings.sheet.pendingCount(pendingPins.length),
         ])}
-        isLoading={query.isPlaceholderData && query.isFetching}
+        isLoading={isLoadingOtherWindow}
         onPress={() =>
           ref.current?.snapToIndex(
             isExpanded ? SHEET_INDEXES.collapsed : layout.sheetIndex + 1
           )
         }
-        onClose={spot && returnToMap}
+        onClose={selectedBounds && returnToMap}
         onHeightChange={(height) =>
           layout.setSheetHeaderHeight(SHEET_HANDLE_HEIGHT + height)
         }
@@ -115,8 +116,8 @@ export function SightingsSheet({
           !(isLoaded && pendingPins.length > 0) && (
             <SheetFallback
               query={query}
-              isLoaded={isLoaded}
-              pinsElsewhere={allPins}
+              isLoaded={isLoaded && !isLoadingOtherWindow}
+              offscreenPins={allPins}
               onShowPins={onShowPins}
               onFiltersChange={onFiltersChange}
             />

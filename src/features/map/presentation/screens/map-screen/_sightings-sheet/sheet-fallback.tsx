@@ -14,7 +14,7 @@ import { useMapFilters } from '../../../hooks/use-map-filters';
 import type { MapPins } from '../../../hooks/use-map-pins';
 
 interface NoSightingsProps {
-  readonly pinsElsewhere: readonly Pin[];
+  readonly offscreenPins: readonly Pin[];
   readonly onShowPins: (pins: readonly Pin[]) => void;
   readonly onFiltersChange: (changes: Partial<MapFilters>) => void;
 }
@@ -25,7 +25,7 @@ interface SheetFallbackProps extends NoSightingsProps {
 }
 
 function NoSightings({
-  pinsElsewhere,
+  offscreenPins,
   onShowPins,
   onFiltersChange,
 }: NoSightingsProps): ReactNode {
@@ -38,11 +38,11 @@ function NoSightings({
     label: string,
     onPress: () => void,
   ] {
-    if (pinsElsewhere.length > 0)
+    if (offscreenPins.length > 0)
       return [
-        empty.elsewhere(pinsElsewhere.length),
-        empty.showElsewhere,
-        () => onShowPins(pinsElsewhere),
+        empty.offscreenCount(offscreenPins.length),
+        empty.showOffscreen,
+        () => onShowPins(offscreenPins),
       ];
     if (isEqual(filters, WIDEST_FILTERS))
       return [empty.none, empty.log, openLogForm];
@@ -66,8 +66,7 @@ export function SheetFallback({
   isLoaded,
   ...props
 }: SheetFallbackProps): ReactNode {
-  const isLoadingOtherWindow = query.isPlaceholderData && query.isFetching;
-  if (isLoaded && !isLoadingOtherWindow) return <NoSightings {...props} />;
+  if (isLoaded) return <NoSightings {...props} />;
   return (
     <QueryFallback
       query={query}

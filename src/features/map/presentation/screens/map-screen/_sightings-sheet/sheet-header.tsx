@@ -93,7 +93,7 @@ export function SheetHeader({
         <IconButton
           icon={X}
           background="field"
-          accessibilityLabel={strings.sheet.clearSpot}
+          accessibilityLabel={strings.sheet.clearSelection}
           onPress={onClose}
         />
       )}
