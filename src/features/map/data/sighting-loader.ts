@@ -10,7 +10,7 @@ const MAX_BATCH_SIZE = 50;
 
 export type SightingLoader = (id: string) => Promise<Sighting>;
 
-/** Returns a function whose concurrent calls share one request. */
+/** Returns a function whose concurrent calls share one request per `MAX_BATCH_SIZE` ids. */
 export function createSightingLoader(api: ApiClient): SightingLoader {
   let openBatch: { ids: string[]; result: Promise<Sighting[]> } | undefined;
 

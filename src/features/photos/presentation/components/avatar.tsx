@@ -8,7 +8,7 @@ import { RADII } from '@/core/theme/tokens';
 
 import { RemotePhoto } from './remote-photo';
 
-const AVATAR_SIZES = {
+export const AVATAR_SIZES = {
   md: { diameter: 44, textVariant: 'calloutStrong' },
   lg: { diameter: 72, textVariant: 'headline' },
 } as const;

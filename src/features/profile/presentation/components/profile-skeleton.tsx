@@ -3,8 +3,14 @@ import type { ReactNode } from 'react';
 import { Column, Row } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { SPACING } from '@/core/theme/tokens';
+import { AVATAR_SIZES } from '@/features/photos/presentation/components/avatar';
 
-export const BLOCK_HEIGHTS = { avatar: 72, stats: 72, badges: 136, links: 180 };
+export const BLOCK_HEIGHTS = {
+  avatar: AVATAR_SIZES.lg.diameter,
+  stats: 72,
+  badges: 136,
+  links: 180,
+};
 
 export function ProfileSkeleton(): ReactNode {
   return (

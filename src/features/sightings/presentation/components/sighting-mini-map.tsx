@@ -24,7 +24,7 @@ interface SightingMiniMapProps {
   readonly isTrail?: boolean;
 }
 
-/** A still map as wide as a card. It has no frame of its own. */
+/** A non-interactive map as wide as a card. It has no frame of its own. */
 export function SightingMiniMap({
   sightings,
   isTrail,

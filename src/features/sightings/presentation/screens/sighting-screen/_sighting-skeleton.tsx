@@ -4,7 +4,9 @@ import { Column } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { SPACING } from '@/core/theme/tokens';
 
-const HEIGHTS = { hero: 180, locomotives: 140, author: 70, map: 160 };
+import { MINI_MAP_HEIGHT } from '../../components/sighting-mini-map';
+
+const HEIGHTS = { hero: 180, locomotives: 140, author: 70 };
 
 export function SightingSkeleton(): ReactNode {
   return (
@@ -17,7 +19,7 @@ export function SightingSkeleton(): ReactNode {
       </Column>
       <SkeletonBlock height={HEIGHTS.locomotives} radius="card" />
       <SkeletonBlock height={HEIGHTS.author} radius="card" />
-      <SkeletonBlock height={HEIGHTS.map} radius="card" />
+      <SkeletonBlock height={MINI_MAP_HEIGHT} radius="card" />
     </Skeleton>
   );
 }
