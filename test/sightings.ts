@@ -1,4 +1,4 @@
-import type { Schemas } from '@/core/api/types';
+import type { Output, Schemas } from '@/core/api/types';
 
 import { RAILROADS } from './railroads';
 
@@ -61,4 +61,16 @@ export function createEditedSighting(
 ): Schemas['Sighting'] {
   const updatedAt = new Date(Date.parse(sighting.updatedAt) + 1).toISOString();
   return { ...sighting, ...values, updatedAt };
+}
+
+export function createChangePage(
+  values: Partial<Output<'listSightingChanges'>> = {}
+): Output<'listSightingChanges'> {
+  return {
+    items: [],
+    nextCursor: null,
+    nextSince: '2027-01-10T18:00:00.000Z',
+    isVisibilityChanged: false,
+    ...values,
+  };
 }

@@ -1,4 +1,4 @@
-import { ok } from 'neverthrow';
+import { err,ok } from 'neverthrow';
 
 import type { Position } from '@/core/geography/position';
 import type { AppServices, ShareService } from '@/core/services/app-services';
@@ -90,4 +90,25 @@ export function createFakeServices(
     AdSlot: FakeAdSlot,
     ...overrides,
   };
+}
+
+export function createLocationDeniedServices(): FakeServices {
+  const services = createFakeServices();
+  services.location.getPermissionStatus.mockResolvedValue('denied');
+  services.location.getCurrentPosition.mockResolvedValue(
+    err('permission_denied')
+  );
+  return services;
+}
+
+/** For an app that the tap of a notification for `path` launched. */
+export function createNotificationLaunchServices(path: string): FakeServices {
+  const services = createFakeServices();
+  jest
+    .spyOn(services.push, 'subscribeToTaps')
+    .mockImplementationOnce((listener) => {
+      listener(path);
+      return () => {};
+    });
+  return services;
 }

@@ -1,6 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServices } from '@/test/fake-services';
+import {
+  createFakeServices,
+  createNotificationLaunchServices,
+} from '@/test/fake-services';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -92,13 +95,7 @@ test('opens the sighting on a tap', async () => {
 test.each(['/sighting/abc', '/'])(
   'opens %s when its tap launched the app',
   async (path) => {
-    const services = createFakeServices();
-    jest
-      .spyOn(services.push, 'subscribeToTaps')
-      .mockImplementationOnce((listener) => {
-        listener(path);
-        return () => {};
-      });
+    const services = createNotificationLaunchServices(path);
 
     const { getPathname } = await renderListener({ services });
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
-import { createFakeServices } from '@/test/fake-services';
+import { createNotificationLaunchServices } from '@/test/fake-services';
 import { pressButton } from '@/test/press';
 import { renderApp } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
@@ -47,13 +47,7 @@ test('going back from a deep link opens the map', async () => {
 });
 
 test('a notification that launches the app opens its screen', async () => {
-  const services = createFakeServices();
-  jest
-    .spyOn(services.push, 'subscribeToTaps')
-    .mockImplementationOnce((listener) => {
-      listener('/alerts');
-      return () => {};
-    });
+  const services = createNotificationLaunchServices('/alerts');
 
   const app = await renderApp({ services, user: createCurrentUser() });
 

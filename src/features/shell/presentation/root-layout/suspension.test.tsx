@@ -1,14 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createPage } from '@/test/fake-api';
 import { renderApp } from '@/test/render-screen';
+import { createChangePage } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 const SUSPENSION_TITLE = 'Your account is suspended';
-const EMPTY_CHANGE_PAGE = {
-  ...createPage([]),
-  nextSince: '2027-01-10T12:00:00.000Z',
-};
 const activeUser = createCurrentUser();
 const suspendedUser = createCurrentUser({
   suspendedAt: '2027-01-10T12:00:00.000Z',
@@ -17,7 +13,7 @@ const suspendedUser = createCurrentUser({
 async function renderOutdatedAccount(cachedUser, currentUser) {
   const app = await renderApp({
     user: cachedUser,
-    api: { listSightingChanges: () => EMPTY_CHANGE_PAGE },
+    api: { listSightingChanges: () => createChangePage() },
   });
   await app.advanceTime(100);
   app.api.handlers.getCurrentUser = () => currentUser;
@@ -34,10 +30,8 @@ test('shows a suspension as soon as visibility:changed arrives', async () => {
 
 test('shows a missed suspension on reconnect', async () => {
   const app = await renderOutdatedAccount(activeUser, suspendedUser);
-  app.api.handlers.listSightingChanges = () => ({
-    ...EMPTY_CHANGE_PAGE,
-    isVisibilityChanged: true,
-  });
+  app.api.handlers.listSightingChanges = () =>
+    createChangePage({ isVisibilityChanged: true });
 
   await act(() => app.socket.connect());
 

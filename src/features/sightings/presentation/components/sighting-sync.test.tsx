@@ -5,13 +5,16 @@ import { AppState } from 'react-native';
 import { Text } from '@/core/components/text';
 import { createPage, neverRespond } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
-import { createEditedSighting, createSighting } from '@/test/sightings';
+import {
+  createChangePage,
+  createEditedSighting,
+  createSighting,
+} from '@/test/sightings';
 
 import { useSightingList } from '../../data/use-sighting-list';
 import { SightingListScreen } from './sighting-list-screen';
 import { SightingSync } from './sighting-sync';
 
-const NEXT_SINCE = '2027-01-10T18:00:00.000Z';
 const fostoria = createSighting({ id: 'a', locality: 'Fostoria, OH' });
 const deshler = createSighting({ id: 'b', locality: 'Deshler, OH' });
 const deletion = { id: 'a', status: 'deleted' };
@@ -25,15 +28,11 @@ function ListScreen() {
   );
 }
 
-function respondWithChanges(items, nextCursor = null) {
-  return () => ({ items, nextCursor, nextSince: NEXT_SINCE });
-}
-
 function renderListScreen(listSightings, services) {
   return renderScreen(ListScreen, {
     Background: SightingSync,
     services,
-    api: { listSightings, listSightingChanges: respondWithChanges([]) },
+    api: { listSightings, listSightingChanges: () => createChangePage() },
   });
 }
 
@@ -177,7 +176,8 @@ test.each([
 ])('a missed delete takes effect %s', async (_name, triggerCatchUp) => {
   const app = await renderList();
   app.api.handlers.listSightings = neverRespond;
-  app.api.handlers.listSightingChanges = respondWithChanges([deletion]);
+  app.api.handlers.listSightingChanges = () =>
+    createChangePage({ items: [deletion] });
 
   await triggerCatchUp(app);
 
@@ -190,14 +190,15 @@ test("catch-up continues from the server's last time", async () => {
   await app.advanceTime(60_000);
 
   expect(app.api.getInputs('listSightingChanges').at(-1)).toMatchObject({
-    query: { since: NEXT_SINCE },
+    query: { since: createChangePage().nextSince },
   });
 });
 
 test('more than a page of missed changes reloads the list', async () => {
   const app = await renderList();
   app.api.handlers.listSightings = () => createPage([deshler]);
-  app.api.handlers.listSightingChanges = respondWithChanges([], 'cursor');
+  app.api.handlers.listSightingChanges = () =>
+    createChangePage({ nextCursor: 'cursor' });
 
   await act(() => app.socket.connect());
 
@@ -207,11 +208,8 @@ test('more than a page of missed changes reloads the list', async () => {
 test('a missed block reloads the list', async () => {
   const app = await renderList();
   app.api.handlers.listSightings = () => createPage([]);
-  app.api.handlers.listSightingChanges = () => ({
-    ...createPage([]),
-    nextSince: NEXT_SINCE,
-    isVisibilityChanged: true,
-  });
+  app.api.handlers.listSightingChanges = () =>
+    createChangePage({ isVisibilityChanged: true });
 
   await act(() => app.socket.connect());
 

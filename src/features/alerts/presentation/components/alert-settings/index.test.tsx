@@ -34,6 +34,14 @@ function createBlockedServices() {
   return services;
 }
 
+async function denyPermissionPrompt() {
+  const app = await renderSettings();
+  app.services.push.requestPermission.mockResolvedValue('denied');
+  app.services.push.getPermissionStatus.mockResolvedValue('denied');
+  await fireEvent(getToggle(), 'valueChange', true);
+  return app;
+}
+
 test('turns nearby alerts on', async () => {
   const { api } = await renderSettings();
 
@@ -43,21 +51,13 @@ test('turns nearby alerts on', async () => {
 });
 
 test('shows Blocked when the user denies the prompt', async () => {
-  const { services } = await renderSettings();
-  services.push.requestPermission.mockResolvedValue('denied');
-  services.push.getPermissionStatus.mockResolvedValue('denied');
-
-  await fireEvent(getToggle(), 'valueChange', true);
+  await denyPermissionPrompt();
 
   expect(await screen.findByText('Blocked')).toBeOnTheScreen();
 });
 
 test('stays off when the user denies the prompt', async () => {
-  const { api, services } = await renderSettings();
-  services.push.requestPermission.mockResolvedValue('denied');
-  services.push.getPermissionStatus.mockResolvedValue('denied');
-
-  await fireEvent(getToggle(), 'valueChange', true);
+  const { api } = await denyPermissionPrompt();
 
   await screen.findByText('Blocked');
   expect(api.getInputs('updateCurrentUser')).toEqual([]);

@@ -3,7 +3,11 @@ import { router } from 'expo-router';
 import { err, ok } from 'neverthrow';
 import { AppState } from 'react-native';
 
-import { createFakeServices, DEVICE_POSITION } from '@/test/fake-services';
+import {
+  createFakeServices,
+  createLocationDeniedServices,
+  DEVICE_POSITION,
+} from '@/test/fake-services';
 import {
   BEREA_RAILCAM,
   fillRequiredFields,
@@ -52,10 +56,7 @@ describe('a trackside sighting', () => {
   });
 
   test('takes a manual pin when location is denied', async () => {
-    const services = createFakeServices();
-    services.location.getCurrentPosition.mockResolvedValue(
-      err('permission_denied')
-    );
+    const services = createLocationDeniedServices();
     const app = await renderLogging({ services });
     await fillRequiredFields();
 
@@ -99,10 +100,7 @@ describe('a trackside sighting', () => {
   });
 
   test('says how to drop a pin when there is none to move', async () => {
-    const services = createFakeServices();
-    services.location.getCurrentPosition.mockResolvedValue(
-      err('permission_denied')
-    );
+    const services = createLocationDeniedServices();
     await renderLogging({ services });
 
     await pressButton('Drop a pin');

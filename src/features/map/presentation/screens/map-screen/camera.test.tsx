@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
-import { err, ok } from 'neverthrow';
+import { ok } from 'neverthrow';
 
-import { createFakeServices } from '@/test/fake-services';
+import { createLocationDeniedServices } from '@/test/fake-services';
 import {
   AT_FOSTORIA,
   createLocatedServices,
@@ -18,15 +18,6 @@ import { createCurrentUser } from '@/test/users';
 const GALESBURG = { lat: 40.94, lng: -90.36 };
 const user = createCurrentUser(AT_FOSTORIA);
 
-function createDeniedServices() {
-  const services = createFakeServices();
-  services.location.getPermissionStatus.mockResolvedValue('denied');
-  services.location.getCurrentPosition.mockResolvedValue(
-    err('permission_denied')
-  );
-  return services;
-}
-
 function getFocusUrl({ id, lat, lng }) {
   return `/?focusId=${id}&focusLat=${lat}&focusLng=${lng}`;
 }
@@ -39,7 +30,7 @@ describe('the first camera', () => {
   });
 
   test('centers on home when location is denied', async () => {
-    await renderMap([], { user, services: createDeniedServices() });
+    await renderMap([], { user, services: createLocationDeniedServices() });
 
     expect(getCamera().center).toEqual(FOSTORIA);
   });
@@ -54,7 +45,7 @@ describe('the first camera', () => {
   });
 
   test('shows the country without location or home', async () => {
-    await renderMap([], { services: createDeniedServices() });
+    await renderMap([], { services: createLocationDeniedServices() });
 
     expect(getCamera().center).toEqual({ lat: 38.5, lng: -96 });
   });
@@ -87,7 +78,9 @@ describe('the locate button', () => {
   });
 
   test('links to Settings when location is denied', async () => {
-    const app = await renderMap([], { services: createDeniedServices() });
+    const app = await renderMap([], {
+      services: createLocationDeniedServices(),
+    });
     await pressButton('Go to my location');
 
     await pressButton('Open Settings');

@@ -3,13 +3,13 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { processColor } from 'react-native';
 
 import { LIGHT_COLORS } from '@/core/theme/colors';
-import { createPage } from '@/test/fake-api';
 import {
   createMapSighting,
   createPinSet,
   queryPins,
   renderMap,
 } from '@/test/map';
+import { createChangePage } from '@/test/sightings';
 
 function hasPinColor(color) {
   const [pin] = queryPins();
@@ -67,17 +67,12 @@ test('a pin deleted while disconnected is removed on reconnect', async () => {
   const sighting = createMapSighting(1);
   const app = await renderMap([sighting], {
     api: {
-      listSightingChanges: () => ({
-        ...createPage([]),
-        nextSince: sighting.createdAt,
-      }),
+      listSightingChanges: () => createChangePage(),
     },
   });
   await act(() => void app.socket.disconnect());
-  app.api.handlers.listSightingChanges = () => ({
-    ...createPage([{ id: sighting.id, status: 'deleted' as const }]),
-    nextSince: sighting.createdAt,
-  });
+  app.api.handlers.listSightingChanges = () =>
+    createChangePage({ items: [{ id: sighting.id, status: 'deleted' }] });
 
   await act(() => void app.socket.connect());
 

@@ -7,6 +7,7 @@ import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
 import { createLocomotive, createTrainSymbol } from '@/test/roster';
 import {
+  createChangePage,
   createEditedSighting,
   createSighting,
   createSightingLocomotive,
@@ -14,11 +15,6 @@ import {
 import { createCurrentUser } from '@/test/users';
 
 import { RosterScreen } from '.';
-
-const EMPTY_CHANGE_PAGE = {
-  ...createPage([]),
-  nextSince: '2027-01-10T18:00:00.000Z',
-};
 
 async function enterSearchText(text) {
   await userEvent.paste(await screen.findByRole('searchbox'), text);
@@ -35,7 +31,7 @@ function renderHeritageUnit() {
     Background: SightingSync,
     api: {
       listHeritageUnits: () => createPage([unit]),
-      listSightingChanges: () => EMPTY_CHANGE_PAGE,
+      listSightingChanges: () => createChangePage(),
     },
   });
 }
@@ -79,10 +75,8 @@ test('refetches the heritage units after more than a page of missed changes', as
   const app = await renderHeritageUnit();
   await screen.findByText('Fostoria, OH · SD70ACe');
   app.api.handlers.listHeritageUnits = () => createPage([]);
-  app.api.handlers.listSightingChanges = () => ({
-    ...EMPTY_CHANGE_PAGE,
-    nextCursor: 'cursor',
-  });
+  app.api.handlers.listSightingChanges = () =>
+    createChangePage({ nextCursor: 'cursor' });
 
   await act(() => app.socket.connect());
 

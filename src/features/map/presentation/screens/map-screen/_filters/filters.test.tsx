@@ -109,11 +109,16 @@ test('filters survive a restart', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the empty state widens the filters', async () => {
+test('the sheet says when no sighting matches the filters', async () => {
   await renderMap([createMapSighting(1, { ageMinutes: 48 * 60 })]);
+
   expect(
     screen.getByText('No sightings match these filters')
   ).toBeOnTheScreen();
+});
+
+test('the empty state widens the filters', async () => {
+  await renderMap([createMapSighting(1, { ageMinutes: 48 * 60 })]);
 
   await pressButton('Widen filters');
 
