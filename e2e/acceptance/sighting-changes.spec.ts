@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   createUser,
   expect,
+  listSightings,
   logSighting,
   markFirstBadgeSeen,
   setOffline,
@@ -60,10 +61,13 @@ test('an edit made offline is published on reconnect', async ({
   await page.getByRole('radio', { name: 'Westbound', exact: true }).click();
   await page.getByRole('button', { name: 'Save changes' }).click();
   await expect(page.getByText(/^Saved\./)).toBeVisible();
+  await expect(page.getByText('NS westbound')).toBeVisible();
 
   await setOffline(page, false);
 
-  await expect(page.getByText('NS westbound')).toBeVisible();
+  await expect
+    .poll(() => listSightings(author))
+    .toMatchObject([{ direction: 'W' }]);
 });
 
 test('a delete removes the pin on a second device', async ({
