@@ -1,5 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '@/test/press';
+import { renderScreen } from '@/test/render-screen';
 
 import { DateTimePicker } from './date-time-picker';
 
@@ -14,15 +17,15 @@ const VALUE = new Date('2027-01-10T09:41:00-05:00');
 const onChange = jest.fn();
 
 async function pressPicker(mode: 'datetime' | 'time') {
-  await render(
+  await renderScreen(() => (
     <DateTimePicker
       mode={mode}
       value={VALUE}
       onChange={onChange}
       accessibilityLabel="Seen"
     />
-  );
-  await fireEvent.press(screen.getByRole('button', { name: 'Seen' }));
+  ));
+  await pressButton('Seen');
 }
 
 function confirmDialog(date: Date) {

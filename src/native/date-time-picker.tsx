@@ -2,10 +2,10 @@ import SystemPicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
 import { Text } from '@/core/components/text';
-import { PRESSED_OPACITY } from '@/core/components/touchable';
+import { Touchable } from '@/core/components/touchable';
 import { formatDateTime, formatTime } from '@/core/format/time';
 import type { DateTimePickerProps } from '@/core/services/app-services';
 import { useTheme } from '@/core/theme/theme';
@@ -60,31 +60,21 @@ function AndroidPicker({
   }
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={accessibilityLabel}
       aria-valuetext={valueText}
       onPress={handlePress}
-      style={({ pressed }) => [
-        styles.button,
-        {
-          backgroundColor: colors.field,
-          opacity: pressed ? PRESSED_OPACITY : 1,
-        },
-      ]}
+      style={{
+        minHeight: SIZES.touchTarget,
+        justifyContent: 'center',
+        paddingHorizontal: SPACING.md,
+        borderRadius: RADII.field,
+        backgroundColor: colors.field,
+      }}
     >
       <Text>{valueText}</Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
 export const DateTimePicker = Platform.OS === 'ios' ? IosPicker : AndroidPicker;
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: SIZES.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.field,
-  },
-});

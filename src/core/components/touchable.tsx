@@ -8,7 +8,7 @@ import {
 
 import { useIsOnline } from '../connectivity/connectivity-store';
 
-export const PRESSED_OPACITY = 0.6;
+const PRESSED_OPACITY = 0.6;
 const DISABLED_OPACITY = 0.45;
 
 export interface ControlProps {
