@@ -1,7 +1,10 @@
 import { Dimensions, type ScaledSize } from 'react-native';
 
-/** Overrides `values` of the window until the mocks are restored. */
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
+
+/** Overrides `values` of the window for the current test. Call it before rendering. */
 export function mockWindow(values: Partial<ScaledSize>) {
-  const size = { ...Dimensions.get('window'), ...values };
-  jest.spyOn(Dimensions, 'get').mockReturnValue(size);
+  Dimensions.set({ window: { ...DEFAULT_WINDOW, ...values } });
 }

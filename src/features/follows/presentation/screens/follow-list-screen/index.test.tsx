@@ -17,8 +17,6 @@ import { FollowListScreen } from '.';
 const user = createCurrentUser();
 const follower = createProfile();
 
-afterEach(() => jest.restoreAllMocks());
-
 function renderList(ownerId, options = {}) {
   return renderScreen(FollowListScreen, {
     route: 'user/[id]/follows',

@@ -1,6 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Dimensions } from 'react-native';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { createPage } from '@/test/fake-api';
@@ -40,8 +39,6 @@ test("opens a photo's sighting", async () => {
 });
 
 describe('in a list 400 pt wide', () => {
-  afterEach(() => jest.mocked(Dimensions.get).mockRestore());
-
   test.each([
     [1, 200],
     [2, 400],
