@@ -25,7 +25,7 @@ function createProject(displayName, preset) {
   return {
     ...options,
     displayName,
-    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
     // A file such as picker.ios.test.tsx runs under that preset only.
     testPathIgnorePatterns: [
