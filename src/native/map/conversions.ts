@@ -1,7 +1,8 @@
+import { degreesToRadians } from '@turf/helpers';
 import type { BoundingBox, Camera, LatLng } from 'react-native-maps';
 
 import type { Position } from '@/core/geography/position';
-import { TILE_SIZE_PT, toRadians } from '@/core/geography/web-mercator';
+import { TILE_SIZE_PT } from '@/core/geography/web-mercator';
 import type { MapCamera, MapViewport } from '@/core/services/map-view';
 
 const EQUATOR_LENGTH_M = 40_075_016;
@@ -21,7 +22,7 @@ export function toNativeCamera(
   mapHeightPt: number
 ): Camera {
   const metersPerPoint =
-    (EQUATOR_LENGTH_M * Math.cos(toRadians(center.lat))) /
+    (EQUATOR_LENGTH_M * Math.cos(degreesToRadians(center.lat))) /
     (TILE_SIZE_PT * 2 ** zoom);
   return {
     center: toLatLng(center),

@@ -1,8 +1,7 @@
+import { degreesToRadians } from '@turf/helpers';
+
 import type { Bounds, Position } from '@/core/geography/position';
-import {
-  getLngDegreesPerPoint,
-  toRadians,
-} from '@/core/geography/web-mercator';
+import { getLngDegreesPerPoint } from '@/core/geography/web-mercator';
 import type { MapCamera, MapViewport } from '@/core/services/map-view';
 
 export const ZOOMS = {
@@ -18,7 +17,7 @@ const MILES_PER_DEGREE = 69.1;
 const CENTER_TOLERANCE_PT = 100;
 
 function getLatitudeScale(lat: number): number {
-  return Math.cos(toRadians(lat));
+  return Math.cos(degreesToRadians(lat));
 }
 
 function getDegreesPerPoint({ center, zoom }: MapCamera): Position {

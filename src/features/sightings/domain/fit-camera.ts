@@ -1,7 +1,8 @@
+import { degreesToRadians, radiansToDegrees } from '@turf/helpers';
 import { clamp } from 'es-toolkit';
 
 import { getBounds, type Position } from '@/core/geography/position';
-import { TILE_SIZE_PT, toRadians } from '@/core/geography/web-mercator';
+import { TILE_SIZE_PT } from '@/core/geography/web-mercator';
 import type { MapCamera } from '@/core/services/map-view';
 
 const MIN_ZOOM = 1;
@@ -13,7 +14,7 @@ interface Size {
 }
 
 function toMercatorY(lat: number): number {
-  return Math.asinh(Math.tan(toRadians(lat)));
+  return Math.asinh(Math.tan(degreesToRadians(lat)));
 }
 
 /** The nearest camera at which `positions` lie within `size` points. */
@@ -24,7 +25,8 @@ export function fitCamera(
 ): MapCamera {
   const bounds = getBounds(positions);
   // In Web Mercator, where the world is 2π wide.
-  const [west, east] = [toRadians(bounds.west), toRadians(bounds.east)];
+  const west = degreesToRadians(bounds.west);
+  const east = degreesToRadians(bounds.east);
   const [south, north] = [toMercatorY(bounds.south), toMercatorY(bounds.north)];
   const pointsPerUnit = Math.min(
     size.width / (east - west),
@@ -33,8 +35,8 @@ export function fitCamera(
   const zoom = Math.log2((2 * Math.PI * pointsPerUnit) / TILE_SIZE_PT);
   return {
     center: {
-      lat: Math.atan(Math.sinh((south + north) / 2)) / toRadians(1),
-      lng: (west + east) / 2 / toRadians(1),
+      lat: radiansToDegrees(Math.atan(Math.sinh((south + north) / 2))),
+      lng: radiansToDegrees((west + east) / 2),
     },
     zoom: clamp(zoom, MIN_ZOOM, maxZoom),
   };
