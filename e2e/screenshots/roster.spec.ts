@@ -24,6 +24,10 @@ test('roster', async ({ createDevice }) => {
   await expect(page.getByText('Results')).toBeVisible();
   await captureScreen(page, 'roster-results');
 
+  await page.getByRole('searchbox').fill('93??');
+  await expect(page.getByText('isn’t a road number')).toBeVisible();
+  await captureScreen(page, 'roster-invalid-number');
+
   await page.getByRole('searchbox').fill('WE 7016');
   await expect(page.getByText('No results')).toBeVisible();
   await captureOfflineScreen(page, 'roster-empty-offline');

@@ -9,6 +9,7 @@ import {
 
 /** A last word that starts with a digit, unlike a model such as "SD70ACe". */
 const TRAILING_NUMBER_PATTERN = /(?:^|\s)\d\S*$/;
+const PUNCTUATED_NUMBER_PATTERN = /\d[^A-Z\d\s]\S*$/;
 
 /** Reduces a consist to its leader, and drops a role such as "DPU". */
 export function getLocomotiveQuery(
@@ -41,4 +42,15 @@ export function findUnitError(
   return result.isErr() && TRAILING_NUMBER_PATTERN.test(result.error.entry)
     ? result.error
     : undefined;
+}
+
+/**
+ * True for an entry such as "93??". The server ignores its punctuation, and
+ * returns the results of "93". Any other error with results is a model or a paint.
+ */
+export function isPunctuatedNumber(error: LocomotiveParseError): boolean {
+  return (
+    error.reason === 'invalid_number' &&
+    PUNCTUATED_NUMBER_PATTERN.test(error.entry)
+  );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useSearchList } from '@/core/api/use-search-list';
+import { Banner } from '@/core/components/banner';
+import { Column } from '@/core/components/layout';
 import { QueryList } from '@/core/components/screen/query-list';
 import { SectionHeader } from '@/core/components/section-header';
 import { SectionState } from '@/core/components/section-state';
@@ -11,7 +13,10 @@ import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { strings as railroadStrings } from '@/features/railroads/strings';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
-import { findUnitError } from '../../../domain/locomotive-query';
+import {
+  findUnitError,
+  isPunctuatedNumber,
+} from '../../../domain/locomotive-query';
 import { findMissingUnit } from '../../../domain/missing-unit';
 import { createNewEntryTarget } from '../../../domain/new-entry';
 import { strings } from '../../../strings';
@@ -47,7 +52,15 @@ export function SearchResults({
       ? findMissingUnit(searchText, locomotives, railroads)
       : undefined;
   const unitError =
-    targetType === 'locomotive' && findUnitError(searchText, railroads);
+    targetType === 'locomotive'
+      ? findUnitError(searchText, railroads)
+      : undefined;
+  const unitMessage =
+    unitError && railroadStrings.parseErrors[unitError.reason](unitError.entry);
+  const bannerMessage =
+    unitError && isPunctuatedNumber(unitError) && items?.length
+      ? unitMessage
+      : undefined;
   const suggestNew = {
     label: proposalStrings.suggestNew,
     onPress: () =>
@@ -66,6 +79,11 @@ export function SearchResults({
           <BrowseHeader title={strings.allSymbols} />
         ) : (
           <>
+            {bannerMessage && (
+              <Column paddingY="xs">
+                <Banner tone="warning" isAnnounced message={bannerMessage} />
+              </Column>
+            )}
             {missingUnit && <MissingUnitRow {...missingUnit} />}
             {hasResults && (
               <SectionHeader title={strings.results} action={suggestNew} />
@@ -86,11 +104,7 @@ export function SearchResults({
       empty={
         <SectionState
           title={strings.noResults}
-          message={
-            unitError
-              ? railroadStrings.parseErrors[unitError.reason](unitError.entry)
-              : strings.noResultsMessages[targetType]
-          }
+          message={unitMessage ?? strings.noResultsMessages[targetType]}
           action={suggestNew}
         />
       }
