@@ -14,18 +14,22 @@ interface ListScreenProps<Item> extends ScrollFrameProps, QueryListProps<Item> {
 export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
   const { barTitle, largeTitle, paddingBottom, onScroll } =
     useScrollFrame(props);
+  // A row between dividers has its own padding, and a card has none.
+  const headerGap = props.separator === 'gap' ? SPACING.lg : SPACING.sm;
   return (
     <Screen {...props} title={barTitle}>
       <QueryList
         {...props}
         header={
-          <Column
-            gap="lg"
-            style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.sm }}
-          >
-            {largeTitle}
-            {props.header}
-          </Column>
+          (largeTitle || props.header) && (
+            <Column
+              gap="lg"
+              style={{ paddingTop: SPACING.xs, paddingBottom: headerGap }}
+            >
+              {largeTitle}
+              {props.header}
+            </Column>
+          )
         }
         listProps={{
           ...props.listProps,
