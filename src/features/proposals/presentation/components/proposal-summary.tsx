@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
@@ -14,6 +15,9 @@ import type { EntryValues } from '../../domain/entry';
 import { getChangedFields, type Proposal } from '../../domain/proposal';
 import { strings } from '../../strings';
 import { FieldChange } from './field-change';
+
+/** Fits the label's longest word at a font scale of 1. */
+const KIND_LABEL_MIN_WIDTH = 66;
 
 function EntryLink({ proposal }: { readonly proposal: Proposal }): ReactNode {
   const { targetType, targetId, railroadId, entryKey } = proposal;
@@ -50,16 +54,25 @@ export function ProposalSummary({
   oldValues,
   detail,
 }: ProposalSummaryProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Column gap="md">
       <Row gap="sm" isWrapping>
         <EntryLink proposal={proposal} />
-        <Text variant="caption" color="textSecondary" style={{ flexGrow: 1 }}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          style={{ flex: 1, minWidth: KIND_LABEL_MIN_WIDTH * fontScale }}
+        >
           {proposal.targetId
             ? strings.corrections[proposal.targetType]
             : strings.newEntries[proposal.targetType]}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          style={{ marginStart: 'auto' }}
+        >
           {detail}
         </Text>
       </Row>
