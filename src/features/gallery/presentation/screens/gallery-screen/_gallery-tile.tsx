@@ -84,23 +84,27 @@ export function GalleryTile({ photo, index }: GalleryTileProps): ReactNode {
 
 export function GallerySkeleton(): ReactNode {
   const columnCount = useColumnCount();
+  const isNarrow = useIsNarrowLayout();
   const tileWidth =
     (useWindowDimensions().width - 2 * SPACING.lg - SPACING.sm) / columnCount;
   return (
     <Skeleton>
-      {range(SKELETON_ROW_COUNT).map((rowIndex) => (
-        <Row key={rowIndex} gap="sm">
-          {range(columnCount).map((columnIndex) => (
-            <Column key={columnIndex} gap="sm" isFlexible>
-              <SkeletonBlock
-                height={tileWidth / PHOTO_ASPECT_RATIO}
-                radius="field"
-              />
-              <SkeletonBlock width="70%" height={SPACING.xl} />
-            </Column>
-          ))}
-        </Row>
-      ))}
+      <Column gap="md">
+        {range(SKELETON_ROW_COUNT).map((rowIndex) => (
+          <Row key={rowIndex} gap="sm">
+            {range(columnCount).map((columnIndex) => (
+              <Column key={columnIndex} gap="sm" isFlexible>
+                <SkeletonBlock
+                  height={tileWidth / PHOTO_ASPECT_RATIO}
+                  radius="field"
+                />
+                <SkeletonBlock width="70%" height={SPACING.xl} />
+                {isNarrow && <SkeletonBlock width="45%" height={SPACING.md} />}
+              </Column>
+            ))}
+          </Row>
+        ))}
+      </Column>
     </Skeleton>
   );
 }

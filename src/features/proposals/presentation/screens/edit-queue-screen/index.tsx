@@ -24,7 +24,7 @@ function EditQueue(): ReactNode {
         <QueuedProposalCard key={proposal.id} proposal={proposal} />
       )}
       separator="gap"
-      skeleton={<CardListSkeleton />}
+      skeleton={<CardListSkeleton heading="chip" />}
       empty={
         <EmptyState
           title={strings.queue.emptyTitle}

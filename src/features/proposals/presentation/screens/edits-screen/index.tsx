@@ -62,7 +62,7 @@ export function EditsScreen(): ReactNode {
         />
       )}
       separator="gap"
-      skeleton={<CardListSkeleton />}
+      skeleton={<CardListSkeleton heading="chip" />}
       empty={
         needsSignIn ? (
           <EmptyState {...strings.edits.guest} action={SIGN_IN_ACTION} />

@@ -92,7 +92,10 @@ export function LocomotivePage({
           {detail.entry && <SuggestCorrection onPress={openSuggestionForm} />}
         </>
       ) : (
-        <QueryFallback query={query} skeleton={<EntrySkeleton />} />
+        <QueryFallback
+          query={query}
+          skeleton={<EntrySkeleton hasIllustration />}
+        />
       )}
     </ScrollScreen>
   );

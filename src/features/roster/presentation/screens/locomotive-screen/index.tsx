@@ -32,7 +32,10 @@ export function LocomotiveScreen(): ReactNode {
           }}
         />
       ) : (
-        <QueryFallback query={query} skeleton={<EntrySkeleton />} />
+        <QueryFallback
+          query={query}
+          skeleton={<EntrySkeleton hasIllustration />}
+        />
       )}
     </ScrollScreen>
   );

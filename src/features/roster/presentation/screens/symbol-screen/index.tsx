@@ -62,7 +62,7 @@ export function SymbolScreen(): ReactNode {
           />
         </>
       ) : (
-        <QueryFallback query={query} skeleton={<EntrySkeleton hasTitle />} />
+        <QueryFallback query={query} skeleton={<EntrySkeleton />} />
       )}
     </ScrollScreen>
   );
