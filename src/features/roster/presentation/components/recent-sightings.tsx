@@ -52,6 +52,10 @@ export function RecentSightings({
   const { locomotiveRailroadId: railroadId, locomotiveNumber: number } = query;
   const openLogForm = (): void =>
     router.navigate({ pathname: '/log', params: { railroadId, number } });
+  const logAction =
+    number && loadedCount > 0
+      ? { label: strings.sightings.logUnit, onPress: openLogForm }
+      : undefined;
 
   async function showEarlierSightings(): Promise<void> {
     const nextCount = visibleSightings.length + VISIBLE_COUNT_STEP;
@@ -63,15 +67,11 @@ export function RecentSightings({
 
   return (
     <>
-      <Column gap="sm">
-        <SectionHeader
-          title={strings.sightings.title}
-          action={
-            number && loadedCount > 0
-              ? { label: strings.sightings.logUnit, onPress: openLogForm }
-              : undefined
-          }
-        />
+      {/* The action's touch target already pads the header above and below. */}
+      <Column
+        style={logAction ? { marginTop: -SPACING.sm } : { gap: SPACING.sm }}
+      >
+        <SectionHeader title={strings.sightings.title} action={logAction} />
         {!sightings && (
           <QueryFallback
             query={list}
