@@ -27,6 +27,7 @@ export function DrawButton({
     <Button
       label={hasEntries ? manager.draw : manager.close}
       icon={hasEntries ? Dices : undefined}
+      isCompact
       requiresNetwork
       isLoading={draw.isPending}
       onPress={() =>
