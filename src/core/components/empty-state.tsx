@@ -39,7 +39,11 @@ export function EmptyState({
         <IconCircle icon={icon} size="xl" tone="neutral" />
       ) : (
         <Column style={{ opacity: DRAWING_OPACITY }}>
-          <LocomotiveDrawing color={colors.pinOld} width={DRAWING_WIDTH} />
+          <LocomotiveDrawing
+            color={colors.pinOld}
+            handrailColor={colors.textSecondary}
+            width={DRAWING_WIDTH}
+          />
         </Column>
       )}
       <Column gap="xs">

@@ -6,7 +6,11 @@ import { Wheels } from './_wheels';
 
 const WHEEL_XS = [29, 48, 67, 173, 192, 211];
 
-export function DieselOutline({ color, scheme }: OutlineProps): ReactNode {
+export function DieselOutline({
+  color,
+  handrailColor,
+  scheme,
+}: OutlineProps): ReactNode {
   const frameColor = PAINT.frame[scheme];
   return (
     <>
@@ -23,7 +27,7 @@ export function DieselOutline({ color, scheme }: OutlineProps): ReactNode {
       <Circle fill={PAINT.headlight} cx={9.5} cy={31} r={1.6} />
       <Path
         fill="none"
-        stroke={PAINT.handrail}
+        stroke={handrailColor}
         d="M4 44V31m59 13V31h171v13M90 31v13m28-13v13m28-13v13m28-13v13m28-13v13"
       />
       <Path

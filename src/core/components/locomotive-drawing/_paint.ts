@@ -11,5 +11,6 @@ export const PAINT = {
 
 export interface OutlineProps {
   readonly color: string;
+  readonly handrailColor: string;
   readonly scheme: keyof typeof PAINT.frame;
 }

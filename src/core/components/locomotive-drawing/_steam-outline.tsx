@@ -8,7 +8,11 @@ const DRIVER_XS = [53, 75, 97, 119];
 const TRUCK_WHEEL_XS = [21, 34, 137, 150, 172, 185, 213, 226];
 
 /** The railroad's colour is a band along the running board and the tender. */
-export function SteamOutline({ color, scheme }: OutlineProps): ReactNode {
+export function SteamOutline({
+  color,
+  handrailColor,
+  scheme,
+}: OutlineProps): ReactNode {
   const frameColor = PAINT.frame[scheme];
   return (
     <>
@@ -34,7 +38,7 @@ export function SteamOutline({ color, scheme }: OutlineProps): ReactNode {
       />
       <Path fill={PAINT.window} d="M133 16h8v8h-8zM143 16h8v8h-8z" />
       <Circle fill={PAINT.headlight} cx={5.5} cy={26.5} r={1.8} />
-      <Path fill="none" stroke={PAINT.handrail} d="M18 23h110" />
+      <Path fill="none" stroke={handrailColor} d="M18 23h110" />
       <Wheels centerXs={DRIVER_XS} radius={10.5} color={frameColor} />
       <Wheels centerXs={TRUCK_WHEEL_XS} radius={5} color={frameColor} />
       <Path

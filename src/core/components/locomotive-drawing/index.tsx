@@ -14,6 +14,7 @@ const VIEW_BOXES = {
 
 export interface LocomotiveDrawingProps {
   readonly color: string;
+  readonly handrailColor?: string;
   readonly isSteam?: boolean;
   /** Keeps the light theme's dark metal, for a backdrop that is always light. */
   readonly isOnLightBackground?: boolean;
@@ -24,6 +25,7 @@ export interface LocomotiveDrawingProps {
 
 export function LocomotiveDrawing({
   color,
+  handrailColor = PAINT.handrail,
   isSteam,
   isOnLightBackground,
   width = '100%',
@@ -37,6 +39,7 @@ export function LocomotiveDrawing({
       <Svg width="100%" height="100%" viewBox={viewBox}>
         <Outline
           color={color}
+          handrailColor={handrailColor}
           scheme={isOnLightBackground ? 'light' : scheme}
         />
         <Path fill={PAINT.rail} d="M0 62h240v1.5H0z" />
