@@ -11,7 +11,7 @@ export function FakeAdSlot(): ReactNode {
     <AdBanner
       icon={Megaphone}
       title="Reach railfans trackside"
-      subtitle="Your hobby shop or museum here"
+      subtitle="Your hobby shop here"
       onPress={() => showToast('This is a sample ad.')}
     />
   );
