@@ -55,6 +55,7 @@ testQueryStates({
   path: ({ id }) => `/user/${id}/follows`,
   apiPath: /\/followers$/,
   emptyText: 'No followers yet',
+  guestText: '@curve_watcher',
 });
 testQueryStates({ name: 'people', path: '/people', apiPath: '/users' });
 testQueryStates({

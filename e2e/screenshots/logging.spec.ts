@@ -178,6 +178,18 @@ test('camera', async ({ createDevice }) => {
   await captureScreen(page, 'camera');
 });
 
+test('camera error', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('No video input', 'NotFoundError'));
+  });
+  await page.goto('/log');
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await expect(page.getByText('The camera isn’t available')).toBeVisible();
+  await captureScreen(page, 'camera-error');
+});
+
 test('restored draft', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto('/');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  captureOfflineScreen,
   captureScreen,
   createUser,
   expect,
@@ -67,6 +68,15 @@ test('inbox thread with a photo', async ({ moderatorPage: page }) => {
 
   await page.getByRole('button', { name: 'Open photo' }).click();
   await captureScreen(page, 'message-photo');
+});
+
+test('inbox thread without messages', async ({ moderatorPage: page }) => {
+  const account = await createUser();
+  await page.goto(`/moderation/inbox/${account.id}`);
+  await expect(page.getByText('goes out as the Rollby team')).toBeVisible();
+  await captureScreen(page, 'inbox-thread-empty');
+
+  await captureOfflineScreen(page, 'inbox-thread-offline');
 });
 
 testQueryStates({
