@@ -1,3 +1,5 @@
+import type { identityProviderEnum } from '../../db/schema/sign-in.ts';
+
 export interface Credential {
   readonly idToken: string;
   /** Apple only: the raw nonce, whose SHA-256 is in `idToken`. */
@@ -14,7 +16,7 @@ export interface Identity {
 }
 
 export interface IdentityProvider {
-  readonly name: 'apple' | 'google';
+  readonly name: (typeof identityProviderEnum.enumValues)[number];
   /**
    * Resolves to null when the credential is invalid, and rejects when the
    * provider cannot be reached.

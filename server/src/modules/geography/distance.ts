@@ -11,6 +11,9 @@ export interface Position {
   readonly lng: number;
 }
 
+/** GeoJSON order: longitude first. */
+export type Coordinates = [lng: number, lat: number];
+
 export interface Bounds {
   readonly west: number;
   readonly south: number;
@@ -26,8 +29,7 @@ export interface PositionOperand {
 
 const EARTH_RADIUS_MI = radiansToLength(1, 'miles');
 
-/** GeoJSON order: longitude first. */
-export function toCoordinates({ lat, lng }: Position): [number, number] {
+export function toCoordinates({ lat, lng }: Position): Coordinates {
   return [lng, lat];
 }
 

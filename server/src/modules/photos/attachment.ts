@@ -1,14 +1,14 @@
 import { eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
-import { photos } from '../../db/schema/photos.ts';
+import { type PhotoRow, photos } from '../../db/schema/photos.ts';
 import { commonErrors } from '../../http/errors.ts';
 import { photoErrors } from './errors.ts';
 
 export interface Attachment {
   readonly storageKey: string;
   readonly uploaderId: string;
-  readonly purpose: 'sighting' | 'avatar' | 'message';
+  readonly purpose: NonNullable<PhotoRow['purpose']>;
   readonly sightingId?: string;
   readonly order?: number;
 }

@@ -1,7 +1,7 @@
 import { and, desc, eq, ilike, max, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
-import { escapeLikePattern } from '../../db/like.ts';
+import { escapeLikePattern, MIN_INFIX_LENGTH } from '../../db/like.ts';
 import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import { getListedUserColumns } from '../follows/listed-users.ts';
@@ -10,8 +10,6 @@ import type { ListedUser } from '../follows/schemas.ts';
 import { isSightingVisible } from '../sightings/visibility.ts';
 
 const MAX_RESULT_COUNT = 30;
-/** The trigram index cannot find shorter text inside a handle. */
-const MIN_INFIX_LENGTH = 3;
 const RECENT_SIGHTING_COUNT = 200;
 
 /** The expression of `users_handle_prefix_index`. */

@@ -3,6 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { uniqBy } from 'es-toolkit';
 
 import type { Database } from '../../db/client.ts';
+import { MIN_INFIX_LENGTH } from '../../db/like.ts';
 import {
   matchesRailroadFilter,
   resolveRailroadFilter,
@@ -10,7 +11,6 @@ import {
 import { findRailroadMentions, loadRailroadIndex } from './railroad-names.ts';
 import { toSearchKey } from './search-key.ts';
 
-const MIN_INFIX_LENGTH = 3;
 /** Each mention of a railroad can cost a query. */
 const MAX_MENTION_COUNT = 3;
 /** A wheel arrangement (`4-8-4`), or a train number and its date (`5-1`). */

@@ -6,13 +6,10 @@ import type {
   NewTrackLine,
   TrackSegmentRow,
 } from '../../../db/schema/geography.ts';
+import type { Coordinates } from '../distance.ts';
 import type { ChainLink } from './chain-segments.ts';
 import { DETAIL_LEVELS } from './detail-levels.ts';
-import {
-  type Coordinates,
-  decodePolyline,
-  encodeGeometry,
-} from './polyline.ts';
+import { decodePolyline, encodeGeometry } from './polyline.ts';
 
 /** Bounds a response, and keeps distant parts of a long chain out of it. */
 const MAX_LINE_EDGE_COUNT = 250;

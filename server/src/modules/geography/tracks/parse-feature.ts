@@ -5,7 +5,8 @@ import { z } from 'zod';
 import type { TrackSegmentRow } from '../../../db/schema/geography.ts';
 import { latitudeSchema, longitudeSchema } from '../../../http/schemas.ts';
 import { OperatorError } from '../../../operator-error.ts';
-import { type Coordinates, encodeGeometry } from './polyline.ts';
+import type { Coordinates } from '../distance.ts';
+import { encodeGeometry } from './polyline.ts';
 import { formatSubdivisionName } from './subdivision-name.ts';
 
 const MAIN_NETWORK_CODE = 'M';

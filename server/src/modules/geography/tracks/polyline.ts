@@ -1,9 +1,6 @@
 import polylineCodec from '@googlemaps/polyline-codec';
 
-import type { Bounds } from '../distance.ts';
-
-/** GeoJSON order: longitude first. */
-export type Coordinates = [lng: number, lat: number];
+import type { Bounds, Coordinates } from '../distance.ts';
 
 export function decodePolyline(polyline: string): Coordinates[] {
   return polylineCodec.decode(polyline).map(([lat, lng]) => [lng, lat]);
