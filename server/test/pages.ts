@@ -1,3 +1,5 @@
+import { expect } from 'vitest';
+
 import type { TestUser } from './factories.ts';
 
 export function getItemIds(response: { body: { items: { id: string }[] } }) {
@@ -8,7 +10,7 @@ export function getItemIds(response: { body: { items: { id: string }[] } }) {
 export async function listAllItems(
   client: TestUser['client'],
   path: string,
-  query: object
+  query: { limit: number }
 ) {
   const items = [];
   let cursor: string | undefined;
@@ -17,6 +19,7 @@ export async function listAllItems(
       .get(path)
       .query({ ...query, cursor })
       .expect(200);
+    expect(body.items.length).toBeLessThanOrEqual(query.limit);
     items.push(...body.items);
     cursor = body.nextCursor;
   } while (cursor);

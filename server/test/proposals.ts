@@ -2,7 +2,7 @@ import { addDays } from 'date-fns';
 
 import { getOnlyRow } from '../src/db/results.ts';
 import { type ProposalRow, proposals } from '../src/db/schema/proposals.ts';
-import { createUser, type TestUser } from './factories.ts';
+import { createModerator, createUser, type TestUser } from './factories.ts';
 import { RAILROADS } from './railroads.ts';
 import type { TestServer } from './test-server.ts';
 
@@ -69,5 +69,19 @@ export async function createQueuedProposal(
   const response = await postProposal(proposer, body).expect(201);
   const id = String(response.body.id);
   await postVotes(server, id, [1, 1, 1, 1, 1]);
+  return id;
+}
+
+/** Returns the id of a proposal that a new moderator has approved. */
+export async function createApprovedProposal(
+  server: TestServer,
+  proposer: TestUser,
+  body: object = {}
+): Promise<string> {
+  const id = await createQueuedProposal(server, proposer, body);
+  const moderator = await createModerator(server);
+  await moderator.client
+    .post(`/moderation/proposals/${id}/approve`)
+    .expect(204);
   return id;
 }

@@ -20,6 +20,9 @@ export function createSightingBody(values: object = {}) {
 }
 
 /** Posts a valid sighting, with `values` in place of the defaults. */
-export function postSighting(author: TestUser, values: object = {}) {
+export function postSighting(
+  author: Pick<TestUser, 'client'>,
+  values: object = {}
+) {
   return author.client.post('/sightings').send(createSightingBody(values));
 }

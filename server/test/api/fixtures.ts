@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { eq } from 'drizzle-orm';
-
 import { alerts } from '../../src/db/schema/alerts.ts';
 import { photos } from '../../src/db/schema/photos.ts';
-import { proposals } from '../../src/db/schema/proposals.ts';
 import { reports } from '../../src/db/schema/reports.ts';
 import { watches } from '../../src/db/schema/watches.ts';
 import { sendEmailCode } from '../../src/modules/auth/email-codes.ts';
 import { storePhoto } from '../../src/modules/photos/store.ts';
-import { createProposal } from '../../src/modules/proposals/create.ts';
 import { createRecipient } from '../alerts.ts';
 import {
   createBlock,
@@ -21,6 +17,7 @@ import {
 import { createGiveaway, createGiveawayEntry } from '../giveaways.ts';
 import { postMessage } from '../messages.ts';
 import { createImage } from '../photos.ts';
+import { createProposal } from '../proposals.ts';
 import { RAILROADS } from '../railroads.ts';
 import { createLocomotive, createTrainSymbol } from '../roster.ts';
 import { type TestServer, useTestServer } from '../test-server.ts';
@@ -64,31 +61,13 @@ async function createSightings(server: TestServer, user, thirdParty) {
 }
 
 async function createRoster(server: TestServer, user) {
-  const { database } = server;
-  const now = server.clock.now();
   const locomotive = await createLocomotive(server, { isHeritage: true });
   const symbol = await createTrainSymbol(server);
-  await database
+  await server.database
     .insert(watches)
-    .values({ ...UNIT, userId: user.id, createdAt: now });
-  const proposeModel = (model) =>
-    createProposal(
-      database,
-      user.id,
-      {
-        targetType: 'locomotive',
-        targetId: locomotive.id,
-        changes: { model },
-        reason: 'Read it on the cab side.',
-      },
-      now
-    );
-  const open = await proposeModel('ES44AC');
-  const queued = await proposeModel('SD70ACe');
-  await database
-    .update(proposals)
-    .set({ status: 'queued' })
-    .where(eq(proposals.id, queued.id));
+    .values({ ...UNIT, userId: user.id, createdAt: server.clock.now() });
+  const open = await createProposal(server, user, 'open');
+  const queued = await createProposal(server, user, 'queued');
   return {
     locomotiveId: locomotive.id,
     symbolId: symbol.id,

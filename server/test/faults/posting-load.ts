@@ -10,7 +10,7 @@ import { createRecipient } from '../alerts.ts';
 import { createUser, type TestUser } from '../factories.ts';
 import { getItemIds } from '../pages.ts';
 import { createImage, postPhoto } from '../photos.ts';
-import { createSightingBody } from '../sightings.ts';
+import { postSighting } from '../sightings.ts';
 import type { TestServer } from '../test-server.ts';
 import { type ServerProcess, WAIT_OPTIONS } from './server-process.ts';
 
@@ -52,13 +52,9 @@ export async function startPostingLoad(
         postPhoto({ client: target.createClient(author) }, photo)
       );
       const id = randomUUID();
-      const body = createSightingBody({
-        id,
-        observedAt: new Date(),
-        photoKeys: [storageKey],
-      });
+      const values = { id, observedAt: new Date(), photoKeys: [storageKey] };
       await sendUntilAcknowledged(() =>
-        target.createClient(author).post('/sightings').send(body)
+        postSighting({ client: target.createClient(author) }, values)
       );
       acknowledged.push({ id, storageKey });
     }

@@ -8,6 +8,7 @@ import {
   createUser,
   getPositionNorthOfFostoria,
 } from '../../../test/factories.ts';
+import { listAllItems } from '../../../test/pages.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { sightings } from '../../db/schema/sightings.ts';
@@ -15,8 +16,8 @@ import { deferredAlertsJob, purgeAlertsJob } from './jobs.ts';
 
 const server = useTestServer();
 
-async function listAlerts(user, query = {}) {
-  return (await user.client.get('/alerts').query(query).expect(200)).body;
+async function listAlerts(user) {
+  return (await user.client.get('/alerts').expect(200)).body;
 }
 
 async function countUnreadAlerts(user) {
@@ -64,13 +65,9 @@ test('pages through alerts that share a timestamp', async () => {
   const recipient = await createRecipient(server);
   await Promise.all(range(3).map(() => publishSighting(server)));
 
-  const firstPage = await listAlerts(recipient, { limit: 2 });
-  const secondPage = await listAlerts(recipient, {
-    cursor: firstPage.nextCursor,
-  });
+  const items = await listAllItems(recipient.client, '/alerts', { limit: 2 });
 
-  const ids = [...firstPage.items, ...secondPage.items].map(({ id }) => id);
-  expect(new Set(ids).size).toBe(3);
+  expect(new Set(items.map(({ id }) => id)).size).toBe(3);
 });
 
 describe.each([

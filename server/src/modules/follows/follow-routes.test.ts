@@ -7,6 +7,7 @@ import {
   createFollow,
   createUser,
 } from '../../../test/factories.ts';
+import { listAllItems } from '../../../test/pages.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 
@@ -112,11 +113,8 @@ describe('GET /users/{id}/followers', () => {
     );
     const path = `/users/${ann.id}/followers`;
 
-    const firstPage = (await server.guest.get(path).query({ limit: 1 })).body;
-    const cursor = firstPage.nextCursor;
-    const secondPage = (await server.guest.get(path).query({ cursor })).body;
+    const items = await listAllItems(server.guest, path, { limit: 1 });
 
-    const items = [...firstPage.items, ...secondPage.items];
     expect(items.map((item) => item.handle).sort()).toEqual(['bob', 'cal']);
   });
 

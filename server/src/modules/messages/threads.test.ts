@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { createModerator, createUser } from '../../../test/factories.ts';
-import { postMessage } from '../../../test/messages.ts';
+import { markThreadRead, postMessage } from '../../../test/messages.ts';
 import { listModerationItems } from '../../../test/moderation.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
@@ -11,10 +11,6 @@ const server = useTestServer();
 async function getUnreadCount(viewer, threadUser) {
   return (await viewer.client.get(`/threads/${threadUser.id}`)).body
     .unreadCount;
-}
-
-function markThreadRead(reader, threadUser, until = server.clock.now()) {
-  return reader.client.post(`/threads/${threadUser.id}/read`).send({ until });
 }
 
 test.each([

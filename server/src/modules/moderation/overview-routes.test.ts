@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { createModerator, createUser } from '../../../test/factories.ts';
 import { createGiveaway } from '../../../test/giveaways.ts';
-import { postMessage } from '../../../test/messages.ts';
+import { markThreadRead, postMessage } from '../../../test/messages.ts';
 import { postReport } from '../../../test/moderation.ts';
 import { createProposal } from '../../../test/proposals.ts';
 import { useTestServer } from '../../../test/test-server.ts';
@@ -23,10 +23,7 @@ test('counts the threads with an unread message from their user', async () => {
   for (const user of [waitingUser, waitingUser, answeredUser]) {
     await postMessage(user, user).expect(201);
   }
-  await moderator.client
-    .post(`/threads/${answeredUser.id}/read`)
-    .send({ until: server.clock.now() })
-    .expect(204);
+  await markThreadRead(moderator, answeredUser).expect(204);
   await postMessage(moderator, answeredUser).expect(201);
 
   expect((await getCounts()).unreadThreadCount).toBe(1);

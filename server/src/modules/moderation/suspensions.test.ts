@@ -6,6 +6,7 @@ import {
   createUser,
 } from '../../../test/factories.ts';
 import { listModerationItems, postReport } from '../../../test/moderation.ts';
+import { listAllItems } from '../../../test/pages.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 
@@ -82,16 +83,14 @@ test('pages through suspended users, the last suspended first', async () => {
   const secondUser = await createUser(server);
   await moderateUser('suspend');
   await moderateUser('suspend', secondUser);
-  const getPage = (query) =>
-    moderator.client.get('/moderation/suspended-users').query(query);
 
-  const firstPage = (await getPage({ limit: 1 })).body;
-  const secondPage = (await getPage({ cursor: firstPage.nextCursor })).body;
+  const items = await listAllItems(
+    moderator.client,
+    '/moderation/suspended-users',
+    { limit: 1 }
+  );
 
-  expect([...firstPage.items, ...secondPage.items]).toMatchObject([
-    { id: secondUser.id },
-    { id: user.id },
-  ]);
+  expect(items).toMatchObject([{ id: secondUser.id }, { id: user.id }]);
 });
 
 test("reinstating shows the user's sightings again", async () => {

@@ -6,7 +6,11 @@ import {
   createUser,
 } from '../../../test/factories.ts';
 import { listModerationItems } from '../../../test/moderation.ts';
-import { createQueuedProposal, postProposal } from '../../../test/proposals.ts';
+import {
+  createApprovedProposal,
+  createQueuedProposal,
+  postProposal,
+} from '../../../test/proposals.ts';
 import { RAILROADS } from '../../../test/railroads.ts';
 import { createLocomotive } from '../../../test/roster.ts';
 import { useTestServer } from '../../../test/test-server.ts';
@@ -44,12 +48,9 @@ async function queueCorrection() {
   });
 }
 
-async function approveNewUnit(number) {
+function approveNewUnit(number) {
   const changes = { railroadId: RAILROADS.NS.id, number, model: 'GP9' };
-  await postDecision(
-    await createQueuedProposal(server, proposer, { changes }),
-    'approve'
-  );
+  return createApprovedProposal(server, proposer, { changes });
 }
 
 function selectLocomotives() {

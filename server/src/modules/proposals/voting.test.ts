@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { createModerator, createUser } from '../../../test/factories.ts';
+import { createUser } from '../../../test/factories.ts';
 import {
-  createQueuedProposal,
+  createApprovedProposal,
   postProposal,
   postVote,
   postVotes,
@@ -149,9 +149,7 @@ describe('a purged account', () => {
 
   test('leaves only its approved proposals, without an author', async () => {
     const changes = { railroadId: RAILROADS.UP.id, number: '1', model: 'GP9' };
-    const id = await createQueuedProposal(server, proposer, { changes });
-    const moderator = await createModerator(server);
-    await moderator.client.post(`/moderation/proposals/${id}/approve`);
+    const id = await createApprovedProposal(server, proposer, { changes });
 
     await purgeUser(proposer);
     await closeProposalsJob.run(server.dependencies);

@@ -1,12 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 
-import {
-  createModerator,
-  createSighting,
-  createUser,
-} from '../../../../test/factories.ts';
-import { createQueuedProposal } from '../../../../test/proposals.ts';
+import { createSighting, createUser } from '../../../../test/factories.ts';
+import { createApprovedProposal } from '../../../../test/proposals.ts';
 import { RAILROADS } from '../../../../test/railroads.ts';
 import { createLocomotive } from '../../../../test/roster.ts';
 import { useTestServer } from '../../../../test/test-server.ts';
@@ -75,9 +71,7 @@ describe('the roster importer', () => {
   });
 
   test('skips only the fields that an approved proposal set', async () => {
-    const id = await createQueuedProposal(server, await createUser(server));
-    const moderator = await createModerator(server);
-    await moderator.client.post(`/moderation/proposals/${id}/approve`);
+    await createApprovedProposal(server, await createUser(server));
 
     await importLines('roster', HEADER, 'NS,4000,C40-9,Blue mane');
 
