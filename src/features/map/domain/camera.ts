@@ -3,13 +3,14 @@ import { degreesToRadians } from '@turf/helpers';
 import type { Bounds, Position } from '@/core/geography/position';
 import { getLngDegreesPerPoint } from '@/core/geography/web-mercator';
 import type { MapCamera, MapViewport } from '@/core/services/map-view';
+import { TOWN_ZOOM } from '@/features/sightings/domain/fit-camera';
 
 export const ZOOMS = {
   region: 8.5,
-  town: 11,
+  town: TOWN_ZOOM,
   sighting: 13,
-  /** Pins that need a higher zoom to separate are at one spot. */
-  spot: 17,
+  /** A cluster that needs a higher zoom to separate is listed in the sheet. */
+  maxSeparation: 17,
 } as const;
 
 const MILES_PER_DEGREE = 69.1;

@@ -6,7 +6,7 @@ import { TILE_SIZE_PT } from '@/core/geography/web-mercator';
 import type { MapCamera } from '@/core/services/map-view';
 
 const MIN_ZOOM = 1;
-const TOWN_ZOOM = 11;
+export const TOWN_ZOOM = 11;
 
 interface Size {
   readonly width: number;

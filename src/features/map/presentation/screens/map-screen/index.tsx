@@ -64,7 +64,7 @@ export function MapScreen(): ReactNode {
     const pins = cluster.getPins();
     const { center, zoom } = fitCamera(pins, layout.fitSize, Infinity);
     const nextZoom = Math.max(zoom, Math.floor(camera.viewport?.zoom ?? 0) + 1);
-    const isInseparable = nextZoom > ZOOMS.spot;
+    const isInseparable = nextZoom > ZOOMS.maxSeparation;
     setSelection({ bounds: isInseparable ? getBounds(pins) : undefined });
     if (isInseparable) sheetRef.current?.snapToIndex(SHEET_INDEXES.expanded);
     else camera.moveCamera({ center, zoom: nextZoom });
