@@ -9,7 +9,7 @@ import { strings } from '../i18n/strings';
 import { type Tone, TONES } from '../theme/colors';
 import { ChromeFontScale } from '../theme/font-scale-limit';
 import { useTheme } from '../theme/theme';
-import { RADII } from '../theme/tokens';
+import { RADII, SPACING } from '../theme/tokens';
 import { AlertText } from './alert-text';
 import { Button, type ButtonAction } from './button';
 import { Icon } from './icon';
@@ -41,7 +41,7 @@ export function Banner({
   return (
     <Column
       paddingX="md"
-      paddingY={action ? 'xs' : 'sm'}
+      paddingY="xs"
       style={{ borderRadius: RADII.field, backgroundColor: colors[background] }}
     >
       <Row gap="sm">
@@ -51,6 +51,7 @@ export function Banner({
           variant="captionStrong"
           color={foreground}
           isFlexible
+          style={{ paddingVertical: SPACING.xs }}
         >
           {message}
         </Message>

@@ -33,7 +33,8 @@ export function LocateControl({
   return (
     <Column
       gap="sm"
-      padding="md"
+      paddingX="lg"
+      paddingY="md"
       style={[StyleSheet.absoluteFill, styles.overlay]}
     >
       <Column style={{ alignSelf: 'center' }}>
