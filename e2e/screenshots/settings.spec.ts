@@ -68,7 +68,7 @@ testQueryStates({
   name: 'settings-home',
   path: '/settings/home',
   apiPath: '/me',
-  guestText: 'You’re browsing as a guest',
+  guestText: 'Sign in to continue',
 });
 
 for (const name of ['rules', 'privacy', 'credits', 'contact']) {

@@ -44,6 +44,8 @@ export const strings = {
     message: 'Nearby alerts and distance filters stop until you set it again.',
     confirmLabel: 'Remove home location',
   },
+  homeGuestMessage:
+    'Set a home location for nearby alerts and distance filters.',
   homeSaved: 'Home location saved.',
   deletion: {
     title: 'Delete account',

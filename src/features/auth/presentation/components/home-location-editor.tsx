@@ -50,6 +50,14 @@ function PinSummary({
   );
 }
 
+export function HomeLocationPurpose(): ReactNode {
+  return (
+    <Text variant="callout" color="textSecondary">
+      {strings.home.purpose}
+    </Text>
+  );
+}
+
 interface HomeLocationEditorProps extends Pick<
   ScreenProps,
   'title' | 'kind' | 'actions'
@@ -83,11 +91,7 @@ export function HomeLocationEditor({
       title={strings.home.title}
       {...screenProps}
       offlineMessage={strings.home.offline}
-      toolbar={
-        <Text variant="callout" color="textSecondary">
-          {strings.home.purpose}
-        </Text>
-      }
+      toolbar={<HomeLocationPurpose />}
       footer={
         <>
           <PinSummary position={position} />

@@ -2,31 +2,35 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/core/components/button';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { goBack } from '@/core/navigation/go-back';
 import { SIZES } from '@/core/theme/tokens';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { useUpdateCurrentUser } from '@/features/auth/data/use-update-current-user';
-import { HomeLocationEditor } from '@/features/auth/presentation/components/home-location-editor';
+import {
+  HomeLocationEditor,
+  HomeLocationPurpose,
+} from '@/features/auth/presentation/components/home-location-editor';
+import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { strings } from '../../strings';
-import { AccountFallback } from '../components/account-fallback';
 
 const MAP_SKELETON_HEIGHT = 300;
 
 function EditorSkeleton(): ReactNode {
   return (
     <Skeleton>
-      <SkeletonBlock width="75%" />
       <SkeletonBlock height={MAP_SKELETON_HEIGHT} radius="card" />
       <SkeletonBlock height={SIZES.control} radius="field" />
     </Skeleton>
   );
 }
 
-export function HomeLocationScreen(): ReactNode {
-  const { data: user } = useCurrentUser();
+function HomeLocationSettings(): ReactNode {
+  const userQuery = useCurrentUser();
+  const { data: user } = userQuery;
   const { showConfirmation, showToast, showApiError } = useOverlays();
   const userUpdate = useUpdateCurrentUser();
 
@@ -39,8 +43,11 @@ export function HomeLocationScreen(): ReactNode {
 
   if (!user) {
     return (
-      <ScrollScreen title={strings.account.home}>
-        <AccountFallback skeleton={<EditorSkeleton />} />
+      <ScrollScreen
+        title={strings.account.home}
+        toolbar={<HomeLocationPurpose />}
+      >
+        <QueryFallback query={userQuery} skeleton={<EditorSkeleton />} />
       </ScrollScreen>
     );
   }
@@ -69,5 +76,17 @@ export function HomeLocationScreen(): ReactNode {
         showToast(strings.homeSaved);
       }}
     />
+  );
+}
+
+export function HomeLocationScreen(): ReactNode {
+  return (
+    <SignInGuard
+      title={strings.account.home}
+      message={strings.homeGuestMessage}
+      allowsSuspended
+    >
+      <HomeLocationSettings />
+    </SignInGuard>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/core/components/card';
 import { Column, Row } from '@/core/components/layout';
-import { SkeletonRows } from '@/core/components/skeleton';
 import { Tag } from '@/core/components/tag';
 import { Text } from '@/core/components/text';
 import { useFormatHandle } from '@/core/hooks/use-format-handle';
@@ -11,7 +10,7 @@ import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
 import { strings } from '../../../strings';
-import { AccountFallback } from '../../components/account-fallback';
+import { AccountFallback } from './_account-fallback';
 
 export function AccountCard(): ReactNode {
   const formatHandle = useFormatHandle();
@@ -19,8 +18,8 @@ export function AccountCard(): ReactNode {
   const hasLargeText = useHasLargeText();
   if (!user) {
     return (
-      <Card padding="md">
-        <AccountFallback skeleton={<SkeletonRows count={1} />} />
+      <Card padding="lg">
+        <AccountFallback />
       </Card>
     );
   }

@@ -3,21 +3,21 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/core/components/empty-state';
 import { QueryFallback } from '@/core/components/query-fallback';
+import { SkeletonRows } from '@/core/components/skeleton';
 import { useSession } from '@/core/session/session-context';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { SIGN_IN_ACTION } from '@/features/auth/presentation/sign-in-action';
 
-import { strings } from '../../strings';
+import { strings } from '../../../strings';
 
 /** What shows without an account: the guest, loading, offline or error state. */
-export function AccountFallback({
-  skeleton,
-}: {
-  readonly skeleton: ReactNode;
-}): ReactNode {
+export function AccountFallback(): ReactNode {
   const { session } = useSession();
   const userQuery = useCurrentUser();
-  if (session) return <QueryFallback query={userQuery} skeleton={skeleton} />;
+  if (session)
+    return (
+      <QueryFallback query={userQuery} skeleton={<SkeletonRows count={1} />} />
+    );
   return (
     <EmptyState
       icon={CircleUserRound}
