@@ -41,12 +41,12 @@ export function GuestProfile(): ReactNode {
         <ListRow
           title={strings.links.edits}
           icon={Vote}
-          tone="blue"
           onPress={() => router.push('/edits')}
         />
         <ListRow
           title={strings.links.people}
           icon={UserSearch}
+          tone="blue"
           onPress={() => router.push('/people')}
         />
       </RowGroup>

@@ -49,7 +49,7 @@ export function LocomotiveRow({
             <LocomotiveChip railroadId={railroadId} number={number} />
             {status}
           </Row>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="calloutStrong" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>

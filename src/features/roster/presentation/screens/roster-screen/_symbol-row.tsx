@@ -30,7 +30,7 @@ export function SymbolRow({
               number={symbol.code}
             />
             {name !== null && (
-              <Text variant="bodyStrong" numberOfLines={2}>
+              <Text variant="calloutStrong" numberOfLines={2}>
                 {name}
               </Text>
             )}
