@@ -111,6 +111,15 @@ test('own sighting with the longest text', async ({ createDevice }) => {
   await captureScreen(page, 'sighting-delete');
 });
 
+test('report form of a sighting', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto(`/sighting/${await logSighting(await createUser())}`);
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Report sighting' }).click();
+  await expect(page.getByText('What’s wrong?')).toBeVisible();
+  await captureScreen(page, 'report-sighting');
+});
+
 test('sighting menu of a moderator', async ({ moderatorPage: page }) => {
   await page.goto(`/sighting/${await logSighting(await createUser())}`);
   await page.getByRole('button', { name: 'More options' }).click();

@@ -1,4 +1,5 @@
 import {
+  captureOfflineScreen,
   captureScreen,
   createEmail,
   createUser,
@@ -6,6 +7,7 @@ import {
   getDemoAccount,
   getEmailCode,
   requestCode,
+  setOffline,
   test,
   transformResponse,
 } from '../support';
@@ -43,6 +45,9 @@ test('first sign-in', async ({ createDevice }) => {
   await expect(page.getByText('Another railfan has that handle')).toBeVisible();
   await captureScreen(page, 'sign-in-handle');
 
+  await captureOfflineScreen(page, 'sign-in-handle-offline');
+  await setOffline(page, false);
+
   await page.getByRole('textbox', { name: 'Handle' }).fill('notch_eight');
   await page.getByRole('button', { name: 'Agree and continue' }).click();
   await expect(page.getByRole('button', { name: 'Skip' })).toBeVisible();
@@ -62,6 +67,8 @@ test('pending deletion', async ({ createDevice }) => {
   await page.goto('/');
   await expect(page.getByText('Keep my account')).toBeVisible();
   await captureScreen(page, 'sign-in-deletion-pending');
+
+  await captureOfflineScreen(page, 'sign-in-deletion-pending-offline');
 });
 
 test('suspension', async ({ createDevice }) => {
