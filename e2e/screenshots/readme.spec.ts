@@ -10,7 +10,12 @@ test('the screens that the README shows', async ({ createDevice }) => {
 
   await heritageRow.click();
   await expect(page.getByText(/Leader/)).toBeVisible();
+  // A browser ignores `LightStatusBar`, which a phone applies over a photo.
+  const lightClockStyle = await page.addStyleTag({
+    content: 'html::before { color: #fff !important; }',
+  });
   await captureScreen(page, 'readme-2-sighting');
+  await lightClockStyle.evaluate((element: HTMLElement) => element.remove());
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Gallery' }).click();
