@@ -1,13 +1,13 @@
-import { router } from 'expo-router';
-import TrainFront from 'lucide-react-native/icons/train-front';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
 import { RowGroup } from '@/core/components/card';
-import { Column } from '@/core/components/layout';
-import { ListRow } from '@/core/components/list-row';
+import { Icon } from '@/core/components/icon';
+import { Column, Row } from '@/core/components/layout';
+import { Text } from '@/core/components/text';
 import { SPACING } from '@/core/theme/tokens';
-import { formatLocomotive } from '@/features/railroads/domain/railroad';
-import { getLocomotivePath } from '@/features/railroads/presentation/locomotive-path';
+import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { LocomotiveLink } from '@/features/railroads/presentation/components/locomotive-link';
 
 import type { MissingUnit } from '../../../domain/missing-unit';
 import { strings } from '../../../strings';
@@ -17,12 +17,17 @@ export function MissingUnitRow({ railroad, number }: MissingUnit): ReactNode {
   return (
     <Column style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.md }}>
       <RowGroup>
-        <ListRow
-          icon={TrainFront}
-          title={formatLocomotive(railroad, number)}
-          subtitle={strings.missingUnitHint}
-          onPress={() => router.push(getLocomotivePath(railroad, number))}
-        />
+        <LocomotiveLink railroadId={railroad.id} number={number}>
+          <Row gap="md" paddingY="md">
+            <Row gap="sm" isFlexible isWrapping>
+              <LocomotiveChip railroadId={railroad.id} number={number} />
+              <Text variant="callout" color="textSecondary">
+                {strings.missingUnitHint}
+              </Text>
+            </Row>
+            <Icon icon={ChevronRight} color="textSecondary" />
+          </Row>
+        </LocomotiveLink>
       </RowGroup>
     </Column>
   );

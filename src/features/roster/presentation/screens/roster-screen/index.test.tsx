@@ -168,7 +168,7 @@ test('opens the page of a unit that the roster lacks', async () => {
   });
 
   await enterSearchText('we 7016');
-  await userEvent.press(await screen.findByText('WE 7016'));
+  await userEvent.press(await screen.findByLabelText('WE 7016'));
 
   expect(app.getPathname()).toBe('/locomotive/WE/7016');
 });
