@@ -3,6 +3,7 @@ import {
   captureScreen,
   expect,
   getDemoAccount,
+  holdResponse,
   setOffline,
   test,
   testGuestScreen,
@@ -105,6 +106,17 @@ test('symbol with the longest text', async ({ createDevice }) => {
   await page.goto('/symbol/1');
   await expect(page.getByText('Origin')).toBeVisible();
   await captureScreen(page, 'symbol-long');
+});
+
+test('symbols loading', async ({ createDevice }) => {
+  const page = await createDevice();
+  await holdResponse(page, '/roster/symbols');
+  await page.goto('/roster');
+  await page.getByText('Symbols', { exact: true }).click();
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading' })
+  ).toBeVisible();
+  await captureScreen(page, 'roster-symbols-loading');
 });
 
 testQueryStates({

@@ -56,7 +56,7 @@ export function SkeletonBlock({
 
 interface SkeletonRowsProps {
   readonly count?: number;
-  readonly leading?: 'thumbnail' | 'avatar';
+  readonly leading?: 'thumbnail' | 'avatar' | 'none';
 }
 
 export function SkeletonRows({
@@ -68,12 +68,14 @@ export function SkeletonRows({
     <Skeleton>
       <Column gap="xl">
         {range(count).map((index) => (
-          <Row key={index} gap="md">
-            <SkeletonBlock
-              width={size}
-              height={size}
-              radius={leading === 'avatar' ? 'full' : 'field'}
-            />
+          <Row key={index} gap="md" style={{ height: size }}>
+            {leading !== 'none' && (
+              <SkeletonBlock
+                width={size}
+                height={size}
+                radius={leading === 'avatar' ? 'full' : 'field'}
+              />
+            )}
             <Column gap="sm" isFlexible>
               <SkeletonBlock width="45%" />
               <SkeletonBlock width="75%" height={SPACING.md} />

@@ -102,12 +102,17 @@ export const SightingRow = memo(function SightingRow({
 
 export function SightingRowsSkeleton({
   count,
+  hasThumbnail = true,
 }: {
   readonly count?: number;
+  readonly hasThumbnail?: boolean;
 }): ReactNode {
   return (
     <Column paddingY="md">
-      <SkeletonRows leading="thumbnail" count={count} />
+      <SkeletonRows
+        leading={hasThumbnail ? 'thumbnail' : 'none'}
+        count={count}
+      />
     </Column>
   );
 }

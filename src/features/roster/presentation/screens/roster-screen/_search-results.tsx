@@ -99,7 +99,9 @@ export function SearchResults({
           <LocomotiveRow locomotive={entry} />
         )
       }
-      skeleton={<SightingRowsSkeleton />}
+      skeleton={
+        <SightingRowsSkeleton hasThumbnail={targetType === 'locomotive'} />
+      }
       Message={SectionState}
       empty={
         <SectionState

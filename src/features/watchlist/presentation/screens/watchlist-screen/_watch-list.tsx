@@ -7,6 +7,7 @@ import { EmptyState } from '@/core/components/empty-state';
 import { IconButton } from '@/core/components/icon-button';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { Text } from '@/core/components/text';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { PushPermissionBanner } from '@/features/alerts/presentation/components/push-permission-banner';
 import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 import { useRefetchOnChanges } from '@/features/sightings/data/use-refetch-on-changes';
@@ -23,6 +24,7 @@ function openRoster(): void {
 export function WatchList(): ReactNode {
   const query = useApiQuery('listWatches', {}, { staleTime: 0 });
   const watches = query.data?.items;
+  const isNarrow = useIsNarrowLayout();
 
   useRefetchOnChanges(
     query,
@@ -55,7 +57,7 @@ export function WatchList(): ReactNode {
       items={watches}
       getKey={getLocomotiveKey}
       renderItem={(watch) => <WatchRow watch={watch} />}
-      skeleton={<SightingRowsSkeleton />}
+      skeleton={<SightingRowsSkeleton hasThumbnail={!isNarrow} />}
       empty={
         <EmptyState
           {...strings.empty}
