@@ -9,10 +9,12 @@ const ILLUSTRATION_HEIGHT = 84;
 
 interface EntrySkeletonProps {
   readonly hasIllustration?: boolean;
+  readonly factsHeight?: number;
 }
 
 export function EntrySkeleton({
   hasIllustration,
+  factsHeight = SIZES.thumbnail,
 }: EntrySkeletonProps): ReactNode {
   return (
     <Skeleton>
@@ -25,7 +27,7 @@ export function EntrySkeleton({
         <SkeletonBlock width="40%" height={SPACING.xxl} />
         <SkeletonBlock width="55%" />
       </Column>
-      <SkeletonBlock height={SIZES.thumbnail} radius="card" />
+      <SkeletonBlock height={factsHeight} radius="card" />
       <SkeletonBlock width="40%" height={SPACING.xl} />
       <SkeletonBlock height={CARD_HEIGHT} radius="card" />
     </Skeleton>

@@ -19,6 +19,8 @@ import { SuggestCorrection } from '../../components/suggest-correction';
 import { describeLeader } from '../../wording';
 import { SymbolFacts } from './_symbol-facts';
 
+const FACTS_SKELETON_HEIGHT = 194;
+
 export function SymbolScreen(): ReactNode {
   const id = Number(useLocalSearchParams<{ id: string }>().id);
   const query = useApiQuery(
@@ -62,7 +64,10 @@ export function SymbolScreen(): ReactNode {
           />
         </>
       ) : (
-        <QueryFallback query={query} skeleton={<EntrySkeleton />} />
+        <QueryFallback
+          query={query}
+          skeleton={<EntrySkeleton factsHeight={FACTS_SKELETON_HEIGHT} />}
+        />
       )}
     </ScrollScreen>
   );
