@@ -32,7 +32,7 @@ export const strings = {
   },
   draft: {
     restored: (timeAgo: string, otherUnit?: string): string =>
-      `Draft from ${timeAgo.toLowerCase()}${otherUnit ? `. Start over for ${otherUnit}.` : ''}`,
+      `Draft from ${timeAgo.toLowerCase()}${otherUnit ? `.\nStart over for ${otherUnit}.` : ''}`,
     startOver: 'Start over',
     closeTitle: 'Finish this sighting later?',
     keep: 'Save draft',
@@ -147,6 +147,7 @@ export const strings = {
       message: 'The sighting stays as it was posted.',
       confirmLabel: 'Discard changes',
     },
+    guestMessage: 'Sightings that are waiting to post go out once you sign in.',
     emptyTitle: 'All posted',
     emptyMessage:
       'Sightings you log without a signal wait here until you’re back online.',

@@ -33,6 +33,12 @@ test('an item is pending while offline', async () => {
   expect(await screen.findByText('Sends when you’re online')).toBeOnTheScreen();
 });
 
+test('a guest is invited to sign in', async () => {
+  await renderLogging({ url: '/outbox', user: undefined });
+
+  expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
+});
+
 test('the outbox empties when the network returns', async () => {
   await restoreNetwork(await openOfflineOutbox(['first', 'second']));
 

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/core/components/empty-state';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
+import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { useOutboxItems } from '../../../data/use-outbox';
 import { strings } from '../../../strings';
 import { OutboxCard } from './_outbox-card';
 
-export function OutboxScreen(): ReactNode {
+function Outbox(): ReactNode {
   const items = useOutboxItems();
   const { title, offline, emptyTitle, emptyMessage, openMap } = strings.outbox;
   return (
@@ -24,5 +25,14 @@ export function OutboxScreen(): ReactNode {
         />
       )}
     </ScrollScreen>
+  );
+}
+
+export function OutboxScreen(): ReactNode {
+  const { title, guestMessage } = strings.outbox;
+  return (
+    <SignInGuard title={title} message={guestMessage} allowsSuspended>
+      <Outbox />
+    </SignInGuard>
   );
 }
