@@ -5,6 +5,7 @@ import { Chip } from '@/core/components/chip';
 import { Field } from '@/core/components/form/field';
 import { Row } from '@/core/components/layout';
 import { useStoreState } from '@/core/stores/use-store';
+import { SPACING } from '@/core/theme/tokens';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { railroadPicker } from '@/features/railroads/presentation/railroad-picker';
 import { useLocality } from '@/features/tracks/data/use-locality';
@@ -35,7 +36,7 @@ export function RailroadField(): ReactNode {
 
   return (
     <Field label={strings.form.railroad} error={error}>
-      <Row gap="sm" isWrapping>
+      <Row isWrapping style={{ columnGap: SPACING.sm }}>
         {suggestions.map(({ id, reportingMark }) => (
           <Chip
             key={id}

@@ -42,7 +42,7 @@ export function LocomotiveField(): ReactNode {
   const consist = readConsist(
     { railroadId, locomotives: chips.value, locomotiveText: text.value },
     railroads
-  );
+  ).unwrapOr(chips.value);
 
   const { getFieldState, trigger } = form;
   // An error from before `railroads` loaded may name a valid reporting mark.
@@ -74,7 +74,7 @@ export function LocomotiveField(): ReactNode {
   return (
     <Field
       label={strings.locomotives.label}
-      hint={strings.locomotives.hint(consist.unwrapOr(chips.value).length)}
+      hint={strings.locomotives.hint(consist.length)}
       error={text.error}
     >
       <InputFrame
@@ -116,15 +116,17 @@ export function LocomotiveField(): ReactNode {
           }}
         />
       </InputFrame>
-      <Row gap="xs" isWrapping>
-        {consist.unwrapOr(chips.value).map((unit) => (
-          <LocomotiveHint
-            key={getLocomotiveKey(unit)}
-            railroadId={unit.railroadId ?? railroadId}
-            number={unit.number}
-          />
-        ))}
-      </Row>
+      {consist.length > 0 && (
+        <Row gap="xs" isWrapping>
+          {consist.map((unit) => (
+            <LocomotiveHint
+              key={getLocomotiveKey(unit)}
+              railroadId={unit.railroadId ?? railroadId}
+              number={unit.number}
+            />
+          ))}
+        </Row>
+      )}
     </Field>
   );
 }

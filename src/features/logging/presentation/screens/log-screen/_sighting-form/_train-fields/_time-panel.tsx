@@ -5,6 +5,7 @@ import { Card } from '@/core/components/card';
 import { Chip } from '@/core/components/chip';
 import { Row } from '@/core/components/layout';
 import { useServices } from '@/core/services/services-context';
+import { SPACING } from '@/core/theme/tokens';
 
 import { strings } from '../../../../../strings';
 import {
@@ -32,7 +33,7 @@ export function TimePanel(): ReactNode {
         value={new Date(value)}
         onChange={changeTime}
       />
-      <Row gap="sm" isWrapping>
+      <Row isWrapping style={{ columnGap: SPACING.sm }}>
         {SHORTCUT_MINUTES.map((minutes) => (
           <Chip
             key={minutes}

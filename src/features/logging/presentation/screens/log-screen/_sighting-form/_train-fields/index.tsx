@@ -44,10 +44,11 @@ export function TrainFields(): ReactNode {
 
   return (
     <Column gap="sm">
-      <Row gap="md" align="flex-start" isWrapping>
+      <Row gap="md" align="stretch" isWrapping>
         <DirectionPad />
         <Column
           gap="md"
+          justify="space-between"
           isFlexible
           style={hasLargeText && { minWidth: '100%' }}
         >
