@@ -83,6 +83,16 @@ test('map search for an unseen locomotive', async ({ createDevice }) => {
   await captureScreen(page, 'map-search-unseen');
 });
 
+test('map search while it loads', async ({ createDevice }) => {
+  const page = await createDevice();
+  await openMap(page);
+  await holdResponse(page, '/towns');
+  await pressButton(page, 'Town or locomotive');
+  await page.getByRole('searchbox').fill('belen');
+  await expect(page.getByRole('dialog').getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'map-search-loading');
+});
+
 test('map as a guest with location denied', async ({ createDevice }) => {
   const page = await createDevice({ deniedPermissions: ['geolocation'] });
   await openMap(page);

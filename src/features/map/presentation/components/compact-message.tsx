@@ -6,17 +6,19 @@ import type { EmptyStateProps } from '@/core/components/empty-state';
 import { IconCircle } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 
-/** An empty state that fits a half-open sheet or the search panel. */
+/** An empty state that fits a half-open sheet or the search panel. A narrow layout omits its icon. */
 export function CompactMessage({
   icon,
   title,
   message,
   action,
 }: EmptyStateProps & { readonly icon: LucideIcon }): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   return (
     <Row gap="md" paddingY="md" align="flex-start">
-      <IconCircle icon={icon} size="md" tone="neutral" />
+      {!isNarrow && <IconCircle icon={icon} size="md" tone="neutral" />}
       <Column gap="sm" align="flex-start" isFlexible>
         <Column gap="xxs">
           <Text variant="bodyStrong">{title}</Text>

@@ -40,7 +40,8 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
           borderTopLeftRadius: RADII.sheet,
           borderTopRightRadius: RADII.sheet,
           backgroundColor: colors.surface,
-          boxShadow: SHADOWS.floating,
+          // The dark map has the colour of `surface`, and shows no shadow.
+          boxShadow: `0px -1px 0px ${colors.border}, ${SHADOWS.floating}`,
           pointerEvents: 'none',
         },
       ]}

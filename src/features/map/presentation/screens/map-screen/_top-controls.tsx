@@ -27,7 +27,7 @@ import type { MapPins } from '../../hooks/use-map-pins';
 import { FilterChips } from './_filters/filter-chips';
 
 interface TopControlsProps {
-  /** Hides the search bar and the bell, which the search panel replaces. */
+  /** Hides the controls, which the search panel would partly cover. */
   readonly isSearchOpen: boolean;
   readonly pinQuery: MapPins['query'];
   readonly onHeightChange: (height: number) => void;
@@ -74,9 +74,12 @@ export function TopControls({
       gap="xs"
       paddingX="lg"
       onLayout={createHeightListener(onHeightChange)}
-      style={[styles.container, { marginTop: insets.top }]}
+      style={[
+        styles.container,
+        { marginTop: insets.top, opacity: isSearchOpen ? 0 : 1 },
+      ]}
     >
-      <Row gap="sm" style={{ opacity: isSearchOpen ? 0 : 1 }}>
+      <Row gap="sm">
         <Touchable onPress={onSearchPress} style={{ flex: 1 }}>
           <FloatingSurface radius="card">
             <Row gap="md" paddingX="lg" style={{ minHeight: SIZES.control }}>
