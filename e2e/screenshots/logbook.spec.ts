@@ -4,6 +4,8 @@ import {
   createUser,
   expect,
   getDemoAccount,
+  logSighting,
+  markFirstBadgeSeen,
   setOffline,
   test,
   testQueryStates,
@@ -33,6 +35,21 @@ test('empty logbook', async ({ createDevice }) => {
   await page.goto('/logbook');
   await expect(page.getByText('Your logbook is empty')).toBeVisible();
   await captureScreen(page, 'logbook-empty');
+});
+
+test('logbook without heritage units', async ({ createDevice }) => {
+  const account = await createUser();
+  await logSighting(account, {
+    locomotives: [{ number: '9354' }],
+    visibility: 'followers',
+  });
+  await markFirstBadgeSeen(account);
+  const page = await createDevice({ account });
+  await page.goto('/logbook');
+  await page.getByRole('checkbox', { name: 'Heritage' }).click();
+  const action = page.getByRole('button', { name: 'Open the roster' });
+  await expect(action).toBeVisible();
+  await captureScreen(page, 'logbook-heritage-empty', action);
 });
 
 testQueryStates({

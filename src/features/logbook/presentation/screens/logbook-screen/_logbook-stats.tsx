@@ -18,7 +18,7 @@ interface LogbookStatsProps {
 export function LogbookStats({ summary }: LogbookStatsProps): ReactNode {
   const { heritageUnitCount, rosterHeritageUnitCount } = summary;
   return (
-    <Column gap="md">
+    <Column gap="lg">
       <StatCard
         stats={[
           { label: strings.stats.units, count: summary.unitCount },
