@@ -3,8 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { strings } from '../../i18n/strings';
-import { MAX_CHROME_FONT_SCALE } from '../../theme/tokens';
+import { MAX_CHROME_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { IconButton } from '../icon-button';
+import { Column } from '../layout';
 import { Input } from './input';
 
 const MAX_SEARCH_LENGTH = 60;
@@ -30,13 +31,16 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       enterKeyHint="search"
       trailing={
         props.value !== '' && (
-          <IconButton
-            icon={X}
-            color="textSecondary"
-            background="transparent"
-            accessibilityLabel={strings.clearSearch}
-            onPress={() => props.onChangeText('')}
-          />
+          // The button's touch area replaces the frame's padding.
+          <Column style={{ marginRight: -SPACING.md }}>
+            <IconButton
+              icon={X}
+              color="textSecondary"
+              background="transparent"
+              accessibilityLabel={strings.clearSearch}
+              onPress={() => props.onChangeText('')}
+            />
+          </Column>
         )
       }
     />
