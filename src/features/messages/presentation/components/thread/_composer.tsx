@@ -1,13 +1,12 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { Banner } from '@/core/components/banner';
 import { BareInput } from '@/core/components/form/input';
 import { IconButton } from '@/core/components/icon-button';
-import { Row } from '@/core/components/layout';
+import { Column, Row } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { useTheme } from '@/core/theme/theme';
@@ -17,6 +16,7 @@ import {
   getPhotoPath,
   RemotePhoto,
 } from '@/features/photos/presentation/components/remote-photo';
+import { RemovePhotoButton } from '@/features/photos/presentation/components/remove-photo-button';
 
 import type { ThreadSide } from '../../../domain/message';
 import { strings } from '../../../strings';
@@ -47,20 +47,18 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
         </Skeleton>
       )}
       {draft.photo && (
-        <Row gap="sm">
+        <Column style={PHOTO_SIZE}>
           <RemotePhoto
             path={getPhotoPath(draft.photo.storageKey)}
             isThumbnail
             accessibilityLabel={strings.photo}
             style={{ ...PHOTO_SIZE, borderRadius: RADII.field }}
           />
-          <IconButton
-            icon={X}
-            background="field"
+          <RemovePhotoButton
             accessibilityLabel={composer.removePhoto}
             onPress={() => updateDraft({ photo: null })}
           />
-        </Row>
+        </Column>
       )}
       {excessCount > 0 && <Banner message={composer.tooLong(excessCount)} />}
       <Row gap="sm" align="flex-end">

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ImageIcon from 'lucide-react-native/icons/image';
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Icon } from '@/core/components/icon';
@@ -8,23 +7,14 @@ import { Column } from '@/core/components/layout';
 import { Spinner } from '@/core/components/spinner';
 import { Touchable } from '@/core/components/touchable';
 import { useTheme } from '@/core/theme/theme';
-import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
+import { RADII } from '@/core/theme/tokens';
+import { RemovePhotoButton } from '@/features/photos/presentation/components/remove-photo-button';
 
 import type { DraftPhoto } from '../../../../../domain/draft';
 import { DraftPhotoImage } from '../../../../components/draft-photo-image';
 
 /** Four fit on a 320 pt screen. */
 const TILE_SIZE = 66;
-
-const REMOVE_BUTTON_STYLE = {
-  position: 'absolute',
-  top: 0,
-  right: 0,
-  width: SIZES.touchTarget,
-  height: SIZES.touchTarget,
-  padding: SPACING.xxs,
-  alignItems: 'flex-end',
-} as const;
 
 function Tile({ children }: PropsWithChildren): ReactNode {
   const { colors } = useTheme();
@@ -56,23 +46,11 @@ export function PhotoTile({
   removeLabel,
   onRemove,
 }: PhotoTileProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <Tile>
       <Icon icon={ImageIcon} size="lg" color="textSecondary" />
       <DraftPhotoImage {...photo} />
-      <Touchable
-        aria-label={removeLabel}
-        onPress={onRemove}
-        style={REMOVE_BUTTON_STYLE}
-      >
-        <Column
-          padding="xs"
-          style={{ borderRadius: RADII.full, backgroundColor: colors.scrim }}
-        >
-          <Icon icon={X} size="xs" color="white" />
-        </Column>
-      </Touchable>
+      <RemovePhotoButton accessibilityLabel={removeLabel} onPress={onRemove} />
     </Tile>
   );
 }
