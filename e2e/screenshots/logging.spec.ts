@@ -226,6 +226,29 @@ test('edit form', async ({ createDevice }) => {
   await captureScreen(page, 'outbox-edit');
 });
 
+test('edit form with the longest text', async ({ createDevice }) => {
+  const account = await createUser();
+  const id = await logSighting(account, {
+    visibility: 'followers',
+    source: 'railcam',
+    railcamName: 'Depot museum east cam '.repeat(4).slice(0, 80),
+    symbol: 'W'.repeat(30),
+    note: 'Held for a meet at the diamond. '.repeat(16).slice(0, 500),
+    observedAt: subDays(new Date(), 2).toISOString(),
+  });
+  await markFirstBadgeSeen(account);
+  const page = await createDevice({ account });
+  await page.goto(`/log?sightingId=${id}`);
+  await expect(page.getByText(/^Depot museum/)).toBeVisible();
+  await captureScreen(page, 'log-longest');
+  await captureScreen(
+    page,
+    'log-longest-time',
+    page.getByRole('button', { name: /Change time/ })
+  );
+  await captureScreen(page, 'log-longest-note', page.getByLabel('Note'));
+});
+
 testQueryStates({
   name: 'log-edit',
   path: `/log?sightingId=${randomUUID()}`,
@@ -240,4 +263,4 @@ test('edit form of a missing sighting', async ({ createDevice }) => {
 });
 
 testGuestScreen('log-guest', '/log', 'Sign in to log a sighting');
-testGuestScreen('outbox-guest', '/outbox', 'All posted');
+testGuestScreen('outbox-guest', '/outbox', 'Sign in to continue');
