@@ -11,7 +11,7 @@ import { CameraScreen } from '@/features/photos/presentation/screens/camera-scre
 import { createPage } from './fake-api';
 import { createAcceptingHandlers } from './outbox';
 import { pressButton, pressControl } from './press';
-import { renderScreen } from './render-screen';
+import { renderScreen, type ScreenOptions } from './render-screen';
 import { createCurrentUser } from './users';
 
 export const BEREA_RAILCAM = {
@@ -24,9 +24,7 @@ export const BEREA_RAILCAM = {
 };
 
 /** Renders the logging screens and the outbox processor, signed in, at `/log`. */
-export async function renderLogging(
-  options: Parameters<typeof renderScreen>[1] = {}
-) {
+export async function renderLogging(options: ScreenOptions = {}) {
   const app = await renderScreen(LogScreen, {
     route: 'log/index',
     url: '/log',

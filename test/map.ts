@@ -10,7 +10,7 @@ import { SightingSync } from '@/features/sightings/presentation/components/sight
 
 import { createPage } from './fake-api';
 import { createFakeServices } from './fake-services';
-import { renderScreen } from './render-screen';
+import { renderScreen, type ScreenOptions } from './render-screen';
 import { createSighting } from './sightings';
 
 type Sighting = Schemas['Sighting'];
@@ -64,7 +64,7 @@ export function createLocatedServices(position: Position = FOSTORIA) {
 /** Renders the map of a phone in Fostoria, for a server that has `sightings`. */
 export async function renderMap(
   sightings: Sighting[],
-  options: Parameters<typeof renderScreen>[1] = {}
+  options: ScreenOptions = {}
 ) {
   const app = await renderScreen(MapScreen, {
     Background: SightingSync,

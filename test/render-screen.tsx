@@ -23,7 +23,7 @@ interface AppOptions {
   readonly services?: FakeServices;
 }
 
-interface ScreenOptions extends AppOptions {
+export interface ScreenOptions extends AppOptions {
   /** The screen's route file, such as `user/[id]`. */
   readonly route?: string;
   /** Further real screens. Any other path renders an empty one. */
