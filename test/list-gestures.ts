@@ -1,11 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
+
+import { getElementWithProp } from './elements';
 
 export function getRefreshControl() {
-  const [scrollView] = screen.container.queryAll(({ props }) =>
-    Boolean(props.refreshControl)
-  );
-  if (!scrollView) throw new Error('No element has a refreshControl prop');
-  return scrollView.props.refreshControl;
+  return getElementWithProp('refreshControl').props.refreshControl;
 }
 
 /** Pulls down the screen's list. */

@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { AccountScreen } from '@/test/account-screen';
+import { emitAppState } from '@/test/app-state';
 import { neverRespond } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { renderScreen } from '@/test/render-screen';
@@ -37,8 +37,7 @@ test('a launch removes the cache file of version 0.2', async () => {
 test('a root that unmounted in the background remounts in the foreground', async () => {
   const app = await renderScreen(() => null);
   await app.advanceTime(100);
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(() => calls.forEach(([, listener]) => listener('background')));
+  await emitAppState('background');
   await app.unmount();
 
   await renderScreen(() => null);

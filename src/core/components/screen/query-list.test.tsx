@@ -3,11 +3,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { Tabs } from 'expo-router/js-tabs';
 import { createRef } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  KeyboardController,
-  useKeyboardState,
-} from 'react-native-keyboard-controller';
 
+import { getElementWithProp } from '@/test/elements';
+import { mockOpenKeyboard } from '@/test/keyboard';
 import { renderScreen } from '@/test/render-screen';
 
 import { useApiList } from '../../api/use-api-list';
@@ -52,21 +50,12 @@ test('a press on the selected tab scrolls its list to the top', async () => {
 });
 
 test('the content ends above the open keyboard', async () => {
-  const keyboardState = {
-    ...KeyboardController.state(),
-    isVisible: true,
-    height: 300,
-  };
-  jest
-    .mocked(useKeyboardState)
-    .mockImplementation((selector) => selector?.(keyboardState));
+  mockOpenKeyboard(300);
 
   await renderScreen(RailroadList);
   await screen.findByText('BNSF Railway');
 
-  const [scrollView] = screen.container.queryAll(
-    ({ props }) => 'contentContainerStyle' in props
-  );
+  const scrollView = getElementWithProp('contentContainerStyle');
   expect(
     StyleSheet.flatten(scrollView.props.contentContainerStyle).paddingBottom
   ).toBe(324);

@@ -1,9 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  KeyboardController,
-  useKeyboardState,
-} from 'react-native-keyboard-controller';
 
+import { getElementWithProp } from '@/test/elements';
+import { mockOpenKeyboard } from '@/test/keyboard';
 import { emitLayout } from '@/test/layout';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -30,11 +28,7 @@ function FormScreen() {
 }
 
 function getScrollView() {
-  const [scrollView] = screen.container.queryAll(
-    ({ props }) => 'bottomOffset' in props
-  );
-  if (!scrollView) throw new Error('No element has a bottomOffset prop');
-  return scrollView;
+  return getElementWithProp('bottomOffset');
 }
 
 function getBottomOffset(): number {
@@ -47,11 +41,7 @@ async function openToast(): Promise<void> {
 }
 
 beforeEach(async () => {
-  jest
-    .mocked(useKeyboardState)
-    .mockImplementation((selector) =>
-      selector?.({ ...KeyboardController.state(), isVisible: true })
-    );
+  mockOpenKeyboard();
   await renderScreen(FormScreen);
   await emitLayout('footer', { height: FOOTER_HEIGHT });
 });

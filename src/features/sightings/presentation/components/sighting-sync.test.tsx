@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
 
 import { Text } from '@/core/components/text';
+import { emitAppState } from '@/test/app-state';
 import { createPage, neverRespond } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import {
@@ -163,10 +163,8 @@ test('a slow list response does not undo a delete after a restart', async () => 
 });
 
 async function returnToForeground() {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  for (const state of ['background', 'active']) {
-    await act(() => calls.forEach(([, listener]) => listener(state)));
-  }
+  await emitAppState('background');
+  await emitAppState('active');
 }
 
 test.each([

@@ -1,16 +1,14 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createAlert } from '@/test/alerts';
+import { emitAppState } from '@/test/app-state';
 import { createPage } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
 import { AlertListener } from '../../components/alert-listener';
 import { AlertsScreen } from '.';
-
-afterEach(() => act(() => focusManager.setFocused(undefined)));
 
 /** `markAlertsRead` makes `listAlerts` return one read alert. */
 function renderAlerts(listAlerts) {
@@ -79,7 +77,7 @@ test('leaves an alert unread while the app is in the background', async () => {
   const app = await renderAlerts(listAlerts);
   await app.advanceTime(100);
 
-  await act(() => focusManager.setFocused(false));
+  await emitAppState('background');
   listAlerts.mockReturnValue(createPage([createAlert()]));
   await app.emit('alert:new', { id: 'a', title: 't', body: 'b', path: '/' });
   await app.advanceTime(100);
