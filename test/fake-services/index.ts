@@ -1,4 +1,4 @@
-import { err,ok } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 
 import type { Position } from '@/core/geography/position';
 import type { AppServices, ShareService } from '@/core/services/app-services';
