@@ -86,6 +86,18 @@ describe('approval', () => {
     ]);
   });
 
+  test('flags a locomotive as heritage', async () => {
+    const { id: targetId } = await createLocomotive(server);
+    const id = await createQueuedProposal(server, proposer, {
+      targetId,
+      changes: { isHeritage: true },
+    });
+
+    await postDecision(id, 'approve');
+
+    expect(await selectLocomotives()).toMatchObject([{ isHeritage: true }]);
+  });
+
   test('is logged', async () => {
     const id = await queueCorrection();
 

@@ -1,10 +1,14 @@
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { Button } from '@/core/components/button';
 import { goBack } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
+import { createValidDraft } from '@/test/drafts';
+import { storeOutboxItems } from '@/test/outbox';
 import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
+import { createCurrentUser } from '@/test/users';
 
 import { TabsLayout } from '.';
 
@@ -23,7 +27,7 @@ function SignInScreen() {
   );
 }
 
-function renderTabs() {
+function renderTabs(user) {
   const tabs = ['index', 'gallery', 'roster', 'profile'].map((name) => [
     `(tabs)/${name}`,
     () => null,
@@ -31,6 +35,7 @@ function renderTabs() {
   return renderScreen(TabsLayout, {
     route: '(tabs)/_layout',
     url: '/gallery',
+    user,
     routes: { ...Object.fromEntries(tabs), 'sign-in': SignInScreen },
   });
 }
@@ -41,6 +46,14 @@ test('a tab opens its screen', async () => {
   await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', 'Roster');
 
   expect(app.getPathname()).toBe('/roster');
+});
+
+test('the Profile tab counts the pending sightings', async () => {
+  await storeOutboxItems([createValidDraft()]);
+
+  await renderTabs(createCurrentUser());
+
+  expect(await screen.findByLabelText('Profile, 1 pending')).toBeOnTheScreen();
 });
 
 test('a guest who signs in from the Log button continues to the form', async () => {

@@ -2,10 +2,12 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
+import { RailroadPickerScreen } from '@/features/railroads/presentation/screens/railroad-picker-screen';
 import { createPage } from '@/test/fake-api';
 import { createGalleryPhoto } from '@/test/gallery';
 import { pullToRefresh } from '@/test/list-gestures';
-import { pressControl } from '@/test/press';
+import { pressButton, pressControl } from '@/test/press';
+import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 import { mockWindow } from '@/test/window';
@@ -91,6 +93,22 @@ test('shows a new photo when the viewer returns', async () => {
   app.api.handlers.listGalleryPhotos = () => createPage([secondPhoto]);
 
   await act(() => router.back());
+
+  expect(await screen.findByText('Laramie')).toBeOnTheScreen();
+});
+
+test('filters by railroad', async () => {
+  await renderGallery(
+    ({ query }) =>
+      createPage(
+        query.railroadId.includes(RAILROADS.NS.id) ? [secondPhoto] : []
+      ),
+    { routes: { railroads: RailroadPickerScreen } }
+  );
+
+  await pressButton('All railroads');
+  await pressControl('checkbox', 'Norfolk Southern Railway');
+  await pressButton('Show NS');
 
   expect(await screen.findByText('Laramie')).toBeOnTheScreen();
 });

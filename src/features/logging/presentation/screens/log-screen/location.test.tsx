@@ -55,6 +55,21 @@ describe('a trackside sighting', () => {
     ).toBeOnTheScreen();
   });
 
+  test('is posted where its pin is dragged', async () => {
+    const app = await renderLogging();
+    await fillRequiredFields();
+
+    await pressButton('Adjust location');
+    await fireEvent(
+      await screen.findByRole('button', { name: 'Sighting location' }),
+      'dragEnd',
+      TEN_MILES_NORTH
+    );
+    await pressButton('Use this spot');
+
+    expect(await postSighting(app)).toMatchObject(TEN_MILES_NORTH);
+  });
+
   test('takes a manual pin when location is denied', async () => {
     const services = createLocationDeniedServices();
     const app = await renderLogging({ services });

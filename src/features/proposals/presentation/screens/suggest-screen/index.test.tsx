@@ -1,4 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
@@ -59,6 +64,17 @@ describe('a correction', () => {
           reason: REASON,
         },
       },
+    ]);
+  });
+
+  test('sends a change of the heritage flag', async () => {
+    const app = await renderForm(CORRECTION);
+    await fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+
+    await submitForm({});
+
+    expect(app.api.getInputs('createProposal')).toMatchObject([
+      { body: { changes: { isHeritage: false } } },
     ]);
   });
 

@@ -3,7 +3,7 @@ import { err, ok } from 'neverthrow';
 
 import { neverRespond, throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
-import { pressButton } from '@/test/press';
+import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import {
   completeSignIn,
@@ -35,6 +35,17 @@ test.each(['Close', 'Look around first'])(
     expect(app.getPathname()).toBe('/');
   }
 );
+
+test.each([
+  ['Community rules', '/legal/rules'],
+  ['Privacy notice', '/legal/privacy'],
+  ['Data credits', '/legal/credits'],
+  ['Contact', '/legal/contact'],
+])('%s opens %s', async (name, expectedPath) => {
+  const app = await renderSignIn();
+  await pressControl('link', name);
+  expect(app.getPathname()).toBe(expectedPath);
+});
 
 describe('email', () => {
   test('an invalid address gets an inline error', async () => {
