@@ -1,3 +1,5 @@
+import { attempt } from 'es-toolkit';
+
 import type { UserRow } from '../db/schema/users.ts';
 import { commonErrors } from './errors.ts';
 import type { Viewer } from './sessions.ts';
@@ -31,6 +33,11 @@ function requireModerator(viewer: Viewer | null): Viewer {
   const member = requireMember(viewer);
   if (member.role === 'moderator') return member;
   throw commonErrors.create('forbidden', 'The moderator role is required');
+}
+
+export function hasModeratorAccess(viewer: Viewer | null): boolean {
+  const [refusal] = attempt(() => requireModerator(viewer));
+  return refusal === null;
 }
 
 export interface ViewerByAccess {

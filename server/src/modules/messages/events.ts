@@ -5,7 +5,7 @@ import type { Database } from '../../db/client.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Audience, ServerEvent } from '../../realtime/realtime.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
-import { isUserActive } from '../follows/user-visibility.ts';
+import { isProfileVisible } from '../follows/profile-visibility.ts';
 import { type Message, messageSchema } from './schemas.ts';
 
 export const messageNewEvent: ServerEvent<Message> = {
@@ -27,7 +27,7 @@ export async function getThreadAudience(
   const moderators = await database
     .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.role, 'moderator'), isUserActive(users.id)));
+    .where(and(eq(users.role, 'moderator'), isProfileVisible(null)));
   const recipientIds = [userId, ...moderators.map(({ id }) => id)];
   return { rooms: recipientIds.map(getUserRoom) };
 }

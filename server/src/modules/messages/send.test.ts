@@ -121,3 +121,19 @@ test('emits to a user only the messages of their own thread', async () => {
     text: 'Reply',
   });
 });
+
+test("does not emit a user's message to a moderator without a handle", async () => {
+  const user = await createUser(server);
+  const moderator = await createUser(server, {
+    role: 'moderator',
+    handle: null,
+  });
+  const socket = await connectSocket(server, moderator);
+
+  await postMessage(user, user, { text: 'Private' }).expect(201);
+  await postMessage(moderator, moderator, { text: 'Own thread' });
+
+  expect(await socket.waitForEvent('message:new')).toMatchObject({
+    text: 'Own thread',
+  });
+});

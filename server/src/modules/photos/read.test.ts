@@ -99,17 +99,23 @@ test("only a moderator reads a hidden sighting's photo", async () => {
   expect(await listReaders()).toEqual(['moderator']);
 });
 
-test("a moderator pending deletion does not read a hidden sighting's photo", async () => {
-  const { listReaders } = await setUpSightingPhoto();
-  await server.database.update(sightings).set({ status: 'hidden' });
+test.each([
+  ['pending deletion', { deletionRequestedAt: new Date(0) }],
+  ['without a handle', { handle: null }],
+])(
+  "a moderator %s does not read a hidden sighting's photo",
+  async (_state, values) => {
+    const { listReaders } = await setUpSightingPhoto();
+    await server.database.update(sightings).set({ status: 'hidden' });
 
-  await server.database
-    .update(users)
-    .set({ deletionRequestedAt: server.clock.now() })
-    .where(eq(users.role, 'moderator'));
+    await server.database
+      .update(users)
+      .set(values)
+      .where(eq(users.role, 'moderator'));
 
-  expect(await listReaders()).toEqual([]);
-});
+    expect(await listReaders()).toEqual([]);
+  }
+);
 
 test("nobody reads a deleted sighting's photo", async () => {
   const { uploader, sightingId, listReaders } = await setUpSightingPhoto();

@@ -7,6 +7,7 @@ import { sightings } from '../../db/schema/sightings.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { throwStorageError } from '../../gateways/photo-storage/photo-storage.ts';
+import { hasModeratorAccess } from '../../http/access.ts';
 import { commonErrors } from '../../http/errors.ts';
 import type { Viewer } from '../../http/sessions.ts';
 import { isUserVisible } from '../follows/user-visibility.ts';
@@ -23,10 +24,7 @@ function isUnderModeration(): SQL {
 
 function isPhotoReadable(viewer: Viewer | null): SQL {
   const viewerId = viewer?.id ?? null;
-  const isModerator =
-    viewer?.role === 'moderator' &&
-    !viewer.suspendedAt &&
-    !viewer.deletionRequestedAt;
+  const isModerator = hasModeratorAccess(viewer);
   return sql`(
     (${photos.purpose} is null and ${photos.uploaderId} = ${viewerId})
     or exists (
