@@ -1,4 +1,5 @@
 import type { Database } from '../../src/db/client.ts';
+import type { RailroadRow } from '../../src/db/schema/railroads.ts';
 import type { UserRow } from '../../src/db/schema/users.ts';
 import type { Random } from './random.ts';
 
@@ -11,6 +12,7 @@ export interface SeedContext {
   readonly moderator: UserRow;
   /** The other demo users. */
   readonly members: readonly UserRow[];
+  readonly getRailroad: (id: number) => RailroadRow;
   readonly getRailroadId: (reportingMark: string) => number;
   readonly getUser: (handle: string) => UserRow;
 }

@@ -13,6 +13,7 @@ import {
 } from '../../src/db/schema/sightings.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { getFileKey } from '../../src/modules/photos/file-key.ts';
+import { isLeaderOfSighting } from '../../src/modules/sightings/leader.ts';
 import { createSighting } from '../../test/factories.ts';
 import { createFakeClock } from '../../test/fake-clock.ts';
 import { useTestDatabase } from '../../test/test-database.ts';
@@ -83,6 +84,18 @@ test('gives NS 1069 a trail that ends in Fostoria', async () => {
     'Leipsic, OH',
     'Fostoria, OH',
   ]);
+});
+
+test("calls no subsidiary's unit foreign power", async () => {
+  const rows = await database
+    .select({ note: sightings.note })
+    .from(sightings)
+    .innerJoin(sightingLocomotives, isLeaderOfSighting)
+    .innerJoin(railroads, eq(railroads.id, sightingLocomotives.railroadId))
+    .where(eq(railroads.parentId, sightings.railroadId));
+
+  expect(rows).not.toEqual([]);
+  expect(rows.map((row) => row.note).join()).not.toMatch(/Foreign|Run-through/);
 });
 
 test('stores a thumbnail for a photo', async () => {

@@ -43,8 +43,9 @@ async function createContext(
   const random = createRandom('rollby');
   const users = await seedUsers({ transaction, now, random });
   const getUser = createLookup(users, (user) => user.handle);
-  const getRailroad = createLookup(
-    await transaction.select().from(railroads),
+  const railroadRows = await transaction.select().from(railroads);
+  const getRailroadByMark = createLookup(
+    railroadRows,
     (railroad) => railroad.reportingMark
   );
   const railfan = getUser(RAILFAN_HANDLE);
@@ -57,7 +58,8 @@ async function createContext(
     moderator,
     members: without(users, railfan, moderator),
     getUser,
-    getRailroadId: (reportingMark) => getRailroad(reportingMark).id,
+    getRailroad: createLookup(railroadRows, (railroad) => railroad.id),
+    getRailroadId: (reportingMark) => getRailroadByMark(reportingMark).id,
   };
 }
 

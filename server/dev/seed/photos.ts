@@ -4,13 +4,11 @@ import path from 'node:path';
 import { range } from 'es-toolkit';
 
 import { photos } from '../../src/db/schema/photos.ts';
-import { railroads } from '../../src/db/schema/railroads.ts';
 import type { PhotoStorage } from '../../src/gateways/photo-storage/photo-storage.ts';
 import { processImage } from '../../src/modules/photos/image-processing.ts';
 import { writePhotoFiles } from '../../src/modules/photos/store.ts';
 import { OperatorError } from '../../src/operator-error.ts';
 import type { SeedContext } from './context.ts';
-import { createLookup } from './lookup.ts';
 import { createRandom } from './random.ts';
 import { renderScene } from './scenes/scene.ts';
 import type { DemoSighting } from './sightings/index.ts';
@@ -21,13 +19,7 @@ const MAX_DRAWN_UNITS = 2;
 /** Returns a JPEG. The same `seed` gives the same one. */
 type PhotoSource = (sighting: DemoSighting, seed: string) => Promise<Buffer>;
 
-async function createSceneSource({
-  transaction,
-}: SeedContext): Promise<PhotoSource> {
-  const getRailroad = createLookup(
-    await transaction.select().from(railroads),
-    (railroad) => railroad.id
-  );
+function createSceneSource({ getRailroad }: SeedContext): PhotoSource {
   return ({ units, leaderColor, direction, ...sighting }, seed) =>
     renderScene({
       ...sighting,
@@ -65,9 +57,9 @@ export async function seedPhotos(
   photoStorage: PhotoStorage,
   sourceDirectory: string | undefined
 ): Promise<void> {
-  const loadPhoto = await (sourceDirectory
-    ? createDirectorySource(sourceDirectory)
-    : createSceneSource(context));
+  const loadPhoto = sourceDirectory
+    ? await createDirectorySource(sourceDirectory)
+    : createSceneSource(context);
 
   const writePhoto = async (
     sighting: DemoSighting,

@@ -1,4 +1,4 @@
-import type { Random } from '../random.ts';
+import type { SeedContext } from '../context.ts';
 import type { SightingPlan } from './plan.ts';
 
 const NOTE_PROBABILITY = 0.6;
@@ -30,13 +30,14 @@ const RAILCAM_NOTES = [
 ];
 
 export function pickNote(
-  random: Random,
+  { random, getRailroad }: SeedContext,
   plan: Omit<SightingPlan, 'note'>
 ): string | null {
   if (!random.getBoolean(NOTE_PROBABILITY)) return null;
   if (plan.railcamName) return random.pickItem(RAILCAM_NOTES);
   if (plan.trainType === 'passenger') return random.pickItem(TRACKSIDE_NOTES);
-  if (plan.units[0]?.railroadId !== plan.railroadId) {
+  const leaderOwner = getRailroad(plan.units[0]?.railroadId ?? plan.railroadId);
+  if (![leaderOwner.id, leaderOwner.parentId].includes(plan.railroadId)) {
     return random.pickItem([
       'Foreign power on the point.',
       'Run-through power leading, a long way from home.',

@@ -76,7 +76,7 @@ export async function createRandomPlans(
       visibility: random.getBoolean(0.07) ? 'followers' : 'public',
       photoCount: hasPhoto ? 1 : 0,
     } satisfies Omit<SightingPlan, 'note'>;
-    return { ...plan, note: pickNote(random, plan) };
+    return { ...plan, note: pickNote(context, plan) };
   };
 
   const createTracksidePlans = (
