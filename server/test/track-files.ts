@@ -1,11 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtempSync } from 'node:fs';
-import { rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
-import { afterAll } from 'vitest';
-
+import { withTemporaryFile } from '../dev/temporary-file.ts';
 import { importTracks } from '../src/modules/geography/tracks/import-tracks.ts';
 import type { TestServer } from './test-server.ts';
 
@@ -37,15 +30,11 @@ export function toGeoJson(features: unknown[]) {
 }
 
 /** Returns functions that import track through a temporary file. */
-export function useTrackImport(server: TestServer) {
-  const directory = mkdtempSync(path.join(tmpdir(), 'rollby-tracks-'));
-  afterAll(() => rm(directory, { recursive: true }));
-
-  const importContent = async (content: string | Buffer) => {
-    const filePath = path.join(directory, randomUUID());
-    await writeFile(filePath, content);
-    return importTracks(server.database, filePath);
-  };
+export function createTrackImporters(server: TestServer) {
+  const importContent = (content: string | Buffer) =>
+    withTemporaryFile(content, (filePath) =>
+      importTracks(server.database, filePath)
+    );
   return {
     importContent,
     importFeatures: (features: unknown[]) => importContent(toGeoJson(features)),

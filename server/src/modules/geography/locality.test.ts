@@ -8,13 +8,13 @@ import { RAILROADS } from '../../../test/railroads.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import {
   createTrackFeature,
+  createTrackImporters,
   FOSTORIA_LINE,
-  useTrackImport,
 } from '../../../test/track-files.ts';
 import { towns } from '../../db/schema/geography.ts';
 
 const server = useTestServer();
-const { importFeatures } = useTrackImport(server);
+const { importFeatures } = createTrackImporters(server);
 
 function createTown(id, name, position) {
   const values = { id, name, state: 'OH', searchName: '', population: 1000 };

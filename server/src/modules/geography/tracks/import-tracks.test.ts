@@ -5,16 +5,16 @@ import { describe, expect, test } from 'vitest';
 import { useTestServer } from '../../../../test/test-server.ts';
 import {
   createTrackFeature,
+  createTrackImporters,
   FOSTORIA_LINE,
   toGeoJson,
-  useTrackImport,
 } from '../../../../test/track-files.ts';
 import { trackSegments } from '../../../db/schema/geography.ts';
 import { OperatorError } from '../../../operator-error.ts';
 import { importTracks } from './import-tracks.ts';
 
 const server = useTestServer();
-const { importContent, importFeatures } = useTrackImport(server);
+const { importContent, importFeatures } = createTrackImporters(server);
 
 const VALID_FILE = toGeoJson([createTrackFeature()]);
 

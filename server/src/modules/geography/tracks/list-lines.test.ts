@@ -5,13 +5,13 @@ import { RAILROADS } from '../../../../test/railroads.ts';
 import { useTestServer } from '../../../../test/test-server.ts';
 import {
   createTrackFeature,
+  createTrackImporters,
   FOSTORIA_LINE,
-  useTrackImport,
 } from '../../../../test/track-files.ts';
 import { decodePolyline } from './polyline.ts';
 
 const server = useTestServer();
-const { importFeatures } = useTrackImport(server);
+const { importFeatures } = createTrackImporters(server);
 
 const NEAR_VIEW = {
   zoom: 13,

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 
+import { withTemporaryFile } from '../../../../dev/temporary-file.ts';
 import { createSighting, createUser } from '../../../../test/factories.ts';
 import { createApprovedProposal } from '../../../../test/proposals.ts';
 import { RAILROADS } from '../../../../test/railroads.ts';
@@ -10,18 +11,14 @@ import { railroads } from '../../../db/schema/railroads.ts';
 import { locomotives, trainSymbols } from '../../../db/schema/roster.ts';
 import { sightings } from '../../../db/schema/sightings.ts';
 import { importCatalog } from '../import-catalog.ts';
-import { IMPORTERS } from './importers.ts';
+import { importCsvFile } from './import-file.ts';
 
 const server = useTestServer();
 const HEADER = 'reporting_mark,number,model,scheme';
 
 function importLines(kind, ...lines) {
-  return server.database.transaction((transaction) =>
-    IMPORTERS[kind](
-      transaction,
-      Buffer.from(lines.join('\n')),
-      server.clock.now()
-    )
+  return withTemporaryFile(lines.join('\n'), (filePath) =>
+    importCsvFile(server.database, kind, filePath)
   );
 }
 
