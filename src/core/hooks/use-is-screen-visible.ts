@@ -1,11 +1,9 @@
-import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
+
+import { useIsInForeground } from './use-is-in-foreground';
 
 /** True while the screen is focused and the app is in the foreground. */
 export function useIsScreenVisible(): boolean {
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused()
-  );
+  const isInForeground = useIsInForeground();
   return useIsFocused() && isInForeground;
 }

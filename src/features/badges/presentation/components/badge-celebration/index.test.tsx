@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { Button } from '@/core/components/button';
@@ -17,6 +18,8 @@ jest.mock('expo-haptics', () => ({
 }));
 
 const newBadge = createBadge({ earnedAt: '2027-01-10T12:00:00Z', isNew: true });
+
+afterEach(() => act(() => focusManager.setFocused(undefined)));
 
 function ToastScreen() {
   const { showToast } = useOverlays();
@@ -58,6 +61,16 @@ test('shows for 5 seconds in all when a toast interrupts it', async () => {
   await app.advanceTime(2000);
 
   expect(app.api.getInputs('markBadgeSeen')).toHaveLength(1);
+});
+
+test('is still shown after the app returns from the background', async () => {
+  const app = await renderCelebration([newBadge]);
+  await act(() => focusManager.setFocused(false));
+  await app.advanceTime(6000);
+
+  await act(() => focusManager.setFocused(true));
+
+  expect(screen.getByText('Badge earned')).toBeOnTheScreen();
 });
 
 test('does not repeat when marking the badge fails', async () => {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useApiCache } from '@/core/api/use-api-cache';
 import { useApiMutation } from '@/core/api/use-api-mutation';
 import { overlayStore } from '@/core/components/overlays/use-overlays';
+import { useIsInForeground } from '@/core/hooks/use-is-in-foreground';
 import { useServerEvent } from '@/core/realtime/use-realtime';
 import { useSession } from '@/core/session/session-context';
 import { useStoreState } from '@/core/stores/use-store';
@@ -24,8 +25,9 @@ function AccountCelebration(): ReactNode {
   const badge = useBadges().data?.find(
     ({ code, isNew }) => isNew && !shownCodes.includes(code)
   );
+  const isInForeground = useIsInForeground();
   // Posting a sighting also shows a toast, in the same position.
-  const isPaused = useStoreState(
+  const isSuppressed = useStoreState(
     overlayStore,
     ({ toast, suppressionCount }) => toast !== null || suppressionCount > 0
   );
@@ -36,7 +38,7 @@ function AccountCelebration(): ReactNode {
     <CelebrationCard
       key={code}
       badge={badge}
-      isPaused={isPaused}
+      isPaused={isSuppressed || !isInForeground}
       onDismiss={() => {
         setShownCodes([...shownCodes, code]);
         markBadgeSeen({ path: { code } });
