@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useApiCache } from '@/core/api/use-api-cache';
 import { useApiMutation } from '@/core/api/use-api-mutation';
@@ -37,6 +38,7 @@ function EnterButton({ giveaway }: EntryProps): ReactNode {
     onError: (error) => showApiError(error, strings.errors),
     onSuccess(entered) {
       void notificationAsync(NotificationFeedbackType.Success);
+      AccessibilityInfo.announceForAccessibility(strings.entry.entered);
       cache.updateItems('listGiveaways', (items) =>
         items.map((item) => (item.id === entered.id ? entered : item))
       );

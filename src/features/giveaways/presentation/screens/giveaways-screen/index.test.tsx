@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createPage, throwApiError } from '@/test/fake-api';
 import { createGiveaway } from '@/test/giveaways';
@@ -71,6 +72,17 @@ test('confirms an entry', async () => {
   expect(
     await screen.findByText('You’re entered. Good luck!')
   ).toBeOnTheScreen();
+});
+
+test('announces an entry to a screen reader', async () => {
+  const { api } = await renderGiveaway();
+  api.handlers.enterGiveaway = () => createGiveaway({ hasEntered: true });
+
+  await pressButton('Enter');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'You’re entered. Good luck!'
+  );
 });
 
 test('shows why an entry was refused', async () => {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/core/components/button';
 import { Column } from '@/core/components/layout';
 import { Screen } from '@/core/components/screen/screen';
+import { StatusText } from '@/core/components/status-text';
 import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
 import type { Position } from '@/core/geography/position';
@@ -40,12 +41,12 @@ export function LocationPicker({
       footer={
         <>
           <Column>
-            <Text variant="calloutStrong" isCentered>
+            <StatusText variant="calloutStrong" isCentered>
               {position
                 ? joinDetails([locality?.locality, locality?.subdivision]) ||
                   formatPosition(position)
                 : strings.location.noPin}
-            </Text>
+            </StatusText>
             <Text variant="caption" color="textSecondary" isCentered>
               {position
                 ? strings.location.pickerHelp

@@ -172,6 +172,14 @@ test('opening the time panel closes the keyboard', async () => {
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
+test('the time button tells a screen reader that its panel is open', async () => {
+  await renderLogging();
+
+  await pressButton(/Change time/);
+
+  expect(screen.getByRole('button', { name: /Change time/ })).toBeExpanded();
+});
+
 test('a consist of 10 units does not prompt for another', async () => {
   await renderLogging();
 

@@ -25,7 +25,11 @@ export function ValueButton({
   onPress,
 }: ValueButtonProps): ReactNode {
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-expanded={isActive}
+      onPress={onPress}
+    >
       <InputFrame isInvalid={isInvalid} isFocused={isActive}>
         <Icon icon={icon} color="textSecondary" />
         <Text isFlexible>{label}</Text>

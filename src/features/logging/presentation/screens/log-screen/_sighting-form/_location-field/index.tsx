@@ -8,6 +8,7 @@ import { Field } from '@/core/components/form/field';
 import { IconCircle } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
 import { Spinner } from '@/core/components/spinner';
+import { StatusText } from '@/core/components/status-text';
 import { Text } from '@/core/components/text';
 import { strings as coreStrings } from '@/core/i18n/strings';
 import { useServices } from '@/core/services/services-context';
@@ -72,7 +73,9 @@ export function LocationField(): ReactNode {
               <IconCircle icon={MapPin} size="md" />
             )}
             <Column isFlexible>
-              <Text variant="callout">{strings.location.statuses[status]}</Text>
+              <StatusText variant="callout">
+                {strings.location.statuses[status]}
+              </StatusText>
             </Column>
           </Row>
           <Row gap="sm" isWrapping>

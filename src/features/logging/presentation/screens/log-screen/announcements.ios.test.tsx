@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { err, ok } from 'neverthrow';
+import { AccessibilityInfo } from 'react-native';
+
+import { createFakeServices, DEVICE_POSITION } from '@/test/fake-services';
+import { renderLogging } from '@/test/log-form';
+import { pressButton } from '@/test/press';
+
+async function renderWithoutFix() {
+  const services = createFakeServices();
+  services.location.getCurrentPosition.mockResolvedValue(err('unavailable'));
+  const app = await renderLogging({ services });
+  await screen.findByText(/No GPS fix/);
+  return app;
+}
+
+test('the form announces that there is no GPS fix', async () => {
+  await renderWithoutFix();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'No GPS fix. Drop a pin where you saw the train.'
+  );
+});
+
+test('the location picker announces the position of its pin', async () => {
+  const { services } = await renderWithoutFix();
+  await pressButton('Drop a pin');
+  services.location.getCurrentPosition.mockResolvedValue(ok(DEVICE_POSITION));
+
+  await pressButton('Use current location');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    '41.1570, -83.4170'
+  );
+});
