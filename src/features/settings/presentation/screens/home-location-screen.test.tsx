@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { err } from 'neverthrow';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
@@ -64,6 +64,18 @@ test('links to the system settings when location is denied', async () => {
   await pressButton('Use current location');
   await pressButton('Open Settings');
   expect(services.openSystemSettings).toHaveBeenCalled();
+});
+
+test('removes the notice once location is allowed in the system settings', async () => {
+  const { services } = await renderHome();
+  services.location.getCurrentPosition.mockResolvedValue(
+    err('permission_denied')
+  );
+  await pressButton('Use current location');
+  await pressButton('Open Settings');
+  const [, notifyChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  await act(() => notifyChange('active'));
+  expect(screen.queryByText(/Location is off/)).toBeNull();
 });
 
 test('announces a location failure to a screen reader', async () => {

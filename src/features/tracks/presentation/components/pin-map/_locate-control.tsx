@@ -12,6 +12,7 @@ import { useServices } from '@/core/services/services-context';
 import { ChromeFontScale } from '@/core/theme/font-scale-limit';
 
 import { strings } from '../../../strings';
+import { useLocationGrantListener } from '../../use-location-grant-listener';
 
 export function LocateControl({
   onLocated,
@@ -21,6 +22,9 @@ export function LocateControl({
   const { location, openSystemSettings } = useServices();
   const [status, setStatus] = useState<'idle' | 'locating' | DeviceError>(
     'idle'
+  );
+  useLocationGrantListener(status === 'permission_denied', () =>
+    setStatus('idle')
   );
 
   async function locateDevice(): Promise<void> {
