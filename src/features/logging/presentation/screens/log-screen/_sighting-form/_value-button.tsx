@@ -5,6 +5,7 @@ import { InputFrame } from '@/core/components/form/input';
 import { Icon } from '@/core/components/icon';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { SPACING } from '@/core/theme/tokens';
 
 interface ValueButtonProps {
   readonly icon: LucideIcon;
@@ -32,7 +33,9 @@ export function ValueButton({
     >
       <InputFrame isInvalid={isInvalid} isFocused={isActive}>
         <Icon icon={icon} color="textSecondary" />
-        <Text isFlexible>{label}</Text>
+        <Text isFlexible style={{ paddingVertical: SPACING.sm }}>
+          {label}
+        </Text>
       </InputFrame>
     </Touchable>
   );
