@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { err, ok } from 'neverthrow';
-import { AppState } from 'react-native';
 
+import { emitAppState } from '@/test/app-state';
 import {
   createFakeServices,
   createLocationDeniedServices,
@@ -92,10 +92,8 @@ describe('a trackside sighting', () => {
       err('permission_denied')
     );
     await renderLogging({ services });
-    const [, notifyChange] = jest.mocked(AppState.addEventListener).mock
-      .lastCall;
 
-    await act(() => notifyChange('active'));
+    await emitAppState('active');
 
     expect(
       await screen.findByRole('button', { name: 'Adjust location' })

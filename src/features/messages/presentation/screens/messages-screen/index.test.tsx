@@ -1,6 +1,6 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { emitAppState } from '@/test/app-state';
 import { createPage, throwApiError } from '@/test/fake-api';
 import { createMessage } from '@/test/messages';
 import { pressButton } from '@/test/press';
@@ -12,8 +12,6 @@ import { MessagePhotoScreen } from '../message-photo-screen';
 import { MessagesScreen } from '.';
 
 const user = createCurrentUser();
-
-afterEach(() => act(() => focusManager.setFocused(undefined)));
 
 function renderThread(messages, options) {
   return renderScreen(MessagesScreen, {
@@ -73,7 +71,7 @@ test('leaves a reply unread while the app is in the background', async () => {
   const app = await renderThread([]);
   await screen.findByText('Talk to the Rollby team');
   app.api.handlers.listMessages = undefined;
-  await act(() => focusManager.setFocused(false));
+  await emitAppState('background');
 
   await app.emit('message:new', createMessage());
 
