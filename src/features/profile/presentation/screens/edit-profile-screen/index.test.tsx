@@ -1,5 +1,4 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { ok } from 'neverthrow';
 
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
@@ -39,9 +38,6 @@ test('uploads a picked photo as the avatar', async () => {
   const app = await renderEditor({
     uploadPhoto: () => ({ storageKey: 'new', width: 1, height: 1 }),
   });
-  app.services.photoLibrary.pickImages.mockResolvedValue(
-    ok([{ uri: 'file:///me.jpg', width: 800, height: 600, exif: {} }])
-  );
 
   await pressButton('Change photo');
   await userEvent.press(await screen.findByText(/^Choose/));

@@ -17,10 +17,16 @@ import { LocomotiveScreen } from '.';
 
 const unit = createSightingLocomotive({ number: '1069' });
 
-function renderUnit(detail = {}, sightings = [], url = '/locomotive/NS/1069') {
+function renderPage(options) {
   return renderScreen(LocomotiveScreen, {
     route: 'locomotive/[mark]/[number]',
-    url,
+    url: '/locomotive/NS/1069',
+    ...options,
+  });
+}
+
+function renderUnit(detail = {}, sightings = []) {
+  return renderPage({
     user: createCurrentUser(),
     api: {
       getLocomotive: () => createLocomotiveDetail(detail),
@@ -87,9 +93,7 @@ test('shows earlier sightings on request', async () => {
 
 describe('with earlier sightings on the next page', () => {
   function renderFirstPage() {
-    return renderScreen(LocomotiveScreen, {
-      route: 'locomotive/[mark]/[number]',
-      url: '/locomotive/NS/1069',
+    return renderPage({
       api: {
         getLocomotive: () => createLocomotiveDetail(),
         listSightings: ({ query }) =>
@@ -141,7 +145,7 @@ test('prefills a new entry for a unit that the roster lacks', async () => {
 });
 
 test('explains a link with an unknown reporting mark', async () => {
-  await renderUnit({}, [], '/locomotive/zzzz/1');
+  await renderPage({ url: '/locomotive/zzzz/1' });
 
   expect(
     await screen.findByText('No railroad has the mark ZZZZ')
@@ -149,9 +153,7 @@ test('explains a link with an unknown reporting mark', async () => {
 });
 
 test("completes a guest's watch after the sign-in", async () => {
-  const { api } = await renderScreen(LocomotiveScreen, {
-    route: 'locomotive/[mark]/[number]',
-    url: '/locomotive/NS/1069',
+  const { api } = await renderPage({
     routes: SIGN_IN_ROUTES,
     api: SIGN_IN_HANDLERS,
   });
@@ -170,8 +172,7 @@ test.each([
   ['is loading', neverRespond],
   ['fails to load', () => throwApiError(500, 'internal_error')],
 ])('draws no locomotive while the entry %s', async (_name, getLocomotive) => {
-  const app = await renderScreen(LocomotiveScreen, {
-    route: 'locomotive/[mark]/[number]',
+  const app = await renderPage({
     url: '/locomotive/UP/4014',
     api: { getLocomotive },
   });
