@@ -21,7 +21,7 @@ import { strings } from '../../../strings';
 import { EntrySkeleton } from '../../components/entry-skeleton';
 import { RecentSightings } from '../../components/recent-sightings';
 import { SuggestCorrection } from '../../components/suggest-correction';
-import { describeUnitRole } from '../../wording';
+import { describeUnitRole } from '../../formatters';
 import { LocomotiveFacts } from './_locomotive-facts';
 
 interface LocomotivePageProps {

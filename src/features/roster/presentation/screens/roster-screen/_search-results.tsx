@@ -10,7 +10,7 @@ import type { TargetType } from '@/features/proposals/domain/entry';
 import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-suggest-edit';
 import { strings as proposalStrings } from '@/features/proposals/strings';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
-import { strings as railroadStrings } from '@/features/railroads/strings';
+import { formatParseError } from '@/features/railroads/domain/format-parse-error';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
 import {
@@ -55,8 +55,7 @@ export function SearchResults({
     targetType === 'locomotive'
       ? findUnitError(searchText, railroads)
       : undefined;
-  const unitMessage =
-    unitError && railroadStrings.parseErrors[unitError.reason](unitError.entry);
+  const unitMessage = unitError && formatParseError(unitError);
   const bannerMessage =
     unitError && isPunctuatedNumber(unitError) && items?.length
       ? unitMessage

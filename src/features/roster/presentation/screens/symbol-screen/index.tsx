@@ -16,7 +16,7 @@ import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { EntrySkeleton } from '../../components/entry-skeleton';
 import { RecentSightings } from '../../components/recent-sightings';
 import { SuggestCorrection } from '../../components/suggest-correction';
-import { describeLeader } from '../../wording';
+import { describeLeader } from '../../formatters';
 import { SymbolFacts } from './_symbol-facts';
 
 const FACTS_SKELETON_HEIGHT = 194;
