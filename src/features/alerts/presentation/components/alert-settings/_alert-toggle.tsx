@@ -9,6 +9,7 @@ import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import type { CurrentUser } from '@/features/auth/data/use-current-user';
 
 import { usePushPermission } from '../../../data/use-push-permission';
+import { hasNearbyAlerts } from '../../../domain/nearby-alerts';
 import { strings } from '../../../strings';
 import { useAlertSettings } from '../../hooks/use-alert-settings';
 
@@ -23,7 +24,7 @@ export function AlertToggle({ user, hasHome }: AlertToggleProps): ReactNode {
   const { status, requestPermission } = usePushPermission();
   const isOnline = useIsOnline();
   const isBlocked = status === 'denied';
-  const isOn = settings.alertsOn && hasHome;
+  const isOn = hasNearbyAlerts(settings);
   const canChange = isOn || (hasHome && !isBlocked);
 
   async function setAlertsOn(alertsOn: boolean): Promise<void> {

@@ -15,6 +15,7 @@ import {
 } from '@/features/auth/data/use-current-user';
 
 import { usePushPermission } from '../../../data/use-push-permission';
+import { hasNearbyAlerts } from '../../../domain/nearby-alerts';
 import { strings } from '../../../strings';
 import { PushPermissionBanner } from '../push-permission-banner';
 import { AlertQuietHours } from './_alert-quiet-hours';
@@ -27,7 +28,7 @@ export function AlertSettings(): ReactNode {
   const isBlocked = usePushPermission().status === 'denied';
   if (!user) return null;
 
-  const isOn = user.alertsOn && hasHome;
+  const isOn = hasNearbyAlerts(user);
   return (
     <Column gap="sm">
       <SectionHeader title={strings.title} />

@@ -11,13 +11,11 @@ import { ListScreen } from '@/core/components/screen/list-screen';
 import { Text } from '@/core/components/text';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { SPACING } from '@/core/theme/tokens';
-import {
-  useCurrentUser,
-  useHomePosition,
-} from '@/features/auth/data/use-current-user';
+import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
 import { type Alert, useAlerts } from '../../../data/use-alerts';
+import { hasNearbyAlerts } from '../../../domain/nearby-alerts';
 import { strings } from '../../../strings';
 import { PushPermissionBanner } from '../../components/push-permission-banner';
 import { AlertRow } from './_alert-row';
@@ -75,8 +73,8 @@ function WatchlistLink(): ReactNode {
 
 export function AlertList(): ReactNode {
   const { list, alerts } = useAlerts();
-  const hasHome = useHomePosition() !== null;
-  const alertsOn = useCurrentUser().data?.alertsOn === true && hasHome;
+  const { data: user } = useCurrentUser();
+  const alertsOn = user !== undefined && hasNearbyAlerts(user);
   return (
     <ListScreen
       title={strings.title}
