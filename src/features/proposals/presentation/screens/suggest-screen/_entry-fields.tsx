@@ -12,9 +12,9 @@ import {
   type TargetType,
   TEXT_FIELDS,
 } from '../../../domain/entry';
+import type { FormInput, FormOutput } from '../../../domain/suggestion-form';
 import { strings } from '../../../strings';
 import { formatValue } from '../../format-value';
-import type { FormInput, FormOutput } from './_form-schema';
 
 interface EntryFieldsProps {
   readonly control: Control<FormInput, unknown, FormOutput>;

@@ -13,8 +13,8 @@ import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { railroadPicker } from '@/features/railroads/presentation/railroad-picker';
 
 import type { TargetType } from '../../../domain/entry';
+import type { FormInput, FormOutput } from '../../../domain/suggestion-form';
 import { strings } from '../../../strings';
-import type { FormInput, FormOutput } from './_form-schema';
 
 interface IdentityFieldsProps {
   readonly control: Control<FormInput, unknown, FormOutput>;

@@ -18,14 +18,14 @@ import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 
 import type { EntryValues, SuggestionTarget } from '../../../domain/entry';
-import { strings } from '../../../strings';
-import { EntryFields } from './_entry-fields';
 import {
   createDefaultValues,
   createFormSchema,
   createProposal,
   type FormOutput,
-} from './_form-schema';
+} from '../../../domain/suggestion-form';
+import { strings } from '../../../strings';
+import { EntryFields } from './_entry-fields';
 import { IdentityFields } from './_identity-fields';
 
 const { maxReasonLength, queueScore, lifetimeDays } = LIMITS.proposals;

@@ -4,12 +4,8 @@ import { z } from 'zod';
 import { LIMITS } from '@/core/api/generated/limits';
 import type { Schemas } from '@/core/api/types';
 
-import {
-  ENTRY_FIELDS,
-  type EntryValues,
-  type SuggestionTarget,
-} from '../../../domain/entry';
-import { strings } from '../../../strings';
+import { strings } from '../strings';
+import { ENTRY_FIELDS, type EntryValues, type SuggestionTarget } from './entry';
 
 const { maxFieldLength, minBuildYear, maxBuildYear } = LIMITS.roster;
 const { minReasonLength, maxReasonLength } = LIMITS.proposals;
