@@ -3,8 +3,7 @@ import { differenceWith, isEqual } from 'es-toolkit';
 import type { Schemas } from '@/core/api/types';
 import type { Position } from '@/core/geography/position';
 import type { TypedLocomotive } from '@/features/railroads/domain/parse-locomotives';
-
-type Sighting = Schemas['Sighting'];
+import type { Sighting } from '@/features/sightings/domain/sighting';
 
 /** On the phone (`fileName`), on the server (`storageKey`), or both. */
 export interface DraftPhoto {

@@ -9,7 +9,7 @@ import {
 
 import type { Pin } from './pins';
 
-export const WINDOW_HOURS_OPTIONS = [1, 6, 24, 7 * 24];
+export const WINDOW_HOURS_OPTIONS = [1, 6, 24, LIMITS.sightings.maxWindowHours];
 export const DISTANCE_MI_OPTIONS = [10, 25, 50, 100, null];
 
 export interface MapFilters {
