@@ -39,7 +39,7 @@ export function useMapLayout(): MapLayout {
   const [topControlsHeight, setTopControlsHeight] = useState(
     ESTIMATED_HEIGHTS.topControls
   );
-  const [collapsed, setSheetHeaderHeight] = useState(
+  const [sheetHeaderHeight, setSheetHeaderHeight] = useState(
     ESTIMATED_HEIGHTS.sheetHeader
   );
   const [sheetIndex, setSheetIndex] = useState<number>(SHEET_INDEXES.half);
@@ -47,15 +47,20 @@ export function useMapLayout(): MapLayout {
   const { screenFraction, minHeight, maxHeight } = HALF_SHEET_LIST;
   const topInset = insets.top + topControlsHeight;
   const screenHeight = height - ESTIMATED_HEIGHTS.tabBar;
-  const preferredHalf =
-    collapsed +
+  const preferredHalfHeight =
+    sheetHeaderHeight +
     clamp(Math.round(height * screenFraction), minHeight, maxHeight);
   // A taller half sheet would cover the bottom controls.
-  const maxHalf =
+  const maxHalfHeight =
     screenHeight - topInset - BOTTOM_CONTROLS_MARGIN - BOTTOM_CONTROLS_HEIGHT;
-  const half = clamp(maxHalf, collapsed + SIZES.touchTarget, preferredHalf);
+  const halfHeight = clamp(
+    maxHalfHeight,
+    sheetHeaderHeight + SIZES.touchTarget,
+    preferredHalfHeight
+  );
   // An expanded sheet keeps the half sheet's viewport, and so its list.
-  const sheetHeight = sheetIndex === SHEET_INDEXES.collapsed ? collapsed : half;
+  const sheetHeight =
+    sheetIndex === SHEET_INDEXES.collapsed ? sheetHeaderHeight : halfHeight;
   const padding = {
     top: topInset,
     bottom: sheetHeight + BOTTOM_CONTROLS_HEIGHT,
@@ -63,10 +68,10 @@ export function useMapLayout(): MapLayout {
   const mapHeight = screenHeight - padding.top - padding.bottom;
 
   return {
-    sheetHeights: { collapsed, half },
+    sheetHeights: { collapsed: sheetHeaderHeight, half: halfHeight },
     sheetTopInset: Math.min(
       padding.top,
-      screenHeight - half - SIZES.touchTarget
+      screenHeight - halfHeight - SIZES.touchTarget
     ),
     padding,
     fitSize: {
