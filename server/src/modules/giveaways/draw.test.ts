@@ -1,10 +1,15 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import { createModerator, createUser } from '../../../test/factories.ts';
+import {
+  createBlock,
+  createModerator,
+  createUser,
+} from '../../../test/factories.ts';
 import {
   createGiveaway,
   createGiveawayEntry,
 } from '../../../test/giveaways.ts';
+import { listModerationItems } from '../../../test/moderation.ts';
 import { useTestServer } from '../../../test/test-server.ts';
 import { alerts } from '../../db/schema/alerts.ts';
 import { pickWinnerId } from './draw.ts';
@@ -33,6 +38,33 @@ test('closes the giveaway with an entrant as its winner', async () => {
     status: 'closed',
     hasWinner: true,
     winner: { id: entrant.id },
+  });
+});
+
+describe('a winner who has blocked the moderator', () => {
+  async function drawBlockingWinner() {
+    const winner = await createUser(server);
+    const moderator = await createModerator(server);
+    await createBlock(server, winner, moderator);
+    const { id } = await createEndedGiveaway([winner]);
+    const { body } = await moderator.client.post(
+      `/moderation/giveaways/${id}/draw`
+    );
+    return { winner, moderator, body };
+  }
+
+  test("is named in the draw's response", async () => {
+    const { winner, body } = await drawBlockingWinner();
+
+    expect(body.winner).toMatchObject({ id: winner.id });
+  });
+
+  test("is named in the moderator's list", async () => {
+    const { winner, moderator } = await drawBlockingWinner();
+
+    expect(await listModerationItems(moderator, 'giveaways')).toMatchObject([
+      { winner: { id: winner.id } },
+    ]);
   });
 });
 

@@ -3,7 +3,7 @@ import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { uuidParamsSchema } from '../../http/schemas.ts';
 import { createDraft, deleteDraft, openDraft, updateDraft } from './drafts.ts';
 import { drawGiveaway } from './draw.ts';
-import { getGiveaway, listGiveaways } from './queries.ts';
+import { getGiveaway, listManagedGiveaways } from './queries.ts';
 import { giveawayInputSchema, giveawaySchema } from './schemas.ts';
 
 export const giveawayModeratorRoutes = [
@@ -16,7 +16,7 @@ export const giveawayModeratorRoutes = [
     query: pageQuerySchema,
     response: createPageSchema(giveawaySchema),
     handler: ({ viewer, query }, dependencies) =>
-      listGiveaways(dependencies, viewer.id, query),
+      listManagedGiveaways(dependencies, viewer.id, query),
   }),
 
   defineRoute({

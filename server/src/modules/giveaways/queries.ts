@@ -1,4 +1,4 @@
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import {
@@ -16,11 +16,17 @@ import {
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
-import { isUserVisible } from '../follows/user-visibility.ts';
+import { isUserActive, isUserVisible } from '../follows/user-visibility.ts';
 import { userSummaryColumns } from '../profiles/user-summary.ts';
 import { isPublishedBy } from '../sightings/visibility.ts';
 import { getPhase } from './phase.ts';
 import type { Giveaway } from './schemas.ts';
+
+interface GiveawayScope {
+  readonly condition?: SQL;
+  /** A condition on `users`. A winner who fails it is null. */
+  readonly isWinnerVisible: SQL;
+}
 
 export async function countPublishedSightings(
   database: Database,
@@ -30,11 +36,11 @@ export async function countPublishedSightings(
 }
 
 /** Lists the giveaways that meet `condition`, the latest end first. */
-export async function listGiveaways(
+async function selectGiveawayPage(
   { database, clock }: Dependencies,
   viewerId: string | null,
   { cursor, limit }: PageQuery,
-  condition?: SQL
+  { condition, isWinnerVisible }: GiveawayScope
 ): Promise<Page<Giveaway>> {
   const isEntryOfGiveaway = eq(giveawayEntries.giveawayId, giveaways.id);
   const rows = await database
@@ -48,10 +54,7 @@ export async function listGiveaways(
       )`,
     })
     .from(giveaways)
-    .leftJoin(
-      users,
-      and(eq(users.id, giveaways.winnerId), isUserVisible(users.id, viewerId))
-    )
+    .leftJoin(users, and(eq(users.id, giveaways.winnerId), isWinnerVisible))
     .where(
       and(
         condition,
@@ -73,16 +76,39 @@ export async function listGiveaways(
   return createPage(items, limit, ({ endsAt, id }) => ({ time: endsAt, id }));
 }
 
+export function listGiveaways(
+  dependencies: Dependencies,
+  viewerId: string | null,
+  query: PageQuery
+): Promise<Page<Giveaway>> {
+  return selectGiveawayPage(dependencies, viewerId, query, {
+    condition: ne(giveaways.status, 'draft'),
+    isWinnerVisible: isUserVisible(users.id, viewerId),
+  });
+}
+
+/** Includes drafts, and disregards blocks: the team must contact a winner. */
+export function listManagedGiveaways(
+  dependencies: Dependencies,
+  moderatorId: string,
+  query: PageQuery
+): Promise<Page<Giveaway>> {
+  return selectGiveawayPage(dependencies, moderatorId, query, {
+    isWinnerVisible: isUserActive(users.id),
+  });
+}
+
+/** Disregards blocks: only a moderator gets a giveaway that has a winner. */
 export async function getGiveaway(
   dependencies: Dependencies,
   viewerId: string,
   id: string
 ): Promise<Giveaway> {
-  const { items } = await listGiveaways(
+  const { items } = await selectGiveawayPage(
     dependencies,
     viewerId,
     { limit: 1 },
-    eq(giveaways.id, id)
+    { condition: eq(giveaways.id, id), isWinnerVisible: isUserActive(users.id) }
   );
   const [giveaway] = items;
   if (giveaway) return giveaway;

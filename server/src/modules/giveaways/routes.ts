@@ -1,6 +1,3 @@
-import { ne } from 'drizzle-orm';
-
-import { giveaways } from '../../db/schema/giveaways.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { uuidParamsSchema } from '../../http/schemas.ts';
@@ -18,12 +15,7 @@ export const giveawayRoutes = [
     query: pageQuerySchema,
     response: createPageSchema(giveawaySchema),
     handler: ({ viewer, query }, dependencies) =>
-      listGiveaways(
-        dependencies,
-        viewer?.id ?? null,
-        query,
-        ne(giveaways.status, 'draft')
-      ),
+      listGiveaways(dependencies, viewer?.id ?? null, query),
   }),
 
   defineRoute({
