@@ -34,5 +34,5 @@ export function defineScheduledJob(job: {
   readonly handler: (dependencies: Dependencies) => Promise<void>;
 }): Job {
   const { name, cron, handler } = job;
-  return { name, cron, run: (dependencies) => handler(dependencies) };
+  return { name, cron, run: handler };
 }

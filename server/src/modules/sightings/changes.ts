@@ -38,7 +38,7 @@ function isKnownToViewer(viewerId: string | null): SQL | undefined {
       eq(sightings.visibility, 'public'),
       isNotNull(sightings.restrictedAt),
       viewerId ? eq(sightings.userId, viewerId) : undefined,
-      viewerId ? isFollowing(viewerId, sightings.userId) : undefined
+      isFollowing(viewerId, sightings.userId)
     ),
     or(
       isUserVisible(sightings.userId, viewerId),
