@@ -53,17 +53,17 @@ describe('unread counts', () => {
 
     expect(await getUnreadCount(user, user)).toBe(1);
   });
+});
 
-  test('notify the user when the team reads', async () => {
-    const user = await createUser(server);
-    await postMessage(user, user);
-    const socket = await connectSocket(server, user);
+test('emits message:read to the user when the team reads the thread', async () => {
+  const user = await createUser(server);
+  await postMessage(user, user);
+  const socket = await connectSocket(server, user);
 
-    await markThreadRead(await createModerator(server), user);
+  await markThreadRead(await createModerator(server), user);
 
-    expect(await socket.waitForEvent('message:read')).toEqual({
-      userId: user.id,
-    });
+  expect(await socket.waitForEvent('message:read')).toEqual({
+    userId: user.id,
   });
 });
 
