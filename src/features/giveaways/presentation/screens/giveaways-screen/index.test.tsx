@@ -22,6 +22,16 @@ function findEnterButton() {
   return screen.findByRole('button', { name: 'Enter' });
 }
 
+test.each([
+  ['prize', 'Twelve months of steam.'],
+  ['eligibility', 'Needs 3 sightings'],
+  ['end time', 'Ends Jun 15, 8:00 AM'],
+])('shows the %s of an open giveaway', async (_description, expected) => {
+  await renderGiveaway();
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 test('disables Enter when the user has too few sightings', async () => {
   await renderGiveaway({ minSightings: 3, viewerSightingCount: 2 });
 

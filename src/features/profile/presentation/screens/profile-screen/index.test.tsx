@@ -49,12 +49,15 @@ test('shows the progress toward a locked badge', async () => {
   expect(await screen.findByText('7 of 100')).toBeOnTheScreen();
 });
 
-test('opens the Following list from its count', async () => {
+test.each([
+  ['86 Followers', 'followers'],
+  ['41 Following', 'following'],
+])('the count "%s" opens the %s list', async (name, expectedList) => {
   const app = await renderOwnProfile();
 
-  await pressButton('41 Following');
+  await pressButton(name);
 
-  expect(app.getSearchParams()).toMatchObject({ list: 'following' });
+  expect(app.getSearchParams()).toMatchObject({ list: expectedList });
 });
 
 test('lists a pending sighting instead of the empty state', async () => {

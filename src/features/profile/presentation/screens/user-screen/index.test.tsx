@@ -39,6 +39,24 @@ async function pressMenuItem(label) {
   await userEvent.press(await screen.findByText(label));
 }
 
+test("shows the user's bio", async () => {
+  await renderUser();
+
+  expect(
+    await screen.findByText('Trackside in Fostoria most weekends.')
+  ).toBeOnTheScreen();
+});
+
+test("shows the user's earned badges", async () => {
+  const badges = [
+    { code: 'century', name: 'Century', earnedAt: '2026-09-01T12:00:00.000Z' },
+  ];
+
+  await renderUser({ getProfile: () => ({ ...profile, badges }) });
+
+  expect(await screen.findByText('Century')).toBeOnTheScreen();
+});
+
 test('counts a new follower before the server answers', async () => {
   await renderUser();
 

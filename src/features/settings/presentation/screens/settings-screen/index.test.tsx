@@ -104,10 +104,15 @@ describe('sign-out', () => {
   });
 });
 
-test('a guest can open the privacy notice', async () => {
+test.each([
+  ['Community rules', '/legal/rules'],
+  ['Privacy notice', '/legal/privacy'],
+  ['Data credits', '/legal/credits'],
+  ['Contact', '/legal/contact'],
+])('a guest can open "%s"', async (name, expectedPath) => {
   const app = await renderSettings();
-  await pressButton('Privacy notice');
-  expect(app.getPathname()).toBe('/legal/privacy');
+  await pressButton(name);
+  expect(app.getPathname()).toBe(expectedPath);
 });
 
 test('a restart fetches the account again, however recent the stored one is', async () => {

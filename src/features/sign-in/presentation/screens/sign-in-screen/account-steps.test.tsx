@@ -64,6 +64,14 @@ describe('an account without a handle', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  test.each(['Be 13 or older', 'No trespassing', 'No abuse'])(
+    'is shown the rule "%s"',
+    async (rule) => {
+      await renderAccountSteps({ handle: null });
+      expect(await screen.findByText(rule)).toBeOnTheScreen();
+    }
+  );
+
   test('may read the rules first', async () => {
     const app = await renderAccountSteps({ handle: null });
     await pressButton('Read the community rules');
