@@ -1,4 +1,4 @@
-import type { trainSymbols } from '../../../src/db/schema/roster.ts';
+import type { TrainSymbolRow } from '../../../src/db/schema/roster.ts';
 import type { SightingRow } from '../../../src/db/schema/sightings.ts';
 import type { Position } from '../../../src/modules/geography/distance.ts';
 import type { Unit } from '../../../src/modules/roster/unit.ts';
@@ -10,7 +10,7 @@ export interface ConsistUnit extends Unit {
 export interface TrainIdentity {
   readonly symbol: string | null;
   readonly trainSymbolId: number | null;
-  readonly trainType: (typeof trainSymbols.$inferSelect)['trainType'];
+  readonly trainType: TrainSymbolRow['trainType'];
   readonly direction: SightingRow['direction'];
 }
 
