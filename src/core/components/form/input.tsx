@@ -2,14 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { useFontScaleLimit } from '../../theme/font-scale-limit';
 import { useTheme } from '../../theme/theme';
-import {
-  MAX_FONT_SCALE,
-  RADII,
-  SIZES,
-  SPACING,
-  TEXT_STYLES,
-} from '../../theme/tokens';
+import { RADII, SIZES, SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { Icon } from '../icon';
 import { Row } from '../layout';
 
@@ -30,13 +25,14 @@ export function BareInput({
   ...props
 }: TextInputProps & Pick<InputProps, 'ref'>): ReactNode {
   const { colors, scheme } = useTheme();
+  const fontScaleLimit = useFontScaleLimit();
   const { fontFamily, fontSize } = TEXT_STYLES.body;
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={fontScaleLimit}
       {...props}
       style={[
         {

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { strings } from '../../i18n/strings';
-import { MAX_CHROME_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../icon-button';
 import { Column } from '../layout';
 import { Input } from './input';
@@ -24,7 +24,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       role="searchbox"
       aria-label={props.placeholder}
       icon={Search}
-      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+
       maxLength={MAX_SEARCH_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}

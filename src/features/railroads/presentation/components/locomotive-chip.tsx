@@ -31,6 +31,7 @@ export function LocomotiveChip({
       aria-label={formatLocomotive(railroad, number)}
       align="stretch"
       style={{
+        flexShrink: 1,
         borderRadius: RADII.chip,
         overflow: 'hidden',
         backgroundColor: colors.numberBoard,
@@ -38,7 +39,7 @@ export function LocomotiveChip({
       }}
     >
       {railroad && <ReportingMark railroad={railroad} />}
-      <Row gap="sm" paddingX="sm" paddingY="xxs">
+      <Row gap="sm" paddingX="sm" paddingY="xxs" style={{ flexShrink: 1 }}>
         <Text variant="number" color="white">
           {number}
         </Text>

@@ -6,6 +6,7 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { formatAge } from '@/core/format/time';
 import { getDistanceMi } from '@/core/geography/position';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useNow } from '@/core/hooks/use-now';
 import { SPACING } from '@/core/theme/tokens';
 import { getAgeBand } from '@/features/sightings/domain/age';
@@ -31,6 +32,7 @@ export function SightingTimelineItem({
   isLast,
 }: SightingTimelineItemProps): ReactNode {
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const distanceMi = origin ? Math.round(getDistanceMi(origin, sighting)) : 0;
   return (
     <Touchable onPress={() => router.push(`/sighting/${sighting.id}`)}>
@@ -38,8 +40,13 @@ export function SightingTimelineItem({
         marker={<AgeDot ageBand={getAgeBand(sighting.observedAt, now)} />}
         isLast={isLast}
       >
-        <Row gap="sm" align="baseline">
-          <Text variant="bodyStrong" isFlexible>
+        <Row
+          align="baseline"
+          justify="space-between"
+          isWrapping={hasLargeText}
+          style={{ columnGap: SPACING.sm }}
+        >
+          <Text variant="bodyStrong">
             {sighting.locality ?? sightingStrings.unknownLocality}
           </Text>
           <Text variant="captionStrong">

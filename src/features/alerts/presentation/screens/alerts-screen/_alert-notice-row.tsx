@@ -11,7 +11,7 @@ import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useNow } from '@/core/hooks/use-now';
 import { TONES } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
-import { RADII, SIZES } from '@/core/theme/tokens';
+import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
 
 import type { Alert } from '../../../data/use-alerts';
 import { strings } from '../../../strings';
@@ -61,10 +61,13 @@ export function AlertNoticeRow({
           </Column>
         )}
         <Column gap="xxs" isFlexible>
-          <Row gap="sm" align="baseline">
-            <Text variant="calloutStrong" isFlexible>
-              {title}
-            </Text>
+          <Row
+            align="baseline"
+            justify="space-between"
+            isWrapping={hasLargeText}
+            style={{ columnGap: SPACING.sm }}
+          >
+            <Text variant="calloutStrong">{title}</Text>
             <Text variant="captionStrong">
               {formatAge(alert.createdAt, now)}
             </Text>

@@ -10,6 +10,7 @@ import { Screen } from '@/core/components/screen/screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import type { CameraHandle, CameraZoom } from '@/core/services/photos';
 import { useServices } from '@/core/services/services-context';
+import { ChromeFontScale } from '@/core/theme/font-scale-limit';
 import { ThemeContext, THEMES } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 
@@ -67,7 +68,9 @@ export function CameraScreen(): ReactNode {
           style={{ paddingBottom: insets.bottom + SPACING.lg }}
         >
           {(status === 'captureFailed' || status === 'unavailable') && (
-            <Banner message={strings.camera[status]} />
+            <ChromeFontScale>
+              <Banner message={strings.camera[status]} />
+            </ChromeFontScale>
           )}
           <SegmentedControl
             accessibilityLabel={strings.camera.zoom}
