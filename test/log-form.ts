@@ -53,7 +53,7 @@ export async function typeLocomotives(text: string) {
 
 /** The least that the form needs: NS, and one unit. */
 export async function fillRequiredFields(locomotiveText = '8099') {
-  await pressControl('checkbox', 'NS');
+  await pressControl('radio', 'NS');
   await typeLocomotives(locomotiveText);
 }
 

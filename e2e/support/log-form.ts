@@ -10,7 +10,7 @@ export async function startSighting(
     .last()
     .click();
   await page.getByRole('button', { name: 'Adjust location' }).waitFor();
-  await page.getByRole('checkbox', { name: 'NS', exact: true }).click();
+  await page.getByRole('radio', { name: 'NS', exact: true }).click();
   await page.getByLabel('Locomotives').fill(locomotiveText);
   await page.getByLabel('Locomotives').press('Enter');
 }

@@ -32,6 +32,8 @@ interface ChipProps extends ControlProps {
   readonly icon?: LucideIcon;
   /** Set it, to true or false, for a chip that is a choice. */
   readonly isSelected?: boolean;
+  /** For a choice that deselects the others in its group. */
+  readonly isExclusive?: boolean;
   /** For a chip above a map. */
   readonly isFloating?: boolean;
 }
@@ -41,11 +43,13 @@ export function Chip({
   accessibilityLabel = label,
   icon,
   isSelected,
+  isExclusive,
   isFloating,
   ...props
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const color = isSelected ? 'onPrimary' : 'text';
+  const choiceRole = isExclusive ? 'radio' : 'checkbox';
   const content = (
     <>
       {icon && <Icon icon={icon} size="sm" color={color} />}
@@ -62,7 +66,7 @@ export function Chip({
   return (
     <Touchable
       {...props}
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={isSelected === undefined ? 'button' : choiceRole}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       style={{ minHeight: SIZES.touchTarget, justifyContent: 'center' }}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
 import { useTheme } from '../theme/theme';
+import { AlertText } from './alert-text';
 import { Button, type ButtonAction } from './button';
 import { IconCircle } from './icon';
 import { Column } from './layout';
@@ -17,6 +18,8 @@ export interface EmptyStateProps {
   /** Replaces the greyed-out locomotive. */
   readonly icon?: LucideIcon;
   readonly action?: ButtonAction;
+  /** Whether a screen reader speaks `title`, for the result of a request. */
+  readonly isAnnounced?: boolean;
 }
 
 export function EmptyState({
@@ -24,8 +27,10 @@ export function EmptyState({
   message,
   icon,
   action,
+  isAnnounced,
 }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
+  const Title = isAnnounced ? AlertText : Text;
   return (
     <Column
       align="center"
@@ -47,9 +52,9 @@ export function EmptyState({
         </Column>
       )}
       <Column gap="xs">
-        <Text role="heading" variant="sectionTitle" isCentered>
+        <Title role="heading" variant="sectionTitle" isCentered>
           {title}
-        </Text>
+        </Title>
         {message !== undefined && (
           <Text variant="callout" color="textSecondary" isCentered>
             {message}

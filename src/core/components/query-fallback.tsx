@@ -34,6 +34,7 @@ export function QueryFallback({
     return (
       <Message
         icon={WifiOff}
+        isAnnounced
         title={strings.offlineTitle}
         message={strings.offlineMessage}
       />
@@ -43,6 +44,7 @@ export function QueryFallback({
     return (
       <Message
         icon={CircleAlert}
+        isAnnounced
         title={strings.errorTitle}
         message={getErrorMessage(query.error)}
         action={{ label: strings.retry, onPress: () => void query.refetch() }}

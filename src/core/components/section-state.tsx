@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useIsNarrowLayout } from '../hooks/use-is-narrow-layout';
+import { AlertText } from './alert-text';
 import { Button } from './button';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { Column } from './layout';
@@ -11,13 +12,14 @@ export function SectionState(props: EmptyStateProps): ReactNode {
   const isNarrow = useIsNarrowLayout();
   if (!isNarrow) return <EmptyState {...props} />;
 
-  const { title, message, action } = props;
+  const { title, message, action, isAnnounced } = props;
+  const Title = isAnnounced ? AlertText : Text;
   return (
     <Column gap="sm" align="flex-start">
       <Column gap="xxs">
-        <Text role="heading" variant="bodyStrong">
+        <Title role="heading" variant="bodyStrong">
           {title}
-        </Text>
+        </Title>
         {message !== undefined && (
           <Text variant="caption" color="textSecondary">
             {message}

@@ -12,6 +12,8 @@ export const strings = {
     message:
       'Allow Rollby to use the camera in Settings, or carry on without a photo.',
   },
+  photoLabel: (position: number, count: number): string =>
+    `Photo ${position} of ${count}`,
   viewer: {
     position: (position: number, count: number): string =>
       `${position} of ${count}`,

@@ -4,6 +4,7 @@ export const strings = {
   heritage: 'Heritage',
   allRailroads: 'All railroads',
   railroadCount: (count: number): string => `${count} railroads`,
+  filterChip: (selection: string): string => `Railroad filter, ${selection}`,
   parseErrors: {
     invalid_number: (entry: string): string =>
       `“${entry}” isn’t a road number. Use 1 to ${LIMITS.sightings.maxLocomotiveNumberLength} letters or digits.`,

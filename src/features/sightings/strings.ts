@@ -70,6 +70,4 @@ export const strings = {
     },
     openMap: 'Open the map',
   },
-  photoLabel: (position: number, count: number): string =>
-    `Photo ${position} of ${count}`,
 } as const;

@@ -65,6 +65,7 @@ export function RailcamPickerScreen(): ReactNode {
       empty={
         <EmptyState
           icon={Video}
+          isAnnounced
           title={strings.railcam.emptyTitle}
           message={strings.railcam.emptyMessage}
         />

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
+import { AlertText } from '@/core/components/alert-text';
 import { Button } from '@/core/components/button';
 import type { EmptyStateProps } from '@/core/components/empty-state';
 import { IconCircle } from '@/core/components/icon';
@@ -14,14 +15,18 @@ export function CompactMessage({
   title,
   message,
   action,
+  isAnnounced,
 }: EmptyStateProps & { readonly icon: LucideIcon }): ReactNode {
   const isNarrow = useIsNarrowLayout();
+  const Title = isAnnounced ? AlertText : Text;
   return (
     <Row gap="md" paddingY="md" align="flex-start">
       {!isNarrow && <IconCircle icon={icon} size="md" tone="neutral" />}
       <Column gap="sm" align="flex-start" isFlexible>
         <Column gap="xxs">
-          <Text variant="bodyStrong">{title}</Text>
+          <Title role="heading" variant="bodyStrong">
+            {title}
+          </Title>
           {message !== undefined && (
             <Text variant="callout" color="textSecondary">
               {message}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Chip } from '@/core/components/chip';
 
+import { strings } from '../../strings';
 import { railroadPicker } from '../railroad-picker';
 import { useRailroadFilterLabel } from '../use-railroad-filter-label';
 
@@ -18,10 +19,14 @@ export function RailroadFilterChip({
   isFloating,
 }: RailroadFilterChipProps): ReactNode {
   const openPicker = railroadPicker.useOpen();
+  const label = useRailroadFilterLabel(railroadIds);
   return (
     <Chip
       icon={TrainTrack}
-      label={useRailroadFilterLabel(railroadIds)}
+      label={label}
+      accessibilityLabel={
+        railroadIds.length > 0 ? strings.filterChip(label) : label
+      }
       isFloating={isFloating}
       onPress={() =>
         openPicker({ selectedIds: railroadIds, isMultiple: true }, onChange)

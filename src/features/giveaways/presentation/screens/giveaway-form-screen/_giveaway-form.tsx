@@ -59,7 +59,9 @@ export function GiveawayForm({
       offlineMessage={strings.form.offline}
       footer={
         <>
-          {footerMessage && <Banner message={footerMessage} />}
+          {footerMessage && (
+            <Banner key={formState.submitCount} message={footerMessage} />
+          )}
           <Button
             label={strings.form.save}
             requiresNetwork

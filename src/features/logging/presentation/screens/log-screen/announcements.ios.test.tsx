@@ -33,3 +33,13 @@ test('the location picker announces the position of its pin', async () => {
     '41.1570, -83.4170'
   );
 });
+
+test('a repeated submit announces the unchanged error again', async () => {
+  await renderWithoutFix();
+  await pressButton('Post sighting');
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await pressButton('Post sighting');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
+});

@@ -51,7 +51,7 @@ describe('a trackside sighting', () => {
     });
 
     expect(
-      await screen.findByRole('checkbox', { name: 'CSXT', checked: true })
+      await screen.findByRole('radio', { name: 'CSXT', checked: true })
     ).toBeOnTheScreen();
   });
 
@@ -169,24 +169,24 @@ describe('a railcam sighting', () => {
 
   test('starts with the railroad that owns the track at the railcam', async () => {
     await renderLogging({ api: { getLocality } });
-    await screen.findByRole('checkbox', { name: 'BNSF', checked: true });
+    await screen.findByRole('radio', { name: 'BNSF', checked: true });
 
     await chooseRailcam('berea', /^Berea depot/);
 
     expect(
-      await screen.findByRole('checkbox', { name: 'NS', checked: true })
+      await screen.findByRole('radio', { name: 'NS', checked: true })
     ).toBeOnTheScreen();
   });
 
   test('resets its railroad when the user returns to trackside', async () => {
     await renderLogging({ api: { getLocality } });
     await chooseRailcam('berea', /^Berea depot/);
-    await screen.findByRole('checkbox', { name: 'NS', checked: true });
+    await screen.findByRole('radio', { name: 'NS', checked: true });
 
     await pressControl('radio', 'Trackside');
 
     expect(
-      await screen.findByRole('checkbox', { name: 'BNSF', checked: true })
+      await screen.findByRole('radio', { name: 'BNSF', checked: true })
     ).toBeOnTheScreen();
   });
 

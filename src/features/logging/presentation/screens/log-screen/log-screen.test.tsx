@@ -80,7 +80,7 @@ describe('posting', () => {
 
     await act(() => router.push('/log'));
 
-    expect(await screen.findByRole('checkbox', { name: 'NS' })).toBeChecked();
+    expect(await screen.findByRole('radio', { name: 'NS' })).toBeChecked();
   });
 });
 

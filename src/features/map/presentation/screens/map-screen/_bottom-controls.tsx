@@ -24,6 +24,8 @@ const AGE_BANDS = ['fresh', 'recent', 'old'] as const;
 interface BottomControlsProps {
   readonly sheetTop: SharedValue<number>;
   readonly topInset: number;
+  /** True while the sheet covers the controls. */
+  readonly isCovered: boolean;
   readonly onLocate: (position: Position) => void;
 }
 
@@ -51,6 +53,7 @@ function Legend(): ReactNode {
 export function BottomControls({
   sheetTop,
   topInset,
+  isCovered,
   onLocate,
 }: BottomControlsProps): ReactNode {
   const positionStyle = useAnimatedStyle(() => {
@@ -62,7 +65,10 @@ export function BottomControls({
     };
   });
   return (
-    <Animated.View style={[styles.container, positionStyle]}>
+    <Animated.View
+      aria-hidden={isCovered}
+      style={[styles.container, positionStyle]}
+    >
       <Legend />
       <LocateButton onLocate={onLocate} />
     </Animated.View>

@@ -105,6 +105,7 @@ export function MapScreen(): ReactNode {
         <BottomControls
           sheetTop={sheetTop}
           topInset={layout.padding.top}
+          isCovered={layout.sheetIndex === SHEET_INDEXES.expanded}
           onLocate={(position) => {
             setSelection({});
             camera.showLocation(position);

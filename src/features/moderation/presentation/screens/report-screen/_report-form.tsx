@@ -62,7 +62,9 @@ export function ReportForm({ title, target }: ReportFormProps): ReactNode {
       offlineMessage={report.offline}
       footer={
         <>
-          {footerMessage && <Banner message={footerMessage} />}
+          {footerMessage && (
+            <Banner key={formState.submitCount} message={footerMessage} />
+          )}
           <Button
             label={report.submit}
             isLoading={isPending}

@@ -15,6 +15,7 @@ import { goBack } from '@/core/navigation/go-back';
 import { ThemeContext, THEMES } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 
+import { strings } from '../../../strings';
 import { ProgressivePhoto } from '../progressive-photo';
 import { ViewerControls } from './_viewer-controls';
 
@@ -50,14 +51,20 @@ export function PhotoViewer({
   const [handlePull] = useState(createPullHandler);
 
   const renderPhoto = useCallback(
-    (photo: Photo) => (
-      <ProgressivePhoto
-        storageKey={photo.storageKey}
-        size={fitContainer(photo.width / photo.height, { width, height })}
-        isFullResolution
-      />
+    (photo: Photo, photoIndex: number) => (
+      <View
+        accessible
+        role="img"
+        aria-label={strings.photoLabel(photoIndex + 1, photos.length)}
+      >
+        <ProgressivePhoto
+          storageKey={photo.storageKey}
+          size={fitContainer(photo.width / photo.height, { width, height })}
+          isFullResolution
+        />
+      </View>
     ),
-    [width, height]
+    [width, height, photos.length]
   );
 
   return (

@@ -47,6 +47,7 @@ export function PeopleScreen(): ReactNode {
       empty={
         <EmptyState
           icon={UserSearch}
+          isAnnounced={isSearching}
           title={isSearching ? people.emptyTitle : people.noRecentTitle}
           message={isSearching ? people.emptyMessage : people.noRecentMessage}
         />

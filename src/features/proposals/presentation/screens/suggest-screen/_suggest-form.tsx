@@ -80,7 +80,9 @@ export function SuggestForm({
       offlineMessage={strings.form.offline}
       footer={
         <>
-          {footerError?.message && <Banner message={footerError.message} />}
+          {footerError?.message && (
+            <Banner key={formState.submitCount} message={footerError.message} />
+          )}
           <Button
             label={strings.form.submit}
             requiresNetwork

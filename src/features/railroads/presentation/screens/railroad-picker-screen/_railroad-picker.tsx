@@ -70,6 +70,7 @@ export function RailroadPicker({
       )}
       empty={
         <EmptyState
+          isAnnounced
           title={strings.picker.emptyTitle}
           message={strings.picker.emptyMessage}
         />

@@ -33,7 +33,7 @@ test('returns the chosen railroads to the screen that opened it', async () => {
   await pressButton('Show 2 railroads');
 
   expect(
-    await screen.findByRole('button', { name: '2 railroads' })
+    await screen.findByRole('button', { name: 'Railroad filter, 2 railroads' })
   ).toBeOnTheScreen();
 });
 

@@ -104,6 +104,7 @@ export function SearchResults({
       Message={SectionState}
       empty={
         <SectionState
+          isAnnounced
           title={strings.noResults}
           message={unitMessage ?? strings.noResultsMessages[targetType]}
           action={suggestNew}

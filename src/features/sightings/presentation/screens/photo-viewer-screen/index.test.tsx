@@ -29,6 +29,14 @@ test.each([
   expect(await screen.findByText(position)).toBeOnTheScreen();
 });
 
+test('labels the photo for a screen reader', async () => {
+  await renderViewer(0, ['k1']);
+
+  expect(
+    await screen.findByRole('img', { name: 'Photo 1 of 1' })
+  ).toBeOnTheScreen();
+});
+
 test('steps to the next photo without a swipe', async () => {
   await renderViewer(0);
 

@@ -12,9 +12,9 @@ import { Touchable } from '@/core/components/touchable';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
 import { ProgressivePhoto } from '@/features/photos/presentation/components/progressive-photo';
+import { strings as photoStrings } from '@/features/photos/strings';
 
 import type { Sighting } from '../../../domain/sighting';
-import { strings } from '../../../strings';
 import type { PendingEdit } from '../../pending-edit';
 
 const DOT_SIZE = 6;
@@ -42,7 +42,7 @@ export function PhotoPager({
         key={photo.key}
         accessible
         role="img"
-        aria-label={strings.photoLabel(index + 1, pendingPhotos.length)}
+        aria-label={photoStrings.photoLabel(index + 1, pendingPhotos.length)}
         style={{ width, height }}
       >
         {photo}
@@ -51,7 +51,7 @@ export function PhotoPager({
     photos.map(({ storageKey }, index) => (
       <Touchable
         key={storageKey}
-        aria-label={strings.photoLabel(index + 1, photos.length)}
+        aria-label={photoStrings.photoLabel(index + 1, photos.length)}
         onPress={() => router.push(`/sighting/${id}/photos?index=${index}`)}
       >
         <ProgressivePhoto storageKey={storageKey} size={{ width, height }} />

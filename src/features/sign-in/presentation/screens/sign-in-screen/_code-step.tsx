@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { useApiMutation } from '@/core/api/use-api-mutation';
+import { AlertText } from '@/core/components/alert-text';
 import { Button } from '@/core/components/button';
 import { Column, Row } from '@/core/components/layout';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
@@ -70,9 +71,9 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
       {verification.isPending && (
         <Row gap="sm" justify="center">
           <Spinner />
-          <Text variant="callout" color="textSecondary">
+          <AlertText role="status" variant="callout" color="textSecondary">
             {strings.code.verifying}
-          </Text>
+          </AlertText>
         </Row>
       )}
       <RequestError

@@ -32,7 +32,7 @@ export function EmailForm({
   initialEmail,
   onCodeSent,
 }: EmailFormProps): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: initialEmail },
   });
@@ -67,7 +67,7 @@ export function EmailForm({
         onSubmitEditing={submitEmail}
       />
       {error ? (
-        <Banner message={invalidEmail} />
+        <Banner key={formState.submitCount} message={invalidEmail} />
       ) : (
         <RequestError error={codeRequest.error} onRetry={submitEmail} />
       )}

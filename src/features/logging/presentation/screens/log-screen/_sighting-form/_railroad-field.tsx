@@ -42,6 +42,7 @@ export function RailroadField(): ReactNode {
             key={id}
             label={reportingMark}
             isSelected={id === selectedId}
+            isExclusive
             onPress={() => onChange(id)}
           />
         ))}

@@ -29,7 +29,7 @@ export function SubmitButton({
   onSubmit,
 }: SubmitButtonProps): ReactNode {
   const { handleSubmit } = useSightingFormContext();
-  const { errors, isSubmitted } = useFormState<Draft>();
+  const { errors, isSubmitted, submitCount } = useFormState<Draft>();
   const { showConfirmation, showToast, showErrorToast } = useOverlays();
   const { reportError } = useServices();
   const isOnline = useIsOnline();
@@ -64,7 +64,9 @@ export function SubmitButton({
 
   return (
     <>
-      {isSubmitted && topmostError && <Banner message={topmostError} />}
+      {isSubmitted && topmostError && (
+        <Banner key={submitCount} message={topmostError} />
+      )}
       <Button
         label={label}
         isDisabled={isDisabled}

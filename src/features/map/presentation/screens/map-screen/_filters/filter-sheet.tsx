@@ -8,9 +8,9 @@ import { type ReactNode, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AlertText } from '@/core/components/alert-text';
 import { Button } from '@/core/components/button';
 import { Column, Row } from '@/core/components/layout';
-import { Text } from '@/core/components/text';
 import { SIZES, SPACING } from '@/core/theme/tokens';
 
 import { DEFAULT_FILTERS, type MapFilters } from '../../../../domain/filters';
@@ -65,14 +65,17 @@ export function FilterSheet({
     >
       <BottomSheetScrollView>
         <Column
+          onAccessibilityEscape={closeSheet}
+          // A flattened view receives no escape gesture.
+          collapsable={false}
           gap="lg"
           paddingX="lg"
           style={{ paddingBottom: SIZES.tabButtonOverhang + SPACING.lg }}
         >
           <Row gap="md">
-            <Text role="heading" variant="title" isFlexible>
+            <AlertText role="heading" variant="title" isFlexible>
               {strings.filters.title}
-            </Text>
+            </AlertText>
             <Button
               label={strings.filters.reset}
               variant="plain"

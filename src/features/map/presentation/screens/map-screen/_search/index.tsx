@@ -56,6 +56,7 @@ export function Search({ onSelect, onClose }: SearchProps): ReactNode {
     <Animated.View
       aria-modal
       role="dialog"
+      onAccessibilityEscape={onClose}
       entering={FadeIn.duration(DURATIONS_MS.short)}
       style={StyleSheet.absoluteFill}
     >

@@ -49,6 +49,7 @@ export function SearchResults({
     return (
       <CompactMessage
         icon={WifiOff}
+        isAnnounced
         title={coreStrings.offlineTitle}
         message={strings.search.offline}
       />
@@ -73,6 +74,7 @@ export function SearchResults({
     return (
       <CompactMessage
         icon={CircleAlert}
+        isAnnounced
         title={coreStrings.errorTitle}
         message={getErrorMessage(error)}
         action={{
@@ -84,6 +86,7 @@ export function SearchResults({
   return (
     <CompactMessage
       icon={SearchX}
+      isAnnounced
       title={strings.search.noResults(text)}
       message={parseError ? formatParseError(parseError) : strings.search.hint}
     />

@@ -100,6 +100,7 @@ export function SightingsSheet({
             strings.sheet.pendingCount(pendingPins.length),
         ])}
         isLoading={isLoadingOtherWindow}
+        isExpanded={isExpanded}
         onPress={() =>
           ref.current?.snapToIndex(
             isExpanded ? SHEET_INDEXES.collapsed : layout.sheetIndex + 1

@@ -25,6 +25,7 @@ interface SheetHeaderProps {
   readonly title: string;
   readonly subtitle: string;
   readonly isLoading: boolean;
+  readonly isExpanded: boolean;
   readonly onPress: () => void;
   readonly onClose: (() => void) | undefined;
   readonly onHeightChange: (height: number) => void;
@@ -52,6 +53,7 @@ export function SheetHeader({
   title,
   subtitle,
   isLoading,
+  isExpanded,
   onPress,
   onClose,
   onHeightChange,
@@ -65,6 +67,7 @@ export function SheetHeader({
     >
       <Touchable
         accessibilityHint={strings.sheet.toggleHint}
+        aria-expanded={isExpanded}
         onPress={onPress}
         style={{ flex: 1 }}
       >

@@ -10,8 +10,10 @@ import { Column, Row } from '@/core/components/layout';
 import { Spinner } from '@/core/components/spinner';
 import { StatusText } from '@/core/components/status-text';
 import { Text } from '@/core/components/text';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { strings as coreStrings } from '@/core/i18n/strings';
 import { useServices } from '@/core/services/services-context';
+import { SPACING } from '@/core/theme/tokens';
 import { useLocality } from '@/features/tracks/data/use-locality';
 import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 
@@ -32,6 +34,7 @@ export function LocationField(): ReactNode {
   const direction = useDraftField('direction').value;
   const locality = useLocality(position);
   const gpsError = useGpsPosition();
+  const hasLargeText = useHasLargeText();
   const openPicker = locationPicker.useOpen();
   const choosePosition = (): void =>
     openPicker({ position, source, direction }, onChange);
@@ -41,7 +44,7 @@ export function LocationField(): ReactNode {
     <Field label={strings.location.label} error={error}>
       {position ? (
         <Card>
-          <View style={{ height: MAP_HEIGHT }}>
+          <View aria-hidden style={{ height: MAP_HEIGHT }}>
             <TrackMap
               key={formatPosition(position)}
               initialCamera={{ center: position, zoom: PREVIEW_ZOOM }}
@@ -51,8 +54,13 @@ export function LocationField(): ReactNode {
               isInteractive={false}
             />
           </View>
-          <Row gap="md" paddingX="lg">
-            <Text variant="calloutStrong" isFlexible>
+          <Row
+            justify="space-between"
+            paddingX="lg"
+            isWrapping={hasLargeText}
+            style={{ columnGap: SPACING.md }}
+          >
+            <Text variant="calloutStrong">
               {locality?.locality ?? formatPosition(position)}
             </Text>
             <Button

@@ -48,6 +48,7 @@ export function PhotoOriginOffer({
       <Banner
         tone="primary"
         icon={Sparkles}
+        isAnnounced
         message={message}
         action={{ label: strings.photos.accept, onPress: acceptOffer }}
       />
