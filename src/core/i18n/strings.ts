@@ -1,3 +1,5 @@
+import { formatNumber } from '../format/text';
+
 export const strings = {
   back: 'Back',
   goBack: 'Go back',
@@ -17,6 +19,8 @@ export const strings = {
   offlineMessage:
     'This isn’t saved on your phone yet. It loads when you’re back online.',
   errorTitle: 'That didn’t load',
+  tooLong: (maxLength: number): string =>
+    `Keep it to ${formatNumber(maxLength)} characters.`,
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here will be lost.',

@@ -111,8 +111,6 @@ export const strings = {
       description: 'Describe the prize.',
       rules: 'Enter the official rules.',
     },
-    tooLong: (maxLength: number): string =>
-      `Use at most ${formatNumber(maxLength)} characters.`,
     invalidCount: (maxCount: number): string =>
       `Enter a whole number from 0 to ${formatNumber(maxCount)}.`,
     endNotAfterStart: 'The end must be after the start.',

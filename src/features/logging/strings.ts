@@ -118,8 +118,6 @@ export const strings = {
     outsideServiceArea: 'Rollby covers the US. Move the pin inside it.',
     future: 'That time hasn’t happened yet.',
     tooOld: `Sightings can be up to ${maxAgeDays} days old.`,
-    tooLong: (maxLength: number): string =>
-      `Keep it to ${maxLength} characters.`,
   },
   outbox: {
     title: 'Outbox',

@@ -28,8 +28,6 @@ export const strings = {
     detailsPlaceholder: 'Anything that helps the team check it',
     reasonRequired: 'Choose a reason.',
     detailsRequired: 'Tell us what’s wrong.',
-    detailsTooLong: (maxLength: number): string =>
-      `Keep it to ${maxLength} characters.`,
     privacy: 'Only the Rollby team sees who sent a report.',
     offline: 'You’re offline. Reconnect to send this report.',
     submit: 'Send report',

@@ -103,7 +103,6 @@ export const strings = {
     invalidKey: (max: number): string => `Use 1 to ${max} letters or digits.`,
     invalidYear: (min: number, max: number): string =>
       `Enter a year from ${min} to ${max}.`,
-    tooLong: (max: number): string => `Keep it to ${max} characters.`,
     reasonTooShort: (min: number): string =>
       `Give a reason of at least ${min} characters.`,
     noChanges: 'Change at least one detail.',

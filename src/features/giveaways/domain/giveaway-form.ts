@@ -2,6 +2,7 @@ import { addDays, startOfHour } from 'date-fns';
 import { z } from 'zod';
 
 import { LIMITS } from '@/core/api/generated/limits';
+import { strings as coreStrings } from '@/core/i18n/strings';
 
 import { strings } from '../strings';
 import type { Giveaway } from './giveaway';
@@ -24,7 +25,7 @@ function createTextSchema(
     .string()
     .trim()
     .min(1, requiredMessage)
-    .max(maxLength, form.tooLong(maxLength));
+    .max(maxLength, coreStrings.tooLong(maxLength));
 }
 
 const invalidCountMessage = form.invalidCount(maxRequiredSightings);

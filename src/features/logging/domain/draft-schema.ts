@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { isInServiceArea } from '@/core/geography/service-area';
+import { strings as coreStrings } from '@/core/i18n/strings';
 import { formatParseError } from '@/features/railroads/domain/format-parse-error';
 import type { Railroad } from '@/features/railroads/domain/railroad';
 
@@ -38,7 +39,7 @@ type ErrorMessage = string | undefined;
 
 function checkLength(text: string, maxLength: number): ErrorMessage {
   return text.trim().length > maxLength
-    ? messages.tooLong(maxLength)
+    ? coreStrings.tooLong(maxLength)
     : undefined;
 }
 

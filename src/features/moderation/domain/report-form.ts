@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
 import { LIMITS } from '@/core/api/generated/limits';
+import { strings as coreStrings } from '@/core/i18n/strings';
 
 import { strings } from '../strings';
 
@@ -17,10 +18,7 @@ export const reportFormSchema = z
     details: z
       .string()
       .trim()
-      .max(
-        MAX_DETAILS_LENGTH,
-        strings.report.detailsTooLong(MAX_DETAILS_LENGTH)
-      ),
+      .max(MAX_DETAILS_LENGTH, coreStrings.tooLong(MAX_DETAILS_LENGTH)),
   })
   .refine(
     ({ choice, details }) =>

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import type { Schemas } from '@/core/api/types';
+import { strings as coreStrings } from '@/core/i18n/strings';
 
 import { strings } from '../strings';
 import { ENTRY_FIELDS, type EntryValues, type SuggestionTarget } from './entry';
@@ -17,7 +18,7 @@ const MAX_KEY_LENGTHS = {
 const textSchema = z
   .string()
   .trim()
-  .max(maxFieldLength, strings.form.tooLong(maxFieldLength))
+  .max(maxFieldLength, coreStrings.tooLong(maxFieldLength))
   .transform((text) => text || null);
 
 const yearError = strings.form.invalidYear(minBuildYear, maxBuildYear);
@@ -54,7 +55,7 @@ const formSchema = z.object({
     .string()
     .trim()
     .min(minReasonLength, strings.form.reasonTooShort(minReasonLength))
-    .max(maxReasonLength, strings.form.tooLong(maxReasonLength)),
+    .max(maxReasonLength, coreStrings.tooLong(maxReasonLength)),
 });
 
 export type FormInput = z.input<typeof formSchema>;

@@ -68,7 +68,7 @@ test('stays on the next screen when a save ends after the form has closed', asyn
 
 test.each([
   ['Title', ' ', 'Enter a title.'],
-  ['Title', 'a'.repeat(61), 'Use at most 60 characters.'],
+  ['Title', 'a'.repeat(61), 'Keep it to 60 characters.'],
   ['Sightings needed to enter', '2.5', 'Enter a whole number from 0 to 1,000.'],
 ])('refuses %s %j', async (label, text, expected) => {
   await renderDraft();
