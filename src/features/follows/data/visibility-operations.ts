@@ -24,3 +24,11 @@ export const VISIBILITY_EVENT_OPERATIONS: readonly OperationId[] = [
   ...VISIBILITY_OPERATIONS,
   'getCurrentUser',
 ];
+
+/** The reads whose result a moderator's decision on a report can change. */
+export const MODERATION_OPERATIONS: readonly OperationId[] = [
+  ...VISIBILITY_OPERATIONS,
+  'listOpenReports',
+  'listHiddenSightings',
+  'listSuspendedUsers',
+];

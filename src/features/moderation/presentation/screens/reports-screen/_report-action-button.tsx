@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { OperationId } from '@/core/api/types';
 import { useApiMutation } from '@/core/api/use-api-mutation';
 import { Button } from '@/core/components/button';
 import { Column } from '@/core/components/layout';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
-import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operations';
+import { MODERATION_OPERATIONS } from '@/features/follows/data/visibility-operations';
 
 import { strings } from '../../../strings';
 
@@ -16,13 +15,6 @@ const ACTION_VARIANTS = {
   suspendUser: 'destructive',
   reinstateUser: 'tinted',
 } as const;
-
-const AFFECTED_OPERATIONS: readonly OperationId[] = [
-  'listOpenReports',
-  'listHiddenSightings',
-  'listSuspendedUsers',
-  ...VISIBILITY_OPERATIONS,
-];
 
 interface ReportActionButtonProps {
   readonly action: keyof typeof ACTION_VARIANTS;
@@ -38,7 +30,7 @@ export function ReportActionButton({
   const variant = ACTION_VARIANTS[action];
   const { showConfirmation, showToast, showApiError } = useOverlays();
   const { mutate, isPending } = useApiMutation(action, {
-    invalidates: AFFECTED_OPERATIONS,
+    invalidates: MODERATION_OPERATIONS,
     onSuccess: () => showToast(successMessage),
     onError: (error) => showApiError(error, strings.errors),
   });

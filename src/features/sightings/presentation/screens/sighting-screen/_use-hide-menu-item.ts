@@ -6,7 +6,7 @@ import {
   useOverlays,
 } from '@/core/components/overlays/use-overlays';
 import { useGoBackIfFocused } from '@/core/navigation/go-back';
-import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operations';
+import { MODERATION_OPERATIONS } from '@/features/follows/data/visibility-operations';
 
 import { strings } from '../../../strings';
 
@@ -15,11 +15,7 @@ export function useHideMenuItem(id: string): MenuItem {
   const goBackIfFocused = useGoBackIfFocused();
   const { showConfirmation, showToast, showApiError } = useOverlays();
   const { mutate } = useApiMutation('hideSighting', {
-    invalidates: [
-      'listOpenReports',
-      'listHiddenSightings',
-      ...VISIBILITY_OPERATIONS,
-    ],
+    invalidates: MODERATION_OPERATIONS,
     onSuccess() {
       showToast(strings.actions.hidden);
       goBackIfFocused();
