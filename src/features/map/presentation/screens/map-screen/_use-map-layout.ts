@@ -11,7 +11,7 @@ export const BOTTOM_CONTROLS_HEIGHT = SIZES.touchTarget + SPACING.md;
 /** The minimum distance from the top controls to the bottom controls. */
 export const BOTTOM_CONTROLS_MARGIN = SPACING.xl;
 
-/** Used until the parts are measured. */
+/** A measurement replaces `topControls` and `sheetHeader`, but not `tabBar`. */
 const ESTIMATED_HEIGHTS = { topControls: 112, sheetHeader: 82, tabBar: 80 };
 const HALF_SHEET_LIST = {
   screenFraction: 0.23,

@@ -22,12 +22,12 @@ export function RosterScreen(): ReactNode {
   const { AdSlot } = useServices();
   const [targetType, setTargetType] = useState<TargetType>('locomotive');
   const [text, setText] = useState('');
-  const typedText = useDebouncedValue(text.trim());
+  const debouncedText = useDebouncedValue(text.trim());
   const railroads = useRailroads();
   const searchText =
     targetType === 'locomotive'
-      ? getLocomotiveQuery(typedText, railroads)
-      : typedText;
+      ? getLocomotiveQuery(debouncedText, railroads)
+      : debouncedText;
   return (
     <Screen
       kind="tab"
