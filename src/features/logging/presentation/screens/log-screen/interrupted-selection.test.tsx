@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { Button } from '@/core/components/button';
-import { usePhotoPicker } from '@/features/photos/presentation/use-photo-picker';
 import { neverRespond } from '@/test/fake-api';
 import { LIBRARY_IMAGE } from '@/test/fake-services';
 import { renderLogging } from '@/test/log-form';
+import { openPhotoSourceMenu } from '@/test/photos';
 import { pressButton } from '@/test/press';
-import { renderScreen } from '@/test/render-screen';
 import { createSighting } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
@@ -41,12 +39,7 @@ test('a new sighting ignores a photo that was selected for an edit', async () =>
 });
 
 test('a new sighting ignores a photo that was selected on another screen', async () => {
-  function PickerScreen() {
-    const { showSourceMenu } = usePhotoPicker(jest.fn());
-    return <Button label="Add" onPress={showSourceMenu} />;
-  }
-  const app = await renderScreen(PickerScreen, { user: createCurrentUser() });
-  await pressButton('Add');
+  const app = await openPhotoSourceMenu({ user: createCurrentUser() });
 
   await restartDuringSelection(app);
 
