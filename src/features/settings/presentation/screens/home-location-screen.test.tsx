@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { err } from 'neverthrow';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
+import { emitAppState } from '@/test/app-state';
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -73,8 +74,7 @@ test('removes the notice once location is allowed in the system settings', async
   );
   await pressButton('Use current location');
   await pressButton('Open Settings');
-  const [, notifyChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
-  await act(() => notifyChange('active'));
+  await emitAppState('active');
   expect(screen.queryByText(/Location is off/)).toBeNull();
 });
 

@@ -1,9 +1,9 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { Button } from '@/core/components/button';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { emitAppState } from '@/test/app-state';
 import { createBadge } from '@/test/badges';
 import { createPage, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
@@ -18,8 +18,6 @@ jest.mock('expo-haptics', () => ({
 }));
 
 const newBadge = createBadge({ earnedAt: '2027-01-10T12:00:00Z', isNew: true });
-
-afterEach(() => act(() => focusManager.setFocused(undefined)));
 
 function ToastScreen() {
   const { showToast } = useOverlays();
@@ -65,10 +63,10 @@ test('shows for 5 seconds in all when a toast interrupts it', async () => {
 
 test('is still shown after the app returns from the background', async () => {
   const app = await renderCelebration([newBadge]);
-  await act(() => focusManager.setFocused(false));
+  await emitAppState('background');
   await app.advanceTime(6000);
 
-  await act(() => focusManager.setFocused(true));
+  await emitAppState('active');
 
   expect(screen.getByText('Badge earned')).toBeOnTheScreen();
 });

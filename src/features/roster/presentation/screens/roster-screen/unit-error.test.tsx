@@ -6,6 +6,13 @@ import { createLocomotive } from '@/test/roster';
 
 import { RosterScreen } from '.';
 
+async function searchRoster(text, results) {
+  await renderScreen(RosterScreen, {
+    api: { searchLocomotives: () => createPage(results) },
+  });
+  await userEvent.paste(await screen.findByRole('searchbox'), text);
+}
+
 test.each([
   ['93??', '“93??” isn’t a road number.'],
   ['1234567', '“1234567” isn’t a road number.'],
@@ -13,20 +20,13 @@ test.each([
   ['SD70ACe', 'Add the unit and others will confirm it.'],
   ['big boy', 'Add the unit and others will confirm it.'],
 ])('a search for %j without results says %j', async (text, expected) => {
-  await renderScreen(RosterScreen, {
-    api: { searchLocomotives: () => createPage([]) },
-  });
-
-  await userEvent.paste(await screen.findByRole('searchbox'), text);
+  await searchRoster(text, []);
 
   expect(await screen.findByText(expected, { exact: false })).toBeOnTheScreen();
 });
 
 async function searchWithResult(text) {
-  await renderScreen(RosterScreen, {
-    api: { searchLocomotives: () => createPage([createLocomotive()]) },
-  });
-  await userEvent.paste(await screen.findByRole('searchbox'), text);
+  await searchRoster(text, [createLocomotive()]);
   await screen.findByText('Virginian');
 }
 
