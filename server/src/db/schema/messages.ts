@@ -30,8 +30,6 @@ export const messages = pgTable(
   ]
 );
 
-export type MessageRow = typeof messages.$inferSelect;
-
 /** One row for each user with a message. It orders the support inbox. */
 export const messageThreads = pgTable(
   'message_threads',
