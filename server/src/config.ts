@@ -20,8 +20,8 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
     z.url({ protocol: /^smtps?$/, error: 'must be an smtp: or smtps: URL' })
   ),
   MAIL_FROM: requiredSetting,
-  PHOTO_DIRECTORY: requiredSetting.optional(),
-  S3_BUCKET: requiredSetting.optional(),
+  PHOTO_DIRECTORY: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: z.url().optional(),
   S3_REGION: z.string().default('us-east-1'),
 });
