@@ -14,8 +14,9 @@ const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 export const WAIT_OPTIONS = { timeout: 120_000, interval: 100 };
 
 /**
- * A server inside the test, on the real time and without job workers. It
- * creates the rows, and is a second process beside {@link startServerProcess}.
+ * A server inside the test, without job workers. Its clock stays at the real
+ * time of each test's start. It creates the rows, and is a second process
+ * beside {@link startServerProcess}.
  */
 export function usePeerServer() {
   vi.setConfig({ testTimeout: 300_000 });
