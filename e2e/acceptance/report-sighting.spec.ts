@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  chooseMenuItem,
   createModerator,
   createUser,
   expect,
@@ -17,8 +18,7 @@ test('a moderator hides a reported sighting, and it leaves the open screen', asy
   const details = `Photo ${randomUUID()}`;
   const reporterPage = await createDevice({ account: await createUser() });
   await reporterPage.goto(`/sighting/${sightingId}`);
-  await reporterPage.getByRole('button', { name: 'More options' }).click();
-  await reporterPage.getByText('Report sighting').click();
+  await chooseMenuItem(reporterPage, 'Report sighting');
   await reporterPage.getByRole('radio', { name: 'Stolen photo' }).click();
   await reporterPage.getByLabel('Details').fill(details);
   await reporterPage.getByRole('button', { name: 'Send report' }).click();

@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import {
+  chooseMenuItem,
   createUser,
   expect,
   listSightings,
@@ -20,11 +19,6 @@ async function publishSighting(lat: number) {
   await markFirstBadgeSeen(author);
   const mapUrl = `/?focusId=${id}&focusLat=${lat}&focusLng=${position.lng}`;
   return { author, id, mapUrl };
-}
-
-async function chooseMenuItem(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name: 'More options' }).click();
-  await page.getByRole('button', { name }).click();
 }
 
 test('an edit reaches the open sighting on a second device', async ({

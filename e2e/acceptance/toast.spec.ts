@@ -1,4 +1,10 @@
-import { createUser, expect, logSighting, test } from '../support';
+import {
+  chooseMenuItem,
+  createUser,
+  expect,
+  logSighting,
+  test,
+} from '../support';
 
 test('a toast shows in the lower half of the screen', async ({
   createDevice,
@@ -7,8 +13,7 @@ test('a toast shows in the lower half of the screen', async ({
   const sightingId = await logSighting(author, { lat: 44.368, lng: -100.351 });
   const page = await createDevice({ account: await createUser() });
   await page.goto(`/sighting/${sightingId}`);
-  await page.getByRole('button', { name: 'More options' }).click();
-  await page.getByText('Report sighting').click();
+  await chooseMenuItem(page, 'Report sighting');
   await page.getByRole('radio', { name: 'Stolen photo' }).click();
 
   await page.getByRole('button', { name: 'Send report' }).click();

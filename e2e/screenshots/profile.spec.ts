@@ -1,6 +1,7 @@
 import {
   captureOfflineScreen,
   captureScreen,
+  chooseMenuItem,
   createUser,
   expect,
   failResponse,
@@ -68,8 +69,7 @@ test("another user's profile", async ({ createDevice }) => {
   await expect(page.getByRole('button', { name: 'Follow @' })).toBeVisible();
   await captureScreen(page, 'user');
 
-  await page.getByRole('button', { name: 'More options' }).click();
-  await page.getByText('Block', { exact: true }).click();
+  await chooseMenuItem(page, 'Block');
   await expect(page.getByText('Block @iron_triangle?')).toBeVisible();
   await captureScreen(page, 'user-block');
 });

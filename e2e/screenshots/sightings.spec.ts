@@ -5,6 +5,7 @@ import { subDays } from 'date-fns';
 import {
   captureOfflineScreen,
   captureScreen,
+  chooseMenuItem,
   createUser,
   expect,
   failResponse,
@@ -114,8 +115,7 @@ test('own sighting with the longest text', async ({ createDevice }) => {
 test('report form of a sighting', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto(`/sighting/${await logSighting(await createUser())}`);
-  await page.getByRole('button', { name: 'More options' }).click();
-  await page.getByRole('button', { name: 'Report sighting' }).click();
+  await chooseMenuItem(page, 'Report sighting');
   await expect(page.getByText('What’s wrong?')).toBeVisible();
   await captureScreen(page, 'report-sighting');
 });

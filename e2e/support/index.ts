@@ -3,6 +3,7 @@ export * from './api';
 export * from './capture';
 export { pickPhotos, setOffline, setPosition } from './device';
 export * from './fixtures';
+export * from './menu';
 export * from './query-states';
 export * from './responses';
 export * from './sightings';
