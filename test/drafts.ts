@@ -5,6 +5,7 @@ import {
 } from '@/features/logging/domain/draft';
 
 import { RAILROADS } from './railroads';
+import { FOSTORIA } from './sightings';
 
 /** NS 8099, trackside at Fostoria just now. */
 export function createValidDraft(values: Partial<ValidDraft> = {}): ValidDraft {
@@ -12,7 +13,7 @@ export function createValidDraft(values: Partial<ValidDraft> = {}): ValidDraft {
     ...createDraft('first', INITIAL_DEFAULTS, new Date()),
     railroadId: RAILROADS.NS.id,
     locomotives: [{ railroadId: null, number: '8099', isDpu: false }],
-    position: { lat: 41.153, lng: -83.409 },
+    position: FOSTORIA,
     ...values,
   };
 }

@@ -11,11 +11,10 @@ import { SightingSync } from '@/features/sightings/presentation/components/sight
 import { createPage } from './fake-api';
 import { createFakeServices } from './fake-services';
 import { renderScreen, type ScreenOptions } from './render-screen';
-import { createSighting } from './sightings';
+import { createSighting, FOSTORIA } from './sightings';
 
 type Sighting = Schemas['Sighting'];
 
-export const FOSTORIA = { lat: 41.153, lng: -83.409 };
 export const AT_FOSTORIA = { homeLat: FOSTORIA.lat, homeLng: FOSTORIA.lng };
 
 /** Sighting number `index`, north of Fostoria. Its locality is "Town <index>". */

@@ -2,6 +2,8 @@ import type { Output, Schemas } from '@/core/api/types';
 
 import { RAILROADS } from './railroads';
 
+export const FOSTORIA = { lat: 41.153, lng: -83.409 };
+
 export function createSightingLocomotive(
   values: Partial<Schemas['SightingLocomotive']> = {}
 ): Schemas['SightingLocomotive'] {
@@ -38,8 +40,7 @@ export function createSighting(
     direction: 'E',
     source: 'trackside',
     railcamName: null,
-    lat: 41.153,
-    lng: -83.409,
+    ...FOSTORIA,
     locality: 'Fostoria, OH',
     subdivision: null,
     timeZone: 'America/New_York',

@@ -17,7 +17,7 @@ import type {
 const MAP_SIZE_PT = { width: 390, height: 844 };
 
 /** The viewport of a phone-sized map, without Mercator distortion. */
-export function createViewport(camera: MapCamera): MapViewport {
+function createViewport(camera: MapCamera): MapViewport {
   const degreesPerPoint = getLngDegreesPerPoint(camera.zoom);
   const lngRadius = (degreesPerPoint * MAP_SIZE_PT.width) / 2;
   const latRadius = (degreesPerPoint * MAP_SIZE_PT.height) / 2;

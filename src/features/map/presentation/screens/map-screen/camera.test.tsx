@@ -7,12 +7,12 @@ import {
   AT_FOSTORIA,
   createLocatedServices,
   createMapSighting,
-  FOSTORIA,
   getCamera,
   queryPins,
   renderMap,
 } from '@/test/map';
 import { pressButton } from '@/test/press';
+import { FOSTORIA } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 const GALESBURG = { lat: 40.94, lng: -90.36 };

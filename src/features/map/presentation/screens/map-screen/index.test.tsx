@@ -10,12 +10,12 @@ import {
   createLocatedServices,
   createMapSighting,
   createPinSet,
-  FOSTORIA,
   getCamera,
   queryPins,
   renderMap,
 } from '@/test/map';
 import { pressButton } from '@/test/press';
+import { FOSTORIA } from '@/test/sightings';
 
 describe('pins', () => {
   test('a pin opens its sighting', async () => {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createValidDraft } from '@/test/drafts';
-import { createMapSighting, FOSTORIA, queryPins, renderMap } from '@/test/map';
+import { createMapSighting, queryPins, renderMap } from '@/test/map';
 import { storeOutboxItems } from '@/test/outbox';
 import { pressButton } from '@/test/press';
+import { FOSTORIA } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 const sighting = createMapSighting(1);
