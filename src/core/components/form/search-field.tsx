@@ -2,13 +2,18 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
+import { LIMITS } from '../../api/generated/limits';
 import { strings } from '../../i18n/strings';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../icon-button';
 import { Column } from '../layout';
 import { Input } from './input';
 
-const MAX_SEARCH_LENGTH = 60;
+/** The longest `q` that both the roster and the people search accept. */
+const MAX_SEARCH_LENGTH = Math.min(
+  LIMITS.roster.maxQueryLength,
+  LIMITS.profiles.maxSearchLength
+);
 
 interface SearchFieldProps {
   /** Also the accessibility label. */
