@@ -1,10 +1,7 @@
-import { router } from 'expo-router';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 
 import type { OperationId } from '@/core/api/types';
 import { useApiCache } from '@/core/api/use-api-cache';
-import { Banner } from '@/core/components/banner';
 import { EmptyState } from '@/core/components/empty-state';
 import { Column } from '@/core/components/layout';
 import { SectionHeader } from '@/core/components/section-header';
@@ -15,6 +12,7 @@ import { SightingListScreen } from '@/features/sightings/presentation/components
 import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
 import { strings } from '../../../strings';
+import { OutboxBanner } from './_outbox-banner';
 import { OwnProfileHeader } from './_own-profile-header';
 import { OwnProfileLinks } from './_own-profile-links';
 import { OwnProfileSummary } from './_own-profile-summary';
@@ -46,17 +44,7 @@ export function OwnProfile({
       header={
         <>
           <OwnProfileHeader user={user} />
-          {pendingCount > 0 && (
-            <Banner
-              tone="warning"
-              icon={CloudUpload}
-              message={strings.outbox.pendingCount(pendingCount)}
-              action={{
-                label: strings.outbox.open,
-                onPress: () => router.push('/outbox'),
-              }}
-            />
-          )}
+          <OutboxBanner />
           <OwnProfileSummary userId={user.id} />
           <OwnProfileLinks isModerator={user.role === 'moderator'} />
           <Column>

@@ -143,3 +143,14 @@ test('leads a suspended user to the team', async () => {
 
   expect(app.getPathname()).toBe('/messages');
 });
+
+test('links a suspended user to the outbox', async () => {
+  const suspendedAt = '2027-01-10T12:00:00.000Z';
+  await storeOutboxItems([createValidDraft()]);
+  const app = await renderOwnProfile({}, createCurrentUser({ suspendedAt }));
+  await screen.findByText('Your account is suspended');
+
+  await pressButton('Outbox');
+
+  expect(app.getPathname()).toBe('/outbox');
+});

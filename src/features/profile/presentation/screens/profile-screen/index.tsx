@@ -13,6 +13,7 @@ import { SuspensionNotice } from '@/features/auth/presentation/components/suspen
 import { strings } from '../../../strings';
 import { ProfileSkeleton } from '../../components/profile-skeleton';
 import { GuestProfile } from './_guest-profile';
+import { OutboxBanner } from './_outbox-banner';
 import { OwnProfile } from './_own-profile';
 import { SettingsButton } from './_settings-button';
 
@@ -31,7 +32,12 @@ export function ProfileScreen(): ReactNode {
       onRefresh={isSuspended ? currentUser.refetch : undefined}
     >
       {!session && <GuestProfile />}
-      {isSuspended && <SuspensionNotice />}
+      {isSuspended && (
+        <>
+          <OutboxBanner />
+          <SuspensionNotice />
+        </>
+      )}
       {session && !isSuspended && (
         <QueryFallback query={currentUser} skeleton={<ProfileSkeleton />} />
       )}
