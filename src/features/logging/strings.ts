@@ -163,6 +163,8 @@ export const strings = {
     },
   },
   errors: {
+    account_suspended:
+      'It was sent during a suspension. Retry once you can post again.',
     observed_too_long_ago: `It’s more than ${maxAgeDays} days old. Edit its time or discard it.`,
     observed_in_future: 'Its time is in the future. Check your phone’s clock.',
     outside_service_area: 'Its pin is outside the US.',

@@ -70,6 +70,18 @@ test('an item that passed 7 days shows the reason', async () => {
   ).toBeOnTheScreen();
 });
 
+test('an item refused during a suspension asks for a retry after it', async () => {
+  const api = { createSighting: () => throwApiError(403, 'account_suspended') };
+
+  await restoreNetwork(await openOfflineOutbox(['first'], { api }));
+
+  expect(
+    screen.getByText(
+      'It was sent during a suspension. Retry once you can post again.'
+    )
+  ).toBeOnTheScreen();
+});
+
 test('Retry sends a refused item again', async () => {
   const app = await openOfflineOutbox(['first'], {
     api: { createSighting: () => throwApiError(403, 'account_suspended') },
