@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -51,59 +52,86 @@ function LegalLinks(): ReactNode {
   );
 }
 
+/** Keeps content that the keyboard scrolls up apart from the status bar. */
+function StatusBarBackdrop(): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      testID="status-bar-backdrop"
+      style={{
+        position: 'absolute',
+        top: 0,
+        left: 0,
+        right: 0,
+        height: insets.top,
+        backgroundColor: colors.background,
+      }}
+    />
+  );
+}
+
 export function WelcomeStep(props: EmailFormProps): ReactNode {
   const { colors } = useTheme();
   const { SignInShortcuts } = useServices();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
-    <KeyboardAwareScrollView
-      bounces={false}
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      style={{ backgroundColor: colors.background }}
-      contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
-    >
-      <MapBackdrop />
-      <Column
-        style={{
-          position: 'absolute',
-          top: insets.top + SPACING.sm,
-          left: SPACING.lg,
-        }}
+    <Column isFlexible>
+      <KeyboardAwareScrollView
+        testID="welcome-step"
+        bounces={false}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > SPACING.sm)
+        }
+        style={{ backgroundColor: colors.background }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
       >
-        <IconButton
-          icon={X}
-          accessibilityLabel={coreStrings.close}
-          onPress={goBack}
-        />
-      </Column>
-      <Column gap="md" paddingX="xl" style={{ marginTop: -SIZES.control }}>
-        <Image
-          source={APP_ICON}
+        <MapBackdrop />
+        <Column
           style={{
-            width: SIZES.thumbnail,
-            height: SIZES.thumbnail,
-            borderRadius: RADII.field,
+            position: 'absolute',
+            top: insets.top + SPACING.sm,
+            left: SPACING.lg,
           }}
-        />
-        <Column gap="xs" style={{ paddingBottom: SPACING.sm }}>
-          <Text role="heading" variant="largeTitle">
-            {strings.welcome.appName}
-          </Text>
-          <Text color="textSecondary">{strings.welcome.tagline}</Text>
-        </Column>
-        <EmailForm {...props} />
-        <SocialSignIn />
-        {SignInShortcuts && <SignInShortcuts />}
-        <Column>
-          <Button
-            label={strings.welcome.browse}
-            variant="plain"
+        >
+          <IconButton
+            icon={X}
+            accessibilityLabel={coreStrings.close}
             onPress={goBack}
           />
-          <LegalLinks />
         </Column>
-      </Column>
-    </KeyboardAwareScrollView>
+        <Column gap="md" paddingX="xl" style={{ marginTop: -SIZES.control }}>
+          <Image
+            source={APP_ICON}
+            style={{
+              width: SIZES.thumbnail,
+              height: SIZES.thumbnail,
+              borderRadius: RADII.field,
+            }}
+          />
+          <Column gap="xs" style={{ paddingBottom: SPACING.sm }}>
+            <Text role="heading" variant="largeTitle">
+              {strings.welcome.appName}
+            </Text>
+            <Text color="textSecondary">{strings.welcome.tagline}</Text>
+          </Column>
+          <EmailForm {...props} />
+          <SocialSignIn />
+          {SignInShortcuts && <SignInShortcuts />}
+          <Column>
+            <Button
+              label={strings.welcome.browse}
+              variant="plain"
+              onPress={goBack}
+            />
+            <LegalLinks />
+          </Column>
+        </Column>
+      </KeyboardAwareScrollView>
+      {isScrolled && <StatusBarBackdrop />}
+    </Column>
   );
 }
