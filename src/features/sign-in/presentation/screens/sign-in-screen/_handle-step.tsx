@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router, usePreventRemove } from 'expo-router';
+import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
@@ -23,6 +23,7 @@ import { strings as authStrings } from '@/features/auth/strings';
 import { MAIN_RULES } from '@/features/legal/presentation/legal-pages';
 
 import { strings } from '../../../strings';
+import { useBackAction } from './_use-back-action';
 
 const formSchema = z.object({ handle: handleSchema });
 
@@ -37,7 +38,7 @@ export function HandleStep(): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { handle: '' },
   });
-  usePreventRemove(true, signOut);
+  useBackAction(signOut);
 
   const saveHandle = handleSubmit(({ handle }) =>
     userUpdate.mutate(

@@ -1,4 +1,3 @@
-import { usePreventRemove } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 
@@ -18,6 +17,7 @@ import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operat
 import { useSignOutAndErase } from '../../../data/use-sign-out-and-erase';
 import { strings } from '../../../strings';
 import { RequestError } from './_request-error';
+import { useBackAction } from './_use-back-action';
 
 export function DeletionPendingStep({
   requestedAt,
@@ -36,7 +36,7 @@ export function DeletionPendingStep({
       showToast(text.cancelled);
     },
   });
-  usePreventRemove(true, signOut);
+  useBackAction(signOut);
 
   return (
     <ScrollScreen

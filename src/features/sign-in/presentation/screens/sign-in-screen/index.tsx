@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/core/components/button';
@@ -6,7 +6,7 @@ import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { SkeletonRows } from '@/core/components/skeleton';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
-import { goBack } from '@/core/navigation/go-back';
+import { goBack, useGoBackIfFocused } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
 import {
   type CurrentUser,
@@ -43,12 +43,18 @@ function FinishedStep(): ReactNode {
 
 function AccountSteps({ user }: { readonly user: CurrentUser }): ReactNode {
   const isNarrow = useIsNarrowLayout();
-  const [isNewAccount] = useState(user.handle === null);
+  const isFocused = useIsFocused();
+  const goBackIfFocused = useGoBackIfFocused();
+  // After a link, two sign-in screens can be on the stack. Only the one that
+  // saves the handle asks for a home.
+  const [hasHomeStep, setHasHomeStep] = useState(false);
+  if (user.handle === null && hasHomeStep !== isFocused)
+    setHasHomeStep(isFocused);
   if (user.deletionRequestedAt)
     return <DeletionPendingStep requestedAt={user.deletionRequestedAt} />;
   if (user.suspendedAt) return <SuspendedStep />;
   if (user.handle === null) return <HandleStep />;
-  if (!isNewAccount) return <FinishedStep />;
+  if (!hasHomeStep) return <FinishedStep />;
   return (
     <HomeLocationEditor
       kind="tab"
@@ -61,7 +67,7 @@ function AccountSteps({ user }: { readonly user: CurrentUser }): ReactNode {
           onPress={goBack}
         />
       }
-      onSaved={goBack}
+      onSaved={goBackIfFocused}
     />
   );
 }
