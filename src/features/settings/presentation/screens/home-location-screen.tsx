@@ -5,7 +5,7 @@ import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
-import { goBack } from '@/core/navigation/go-back';
+import { useGoBackIfFocused } from '@/core/navigation/go-back';
 import { SIZES } from '@/core/theme/tokens';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { useUpdateCurrentUser } from '@/features/auth/data/use-update-current-user';
@@ -33,11 +33,12 @@ function HomeLocationSettings(): ReactNode {
   const { data: user } = userQuery;
   const { showConfirmation, showToast, showApiError } = useOverlays();
   const userUpdate = useUpdateCurrentUser();
+  const goBackIfFocused = useGoBackIfFocused();
 
   function removeHome(): void {
     userUpdate.mutate(
       { body: { homeLat: null, homeLng: null } },
-      { onSuccess: goBack, onError: (error) => showApiError(error) }
+      { onSuccess: goBackIfFocused, onError: (error) => showApiError(error) }
     );
   }
 
@@ -72,7 +73,7 @@ function HomeLocationSettings(): ReactNode {
         )
       }
       onSaved={() => {
-        goBack();
+        goBackIfFocused();
         showToast(strings.homeSaved);
       }}
     />

@@ -1,8 +1,10 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { SkeletonFields } from '@/core/components/skeleton';
+import { DismissTo } from '@/core/navigation/dismiss-to';
 import { useDiscardGuard } from '@/core/navigation/use-discard-guard';
 import { useServices } from '@/core/services/services-context';
+import { useSession } from '@/core/session/session-context';
 import { useStoreApi } from '@/core/stores/use-store';
 import { useSighting } from '@/features/sightings/data/use-sighting';
 import { SightingFallback } from '@/features/sightings/presentation/components/sighting-fallback';
@@ -62,6 +64,7 @@ function EditForm({ draft, isPublished }: EditFormProps): ReactNode {
 }
 
 function EditPublishedSighting({ id }: { readonly id: string }): ReactNode {
+  const { accountId } = useSession();
   const result = useSighting(id);
   const sighting = result.query.data;
 
@@ -75,6 +78,8 @@ function EditPublishedSighting({ id }: { readonly id: string }): ReactNode {
       />
     );
   }
+  if (sighting.userId !== accountId)
+    return <DismissTo href={`/sighting/${id}`} />;
   return <EditForm draft={createDraftFromSighting(sighting)} isPublished />;
 }
 

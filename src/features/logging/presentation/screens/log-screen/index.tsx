@@ -1,7 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
+import { useInitialParams } from '@/core/navigation/use-initial-params';
 import { useIsStoreHydrated } from '@/core/stores/use-store';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 import { LOCOMOTIVE_NUMBER_PATTERN } from '@/features/railroads/domain/parse-locomotives';
@@ -25,7 +25,7 @@ const leaderParamsSchema = z
  * one, whose leader `railroadId` and `number` prefill.
  */
 function SightingEditor(): ReactNode {
-  const { sightingId, ...params } = useLocalSearchParams<{
+  const { sightingId, ...params } = useInitialParams<{
     sightingId?: string;
   }>();
   const isDraftLoaded = useIsStoreHydrated(draftStore);

@@ -1,5 +1,4 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
@@ -7,6 +6,7 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { SkeletonFields } from '@/core/components/skeleton';
+import { useInitialParams } from '@/core/navigation/use-initial-params';
 import { useIsSuspended } from '@/features/auth/data/use-current-user';
 import { SuspensionScreen } from '@/features/auth/presentation/components/suspension-screen';
 
@@ -57,7 +57,7 @@ function CorrectionForm({
 }
 
 export function SuggestScreen(): ReactNode {
-  const target = targetSchema.parse(useLocalSearchParams());
+  const target = targetSchema.parse(useInitialParams());
   if (useIsSuspended()) return <SuspensionScreen kind="modal" />;
   return target.targetId ? (
     <CorrectionForm target={target} />

@@ -1,8 +1,9 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Column } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { DismissTo } from '@/core/navigation/dismiss-to';
 import { PhotoViewer } from '@/features/photos/presentation/components/photo-viewer';
 
 import { useSighting } from '../../../data/use-sighting';
@@ -27,7 +28,7 @@ export function PhotoViewerScreen(): ReactNode {
   if (!photos || result.unavailability) {
     return <SightingFallback {...result} skeleton={<PhotoSkeleton />} />;
   }
-  if (photos.length === 0) return <Redirect href={`/sighting/${id}`} />;
+  if (photos.length === 0) return <DismissTo href={`/sighting/${id}`} />;
 
   const requestedIndex = Number(index);
   return (
