@@ -1,4 +1,3 @@
-import { usePreventRemove } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { LIMITS } from '@/core/api/generated/limits';
@@ -15,6 +14,7 @@ import { useCompleteSignIn } from '../../../data/use-complete-sign-in';
 import { strings } from '../../../strings';
 import { CodeInput } from './_code-input';
 import { RequestError } from './_request-error';
+import { useBackAction } from './_use-back-action';
 import { useResendCountdown } from './_use-resend-countdown';
 
 interface CodeStepProps {
@@ -26,7 +26,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
   const { showToast } = useOverlays();
   const [code, setCode] = useState('');
   const { remainingSeconds, restartCountdown } = useResendCountdown();
-  usePreventRemove(true, onBack);
+  useBackAction(onBack);
 
   const verification = useApiMutation('verifyEmailCode', {
     onSuccess: useCompleteSignIn(),
