@@ -9,6 +9,7 @@ import { createSighting } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 const sighting = createSighting({
+  userId: createCurrentUser().id,
   observedAt: subDays(new Date(), 30).toISOString(),
 });
 

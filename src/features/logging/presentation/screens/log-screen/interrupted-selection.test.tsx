@@ -27,7 +27,7 @@ test('a new sighting recovers the photo that was selected for it', async () => {
 });
 
 test('a new sighting ignores a photo that was selected for an edit', async () => {
-  const sighting = createSighting();
+  const sighting = createSighting({ userId: createCurrentUser().id });
   const app = await renderLogging({
     url: `/log?sightingId=${sighting.id}`,
     api: { getSighting: () => sighting },

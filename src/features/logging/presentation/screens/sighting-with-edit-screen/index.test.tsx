@@ -5,10 +5,12 @@ import { throwApiError } from '@/test/fake-api';
 import { renderLogging, typeLocomotives } from '@/test/log-form';
 import { pressButton } from '@/test/press';
 import { createSighting } from '@/test/sightings';
+import { createCurrentUser } from '@/test/users';
 
 import { SightingWithEditScreen } from '.';
 
 const sighting = createSighting({
+  userId: createCurrentUser().id,
   note: 'Old paint',
   photos: [{ storageKey: 'first', width: 400, height: 300 }],
 });
