@@ -11,6 +11,7 @@ import { useBadges } from '@/features/badges/data/use-badges';
 import { BadgeStrip } from '@/features/badges/presentation/components/badge-strip';
 import { strings as badgeStrings } from '@/features/badges/strings';
 import { useProfile } from '@/features/follows/data/use-profile';
+import { useRefetchOnRemovals } from '@/features/sightings/data/use-refetch-on-changes';
 
 import { BLOCK_HEIGHTS } from '../../components/profile-skeleton';
 import { ProfileStats } from '../../components/profile-stats';
@@ -23,6 +24,7 @@ export function OwnProfileSummary({
 }): ReactNode {
   const profile = useProfile(userId);
   const badges = useBadges();
+  useRefetchOnRemovals(profile);
 
   if (profile.data && badges.data) {
     return (
