@@ -132,6 +132,7 @@ describe('the index of 10,000 pins', () => {
 
     clusterer([createPin(-1, 41, -83.5), ...nationalPins], query);
 
+    expect(load).toHaveBeenCalled();
     expect(load.mock.calls.flat(2).length).toBeLessThan(300);
   });
 
