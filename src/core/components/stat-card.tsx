@@ -9,6 +9,9 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** At a font scale of 1, for a skeleton. */
+export const STAT_CARD_HEIGHT = 72;
+
 interface Stat {
   readonly label: string;
   readonly count: number;

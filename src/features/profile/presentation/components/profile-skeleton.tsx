@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 
 import { Column, Row } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { STAT_CARD_HEIGHT } from '@/core/components/stat-card';
 import { SPACING } from '@/core/theme/tokens';
 import { AVATAR_SIZES } from '@/features/photos/presentation/components/avatar';
 
 export const BLOCK_HEIGHTS = {
   avatar: AVATAR_SIZES.lg.diameter,
-  stats: 72,
+  stats: STAT_CARD_HEIGHT,
   badges: 136,
   links: 180,
 };

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Card } from '@/core/components/card';
 import { Column } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { STAT_CARD_HEIGHT } from '@/core/components/stat-card';
 import { SIZES } from '@/core/theme/tokens';
 
-const STAT_CARD_HEIGHT = 72;
 const BAR_WIDTHS = ['100%', '80%', '45%', '30%', '20%'] as const;
 
 export function LogbookSkeleton(): ReactNode {
