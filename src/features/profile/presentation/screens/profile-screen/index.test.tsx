@@ -12,8 +12,8 @@ import { createCurrentUser } from '@/test/users';
 
 import { ProfileScreen } from '.';
 
-async function renderWithPendingSighting() {
-  await storeOutboxItems([createValidDraft()]);
+async function renderWithPendingSighting(operation = 'create') {
+  await storeOutboxItems([createValidDraft()], { operation });
   return renderScreen(ProfileScreen, {
     user: createCurrentUser(),
     api: { listSightings: () => createPage([]) },
@@ -67,11 +67,16 @@ test('lists a pending sighting instead of the empty state', async () => {
   expect(screen.queryByText('No sightings yet')).toBeNull();
 });
 
-test('counts the outbox as not sent, which holds for an edit too', async () => {
-  await renderWithPendingSighting();
+test.each(['create', 'update'])(
+  'counts a queued %s as not sent',
+  async (operation) => {
+    await renderWithPendingSighting(operation);
 
-  expect(await screen.findByText('1 sighting not sent yet')).toBeOnTheScreen();
-});
+    expect(
+      await screen.findByText('1 sighting not sent yet')
+    ).toBeOnTheScreen();
+  }
+);
 
 test('links to the outbox while a sighting is pending', async () => {
   const app = await renderWithPendingSighting();
