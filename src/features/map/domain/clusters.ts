@@ -8,6 +8,8 @@ import { snapToGrid } from '@/features/tracks/domain/grid-viewport';
 import { groupIntoCells } from './pin-cells';
 import type { Pin } from './pins';
 
+export const MAX_MARKER_COUNT = 150;
+
 const CLUSTER_RADIUS_PT = 44;
 const ZOOM_STEP = 0.5;
 

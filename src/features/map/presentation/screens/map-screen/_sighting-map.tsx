@@ -7,7 +7,11 @@ import { getAgeBand } from '@/features/sightings/domain/age';
 import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 
 import { extendViewport } from '../../../domain/camera';
-import { type Cluster, createClusterer } from '../../../domain/clusters';
+import {
+  type Cluster,
+  createClusterer,
+  MAX_MARKER_COUNT,
+} from '../../../domain/clusters';
 import type { MapCameraState } from '../../hooks/use-map-camera';
 import { useMapFilters } from '../../hooks/use-map-filters';
 import type { MapPins } from '../../hooks/use-map-pins';
@@ -18,7 +22,6 @@ import {
   getClusterMarkerId,
 } from '../../markers';
 
-const MAX_MARKER_COUNT = 150;
 const MAX_PENDING_MARKER_COUNT = 50;
 /** Markers just beyond the screen's edge are mounted too, for a short pan. */
 const OFFSCREEN_MARGIN_PT = 60;
