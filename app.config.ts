@@ -126,7 +126,6 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         },
       ],
     ],
-    experiments: { typedRoutes: false },
     extra: {
       apiUrl: getSetting('API_URL'),
       supportEmail: getSetting('SUPPORT_EMAIL'),
