@@ -35,8 +35,8 @@ const requireServerPackage = createRequire(
 );
 
 function getNeighborCountries(): FeatureCollection {
-  const world: Atlas<'countries'> = require('world-atlas/countries-50m.json');
-  const { features } = feature(world, world.objects.countries);
+  const worldAtlas: Atlas<'countries'> = require('world-atlas/countries-50m.json');
+  const { features } = feature(worldAtlas, worldAtlas.objects.countries);
   return {
     type: 'FeatureCollection',
     features: features.filter(({ id }) => NEIGHBOR_IDS.includes(String(id))),
@@ -68,14 +68,14 @@ async function writeLayer(name: string, geoJson: object): Promise<void> {
   );
 }
 
-const us: Atlas<'states' | 'nation'> = require('us-atlas/states-10m.json');
+const usAtlas: Atlas<'states' | 'nation'> = require('us-atlas/states-10m.json');
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 await writeLayer('countries', getNeighborCountries());
-await writeLayer('nation', feature(us, us.objects.nation));
+await writeLayer('nation', feature(usAtlas, usAtlas.objects.nation));
 await writeLayer(
   'borders',
-  mesh(us, us.objects.states, (left, right) => left !== right)
+  mesh(usAtlas, usAtlas.objects.states, (left, right) => left !== right)
 );
 await writeLayer('towns', getTowns());
 await copyFile(

@@ -15,7 +15,9 @@ import { createSighting, FOSTORIA } from './sightings';
 
 type Sighting = Schemas['Sighting'];
 
-export const AT_FOSTORIA = { homeLat: FOSTORIA.lat, homeLng: FOSTORIA.lng };
+const MILES_PER_LATITUDE_DEGREE = 69.09;
+
+export const FOSTORIA_HOME = { homeLat: FOSTORIA.lat, homeLng: FOSTORIA.lng };
 
 /** Sighting number `index`, north of Fostoria. Its locality is "Town <index>". */
 export function createMapSighting(
@@ -28,7 +30,7 @@ export function createMapSighting(
 ) {
   return createSighting({
     id: `00000000-0000-4000-9000-${String(index).padStart(12, '0')}`,
-    lat: FOSTORIA.lat + distanceMi / 69.09,
+    lat: FOSTORIA.lat + distanceMi / MILES_PER_LATITUDE_DEGREE,
     locality: `Town ${index}`,
     observedAt: subMinutes(new Date(), ageMinutes).toISOString(),
     ...values,

@@ -11,11 +11,11 @@ interface StatusTextProps extends TextProps {
 /** Text that a screen reader speaks when it changes on the focused screen. */
 export function StatusText(props: StatusTextProps): ReactNode {
   const message = props.children;
-  const previousMessage = useRef(message);
+  const previousMessageRef = useRef(message);
   const isFocused = useIsFocused();
   useEffect(() => {
-    const hasChanged = message !== previousMessage.current;
-    previousMessage.current = message;
+    const hasChanged = message !== previousMessageRef.current;
+    previousMessageRef.current = message;
     // iOS has no live regions.
     if (Platform.OS === 'ios' && hasChanged && isFocused)
       AccessibilityInfo.announceForAccessibility(message);

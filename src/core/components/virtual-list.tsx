@@ -22,12 +22,12 @@ function ListCell({
   onLayout,
   ...props
 }: ViewProps & { readonly index: number }): ReactNode {
-  const itemCount = useRequiredContext(ItemCountContext);
+  const itemCountRef = useRequiredContext(ItemCountContext);
   return (
     <View
       {...props}
       onLayout={(event) => {
-        if (index < itemCount.current) onLayout?.(event);
+        if (index < itemCountRef.current) onLayout?.(event);
       }}
     />
   );
@@ -40,12 +40,12 @@ function ListCell({
 export function VirtualList<Item>(
   props: FlashListProps<Item> & { readonly ref?: Ref<FlashListRef<Item>> }
 ): ReactNode {
-  const itemCount = useRef(0);
+  const itemCountRef = useRef(0);
   useLayoutEffect(() => {
-    itemCount.current = props.data?.length ?? 0;
+    itemCountRef.current = props.data?.length ?? 0;
   });
   return (
-    <ItemCountContext value={itemCount}>
+    <ItemCountContext value={itemCountRef}>
       <FlashList {...props} CellRendererComponent={ListCell} />
     </ItemCountContext>
   );

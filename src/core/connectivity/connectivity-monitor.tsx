@@ -8,7 +8,7 @@ import { useServices } from '../services/services-context';
 import { useStoreApi, useStoreState } from '../stores/use-store';
 import {
   connectivityStore,
-  REACHABLE,
+  REACHABLE_STATE,
   useIsOnline,
 } from './connectivity-store';
 
@@ -48,7 +48,7 @@ export function ConnectivityMonitor(): null {
   useEffect(
     () =>
       network.subscribe((hasNetwork) =>
-        store.setState({ hasNetwork, ...REACHABLE })
+        store.setState({ hasNetwork, ...REACHABLE_STATE })
       ),
     [network, store]
   );
@@ -59,7 +59,7 @@ export function ConnectivityMonitor(): null {
     if (!shouldProbe) return;
     const controller = new AbortController();
     probeServer(api, controller.signal, (isHealthy) =>
-      store.setState(isHealthy ? REACHABLE : { isServerReachable: false })
+      store.setState(isHealthy ? REACHABLE_STATE : { isServerReachable: false })
     ).catch(noop);
     return () => controller.abort();
   }, [shouldProbe, api, store]);

@@ -9,11 +9,11 @@ interface Connectivity {
   readonly hasTimedOut: boolean;
 }
 
-export const REACHABLE = { isServerReachable: true, hasTimedOut: false };
+export const REACHABLE_STATE = { isServerReachable: true, hasTimedOut: false };
 
 export const connectivityStore = defineStore<Connectivity>({
   scope: 'device',
-  initialState: { hasNetwork: true, ...REACHABLE },
+  initialState: { hasNetwork: true, ...REACHABLE_STATE },
 });
 
 export function useIsOnline(): boolean {

@@ -2,13 +2,13 @@ import type { MapStyleElement } from 'react-native-maps';
 
 import type { Colors } from '@/core/theme/colors';
 
-const HIDDEN = [{ visibility: 'off' }];
+const HIDDEN_STYLERS = [{ visibility: 'off' }];
 
 /** A low-contrast base map, on which track and pins stand out. */
 export function createMapStyle(colors: Colors): MapStyleElement[] {
   return [
     { elementType: 'geometry', stylers: [{ color: colors.mapLand }] },
-    { elementType: 'labels.icon', stylers: HIDDEN },
+    { elementType: 'labels.icon', stylers: HIDDEN_STYLERS },
     {
       elementType: 'labels.text.fill',
       stylers: [{ color: colors.textSecondary }],
@@ -19,8 +19,8 @@ export function createMapStyle(colors: Colors): MapStyleElement[] {
       elementType: 'geometry.stroke',
       stylers: [{ color: colors.trackOther }],
     },
-    { featureType: 'poi', stylers: HIDDEN },
-    { featureType: 'transit', stylers: HIDDEN },
+    { featureType: 'poi', stylers: HIDDEN_STYLERS },
+    { featureType: 'transit', stylers: HIDDEN_STYLERS },
     {
       featureType: 'road',
       elementType: 'geometry.fill',

@@ -4,9 +4,9 @@ import { ok } from 'neverthrow';
 
 import { createLocationDeniedServices } from '@/test/fake-services';
 import {
-  AT_FOSTORIA,
   createLocatedServices,
   createMapSighting,
+  FOSTORIA_HOME,
   getCamera,
   queryPins,
   renderMap,
@@ -16,7 +16,7 @@ import { FOSTORIA } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 const GALESBURG = { lat: 40.94, lng: -90.36 };
-const user = createCurrentUser(AT_FOSTORIA);
+const user = createCurrentUser(FOSTORIA_HOME);
 
 function getFocusUrl({ id, lat, lng }) {
   return `/?focusId=${id}&focusLat=${lat}&focusLng=${lng}`;

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { RailroadPickerScreen } from '@/features/railroads/presentation/screens/railroad-picker-screen';
 import {
-  AT_FOSTORIA,
   createMapSighting,
+  FOSTORIA_HOME,
   queryPins,
   renderMap,
 } from '@/test/map';
@@ -11,7 +11,7 @@ import { pressButton, pressControl } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { createCurrentUser } from '@/test/users';
 
-const user = createCurrentUser(AT_FOSTORIA);
+const user = createCurrentUser(FOSTORIA_HOME);
 
 async function chooseFilter(name) {
   await pressButton(/^Time filter/);
