@@ -86,3 +86,8 @@ export async function getDemoAccount(
   );
   return loadAccount(data.token);
 }
+
+/** Prevents the badge's celebration, which would cover part of the screen. */
+export async function markFirstBadgeSeen({ api }: Account): Promise<void> {
+  await api.post('/badges/first_sighting/seen');
+}

@@ -5,8 +5,9 @@ import type { Session } from '@/core/session/session-context';
 
 import type { Account } from './accounts';
 import { getServerUrl } from './environment';
+import { PHOTO_PATH } from './photos';
+import { FOSTORIA } from './positions';
 import { SCREEN_SIZES, setScreenSize } from './screen-sizes';
-import { FOSTORIA, PHOTO_PATH } from './sightings';
 
 const PERMISSIONS = ['geolocation', 'camera', 'notifications'] as const;
 

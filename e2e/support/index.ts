@@ -4,6 +4,8 @@ export * from './capture';
 export { pickPhotos, setOffline, setPosition } from './device';
 export * from './fixtures';
 export * from './menu';
+export * from './photos';
+export * from './positions';
 export * from './query-states';
 export * from './responses';
 export * from './sightings';

@@ -1,28 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { openAsBlob } from 'node:fs';
-import { join } from 'node:path';
 
 import type { Schemas } from '@/core/api/types';
-import type { Position } from '@/core/geography/position';
 
 import type { Account } from './accounts';
 import { createApiClient } from './api';
-
-export const PHOTO_PATH = join(__dirname, 'train.jpg');
-
-/** The demo railfan's home, where the demo sightings are densest. */
-export const FOSTORIA: Position = { lat: 41.157, lng: -83.417 };
+import { FOSTORIA } from './positions';
 
 export const SIGHTING_PATH = /^\/sightings\/[\da-f-]{36}$/;
-
-const MILES_PER_LATITUDE_DEGREE = 69.09;
-
-export function getPositionNorthOf(
-  { lat, lng }: Position,
-  distanceMi: number
-): Position {
-  return { lat: lat + distanceMi / MILES_PER_LATITUDE_DEGREE, lng };
-}
 
 export async function getRailroadId(reportingMark: string): Promise<number> {
   const { data } = await createApiClient().get<{
@@ -33,18 +17,6 @@ export async function getRailroadId(reportingMark: string): Promise<number> {
   );
   if (!railroad) throw new Error(`No railroad has the mark ${reportingMark}`);
   return railroad.id;
-}
-
-/** @returns The photo's storage key. */
-export async function uploadPhoto({ api }: Account): Promise<string> {
-  const body = new FormData();
-  body.append(
-    'file',
-    await openAsBlob(PHOTO_PATH, { type: 'image/jpeg' }),
-    'train.jpg'
-  );
-  const { data } = await api.post<{ storageKey: string }>('/photos', body);
-  return data.storageKey;
 }
 
 /**
@@ -80,9 +52,4 @@ export async function listSightings({
     { params: { userId: id } }
   );
   return data.items;
-}
-
-/** Prevents the badge's celebration, which would cover part of the screen. */
-export async function markFirstBadgeSeen({ api }: Account): Promise<void> {
-  await api.post('/badges/first_sighting/seen');
 }
