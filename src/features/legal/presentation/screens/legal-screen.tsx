@@ -43,6 +43,7 @@ function Section({ links, ...props }: LegalSection): ReactNode {
                 maxWidth: '100%',
                 minHeight: SIZES.touchTarget,
                 justifyContent: 'center',
+                paddingVertical: SPACING.md,
               }}
             >
               <Text variant="calloutStrong" color="primary">
