@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ApiList } from '@/core/api/use-api-list';
 import { Column } from '@/core/components/layout';
@@ -29,14 +30,17 @@ const SKELETON_ALIGNMENTS = [
 ] as const;
 
 function ThreadSkeleton(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   return (
-    <Skeleton>
-      {SKELETON_ALIGNMENTS.map((alignment, index) => (
-        <Column key={index} align={alignment}>
-          <SkeletonBlock width="68%" height={SIZES.thumbnail} radius="card" />
-        </Column>
-      ))}
-    </Skeleton>
+    <Column style={{ marginTop: 'auto', paddingBottom: bottom }}>
+      <Skeleton>
+        {SKELETON_ALIGNMENTS.map((alignment, index) => (
+          <Column key={index} align={alignment}>
+            <SkeletonBlock width="68%" height={SIZES.thumbnail} radius="card" />
+          </Column>
+        ))}
+      </Skeleton>
+    </Column>
   );
 }
 
