@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Row } from '@/core/components/layout';
+import { SplitRow } from '@/core/components/split-row';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { formatAge } from '@/core/format/time';
 import { getDistanceMi } from '@/core/geography/position';
-import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useNow } from '@/core/hooks/use-now';
-import { SPACING } from '@/core/theme/tokens';
 import { getAgeBand } from '@/features/sightings/domain/age';
 import type { Sighting } from '@/features/sightings/domain/sighting';
 import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
@@ -32,7 +30,6 @@ export function SightingTimelineItem({
   isLast,
 }: SightingTimelineItemProps): ReactNode {
   const now = useNow();
-  const hasLargeText = useHasLargeText();
   const distanceMi = origin ? Math.round(getDistanceMi(origin, sighting)) : 0;
   return (
     <Touchable onPress={() => router.push(`/sighting/${sighting.id}`)}>
@@ -40,33 +37,30 @@ export function SightingTimelineItem({
         marker={<AgeDot ageBand={getAgeBand(sighting.observedAt, now)} />}
         isLast={isLast}
       >
-        <Row
-          align="baseline"
-          justify="space-between"
-          isWrapping={hasLargeText}
-          style={{ columnGap: SPACING.sm }}
+        <SplitRow
+          trailing={
+            <Text variant="captionStrong">
+              {formatAge(sighting.observedAt, now)}
+            </Text>
+          }
         >
           <Text variant="bodyStrong">
             {sighting.locality ?? sightingStrings.unknownLocality}
           </Text>
-          <Text variant="captionStrong">
-            {formatAge(sighting.observedAt, now)}
-          </Text>
-        </Row>
-        <Row
-          justify="space-between"
-          isWrapping
-          style={{ columnGap: SPACING.sm }}
+        </SplitRow>
+        <SplitRow
+          trailing={
+            distanceMi > 0 && (
+              <Text variant="caption" color="textSecondary">
+                {strings.sightings.distance(distanceMi)}
+              </Text>
+            )
+          }
         >
           <Text variant="caption" color="textSecondary">
             {caption}
           </Text>
-          {distanceMi > 0 && (
-            <Text variant="caption" color="textSecondary">
-              {strings.sightings.distance(distanceMi)}
-            </Text>
-          )}
-        </Row>
+        </SplitRow>
       </TimelineItem>
     </Touchable>
   );

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Icon } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
+import { SplitRow } from '@/core/components/split-row';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { formatAge } from '@/core/format/time';
@@ -11,7 +12,7 @@ import { useHasLargeText } from '@/core/hooks/use-has-large-text';
 import { useNow } from '@/core/hooks/use-now';
 import { TONES } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
-import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
+import { RADII, SIZES } from '@/core/theme/tokens';
 
 import type { Alert } from '../../../data/use-alerts';
 import { strings } from '../../../strings';
@@ -61,17 +62,15 @@ export function AlertNoticeRow({
           </Column>
         )}
         <Column gap="xxs" isFlexible>
-          <Row
-            align="baseline"
-            justify="space-between"
-            isWrapping={hasLargeText}
-            style={{ columnGap: SPACING.sm }}
+          <SplitRow
+            trailing={
+              <Text variant="captionStrong">
+                {formatAge(alert.createdAt, now)}
+              </Text>
+            }
           >
             <Text variant="calloutStrong">{title}</Text>
-            <Text variant="captionStrong">
-              {formatAge(alert.createdAt, now)}
-            </Text>
-          </Row>
+          </SplitRow>
           <Text variant="caption" color="textSecondary">
             {message}
           </Text>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '@/core/api/types';
 import { CountBadge } from '@/core/components/count-badge';
 import { Column, Row } from '@/core/components/layout';
+import { SplitRow } from '@/core/components/split-row';
 import { Tag } from '@/core/components/tag';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
@@ -44,12 +45,15 @@ export function InboxRow({
       <Row gap="md" paddingY="md" align="flex-start">
         <Avatar user={user} />
         <Column isFlexible gap="xxs">
-          <Row justify="space-between" isWrapping>
+          <SplitRow
+            trailing={
+              <Text variant="caption" color="textSecondary">
+                {age}
+              </Text>
+            }
+          >
             <Text variant="bodyStrong">{name}</Text>
-            <Text variant="caption" color="textSecondary">
-              {age}
-            </Text>
-          </Row>
+          </SplitRow>
           <Row gap="sm">
             <Text
               variant="callout"
