@@ -62,6 +62,27 @@ test('alerts of every kind, with notifications blocked', async ({
   await captureScreen(page, 'alerts-kinds');
 });
 
+test('alerts with the longest text', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await replaceResponse(page, '/alerts/read', {});
+  await transformResponse<Page<Schemas['Alert']>>(page, '/alerts', (body) => ({
+    ...body,
+    items: body.items.map(({ locomotive, sighting, ...alert }) => ({
+      ...alert,
+      distanceMi: 2480,
+      locomotive: locomotive && { ...locomotive, number: '888888' },
+      sighting: sighting && {
+        ...sighting,
+        direction: 'NW',
+        locality: '12 mi NW of Truth or Consequences, NM',
+      },
+    })),
+  }));
+  await page.goto('/alerts');
+  await expect(page.getByText('888888').first()).toBeVisible();
+  await captureScreen(page, 'alerts-longest');
+});
+
 const SETTINGS_STATES = [
   {
     name: 'on',

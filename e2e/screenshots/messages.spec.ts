@@ -10,6 +10,7 @@ import {
   pickPhotos,
   test,
   testQueryStates,
+  transformResponse,
   uploadPhoto,
 } from '../support';
 
@@ -31,6 +32,27 @@ testQueryStates({
   role: 'moderator',
   loadedText: 'Good idea',
   emptyText: 'No messages yet',
+});
+
+test('inbox with the longest handle and a suspended user', async ({
+  moderatorPage: page,
+}) => {
+  await transformResponse<{ items: { user: object }[] }>(
+    page,
+    '/moderation/threads',
+    (body) => ({
+      ...body,
+      items: body.items.map((thread, index) => ({
+        ...thread,
+        user: { ...thread.user, handle: 'MMMM_WWWW_heritage_1' },
+        unreadCount: 120,
+        isSuspended: index === 1,
+      })),
+    })
+  );
+  await page.goto('/moderation/inbox');
+  await expect(page.getByText('Suspended')).toBeVisible();
+  await captureScreen(page, 'inbox-longest');
 });
 
 test('messages with a failed send and an overlong draft', async ({

@@ -40,6 +40,24 @@ test('community edits as a guest', async ({ createDevice }) => {
   await captureScreen(page, 'edits-guest');
 });
 
+test('community edits with the longest symbol', async ({ createDevice }) => {
+  const page = await createDevice();
+  await transformResponse<{ items: object[] }>(page, '/proposals', (body) => ({
+    ...body,
+    items: body.items.map((proposal) => ({
+      ...proposal,
+      targetType: 'symbol',
+      targetId: 1,
+      entryKey: 'Z-WSPLAC9-28',
+      changes: { destination: LONG_TEXT },
+      previousValues: { destination: 'Los Angeles, CA' },
+    })),
+  }));
+  await page.goto('/edits');
+  await expect(page.getByText('Z-WSPLAC9-28').first()).toBeVisible();
+  await captureScreen(page, 'edits-longest');
+});
+
 test('suggest a correction', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/locomotive/NS/1069');

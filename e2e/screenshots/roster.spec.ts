@@ -88,6 +88,23 @@ test('locomotive with the longest text', async ({ createDevice }) => {
   await captureScreen(page, 'locomotive-long');
 });
 
+test('locomotive with the longest sightings', async ({ createDevice }) => {
+  const page = await createDevice();
+  await transformResponse<{ items: object[] }>(page, '/sightings', (body) => ({
+    ...body,
+    items: body.items.map((sighting) => ({
+      ...sighting,
+      locality: '12 mi NW of Truth or Consequences, NM',
+      symbol: 'Z-WSPLAC9-28 second section 02',
+      direction: 'NW',
+    })),
+  }));
+  await page.goto('/locomotive/NS/1069');
+  const caption = page.getByText('Z-WSPLAC9-28').nth(1);
+  await expect(caption).toBeVisible();
+  await captureScreen(page, 'locomotive-long-sightings', caption);
+});
+
 testGuestScreen(
   'locomotive-unknown-railroad',
   '/locomotive/ZZZZ/1',
