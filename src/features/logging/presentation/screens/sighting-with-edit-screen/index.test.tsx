@@ -12,6 +12,8 @@ import { SightingWithEditScreen } from '.';
 const sighting = createSighting({
   userId: createCurrentUser().id,
   note: 'Old paint',
+  symbol: '21M',
+  trainSymbolId: null,
   photos: [{ storageKey: 'first', width: 400, height: 300 }],
 });
 
@@ -93,5 +95,9 @@ describe('after the server refuses the edit', () => {
 
   test('shows the published values', () => {
     expect(screen.getByText('Old paint')).toBeOnTheScreen();
+  });
+
+  test('offers to suggest the published symbol', () => {
+    expect(screen.getByText(/Not in the roster/)).toBeOnTheScreen();
   });
 });

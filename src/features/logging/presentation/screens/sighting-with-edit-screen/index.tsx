@@ -46,7 +46,6 @@ export function SightingWithEditScreen(): ReactNode {
     if (!item || item.operation === 'create') return undefined;
     if (item.state.status === 'refused') {
       return {
-        sighting,
         banner: (
           <Banner message={strings.outbox.refusedEdit} action={OUTBOX_ACTION} />
         ),

@@ -94,7 +94,7 @@ export function SightingPage({
           </Card>
           <TrainDetails
             sighting={sighting}
-            hasPendingEdit={pendingEdit !== undefined}
+            hasPendingEdit={pendingEdit?.sighting !== undefined}
           />
         </Column>
       </ScrollView>
