@@ -1,12 +1,10 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { mockWindow } from '@/test/window';
+import { mockTopInset, mockWindow } from '@/test/window';
 
 import { useMapLayout } from './_use-map-layout';
 
-jest.mock('react-native-safe-area-context', () => ({
-  useSafeAreaInsets: () => ({ top: 20 }),
-}));
+beforeEach(() => mockTopInset(20));
 
 test.each([
   ['below the top controls', 112, 132],

@@ -2,11 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { getRefreshControl } from '@/test/list-gestures';
 import { renderSighting } from '@/test/sighting-screen';
+import { mockTopInset } from '@/test/window';
 
-jest.mock('react-native-safe-area-context', () => ({
-  ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
-  useSafeAreaInsets: () => ({ top: 59, bottom: 34, left: 0, right: 0 }),
-}));
+beforeEach(() => mockTopInset(59));
 
 test('the refresh spinner is below the notch', async () => {
   await renderSighting();

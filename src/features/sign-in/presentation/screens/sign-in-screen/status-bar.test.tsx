@@ -1,13 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '@/test/render-screen';
+import { mockTopInset } from '@/test/window';
 
 import { SignInScreen } from '.';
 
-jest.mock('react-native-safe-area-context', () => ({
-  ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
-  useSafeAreaInsets: () => ({ top: 59, bottom: 34, left: 0, right: 0 }),
-}));
+beforeEach(() => mockTopInset(59));
 
 test('the map extends below the status bar', async () => {
   await renderScreen(SignInScreen);
