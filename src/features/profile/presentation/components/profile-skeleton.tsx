@@ -13,6 +13,17 @@ export const BLOCK_HEIGHTS = {
   links: 180,
 };
 
+/** The counts and the badges, for use within a {@link Skeleton}. */
+export function SummarySkeletonBlocks(): ReactNode {
+  return (
+    <>
+      <SkeletonBlock height={BLOCK_HEIGHTS.stats} radius="card" />
+      <SkeletonBlock width="25%" />
+      <SkeletonBlock height={BLOCK_HEIGHTS.badges} radius="card" />
+    </>
+  );
+}
+
 export function ProfileSkeleton(): ReactNode {
   return (
     <Skeleton>
@@ -24,11 +35,10 @@ export function ProfileSkeleton(): ReactNode {
         />
         <Column gap="sm" isFlexible>
           <SkeletonBlock width="55%" height={SPACING.xl} />
-          <SkeletonBlock width="80%" />
+          <SkeletonBlock width="70%" />
         </Column>
       </Row>
-      <SkeletonBlock height={BLOCK_HEIGHTS.stats} radius="card" />
-      <SkeletonBlock height={BLOCK_HEIGHTS.badges} radius="card" />
+      <SummarySkeletonBlocks />
       <SkeletonBlock height={BLOCK_HEIGHTS.links} radius="card" />
     </Skeleton>
   );

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/core/components/button';
+import { Column } from '@/core/components/layout';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { QueryFallback } from '@/core/components/query-fallback';
+import { Screen } from '@/core/components/screen/screen';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
-import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { SkeletonBlock, SkeletonRows } from '@/core/components/skeleton';
 import { useGoBackIfFocused } from '@/core/navigation/go-back';
+import { useTheme } from '@/core/theme/theme';
 import { SIZES } from '@/core/theme/tokens';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { useUpdateCurrentUser } from '@/features/auth/data/use-update-current-user';
@@ -17,14 +20,21 @@ import { SignInGuard } from '@/features/auth/presentation/components/sign-in-gua
 
 import { strings } from '../../strings';
 
-const MAP_SKELETON_HEIGHT = 300;
-
 function EditorSkeleton(): ReactNode {
+  const { colors } = useTheme();
   return (
-    <Skeleton>
-      <SkeletonBlock height={MAP_SKELETON_HEIGHT} radius="card" />
-      <SkeletonBlock height={SIZES.control} radius="field" />
-    </Skeleton>
+    <Screen
+      title={strings.account.home}
+      toolbar={<HomeLocationPurpose />}
+      footer={
+        <>
+          <SkeletonRows count={1} />
+          <SkeletonBlock height={SIZES.control} radius="field" />
+        </>
+      }
+    >
+      <Column isFlexible style={{ backgroundColor: colors.border }} />
+    </Screen>
   );
 }
 
@@ -42,13 +52,14 @@ function HomeLocationSettings(): ReactNode {
     );
   }
 
+  if (userQuery.isLoading) return <EditorSkeleton />;
   if (!user) {
     return (
       <ScrollScreen
         title={strings.account.home}
         toolbar={<HomeLocationPurpose />}
       >
-        <QueryFallback query={userQuery} skeleton={<EditorSkeleton />} />
+        <QueryFallback query={userQuery} skeleton={null} />
       </ScrollScreen>
     );
   }

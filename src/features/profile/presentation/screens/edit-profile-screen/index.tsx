@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 
+import { Column } from '@/core/components/layout';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
-import { SIZES } from '@/core/theme/tokens';
+import { SIZES, SPACING } from '@/core/theme/tokens';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { strings } from '../../../strings';
 import { BLOCK_HEIGHTS } from '../../components/profile-skeleton';
 import { EditProfileForm } from './_edit-profile-form';
+
+const FIELD_HEIGHTS = [SIZES.control, 2 * SIZES.control];
 
 function FormSkeleton(): ReactNode {
   return (
@@ -19,8 +22,12 @@ function FormSkeleton(): ReactNode {
         height={BLOCK_HEIGHTS.avatar}
         radius="full"
       />
-      <SkeletonBlock height={SIZES.control} radius="field" />
-      <SkeletonBlock height={2 * SIZES.control} radius="field" />
+      {FIELD_HEIGHTS.map((height) => (
+        <Column key={height} gap="sm">
+          <SkeletonBlock width="25%" height={SPACING.md} />
+          <SkeletonBlock height={height} radius="field" />
+        </Column>
+      ))}
     </Skeleton>
   );
 }

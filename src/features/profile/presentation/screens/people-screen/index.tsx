@@ -34,7 +34,9 @@ export function PeopleScreen(): ReactNode {
       }
       header={
         !isSearching &&
-        Boolean(items?.length) && <SectionHeader title={people.recent} />
+        (query.isLoading || Boolean(items?.length)) && (
+          <SectionHeader title={people.recent} />
+        )
       }
       query={query}
       items={items}

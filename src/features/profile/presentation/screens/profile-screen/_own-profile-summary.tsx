@@ -5,7 +5,7 @@ import { getErrorMessage } from '@/core/api/error-message';
 import { Banner } from '@/core/components/banner';
 import { Column } from '@/core/components/layout';
 import { SectionHeader } from '@/core/components/section-header';
-import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { Skeleton } from '@/core/components/skeleton';
 import { strings as coreStrings } from '@/core/i18n/strings';
 import { useBadges } from '@/features/badges/data/use-badges';
 import { BadgeStrip } from '@/features/badges/presentation/components/badge-strip';
@@ -13,7 +13,7 @@ import { strings as badgeStrings } from '@/features/badges/strings';
 import { useProfile } from '@/features/follows/data/use-profile';
 import { useRefetchOnRemovals } from '@/features/sightings/data/use-refetch-on-changes';
 
-import { BLOCK_HEIGHTS } from '../../components/profile-skeleton';
+import { SummarySkeletonBlocks } from '../../components/profile-skeleton';
 import { ProfileStats } from '../../components/profile-stats';
 
 /** The counts and the badges. Offline with nothing saved, it renders nothing. */
@@ -46,9 +46,7 @@ export function OwnProfileSummary({
   if (profile.isFetching || badges.isFetching) {
     return (
       <Skeleton>
-        <SkeletonBlock height={BLOCK_HEIGHTS.stats} radius="card" />
-        <SkeletonBlock width="25%" />
-        <SkeletonBlock height={BLOCK_HEIGHTS.badges} radius="card" />
+        <SummarySkeletonBlocks />
       </Skeleton>
     );
   }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Column, Row } from '@/core/components/layout';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { useSession } from '@/core/session/session-context';
@@ -11,11 +12,34 @@ import {
 import { SuspensionNotice } from '@/features/auth/presentation/components/suspension-notice';
 
 import { strings } from '../../../strings';
-import { ProfileSkeleton } from '../../components/profile-skeleton';
+import {
+  BLOCK_HEIGHTS,
+  ProfileSkeleton,
+} from '../../components/profile-skeleton';
 import { GuestProfile } from './_guest-profile';
 import { OutboxBanner } from './_outbox-banner';
 import { OwnProfile } from './_own-profile';
 import { SettingsButton } from './_settings-button';
+
+/** Has no title bar, like {@link OwnProfile}. */
+function LoadingProfile(): ReactNode {
+  return (
+    <ScrollScreen kind="tab">
+      <Column>
+        <ProfileSkeleton />
+        <Row
+          style={{
+            position: 'absolute',
+            right: 0,
+            height: BLOCK_HEIGHTS.avatar,
+          }}
+        >
+          <SettingsButton />
+        </Row>
+      </Column>
+    </ScrollScreen>
+  );
+}
 
 export function ProfileScreen(): ReactNode {
   const { session } = useSession();
@@ -23,6 +47,7 @@ export function ProfileScreen(): ReactNode {
   const member = useMember();
   const isSuspended = useIsSuspended();
   if (member) return <OwnProfile user={member} />;
+  if (currentUser.isLoading) return <LoadingProfile />;
 
   return (
     <ScrollScreen

@@ -44,7 +44,7 @@ export function WatchList(): ReactNode {
         />
       }
       header={
-        Boolean(watches?.length) && (
+        (query.isLoading || Boolean(watches?.length)) && (
           <>
             <Text variant="callout" color="textSecondary">
               {strings.intro}
