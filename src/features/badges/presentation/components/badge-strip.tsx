@@ -40,7 +40,7 @@ export function BadgeStrip({ badges }: BadgeStripProps): ReactNode {
               <Text variant="micro" isCentered>
                 {badge.name}
               </Text>
-              <Text variant="caption" color="textSecondary" isCentered>
+              <Text variant="micro" color="textSecondary" isCentered>
                 {'progress' in badge && badge.earnedAt === null
                   ? strings.progress(badge.progress, badge.threshold)
                   : strings.earned}

@@ -55,11 +55,9 @@ export function AlertSettings(): ReactNode {
           onPress={() => router.navigate('/watchlist')}
         />
       </RowGroup>
-      <Column paddingX="xs">
-        <Text variant="caption" color="textSecondary">
-          {strings.settings.delivery}
-        </Text>
-      </Column>
+      <Text variant="caption" color="textSecondary">
+        {strings.settings.delivery}
+      </Text>
     </Column>
   );
 }

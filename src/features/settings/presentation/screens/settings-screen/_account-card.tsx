@@ -18,7 +18,7 @@ export function AccountCard(): ReactNode {
   const hasLargeText = useHasLargeText();
   if (!user) {
     return (
-      <Card padding="lg">
+      <Card>
         <AccountFallback />
       </Card>
     );

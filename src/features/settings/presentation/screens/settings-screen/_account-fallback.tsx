@@ -2,6 +2,7 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/core/components/empty-state';
+import { Column } from '@/core/components/layout';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { SkeletonRows } from '@/core/components/skeleton';
 import { useSession } from '@/core/session/session-context';
@@ -16,7 +17,14 @@ export function AccountFallback(): ReactNode {
   const userQuery = useCurrentUser();
   if (session)
     return (
-      <QueryFallback query={userQuery} skeleton={<SkeletonRows count={1} />} />
+      <QueryFallback
+        query={userQuery}
+        skeleton={
+          <Column padding="lg">
+            <SkeletonRows count={1} />
+          </Column>
+        }
+      />
     );
   return (
     <EmptyState
