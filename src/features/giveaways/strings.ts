@@ -105,7 +105,7 @@ export const strings = {
       'No purchase is necessary. Open to US residents aged 18 or older. Void where prohibited.\n\nOne entry per person. The winner is drawn at random after the end time, and the odds depend on the number of entries.\n\nWe contact the winner in Rollby and ship the prize free of charge.',
     save: 'Save draft',
     saved: 'Draft saved.',
-    offline: 'You’re offline. You can save when you’re back online.',
+    offline: 'You’re offline. Reconnect to save this draft.',
     required: {
       title: 'Enter a title.',
       description: 'Describe the prize.',

@@ -99,7 +99,7 @@ export const strings = {
       `Other railfans vote for up to ${days} days. At +${score}, a moderator reviews it.`,
     submit: 'Submit for voting',
     submitted: 'Posted to community edits',
-    offline: 'You’re offline. You can submit once you’re back.',
+    offline: 'You’re offline. Reconnect to submit this edit.',
     invalidKey: (max: number): string => `Use 1 to ${max} letters or digits.`,
     invalidYear: (min: number, max: number): string =>
       `Enter a year from ${min} to ${max}.`,

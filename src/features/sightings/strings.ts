@@ -54,7 +54,7 @@ export const strings = {
     hideConfirmation: {
       title: 'Hide this sighting?',
       message:
-        'Its pin and photos go for everyone. You can restore it in Reports, under Hidden.',
+        'Its pin and photos are hidden from everyone. You can restore it in Reports, under Hidden.',
       confirmLabel: 'Hide sighting',
     },
     hidden: 'Sighting hidden',
