@@ -57,7 +57,12 @@ testQueryStates({
   emptyText: 'No followers yet',
   guestText: '@curve_watcher',
 });
-testQueryStates({ name: 'people', path: '/people', apiPath: '/users' });
+testQueryStates({
+  name: 'people',
+  path: '/people',
+  apiPath: '/users',
+  guestText: 'Recently trackside',
+});
 testQueryStates({
   name: 'blocked',
   path: '/settings/blocked',

@@ -53,6 +53,9 @@ test('first sign-in', async ({ createDevice }) => {
   await expect(page.getByRole('button', { name: 'Skip' })).toBeVisible();
   await captureScreen(page, 'sign-in-home');
 
+  await captureOfflineScreen(page, 'sign-in-home-offline');
+  await setOffline(page, false);
+
   await page.getByRole('button', { name: 'Use current location' }).click();
   await expect(page.getByText('Location is off')).toBeVisible();
   await captureScreen(page, 'sign-in-home-denied');
