@@ -65,8 +65,11 @@ test('suggest a correction', async ({ createDevice }) => {
   await page.getByLabel('Paint scheme').fill('Virginian Railway');
   await captureScreen(page, 'suggest-correction');
 
-  await page.getByLabel('Reason').fill(LONG_REASON);
-  await captureOfflineScreen(page, 'suggest-correction-long-offline');
+  const reason = page.getByLabel('Reason');
+  await reason.fill(LONG_REASON);
+  await captureScreen(page, 'suggest-correction-longest', reason);
+
+  await captureOfflineScreen(page, 'suggest-correction-offline');
 });
 
 test('suggest a new symbol', async ({ createDevice }) => {

@@ -53,6 +53,28 @@ test('symbols', async ({ createDevice }) => {
   await captureOfflineScreen(page, 'symbol-offline');
 });
 
+test('symbols with the longest text', async ({ createDevice }) => {
+  const page = await createDevice();
+  await transformResponse<{ items: object[] }>(
+    page,
+    '/roster/symbols',
+    (list) => ({
+      ...list,
+      items: list.items.map((symbol) => ({
+        ...symbol,
+        name: LONG_TEXT,
+        origin: LONG_TEXT,
+        days: LONG_TEXT,
+      })),
+    })
+  );
+  await page.goto('/roster');
+  await page.getByRole('radio', { name: 'Symbols' }).click();
+  const longTexts = page.getByText('Statue of Liberty');
+  await expect(longTexts.first()).toBeVisible();
+  await captureScreen(page, 'roster-symbols-longest', longTexts.nth(1));
+});
+
 test('locomotive', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/locomotive/NS/1069');
