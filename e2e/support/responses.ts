@@ -20,7 +20,7 @@ async function interceptRequests(
   );
 }
 
-/** Never answers, for a loading state. */
+/** Never responds, for a loading state. */
 export function holdResponse(page: Page, path: ApiPath): Promise<void> {
   return interceptRequests(page, path, async () => {});
 }
@@ -39,7 +39,7 @@ export function failResponse(
   );
 }
 
-/** Answers with `json`, which defaults to an empty list. */
+/** Responds with `json`, which defaults to an empty list. */
 export function replaceResponse(
   page: Page,
   path: ApiPath,
@@ -50,7 +50,7 @@ export function replaceResponse(
   );
 }
 
-/** Answers with a changed copy of the server's response. */
+/** Responds with a changed copy of the server's response. */
 export function transformResponse<Body>(
   page: Page,
   path: ApiPath,

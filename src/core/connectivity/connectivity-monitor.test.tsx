@@ -41,7 +41,7 @@ test('a network error disables writes', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
-test('a query loads once the server answers again', async () => {
+test('a query loads once the server responds again', async () => {
   const app = await renderAfterFailure('network_error');
   await screen.findByText(OFFLINE_TEXT);
 

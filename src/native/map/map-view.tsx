@@ -68,7 +68,7 @@ export function MapView({
     Promise.all([map.getCamera(), map.getMapBoundaries()]).then(
       ([camera, box]) =>
         onViewportChange(toViewport(camera, box, layout.width)),
-      // The calls reject when the map unmounts before it answers.
+      // The calls reject when the map unmounts before they resolve.
       () => undefined
     );
   }

@@ -31,7 +31,7 @@ function findButton(name) {
   return screen.findByRole('button', { name, disabled: false });
 }
 
-test('shows Following before the server answers', async () => {
+test('shows Following before the server responds', async () => {
   await renderButton({ followUser: neverRespond });
 
   await userEvent.press(await findButton('Follow @iron_triangle'));

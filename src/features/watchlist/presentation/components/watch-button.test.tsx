@@ -20,7 +20,7 @@ function renderButton({ api = {}, ...options } = {}) {
   });
 }
 
-test('shows Watching before the server answers', async () => {
+test('shows Watching before the server responds', async () => {
   await renderButton();
 
   await pressButton('Watch NS 1069');

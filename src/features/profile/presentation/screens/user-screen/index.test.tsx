@@ -57,7 +57,7 @@ test("shows the user's earned badges", async () => {
   expect(await screen.findByText('Century')).toBeOnTheScreen();
 });
 
-test('counts a new follower before the server answers', async () => {
+test('counts a new follower before the server responds', async () => {
   await renderUser();
 
   await pressButton('Follow @iron_triangle');

@@ -69,7 +69,7 @@ test('labels the link to the entry, because TalkBack skips its chip', async () =
   );
 });
 
-test('shows a vote before the server answers', async () => {
+test('shows a vote before the server responds', async () => {
   await renderEdits(createProposal(), { castVote: neverRespond });
 
   await userEvent.press(await findVoteUp());
