@@ -6,9 +6,9 @@ import {
   listSightings,
   pickPhotos,
   setOffline,
+  startSighting,
   test,
 } from '../support';
-import { startSighting } from '../support/log-form';
 
 /** Far from every demo sighting, and from each other. */
 const ELY = { lat: 39.259, lng: -114.869 };

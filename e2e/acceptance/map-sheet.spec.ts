@@ -1,7 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { expect, test } from '../support';
-import { setScreenSize } from '../support/screen-sizes';
+import { expect, setScreenSize, test } from '../support';
 
 function getRows(page: Page): Locator {
   return page.getByRole('button').filter({ hasText: /bound/ });

@@ -2,12 +2,12 @@ import type { Page } from '@playwright/test';
 
 import {
   createUser,
+  type DeviceOptions,
   expect,
   getPositionNorthOf,
   logSighting,
   test,
 } from '../support';
-import type { DeviceOptions } from '../support/device';
 
 const HOME = { lat: 46.877, lng: -96.79 };
 

@@ -1,5 +1,4 @@
-import { createUser, expect, test } from '../support';
-import { setScreenSize } from '../support/screen-sizes';
+import { createUser, expect, setScreenSize, test } from '../support';
 
 test('the widest handle does not overflow on a small phone', async ({
   createDevice,

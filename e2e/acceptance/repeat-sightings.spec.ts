@@ -7,9 +7,9 @@ import {
   pickPhotos,
   setOffline,
   setPosition,
+  startSighting,
   test,
 } from '../support';
-import { startSighting } from '../support/log-form';
 
 /** Far from every demo sighting. */
 const WINNEMUCCA = { lat: 40.973, lng: -117.736 };

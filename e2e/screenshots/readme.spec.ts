@@ -1,5 +1,10 @@
-import { captureScreen, expect, getDemoAccount, test } from '../support';
-import { startSighting } from '../support/log-form';
+import {
+  captureScreen,
+  expect,
+  getDemoAccount,
+  startSighting,
+  test,
+} from '../support';
 
 test('the screens that the README shows', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });

@@ -1,13 +1,20 @@
 export * from './accounts';
 export * from './api';
 export * from './capture';
-export { pickPhotos, setOffline, setPosition } from './device';
+export {
+  type DeviceOptions,
+  pickPhotos,
+  setOffline,
+  setPosition,
+} from './device';
 export * from './fixtures';
+export * from './log-form';
 export * from './menu';
 export * from './photos';
 export * from './positions';
 export * from './query-states';
 export * from './responses';
+export { setScreenSize } from './screen-sizes';
 export * from './sightings';
 export * from './sign-in';
 export { expect } from '@playwright/test';
