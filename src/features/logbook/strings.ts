@@ -7,7 +7,13 @@ export const strings = {
   exportLabel: 'Export CSV',
   exportFileName: (date: string): string => `rollby-sightings-${date}.csv`,
   shareFailed: 'The export couldn’t be shared. Try again.',
-  stats: { units: 'Units', railroads: 'Railroads', models: 'Models' },
+  stats: {
+    getUnitLabel: (count: number): string => (count === 1 ? 'Unit' : 'Units'),
+    getRailroadLabel: (count: number): string =>
+      count === 1 ? 'Railroad' : 'Railroads',
+    getModelLabel: (count: number): string =>
+      count === 1 ? 'Model' : 'Models',
+  },
   heritage: {
     title: 'Heritage units',
     progress: (count: number, total: number): string =>

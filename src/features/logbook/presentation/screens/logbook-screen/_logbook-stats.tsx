@@ -16,17 +16,19 @@ interface LogbookStatsProps {
 }
 
 export function LogbookStats({ summary }: LogbookStatsProps): ReactNode {
-  const { heritageUnitCount, rosterHeritageUnitCount } = summary;
+  const { unitCount, heritageUnitCount, rosterHeritageUnitCount } = summary;
+  const railroadCount = summary.railroadTotals.length;
+  const modelCount = summary.modelTotals.length;
   return (
     <Column gap="lg">
       <StatCard
         stats={[
-          { label: strings.stats.units, count: summary.unitCount },
+          { label: strings.stats.getUnitLabel(unitCount), count: unitCount },
           {
-            label: strings.stats.railroads,
-            count: summary.railroadTotals.length,
+            label: strings.stats.getRailroadLabel(railroadCount),
+            count: railroadCount,
           },
-          { label: strings.stats.models, count: summary.modelTotals.length },
+          { label: strings.stats.getModelLabel(modelCount), count: modelCount },
         ]}
       />
       {rosterHeritageUnitCount > 0 && (

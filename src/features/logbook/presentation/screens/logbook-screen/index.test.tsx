@@ -47,6 +47,14 @@ test('dates a unit in the zone where it was first seen', async () => {
   ).toBeOnTheScreen();
 });
 
+test('labels a total in the singular only when it is 1', async () => {
+  await renderLogbook();
+
+  expect(await screen.findByLabelText('3 Units')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 Railroad')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 Model')).toBeOnTheScreen();
+});
+
 test('charts the totals by railroad', async () => {
   await renderLogbook();
 
