@@ -5,8 +5,9 @@ import { getCodeMessage } from '@/core/api/error-message';
 import { Banner } from '@/core/components/banner';
 import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
-import { Row } from '@/core/components/layout';
+import { Column, Row } from '@/core/components/layout';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
+import { SPACING } from '@/core/theme/tokens';
 
 import { useOutboxActions } from '../../../data/use-outbox';
 import type { OutboxItem } from '../../../domain/outbox-item';
@@ -32,30 +33,32 @@ export function OutboxCard({ item }: { readonly item: OutboxItem }): ReactNode {
   return (
     <Card paddingX="md">
       <OutboxRow item={item} onPress={openForm} />
-      {item.state.status === 'refused' && (
-        <Banner message={getCodeMessage(item.state.code, strings.errors)} />
-      )}
-      <Row gap="sm" paddingY="md" isWrapping>
-        <Button
-          isCompact
-          variant="tinted"
-          label={outbox.retry}
-          requiresNetwork
-          onPress={() => retryItem(item.draft.id)}
-        />
-        <Button
-          isCompact
-          variant="neutral"
-          label={outbox.edit}
-          onPress={openForm}
-        />
-        <Button
-          isCompact
-          variant="destructive"
-          label={outbox.discard}
-          onPress={confirmDiscard}
-        />
-      </Row>
+      <Column gap="md" style={{ paddingBottom: SPACING.md }}>
+        {item.state.status === 'refused' && (
+          <Banner message={getCodeMessage(item.state.code, strings.errors)} />
+        )}
+        <Row gap="sm" isWrapping>
+          <Button
+            isCompact
+            variant="tinted"
+            label={outbox.retry}
+            requiresNetwork
+            onPress={() => retryItem(item.draft.id)}
+          />
+          <Button
+            isCompact
+            variant="neutral"
+            label={outbox.edit}
+            onPress={openForm}
+          />
+          <Button
+            isCompact
+            variant="destructive"
+            label={outbox.discard}
+            onPress={confirmDiscard}
+          />
+        </Row>
+      </Column>
     </Card>
   );
 }
