@@ -48,7 +48,7 @@ export function SendStatus({
       <Row gap="sm" justify="flex-end" isWrapping>
         <Button
           label={strings.unsent.delete}
-          variant="neutral"
+          variant="destructive"
           isCompact
           onPress={() =>
             showConfirmation({
