@@ -5,7 +5,13 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { strings } from '../i18n/strings';
 import { useTheme } from '../theme/theme';
-import { DURATIONS_MS, RADII, SIZES, SPACING } from '../theme/tokens';
+import {
+  DURATIONS_MS,
+  ICON_SIZES,
+  RADII,
+  SIZES,
+  SPACING,
+} from '../theme/tokens';
 import { Column, Row } from './layout';
 
 const PULSE_STYLE = {
@@ -54,27 +60,41 @@ export function SkeletonBlock({
   );
 }
 
-interface SkeletonRowsProps {
+const LEADING_BLOCKS = {
+  thumbnail: {
+    width: SIZES.thumbnail,
+    height: SIZES.thumbnail,
+    radius: 'field',
+  },
+  avatar: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    radius: 'full',
+  },
+  icon: { width: 2 * ICON_SIZES.sm, height: 2 * ICON_SIZES.sm, radius: 'full' },
+  mark: { width: 54, height: 30, radius: 'chip' },
+} as const;
+
+export interface SkeletonRowsProps {
   readonly count?: number;
-  readonly leading?: 'thumbnail' | 'avatar' | 'none';
+  readonly leading?: keyof typeof LEADING_BLOCKS | 'none';
 }
 
 export function SkeletonRows({
   count = 6,
   leading = 'avatar',
 }: SkeletonRowsProps): ReactNode {
-  const size = leading === 'avatar' ? SIZES.touchTarget : SIZES.thumbnail;
+  const height =
+    leading === 'thumbnail' || leading === 'none'
+      ? SIZES.thumbnail
+      : SIZES.touchTarget;
   return (
     <Skeleton>
       <Column gap="xl">
         {range(count).map((index) => (
-          <Row key={index} gap="md" style={{ height: size }}>
+          <Row key={index} gap="md" style={{ height }}>
             {leading !== 'none' && (
-              <SkeletonBlock
-                width={size}
-                height={size}
-                radius={leading === 'avatar' ? 'full' : 'field'}
-              />
+              <SkeletonBlock {...LEADING_BLOCKS[leading]} />
             )}
             <Column gap="sm" isFlexible>
               <SkeletonBlock width="45%" />

@@ -14,7 +14,7 @@ import type { ApiList } from '../../api/use-api-list';
 import { SPACING } from '../../theme/tokens';
 import { Column, Divider } from '../layout';
 import { QueryFallback, type QueryFallbackProps } from '../query-fallback';
-import { SkeletonRows } from '../skeleton';
+import { SkeletonRows, type SkeletonRowsProps } from '../skeleton';
 import { VirtualList } from '../virtual-list';
 import { handleEndReached, ListFooter } from './list-paging';
 import { useRefreshControl } from './use-refresh-control';
@@ -36,6 +36,8 @@ export interface QueryListProps<Item> extends Pick<
   readonly getKey: (item: Item) => string;
   readonly renderItem: (item: Item, index: number) => ReactElement;
   readonly empty: ReactElement;
+  /** The shape at the start of each row of the default skeleton. */
+  readonly skeletonLeading?: SkeletonRowsProps['leading'];
   readonly skeleton?: ReactElement;
   /** Scrolls with the list, in every state. */
   readonly header?: ReactNode;
@@ -54,9 +56,10 @@ export function QueryList<Item>({
   getKey,
   renderItem,
   empty,
+  skeletonLeading,
   skeleton = (
     <Column paddingY="md">
-      <SkeletonRows />
+      <SkeletonRows leading={skeletonLeading} />
     </Column>
   ),
   Message,

@@ -26,6 +26,7 @@ export function RailcamPickerScreen(): ReactNode {
       tone="neutral"
       title={strings.railcam.useOther(typedName)}
       subtitle={strings.railcam.otherHelp}
+      trailing={null}
       onPress={() =>
         request.submitResult({ railcamName: typedName, position: null })
       }
@@ -51,6 +52,7 @@ export function RailcamPickerScreen(): ReactNode {
           icon={Video}
           title={name}
           subtitle={`${town}, ${state}`}
+          trailing={null}
           onPress={() =>
             request.submitResult({ railcamName: name, position: { lat, lng } })
           }
@@ -62,6 +64,7 @@ export function RailcamPickerScreen(): ReactNode {
           <>{Boolean(railcams?.length) && otherRailcamRow}</>
         ),
       }}
+      skeletonLeading="icon"
       empty={
         <EmptyState
           icon={Video}

@@ -33,6 +33,7 @@ export function ModerationHub(): ReactNode {
       items={log.data}
       getKey={(entry) => entry.id}
       renderItem={(entry) => <ModerationLogRow entry={entry} />}
+      skeletonLeading="icon"
       empty={<SectionState icon={ScrollText} {...strings.hub.empty} />}
       Message={SectionState}
       onRefresh={counts.refetch}

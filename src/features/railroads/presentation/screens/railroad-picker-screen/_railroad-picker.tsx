@@ -68,6 +68,7 @@ export function RailroadPicker({
           }
         />
       )}
+      skeletonLeading="mark"
       empty={
         <EmptyState
           isAnnounced

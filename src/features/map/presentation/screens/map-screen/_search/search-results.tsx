@@ -66,7 +66,7 @@ export function SearchResults({
   if (!search.isCurrent) {
     return (
       <Column paddingY="md">
-        <SkeletonRows count={2} />
+        <SkeletonRows count={2} leading="icon" />
       </Column>
     );
   }
