@@ -41,6 +41,12 @@ test('log form', async ({ createDevice }) => {
     .getByLabel('Locomotives')
     .fill('UP 1/2/3/4, CSX 1776/1827/1850/1869,');
   await captureScreen(page, 'log-ten-units');
+  await captureScreen(
+    page,
+    'log-ten-units-hints',
+    page.getByText(/Louisville & Nashville/)
+  );
+  await captureScreen(page, 'log-time-panel', page.getByText('15 min ago'));
 
   await pickPhotos(
     page.getByRole('button', { name: 'Choose from library' }),
@@ -74,7 +80,12 @@ test('log form without permissions, and its pickers', async ({
   await captureScreen(page, 'log-location-denied', locationNotice);
 
   await page.getByRole('button', { name: 'Post sighting' }).click();
-  await captureScreen(page, 'log-invalid');
+  await captureScreen(
+    page,
+    'log-invalid',
+    page.getByRole('radio', { name: 'Trackside' })
+  );
+  await captureScreen(page, 'log-invalid-location', locationNotice);
 
   await page.getByRole('button', { name: 'More' }).click();
   await captureScreen(page, 'log-railroad-picker');

@@ -140,12 +140,17 @@ test('map while it loads', async ({ createDevice }) => {
   await captureScreen(page, 'map-loading');
 });
 
-test('map after a failure', async ({ createDevice }) => {
+test('map after a failure, then offline', async ({ createDevice }) => {
   const page = await createDevice();
   await failResponse(page, '/map/pins');
   await page.goto('/');
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen(page, 'map-error');
+
+  await setOffline(page, true);
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('You’re offline', { exact: true })).toBeVisible();
+  await captureScreen(page, 'map-offline-uncached');
 });
 
 test('map after a failed refresh', async ({ createDevice }) => {
