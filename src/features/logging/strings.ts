@@ -130,7 +130,7 @@ export const strings = {
     sending: 'Sending…',
     waitingForNetwork: 'Sends when you’re online',
     retrying: 'Didn’t go through. Trying again soon',
-    needsAttention: 'Edit or discard it',
+    needsAttention: 'Needs your attention',
     offline: 'You’re offline. These post when you’re back.',
     retry: 'Retry',
     edit: 'Edit',

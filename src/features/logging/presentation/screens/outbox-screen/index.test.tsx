@@ -82,6 +82,14 @@ test('an item refused during a suspension asks for a retry after it', async () =
   ).toBeOnTheScreen();
 });
 
+test('the caption of a refused item prescribes no action', async () => {
+  const api = { createSighting: () => throwApiError(403, 'account_suspended') };
+
+  await restoreNetwork(await openOfflineOutbox(['first'], { api }));
+
+  expect(screen.getByText('Needs your attention')).toBeOnTheScreen();
+});
+
 test('Retry sends a refused item again', async () => {
   const app = await openOfflineOutbox(['first'], {
     api: { createSighting: () => throwApiError(403, 'account_suspended') },
