@@ -1,5 +1,5 @@
 import { openURL } from 'expo-linking';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RowGroup } from '@/core/components/card';
@@ -9,6 +9,7 @@ import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { DismissTo } from '@/core/navigation/dismiss-to';
 import { useServices } from '@/core/services/services-context';
 import { SIZES, SPACING } from '@/core/theme/tokens';
 
@@ -61,7 +62,7 @@ export function LegalScreen(): ReactNode {
   const { page: pageId } = useLocalSearchParams<{ page: string }>();
   const { supportEmail } = useServices();
   const page = LEGAL_PAGES.find(({ id }) => id === pageId);
-  if (!page) return <Redirect href="/settings" />;
+  if (!page) return <DismissTo href="/settings" />;
 
   return (
     <ScrollScreen title={page.title} offlineMessage={null}>

@@ -32,6 +32,15 @@ test('a report link without a target opens no second map', async () => {
   expect(router.canGoBack()).toBe(false);
 });
 
+test('a link to an unknown legal page opens no second settings screen', async () => {
+  const app = await launchApp('/settings');
+  await openLink(app, '/legal/unknown');
+
+  await act(() => router.back());
+
+  expect(app.getPathname()).toBe('/');
+});
+
 test('a viewer without photos opens no second sighting page', async () => {
   const app = await launchApp(SIGHTING_PATH);
   await openLink(app, `${SIGHTING_PATH}/photos`);
