@@ -15,12 +15,12 @@ import {
   pickPhotos,
   setOffline,
   SIGHTING_PATH,
+  startSighting,
   test,
   testGuestScreen,
   testQueryStates,
   uploadPhoto,
 } from '../support';
-import { startSighting } from '../support/log-form';
 
 test('log form', async ({ createDevice }) => {
   const page = await createDevice({

@@ -73,6 +73,18 @@ test('messages with a failed send and an overlong draft', async ({
   await expect(
     page.getByRole('button', { name: 'Remove photo' })
   ).toBeVisible();
+  await captureScreen(page, 'messages-overlong-draft');
+});
+
+test('messages with the longest text', async ({ createDevice }) => {
+  const account = await createUser();
+  await account.api.post(`/threads/${account.id}/messages`, {
+    id: randomUUID(),
+    text: 'The signal at the diamond was dark. '.repeat(55),
+  });
+  const page = await createDevice({ account });
+  await page.goto('/messages');
+  await expect(page.getByText('The signal at the diamond')).toBeVisible();
   await captureScreen(page, 'messages-longest');
 });
 

@@ -93,6 +93,15 @@ test('report form', async ({ createDevice }) => {
   await captureOfflineScreen(page, 'report-refused-offline');
 });
 
+test('report form with the longest details', async ({ createDevice }) => {
+  const account = await createUser();
+  const page = await createDevice({ account });
+  await page.goto(`/report?userId=${account.id}`);
+  const details = page.getByLabel('Details');
+  await details.fill('Posts as the railroad’s own account. '.repeat(12));
+  await captureScreen(page, 'report-longest', details);
+});
+
 testGuestScreen(
   'report-guest',
   ({ id }) => `/report?userId=${id}`,
