@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
-import { type ColorName, TONES } from '../theme/colors';
+import { type ColorPair, TONES } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { RADII, SIZES, SPACING } from '../theme/tokens';
 import { Icon } from './icon';
@@ -15,10 +15,7 @@ const VARIANTS = {
   neutral: { foreground: 'text', background: 'field' },
   destructive: TONES.error,
   plain: { foreground: 'primary', background: 'transparent' },
-} as const satisfies Record<
-  string,
-  Record<'foreground' | 'background', ColorName>
->;
+} as const satisfies Record<string, ColorPair>;
 
 /** The optional button of a banner, an empty state or a section header. */
 export interface ButtonAction {

@@ -75,6 +75,8 @@ export const DARK_COLORS: Colors = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
+export type ColorPair = Record<'foreground' | 'background', ColorName>;
+
 /** Foreground and background pairs for tags, banners and icon circles. */
 export const TONES = {
   primary: { foreground: 'primary', background: 'primaryTint' },
@@ -83,10 +85,7 @@ export const TONES = {
   blue: { foreground: 'blue', background: 'blueTint' },
   pink: { foreground: 'pink', background: 'pinkTint' },
   neutral: { foreground: 'textSecondary', background: 'field' },
-} as const satisfies Record<
-  string,
-  Record<'foreground' | 'background', ColorName>
->;
+} as const satisfies Record<string, ColorPair>;
 
 export type Tone = keyof typeof TONES;
 
