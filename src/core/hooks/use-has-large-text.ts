@@ -1,10 +1,7 @@
-import { useWindowDimensions } from 'react-native';
-
-import { useFontScaleLimit } from '../theme/font-scale-limit';
+import { useFontScale } from '../theme/font-scale-limit';
 import { MAX_CHROME_FONT_SCALE } from '../theme/tokens';
 
 /** True when text is too large for two columns of it to share a row. */
 export function useHasLargeText(): boolean {
-  const { fontScale } = useWindowDimensions();
-  return Math.min(fontScale, useFontScaleLimit()) > MAX_CHROME_FONT_SCALE;
+  return useFontScale() > MAX_CHROME_FONT_SCALE;
 }

@@ -32,3 +32,9 @@ export function useBarFontScaleLimit(): number {
 export function useFontScaleLimit(): number {
   return use(FontScaleLimitContext);
 }
+
+/** The system's font scale, capped at the enclosing limit. */
+export function useFontScale(): number {
+  const { fontScale } = useWindowDimensions();
+  return Math.min(fontScale, useFontScaleLimit());
+}

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { useHasLargeText } from '@/core/hooks/use-has-large-text';
+import { useFontScale } from '@/core/theme/font-scale-limit';
 import { SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
@@ -54,7 +55,8 @@ export function ProposalSummary({
   oldValues,
   detail,
 }: ProposalSummaryProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
   return (
     <Column gap="md">
       <Row gap="sm" isWrapping>
@@ -71,7 +73,7 @@ export function ProposalSummary({
         <Text
           variant="caption"
           color="textSecondary"
-          style={{ marginStart: 'auto' }}
+          style={!hasLargeText && { marginStart: 'auto' }}
         >
           {detail}
         </Text>
@@ -87,17 +89,18 @@ export function ProposalSummary({
           />
         ))}
       </Column>
-      <Text variant="callout">
-        {proposal.reason}{' '}
-        <Text
+      <Column gap="xxs" align="flex-start">
+        <Text variant="callout">{proposal.reason}</Text>
+        <Touchable
           role="link"
-          variant="callout"
-          color="textSecondary"
+          hitSlop={SPACING.md}
           onPress={() => router.push(`/user/${proposal.proposer.id}`)}
         >
-          {strings.proposer(proposal.proposer.handle)}
-        </Text>
-      </Text>
+          <Text variant="callout" color="textSecondary">
+            {strings.proposer(proposal.proposer.handle)}
+          </Text>
+        </Touchable>
+      </Column>
     </Column>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { Column, Row } from '@/core/components/layout';
+import { useFontScale } from '@/core/theme/font-scale-limit';
 import { useTheme } from '@/core/theme/theme';
 import { SPACING, TEXT_STYLES } from '@/core/theme/tokens';
 
@@ -21,12 +22,13 @@ export function TimelineItem({
   children,
 }: TimelineItemProps): ReactNode {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   return (
     <Row gap="md" align="stretch">
       <Column aria-hidden>
         <Column
           justify="center"
-          style={{ height: TEXT_STYLES.body.lineHeight }}
+          style={{ height: TEXT_STYLES.body.lineHeight * fontScale }}
         >
           {marker}
         </Column>

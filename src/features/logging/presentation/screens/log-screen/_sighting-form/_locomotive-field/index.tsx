@@ -1,9 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import type { DimensionValue } from 'react-native';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { Field } from '@/core/components/form/field';
 import { BareInput, InputFrame } from '@/core/components/form/input';
 import { Row } from '@/core/components/layout';
+import { useFontScale } from '@/core/theme/font-scale-limit';
 import { SIZES } from '@/core/theme/tokens';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
@@ -19,7 +21,14 @@ import { LocomotiveToken } from './_locomotive-token';
 
 /** Longer text, such as "BNSF 5225", does not fit the gap after the chips. */
 const SHORT_TEXT_LENGTH = 5;
-const INPUT_MIN_WIDTHS = { short: 64, long: '50%' } as const;
+const SHORT_TEXT_WIDTH = 64;
+const LONG_TEXT_WIDTH_PERCENT = 50;
+
+function getInputMinWidth(text: string, fontScale: number): DimensionValue {
+  return text.length > SHORT_TEXT_LENGTH
+    ? `${LONG_TEXT_WIDTH_PERCENT * fontScale}%`
+    : SHORT_TEXT_WIDTH * fontScale;
+}
 
 function getPlaceholder(unitCount: number): string | undefined {
   if (unitCount >= LIMITS.sightings.maxLocomotiveCount) return undefined;
@@ -35,6 +44,7 @@ export function LocomotiveField(): ReactNode {
   const railroadId = useDraftField('railroadId').value;
   const chips = useDraftField('locomotives');
   const text = useDraftField('locomotiveText');
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const [isRepeatSighting] = useState(
     railroadId !== null && chips.value.length === 0
@@ -109,10 +119,7 @@ export function LocomotiveField(): ReactNode {
           keyboardType="numbers-and-punctuation"
           style={{
             minHeight: SIZES.touchTarget,
-            minWidth:
-              INPUT_MIN_WIDTHS[
-                text.value.length > SHORT_TEXT_LENGTH ? 'long' : 'short'
-              ],
+            minWidth: getInputMinWidth(text.value, fontScale),
           }}
         />
       </InputFrame>
