@@ -1,7 +1,6 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '../hooks/use-announcement';
 import { Text, type TextProps } from './text';
 
 interface AlertTextProps extends TextProps {
@@ -13,12 +12,7 @@ interface AlertTextProps extends TextProps {
  * screen. A new `key` repeats an unchanged message.
  */
 export function AlertText(props: AlertTextProps): ReactNode {
-  const message = props.children;
-  const isFocused = useIsFocused();
-  const announceMessage = useEffectEvent(() => {
-    // The `alert` role is a live region only in a browser.
-    if (isFocused) AccessibilityInfo.announceForAccessibility(message);
-  });
-  useEffect(() => announceMessage(), [message]);
+  // The `alert` role is a live region only in a browser.
+  useAnnouncement(props.children);
   return <Text role="alert" {...props} />;
 }

@@ -69,7 +69,7 @@ export function OfflineBanner({
   return (
     !useIsOnline() && (
       <ChromeFontScale>
-        <Banner tone="warning" icon={WifiOff} message={message} />
+        <Banner tone="warning" icon={WifiOff} isAnnounced message={message} />
       </ChromeFontScale>
     )
   );

@@ -13,6 +13,7 @@ export const strings = {
   now: 'Now',
   justNow: 'Just now',
   ago: (age: string): string => `${age} ago`,
+  fieldValue: (label: string, value: string): string => `${label}, ${value}`,
   offlineBanner: 'You’re offline. Showing saved results.',
   uncachedOfflineBanner: 'You’re offline.',
   offlineTitle: 'You’re offline',

@@ -10,6 +10,7 @@ export const strings = {
   guestMessage: 'Message the Rollby team and get our replies right here.',
   offline: 'You’re offline. Messages can’t be sent.',
   newReply: 'New message from the Rollby team.',
+  incomingMessage: (text: string): string => `New message: ${text}`,
   newMessages: 'New',
   today: 'Today',
   yesterday: 'Yesterday',

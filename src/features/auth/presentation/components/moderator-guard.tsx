@@ -20,6 +20,7 @@ export function ModeratorGuard({
     return (
       <ScrollScreen title={title} offlineMessage={null}>
         <EmptyState
+          isAnnounced
           icon={ShieldAlert}
           {...moderatorsOnly}
           action={{ label: coreStrings.goBack, onPress: goBack }}

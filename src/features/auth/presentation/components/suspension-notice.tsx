@@ -10,6 +10,7 @@ export function SuspensionNotice(): ReactNode {
   const { title, message, appeal } = strings.suspended;
   return (
     <EmptyState
+      isAnnounced
       icon={ShieldAlert}
       title={title}
       message={message}

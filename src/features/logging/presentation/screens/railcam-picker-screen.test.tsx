@@ -13,3 +13,16 @@ test('accepts a typed name of the maximum length', async () => {
 
   expect(screen.getByText(`Use “${name}”`)).toBeOnTheScreen();
 });
+
+test('labels the chosen railcam with the name of its field', async () => {
+  await renderLogging();
+  await pressControl('radio', 'Railcam');
+  await pressButton(/Choose a railcam/);
+  await userEvent.type(await screen.findByRole('searchbox'), 'Elkhart');
+
+  await pressButton(/Use “Elkhart”/);
+
+  expect(
+    await screen.findByRole('button', { name: 'Railcam, Elkhart' })
+  ).toBeOnTheScreen();
+});

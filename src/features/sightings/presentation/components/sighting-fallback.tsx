@@ -27,6 +27,7 @@ export function SightingFallback({
     <ScrollScreen {...screenProps} offlineMessage={null}>
       {unavailability && unavailability !== 'unknown' ? (
         <EmptyState
+          isAnnounced
           {...strings.unavailable[unavailability]}
           icon={unavailability === 'hidden' ? EyeOff : undefined}
           action={{

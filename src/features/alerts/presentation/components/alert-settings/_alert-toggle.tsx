@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { Toggle } from '@/core/components/form/toggle';
@@ -28,8 +29,13 @@ export function AlertToggle({ user, hasHome }: AlertToggleProps): ReactNode {
   const canChange = isOn || (hasHome && !isBlocked);
 
   async function setAlertsOn(alertsOn: boolean): Promise<void> {
-    if (alertsOn && (await requestPermission()) !== 'granted') return;
-    saveSettings({ alertsOn });
+    if (!alertsOn) return saveSettings({ alertsOn });
+    const nextStatus = await requestPermission();
+    if (nextStatus === 'granted') saveSettings({ alertsOn });
+    else
+      AccessibilityInfo.announceForAccessibility(
+        strings.permission[nextStatus]
+      );
   }
 
   return (

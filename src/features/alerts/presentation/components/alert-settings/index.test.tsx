@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
@@ -160,4 +161,14 @@ test('saves both quiet times when one changes', async () => {
   );
 
   await waitForSavedChange(api, { quietStart: '22:00', quietEnd: '06:30' });
+});
+
+test('announces the block when the user denies the prompt', async () => {
+  await denyPermissionPrompt();
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Notifications are blocked on this phone.'
+    )
+  );
 });

@@ -33,5 +33,12 @@ export function GalleryEmptyState({
   }
 
   const { title, message, ...action } = getContent();
-  return <EmptyState title={title} message={message} action={action} />;
+  return (
+    <EmptyState
+      isAnnounced={hasRailroadFilter || followingOnly}
+      title={title}
+      message={message}
+      action={action}
+    />
+  );
 }

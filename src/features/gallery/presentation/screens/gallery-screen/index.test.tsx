@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { RailroadPickerScreen } from '@/features/railroads/presentation/screens/railroad-picker-screen';
@@ -153,5 +154,17 @@ test('drops a photo when visibility:changed hides it', async () => {
 
   await waitFor(() =>
     expect(screen.queryByRole('link', PHOTO_LINK)).toBeNull()
+  );
+});
+
+test('announces that a filter matches no photo', async () => {
+  await renderGallery(() => createPage([]));
+
+  await pressControl('checkbox', 'Following');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'No photos from people you follow'
+    )
   );
 });

@@ -63,6 +63,7 @@ function Logbook(): ReactNode {
       empty={
         <EmptyState
           {...emptyText}
+          isAnnounced={heritageOnly}
           action={{
             label: action,
             onPress: () =>

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { err, ok } from 'neverthrow';
 import { AccessibilityInfo } from 'react-native';
 
+import { createPage } from '@/test/fake-api';
 import { createFakeServices, DEVICE_POSITION } from '@/test/fake-services';
-import { renderLogging } from '@/test/log-form';
+import { fillRequiredFields, renderLogging } from '@/test/log-form';
 import { pressButton } from '@/test/press';
 
 async function renderWithoutFix() {
@@ -42,4 +43,40 @@ test('a repeated submit announces the unchanged error again', async () => {
   await pressButton('Post sighting');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
+});
+
+test('the form announces a heritage unit', async () => {
+  const entry = { isHeritage: true, scheme: 'Virginian heritage' };
+  await renderLogging({ api: { getLocomotive: () => ({ entry }) } });
+
+  await fillRequiredFields('1069');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'NS 1069 is the Virginian heritage unit'
+    )
+  );
+});
+
+test('a time shortcut announces the time that it sets', async () => {
+  await renderLogging();
+  await pressButton(/Change time/);
+
+  await pressButton('5 min ago');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/^Seen, \d+:\d\d/)
+  );
+});
+
+test('a suggestion announces the symbol that it sets', async () => {
+  const searchTrainSymbols = () => createPage([{ id: 1, code: '21M' }]);
+  await renderLogging({ api: { searchTrainSymbols } });
+  await fireEvent.changeText(await screen.findByLabelText('Symbol'), '21');
+
+  await pressButton('21M');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Symbol, 21M'
+  );
 });

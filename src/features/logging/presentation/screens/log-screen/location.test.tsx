@@ -233,7 +233,7 @@ describe('a railcam sighting', () => {
     await act(() => router.push('/log'));
 
     expect(
-      await screen.findByRole('button', { name: 'Berea depot' })
+      await screen.findByRole('button', { name: 'Railcam, Berea depot' })
     ).toBeOnTheScreen();
   });
 });

@@ -53,6 +53,7 @@ function PinNotice({
       <Banner
         tone="warning"
         icon={Info}
+        isAnnounced
         message={strings.truncated(LIMITS.map.maxPinCount)}
       />
     )

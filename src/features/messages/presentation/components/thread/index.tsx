@@ -1,4 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApiList } from '@/core/api/use-api-list';
 import { Column, Divider } from '@/core/components/layout';
 import { Screen, type ScreenProps } from '@/core/components/screen/screen';
+import { useServerEvent } from '@/core/realtime/use-realtime';
 
 import type { ThreadSide } from '../../../domain/message';
 import { strings } from '../../../strings';
@@ -20,6 +23,16 @@ function KeyboardSpacer(): ReactNode {
     height: Math.max(0, -keyboardOffset.value - bottom),
   }));
   return <Animated.View style={style} />;
+}
+
+function useIncomingMessageAnnouncement(side: ThreadSide): void {
+  const isFocused = useIsFocused();
+  useServerEvent('message:new', ({ userId, isFromTeam, text }) => {
+    if (isFocused && userId === side.userId && isFromTeam !== side.isTeam)
+      AccessibilityInfo.announceForAccessibility(
+        strings.incomingMessage(text || strings.photo)
+      );
+  });
 }
 
 interface ThreadProps extends Pick<
@@ -41,6 +54,7 @@ export function Thread({
     { path: { userId: side.userId } },
     { refetchOnMount: 'always' }
   );
+  useIncomingMessageAnnouncement(side);
   return (
     <Screen
       {...screenProps}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { emitAppState } from '@/test/app-state';
 import { createPage, throwApiError } from '@/test/fake-api';
@@ -125,3 +126,26 @@ test('offers a suspended user text but no photo', async () => {
   expect(screen.getByLabelText('Message')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
 });
+
+test('announces a reply in the open thread', async () => {
+  const app = await renderThread([]);
+  await screen.findByText('Talk to the Rollby team');
+
+  await app.emit('message:new', createMessage());
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'New message: How can we help?'
+  );
+});
+
+test.each([{ isFromTeam: false }, { userId: 'other-user' }])(
+  'does not announce a message with %j',
+  async (values) => {
+    const app = await renderThread([]);
+    await screen.findByText('Talk to the Rollby team');
+
+    await app.emit('message:new', createMessage(values));
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  }
+);

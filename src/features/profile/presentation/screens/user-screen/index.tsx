@@ -39,6 +39,7 @@ export function UserScreen(): ReactNode {
     return (
       <ScrollScreen>
         <EmptyState
+          isAnnounced
           {...strings.unavailable}
           icon={UserX}
           action={{ label: coreStrings.goBack, onPress: goBack }}

@@ -8,6 +8,7 @@ import { InputFrame } from '@/core/components/form/input';
 import { Icon } from '@/core/components/icon';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { strings as coreStrings } from '@/core/i18n/strings';
 import { SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { railroadPicker } from '@/features/railroads/presentation/railroad-picker';
@@ -33,6 +34,10 @@ export function IdentityFields({
     <>
       <Field label={strings.form.railroad} error={fieldState.error?.message}>
         <Touchable
+          aria-label={
+            railroad &&
+            coreStrings.fieldValue(strings.form.railroad, railroad.name)
+          }
           onPress={() =>
             openPicker(
               { selectedIds: railroad ? [railroad.id] : [], isMultiple: false },

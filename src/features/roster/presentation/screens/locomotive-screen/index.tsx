@@ -25,6 +25,7 @@ export function LocomotiveScreen(): ReactNode {
     <ScrollScreen>
       {query.data ? (
         <EmptyState
+          isAnnounced
           title={strings.locomotive.unknownRailroad(mark.toUpperCase())}
           action={{
             label: strings.locomotive.searchRoster,

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
@@ -90,4 +91,16 @@ test('opens from a cached list while offline', async () => {
   await pressButton(/Fostoria, OH/);
 
   expect(await screen.findByText('NS eastbound')).toBeOnTheScreen();
+});
+
+test('announces that a sighting is unavailable', async () => {
+  const getSighting = () => throwApiError(404, 'not_found');
+
+  await renderSighting(sighting, { api: { getSighting } });
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      MISSING_TITLE
+    )
+  );
 });

@@ -9,6 +9,7 @@ import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Spinner } from '@/core/components/spinner';
 import { Text } from '@/core/components/text';
+import { useAnnouncement } from '@/core/hooks/use-announcement';
 
 import { useCompleteSignIn } from '../../../data/use-complete-sign-in';
 import { strings } from '../../../strings';
@@ -27,6 +28,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
   const [code, setCode] = useState('');
   const { remainingSeconds, restartCountdown } = useResendCountdown();
   useBackAction(onBack);
+  useAnnouncement(strings.code.title);
 
   const verification = useApiMutation('verifyEmailCode', {
     onSuccess: useCompleteSignIn(),

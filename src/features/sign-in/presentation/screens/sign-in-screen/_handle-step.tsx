@@ -14,6 +14,7 @@ import { FormTextField } from '@/core/components/form/form-text-field';
 import { ListRow } from '@/core/components/list-row';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Text } from '@/core/components/text';
+import { useAnnouncement } from '@/core/hooks/use-announcement';
 import { useStoreState } from '@/core/stores/use-store';
 import { themePreferenceStore } from '@/core/theme/theme-preference';
 import { useSignOut } from '@/features/auth/data/use-sign-out';
@@ -39,6 +40,7 @@ export function HandleStep(): ReactNode {
     defaultValues: { handle: '' },
   });
   useBackAction(signOut);
+  useAnnouncement(strings.handle.title);
 
   const saveHandle = handleSubmit(({ handle }) =>
     userUpdate.mutate(

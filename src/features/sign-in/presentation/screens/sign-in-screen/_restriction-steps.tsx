@@ -60,6 +60,7 @@ export function DeletionPendingStep({
       }
     >
       <EmptyState
+        isAnnounced
         icon={CalendarClock}
         title={text.title}
         message={text.message(formatDate(getPurgeDate(requestedAt)))}

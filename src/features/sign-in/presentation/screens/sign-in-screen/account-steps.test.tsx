@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { AccountGate } from '@/features/auth/presentation/components/account-gate';
 import { throwApiError } from '@/test/fake-api';
@@ -131,4 +132,30 @@ test('a suspended account may browse after the notice', async () => {
   await pressButton('Keep browsing');
   await app.advanceTime(1000);
   expect(app.getPathname()).toBe('/');
+});
+
+test.each([
+  [{ handle: null }, 'Pick your handle'],
+  [{ suspendedAt: '2027-01-09T12:00:00.000Z' }, 'Your account is suspended'],
+  [
+    { deletionRequestedAt: '2027-01-09T12:00:00.000Z' },
+    'Your account is set to be deleted',
+  ],
+])('announces the step of an account with %j', async (values, title) => {
+  await renderAccountSteps(values);
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      title
+    )
+  );
+});
+
+test('announces the home step', async () => {
+  await renderAccountSteps({ handle: null });
+  await submitHandle('casey');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Where’s home?'
+    )
+  );
 });

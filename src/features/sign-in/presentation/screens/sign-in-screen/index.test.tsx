@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { err, ok } from 'neverthrow';
+import { AccessibilityInfo } from 'react-native';
 
 import { neverRespond, throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
@@ -179,4 +180,14 @@ describe('social sign-in', () => {
     await pressButton('Continue with Google');
     expect(await screen.findByText(/didn’t work/)).toBeOnTheScreen();
   });
+});
+
+test('announces the code step', async () => {
+  await renderSignIn();
+  await submitEmail();
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Check your email'
+    )
+  );
 });

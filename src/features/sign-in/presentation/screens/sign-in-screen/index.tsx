@@ -5,6 +5,7 @@ import { Button } from '@/core/components/button';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { SkeletonRows } from '@/core/components/skeleton';
+import { useAnnouncement } from '@/core/hooks/use-announcement';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { goBack, useGoBackIfFocused } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
@@ -41,20 +42,10 @@ function FinishedStep(): ReactNode {
   return null;
 }
 
-function AccountSteps({ user }: { readonly user: CurrentUser }): ReactNode {
+function HomeStep(): ReactNode {
   const isNarrow = useIsNarrowLayout();
-  const isFocused = useIsFocused();
   const goBackIfFocused = useGoBackIfFocused();
-  // After a link, two sign-in screens can be on the stack. Only the one that
-  // saves the handle asks for a home.
-  const [hasHomeStep, setHasHomeStep] = useState(false);
-  if (user.handle === null && hasHomeStep !== isFocused)
-    setHasHomeStep(isFocused);
-  if (user.deletionRequestedAt)
-    return <DeletionPendingStep requestedAt={user.deletionRequestedAt} />;
-  if (user.suspendedAt) return <SuspendedStep />;
-  if (user.handle === null) return <HandleStep />;
-  if (!hasHomeStep) return <FinishedStep />;
+  useAnnouncement(strings.home.title);
   return (
     <HomeLocationEditor
       kind="tab"
@@ -70,6 +61,21 @@ function AccountSteps({ user }: { readonly user: CurrentUser }): ReactNode {
       onSaved={goBackIfFocused}
     />
   );
+}
+
+function AccountSteps({ user }: { readonly user: CurrentUser }): ReactNode {
+  const isFocused = useIsFocused();
+  // After a link, two sign-in screens can be on the stack. Only the one that
+  // saves the handle asks for a home.
+  const [hasHomeStep, setHasHomeStep] = useState(false);
+  if (user.handle === null && hasHomeStep !== isFocused)
+    setHasHomeStep(isFocused);
+  if (user.deletionRequestedAt)
+    return <DeletionPendingStep requestedAt={user.deletionRequestedAt} />;
+  if (user.suspendedAt) return <SuspendedStep />;
+  if (user.handle === null) return <HandleStep />;
+  if (!hasHomeStep) return <FinishedStep />;
+  return <HomeStep />;
 }
 
 /** Every step is part of this one route, so leaving it resumes the guest's task. */

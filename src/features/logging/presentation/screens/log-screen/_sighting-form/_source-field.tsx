@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Field } from '@/core/components/form/field';
 import { SegmentedControl } from '@/core/components/segmented-control';
+import { strings as coreStrings } from '@/core/i18n/strings';
 
 import { type Draft, hasContent } from '../../../../domain/draft';
 import { strings } from '../../../../strings';
@@ -51,6 +52,14 @@ export function SourceField(): ReactNode {
           <ValueButton
             icon={Video}
             label={railcamName.value || strings.railcam.choose}
+            accessibilityLabel={
+              railcamName.value
+                ? coreStrings.fieldValue(
+                    strings.railcam.label,
+                    railcamName.value
+                  )
+                : undefined
+            }
             isInvalid={railcamName.error !== undefined}
             onPress={() => openRailcamPicker(null, setRailcam)}
           />

@@ -6,6 +6,7 @@ import { Icon } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
+import { useAnnouncement } from '@/core/hooks/use-announcement';
 import { SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
@@ -61,6 +62,7 @@ export function LocomotiveResults({
   search: { sightings, rosterEntries },
   onSelect,
 }: LocomotiveResultsProps): ReactNode {
+  useAnnouncement(sightings.length === 0 ? strings.search.notSeen : undefined);
   return (
     <Column>
       <Heading

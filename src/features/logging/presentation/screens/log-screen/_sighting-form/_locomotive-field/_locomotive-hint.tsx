@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { Tag } from '@/core/components/tag';
 import { joinDetails } from '@/core/format/text';
+import { useAnnouncement } from '@/core/hooks/use-announcement';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { HeritageTag } from '@/features/railroads/presentation/components/heritage-tag';
@@ -35,8 +36,11 @@ export function LocomotiveHint({
     { path: { railroadId: railroadId ?? 0, number } },
     { enabled: railroadId !== null, meta: { isTransient: true } }
   ).data?.entry;
+  const heritageHint = entry?.isHeritage
+    ? formatHeritageHint(name, entry.scheme)
+    : undefined;
+  useAnnouncement(heritageHint);
 
-  if (entry?.isHeritage)
-    return <HeritageTag label={formatHeritageHint(name, entry.scheme)} />;
+  if (heritageHint) return <HeritageTag label={heritageHint} />;
   return entry?.model ? <Tag label={joinDetails([name, entry.model])} /> : null;
 }

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { Chip, ChipRow } from '@/core/components/chip';
 import { joinDetails } from '@/core/format/text';
 import { useDebouncedValue } from '@/core/hooks/use-debounced-value';
+import { strings as coreStrings } from '@/core/i18n/strings';
 
+import { strings } from '../../../../../strings';
 import { useDraftField } from '../../_use-sighting-form';
 
 const SUGGESTION_COUNT = 5;
@@ -29,6 +32,13 @@ export function SymbolSuggestions(): ReactNode {
     { enabled: q !== '', meta: { isTransient: true } }
   ).data?.items;
 
+  function applySuggestion(code: string): void {
+    symbol.onChange(code);
+    AccessibilityInfo.announceForAccessibility(
+      coreStrings.fieldValue(strings.form.symbol, code)
+    );
+  }
+
   if (!suggestions?.length) return null;
   return (
     <ChipRow>
@@ -36,7 +46,7 @@ export function SymbolSuggestions(): ReactNode {
         <Chip
           key={id}
           label={joinDetails([code, name ?? destination])}
-          onPress={() => symbol.onChange(code)}
+          onPress={() => applySuggestion(code)}
         />
       ))}
     </ChipRow>

@@ -1,9 +1,12 @@
 import { subMinutes } from 'date-fns';
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { Card } from '@/core/components/card';
 import { Chip } from '@/core/components/chip';
 import { Row } from '@/core/components/layout';
+import { formatTime } from '@/core/format/time';
+import { strings as coreStrings } from '@/core/i18n/strings';
 import { useServices } from '@/core/services/services-context';
 import { SPACING } from '@/core/theme/tokens';
 
@@ -25,6 +28,14 @@ export function TimePanel(): ReactNode {
     void trigger('observedAt');
   }
 
+  function applyShortcut(minutes: number): void {
+    const time = subMinutes(new Date(), minutes);
+    changeTime(time);
+    AccessibilityInfo.announceForAccessibility(
+      coreStrings.fieldValue(strings.time.label, formatTime(time))
+    );
+  }
+
   return (
     <Card gap="sm" padding="md">
       <DateTimePicker
@@ -38,7 +49,7 @@ export function TimePanel(): ReactNode {
           <Chip
             key={minutes}
             label={strings.time.minutesAgo(minutes)}
-            onPress={() => changeTime(subMinutes(new Date(), minutes))}
+            onPress={() => applyShortcut(minutes)}
           />
         ))}
       </Row>
