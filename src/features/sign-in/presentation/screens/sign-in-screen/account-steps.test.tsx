@@ -87,6 +87,28 @@ describe('an account without a handle', () => {
   });
 });
 
+test('a link to the map does not sign a new account out', async () => {
+  const app = await renderAccountSteps({ handle: null });
+  await screen.findByText('Pick your handle');
+
+  await act(() => router.dismissTo('/'));
+  await app.advanceTime(100);
+
+  expect(screen.getByText('Pick your handle')).toBeOnTheScreen();
+});
+
+test('a link during the handle step does not repeat the home step', async () => {
+  const app = await renderAccountSteps({ handle: null });
+  await screen.findByText('Pick your handle');
+  await act(() => router.navigate('/sighting/a'));
+  await submitHandle('casey');
+  await pressButton('Skip');
+
+  await act(() => router.back());
+
+  expect(app.getPathname()).toBe('/');
+});
+
 test('a restart right after the handle step does not repeat the setup', async () => {
   const app = await renderAccountSteps({ handle: null });
   await screen.findByText('Pick your handle');
