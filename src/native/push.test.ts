@@ -9,11 +9,15 @@ jest.mock(
   'expo-notifications',
   () =>
     ({
-      AndroidImportance: { HIGH: 6 } as typeof Notifications.AndroidImportance,
+      AndroidImportance: {
+        NONE: 2,
+        HIGH: 6,
+      } as typeof Notifications.AndroidImportance,
       addNotificationResponseReceivedListener: jest.fn(),
       clearLastNotificationResponse: jest.fn(),
       getDevicePushTokenAsync: jest.fn(),
       getLastNotificationResponse: jest.fn(),
+      getNotificationChannelAsync: jest.fn(),
       getPermissionsAsync: jest.fn(),
       requestPermissionsAsync: jest.fn(),
       scheduleNotificationAsync: jest.fn(),
@@ -22,6 +26,14 @@ jest.mock(
     }) satisfies Partial<typeof Notifications>
 );
 const sdk = jest.mocked(Notifications);
+
+const PROMPTABLE_ON_ANDROID = { ...PERMISSIONS.denied, canAskAgain: true };
+const NOTIFICATION = {
+  id: 'alert-1',
+  title: 'NS 8099',
+  body: 'Fostoria, OH',
+  path: '/sighting/1',
+};
 
 function createResponse(
   data: Record<string, unknown>
@@ -37,6 +49,8 @@ function createResponse(
 }
 
 beforeEach(() => {
+  sdk.getPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
+  sdk.getNotificationChannelAsync.mockResolvedValue(null);
   sdk.getLastNotificationResponse.mockReturnValue(null);
   sdk.addNotificationResponseReceivedListener.mockReturnValue({
     remove: jest.fn(),
@@ -57,11 +71,7 @@ test('shows a banner while the app is open', async () => {
 test.each([
   ['granted', PERMISSIONS.granted, 'granted'],
   ['never requested on iOS', PERMISSIONS.undetermined, 'undetermined'],
-  [
-    'never requested on Android',
-    { ...PERMISSIONS.denied, canAskAgain: true },
-    'undetermined',
-  ],
+  ['never requested on Android', PROMPTABLE_ON_ANDROID, 'undetermined'],
   ['blocked', PERMISSIONS.denied, 'denied'],
 ])(
   'reads a permission that is %s',
@@ -73,6 +83,14 @@ test.each([
     );
   }
 );
+
+test('creates no channel for a notification before the first prompt', async () => {
+  sdk.getPermissionsAsync.mockResolvedValue(PROMPTABLE_ON_ANDROID);
+
+  await createPushService().showNotification(NOTIFICATION);
+
+  expect(sdk.setNotificationChannelAsync).not.toHaveBeenCalled();
+});
 
 test('creates a channel for the prompt on Android only', async () => {
   sdk.requestPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
@@ -103,12 +121,7 @@ test('has no device token in a build without push credentials', async () => {
 });
 
 test('shows a notification at once, with its path', async () => {
-  await createPushService().showNotification({
-    id: 'alert-1',
-    title: 'NS 8099',
-    body: 'Fostoria, OH',
-    path: '/sighting/1',
-  });
+  await createPushService().showNotification(NOTIFICATION);
 
   expect(sdk.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'alert-1',

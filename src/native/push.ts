@@ -19,13 +19,21 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
-/** Android reports `denied` before its first prompt. */
-function toPermissionStatus({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): PermissionStatus {
+/**
+ * Android reports `canAskAgain` before its first prompt, after one refusal, and
+ * after a change in the system settings. Only the first of these has no channel.
+ */
+async function getPermissionStatus(): Promise<PermissionStatus> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  const channel =
+    Platform.OS === 'android'
+      ? await Notifications.getNotificationChannelAsync(CHANNEL_ID)
+      : null;
+  // The user can turn off the channel and leave the permission granted.
+  if (channel?.importance === Notifications.AndroidImportance.NONE)
+    return 'denied';
   if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  return canAskAgain && !channel ? 'undetermined' : 'denied';
 }
 
 async function getDeviceToken(): Promise<DeviceToken | null> {
@@ -69,15 +77,16 @@ export function createPushService(): PushService {
   });
 
   return {
-    getPermissionStatus: async () =>
-      toPermissionStatus(await Notifications.getPermissionsAsync()),
+    getPermissionStatus,
     requestPermission: async () => {
       await createAndroidChannel();
-      const { granted } = await Notifications.requestPermissionsAsync();
-      return granted ? 'granted' : 'denied';
+      await Notifications.requestPermissionsAsync();
+      return getPermissionStatus();
     },
     getDeviceToken,
     showNotification: async ({ id, title, body, path }) => {
+      // Creating the channel would turn `undetermined` into `denied`.
+      if ((await getPermissionStatus()) === 'undetermined') return;
       await createAndroidChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
