@@ -1,4 +1,5 @@
-import { router, useNavigation } from 'expo-router';
+import { router, useNavigation, useRouter } from 'expo-router';
+import { useEffect } from 'react';
 
 /** A screen that a deep link opened has no history, and returns to the map. */
 export function goBack(): void {
@@ -12,4 +13,16 @@ export function useGoBackIfFocused(): () => void {
   return () => {
     if (navigation.isFocused()) goBack();
   };
+}
+
+/** Closes a screen that a link opened without its input, and no screen below it. */
+export function useGoBackIf(isInputMissing: boolean): void {
+  const navigation = useNavigation();
+  // The imported `router` throws while a link is still launching the app.
+  const { back, dismissTo } = useRouter();
+  useEffect(() => {
+    if (!isInputMissing) return;
+    if (navigation.canGoBack()) back();
+    else dismissTo('/');
+  }, [isInputMissing, navigation, back, dismissTo]);
 }

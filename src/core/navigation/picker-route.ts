@@ -1,9 +1,9 @@
-import { router, useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { defineStore } from '../stores/define-store';
 import { useStoreApi } from '../stores/use-store';
-import { goBack } from './go-back';
+import { goBack, useGoBackIf } from './go-back';
 
 interface PickerRequest<Input, Result> {
   readonly input: Input;
@@ -16,7 +16,7 @@ interface PickerRoute<Input, Result> {
     input: Input,
     onResult: (result: Result) => void
   ) => void;
-  /** For the picker's screen. A deep link has no request, and opens the map. */
+  /** For the picker's screen. A deep link has no request, and closes it. */
   readonly useRequest: () => {
     readonly input: Input;
     readonly submitResult: (result: Result) => void;
@@ -47,11 +47,7 @@ export function definePickerRoute<Input, Result>(
       const [request] = useState(store.getState().request);
       // A later deep link would otherwise reuse `request`.
       useEffect(() => store.setState({ request: null }), [store]);
-      // The imported `router` throws while a link is still launching the app.
-      const { dismissTo } = useRouter();
-      useEffect(() => {
-        if (!request) dismissTo('/');
-      }, [request, dismissTo]);
+      useGoBackIf(!request);
       return (
         request && {
           input: request.input,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DismissTo } from '@/core/navigation/dismiss-to';
+import { useGoBackIf } from '@/core/navigation/go-back';
 import { useInitialParams } from '@/core/navigation/use-initial-params';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
@@ -12,7 +12,9 @@ export function ReportScreen(): ReactNode {
     sightingId?: string;
     userId?: string;
   }>();
-  if (!sightingId && !userId) return <DismissTo href="/" />;
+  const isTargetMissing = !sightingId && !userId;
+  useGoBackIf(isTargetMissing);
+  if (isTargetMissing) return null;
 
   const { sightingTitle, userTitle, guestMessage } = strings.report;
   const title = sightingId ? sightingTitle : userTitle;
