@@ -21,7 +21,7 @@ declare module '@tanstack/react-query' {
       /** The log form needs it offline, so the stored cache never drops it. */
       readonly isEssential?: boolean;
       /** Never stored, such as the result of each keystroke. */
-      readonly isTransient?: boolean;
+      readonly isMemoryOnly?: boolean;
     };
   }
 }
@@ -48,7 +48,7 @@ function createQueryClient(): QueryClient {
 function shouldStoreQuery(query: Query): boolean {
   const isRefused = query.state.error?.isTransient === false;
   return (
-    query.state.data !== undefined && !isRefused && !query.meta?.isTransient
+    query.state.data !== undefined && !isRefused && !query.meta?.isMemoryOnly
   );
 }
 

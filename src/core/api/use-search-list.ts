@@ -15,7 +15,7 @@ export function useSearchList<Id extends PagedOperationId>(
 ): SearchList<PageItem<Id>> {
   const query = useApiList<Id>(operationId, input, {
     placeholderData: usePreviousData(),
-    meta: { isTransient: input.query.q !== '' },
+    meta: { isMemoryOnly: input.query.q !== '' },
   });
   // Offline, the previous results would stay on screen under the new text.
   const items =

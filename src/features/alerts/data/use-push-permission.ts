@@ -20,7 +20,7 @@ export function usePushPermission(): PushPermission {
     queryFn: () => push.getPermissionStatus(),
     staleTime: 0,
     networkMode: 'always',
-    meta: { isTransient: true },
+    meta: { isMemoryOnly: true },
   });
   return {
     status,

@@ -36,7 +36,7 @@ export function useMapSearch(typedText: string): MapSearch {
     : undefined;
   const unit = parsed?.unwrapOr([])[0];
   const railroadId = unit?.railroadId ?? undefined;
-  const meta = { isTransient: true };
+  const meta = { isMemoryOnly: true };
 
   const townQuery = useApiQuery(
     'searchTowns',

@@ -57,7 +57,7 @@ export function useCatchUp(): void {
     },
     staleTime: 0,
     refetchInterval: CATCH_UP_INTERVAL_MS,
-    meta: { isTransient: true },
+    meta: { isMemoryOnly: true },
   });
 
   useServerEvent('connect', () => {

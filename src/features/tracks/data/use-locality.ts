@@ -12,7 +12,7 @@ export function useLocality(
     {
       enabled: position !== null,
       staleTime: Infinity,
-      meta: { isTransient: true },
+      meta: { isMemoryOnly: true },
     }
   ).data;
 }

@@ -16,7 +16,7 @@ function DraftEditor(): ReactNode {
   const query = useApiQuery(
     'getManagedGiveaway',
     { path: { id } },
-    { gcTime: 0, meta: { isTransient: true } }
+    { gcTime: 0, meta: { isMemoryOnly: true } }
   );
 
   if (query.data) return <GiveawayForm draft={query.data} />;

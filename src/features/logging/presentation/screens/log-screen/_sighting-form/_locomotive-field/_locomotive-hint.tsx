@@ -34,7 +34,7 @@ export function LocomotiveHint({
   const entry = useApiQuery(
     'getLocomotive',
     { path: { railroadId: railroadId ?? 0, number } },
-    { enabled: railroadId !== null, meta: { isTransient: true } }
+    { enabled: railroadId !== null, meta: { isMemoryOnly: true } }
   ).data?.entry;
   const heritageHint = entry?.isHeritage
     ? formatHeritageHint(name, entry.scheme)

@@ -29,7 +29,7 @@ export function SymbolSuggestions(): ReactNode {
         limit: SUGGESTION_COUNT,
       },
     },
-    { enabled: q !== '', meta: { isTransient: true } }
+    { enabled: q !== '', meta: { isMemoryOnly: true } }
   ).data?.items;
 
   function applySuggestion(code: string): void {
