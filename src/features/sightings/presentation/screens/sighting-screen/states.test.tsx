@@ -23,7 +23,7 @@ test.each([
   [404, 'not_found', MISSING_TITLE],
   [400, 'invalid_input', MISSING_TITLE],
   [404, 'sighting_hidden', HIDDEN_TITLE],
-])('answers %i %s with "%s"', async (status, code, title) => {
+])('after a %i %s response, shows "%s"', async (status, code, title) => {
   const getSighting = () => throwApiError(status, code);
 
   await renderSighting(sighting, { api: { getSighting } });
