@@ -40,7 +40,14 @@ interface TopControlsProps {
 function PinNotice({
   pinQuery,
 }: Pick<TopControlsProps, 'pinQuery'>): ReactNode {
-  if (!useIsOnline()) return <OfflineBanner />;
+  if (!useIsOnline()) {
+    const { offlineBanner, uncachedOfflineBanner } = coreStrings;
+    return (
+      <OfflineBanner
+        message={pinQuery.data ? offlineBanner : uncachedOfflineBanner}
+      />
+    );
+  }
   if (pinQuery.isRefetchError) {
     const action = {
       label: coreStrings.retry,

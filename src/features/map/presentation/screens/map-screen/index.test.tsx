@@ -81,6 +81,15 @@ describe('pins', () => {
     expect(await screen.findByText('Town 1')).toBeOnTheScreen();
   });
 
+  test('mentions no saved results offline when it has none', async () => {
+    const services = createLocatedServices();
+    services.network.setConnected(false);
+
+    await renderMap([], { services, api: { listPins: neverRespond } });
+
+    expect(await screen.findByText('You’re offline.')).toBeOnTheScreen();
+  });
+
   test('shows the offline banner without a network', async () => {
     const app = await renderMap([]);
 
