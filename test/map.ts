@@ -10,12 +10,11 @@ import { SightingSync } from '@/features/sightings/presentation/components/sight
 
 import { createPage } from './fake-api';
 import { createFakeServices } from './fake-services';
+import { getPositionNorthOf } from './positions';
 import { renderScreen, type ScreenOptions } from './render-screen';
 import { createSighting, FOSTORIA } from './sightings';
 
 type Sighting = Schemas['Sighting'];
-
-const MILES_PER_LATITUDE_DEGREE = 69.09;
 
 export const FOSTORIA_HOME = { homeLat: FOSTORIA.lat, homeLng: FOSTORIA.lng };
 
@@ -30,7 +29,7 @@ export function createMapSighting(
 ) {
   return createSighting({
     id: `00000000-0000-4000-9000-${String(index).padStart(12, '0')}`,
-    lat: FOSTORIA.lat + distanceMi / MILES_PER_LATITUDE_DEGREE,
+    ...getPositionNorthOf(FOSTORIA, distanceMi),
     locality: `Town ${index}`,
     observedAt: subMinutes(new Date(), ageMinutes).toISOString(),
     ...values,

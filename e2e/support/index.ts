@@ -17,4 +17,5 @@ export * from './responses';
 export { setScreenSize } from './screen-sizes';
 export * from './sightings';
 export * from './sign-in';
+export { getPositionNorthOf } from '@/test/positions';
 export { expect } from '@playwright/test';
