@@ -1,4 +1,4 @@
-import type { Page, Schemas } from '@/core/api/types';
+import type { Schemas } from '@/core/api/types';
 
 import {
   captureOfflineScreen,
@@ -7,10 +7,11 @@ import {
   expect,
   FOSTORIA,
   getDemoAccount,
+  LONG_LOCALITY,
   replaceResponse,
   test,
   testQueryStates,
-  transformResponse,
+  transformItems,
 } from '../support';
 
 test('alerts', async ({ createDevice }) => {
@@ -46,17 +47,14 @@ test('alerts of every kind, with notifications blocked', async ({
     deniedPermissions: ['notifications'],
   });
   await replaceResponse(page, '/alerts/read', {});
-  await transformResponse<Page<Schemas['Alert']>>(page, '/alerts', (body) => ({
-    ...body,
-    items: body.items.map((alert, index) => {
-      if (index === 1)
-        return { ...alert, kind: 'summary', sighting: null, sightingCount: 14 };
-      if (index !== 3) return alert;
-      const giveawayTitle =
-        'A signed print of Big Boy 4014 crossing the Keddie Wye, framed in oak';
-      return { ...alert, kind: 'giveaway', sighting: null, giveawayTitle };
-    }),
-  }));
+  await transformItems<Schemas['Alert']>(page, '/alerts', (alert, index) => {
+    if (index === 1)
+      return { ...alert, kind: 'summary', sighting: null, sightingCount: 14 };
+    if (index !== 3) return alert;
+    const giveawayTitle =
+      'A signed print of Big Boy 4014 crossing the Keddie Wye, framed in oak';
+    return { ...alert, kind: 'giveaway', sighting: null, giveawayTitle };
+  });
   await page.goto('/alerts');
   await expect(page.getByText('14 more sightings nearby')).toBeVisible();
   await captureScreen(page, 'alerts-kinds');
@@ -65,19 +63,20 @@ test('alerts of every kind, with notifications blocked', async ({
 test('alerts with the longest text', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await replaceResponse(page, '/alerts/read', {});
-  await transformResponse<Page<Schemas['Alert']>>(page, '/alerts', (body) => ({
-    ...body,
-    items: body.items.map(({ locomotive, sighting, ...alert }) => ({
+  await transformItems<Schemas['Alert']>(
+    page,
+    '/alerts',
+    ({ locomotive, sighting, ...alert }) => ({
       ...alert,
       distanceMi: 2480,
       locomotive: locomotive && { ...locomotive, number: '888888' },
       sighting: sighting && {
         ...sighting,
         direction: 'NW',
-        locality: '12 mi NW of Truth or Consequences, NM',
+        locality: LONG_LOCALITY,
       },
-    })),
-  }));
+    })
+  );
   await page.goto('/alerts');
   await expect(page.getByText('888888').first()).toBeVisible();
   await captureScreen(page, 'alerts-longest');

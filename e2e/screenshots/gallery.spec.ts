@@ -3,11 +3,12 @@ import {
   captureScreen,
   expect,
   getDemoAccount,
+  LONG_LOCALITY,
   replaceResponse,
   setOffline,
   test,
   testQueryStates,
-  transformResponse,
+  transformItems,
 } from '../support';
 
 test('gallery', async ({ createDevice }) => {
@@ -43,18 +44,11 @@ test('gallery as a guest, with long captions and a filter', async ({
   createDevice,
 }) => {
   const page = await createDevice();
-  await transformResponse<{ items: { leader: object }[] }>(
-    page,
-    '/gallery',
-    (body) => ({
-      ...body,
-      items: body.items.map((photo) => ({
-        ...photo,
-        leader: { ...photo.leader, number: '888888' },
-        locality: '12 mi NW of Truth or Consequences, NM',
-      })),
-    })
-  );
+  await transformItems<{ leader: object }>(page, '/gallery', (photo) => ({
+    ...photo,
+    leader: { ...photo.leader, number: '888888' },
+    locality: LONG_LOCALITY,
+  }));
   await page.goto('/gallery');
   await expect(page.getByText('888888').first()).toBeVisible();
   await captureScreen(page, 'gallery-long-text');

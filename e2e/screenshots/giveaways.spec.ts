@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page, Schemas } from '@/core/api/types';
+import type { Schemas } from '@/core/api/types';
 
 import {
   captureOfflineScreen,
@@ -10,7 +10,7 @@ import {
   setOffline,
   test,
   testQueryStates,
-  transformResponse,
+  transformItems,
 } from '../support';
 
 const SCREENS = [
@@ -55,22 +55,13 @@ test('giveaways as a guest, with the rules open', async ({ createDevice }) => {
 
 test('giveaways with the longest text', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
-  await transformResponse<Page<Schemas['Giveaway']>>(
-    page,
-    '/giveaways',
-    (body) => ({
-      ...body,
-      items: body.items.map((giveaway) => ({
-        ...giveaway,
-        title: 'Win a weekend for two at the Horseshoe Curve with a cab ride',
-        description: 'Two nights trackside, with breakfast and a tour. '.repeat(
-          10
-        ),
-        entryCount: 12_480,
-        hasEntered: true,
-      })),
-    })
-  );
+  await transformItems<Schemas['Giveaway']>(page, '/giveaways', (giveaway) => ({
+    ...giveaway,
+    title: 'Win a weekend for two at the Horseshoe Curve with a cab ride',
+    description: 'Two nights trackside, with breakfast and a tour. '.repeat(10),
+    entryCount: 12_480,
+    hasEntered: true,
+  }));
   await page.goto('/giveaways');
   await expect(page.getByText('12,480 entries').first()).toBeVisible();
   await captureScreen(page, 'giveaways-longest');

@@ -10,7 +10,7 @@ import {
   pickPhotos,
   test,
   testQueryStates,
-  transformResponse,
+  transformItems,
   uploadPhoto,
 } from '../support';
 
@@ -37,17 +37,14 @@ testQueryStates({
 test('inbox with the longest handle and a suspended user', async ({
   moderatorPage: page,
 }) => {
-  await transformResponse<{ items: { user: object }[] }>(
+  await transformItems<{ user: object }>(
     page,
     '/moderation/threads',
-    (body) => ({
-      ...body,
-      items: body.items.map((thread, index) => ({
-        ...thread,
-        user: { ...thread.user, handle: 'MMMM_WWWW_heritage_1' },
-        unreadCount: 120,
-        isSuspended: index === 1,
-      })),
+    (thread, index) => ({
+      ...thread,
+      user: { ...thread.user, handle: 'MMMM_WWWW_heritage_1' },
+      unreadCount: 120,
+      isSuspended: index === 1,
     })
   );
   await page.goto('/moderation/inbox');

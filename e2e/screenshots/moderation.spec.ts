@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import type { Page, Schemas } from '@/core/api/types';
+import type { Schemas } from '@/core/api/types';
 
 import {
   captureOfflineScreen,
@@ -11,7 +11,7 @@ import {
   test,
   testGuestScreen,
   testQueryStates,
-  transformResponse,
+  transformItems,
   uploadPhoto,
 } from '../support';
 
@@ -46,25 +46,22 @@ test('reports queue with the longest content', async ({ createDevice }) => {
     }))
   );
   const page = await createDevice({ account });
-  await transformResponse<Page<Schemas['Report']>>(
+  await transformItems<Schemas['Report']>(
     page,
     '/moderation/reports',
-    (body) => ({
-      ...body,
-      items: body.items.map(({ sighting, ...report }) => ({
-        ...report,
-        reason: 'Something else: '.padEnd(500, 'the pin is inside the yard. '),
-        user: { ...report.user, handle: 'W'.repeat(20) },
-        sighting: sighting && {
-          ...sighting,
-          photos,
-          locomotives: sighting.locomotives
-            .slice(0, 1)
-            .flatMap((leader) =>
-              range(10).map((index) => ({ ...leader, number: `99999${index}` }))
-            ),
-        },
-      })),
+    ({ sighting, ...report }) => ({
+      ...report,
+      reason: 'Something else: '.padEnd(500, 'the pin is inside the yard. '),
+      user: { ...report.user, handle: 'W'.repeat(20) },
+      sighting: sighting && {
+        ...sighting,
+        photos,
+        locomotives: sighting.locomotives
+          .slice(0, 1)
+          .flatMap((leader) =>
+            range(10).map((index) => ({ ...leader, number: `99999${index}` }))
+          ),
+      },
     })
   );
   await page.goto('/moderation/reports');

@@ -3,16 +3,16 @@ import {
   captureScreen,
   expect,
   getDemoAccount,
+  LONG_ROSTER_TEXT,
   test,
   testGuestScreen,
   testQueryStates,
+  transformItems,
   transformResponse,
 } from '../support';
 
 const QUEUE_PATH = '/moderation/proposals';
-const LONG_TEXT =
-  'Central Railroad of New Jersey heritage, with the Statue of Liberty on each side';
-const LONG_REASON = `${LONG_TEXT}. `.repeat(4).slice(0, 300);
+const LONG_REASON = `${LONG_ROSTER_TEXT}. `.repeat(4).slice(0, 300);
 
 test('community edits', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
@@ -42,16 +42,13 @@ test('community edits as a guest', async ({ createDevice }) => {
 
 test('community edits with the longest symbol', async ({ createDevice }) => {
   const page = await createDevice();
-  await transformResponse<{ items: object[] }>(page, '/proposals', (body) => ({
-    ...body,
-    items: body.items.map((proposal) => ({
-      ...proposal,
-      targetType: 'symbol',
-      targetId: 1,
-      entryKey: 'Z-WSPLAC9-28',
-      changes: { destination: LONG_TEXT },
-      previousValues: { destination: 'Los Angeles, CA' },
-    })),
+  await transformItems(page, '/proposals', (proposal) => ({
+    ...proposal,
+    targetType: 'symbol',
+    targetId: 1,
+    entryKey: 'Z-WSPLAC9-28',
+    changes: { destination: LONG_ROSTER_TEXT },
+    previousValues: { destination: 'Los Angeles, CA' },
   }));
   await page.goto('/edits');
   await expect(page.getByText('Z-WSPLAC9-28').first()).toBeVisible();
@@ -102,9 +99,13 @@ test('edit queue with a stale edit and the longest text', async ({
     ...body,
     items: body.items.slice(0, 1).map((proposal) => ({
       ...proposal,
-      changes: { scheme: LONG_TEXT, builder: null, isHeritage: false },
+      changes: { scheme: LONG_ROSTER_TEXT, builder: null, isHeritage: false },
       previousValues: { scheme: 'Black', builder: 'EMD', isHeritage: true },
-      currentValues: { scheme: LONG_TEXT, builder: 'EMD', isHeritage: true },
+      currentValues: {
+        scheme: LONG_ROSTER_TEXT,
+        builder: 'EMD',
+        isHeritage: true,
+      },
       reason: LONG_REASON,
       isStale: true,
     })),

@@ -4,16 +4,17 @@ import {
   expect,
   getDemoAccount,
   holdResponse,
+  LONG_LOCALITY,
+  LONG_ROSTER_TEXT,
   setOffline,
   test,
   testGuestScreen,
   testQueryStates,
+  transformItems,
   transformResponse,
 } from '../support';
 
 const UNIT_PATH = /^\/roster\/locomotives\/\d+\//;
-const LONG_TEXT =
-  'Central Railroad of New Jersey heritage, with the Statue of Liberty on each side';
 
 test('roster', async ({ createDevice }) => {
   const page = await createDevice();
@@ -55,19 +56,12 @@ test('symbols', async ({ createDevice }) => {
 
 test('symbols with the longest text', async ({ createDevice }) => {
   const page = await createDevice();
-  await transformResponse<{ items: object[] }>(
-    page,
-    '/roster/symbols',
-    (list) => ({
-      ...list,
-      items: list.items.map((symbol) => ({
-        ...symbol,
-        name: LONG_TEXT,
-        origin: LONG_TEXT,
-        days: LONG_TEXT,
-      })),
-    })
-  );
+  await transformItems(page, '/roster/symbols', (symbol) => ({
+    ...symbol,
+    name: LONG_ROSTER_TEXT,
+    origin: LONG_ROSTER_TEXT,
+    days: LONG_ROSTER_TEXT,
+  }));
   await page.goto('/roster');
   await page.getByRole('radio', { name: 'Symbols' }).click();
   const longTexts = page.getByText('Statue of Liberty');
@@ -103,7 +97,11 @@ test('locomotive with the longest text', async ({ createDevice }) => {
   const page = await createDevice();
   await transformResponse<{ entry: object }>(page, UNIT_PATH, (detail) => ({
     ...detail,
-    entry: { ...detail.entry, model: LONG_TEXT, scheme: LONG_TEXT },
+    entry: {
+      ...detail.entry,
+      model: LONG_ROSTER_TEXT,
+      scheme: LONG_ROSTER_TEXT,
+    },
   }));
   await page.goto('/locomotive/CSXT/1776');
   await expect(page.getByText('Recent sightings')).toBeVisible();
@@ -112,14 +110,11 @@ test('locomotive with the longest text', async ({ createDevice }) => {
 
 test('locomotive with the longest sightings', async ({ createDevice }) => {
   const page = await createDevice();
-  await transformResponse<{ items: object[] }>(page, '/sightings', (body) => ({
-    ...body,
-    items: body.items.map((sighting) => ({
-      ...sighting,
-      locality: '12 mi NW of Truth or Consequences, NM',
-      symbol: 'Z-WSPLAC9-28 second section 02',
-      direction: 'NW',
-    })),
+  await transformItems(page, '/sightings', (sighting) => ({
+    ...sighting,
+    locality: LONG_LOCALITY,
+    symbol: 'Z-WSPLAC9-28 second section 02',
+    direction: 'NW',
   }));
   await page.goto('/locomotive/NS/1069');
   const caption = page.getByText('Z-WSPLAC9-28').nth(1);
@@ -137,10 +132,10 @@ test('symbol with the longest text', async ({ createDevice }) => {
   const page = await createDevice();
   await transformResponse<object>(page, '/roster/symbols/1', (symbol) => ({
     ...symbol,
-    name: LONG_TEXT,
-    origin: LONG_TEXT,
+    name: LONG_ROSTER_TEXT,
+    origin: LONG_ROSTER_TEXT,
     destination: null,
-    days: LONG_TEXT,
+    days: LONG_ROSTER_TEXT,
   }));
   await page.goto('/symbol/1');
   await expect(page.getByText('Origin')).toBeVisible();

@@ -2,28 +2,19 @@ import {
   captureScreen,
   expect,
   getDemoAccount,
+  LONG_ROSTER_TEXT,
   test,
   testQueryStates,
-  transformResponse,
+  transformItems,
 } from '../support';
-
-const LONG_SCHEME =
-  'Central Railroad of New Jersey heritage, with the Statue of Liberty on each side';
 
 test('watchlist with the longest text', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
-  await transformResponse<{ items: object[] }>(
-    page,
-    '/watchlist',
-    (watchlist) => ({
-      ...watchlist,
-      items: watchlist.items.map((watch) => ({
-        ...watch,
-        scheme: LONG_SCHEME,
-        lastSighting: null,
-      })),
-    })
-  );
+  await transformItems(page, '/watchlist', (watch) => ({
+    ...watch,
+    scheme: LONG_ROSTER_TEXT,
+    lastSighting: null,
+  }));
   await page.goto('/watchlist');
   await expect(page.getByText('Statue of Liberty').first()).toBeVisible();
   await captureScreen(page, 'watchlist-longest');

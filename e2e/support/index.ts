@@ -9,6 +9,7 @@ export {
 } from './device';
 export * from './fixtures';
 export * from './log-form';
+export * from './long-text';
 export * from './menu';
 export * from './photos';
 export * from './positions';

@@ -61,3 +61,15 @@ export function transformResponse<Body>(
     await route.fulfill({ response, json: transform(await response.json()) });
   });
 }
+
+/** Responds with a changed copy of each item in the server's list. */
+export function transformItems<Item extends object>(
+  page: Page,
+  path: ApiPath,
+  transform: (item: Item, index: number) => Item
+): Promise<void> {
+  return transformResponse<{ items: Item[] }>(page, path, (body) => ({
+    ...body,
+    items: body.items.map(transform),
+  }));
+}

@@ -1,0 +1,5 @@
+/** 80 characters, the limit of a roster entry's text fields. */
+export const LONG_ROSTER_TEXT =
+  'Central Railroad of New Jersey heritage, with the Statue of Liberty on each side';
+
+export const LONG_LOCALITY = '12 mi NW of Truth or Consequences, NM';
