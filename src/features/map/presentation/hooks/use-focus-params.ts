@@ -4,10 +4,13 @@ import { z } from 'zod';
 
 import type { Position } from '@/core/geography/position';
 
+/** `z.coerce.number()` would turn a blank parameter into 0. */
+const coordinateSchema = z.string().trim().min(1).transform(Number);
+
 const focusParamsSchema = z.object({
   focusId: z.uuid().optional(),
-  focusLat: z.coerce.number().min(-90).max(90),
-  focusLng: z.coerce.number().min(-180).max(180),
+  focusLat: coordinateSchema.pipe(z.number().min(-90).max(90)),
+  focusLng: coordinateSchema.pipe(z.number().min(-180).max(180)),
 });
 
 export interface FocusTarget extends Position {

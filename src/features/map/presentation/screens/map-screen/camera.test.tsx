@@ -109,8 +109,12 @@ describe('a focused sighting', () => {
     expect(queryPins()).toHaveLength(1);
   });
 
-  test('is ignored when its link is malformed', async () => {
-    await renderMap([], { url: '/?focusId=1&focusLat=north&focusLng=999' });
+  test.each([
+    '/?focusId=1&focusLat=north&focusLng=999',
+    '/?focusLat=&focusLng=',
+    '/?focusLat=41&focusLng=%20',
+  ])('is ignored in the malformed link %s', async (url) => {
+    await renderMap([], { url });
 
     expect(getCamera().center).toEqual(FOSTORIA);
   });
