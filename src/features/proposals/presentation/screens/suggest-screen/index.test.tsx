@@ -10,7 +10,7 @@ import { pressButton } from '@/test/press';
 import { createProposal } from '@/test/proposals';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
-import { createLocomotiveDetail } from '@/test/roster';
+import { createLocomotiveDetail, createTrainSymbol } from '@/test/roster';
 import { createCurrentUser } from '@/test/users';
 
 import { SuggestScreen } from '.';
@@ -75,6 +75,21 @@ describe('a correction', () => {
 
     expect(app.api.getInputs('createProposal')).toMatchObject([
       { body: { changes: { isHeritage: false } } },
+    ]);
+  });
+
+  test('takes the railroad and code of a symbol from its entry', async () => {
+    const symbol = createTrainSymbol();
+    const app = await renderForm(`targetType=symbol&targetId=${symbol.id}`, {
+      getTrainSymbol: () => symbol,
+    });
+
+    await submitForm({ 'Typical days': 'Sundays' });
+
+    expect(app.api.getInputs('createProposal')).toMatchObject([
+      {
+        body: { changes: { railroadId: symbol.railroadId, code: symbol.code } },
+      },
     ]);
   });
 
@@ -162,6 +177,14 @@ describe('a new entry', () => {
     await submitForm({ Model: 'GP9' });
 
     expect(await screen.findAllByText('Which railroad is it?')).toHaveLength(2);
+  });
+
+  test('is not sent with the empty railroadId of a link', async () => {
+    const app = await renderForm('railroadId=&entryKey=7016');
+
+    await submitForm({ Model: 'GP9' });
+
+    expect(app.api.getInputs('createProposal')).toEqual([]);
   });
 });
 

@@ -14,7 +14,12 @@ import type { SuggestionTarget } from '../../../domain/entry';
 import { strings } from '../../../strings';
 import { SuggestForm } from './_suggest-form';
 
-const idParameterSchema = z.coerce.number().int().optional().catch(undefined);
+const idParameterSchema = z.coerce
+  .number()
+  .int()
+  .positive()
+  .optional()
+  .catch(undefined);
 
 const targetSchema = z.object({
   targetType: z.enum(['locomotive', 'symbol']).catch('locomotive'),
@@ -47,7 +52,18 @@ function CorrectionForm({
   );
   const query = isSymbol ? symbolQuery : locomotiveQuery;
   if (query.data) {
-    return <SuggestForm target={target} initialEntry={query.data} />;
+    const symbol = isSymbol ? symbolQuery.data : undefined;
+    // A link can name a symbol by `targetId` alone.
+    const identity = symbol && {
+      railroadId: symbol.railroadId,
+      entryKey: symbol.code,
+    };
+    return (
+      <SuggestForm
+        target={{ ...target, ...identity }}
+        initialEntry={query.data}
+      />
+    );
   }
   return (
     <ScrollScreen kind="modal" title={strings.form.correctionTitle}>
