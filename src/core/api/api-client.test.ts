@@ -37,6 +37,15 @@ test('escapes a path parameter', async () => {
   expect(request.url).toBe('/sightings/..%2Fme%3Fx');
 });
 
+test.each(['changes', 'CHANGES', '.', '..', ''])(
+  'rejects the path parameter "%s", which addresses another endpoint',
+  async (id) => {
+    await expect(
+      captureRequest('getSighting', { path: { id } })
+    ).rejects.toMatchObject({ code: 'not_found' });
+  }
+);
+
 test('repeats a list parameter without brackets', async () => {
   const request = await captureRequest('listSightings', {
     query: { railroadId: [1, 2] },

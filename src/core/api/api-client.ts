@@ -6,6 +6,10 @@ import { ENDPOINTS } from './generated/endpoints';
 import type { Input, OperationId, Output } from './types';
 
 const REQUEST_TIMEOUT_MS = 20_000;
+const PATH_TEMPLATES = new Set<string>(
+  Object.values(ENDPOINTS).map(({ path }) => path)
+);
+const EMPTY_OR_DOT_SEGMENT_PATTERN = /\/\.{0,2}(\/|$)/;
 
 interface CallOptions {
   readonly signal?: AbortSignal;
@@ -34,10 +38,19 @@ interface RequestParts {
   readonly body?: unknown;
 }
 
+/**
+ * @throws ApiError if a parameter, which can come from a link, makes the path
+ * address another endpoint, as the id `changes` does in `/sightings/{id}`.
+ */
 function fillPath(template: string, { path }: RequestParts): string {
-  return template.replace(/\{(\w+)\}/g, (_placeholder, name: string) =>
+  const url = template.replace(/\{(\w+)\}/g, (_placeholder, name: string) =>
     encodeURIComponent(path?.[name] ?? '')
   );
+  const isOtherEndpoint =
+    url !== template && PATH_TEMPLATES.has(url.toLowerCase());
+  if (isOtherEndpoint || EMPTY_OR_DOT_SEGMENT_PATTERN.test(url))
+    throw new ApiError('not_found', 404);
+  return url;
 }
 
 export function getAuthorizationHeaders(
@@ -66,6 +79,7 @@ export function createApiClient({
       options?: CallOptions
     ) {
       const { method, path } = ENDPOINTS[operationId];
+      const url = fillPath(path, input);
       // axios's own `timeout` ends as a network error on Android.
       const timeoutSignal = AbortSignal.timeout(
         options?.timeoutMs ?? REQUEST_TIMEOUT_MS
@@ -73,7 +87,7 @@ export function createApiClient({
       try {
         const response = await http.request<Output<Id>>({
           method,
-          url: fillPath(path, input),
+          url,
           params: input.query,
           data: input.body,
           signal: AbortSignal.any(compact([timeoutSignal, options?.signal])),
