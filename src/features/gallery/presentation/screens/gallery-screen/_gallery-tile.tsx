@@ -1,13 +1,10 @@
-import { range } from 'es-toolkit';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/core/api/types';
 import { Icon } from '@/core/components/icon';
-import { Column, Row } from '@/core/components/layout';
-import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
@@ -24,8 +21,7 @@ import { getTownName } from '../../../domain/town-name';
 import { strings } from '../../../strings';
 import { useColumnCount } from './_use-column-count';
 
-const PHOTO_ASPECT_RATIO = 10 / 7;
-const SKELETON_ROW_COUNT = 4;
+export const PHOTO_ASPECT_RATIO = 10 / 7;
 
 interface GalleryTileProps {
   readonly photo: Schemas['GalleryPhoto'];
@@ -79,32 +75,5 @@ export function GalleryTile({ photo, index }: GalleryTileProps): ReactNode {
         </Row>
       </Row>
     </Touchable>
-  );
-}
-
-export function GallerySkeleton(): ReactNode {
-  const columnCount = useColumnCount();
-  const isNarrow = useIsNarrowLayout();
-  const tileWidth =
-    (useWindowDimensions().width - 2 * SPACING.lg - SPACING.sm) / columnCount;
-  return (
-    <Skeleton>
-      <Column gap="md">
-        {range(SKELETON_ROW_COUNT).map((rowIndex) => (
-          <Row key={rowIndex} gap="sm">
-            {range(columnCount).map((columnIndex) => (
-              <Column key={columnIndex} gap="sm" isFlexible>
-                <SkeletonBlock
-                  height={tileWidth / PHOTO_ASPECT_RATIO}
-                  radius="field"
-                />
-                <SkeletonBlock width="70%" height={SPACING.xl} />
-                {isNarrow && <SkeletonBlock width="45%" height={SPACING.md} />}
-              </Column>
-            ))}
-          </Row>
-        ))}
-      </Column>
-    </Skeleton>
   );
 }

@@ -1,10 +1,10 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { RailroadPickerScreen } from '@/features/railroads/presentation/screens/railroad-picker-screen';
-import { createPage } from '@/test/fake-api';
+import { createPage, neverRespond } from '@/test/fake-api';
 import { createGalleryPhoto } from '@/test/gallery';
 import { pullToRefresh } from '@/test/list-gestures';
 import { pressButton, pressControl } from '@/test/press';
@@ -57,6 +57,24 @@ describe('in a list 400 pt wide', () => {
     }
   );
 });
+
+test.each([
+  [1, 126],
+  [2, 257.6],
+])(
+  'in a window 400 pt wide, a font scale of %d makes a skeleton photo %d pt high',
+  async (fontScale, expectedHeight) => {
+    mockWindow({ width: 400, fontScale });
+
+    await renderGallery(neverRespond);
+
+    const skeleton = await screen.findByRole('progressbar');
+    const heights = skeleton
+      .queryAll(() => true)
+      .map(({ props }) => StyleSheet.flatten(props.style)?.height);
+    expect(heights).toContainEqual(expect.closeTo(expectedHeight));
+  }
+);
 
 test('invites the first photo when there is none', async () => {
   await renderGallery(() => createPage([]));

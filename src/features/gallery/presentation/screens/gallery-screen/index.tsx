@@ -15,7 +15,8 @@ import { useDeletedSightingIds } from '@/features/sightings/data/deleted-sightin
 
 import { strings } from '../../../strings';
 import { GalleryEmptyState } from './_gallery-empty-state';
-import { GallerySkeleton, GalleryTile } from './_gallery-tile';
+import { GallerySkeleton } from './_gallery-skeleton';
+import { GalleryTile } from './_gallery-tile';
 import { useColumnCount } from './_use-column-count';
 
 export function GalleryScreen(): ReactNode {
