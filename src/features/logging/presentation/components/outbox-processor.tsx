@@ -9,7 +9,6 @@ import {
 } from '@/core/connectivity/connectivity-store';
 import { useServices } from '@/core/services/services-context';
 import { useStoreApi, useStoreState } from '@/core/stores/use-store';
-import { useRailroadsQuery } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { useApplySightingChanges } from '@/features/sightings/data/sighting-changes';
 
@@ -17,7 +16,6 @@ import { clearSubmittedDraft, draftStore } from '../../data/draft-store';
 import { startOutboxRunner } from '../../data/outbox-runner';
 import { outboxActivityStore, outboxStore } from '../../data/outbox-store';
 import type { SendResult } from '../../data/send-item';
-import { useRailcamsQuery } from '../../data/use-railcams';
 import { endBackoff, type OutboxItem } from '../../domain/outbox-item';
 import { strings } from '../../strings';
 
@@ -46,10 +44,6 @@ export function OutboxProcessor(): null {
   const isOnline = useIsOnline();
   const applyChanges = useApplySightingChanges();
   const { showToast, showErrorToast } = useOverlays();
-
-  // Loaded ahead of time, so that the form works with no network.
-  useRailroadsQuery();
-  useRailcamsQuery();
 
   const onSent = useEffectEvent((result: SendResult, item: OutboxItem) => {
     applyChanges([result]);

@@ -4,6 +4,7 @@ import { AlertListener } from '@/features/alerts/presentation/components/alert-l
 import { AccountGate } from '@/features/auth/presentation/components/account-gate';
 import { BadgeCelebration } from '@/features/badges/presentation/components/badge-celebration';
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
+import { CatalogPreloader } from '@/features/logging/presentation/components/catalog-preloader';
 import { OutboxProcessor } from '@/features/logging/presentation/components/outbox-processor';
 import { MessageListener } from '@/features/messages/presentation/components/message-listener';
 import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
@@ -14,6 +15,7 @@ export function BackgroundTasks(): ReactNode {
     <>
       <SightingSync />
       <OutboxProcessor />
+      <CatalogPreloader />
       <VisibilityListener />
       <AlertListener />
       <MessageListener />

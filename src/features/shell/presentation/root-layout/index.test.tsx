@@ -22,6 +22,12 @@ test('a launch hides the splash screen', async () => {
   expect(hideSplashScreen).toHaveBeenCalled();
 });
 
+test('a launch loads the railcams before the log form opens', async () => {
+  const { api } = await renderApp();
+
+  await waitFor(() => expect(api.getInputs('listRailcams')).toHaveLength(1));
+});
+
 test('the app launches when its stored theme cannot be read', async () => {
   jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('I/O'));
 
