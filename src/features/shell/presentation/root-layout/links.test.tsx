@@ -32,6 +32,18 @@ test('a report link without a target opens no second map', async () => {
   expect(router.canGoBack()).toBe(false);
 });
 
+test.each(['/camera', '/report'])(
+  'a link to %s without its input returns to the open form',
+  async (href) => {
+    const app = await launchApp('/edit-profile');
+    await fireEvent.changeText(screen.getByLabelText('Bio'), 'Railfan');
+
+    await openLink(app, href);
+
+    expect(app.getPathname()).toBe('/edit-profile');
+  }
+);
+
 test('a link to an unknown legal page opens no second settings screen', async () => {
   const app = await launchApp('/settings');
   await openLink(app, '/legal/unknown');

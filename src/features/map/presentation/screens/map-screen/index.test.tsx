@@ -67,8 +67,10 @@ describe('pins', () => {
     expect(await screen.findByText('1 sighting')).toBeOnTheScreen();
     expect(screen.queryByText(/only the newest/)).toBeNull();
   });
+});
 
-  test('shows saved pins and rows after a restart offline', async () => {
+describe('offline', () => {
+  test('shows saved pins and rows after a restart', async () => {
     const services = createLocatedServices();
     const app = await renderMap([createMapSighting(1)], { services });
     await screen.findByText('Town 1');
@@ -81,7 +83,7 @@ describe('pins', () => {
     expect(await screen.findByText('Town 1')).toBeOnTheScreen();
   });
 
-  test('mentions no saved results offline when it has none', async () => {
+  test('mentions no saved results when it has none', async () => {
     const services = createLocatedServices();
     services.network.setConnected(false);
 

@@ -66,7 +66,7 @@ test('shows a new report while the hub stays open', async () => {
   expect(await screen.findByText('3 to review')).toBeOnTheScreen();
 });
 
-test('lists who did what', async () => {
+test('shows the action and the moderator of a log entry', async () => {
   await renderHub();
 
   expect(await screen.findByText('Suspended @spammer')).toBeOnTheScreen();
