@@ -17,7 +17,7 @@ import { DEFAULT_FILTERS, type MapFilters } from '../../../../domain/filters';
 import { strings } from '../../../../strings';
 import { MapSheet } from '../../../components/map-sheet';
 import { useAndroidBack } from '../../../hooks/use-android-back';
-import { FilterFields } from './filter-fields';
+import { FilterFields } from './_filter-fields';
 
 const BACKDROP_OPACITY = 0.35;
 

@@ -24,7 +24,7 @@ import { useMapSearch } from '../../../../data/use-map-search';
 import { strings } from '../../../../strings';
 import { useAndroidBack } from '../../../hooks/use-android-back';
 import type { FocusTarget } from '../../../hooks/use-focus-params';
-import { SearchResults } from './search-results';
+import { SearchResults } from './_search-results';
 
 /** Of the window's height: the results end above the keyboard. */
 const MAX_RESULTS_FRACTION = 0.4;

@@ -20,9 +20,9 @@ import {
   type MapLayout,
   SHEET_INDEXES,
 } from '../_use-map-layout';
-import { PinList } from './pin-list';
-import { SheetFallback } from './sheet-fallback';
-import { SheetHeader } from './sheet-header';
+import { PinList } from './_pin-list';
+import { SheetFallback } from './_sheet-fallback';
+import { SheetHeader } from './_sheet-header';
 
 interface SightingsSheetProps {
   readonly ref: RefObject<BottomSheet | null>;

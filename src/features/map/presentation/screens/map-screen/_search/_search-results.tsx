@@ -17,7 +17,7 @@ import type { MapSearch } from '../../../../data/use-map-search';
 import { strings } from '../../../../strings';
 import { CompactMessage } from '../../../components/compact-message';
 import type { FocusTarget } from '../../../hooks/use-focus-params';
-import { LocomotiveResults } from './locomotive-results';
+import { LocomotiveResults } from './_locomotive-results';
 
 interface SearchResultsProps {
   readonly search: MapSearch;
