@@ -45,7 +45,7 @@ export function SearchResults({
   const { query, items } = useSearchList(OPERATIONS[targetType], {
     query: { q: searchText },
   });
-  const hasResults = items?.length !== 0;
+  const isResultEmpty = items?.length === 0;
   const locomotives = items?.filter((entry) => 'number' in entry);
   const missingUnit =
     targetType === 'locomotive' && locomotives && !query.isPlaceholderData
@@ -64,7 +64,11 @@ export function SearchResults({
     label: proposalStrings.suggestNew,
     onPress: () =>
       suggestEdit(
-        createNewEntryTarget(targetType, { searchText, hasResults }, railroads)
+        createNewEntryTarget(
+          targetType,
+          { searchText, hasResults: !isResultEmpty },
+          railroads
+        )
       ),
   };
   return (
@@ -84,7 +88,7 @@ export function SearchResults({
               </Column>
             )}
             {missingUnit && <MissingUnitRow {...missingUnit} />}
-            {hasResults && (
+            {!isResultEmpty && (
               <SectionHeader title={strings.results} action={suggestNew} />
             )}
           </>
