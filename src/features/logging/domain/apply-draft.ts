@@ -30,8 +30,9 @@ function createLocomotives(
 }
 
 /**
- * Returns `sighting` with the values of `draft`, except its photos. A field
- * that the server derives is null when `draft` changes its input.
+ * Returns `sighting` with the values of `draft`, except its photos. Of the
+ * fields that the server derives, `trainSymbolId`, `locality` and
+ * `subdivision` are null when `draft` changes their input.
  */
 export function applyDraft(
   sighting: Sighting,

@@ -6,7 +6,7 @@ import type { JpegEncoder, LocalImage } from '@/core/services/photos';
 
 const { maxLongSidePx, maxBytes, jpegQualityPercent } = LIMITS.photos;
 
-/** Tried in order. Foliage and ballast can exceed the limit at full quality. */
+/** Tried in order. A detailed image can exceed `maxBytes` in the first step. */
 const ENCODING_STEPS = [
   { maxSidePx: maxLongSidePx, quality: jpegQualityPercent / 100 },
   { maxSidePx: maxLongSidePx, quality: 0.65 },

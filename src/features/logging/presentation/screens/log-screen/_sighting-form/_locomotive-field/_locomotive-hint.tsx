@@ -25,7 +25,7 @@ interface LocomotiveHintProps {
   readonly number: string;
 }
 
-/** What the roster knows of a unit. Renders nothing for one that it lacks. */
+/** Tags a unit with its heritage scheme or model, if its roster entry has one. */
 export function LocomotiveHint({
   railroadId,
   number,

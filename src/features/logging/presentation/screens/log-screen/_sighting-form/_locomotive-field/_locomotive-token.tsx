@@ -31,7 +31,7 @@ interface LocomotiveTokenProps {
   readonly onChange: (consist: TypedLocomotive[]) => void;
 }
 
-/** A unit's chip in the field. It opens the menu of what can be done to it. */
+/** A unit's chip in the field. It opens the unit's action menu. */
 export function LocomotiveToken({
   unit,
   consist,
