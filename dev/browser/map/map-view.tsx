@@ -4,6 +4,7 @@ import {
   type GeoJSONSource,
   Map as MapLibreMap,
   type MapMouseEvent,
+  prewarm,
   setWorkerUrl,
 } from 'maplibre-gl';
 import {
@@ -29,6 +30,8 @@ import {
 import { MarkerOverlay } from './marker';
 
 setWorkerUrl('/map/maplibre-gl-worker.mjs');
+// Keeps the workers when the last map unmounts. New ones cannot load offline.
+prewarm();
 
 export function MapView({
   ref,
