@@ -14,3 +14,9 @@ test('gives a screen reader the subtitle', async () => {
     '12 sightings'
   );
 });
+
+test('the link is at least 44 pt high', async () => {
+  await renderScreen(() => <UserRow user={USER} />);
+
+  expect(await screen.findByRole('link')).toHaveStyle({ minHeight: 44 });
+});

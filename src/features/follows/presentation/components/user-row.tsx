@@ -7,6 +7,7 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
+import { SIZES } from '@/core/theme/tokens';
 import { Avatar } from '@/features/photos/presentation/components/avatar';
 
 import { strings } from '../../strings';
@@ -31,7 +32,11 @@ export function UserRow({
         aria-label={strings.openProfile(user.handle)}
         accessibilityHint={subtitle}
         onPress={() => router.push(`/user/${user.id}`)}
-        style={{ flex: 1 }}
+        style={{
+          flex: 1,
+          minHeight: SIZES.touchTarget,
+          justifyContent: 'center',
+        }}
       >
         <Row gap="md">
           {!hasLargeText && <Avatar user={user} />}
