@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { useIsOnline } from '../connectivity/connectivity-store';
+import { useChangeAnnouncement } from '../hooks/use-announcement';
 import { useHasLargeText } from '../hooks/use-has-large-text';
 import { strings } from '../i18n/strings';
 import { type Tone, TONES } from '../theme/colors';
@@ -62,14 +63,16 @@ export function Banner({
   );
 }
 
-/** Renders nothing while online. */
+/** Renders nothing while online. It announces a loss of the connection only. */
 export function OfflineBanner({
   message = strings.offlineBanner,
 }: Partial<Pick<BannerProps, 'message'>>): ReactNode {
+  const isOnline = useIsOnline();
+  useChangeAnnouncement(isOnline ? undefined : strings.offlineTitle);
   return (
-    !useIsOnline() && (
+    !isOnline && (
       <ChromeFontScale>
-        <Banner tone="warning" icon={WifiOff} isAnnounced message={message} />
+        <Banner tone="warning" icon={WifiOff} message={message} />
       </ChromeFontScale>
     )
   );

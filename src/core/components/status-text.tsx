@@ -1,7 +1,7 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
+import { useChangeAnnouncement } from '../hooks/use-announcement';
 import { Text, type TextProps } from './text';
 
 interface StatusTextProps extends TextProps {
@@ -10,15 +10,7 @@ interface StatusTextProps extends TextProps {
 
 /** Text that a screen reader speaks when it changes on the focused screen. */
 export function StatusText(props: StatusTextProps): ReactNode {
-  const message = props.children;
-  const previousMessageRef = useRef(message);
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    const hasChanged = message !== previousMessageRef.current;
-    previousMessageRef.current = message;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios' && hasChanged && isFocused)
-      AccessibilityInfo.announceForAccessibility(message);
-  }, [message, isFocused]);
+  // iOS has no live regions.
+  useChangeAnnouncement(Platform.OS === 'ios' ? props.children : undefined);
   return <Text accessibilityLiveRegion="polite" {...props} />;
 }

@@ -51,6 +51,7 @@ export const strings = {
     nextPlaceholder: 'Add',
     options: (unit: string): string => `Options for ${unit}`,
     dpu: 'DPU',
+    none: 'none',
     makeLeader: 'Make it the leader',
     markDpu: 'Mark as DPU',
     unmarkDpu: 'Not a DPU',

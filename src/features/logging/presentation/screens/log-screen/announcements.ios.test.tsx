@@ -3,9 +3,13 @@ import { err, ok } from 'neverthrow';
 import { AccessibilityInfo } from 'react-native';
 
 import { createPage } from '@/test/fake-api';
-import { createFakeServices, DEVICE_POSITION } from '@/test/fake-services';
+import {
+  createFakeServices,
+  DEVICE_POSITION,
+  LIBRARY_IMAGE,
+} from '@/test/fake-services';
 import { fillRequiredFields, renderLogging } from '@/test/log-form';
-import { pressButton } from '@/test/press';
+import { pressButton, pressControl } from '@/test/press';
 
 async function renderWithoutFix() {
   const services = createFakeServices();
@@ -78,5 +82,41 @@ test('a suggestion announces the symbol that it sets', async () => {
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Symbol, 21M'
+  );
+});
+
+test('announces once an error that the footer repeats', async () => {
+  await renderLogging();
+  await pressControl('radio', 'NS');
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await pressButton('Post sighting');
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Add at least one locomotive number.'],
+  ]);
+});
+
+test('a menu action announces the changed consist', async () => {
+  await renderLogging();
+  await fillRequiredFields('8099, 8100,');
+  await pressButton('Options for NS 8100');
+
+  await pressButton('Mark as DPU');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Locomotives, 8099, 8100 DPU'
+  );
+});
+
+test('an added photo announces the photo count', async () => {
+  const { services } = await renderLogging();
+  services.photoLibrary.pickImages.mockResolvedValue(ok([LIBRARY_IMAGE]));
+
+  await pressButton('Choose from library');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Photos, 1 of 4'
   );
 });

@@ -35,7 +35,11 @@ export function OutboxCard({ item }: { readonly item: OutboxItem }): ReactNode {
       <OutboxRow item={item} onPress={openForm} />
       <Column gap="md" style={{ paddingBottom: SPACING.md }}>
         {item.state.status === 'refused' && (
-          <Banner message={getCodeMessage(item.state.code, strings.errors)} />
+          <Banner
+            // A toast announces the refusal.
+            isAnnounced={false}
+            message={getCodeMessage(item.state.code, strings.errors)}
+          />
         )}
         <Row gap="sm" isWrapping>
           <Button

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createValidDraft } from '@/test/drafts';
 import { throwApiError } from '@/test/fake-api';
@@ -88,6 +89,16 @@ test('the caption of a refused item prescribes no action', async () => {
   await restoreNetwork(await openOfflineOutbox(['first'], { api }));
 
   expect(screen.getByText('Needs your attention')).toBeOnTheScreen();
+});
+
+test('announces a refusal once', async () => {
+  const api = { createSighting: () => throwApiError(403, 'account_suspended') };
+  const app = await openOfflineOutbox(['first'], { api });
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await restoreNetwork(app);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
 });
 
 test('Retry sends a refused item again', async () => {

@@ -47,7 +47,12 @@ export function SightingWithEditScreen(): ReactNode {
     if (item.state.status === 'refused') {
       return {
         banner: (
-          <Banner message={strings.outbox.refusedEdit} action={OUTBOX_ACTION} />
+          <Banner
+            // A toast announces the refusal.
+            isAnnounced={false}
+            message={strings.outbox.refusedEdit}
+            action={OUTBOX_ACTION}
+          />
         ),
       };
     }

@@ -8,7 +8,9 @@ import { BareInput } from '@/core/components/form/input';
 import { IconButton } from '@/core/components/icon-button';
 import { Column, Row } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import { useChangeAnnouncement } from '@/core/hooks/use-announcement';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
+import { strings as coreStrings } from '@/core/i18n/strings';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
 import { useIsSuspended } from '@/features/auth/data/use-current-user';
@@ -38,6 +40,12 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
   const textLength = draft.text.trim().length;
   const excessCount = textLength - LIMITS.messages.maxTextLength;
   const isEmpty = textLength === 0 && !draft.photo;
+  // The banner's count changes on every keystroke.
+  useChangeAnnouncement(
+    excessCount > 0
+      ? coreStrings.tooLong(LIMITS.messages.maxTextLength)
+      : undefined
+  );
 
   return (
     <>
@@ -60,7 +68,9 @@ export function Composer({ side }: { readonly side: ThreadSide }): ReactNode {
           />
         </Column>
       )}
-      {excessCount > 0 && <Banner message={composer.tooLong(excessCount)} />}
+      {excessCount > 0 && (
+        <Banner isAnnounced={false} message={composer.tooLong(excessCount)} />
+      )}
       <Row gap="sm" align="flex-end">
         {canUploadPhoto && (
           <IconButton

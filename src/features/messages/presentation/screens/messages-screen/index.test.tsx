@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { emitAppState } from '@/test/app-state';
@@ -125,6 +125,18 @@ test('offers a suspended user text but no photo', async () => {
 
   expect(screen.getByLabelText('Message')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
+});
+
+test('announces the length limit once while the text exceeds it', async () => {
+  await renderThread([]);
+  const input = await screen.findByLabelText('Message');
+
+  await fireEvent.changeText(input, 'a'.repeat(2002));
+  await fireEvent.changeText(input, 'a'.repeat(2001));
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Keep it to 2,000 characters.'],
+  ]);
 });
 
 test('announces a reply in the open thread', async () => {

@@ -5,12 +5,15 @@ import { LIMITS } from '@/core/api/generated/limits';
 import { Field } from '@/core/components/form/field';
 import { BareInput, InputFrame } from '@/core/components/form/input';
 import { Row } from '@/core/components/layout';
+import { useChangeAnnouncement } from '@/core/hooks/use-announcement';
+import { strings as coreStrings } from '@/core/i18n/strings';
 import { useFontScale } from '@/core/theme/font-scale-limit';
 import { SIZES } from '@/core/theme/tokens';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 
 import { readConsist } from '../../../../../domain/consist';
+import type { Draft } from '../../../../../domain/draft';
 import { strings } from '../../../../../strings';
 import {
   useDraftField,
@@ -37,6 +40,14 @@ function getPlaceholder(unitCount: number): string | undefined {
     : strings.locomotives.placeholder;
 }
 
+function describeConsist(units: Draft['locomotives']): string {
+  const { label, dpu, none } = strings.locomotives;
+  const numbers = units.map(({ number, isDpu }) =>
+    isDpu ? `${number} ${dpu}` : number
+  );
+  return coreStrings.fieldValue(label, numbers.join(', ') || none);
+}
+
 /** Typed text becomes chips on a comma, on return, and on leaving the field. */
 export function LocomotiveField(): ReactNode {
   const form = useSightingFormContext();
@@ -53,6 +64,7 @@ export function LocomotiveField(): ReactNode {
     { railroadId, locomotives: chips.value, locomotiveText: text.value },
     railroads
   ).unwrapOr(chips.value);
+  useChangeAnnouncement(describeConsist(chips.value));
 
   const { getFieldState, trigger } = form;
   // An error from before `railroads` loaded may name a valid reporting mark.

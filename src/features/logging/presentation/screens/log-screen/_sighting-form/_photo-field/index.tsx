@@ -5,6 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { LIMITS } from '@/core/api/generated/limits';
 import { Field } from '@/core/components/form/field';
 import { Row } from '@/core/components/layout';
+import { useChangeAnnouncement } from '@/core/hooks/use-announcement';
+import { strings as coreStrings } from '@/core/i18n/strings';
 import { useServices } from '@/core/services/services-context';
 import { strings as photoStrings } from '@/features/photos/strings';
 
@@ -15,6 +17,14 @@ import { useDraftField } from '../../_use-sighting-form';
 import type { PhotoImport } from '../_use-photo-import';
 import { PhotoOriginOffer } from './_photo-origin-offer';
 import { PhotoProgressTile, PhotoSourceTile, PhotoTile } from './_photo-tiles';
+
+/** Precedes the origin offer, because iOS speaks only the last announcement. */
+function PhotoCountAnnouncer({ count }: { readonly count: number }): null {
+  useChangeAnnouncement(
+    coreStrings.fieldValue(strings.photos.label, strings.photos.hint(count))
+  );
+  return null;
+}
 
 export function PhotoField({
   picker,
@@ -63,6 +73,7 @@ export function PhotoField({
           </>
         )}
       </Row>
+      <PhotoCountAnnouncer count={photos.length} />
       {origin && <PhotoOriginOffer origin={origin} onAccepted={clearOrigin} />}
     </Field>
   );
