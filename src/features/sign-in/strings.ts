@@ -2,7 +2,6 @@ import type { ErrorMessages } from '@/core/api/error-message';
 import { LIMITS } from '@/core/api/generated/limits';
 
 const { codeLength, codeLifetimeMinutes } = LIMITS.auth;
-const { minHandleLength, maxHandleLength } = LIMITS.accounts;
 
 export const strings = {
   welcome: {
@@ -34,7 +33,6 @@ export const strings = {
     title: 'Pick your handle',
     introduction: 'It shows on your sightings and your profile.',
     label: 'Handle',
-    hint: `${minHandleLength}–${maxHandleLength} letters, digits or _`,
     placeholder: 'notch_eight',
     rules: 'Picking a handle accepts the rules',
     readRules: 'Read the community rules',

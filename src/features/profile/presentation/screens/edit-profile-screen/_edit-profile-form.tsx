@@ -96,6 +96,7 @@ export function EditProfileForm({
         control={control}
         name="handle"
         label={edit.handle}
+        hint={authStrings.handle.hint}
         icon={AtSign}
         autoCapitalize="none"
         autoCorrect={false}

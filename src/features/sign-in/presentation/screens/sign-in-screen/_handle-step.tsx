@@ -73,7 +73,7 @@ export function HandleStep(): ReactNode {
         control={control}
         name="handle"
         label={strings.handle.label}
-        hint={strings.handle.hint}
+        hint={authStrings.handle.hint}
         placeholder={strings.handle.placeholder}
         icon={AtSign}
         autoCapitalize="none"
