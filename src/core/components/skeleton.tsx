@@ -107,9 +107,15 @@ export function SkeletonRows({
   );
 }
 
-export function SkeletonFields(): ReactNode {
+interface SkeletonFieldsProps {
+  /** Adds a block for a line above the first field. */
+  readonly hasHeader?: boolean;
+}
+
+export function SkeletonFields({ hasHeader }: SkeletonFieldsProps): ReactNode {
   return (
     <Skeleton>
+      {hasHeader && <SkeletonBlock width="70%" height={SPACING.xl} />}
       {range(5).map((index) => (
         <Column key={index} gap="sm">
           <SkeletonBlock width="25%" height={SPACING.md} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Column, Row } from '@/core/components/layout';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { STAT_CARD_HEIGHT } from '@/core/components/stat-card';
-import { SPACING } from '@/core/theme/tokens';
+import { SIZES, SPACING } from '@/core/theme/tokens';
 import { AVATAR_SIZES } from '@/features/photos/presentation/components/avatar';
 
 export const BLOCK_HEIGHTS = {
@@ -13,18 +13,28 @@ export const BLOCK_HEIGHTS = {
   links: 180,
 };
 
+interface ProfileSkeletonProps {
+  /** Adds a block for the full-width button below the counts. */
+  readonly hasButton?: boolean;
+}
+
 /** The counts and the badges, for use within a {@link Skeleton}. */
-export function SummarySkeletonBlocks(): ReactNode {
+export function SummarySkeletonBlocks({
+  hasButton,
+}: ProfileSkeletonProps): ReactNode {
   return (
     <>
       <SkeletonBlock height={BLOCK_HEIGHTS.stats} radius="card" />
+      {hasButton && <SkeletonBlock height={SIZES.control} radius="field" />}
       <SkeletonBlock width="25%" />
       <SkeletonBlock height={BLOCK_HEIGHTS.badges} radius="card" />
     </>
   );
 }
 
-export function ProfileSkeleton(): ReactNode {
+export function ProfileSkeleton({
+  hasButton,
+}: ProfileSkeletonProps): ReactNode {
   return (
     <Skeleton>
       <Row gap="lg">
@@ -38,7 +48,7 @@ export function ProfileSkeleton(): ReactNode {
           <SkeletonBlock width="70%" />
         </Column>
       </Row>
-      <SummarySkeletonBlocks />
+      <SummarySkeletonBlocks hasButton={hasButton} />
       <SkeletonBlock height={BLOCK_HEIGHTS.links} radius="card" />
     </Skeleton>
   );

@@ -50,7 +50,7 @@ export function UserScreen(): ReactNode {
   if (!profile) {
     return (
       <ScrollScreen>
-        <QueryFallback query={query} skeleton={<ProfileSkeleton />} />
+        <QueryFallback query={query} skeleton={<ProfileSkeleton hasButton />} />
       </ScrollScreen>
     );
   }

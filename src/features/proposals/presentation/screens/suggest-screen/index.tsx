@@ -67,7 +67,7 @@ function CorrectionForm({
   }
   return (
     <ScrollScreen kind="modal" title={strings.form.correctionTitle}>
-      <QueryFallback query={query} skeleton={<SkeletonFields />} />
+      <QueryFallback query={query} skeleton={<SkeletonFields hasHeader />} />
     </ScrollScreen>
   );
 }
