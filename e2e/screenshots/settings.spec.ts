@@ -56,12 +56,18 @@ testQueryStates({
 test('home location', async ({ createDevice }) => {
   const page = await createDevice({
     account: await createUser({ home: FOSTORIA }),
+    deniedPermissions: ['geolocation'],
   });
   await page.goto('/settings/home');
   await expect(page.getByText('Fostoria, OH').last()).toBeVisible();
   await captureScreen(page, 'settings-home');
 
   await captureOfflineScreen(page, 'settings-home-offline');
+  await setOffline(page, false);
+
+  await page.getByRole('button', { name: 'Use current location' }).click();
+  await expect(page.getByText('Location is off')).toBeVisible();
+  await captureScreen(page, 'settings-home-denied');
 });
 
 testQueryStates({
