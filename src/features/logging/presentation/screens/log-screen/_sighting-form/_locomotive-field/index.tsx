@@ -27,7 +27,13 @@ const SHORT_TEXT_LENGTH = 5;
 const SHORT_TEXT_WIDTH = 64;
 const LONG_TEXT_WIDTH_PERCENT = 50;
 
-function getInputMinWidth(text: string, fontScale: number): DimensionValue {
+function getInputMinWidth(
+  text: string,
+  unitCount: number,
+  fontScale: number
+): DimensionValue {
+  // A full consist has no placeholder, so a wrapped input would be a blank row.
+  if (text === '' && unitCount >= LIMITS.sightings.maxLocomotiveCount) return 0;
   return text.length > SHORT_TEXT_LENGTH
     ? `${LONG_TEXT_WIDTH_PERCENT * fontScale}%`
     : SHORT_TEXT_WIDTH * fontScale;
@@ -131,7 +137,11 @@ export function LocomotiveField(): ReactNode {
           keyboardType="numbers-and-punctuation"
           style={{
             minHeight: SIZES.touchTarget,
-            minWidth: getInputMinWidth(text.value, fontScale),
+            minWidth: getInputMinWidth(
+              text.value,
+              chips.value.length,
+              fontScale
+            ),
           }}
         />
       </InputFrame>
