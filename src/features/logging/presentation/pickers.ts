@@ -5,7 +5,7 @@ import type { Draft } from '../domain/draft';
 
 export type LocationPickerInput = Pick<
   Draft,
-  'position' | 'direction' | 'source'
+  'position' | 'direction' | 'source' | 'observedAt'
 >;
 
 export const locationPicker = definePickerRoute<LocationPickerInput, Position>(

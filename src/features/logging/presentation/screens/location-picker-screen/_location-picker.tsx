@@ -7,6 +7,7 @@ import { StatusText } from '@/core/components/status-text';
 import { Text } from '@/core/components/text';
 import { joinDetails } from '@/core/format/text';
 import type { Position } from '@/core/geography/position';
+import { useNow } from '@/core/hooks/use-now';
 import { useHomePosition } from '@/features/auth/data/use-current-user';
 import { useLocality } from '@/features/tracks/data/use-locality';
 import { PinMap } from '@/features/tracks/presentation/components/pin-map';
@@ -31,6 +32,7 @@ export function LocationPicker({
   const [position, setPosition] = useState(input.position);
   const locality = useLocality(position);
   const home = useHomePosition();
+  const now = useNow();
   const isTrackside = input.source === 'trackside';
 
   return (
@@ -64,7 +66,7 @@ export function LocationPicker({
       <PinMap
         position={position}
         onChange={setPosition}
-        marker={createDraftMarker(input)}
+        marker={createDraftMarker(input, now)}
         pinZoom={PIN_ZOOM}
         emptyCamera={
           home && isTrackside

@@ -11,6 +11,7 @@ import { Spinner } from '@/core/components/spinner';
 import { StatusText } from '@/core/components/status-text';
 import { Text } from '@/core/components/text';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
+import { useNow } from '@/core/hooks/use-now';
 import { strings as coreStrings } from '@/core/i18n/strings';
 import { useServices } from '@/core/services/services-context';
 import { SPACING } from '@/core/theme/tokens';
@@ -32,12 +33,15 @@ export function LocationField(): ReactNode {
   const { value: position, onChange, error } = useDraftField('position');
   const source = useDraftField('source').value;
   const direction = useDraftField('direction').value;
+  const observedAt = useDraftField('observedAt').value;
+  const pinFields = { source, direction, observedAt };
+  const now = useNow();
   const locality = useLocality(position);
   const gpsError = useGpsPosition();
   const hasLargeText = useHasLargeText();
   const openPicker = locationPicker.useOpen();
   const choosePosition = (): void =>
-    openPicker({ position, source, direction }, onChange);
+    openPicker({ ...pinFields, position }, onChange);
   const status = source === 'railcam' ? 'railcam' : (gpsError ?? 'locating');
 
   return (
@@ -48,9 +52,7 @@ export function LocationField(): ReactNode {
             <TrackMap
               key={formatPosition(position)}
               initialCamera={{ center: position, zoom: PREVIEW_ZOOM }}
-              markers={[
-                { ...createDraftMarker({ direction, source }), position },
-              ]}
+              markers={[{ ...createDraftMarker(pinFields, now), position }]}
               isInteractive={false}
             />
           </View>
