@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 
 import { getCodeMessage } from '@/core/api/error-message';
@@ -62,7 +61,6 @@ export function SendStatus({
           label={
             isPhotoExpired ? strings.unsent.sendText : strings.unsent.retry
           }
-          icon={isPhotoExpired ? undefined : RotateCw}
           variant="tinted"
           isCompact
           requiresNetwork
