@@ -133,6 +133,20 @@ test('railroad picker without a match', async ({ createDevice }) => {
   await captureScreen(page, 'log-railroad-picker-empty');
 });
 
+test('pickers offline', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/log');
+  await page.getByRole('radio', { name: 'Railcam' }).click();
+  await page.getByRole('button', { name: 'Choose a railcam' }).click();
+  await page.getByRole('button', { name: /^Flagstaff/ }).waitFor();
+  await captureOfflineScreen(page, 'log-railcam-picker-offline');
+
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByRole('radio', { name: 'BNSF Railway' }).waitFor();
+  await captureScreen(page, 'log-railroad-picker-offline');
+});
+
 for (const [state, interceptResponse, role, name] of [
   ['loading', holdResponse, 'progressbar', 'Loading'],
   ['error', failResponse, 'button', 'Try again'],
