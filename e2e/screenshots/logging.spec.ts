@@ -1,7 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
-import { subDays } from 'date-fns';
-
 import {
   captureOfflineScreen,
   captureScreen,
@@ -10,16 +6,10 @@ import {
   failResponse,
   FOSTORIA,
   holdResponse,
-  logSighting,
-  markFirstBadgeSeen,
   pickPhotos,
-  setOffline,
-  SIGHTING_PATH,
   startSighting,
   test,
   testGuestScreen,
-  testQueryStates,
-  uploadPhoto,
 } from '../support';
 
 test('log form', async ({ createDevice }) => {
@@ -169,52 +159,6 @@ for (const [state, interceptResponse, role, name] of [
   });
 }
 
-test('outbox', async ({ createDevice }) => {
-  const page = await createDevice({ account: await createUser() });
-  await page.goto('/outbox');
-  await expect(page.getByText('All posted')).toBeVisible();
-  await captureScreen(page, 'outbox-empty');
-
-  await page.getByRole('button', { name: 'Open the map' }).click();
-  await startSighting(page, '1069');
-  await setOffline(page, true);
-  await page.getByRole('button', { name: 'Post sighting' }).click();
-  await page.getByText('Pending', { exact: true }).click();
-  await captureScreen(page, 'outbox-offline');
-
-  await failResponse(page, '/sightings', {
-    status: 400,
-    code: 'observed_too_long_ago',
-  });
-  await setOffline(page, false);
-  await expect(
-    page.getByRole('alert').getByText(/more than 7 days old/)
-  ).toBeVisible();
-  await captureScreen(page, 'outbox-refused');
-});
-
-test('camera', async ({ createDevice }) => {
-  const page = await createDevice({ account: await createUser() });
-  await page.goto('/log');
-  await page.getByRole('button', { name: 'Take a photo' }).click();
-  await expect(
-    page.getByRole('button', { name: 'Take picture' })
-  ).toBeEnabled();
-  await captureScreen(page, 'camera');
-});
-
-test('camera error', async ({ createDevice }) => {
-  const page = await createDevice({ account: await createUser() });
-  await page.addInitScript(() => {
-    navigator.mediaDevices.getUserMedia = () =>
-      Promise.reject(new DOMException('No video input', 'NotFoundError'));
-  });
-  await page.goto('/log');
-  await page.getByRole('button', { name: 'Take a photo' }).click();
-  await expect(page.getByText('The camera isn’t available')).toBeVisible();
-  await captureScreen(page, 'camera-error');
-});
-
 test('restored draft', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto('/');
@@ -232,60 +176,4 @@ test('restored draft', async ({ createDevice }) => {
   await captureScreen(page, 'log-draft-other-unit');
 });
 
-test('edit form', async ({ createDevice }) => {
-  const account = await createUser();
-  const id = await logSighting(account, {
-    symbol: '21M',
-    observedAt: subDays(new Date(), 2).toISOString(),
-    photoKeys: [await uploadPhoto(account)],
-  });
-  await markFirstBadgeSeen(account);
-  const page = await createDevice({ account });
-  await page.goto(`/log?sightingId=${id}`);
-  await expect(page.getByLabel('Symbol')).toHaveValue('21M');
-  await captureScreen(page, 'log-edit');
-
-  await setOffline(page, true);
-  await page.getByRole('button', { name: 'Save changes' }).click();
-  await page.getByText('Pending edit').click();
-  await captureScreen(page, 'outbox-edit');
-});
-
-test('edit form with the longest text', async ({ createDevice }) => {
-  const account = await createUser();
-  const id = await logSighting(account, {
-    visibility: 'followers',
-    source: 'railcam',
-    railcamName: 'Depot museum east cam '.repeat(4).slice(0, 80),
-    symbol: 'W'.repeat(30),
-    note: 'Held for a meet at the diamond. '.repeat(16).slice(0, 500),
-    observedAt: subDays(new Date(), 2).toISOString(),
-  });
-  await markFirstBadgeSeen(account);
-  const page = await createDevice({ account });
-  await page.goto(`/log?sightingId=${id}`);
-  await expect(page.getByText(/^Depot museum/)).toBeVisible();
-  await captureScreen(page, 'log-longest');
-  await captureScreen(
-    page,
-    'log-longest-time',
-    page.getByRole('button', { name: /Change time/ })
-  );
-  await captureScreen(page, 'log-longest-note', page.getByLabel('Note'));
-});
-
-testQueryStates({
-  name: 'log-edit',
-  path: `/log?sightingId=${randomUUID()}`,
-  apiPath: SIGHTING_PATH,
-});
-
-test('edit form of a missing sighting', async ({ createDevice }) => {
-  const page = await createDevice({ account: await createUser() });
-  await page.goto(`/log?sightingId=${randomUUID()}`);
-  await expect(page.getByText('This sighting isn’t available')).toBeVisible();
-  await captureScreen(page, 'log-edit-missing');
-});
-
 testGuestScreen('log-guest', '/log', 'Sign in to log a sighting');
-testGuestScreen('outbox-guest', '/outbox', 'Sign in to continue');

@@ -1,0 +1,23 @@
+import { captureScreen, createUser, expect, test } from '../support';
+
+test('camera', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/log');
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Take picture' })
+  ).toBeEnabled();
+  await captureScreen(page, 'camera');
+});
+
+test('camera error', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('No video input', 'NotFoundError'));
+  });
+  await page.goto('/log');
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await expect(page.getByText('The camera isn’t available')).toBeVisible();
+  await captureScreen(page, 'camera-error');
+});

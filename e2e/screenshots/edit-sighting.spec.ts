@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+
+import { subDays } from 'date-fns';
+
+import {
+  captureScreen,
+  createUser,
+  expect,
+  logSighting,
+  markFirstBadgeSeen,
+  setOffline,
+  SIGHTING_PATH,
+  test,
+  testQueryStates,
+  uploadPhoto,
+} from '../support';
+
+test('edit form', async ({ createDevice }) => {
+  const account = await createUser();
+  const id = await logSighting(account, {
+    symbol: '21M',
+    observedAt: subDays(new Date(), 2).toISOString(),
+    photoKeys: [await uploadPhoto(account)],
+  });
+  await markFirstBadgeSeen(account);
+  const page = await createDevice({ account });
+  await page.goto(`/log?sightingId=${id}`);
+  await expect(page.getByLabel('Symbol')).toHaveValue('21M');
+  await captureScreen(page, 'log-edit');
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await page.getByText('Pending edit').click();
+  await captureScreen(page, 'outbox-edit');
+});
+
+test('edit form with the longest text', async ({ createDevice }) => {
+  const account = await createUser();
+  const id = await logSighting(account, {
+    visibility: 'followers',
+    source: 'railcam',
+    railcamName: 'Depot museum east cam '.repeat(4).slice(0, 80),
+    symbol: 'W'.repeat(30),
+    note: 'Held for a meet at the diamond. '.repeat(16).slice(0, 500),
+    observedAt: subDays(new Date(), 2).toISOString(),
+  });
+  await markFirstBadgeSeen(account);
+  const page = await createDevice({ account });
+  await page.goto(`/log?sightingId=${id}`);
+  await expect(page.getByText(/^Depot museum/)).toBeVisible();
+  await captureScreen(page, 'log-longest');
+  await captureScreen(
+    page,
+    'log-longest-time',
+    page.getByRole('button', { name: /Change time/ })
+  );
+  await captureScreen(page, 'log-longest-note', page.getByLabel('Note'));
+});
+
+testQueryStates({
+  name: 'log-edit',
+  path: `/log?sightingId=${randomUUID()}`,
+  apiPath: SIGHTING_PATH,
+});
+
+test('edit form of a missing sighting', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto(`/log?sightingId=${randomUUID()}`);
+  await expect(page.getByText('This sighting isn’t available')).toBeVisible();
+  await captureScreen(page, 'log-edit-missing');
+});
