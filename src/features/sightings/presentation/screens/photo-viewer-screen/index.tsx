@@ -2,8 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Column } from '@/core/components/layout';
+import { LightStatusBar } from '@/core/components/light-status-bar';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { DismissTo } from '@/core/navigation/dismiss-to';
+import { ThemeContext, THEMES } from '@/core/theme/theme';
 import { PhotoViewer } from '@/features/photos/presentation/components/photo-viewer';
 
 import { useSighting } from '../../../data/use-sighting';
@@ -26,7 +28,16 @@ export function PhotoViewerScreen(): ReactNode {
   const result = useSighting(id);
   const photos = result.query.data?.photos;
   if (!photos || result.unavailability) {
-    return <SightingFallback {...result} skeleton={<PhotoSkeleton />} />;
+    return (
+      <ThemeContext value={THEMES.dark}>
+        <LightStatusBar />
+        <SightingFallback
+          {...result}
+          kind="modal"
+          skeleton={<PhotoSkeleton />}
+        />
+      </ThemeContext>
+    );
   }
   if (photos.length === 0) return <DismissTo href={`/sighting/${id}`} />;
 
