@@ -71,6 +71,7 @@ test('a proposer cannot vote on their own edit', async ({ createDevice }) => {
   await page.getByLabel('Reason').fill('It wears the swoosh logo.');
   await page.getByRole('button', { name: 'Submit for voting' }).click();
   await expect(page.getByText('Posted to community edits')).toBeVisible();
+  await expect(page).toHaveURL('/locomotive/BNSF/6500');
 
   await page.goto('/edits');
 
