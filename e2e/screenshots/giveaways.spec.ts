@@ -13,6 +13,11 @@ import {
   transformItems,
 } from '../support';
 
+const LONG_TITLE =
+  'Win a weekend for two at the Horseshoe Curve with a cab ride';
+const LONG_DESCRIPTION =
+  'Two nights trackside, with breakfast and a tour. '.repeat(10);
+
 const SCREENS = [
   { name: 'giveaways', path: '/giveaways', role: 'user' },
   {
@@ -57,8 +62,8 @@ test('giveaways with the longest text', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await transformItems<Schemas['Giveaway']>(page, '/giveaways', (giveaway) => ({
     ...giveaway,
-    title: 'Win a weekend for two at the Horseshoe Curve with a cab ride',
-    description: 'Two nights trackside, with breakfast and a tour. '.repeat(10),
+    title: LONG_TITLE,
+    description: LONG_DESCRIPTION,
     entryCount: 12_480,
     hasEntered: true,
   }));
@@ -83,6 +88,13 @@ test('giveaway form', async ({ moderatorPage: page }) => {
   await page.getByRole('button', { name: 'Save draft' }).click();
   await expect(page.getByText('Enter a title.')).toBeVisible();
   await captureScreen(page, 'giveaway-form-invalid');
+});
+
+test('giveaway form with the longest text', async ({ moderatorPage: page }) => {
+  await page.goto('/moderation/giveaways/new');
+  await page.getByRole('textbox', { name: 'Title' }).fill(LONG_TITLE);
+  await page.getByRole('textbox', { name: 'Prize' }).fill(LONG_DESCRIPTION);
+  await captureScreen(page, 'giveaway-form-longest');
 });
 
 testQueryStates({
