@@ -20,7 +20,11 @@ export function ReportChoices({
   control,
   choices,
 }: ReportChoicesProps): ReactNode {
-  const { field, fieldState } = useController({ control, name: 'choice' });
+  const { field, fieldState } = useController({
+    control,
+    name: 'choice',
+    rules: { deps: 'details' },
+  });
   return (
     <Field label={strings.report.question} error={fieldState.error?.message}>
       <Column role="radiogroup" aria-label={strings.report.question}>

@@ -72,6 +72,18 @@ test.each([
   }
 );
 
+test('clears the error of missing details when another reason is chosen', async () => {
+  await renderReport();
+  await submitReport('Something else');
+  await screen.findByText('Tell us what’s wrong.');
+
+  await pressControl('radio', 'Stolen photo');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Tell us what’s wrong.')).toBeNull()
+  );
+});
+
 test('reports a missing reason at the field and in the footer', async () => {
   await renderReport();
 
