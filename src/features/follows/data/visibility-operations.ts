@@ -31,4 +31,6 @@ export const MODERATION_OPERATIONS: readonly OperationId[] = [
   'listOpenReports',
   'listHiddenSightings',
   'listSuspendedUsers',
+  'listInboxThreads',
+  'getThread',
 ];

@@ -1,6 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { InboxScreen } from '@/features/messages/presentation/screens/inbox-screen';
 import { createPage } from '@/test/fake-api';
+import { createMessage } from '@/test/messages';
 import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createSighting } from '@/test/sightings';
@@ -33,6 +36,7 @@ async function renderQueue(values = {}) {
   };
   const result = await renderScreen(ReportsScreen, {
     user: createCurrentUser({ role: 'moderator' }),
+    routes: { 'moderation/inbox': InboxScreen },
     api: {
       listOpenReports: () => createPage([report]),
       listHiddenSightings: () => createPage([SIGHTING]),
@@ -97,4 +101,24 @@ test('offers no Suspend for a suspended user', async () => {
   await renderQueue({ user: SUSPENDED_AUTHOR });
 
   expect(screen.queryByRole('button', { name: 'Suspend' })).toBeNull();
+});
+
+test('a suspension shows in an inbox that was loaded before it', async () => {
+  const thread = { user: AUTHOR, unreadCount: 0, lastMessage: createMessage() };
+  const { api } = await renderQueue();
+  api.handlers.listInboxThreads = () => createPage([{ ...thread }]);
+  api.handlers.suspendUser = () => {
+    thread.isSuspended = true;
+  };
+  await act(() => router.push('/moderation/inbox'));
+  await screen.findByText('Team: How can we help?');
+  await act(() => router.back());
+
+  await pressButton('Suspend');
+  await pressButton('Suspend user');
+  await act(() => router.push('/moderation/inbox'));
+
+  expect(
+    await screen.findByRole('button', { name: / · Suspended · / })
+  ).toBeOnTheScreen();
 });
