@@ -43,7 +43,6 @@ export const strings = {
     noHome: 'Set a home location to get nearby alerts.',
     setHome: 'Set home',
     radius: 'Radius from home',
-    miles: (radiusMi: number): string => `${radiusMi} mi`,
     quietHours: 'Quiet hours',
     quietDetail: 'No nearby or watchlist alerts',
     quietStart: 'From',

@@ -8,6 +8,7 @@ import { LIMITS } from '@/core/api/generated/limits';
 import { Column } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
+import { formatDistance } from '@/core/format/text';
 import { useTheme } from '@/core/theme/theme';
 import { SIZES, SPACING } from '@/core/theme/tokens';
 import type { CurrentUser } from '@/features/auth/data/use-current-user';
@@ -30,7 +31,7 @@ export function AlertRadius({
   const isOnline = useIsOnline();
   const [draggedRadiusMi, setDraggedRadiusMi] = useState<number | null>(null);
   const radiusMi = draggedRadiusMi ?? settings.alertRadiusMi;
-  const radiusText = strings.settings.miles(radiusMi);
+  const radiusText = formatDistance(radiusMi);
 
   function saveRadius(alertRadiusMi: number): void {
     setDraggedRadiusMi(null);
