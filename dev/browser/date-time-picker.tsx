@@ -13,6 +13,7 @@ const INPUTS = {
 export function DateTimePicker({
   mode,
   value,
+  isDisabled,
   onChange,
   accessibilityLabel,
 }: DateTimePickerProps): ReactElement {
@@ -24,6 +25,7 @@ export function DateTimePicker({
       type={type}
       aria-label={accessibilityLabel}
       value={format(value, pattern)}
+      disabled={isDisabled}
       onChange={({ target }) => {
         const date = parse(target.value, pattern, value);
         if (isValid(date)) onChange(date);

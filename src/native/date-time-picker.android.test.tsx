@@ -16,11 +16,15 @@ const openDialog = jest.mocked(DateTimePickerAndroid.open);
 const VALUE = new Date('2027-01-10T09:41:00-05:00');
 const onChange = jest.fn();
 
-async function pressPicker(mode: 'datetime' | 'time') {
+async function pressPicker(
+  mode: 'datetime' | 'time',
+  { isDisabled = false } = {}
+) {
   await renderScreen(() => (
     <DateTimePicker
       mode={mode}
       value={VALUE}
+      isDisabled={isDisabled}
       onChange={onChange}
       accessibilityLabel="Seen"
     />
@@ -65,4 +69,10 @@ test('asks only for the time in time mode', async () => {
   await pressPicker('time');
 
   expect(openDialog.mock.calls).toMatchObject([[{ mode: 'time' }]]);
+});
+
+test('opens no dialog while disabled', async () => {
+  await pressPicker('time', { isDisabled: true });
+
+  expect(openDialog).not.toHaveBeenCalled();
 });

@@ -20,3 +20,17 @@ test('reports the date that the system picker chose', async () => {
 
   expect(onChange).toHaveBeenCalledWith(chosenDate);
 });
+
+test('disables the system picker', async () => {
+  await render(
+    <DateTimePicker
+      mode="time"
+      value={new Date(0)}
+      isDisabled
+      onChange={jest.fn()}
+      accessibilityLabel="Seen"
+    />
+  );
+
+  expect(screen.getByLabelText('Seen')).toHaveProp('enabled', false);
+});

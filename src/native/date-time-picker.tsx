@@ -14,6 +14,7 @@ import { RADII, SIZES, SPACING } from '@/core/theme/tokens';
 function IosPicker({
   mode,
   value,
+  isDisabled,
   onChange,
   accessibilityLabel,
 }: DateTimePickerProps): ReactElement {
@@ -23,6 +24,7 @@ function IosPicker({
       display="compact"
       mode={mode}
       value={value}
+      disabled={isDisabled}
       themeVariant={scheme}
       accentColor={colors.primary}
       accessibilityLabel={accessibilityLabel}
@@ -47,6 +49,7 @@ function openDialog(
 function AndroidPicker({
   mode,
   value,
+  isDisabled,
   onChange,
   accessibilityLabel,
 }: DateTimePickerProps): ReactElement {
@@ -63,6 +66,7 @@ function AndroidPicker({
     <Touchable
       aria-label={accessibilityLabel}
       aria-valuetext={valueText}
+      isDisabled={isDisabled}
       onPress={handlePress}
       style={{
         minHeight: SIZES.touchTarget,

@@ -32,7 +32,7 @@ export function FakeCameraPreview({
 
 /** Takes a `change` event whose argument is the new `Date`. */
 export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
-  return <View accessible {...props} />;
+  return <View accessible aria-disabled={props.isDisabled} {...props} />;
 }
 
 export function FakeAdSlot(): ReactElement {

@@ -20,6 +20,7 @@ export interface NetworkService {
 export interface DateTimePickerProps {
   readonly mode: 'datetime' | 'time';
   readonly value: Date;
+  readonly isDisabled?: boolean;
   readonly onChange: (value: Date) => void;
   readonly accessibilityLabel: string;
 }

@@ -58,6 +58,7 @@ export function AlertQuietHours({
                   mode="time"
                   accessibilityLabel={strings.settings[`${name}Label`]}
                   value={parse(hours[name], TIME_FORMAT, REFERENCE_DAY)}
+                  isDisabled={!isOnline}
                   onChange={(time) =>
                     saveSettings({
                       ...hours,

@@ -163,6 +163,14 @@ test('saves both quiet times when one changes', async () => {
   await waitForSavedChange(api, { quietStart: '22:00', quietEnd: '06:30' });
 });
 
+test('disables the quiet times while offline', async () => {
+  const app = await renderSettings({ quietStart: '22:00', quietEnd: '07:00' });
+
+  await app.setOnline(false);
+
+  expect(screen.getByLabelText('Quiet hours end')).toBeDisabled();
+});
+
 test('announces the block when the user denies the prompt', async () => {
   await denyPermissionPrompt();
 
