@@ -14,18 +14,18 @@ import { getAccountRestriction } from '../../domain/account';
 function useRestrictionRedirect(): void {
   const user = useFetchedUser();
   const pathname = usePathname();
-  const restriction = user && getAccountRestriction(user);
+  const restrictionKind = user && getAccountRestriction(user)?.kind;
   const hasShownSuspension = useRef(false);
 
   useEffect(() => {
-    const isSuspended = restriction === 'suspended';
+    const isSuspended = restrictionKind === 'suspended';
     const canBrowse =
-      !restriction || (isSuspended && hasShownSuspension.current);
+      !restrictionKind || (isSuspended && hasShownSuspension.current);
     hasShownSuspension.current = isSuspended;
     const isExemptPath =
       pathname === '/sign-in' || pathname.startsWith('/legal/');
     if (!canBrowse && !isExemptPath) router.navigate('/sign-in');
-  }, [restriction, pathname]);
+  }, [restrictionKind, pathname]);
 }
 
 /** Synchronizes the app with the signed-in account. */

@@ -13,6 +13,7 @@ import {
   type CurrentUser,
   useCurrentUser,
 } from '@/features/auth/data/use-current-user';
+import { getAccountRestriction } from '@/features/auth/domain/account';
 import { HomeLocationEditor } from '@/features/auth/presentation/components/home-location-editor';
 
 import { strings } from '../../../strings';
@@ -70,12 +71,17 @@ function AccountSteps({ user }: { readonly user: CurrentUser }): ReactNode {
   const [hasHomeStep, setHasHomeStep] = useState(false);
   if (user.handle === null && hasHomeStep !== isFocused)
     setHasHomeStep(isFocused);
-  if (user.deletionRequestedAt)
-    return <DeletionPendingStep requestedAt={user.deletionRequestedAt} />;
-  if (user.suspendedAt) return <SuspendedStep />;
-  if (user.handle === null) return <HandleStep />;
-  if (!hasHomeStep) return <FinishedStep />;
-  return <HomeStep />;
+
+  const restriction = getAccountRestriction(user);
+  if (!restriction) return hasHomeStep ? <HomeStep /> : <FinishedStep />;
+  switch (restriction.kind) {
+    case 'deletion_pending':
+      return <DeletionPendingStep requestedAt={restriction.requestedAt} />;
+    case 'suspended':
+      return <SuspendedStep />;
+    case 'handle_required':
+      return <HandleStep />;
+  }
 }
 
 /** Every step is part of this one route, so leaving it resumes the guest's task. */
