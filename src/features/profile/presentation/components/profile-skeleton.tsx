@@ -6,12 +6,13 @@ import { STAT_CARD_HEIGHT } from '@/core/components/stat-card';
 import { SIZES, SPACING } from '@/core/theme/tokens';
 import { AVATAR_SIZES } from '@/features/photos/presentation/components/avatar';
 
-export const BLOCK_HEIGHTS = {
-  avatar: AVATAR_SIZES.lg.diameter,
-  stats: STAT_CARD_HEIGHT,
-  badges: 136,
-  links: 180,
-};
+const BADGE_STRIP_HEIGHT = 136;
+const LINK_GROUP_HEIGHT = 180;
+
+export function AvatarSkeletonBlock(): ReactNode {
+  const { diameter } = AVATAR_SIZES.lg;
+  return <SkeletonBlock width={diameter} height={diameter} radius="full" />;
+}
 
 interface ProfileSkeletonProps {
   /** Adds a block for the full-width button below the counts. */
@@ -24,10 +25,10 @@ export function SummarySkeletonBlocks({
 }: ProfileSkeletonProps): ReactNode {
   return (
     <>
-      <SkeletonBlock height={BLOCK_HEIGHTS.stats} radius="card" />
+      <SkeletonBlock height={STAT_CARD_HEIGHT} radius="card" />
       {hasButton && <SkeletonBlock height={SIZES.control} radius="field" />}
       <SkeletonBlock width="25%" />
-      <SkeletonBlock height={BLOCK_HEIGHTS.badges} radius="card" />
+      <SkeletonBlock height={BADGE_STRIP_HEIGHT} radius="card" />
     </>
   );
 }
@@ -38,18 +39,14 @@ export function ProfileSkeleton({
   return (
     <Skeleton>
       <Row gap="lg">
-        <SkeletonBlock
-          width={BLOCK_HEIGHTS.avatar}
-          height={BLOCK_HEIGHTS.avatar}
-          radius="full"
-        />
+        <AvatarSkeletonBlock />
         <Column gap="sm" isFlexible>
           <SkeletonBlock width="55%" height={SPACING.xl} />
           <SkeletonBlock width="70%" />
         </Column>
       </Row>
       <SummarySkeletonBlocks hasButton={hasButton} />
-      <SkeletonBlock height={BLOCK_HEIGHTS.links} radius="card" />
+      <SkeletonBlock height={LINK_GROUP_HEIGHT} radius="card" />
     </Skeleton>
   );
 }

@@ -9,7 +9,7 @@ import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { strings } from '../../../strings';
-import { BLOCK_HEIGHTS } from '../../components/profile-skeleton';
+import { AvatarSkeletonBlock } from '../../components/profile-skeleton';
 import { EditProfileForm } from './_edit-profile-form';
 
 const FIELD_HEIGHTS = [SIZES.control, 2 * SIZES.control];
@@ -17,11 +17,7 @@ const FIELD_HEIGHTS = [SIZES.control, 2 * SIZES.control];
 function FormSkeleton(): ReactNode {
   return (
     <Skeleton>
-      <SkeletonBlock
-        width={BLOCK_HEIGHTS.avatar}
-        height={BLOCK_HEIGHTS.avatar}
-        radius="full"
-      />
+      <AvatarSkeletonBlock />
       {FIELD_HEIGHTS.map((height) => (
         <Column key={height} gap="sm">
           <SkeletonBlock width="25%" height={SPACING.md} />

@@ -10,12 +10,10 @@ import {
   useMember,
 } from '@/features/auth/data/use-current-user';
 import { SuspensionNotice } from '@/features/auth/presentation/components/suspension-notice';
+import { AVATAR_SIZES } from '@/features/photos/presentation/components/avatar';
 
 import { strings } from '../../../strings';
-import {
-  BLOCK_HEIGHTS,
-  ProfileSkeleton,
-} from '../../components/profile-skeleton';
+import { ProfileSkeleton } from '../../components/profile-skeleton';
 import { GuestProfile } from './_guest-profile';
 import { OutboxBanner } from './_outbox-banner';
 import { OwnProfile } from './_own-profile';
@@ -31,7 +29,7 @@ function LoadingProfile(): ReactNode {
           style={{
             position: 'absolute',
             right: 0,
-            height: BLOCK_HEIGHTS.avatar,
+            height: AVATAR_SIZES.lg.diameter,
           }}
         >
           <SettingsButton />
