@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useApiMutation } from '@/core/api/use-api-mutation';
