@@ -95,16 +95,17 @@ export const strings = {
     heritageHint: 'Special paint or steam',
     reason: 'Reason',
     reasonPlaceholder: 'How do you know? Voters will read this.',
-    process: (score: number, days: number): string =>
-      `Other railfans vote for up to ${days} days. At +${score}, a moderator reviews it.`,
+    process: (score: number, dayCount: number): string =>
+      `Other railfans vote for up to ${dayCount} days. At +${score}, a moderator reviews it.`,
     submit: 'Submit for voting',
     submitted: 'Posted to community edits',
     offline: 'You’re offline. Reconnect to submit this edit.',
-    invalidKey: (max: number): string => `Use 1 to ${max} letters or digits.`,
-    invalidYear: (min: number, max: number): string =>
-      `Enter a year from ${min} to ${max}.`,
-    reasonTooShort: (min: number): string =>
-      `Give a reason of at least ${min} characters.`,
+    invalidKey: (maxLength: number): string =>
+      `Use 1 to ${maxLength} letters or digits.`,
+    invalidYear: (minYear: number, maxYear: number): string =>
+      `Enter a year from ${minYear} to ${maxYear}.`,
+    reasonTooShort: (minLength: number): string =>
+      `Give a reason of at least ${minLength} characters.`,
     noChanges: 'Change at least one detail.',
     noDetails: 'Fill in at least one detail.',
   },
