@@ -80,11 +80,14 @@ test('a link to the log form keeps an open edit', async () => {
 });
 
 test.each([
-  ['/report?userId=a', '/report?sightingId=b'],
-  ['/edits/new?targetType=symbol', '/edits/new?targetType=locomotive'],
-])('the form at %s keeps its target after a link', async (url, href) => {
+  ['/report?userId=a', '/report?sightingId=b', 'Report user'],
+  [
+    '/edits/new?targetType=symbol',
+    '/edits/new?targetType=locomotive',
+    'New symbol',
+  ],
+])('the form at %s keeps its target after a link', async (url, href, title) => {
   const app = await launchApp(url);
-  const title = screen.getAllByRole('heading')[0].props.children;
 
   await openLink(app, href);
 

@@ -34,10 +34,21 @@ function renderHub(user = createCurrentUser({ role: 'moderator' })) {
 }
 
 test.each([
-  [/Support inbox.*3 unread/, '/moderation/inbox'],
-  [/Edit queue.*All clear/, '/moderation/edits'],
-  [/Reports.*2 to review/, '/moderation/reports'],
-  [/Giveaways.*1 to draw/, '/moderation/giveaways'],
+  /Support inbox.*3 unread/,
+  /Edit queue.*All clear/,
+  /Reports.*2 to review/,
+  /Giveaways.*1 to draw/,
+])('shows the count in the row %s', async (name) => {
+  await renderHub();
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+test.each([
+  [/Support inbox/, '/moderation/inbox'],
+  [/Edit queue/, '/moderation/edits'],
+  [/Reports/, '/moderation/reports'],
+  [/Giveaways/, '/moderation/giveaways'],
 ])('the row %s opens %s', async (name, pathname) => {
   const { getPathname } = await renderHub();
 

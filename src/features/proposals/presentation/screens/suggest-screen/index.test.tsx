@@ -102,12 +102,28 @@ describe('a correction', () => {
   });
 
   test.each([
-    [{ Model: ' SD70ACe ' }, 'Change at least one detail.'],
-    [{ 'Build year': '12' }, 'Enter a year from 1825 to 2100.'],
-    [{ 'Build year': 'old' }, 'Enter a year from 1825 to 2100.'],
-    [{ Reason: 'Trust me' }, 'Give a reason of at least 10 characters.'],
-    [{ Reason: 'x'.repeat(301) }, 'Keep it to 300 characters.'],
-  ])('is refused inline (case %#)', async (values, expectedMessage) => {
+    ['no change', { Model: ' SD70ACe ' }, 'Change at least one detail.'],
+    [
+      'an early year',
+      { 'Build year': '12' },
+      'Enter a year from 1825 to 2100.',
+    ],
+    [
+      'a non-numeric year',
+      { 'Build year': 'old' },
+      'Enter a year from 1825 to 2100.',
+    ],
+    [
+      'a short reason',
+      { Reason: 'Trust me' },
+      'Give a reason of at least 10 characters.',
+    ],
+    [
+      'a long reason',
+      { Reason: 'x'.repeat(301) },
+      'Keep it to 300 characters.',
+    ],
+  ])('is refused inline for %s', async (_name, values, expectedMessage) => {
     await renderForm(CORRECTION);
 
     await submitForm(values);
