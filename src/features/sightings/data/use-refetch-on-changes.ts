@@ -2,13 +2,18 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { throttle } from 'es-toolkit';
 import { useEffect, useMemo, useRef } from 'react';
 
+import { useApiCache } from '@/core/api/use-api-cache';
+
 import { mayAffectResult } from '../domain/changes';
 import {
   isPublished,
   type Sighting,
   type SightingChange,
 } from '../domain/sighting';
-import { useSightingChanges } from './sighting-changes';
+import {
+  OWN_SIGHTING_OPERATIONS,
+  useSightingChanges,
+} from './sighting-changes';
 
 const REMOVAL_REFETCH_INTERVAL_MS = 30_000;
 
@@ -50,4 +55,19 @@ export function useRefetchOnRemovals({ refetch }: UseQueryResult): void {
   useSightingChanges((changes) => {
     if (!changes.every(isPublished)) throttledRefetch();
   });
+}
+
+/**
+ * Invalidates `OWN_SIGHTING_OPERATIONS` when the account's `sightingCount`
+ * decreases. A tombstone names no author, so only the count shows that the
+ * removed sighting was the account's.
+ */
+export function useRefetchOnOwnRemovals(sightingCount = 0): void {
+  const cache = useApiCache();
+  const previousCount = useRef(sightingCount);
+  useEffect(() => {
+    if (sightingCount < previousCount.current)
+      void cache.invalidate(OWN_SIGHTING_OPERATIONS);
+    previousCount.current = sightingCount;
+  }, [sightingCount, cache]);
 }

@@ -11,7 +11,10 @@ import { useBadges } from '@/features/badges/data/use-badges';
 import { BadgeStrip } from '@/features/badges/presentation/components/badge-strip';
 import { strings as badgeStrings } from '@/features/badges/strings';
 import { useProfile } from '@/features/follows/data/use-profile';
-import { useRefetchOnRemovals } from '@/features/sightings/data/use-refetch-on-changes';
+import {
+  useRefetchOnOwnRemovals,
+  useRefetchOnRemovals,
+} from '@/features/sightings/data/use-refetch-on-changes';
 
 import { SummarySkeletonBlocks } from '../../components/profile-skeleton';
 import { ProfileStats } from '../../components/profile-stats';
@@ -25,6 +28,7 @@ export function OwnProfileSummary({
   const profile = useProfile(userId);
   const badges = useBadges();
   useRefetchOnRemovals(profile);
+  useRefetchOnOwnRemovals(profile.data?.sightingCount);
 
   if (profile.data && badges.data) {
     return (
