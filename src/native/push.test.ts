@@ -26,6 +26,7 @@ jest.mock(
     }) satisfies Partial<typeof Notifications>
 );
 const sdk = jest.mocked(Notifications);
+const { NONE, HIGH } = Notifications.AndroidImportance;
 
 const PROMPTABLE_ON_ANDROID = { ...PERMISSIONS.denied, canAskAgain: true };
 const NOTIFICATION = {
@@ -57,6 +58,8 @@ beforeEach(() => {
   });
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 test('shows a banner while the app is open', async () => {
   createPushService();
 
@@ -77,6 +80,25 @@ test.each([
   'reads a permission that is %s',
   async (_name, permission, expectedStatus) => {
     sdk.getPermissionsAsync.mockResolvedValue(permission);
+
+    expect(await createPushService().getPermissionStatus()).toBe(
+      expectedStatus
+    );
+  }
+);
+
+test.each([
+  ['granted', PERMISSIONS.granted, HIGH, 'granted'],
+  ['refused once', PROMPTABLE_ON_ANDROID, HIGH, 'denied'],
+  ['granted, but off for the channel', PERMISSIONS.granted, NONE, 'denied'],
+])(
+  'after a prompt on Android, reads a permission that is %s',
+  async (_name, permission, importance, expectedStatus) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    sdk.getPermissionsAsync.mockResolvedValue(permission);
+    sdk.getNotificationChannelAsync.mockResolvedValue({
+      importance,
+    } as Notifications.NotificationChannel);
 
     expect(await createPushService().getPermissionStatus()).toBe(
       expectedStatus
