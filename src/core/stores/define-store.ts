@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 
 import {
@@ -51,12 +50,4 @@ export function defineStore<State>({
       return store;
     },
   };
-}
-
-/** Removes what every store of the scope with this `keyPrefix` has persisted. */
-export async function removeStoredState(keyPrefix: string): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(
-    keys.filter((key) => key.startsWith(`${keyPrefix}.`))
-  );
 }

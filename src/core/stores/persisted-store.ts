@@ -22,6 +22,10 @@ export interface Persistence<State> {
   readonly migrate?: (storedState: unknown, storedVersion: number) => State;
 }
 
+function getStorageKey(keyPrefix: string, name: string): string {
+  return `${keyPrefix}.${name}`;
+}
+
 /** @returns null for a version that `persistence` has no migration for. */
 function parseValue<State>(
   json: string,
@@ -61,7 +65,7 @@ export function createPersistedStore<State>(
   const store = createStore<State>()(
     persist(() => initialState, {
       version: persistence.version,
-      name: `${keyPrefix}.${persistence.name}`,
+      name: getStorageKey(keyPrefix, persistence.name),
       storage: {
         getItem: (key) => readValue(key, persistence),
         setItem: (key, value) =>
@@ -90,4 +94,12 @@ export function createPersistedStore<State>(
   }
 
   return { ...store, hydration, saveState };
+}
+
+/** Removes what every store of the scope with this `keyPrefix` has persisted. */
+export async function removeStoredState(keyPrefix: string): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => key.startsWith(getStorageKey(keyPrefix, '')))
+  );
 }

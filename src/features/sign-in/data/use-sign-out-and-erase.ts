@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { useServices } from '@/core/services/services-context';
 import { useSession } from '@/core/session/session-context';
-import { removeStoredState } from '@/core/stores/define-store';
+import { removeStoredState } from '@/core/stores/persisted-store';
 import { useStoreApi } from '@/core/stores/use-store';
 import { useSignOut } from '@/features/auth/data/use-sign-out';
 import { draftStore } from '@/features/logging/data/draft-store';
