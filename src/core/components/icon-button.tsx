@@ -30,7 +30,6 @@ export function IconButton({
   accessibilityLabel,
   color,
   background = 'floating',
-
   ...props
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
