@@ -13,17 +13,16 @@ import { share } from './browser/share';
 import { socialSignInProviders } from './browser/social-sign-in';
 import { files, secureStorage } from './browser/storage';
 import { showBanner } from './browser/system-banner';
+import { commonServices } from './common-services';
 import { getDevApiUrl } from './dev-server';
-import { FakeAdSlot } from './fake-ad-slot';
-import { TestLogins } from './test-logins';
 
 // End-to-end tests store the address of their own server.
 const apiUrl =
   localStorage.getItem('dev.apiUrl') ?? getDevApiUrl(window.location.hostname);
 
 export const services: AppServices = {
+  ...commonServices,
   apiUrl,
-  supportEmail: 'support@example.com',
   secureStorage,
   files,
   network,
@@ -43,9 +42,6 @@ export const services: AppServices = {
     document.documentElement.style.colorScheme =
       preference === 'system' ? 'light dark' : preference;
   },
-  reportError: console.error,
   MapView,
   DateTimePicker,
-  AdSlot: FakeAdSlot,
-  SignInShortcuts: TestLogins,
 };

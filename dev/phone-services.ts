@@ -6,9 +6,8 @@ import { createAppleSignIn } from '@/native/apple-sign-in';
 import { getBuildSettings } from '@/native/build-settings';
 import { createDeviceServices } from '@/native/device-services';
 
+import { commonServices } from './common-services';
 import { getDevApiUrl } from './dev-server';
-import { FakeAdSlot } from './fake-ad-slot';
-import { TestLogins } from './test-logins';
 
 const bundlerUrl = new URL(
   `http://${Constants.expoConfig?.hostUri ?? 'localhost'}`
@@ -18,10 +17,7 @@ const apiUrl = getDevApiUrl(bundlerUrl.hostname);
 /** Google sign-in and Sentry are left out, because Expo Go lacks them. */
 export const services: AppServices = {
   ...createDeviceServices(),
+  ...commonServices,
   apiUrl,
-  supportEmail: 'support@example.com',
   socialSignInProviders: compact([createAppleSignIn(getBuildSettings())]),
-  reportError: console.error,
-  AdSlot: FakeAdSlot,
-  SignInShortcuts: TestLogins,
 };
