@@ -39,7 +39,7 @@ test('a fifth vote queues an edit, and approval updates the roster', async ({
     '700',
     'Warbonnet'
   );
-  for (let count = 0; count < 4; count++) {
+  for (let voteCount = 0; voteCount < 4; voteCount++) {
     const { api } = await createUser();
     await api.post(`/proposals/${proposalId}/vote`, { value: 1 });
   }

@@ -1,4 +1,10 @@
-import { createUser, expect, logSighting, test } from '../support';
+import {
+  createUser,
+  expect,
+  logSighting,
+  REALTIME_TIMEOUT_MS,
+  test,
+} from '../support';
 
 /** Far from every demo sighting. */
 const FAIRBANKS = { lat: 64.85, lng: -147.74 };
@@ -18,7 +24,7 @@ test('a public sighting appears on another open map within 5 s', async ({
   const id = await logSighting(author, FAIRBANKS);
 
   await expect(page.getByTestId(`marker-${id}`)).toBeInViewport({
-    timeout: 5000,
+    timeout: REALTIME_TIMEOUT_MS,
   });
   await expect(page.getByText('Fairbanks, AK')).toBeVisible();
 });

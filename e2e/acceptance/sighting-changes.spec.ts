@@ -5,11 +5,10 @@ import {
   listSightings,
   logSighting,
   markFirstBadgeSeen,
+  REALTIME_TIMEOUT_MS,
   setOffline,
   test,
 } from '../support';
-
-const REALTIME_TIMEOUT_MS = 5000;
 
 /** Each test has a position of its own, away from the demo pins. */
 async function publishSighting(lat: number) {

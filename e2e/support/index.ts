@@ -14,6 +14,7 @@ export * from './menu';
 export * from './photos';
 export * from './positions';
 export * from './query-states';
+export * from './realtime';
 export * from './responses';
 export { setScreenSize } from './screen-sizes';
 export * from './sightings';

@@ -4,22 +4,10 @@ import { router } from 'expo-router';
 import { emitLayout } from '@/test/layout';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
-
-import { Button } from '../button';
-import { ScrollScreen } from '../screen/scroll-screen';
-import { useOverlays } from './use-overlays';
-
-function FormScreen() {
-  const { showToast } = useOverlays();
-  return (
-    <ScrollScreen
-      footer={<Button label="Save" onPress={() => showToast('Saved')} />}
-    />
-  );
-}
+import { ToastScreen } from '@/test/toast-screen';
 
 beforeEach(async () => {
-  await renderScreen(FormScreen);
+  await renderScreen(ToastScreen);
   await emitLayout('footer', { height: 77 });
   await pressButton('Save');
 });

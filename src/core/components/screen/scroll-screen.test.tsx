@@ -5,27 +5,13 @@ import { mockOpenKeyboard } from '@/test/keyboard';
 import { emitLayout } from '@/test/layout';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
+import { ToastScreen } from '@/test/toast-screen';
 
 import { SPACING } from '../../theme/tokens';
-import { Button } from '../button';
-import { Input } from '../form/input';
-import { useOverlays } from '../overlays/use-overlays';
-import { ScrollScreen } from './scroll-screen';
 
 const FOOTER_HEIGHT = 77;
 const TOAST_HEIGHT = 56;
 const TOAST_TOP_OFFSET = FOOTER_HEIGHT + SPACING.lg + TOAST_HEIGHT;
-
-function FormScreen() {
-  const { showToast } = useOverlays();
-  return (
-    <ScrollScreen
-      footer={<Button label="Save" onPress={() => showToast('Saved')} />}
-    >
-      <Input aria-label="Note" />
-    </ScrollScreen>
-  );
-}
 
 function getScrollView() {
   return getElementWithProp('bottomOffset');
@@ -42,7 +28,7 @@ async function openToast(): Promise<void> {
 
 beforeEach(async () => {
   mockOpenKeyboard();
-  await renderScreen(FormScreen);
+  await renderScreen(ToastScreen);
   await emitLayout('footer', { height: FOOTER_HEIGHT });
 });
 
