@@ -34,6 +34,8 @@ const LUCIDE_ROOT = {
   message: 'Import lucide-react-native/icons/<name>: the root adds 2 MB.',
 };
 
+const UI_KIT_PATTERN = '@gluestack-*';
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -99,11 +101,12 @@ module.exports = defineConfig([
       ],
     },
   },
-  restrictImports(['src/**/*.{ts,tsx}'], ['@gluestack-*']),
+  restrictImports(['src/**/*.{ts,tsx}'], [UI_KIT_PATTERN]),
   restrictImports(['src/core/{components,theme}/**/*.{ts,tsx}'], []),
   restrictImports(
     ['src/features/*/domain/**/*.ts'],
     [
+      UI_KIT_PATTERN,
       'react',
       'react-native*',
       'expo*',
