@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { processColor } from 'react-native';
 
 /** The first element that sets `propName`, for one without a role or a label. */
 export function getElementWithProp(propName: string) {
@@ -7,4 +8,15 @@ export function getElementWithProp(propName: string) {
   );
   if (!element) throw new Error(`No element has the prop ${propName}`);
   return element;
+}
+
+/** True when an SVG shape inside `element` is filled with `color`. */
+export function hasFillColor(
+  element: ReturnType<typeof screen.getByRole>,
+  color: string
+) {
+  const shapes = element.queryAll(
+    ({ props }) => props.fill?.payload === processColor(color)
+  );
+  return shapes.length > 0;
 }

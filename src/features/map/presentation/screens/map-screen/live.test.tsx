@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { processColor } from 'react-native';
 
 import { LIGHT_COLORS } from '@/core/theme/colors';
+import { hasFillColor } from '@/test/elements';
 import {
   createMapSighting,
   createPinSet,
@@ -10,15 +10,6 @@ import {
   renderMap,
 } from '@/test/map';
 import { createChangePage } from '@/test/sightings';
-
-function hasPinColor(color) {
-  const [pin] = queryPins();
-  return (
-    pin.queryAll(
-      (element) => element.props.fill?.payload === processColor(color)
-    ).length > 0
-  );
-}
 
 /** The pin request stays pending until `resolvePins` is called. */
 async function renderLoadingMap() {
@@ -89,11 +80,11 @@ test('the sheet says when the connection is lost', async () => {
 
 test('a pin that is 59 minutes old changes color within two minutes', async () => {
   const app = await renderMap([createMapSighting(1, { ageMinutes: 59 })]);
-  expect(hasPinColor(LIGHT_COLORS.pinFresh)).toBe(true);
+  expect(hasFillColor(queryPins()[0], LIGHT_COLORS.pinFresh)).toBe(true);
 
   await app.advanceTime(2 * millisecondsInMinute);
 
-  expect(hasPinColor(LIGHT_COLORS.pinRecent)).toBe(true);
+  expect(hasFillColor(queryPins()[0], LIGHT_COLORS.pinRecent)).toBe(true);
 });
 
 test('a pin is removed when it leaves the time window', async () => {
