@@ -111,3 +111,16 @@ test('a photo that is removed from a resumed draft leaves no file', async () => 
 
   expect([...app.services.files.contents.keys()]).toEqual([]);
 });
+
+test('a photo that is compressed after the form closes leaves no file', async () => {
+  const app = await renderLogging();
+  const encoding = Promise.withResolvers();
+  app.services.encodeJpeg.mockReturnValue(encoding.promise);
+  await choosePhotos(app, ok([LIBRARY_IMAGE]));
+  await pressButton('Close');
+
+  encoding.resolve(ok({ uri: 'file:///cache/late.jpg', byteCount: 400_000 }));
+  await app.advanceTime(100);
+
+  expect([...app.services.files.contents.keys()]).toEqual([]);
+});

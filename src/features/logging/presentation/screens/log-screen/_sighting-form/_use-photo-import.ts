@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
@@ -28,6 +28,14 @@ export function usePhotoImport(
   const { files } = useServices();
   const { showErrorToast } = useOverlays();
   const [origin, setOrigin] = useState<PhotoOrigin | null>(null);
+  const isMounted = useRef(true);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   // The picker's file is in the cache directory, which the system may clear.
   async function addPhoto(photo: PickedPhoto): Promise<void> {
@@ -36,6 +44,7 @@ export function usePhotoImport(
     const fileName = `${randomUUID()}.jpg`;
     const result = await files.importFile(photo.uri, fileName);
     if (result.isErr()) return showErrorToast(strings.form.saveFailed);
+    if (!isMounted.current) return files.remove(fileName);
     const photos = [
       ...form.getValues('photos'),
       { fileName, storageKey: null },
