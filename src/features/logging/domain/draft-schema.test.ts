@@ -21,32 +21,32 @@ function getMessages(values) {
 const now = new Date();
 
 test.each([
-  [{ railroadId: null }, 'Pick the railroad.'],
-  [{ locomotives: [] }, 'Add at least one locomotive number.'],
+  ['Pick the railroad.', { railroadId: null }],
+  ['Add at least one locomotive number.', { locomotives: [] }],
   [
-    { locomotiveText: range(10).join(' ') },
     'A sighting holds up to 10 locomotives.',
+    { locomotiveText: range(10).join(' ') },
   ],
   [
-    { locomotiveText: '93??' },
     '“93??” isn’t a road number. Use 1 to 6 letters or digits.',
+    { locomotiveText: '93??' },
   ],
-  [{ source: 'railcam' }, 'Choose the railcam you were watching.'],
-  [{ position: null }, 'Drop a pin where you saw the train.'],
+  ['Choose the railcam you were watching.', { source: 'railcam' }],
+  ['Drop a pin where you saw the train.', { position: null }],
   [
-    { position: { lat: 51.5, lng: 0 } },
     'Rollby covers the US. Move the pin inside it.',
+    { position: { lat: 51.5, lng: 0 } },
   ],
-  [{ note: 'a'.repeat(501) }, 'Keep it to 500 characters.'],
+  ['Keep it to 500 characters.', { note: 'a'.repeat(501) }],
   [
-    { observedAt: subDays(now, 8).toISOString() },
     'Sightings can be up to 7 days old.',
+    { observedAt: subDays(now, 8).toISOString() },
   ],
   [
-    { observedAt: addMinutes(now, 30).toISOString() },
     'That time hasn’t happened yet.',
+    { observedAt: addMinutes(now, 30).toISOString() },
   ],
-])('refuses case %# with its reason', (values, expected) => {
+])('reports the error %j', (expected, values) => {
   expect(getMessages(values)).toEqual([expected]);
 });
 
