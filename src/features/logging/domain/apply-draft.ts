@@ -4,7 +4,7 @@ import { isSameLocomotive } from '@/features/railroads/domain/locomotive-identit
 import type { Railroad } from '@/features/railroads/domain/railroad';
 import type { Sighting } from '@/features/sightings/domain/sighting';
 
-import { resolveLocomotives, type ValidDraft } from './draft';
+import { getRailcamName, resolveLocomotives, type ValidDraft } from './draft';
 
 function createLocomotives(
   sighting: Sighting,
@@ -60,7 +60,7 @@ export function applyDraft(
     locomotives: createLocomotives(sighting, draft, railroads),
     symbol,
     trainSymbolId: hasSameSymbol ? sighting.trainSymbolId : null,
-    railcamName: draft.source === 'railcam' ? draft.railcamName : null,
+    railcamName: getRailcamName(draft),
     locality: hasSamePosition ? sighting.locality : null,
     subdivision: hasSamePosition ? sighting.subdivision : null,
     note: draft.note.trim() || null,

@@ -135,6 +135,10 @@ export function resolveLocomotives(
   }));
 }
 
+export function getRailcamName({ source, railcamName }: Draft): string | null {
+  return source === 'railcam' ? railcamName : null;
+}
+
 export function toRequestFields(
   draft: ValidDraft,
   photoKeys: string[]
@@ -154,7 +158,7 @@ export function toRequestFields(
     symbol,
     direction,
     source,
-    railcamName: source === 'railcam' ? draft.railcamName : null,
+    railcamName: getRailcamName(draft),
     ...draft.position,
     observedAt,
     note,

@@ -9,7 +9,7 @@ import { SightingRow } from '@/features/sightings/presentation/components/sighti
 import { useLocality } from '@/features/tracks/data/use-locality';
 
 import { outboxActivityStore } from '../../data/outbox-store';
-import { resolveLocomotives } from '../../domain/draft';
+import { getRailcamName, resolveLocomotives } from '../../domain/draft';
 import type { OutboxItem } from '../../domain/outbox-item';
 import { strings } from '../../strings';
 import { formatPosition } from '../format-position';
@@ -45,7 +45,7 @@ export function OutboxRow({ item, onPress }: OutboxRowProps): ReactNode {
         ...draft,
         photos: [],
         locality:
-          locality ?? (draft.railcamName || formatPosition(draft.position)),
+          locality ?? getRailcamName(draft) ?? formatPosition(draft.position),
         locomotives: resolveLocomotives(draft),
       }}
       photo={firstPhoto && <DraftPhotoImage {...firstPhoto} />}
