@@ -2,3 +2,8 @@
 export function isSteamModel(model: string | null | undefined): boolean {
   return /^\d(-\d{1,2}){2}/.test(model ?? '');
 }
+
+/** A model such as "ES44" parses as a road number, but starts with a letter. */
+export function isLikelyModel(number: string): boolean {
+  return /^\D/.test(number);
+}

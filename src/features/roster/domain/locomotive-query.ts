@@ -1,3 +1,4 @@
+import { isLikelyModel } from '@/features/railroads/domain/locomotive-model';
 import {
   type LocomotiveParseError,
   parseLocomotives,
@@ -20,7 +21,7 @@ export function getLocomotiveQuery(
   const [leader] = units;
   // A model, such as "ES44AC", "4-8-8-4" or "MP36PH-3C", also parses as units.
   const hasModel =
-    units.some(({ number }) => /^\D/.test(number)) ||
+    units.some(({ number }) => isLikelyModel(number)) ||
     /\d[a-z]*-\d/i.test(searchText);
   if (!leader || hasModel) return searchText;
 

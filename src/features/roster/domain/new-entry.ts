@@ -3,14 +3,13 @@ import type {
   SuggestionTarget,
   TargetType,
 } from '@/features/proposals/domain/entry';
+import { isLikelyModel } from '@/features/railroads/domain/locomotive-model';
 import { parseLocomotives } from '@/features/railroads/domain/parse-locomotives';
 import {
   findRailroad,
   type Railroad,
 } from '@/features/railroads/domain/railroad';
 
-/** A model starts with a letter ("ES44"), and a road number with a digit. */
-const ROAD_NUMBER_PATTERN = /^\d/;
 /** A digit or a type prefix ("Z-WSPLAC") distinguishes a code from a city. */
 const SYMBOL_CODE_PATTERN = /\d|^[A-Z][\s-]/;
 
@@ -50,7 +49,6 @@ export function createNewEntryTarget(
   return {
     targetType,
     railroadId: unit?.railroadId ?? railroadId,
-    entryKey:
-      unit && ROAD_NUMBER_PATTERN.test(unit.number) ? unit.number : undefined,
+    entryKey: unit && !isLikelyModel(unit.number) ? unit.number : undefined,
   };
 }
