@@ -10,12 +10,12 @@ import {
 } from 'react-native-zoom-toolkit';
 
 import type { Schemas } from '@/core/api/types';
-import { LightStatusBar } from '@/core/components/light-status-bar';
 import { goBack } from '@/core/navigation/go-back';
-import { ThemeContext, THEMES } from '@/core/theme/theme';
+import { THEMES } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 
 import { strings } from '../../../strings';
+import { DarkTheme } from '../dark-theme';
 import { ProgressivePhoto } from '../progressive-photo';
 import { ViewerControls } from './_viewer-controls';
 
@@ -68,8 +68,7 @@ export function PhotoViewer({
   );
 
   return (
-    <ThemeContext value={THEMES.dark}>
-      <LightStatusBar />
+    <DarkTheme>
       <View style={{ flex: 1, backgroundColor: THEMES.dark.colors.black }}>
         <Gallery
           ref={galleryRef}
@@ -90,6 +89,6 @@ export function PhotoViewer({
           }}
         />
       </View>
-    </ThemeContext>
+    </DarkTheme>
   );
 }

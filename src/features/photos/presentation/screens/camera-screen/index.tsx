@@ -4,18 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/core/components/banner';
 import { Column } from '@/core/components/layout';
-import { LightStatusBar } from '@/core/components/light-status-bar';
 import { useBottomBarLayout } from '@/core/components/overlays/snackbar-layout';
 import { Screen } from '@/core/components/screen/screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import type { CameraHandle, CameraZoom } from '@/core/services/photos';
 import { useServices } from '@/core/services/services-context';
 import { ChromeFontScale } from '@/core/theme/font-scale-limit';
-import { ThemeContext, THEMES } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 
 import { strings } from '../../../strings';
 import { cameraPicker } from '../../camera-picker';
+import { DarkTheme } from '../../components/dark-theme';
 import { CameraShutter } from './_camera-shutter';
 
 type CameraStatus = 'busy' | 'ready' | 'captureFailed' | 'unavailable';
@@ -48,8 +47,7 @@ export function CameraScreen(): ReactNode {
   };
 
   return (
-    <ThemeContext value={THEMES.dark}>
-      <LightStatusBar />
+    <DarkTheme>
       <Screen kind="modal" title={strings.takePhoto} offlineMessage={null}>
         <Column isFlexible>
           {isFocused && (
@@ -84,6 +82,6 @@ export function CameraScreen(): ReactNode {
           />
         </Column>
       </Screen>
-    </ThemeContext>
+    </DarkTheme>
   );
 }

@@ -2,10 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Column } from '@/core/components/layout';
-import { LightStatusBar } from '@/core/components/light-status-bar';
 import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
 import { DismissTo } from '@/core/navigation/dismiss-to';
-import { ThemeContext, THEMES } from '@/core/theme/theme';
+import { DarkTheme } from '@/features/photos/presentation/components/dark-theme';
 import { PhotoViewer } from '@/features/photos/presentation/components/photo-viewer';
 
 import { useSighting } from '../../../data/use-sighting';
@@ -29,14 +28,13 @@ export function PhotoViewerScreen(): ReactNode {
   const photos = result.query.data?.photos;
   if (!photos || result.unavailability) {
     return (
-      <ThemeContext value={THEMES.dark}>
-        <LightStatusBar />
+      <DarkTheme>
         <SightingFallback
           {...result}
           kind="modal"
           skeleton={<PhotoSkeleton />}
         />
-      </ThemeContext>
+      </DarkTheme>
     );
   }
   if (photos.length === 0) return <DismissTo href={`/sighting/${id}`} />;
