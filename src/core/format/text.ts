@@ -4,13 +4,21 @@ export function formatNumber(value: number): string {
   return value.toLocaleString('en-US');
 }
 
-/** "1 unit", "1,200 units". */
-export function formatCount(
+export function pluralizeNoun(
   count: number,
   singular: string,
   plural = `${singular}s`
 ): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+  return count === 1 ? singular : plural;
+}
+
+/** "1 unit", "1,200 units". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural?: string
+): string {
+  return `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
 }
 
 /** "Under 1 mi", "12 mi". */

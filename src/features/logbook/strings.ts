@@ -1,4 +1,4 @@
-import { formatCount, formatNumber } from '@/core/format/text';
+import { formatCount, formatNumber, pluralizeNoun } from '@/core/format/text';
 
 export const strings = {
   title: 'Logbook',
@@ -8,11 +8,10 @@ export const strings = {
   exportFileName: (date: string): string => `rollby-sightings-${date}.csv`,
   shareFailed: 'The export couldn’t be shared. Try again.',
   stats: {
-    getUnitLabel: (count: number): string => (count === 1 ? 'Unit' : 'Units'),
+    getUnitLabel: (count: number): string => pluralizeNoun(count, 'Unit'),
     getRailroadLabel: (count: number): string =>
-      count === 1 ? 'Railroad' : 'Railroads',
-    getModelLabel: (count: number): string =>
-      count === 1 ? 'Model' : 'Models',
+      pluralizeNoun(count, 'Railroad'),
+    getModelLabel: (count: number): string => pluralizeNoun(count, 'Model'),
   },
   heritage: {
     title: 'Heritage units',

@@ -1,15 +1,13 @@
 import type { ErrorMessages } from '@/core/api/error-message';
-import { formatCount } from '@/core/format/text';
+import { formatCount, pluralizeNoun } from '@/core/format/text';
 
 export const strings = {
   title: 'Profile',
   settings: 'Settings',
   addBio: 'Add a bio',
   sightings: 'Sightings',
-  getSightingLabel: (count: number): string =>
-    count === 1 ? 'Sighting' : 'Sightings',
-  getFollowerLabel: (count: number): string =>
-    count === 1 ? 'Follower' : 'Followers',
+  getSightingLabel: (count: number): string => pluralizeNoun(count, 'Sighting'),
+  getFollowerLabel: (count: number): string => pluralizeNoun(count, 'Follower'),
   following: 'Following',
   followsYou: 'Follows you',
   joined: (month: string): string => `Joined ${month}`,
