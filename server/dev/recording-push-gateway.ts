@@ -3,7 +3,7 @@ import type {
   PushPayload,
 } from '../src/gateways/push/push-gateway.ts';
 
-export interface SentPush {
+interface SentPush {
   readonly userId: string;
   readonly payload: PushPayload;
   /** The tokens that were registered for the user at the time. */

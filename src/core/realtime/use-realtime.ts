@@ -10,7 +10,7 @@ import { useRequiredContext } from '../required-context';
 import { SocketContext } from './realtime-provider';
 
 /** `connect` fires on the first connection and on each reconnection. */
-export type ServerEvents = Schemas['ServerEvents'] & { connect: undefined };
+type ServerEvents = Schemas['ServerEvents'] & { connect: undefined };
 
 export function useServerEvent<Name extends keyof ServerEvents>(
   name: Name,

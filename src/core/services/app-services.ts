@@ -25,7 +25,7 @@ export interface DateTimePickerProps {
   readonly accessibilityLabel: string;
 }
 
-export interface SharedFile {
+interface SharedFile {
   readonly name: string;
   readonly mimeType: string;
   readonly text: string;

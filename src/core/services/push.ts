@@ -5,7 +5,7 @@ export interface DeviceToken {
   readonly platform: 'ios' | 'android';
 }
 
-export interface LocalNotification {
+interface LocalNotification {
   readonly id: string;
   readonly title: string;
   readonly body: string;

@@ -1,6 +1,6 @@
 import type { Result } from 'neverthrow';
 
-export interface SocialCredential {
+interface SocialCredential {
   readonly idToken: string;
   /** Apple only: the raw nonce, whose SHA-256 is in `idToken`. */
   readonly nonce?: string;

@@ -7,7 +7,7 @@ export interface Session {
   readonly userId: string;
 }
 
-export interface SessionControls {
+interface SessionControls {
   /** Null for a guest. */
   readonly session: Session | null;
   /** The user id, or `guest`. It separates each account's cache and stores. */

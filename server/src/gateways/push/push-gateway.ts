@@ -16,7 +16,7 @@ export const pushPayloadSchema = z
 
 export type PushPayload = z.infer<typeof pushPayloadSchema>;
 
-export type DevicePlatform = (typeof devicePlatformEnum.enumValues)[number];
+type DevicePlatform = (typeof devicePlatformEnum.enumValues)[number];
 
 export interface PushGateway {
   /** Assigns `token` to `session`, and takes it from any earlier user. */

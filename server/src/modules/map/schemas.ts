@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { directionSchema, sourceSchema } from '../sightings/schemas.ts';
 
 /** Parallel arrays, newest first, so that no pin repeats the field names. */
-export const pinColumnsSchema = z
+const pinColumnsSchema = z
   .object({
     id: z.array(z.string()),
     railroadId: z.array(z.number()),

@@ -21,7 +21,7 @@ import { PROPOSAL_LIMITS } from './limits.ts';
 /** Null clears the field. */
 const textChangeSchema = fieldTextSchema.nullish();
 
-export const locomotiveChangesSchema = z.object({
+const locomotiveChangesSchema = z.object({
   model: textChangeSchema,
   builder: textChangeSchema,
   buildYear: buildYearSchema.nullish(),
@@ -29,7 +29,7 @@ export const locomotiveChangesSchema = z.object({
   isHeritage: z.boolean().optional(),
 });
 
-export const symbolChangesSchema = z.object({
+const symbolChangesSchema = z.object({
   name: textChangeSchema,
   origin: textChangeSchema,
   destination: textChangeSchema,

@@ -10,7 +10,7 @@ import { Row } from '../layout';
 
 const MULTILINE_MIN_HEIGHT = 96;
 
-export type InputHandle = ComponentRef<typeof TextInput>;
+type InputHandle = ComponentRef<typeof TextInput>;
 
 export interface InputProps extends TextInputProps {
   readonly ref?: Ref<InputHandle>;

@@ -23,7 +23,7 @@ export interface MenuItem {
   readonly onPress: () => void;
 }
 
-export interface Menu {
+interface Menu {
   readonly title?: string;
   readonly items: readonly MenuItem[];
 }
