@@ -69,7 +69,12 @@ export function Chip({
       role={isSelected === undefined ? 'button' : choiceRole}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
-      style={{ minHeight: SIZES.touchTarget, justifyContent: 'center' }}
+      style={{
+        minHeight: SIZES.touchTarget,
+        // Separates wrapped rows when large text fills `minHeight`.
+        paddingVertical: SPACING.xxs,
+        justifyContent: 'center',
+      }}
     >
       {isFloating && !isSelected ? (
         // A ChipRow would clip the larger default shadow.
