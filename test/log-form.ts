@@ -7,6 +7,7 @@ import { LogScreen } from '@/features/logging/presentation/screens/log-screen';
 import { OutboxScreen } from '@/features/logging/presentation/screens/outbox-screen';
 import { RailcamPickerScreen } from '@/features/logging/presentation/screens/railcam-picker-screen';
 import { CameraScreen } from '@/features/photos/presentation/screens/camera-screen';
+import { TownPickerScreen } from '@/features/tracks/presentation/screens/town-picker-screen';
 
 import { createPage } from './fake-api';
 import { createAcceptingHandlers } from './outbox';
@@ -35,6 +36,7 @@ export async function renderLogging(options: ScreenOptions = {}) {
       'log/railcam': RailcamPickerScreen,
       camera: CameraScreen,
       outbox: OutboxScreen,
+      towns: TownPickerScreen,
     },
     ...options,
     api: {

@@ -10,7 +10,6 @@ export const strings = {
     lastSeen: 'Last seen',
     notSeen: 'Not seen yet, but in the roster',
     roster: 'Roster',
-    town: (name: string, state: string): string => `${name}, ${state}`,
   },
   filters: {
     title: 'Filters',

@@ -2,7 +2,21 @@ export const strings = {
   useCurrentLocation: 'Use current location',
   locating: 'Finding you…',
   locationErrors: {
-    permission_denied: 'Location is off. Tap the map instead.',
-    unavailable: 'No GPS fix. Tap the map to drop the pin.',
+    permission_denied: 'Location is off. Tap the map or find a town.',
+    unavailable: 'No GPS fix. Tap the map or find a town.',
+  },
+  town: (name: string, state: string): string => `${name}, ${state}`,
+  townPicker: {
+    title: 'Find a town',
+    search: 'Town and state',
+    offline: 'You’re offline. Reconnect to find a town.',
+    prompt: {
+      title: 'Which town?',
+      message: 'The pin goes to its center. Try “Fostoria, OH”.',
+    },
+    noResults: {
+      title: 'No town matches',
+      message: 'Check the spelling, or try a larger town nearby.',
+    },
   },
 } as const;

@@ -9,10 +9,11 @@ import { IconButton } from '../icon-button';
 import { Column } from '../layout';
 import { Input } from './input';
 
-/** The longest `q` that both the roster and the people search accept. */
+/** The longest `q` that the roster, people and town searches all accept. */
 const MAX_SEARCH_LENGTH = Math.min(
   LIMITS.roster.maxQueryLength,
-  LIMITS.profiles.maxSearchLength
+  LIMITS.profiles.maxSearchLength,
+  LIMITS.geography.maxTownQueryLength
 );
 
 interface SearchFieldProps {

@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { err } from 'neverthrow';
 import { AccessibilityInfo } from 'react-native';
 
+import { TownPickerScreen } from '@/features/tracks/presentation/screens/town-picker-screen';
 import { emitAppState } from '@/test/app-state';
-import { throwApiError } from '@/test/fake-api';
+import { createPage, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser, waitForSavedChange } from '@/test/users';
@@ -17,6 +18,7 @@ function renderHome(values) {
   return renderScreen(HomeLocationScreen, {
     route: 'settings/home',
     url: '/settings/home',
+    routes: { towns: TownPickerScreen },
     user,
     api: { updateCurrentUser: ({ body }) => ({ ...user, ...body }) },
   });
@@ -37,6 +39,30 @@ test('saves a pin dropped on the map', async () => {
   });
   await pressButton('Save home location');
   await waitForSavedChange(app.api, { homeLat: 35, homeLng: -111 });
+});
+
+async function searchTowns(app, towns) {
+  app.api.handlers.searchTowns = () => createPage(towns);
+  await pressButton('Find a town');
+  await fireEvent.changeText(await screen.findByRole('searchbox'), 'belen');
+}
+
+test('saves a searched town', async () => {
+  const app = await renderHome();
+  await searchTowns(app, [
+    { id: 1, name: 'Belen', state: 'NM', lat: 34.7, lng: -106.8 },
+  ]);
+  await pressButton('Belen, NM');
+  await pressButton('Save home location');
+  await waitForSavedChange(app.api, { homeLat: 34.7, homeLng: -106.8 });
+});
+
+test('announces a town search without results to a screen reader', async () => {
+  await searchTowns(await renderHome(), []);
+  await screen.findByText('No town matches');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'No town matches'
+  );
 });
 
 test('saves a dragged pin', async () => {
@@ -83,7 +109,7 @@ test('announces a location failure to a screen reader', async () => {
   services.location.getCurrentPosition.mockResolvedValue(err('unavailable'));
   await pressButton('Use current location');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'No GPS fix. Tap the map to drop the pin.'
+    'No GPS fix. Tap the map or find a town.'
   );
 });
 

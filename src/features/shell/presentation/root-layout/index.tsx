@@ -18,6 +18,7 @@ const MODAL_ROUTES = [
   'log/railcam',
   'camera',
   'railroads',
+  'towns',
   'sign-in',
   'report',
   'edits/new',

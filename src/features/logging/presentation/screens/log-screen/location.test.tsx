@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { err, ok } from 'neverthrow';
 
 import { emitAppState } from '@/test/app-state';
+import { createPage } from '@/test/fake-api';
 import {
   createFakeServices,
   createLocationDeniedServices,
@@ -121,6 +122,23 @@ describe('a trackside sighting', () => {
     expect(
       await screen.findByText('Tap the map where the train was.')
     ).toBeOnTheScreen();
+  });
+
+  test('is posted at a searched town when location is denied', async () => {
+    const town = { id: 1, name: 'Belen', state: 'NM', lat: 34.7, lng: -106.8 };
+    const app = await renderLogging({
+      services: createLocationDeniedServices(),
+      api: { searchTowns: () => createPage([town]) },
+    });
+    await fillRequiredFields();
+
+    await pressButton('Drop a pin');
+    await pressButton('Find a town');
+    await fireEvent.changeText(await screen.findByRole('searchbox'), 'belen');
+    await pressButton('Belen, NM');
+    await pressButton('Use this spot');
+
+    expect(await postSighting(app)).toMatchObject({ lat: 34.7, lng: -106.8 });
   });
 
   test('near home asks before it posts', async () => {

@@ -6,7 +6,7 @@ import type { MapCamera, MapHandle, MapMarker } from '@/core/services/map-view';
 
 import { COUNTRY_CAMERA } from '../../../domain/cameras';
 import { TrackMap } from '../track-map';
-import { LocateControl } from './_locate-control';
+import { PinControls } from './_pin-controls';
 
 /** A tap from far out zooms in by this much, so the user can refine it. */
 const ZOOM_STEP = 4;
@@ -22,7 +22,7 @@ interface PinMapProps {
   readonly canUseDeviceLocation?: boolean;
 }
 
-/** A map on which the user sets one pin: by a tap, a drag or the device's fix. */
+/** A map on which the user sets one pin: by a tap, a drag, a town or the device's fix. */
 export function PinMap({
   position,
   onChange,
@@ -56,9 +56,10 @@ export function PinMap({
         }
         onMarkerDragEnd={(_markerId, endPosition) => onChange(endPosition)}
       />
-      {canUseDeviceLocation && (
-        <LocateControl onLocated={(center) => movePin(center, pinZoom)} />
-      )}
+      <PinControls
+        canUseDeviceLocation={canUseDeviceLocation}
+        onSelect={(center) => movePin(center, pinZoom)}
+      />
     </Column>
   );
 }

@@ -1,17 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '@/core/api/error-message';
 import { Column } from '@/core/components/layout';
-import { ListRow } from '@/core/components/list-row';
 import { SkeletonRows } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { strings as coreStrings } from '@/core/i18n/strings';
 import { formatParseError } from '@/features/railroads/domain/format-parse-error';
+import { TownRow } from '@/features/tracks/presentation/components/town-row';
 
 import type { MapSearch } from '../../../../data/use-map-search';
 import { strings } from '../../../../strings';
@@ -32,14 +31,8 @@ export function SearchResults({
   const isOnline = useIsOnline();
 
   if (towns.length > 0) {
-    return towns.map(({ id, name, state, lat, lng }) => (
-      <ListRow
-        key={id}
-        icon={MapPin}
-        title={strings.search.town(name, state)}
-        trailing={null}
-        onPress={() => onSelect({ lat, lng })}
-      />
+    return towns.map((town) => (
+      <TownRow key={town.id} town={town} onSelect={onSelect} />
     ));
   }
   const isUnseenUnit = search.isCurrent && !error && rosterEntries.length > 0;

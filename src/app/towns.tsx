@@ -1,0 +1,1 @@
+export { TownPickerScreen as default } from '@/features/tracks/presentation/screens/town-picker-screen';
