@@ -10,11 +10,7 @@ import { usePhotoPicker } from '@/features/photos/presentation/use-photo-picker'
 
 import { unsentStore } from '../../../data/message-stores';
 import { useSendMessage } from '../../../data/use-send-message';
-import type {
-  Message,
-  MessageContent,
-  ThreadSide,
-} from '../../../domain/message';
+import type { MessageContent, ThreadSide } from '../../../domain/message';
 import { strings } from '../../../strings';
 
 const EMPTY_DRAFT: MessageContent = { text: '', photo: null };
@@ -58,7 +54,7 @@ export function useComposer({ userId, isTeam }: ThreadSide): ComposerControls {
   });
 
   function sendDraft(): void {
-    const message: Message = {
+    sendMessage({
       id: randomUUID(),
       userId,
       isFromTeam: isTeam,
@@ -66,12 +62,8 @@ export function useComposer({ userId, isTeam }: ThreadSide): ComposerControls {
       photo: draft.photo,
       readAt: null,
       createdAt: new Date().toISOString(),
-    };
-    sendMessage(message);
-    store.setState(({ drafts, messages }) => ({
-      drafts: omit(drafts, [userId]),
-      messages: [message, ...messages],
-    }));
+    });
+    store.setState(({ drafts }) => ({ drafts: omit(drafts, [userId]) }));
   }
 
   return {

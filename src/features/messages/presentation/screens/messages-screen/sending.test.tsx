@@ -164,3 +164,23 @@ test('sends the text alone when its photo has expired', async () => {
     text: 'Hello',
   });
 });
+
+test('retries without the expired photo after the text alone fails', async () => {
+  const { api } = await renderThread({
+    sendMessage: ({ body }) =>
+      body.photoKey
+        ? throwApiError(422, 'photo_missing')
+        : throwApiError(500, 'internal_error'),
+  });
+  await attachPhoto();
+  await typeMessage('Hello');
+  await pressButton('Send');
+  await pressButton('Send without photo');
+
+  await pressButton('Retry');
+
+  expect(api.getInputs('sendMessage')[2].body).toEqual({
+    id: expect.any(String),
+    text: 'Hello',
+  });
+});
