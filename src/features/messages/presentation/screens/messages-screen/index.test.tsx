@@ -44,7 +44,7 @@ test('shows a reply from the socket once, even if it arrives twice', async () =>
   expect(await screen.findAllByText('How can we help?')).toHaveLength(1);
 });
 
-test('announces a reply while another screen is open', async () => {
+test('shows a toast for a reply while another screen is open', async () => {
   const app = await renderThread([], { url: '/' });
   await app.advanceTime(1000);
 

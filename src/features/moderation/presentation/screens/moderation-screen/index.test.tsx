@@ -77,11 +77,13 @@ test('shows a new report while the hub stays open', async () => {
   expect(await screen.findByText('3 to review')).toBeOnTheScreen();
 });
 
-test('shows the action and the moderator of a log entry', async () => {
+test.each([
+  ['action', 'Suspended @spammer'],
+  ['moderator', /^@dispatcher/],
+])('shows the %s of a log entry', async (_name, expected) => {
   await renderHub();
 
-  expect(await screen.findByText('Suspended @spammer')).toBeOnTheScreen();
-  expect(screen.getByText(/^@dispatcher/)).toBeOnTheScreen();
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 test('refuses a user who is not a moderator', async () => {
