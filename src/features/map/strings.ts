@@ -1,4 +1,5 @@
 import { formatCount, formatNumber } from '@/core/format/text';
+import { AGE_LIMIT_HOURS } from '@/features/sightings/domain/age';
 
 export const strings = {
   search: {
@@ -30,9 +31,9 @@ export const strings = {
     setHome: 'Set home',
   },
   legend: {
-    label: 'Pin colors show age: under 1 hour, under 6 hours, and older',
-    fresh: '<1 h',
-    recent: '<6 h',
+    label: `Pin colors show age: under ${formatCount(AGE_LIMIT_HOURS.fresh, 'hour')}, under ${formatCount(AGE_LIMIT_HOURS.recent, 'hour')}, and older`,
+    fresh: `<${AGE_LIMIT_HOURS.fresh} h`,
+    recent: `<${AGE_LIMIT_HOURS.recent} h`,
     old: 'Older',
   },
   locate: {

@@ -2,7 +2,7 @@ import { differenceInHours } from 'date-fns';
 
 export type AgeBand = 'fresh' | 'recent' | 'old';
 
-const AGE_LIMIT_HOURS = { fresh: 1, recent: 6 } as const;
+export const AGE_LIMIT_HOURS = { fresh: 1, recent: 6 } as const;
 
 export function getAgeBand(
   observedAt: Date | string | number,
