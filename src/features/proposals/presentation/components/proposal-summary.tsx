@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
-import { useHasLargeText } from '@/core/hooks/use-has-large-text';
-import { useFontScale } from '@/core/theme/font-scale-limit';
 import { SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
@@ -16,9 +14,6 @@ import type { EntryValues } from '../../domain/entry';
 import { getChangedFields, type Proposal } from '../../domain/proposal';
 import { strings } from '../../strings';
 import { FieldChange } from './field-change';
-
-/** Fits the label's longest word at a font scale of 1. */
-const KIND_LABEL_MIN_WIDTH = 66;
 
 function EntryLink({ proposal }: { readonly proposal: Proposal }): ReactNode {
   const { targetType, targetId, railroadId, entryKey } = proposal;
@@ -45,7 +40,7 @@ interface ProposalSummaryProps {
   readonly proposal: Proposal;
   /** The values that the diff strikes out. */
   readonly oldValues: EntryValues;
-  /** At the end of the first line. */
+  /** At the end of the header. */
   readonly detail: string;
 }
 
@@ -55,28 +50,24 @@ export function ProposalSummary({
   oldValues,
   detail,
 }: ProposalSummaryProps): ReactNode {
-  const fontScale = useFontScale();
-  const hasLargeText = useHasLargeText();
   return (
     <Column gap="md">
       <Row gap="sm" isWrapping>
         <EntryLink proposal={proposal} />
-        <Text
-          variant="caption"
-          color="textSecondary"
-          style={{ flex: 1, minWidth: KIND_LABEL_MIN_WIDTH * fontScale }}
+        <Row
+          justify="space-between"
+          isWrapping
+          style={{ flexGrow: 1, flexShrink: 1, columnGap: SPACING.sm }}
         >
-          {proposal.targetId
-            ? strings.corrections[proposal.targetType]
-            : strings.newEntries[proposal.targetType]}
-        </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          style={!hasLargeText && { marginStart: 'auto' }}
-        >
-          {detail}
-        </Text>
+          <Text variant="caption" color="textSecondary">
+            {proposal.targetId
+              ? strings.corrections[proposal.targetType]
+              : strings.newEntries[proposal.targetType]}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        </Row>
       </Row>
       <Column gap="sm">
         {getChangedFields(proposal).map((field) => (
