@@ -63,6 +63,18 @@ test('editing a new profile to the longest text', async ({ createDevice }) => {
   await captureScreen(page, 'profile-longest');
 });
 
+test('editing a profile without camera access', async ({ createDevice }) => {
+  const page = await createDevice({
+    account: await createUser(),
+    deniedPermissions: ['camera'],
+  });
+  await page.goto('/edit-profile');
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await page.getByText('Take a photo').click();
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await captureScreen(page, 'profile-edit-denied');
+});
+
 test("another user's profile", async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto(`/user/${(await getDemoAccount()).id}`);

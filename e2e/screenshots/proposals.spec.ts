@@ -1,6 +1,7 @@
 import {
   captureOfflineScreen,
   captureScreen,
+  createUser,
   expect,
   getDemoAccount,
   LONG_ROSTER_TEXT,
@@ -38,6 +39,14 @@ test('community edits as a guest', async ({ createDevice }) => {
   await page.goto('/edits');
   await page.getByRole('radio', { name: 'Mine' }).click();
   await captureScreen(page, 'edits-guest');
+});
+
+test('community edits of a new user', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/edits');
+  await page.getByRole('radio', { name: 'Mine' }).click();
+  await expect(page.getByText('No suggestions yet')).toBeVisible();
+  await captureScreen(page, 'edits-mine-empty');
 });
 
 test('community edits with the longest symbol', async ({ createDevice }) => {

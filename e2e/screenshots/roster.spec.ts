@@ -35,6 +35,28 @@ test('roster', async ({ createDevice }) => {
   await captureOfflineScreen(page, 'roster-empty-offline');
 });
 
+test('roster with the longest text', async ({ createDevice }) => {
+  const page = await createDevice();
+  await transformItems<{ locomotive: object }>(
+    page,
+    '/roster/heritage-units',
+    (unit) => ({
+      ...unit,
+      lastLocality: LONG_LOCALITY,
+      locomotive: {
+        ...unit.locomotive,
+        number: 'WWWWWW',
+        model: LONG_ROSTER_TEXT,
+        scheme: LONG_ROSTER_TEXT,
+      },
+    })
+  );
+  await page.goto('/roster');
+  const caption = page.getByText(LONG_LOCALITY).first();
+  await expect(caption).toBeVisible();
+  await captureScreen(page, 'roster-longest', caption);
+});
+
 test('symbols', async ({ createDevice }) => {
   const page = await createDevice();
   await page.goto('/roster');
