@@ -45,7 +45,7 @@ export function LocomotiveRow({
           <SightingThumbnail railroadId={railroadId} model={model} />
         )}
         <Column gap="xxs" isFlexible>
-          <Row gap="sm" isWrapping>
+          <Row gap="xs" isWrapping>
             <LocomotiveChip railroadId={railroadId} number={number} />
             {status}
           </Row>
