@@ -1,3 +1,5 @@
+import type { Schemas } from '@/core/api/types';
+
 import {
   captureOfflineScreen,
   captureScreen,
@@ -5,10 +7,13 @@ import {
   expect,
   getDemoAccount,
   logSighting,
+  LONG_ROSTER_TEXT,
   markFirstBadgeSeen,
   setOffline,
   test,
   testQueryStates,
+  transformItems,
+  transformResponse,
 } from '../support';
 
 test('logbook', async ({ createDevice }) => {
@@ -28,6 +33,37 @@ test('logbook', async ({ createDevice }) => {
 
   await page.getByText('First seen').nth(2).scrollIntoViewIfNeeded();
   await captureScreen(page, 'logbook-units');
+});
+
+test('logbook with the longest text', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await transformResponse<Schemas['LogbookSummary']>(
+    page,
+    '/logbook',
+    (summary) => ({
+      ...summary,
+      unitCount: 24_680,
+      heritageUnitCount: summary.rosterHeritageUnitCount,
+      modelTotals: [
+        { model: LONG_ROSTER_TEXT, unitCount: 12_340 },
+        ...summary.modelTotals,
+      ],
+    })
+  );
+  await transformItems(page, '/logbook/units', (unit) => ({
+    ...unit,
+    model: LONG_ROSTER_TEXT,
+    scheme: LONG_ROSTER_TEXT,
+    sightingCount: 1234,
+  }));
+  await page.goto('/logbook');
+  await page.getByRole('radio', { name: 'By model' }).click();
+  await captureScreen(page, 'logbook-longest');
+  await captureScreen(
+    page,
+    'logbook-longest-units',
+    page.getByText('First seen').first()
+  );
 });
 
 test('empty logbook', async ({ createDevice }) => {

@@ -1,4 +1,7 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
+
+import type { Schemas } from '@/core/api/types';
 
 import {
   captureOfflineScreen,
@@ -10,9 +13,12 @@ import {
   getDemoAccount,
   holdResponse,
   logSighting,
+  LONG_LOCALITY,
+  LONG_ROSTER_TEXT,
   replaceResponse,
   setOffline,
   test,
+  transformItems,
   transformResponse,
 } from '../support';
 
@@ -37,6 +43,37 @@ test('map, its list and offline', async ({ createDevice }) => {
 
   await pressButton(page, /In this area/);
   await captureOfflineScreen(page, 'map-offline');
+});
+
+test('map list and search with the longest text', async ({ createDevice }) => {
+  const page = await createDevice();
+  await transformItems<Schemas['Sighting']>(page, '/sightings', (sighting) => ({
+    ...sighting,
+    locality: LONG_LOCALITY,
+    symbol: 'W'.repeat(30),
+    visibility: 'followers',
+    locomotives: sighting.locomotives
+      .slice(0, 1)
+      .flatMap((leader) =>
+        range(10).map((index) => ({ ...leader, number: `WWWWW${index}` }))
+      ),
+  }));
+  await transformItems(page, '/roster/locomotives', (locomotive) => ({
+    ...locomotive,
+    model: LONG_ROSTER_TEXT,
+    scheme: LONG_ROSTER_TEXT,
+  }));
+  await openMap(page);
+  await pressButton(page, /In this area/);
+  await captureScreen(page, 'map-list-longest');
+
+  await pressButton(page, 'Town or locomotive');
+  await page.getByRole('searchbox').fill('ns 1069');
+  await captureScreen(
+    page,
+    'map-search-longest',
+    page.getByText('Statue of Liberty')
+  );
 });
 
 test('map filters', async ({ createDevice }) => {

@@ -22,6 +22,22 @@ test('moderation hub without the role', async ({ createDevice }) => {
   await captureScreen(page, 'moderation-forbidden');
 });
 
+test('moderation hub with the longest handles', async ({
+  moderatorPage: page,
+}) => {
+  await transformItems(page, '/moderation/log', (entry) => ({
+    ...entry,
+    moderatorHandle: 'W'.repeat(20),
+    targetUserHandle: 'W'.repeat(20),
+  }));
+  await page.goto('/moderation');
+  await captureScreen(
+    page,
+    'moderation-longest',
+    page.getByText('Suspended @W')
+  );
+});
+
 test('reports queue', async ({ moderatorPage: page }) => {
   await page.goto('/moderation/reports');
   await expect(page.getByText('Reported by @deshler_diamond')).toBeVisible();

@@ -3,6 +3,7 @@ import {
   createUser,
   expect,
   failResponse,
+  pickPhotos,
   setOffline,
   startSighting,
   test,
@@ -31,6 +32,25 @@ test('outbox', async ({ createDevice }) => {
     page.getByRole('alert').getByText(/more than 7 days old/)
   ).toBeVisible();
   await captureScreen(page, 'outbox-refused');
+});
+
+test('outbox with the longest content', async ({ createDevice }) => {
+  const page = await createDevice({
+    account: await createUser(),
+    position: { lat: 33.25, lng: -107.35 },
+  });
+  await page.goto('/');
+  await startSighting(page, 'BNSF 999999, 1/2/3/4/5/6/7/8/9');
+  await pickPhotos(
+    page.getByRole('button', { name: 'Choose from library' }),
+    4
+  );
+  await page.getByRole('button', { name: 'Remove photo 4' }).waitFor();
+  await page.getByRole('radio', { name: 'Followers' }).click();
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Post sighting' }).click();
+  await page.getByText('Pending', { exact: true }).click();
+  await captureScreen(page, 'outbox-longest');
 });
 
 testGuestScreen('outbox-guest', '/outbox', 'Sign in to continue');
