@@ -8,6 +8,7 @@ import { SkeletonRows } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import {
   getPhotoPath,
   RemotePhoto,
@@ -20,6 +21,9 @@ import { strings } from '../../strings';
 import { formatSightingCaption } from '../formatters';
 import { SightingAge } from './sighting-age';
 import { SightingThumbnail } from './sighting-thumbnail';
+
+/** In a narrow layout, the age may wrap below a longer leader number. */
+const MAX_NARROW_NUMBER_LENGTH = 4;
 
 interface SightingRowProps {
   readonly sighting: SightingSummary;
@@ -44,7 +48,14 @@ export const SightingRow = memo(function SightingRow({
   const firstPhoto = sighting.photos?.[0];
   const hasLargeText = useHasLargeText();
   const lineCount = hasLargeText ? 2 : 1;
-  const age = <SightingAge observedAt={sighting.observedAt} />;
+  const isNarrow = useIsNarrowLayout();
+  const hasLongNumber = (leader?.number.length ?? 0) > MAX_NARROW_NUMBER_LENGTH;
+  const canAgeWrap = hasLargeText || (isNarrow && hasLongNumber);
+  const age = (
+    <Row style={{ marginStart: 'auto' }}>
+      <SightingAge observedAt={sighting.observedAt} />
+    </Row>
+  );
   return (
     <Touchable onPress={onPress}>
       <Row gap="md" paddingY="md">
@@ -73,9 +84,9 @@ export const SightingRow = memo(function SightingRow({
                 />
               )}
               {tag}
-              {hasLargeText && age}
+              {canAgeWrap && age}
             </Row>
-            {!hasLargeText && age}
+            {!canAgeWrap && age}
           </Row>
           <Row gap="xs">
             <Text variant="calloutStrong" numberOfLines={lineCount}>
