@@ -25,7 +25,9 @@ export const strings = {
     zoom: 'Zoom',
     zoomLevels: { wide: 'Wide', medium: 'Closer', tele: 'Tele' },
     captureFailed: 'The picture wasn’t taken. Try again.',
-    unavailable:
-      'The camera isn’t available. Choose a photo from your library instead.',
+    unavailable: {
+      title: 'The camera isn’t available',
+      message: 'Try again, or go back and choose a photo from your library.',
+    },
   },
 } as const;

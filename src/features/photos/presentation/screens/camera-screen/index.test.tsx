@@ -64,3 +64,15 @@ test('takes another picture after a failed one', async () => {
 
   expect(onPhoto).toHaveBeenCalledTimes(1);
 });
+
+test('takes a picture after retrying an unavailable camera', async () => {
+  const Preview = jest.fn((props) => <FakeCameraPreview {...props} />);
+  const camera = { requestPermission: async () => true, Preview };
+  const onPhoto = await openCamera(createFakeServices({ camera }));
+  await act(() => Preview.mock.lastCall[0].onError());
+
+  await pressButton('Try again');
+  await pressButton('Take picture');
+
+  expect(onPhoto).toHaveBeenCalledTimes(1);
+});

@@ -1,12 +1,16 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/core/components/banner';
+import { EmptyState } from '@/core/components/empty-state';
 import { Column } from '@/core/components/layout';
 import { useBottomBarLayout } from '@/core/components/overlays/snackbar-layout';
 import { Screen } from '@/core/components/screen/screen';
+import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { SegmentedControl } from '@/core/components/segmented-control';
+import { strings as coreStrings } from '@/core/i18n/strings';
 import type { CameraHandle, CameraZoom } from '@/core/services/photos';
 import { useServices } from '@/core/services/services-context';
 import { ChromeFontScale } from '@/core/theme/font-scale-limit';
@@ -25,6 +29,12 @@ const ZOOM_OPTIONS = [
   { value: 'tele', label: strings.camera.zoomLevels.tele },
 ] as const;
 
+const SCREEN_PROPS = {
+  kind: 'modal',
+  title: strings.takePhoto,
+  offlineMessage: null,
+} as const;
+
 export function CameraScreen(): ReactNode {
   const { Preview } = useServices().camera;
   const insets = useSafeAreaInsets();
@@ -37,6 +47,22 @@ export function CameraScreen(): ReactNode {
   const isFocused = useIsFocused();
   useFocusEffect(useCallback(() => () => setStatus('busy'), []));
   if (!request) return null;
+  if (status === 'unavailable')
+    return (
+      <DarkTheme>
+        <ScrollScreen {...SCREEN_PROPS}>
+          <EmptyState
+            {...strings.camera.unavailable}
+            icon={CameraOff}
+            isAnnounced
+            action={{
+              label: coreStrings.retry,
+              onPress: () => setStatus('busy'),
+            }}
+          />
+        </ScrollScreen>
+      </DarkTheme>
+    );
 
   const takePicture = async (): Promise<void> => {
     setStatus('busy');
@@ -48,7 +74,7 @@ export function CameraScreen(): ReactNode {
 
   return (
     <DarkTheme>
-      <Screen kind="modal" title={strings.takePhoto} offlineMessage={null}>
+      <Screen {...SCREEN_PROPS}>
         <Column isFlexible>
           {isFocused && (
             <Preview
@@ -65,9 +91,9 @@ export function CameraScreen(): ReactNode {
           onLayout={handleLayout}
           style={{ paddingBottom: insets.bottom + SPACING.lg }}
         >
-          {(status === 'captureFailed' || status === 'unavailable') && (
+          {status === 'captureFailed' && (
             <ChromeFontScale>
-              <Banner message={strings.camera[status]} />
+              <Banner message={strings.camera.captureFailed} />
             </ChromeFontScale>
           )}
           <SegmentedControl
@@ -76,10 +102,7 @@ export function CameraScreen(): ReactNode {
             value={zoom}
             onChange={setZoom}
           />
-          <CameraShutter
-            isDisabled={status === 'busy' || status === 'unavailable'}
-            onPress={takePicture}
-          />
+          <CameraShutter isDisabled={status === 'busy'} onPress={takePicture} />
         </Column>
       </Screen>
     </DarkTheme>
