@@ -28,7 +28,7 @@ export function LogbookUnitRow({ unit }: LogbookUnitRowProps): ReactNode {
     >
       <Row gap="md" paddingY="md">
         <Column gap="xs" isFlexible>
-          <Row gap="xs" isWrapping>
+          <Row gap="sm" isWrapping>
             <LocomotiveChip railroadId={unit.railroadId} number={unit.number} />
             {unit.model && <Text variant="calloutStrong">{unit.model}</Text>}
             {unit.isHeritage && <HeritageTag scheme={unit.scheme} />}
