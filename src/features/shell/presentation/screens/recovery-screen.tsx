@@ -1,11 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/core/components/empty-state';
+import { useStatusBarStyle } from '@/core/components/status-bar-style';
 import { useServices } from '@/core/services/services-context';
 import { useTheme } from '@/core/theme/theme';
 
@@ -17,6 +19,7 @@ export function RecoveryScreen({
   retry,
 }: ErrorBoundaryProps): ReactNode {
   const { colors } = useTheme();
+  const statusBarStyle = useStatusBarStyle();
   const { reportError } = useServices();
   const queryClient = useQueryClient();
   const { title, message, action } = strings.crash;
@@ -36,6 +39,7 @@ export function RecoveryScreen({
 
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: colors.background }}>
+      <StatusBar style={statusBarStyle} />
       <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
         <EmptyState
           title={title}
