@@ -160,7 +160,7 @@ describe('a failed POST', () => {
 test('an item is not sent while it is open in the form', async () => {
   const app = await openOutbox();
   await app.enqueueNewDraft(createValidDraft());
-  app.activity.setState({ editingId: 'first' });
+  app.activity.setState({ editingIds: ['first'] });
 
   app.startRunner();
   await jest.advanceTimersByTimeAsync(millisecondsInMinute);

@@ -95,10 +95,12 @@ export function startOutboxRunner(options: RunnerOptions): () => void {
 
   function scheduleNextSend(): void {
     clearTimeout(timer);
-    const { editingId } = activity.getState();
+    const { editingIds } = activity.getState();
     const items = outbox
       .getState()
-      .items.filter((item) => !isStopped && item.draft.id !== editingId);
+      .items.filter(
+        (item) => !isStopped && !editingIds.includes(item.draft.id)
+      );
     if (activeSend) {
       const { draft, revision } = activeSend.item;
       const isCurrent = items.some(

@@ -15,13 +15,13 @@ export const outboxStore = defineStore<OutboxState>({
 
 export interface OutboxActivity {
   readonly sendingId: string | null;
-  /** The item that is open in the form, and is not sent meanwhile. */
-  readonly editingId: string | null;
+  /** One entry per open edit form, so an id can repeat. These items are not sent. */
+  readonly editingIds: readonly string[];
 }
 
 export const outboxActivityStore = defineStore<OutboxActivity>({
   scope: 'account',
-  initialState: { sendingId: null, editingId: null },
+  initialState: { sendingId: null, editingIds: [] },
 });
 
 export function findItem(

@@ -90,8 +90,15 @@ export function EditSighting({ id }: { readonly id: string }): ReactNode {
   const [item] = useState(() => findItem(outbox.getState(), id));
 
   useEffect(() => {
-    activity.setState({ editingId: id });
-    return () => activity.setState({ editingId: null });
+    activity.setState(({ editingIds }) => ({
+      editingIds: [...editingIds, id],
+    }));
+    return () =>
+      activity.setState(({ editingIds }) => ({
+        editingIds: editingIds.filter(
+          (_id, index) => index !== editingIds.indexOf(id)
+        ),
+      }));
   }, [activity, id]);
 
   return item ? (

@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { createValidDraft } from '@/test/drafts';
+import { createFakeServices } from '@/test/fake-services';
+import { createFakeNetwork } from '@/test/fake-services/network';
 import { fillRequiredFields, renderLogging } from '@/test/log-form';
+import { storeOutboxItems } from '@/test/outbox';
 import { pressButton } from '@/test/press';
 
 /** Opens a second form above the first, as a notification's screen can. */
@@ -36,4 +40,44 @@ test('a form drops the draft that a form above it discarded', async () => {
 
   expect(screen.getByLabelText('Locomotives')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Options for/ })).toBeNull();
+});
+
+describe('an outbox item that is open in a lower form is not sent', () => {
+  /** Offline, edits the item `first`, and then `upperId` in a form above it. */
+  async function openTwoEditForms(upperId) {
+    await storeOutboxItems([
+      createValidDraft({ id: 'first' }),
+      createValidDraft({ id: 'second' }),
+    ]);
+    const app = await renderLogging({
+      url: '/log?sightingId=first',
+      services: createFakeServices({ network: createFakeNetwork(false) }),
+    });
+    await act(() => router.push('/outbox'));
+    await act(() => router.push(`/log?sightingId=${upperId}`));
+    return app;
+  }
+
+  async function reconnectAndGetPostedIds(app) {
+    await app.setOnline(true);
+    await app.advanceTime(1000);
+    return app.api.getInputs('createSighting').map(({ body }) => body.id);
+  }
+
+  test('while the upper form is open', async () => {
+    const app = await openTwoEditForms('second');
+
+    expect(await reconnectAndGetPostedIds(app)).toEqual([]);
+  });
+
+  test.each(['first', 'second'])(
+    'after the upper form for %j closes',
+    async (upperId) => {
+      const app = await openTwoEditForms(upperId);
+
+      await pressButton('Close');
+
+      expect(await reconnectAndGetPostedIds(app)).toEqual(['second']);
+    }
+  );
 });
