@@ -39,24 +39,22 @@ function EditForm({ draft, isPublished }: EditFormProps): ReactNode {
     isPublished ? originalDraft.observedAt : undefined
   );
   const leaveForm = useDiscardGuard(form.formState.isDirty);
-  const isSaved = useRef(false);
+  const savedPhotos = useRef(originalDraft.photos);
 
   useEffect(
-    () => () => {
-      if (!isSaved.current)
-        void removePhotoFiles(
-          files,
-          form.getValues('photos'),
-          originalDraft.photos
-        );
-    },
-    [files, form, originalDraft]
+    () => () =>
+      void removePhotoFiles(
+        files,
+        form.getValues('photos'),
+        savedPhotos.current
+      ),
+    [files, form]
   );
 
   async function saveDraft(validDraft: ValidDraft): Promise<void> {
     // An id that has left the outbox is published.
     await enqueueDraft(validDraft, 'update');
-    isSaved.current = true;
+    savedPhotos.current = validDraft.photos;
     leaveForm();
   }
 

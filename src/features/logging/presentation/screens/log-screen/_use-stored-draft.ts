@@ -25,15 +25,16 @@ export function useStoredDraft(
   const { files, reportError } = useServices();
   const { enqueueDraft } = useOutboxActions();
   const store = useStoreApi(draftStore);
-  // A closing form still changes: its input loses focus and commits its text.
-  const isFinished = useRef(false);
+  // Null until the draft is submitted or discarded. A closing form still
+  // changes: its input commits its text on blur, and a photo import can end.
+  const finalPhotos = useRef<Draft['photos'] | null>(null);
 
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
         callback({ values }) {
-          if (isFinished.current) return;
+          if (finalPhotos.current) return;
           const draft = hasContent(values, prefilledUnits) ? values : null;
           store.saveState(() => ({ draft })).catch(reportError);
         },
@@ -42,25 +43,26 @@ export function useStoredDraft(
   );
 
   useEffect(
-    () => () =>
+    () => () => {
+      const photos = form.getValues('photos');
       void removePhotoFiles(
         files,
-        initialDraft.photos,
-        form.getValues('photos')
-      ),
+        [...initialDraft.photos, ...photos],
+        finalPhotos.current ?? photos
+      );
+    },
     [files, form, initialDraft]
   );
 
   return {
     async submitDraft(draft) {
       await enqueueDraft(draft, 'create');
-      isFinished.current = true;
+      finalPhotos.current = draft.photos;
       await recordSubmission(store, draft).catch(reportError);
     },
     async discardDraft() {
-      isFinished.current = true;
+      finalPhotos.current = [];
       await store.saveState(() => ({ draft: null })).catch(reportError);
-      void removePhotoFiles(files, form.getValues('photos'));
     },
   };
 }

@@ -11,6 +11,8 @@ import {
   renderLogging,
 } from '@/test/log-form';
 import { pressButton, pressControl } from '@/test/press';
+import { createSighting } from '@/test/sightings';
+import { createCurrentUser } from '@/test/users';
 
 const TAKEN_AT = startOfMinute(subHours(new Date(), 20));
 const GEOTAGGED_IMAGE = {
@@ -123,4 +125,54 @@ test('a photo that is compressed after the form closes leaves no file', async ()
   await app.advanceTime(100);
 
   expect([...app.services.files.contents.keys()]).toEqual([]);
+});
+
+describe('a photo that is imported while the form closes leaves no file', () => {
+  /** Stubs `routerMethod`, so that the form is still mounted when the selection resolves. */
+  async function importWhileClosing(app, routerMethod, closeForm) {
+    const selection = Promise.withResolvers();
+    await choosePhotos(app, selection.promise);
+    jest.spyOn(router, routerMethod).mockImplementationOnce(() => {});
+    await closeForm();
+
+    selection.resolve(ok([LIBRARY_IMAGE]));
+    await screen.findByRole('button', { name: 'Remove photo 1' });
+    await app.unmount();
+    await app.advanceTime(100);
+  }
+
+  test('after a discard', async () => {
+    const app = await renderLogging({ url: '/' });
+    await act(() => router.push('/log'));
+    await fillRequiredFields();
+
+    await importWhileClosing(app, 'back', async () => {
+      await pressButton('Close');
+      await pressButton('Discard sighting');
+    });
+
+    expect([...app.services.files.contents.keys()]).toEqual([]);
+  });
+
+  test('after a post', async () => {
+    const app = await renderLogging();
+    await fillRequiredFields();
+
+    await importWhileClosing(app, 'dismissTo', () => postSighting(app));
+
+    expect([...app.services.files.contents.keys()]).toEqual([]);
+  });
+
+  test('after a saved edit', async () => {
+    const sighting = createSighting({ userId: createCurrentUser().id });
+    const app = await renderLogging({
+      url: '/',
+      api: { getSighting: () => sighting },
+    });
+    await act(() => router.push(`/log?sightingId=${sighting.id}`));
+
+    await importWhileClosing(app, 'back', () => pressButton('Save changes'));
+
+    expect([...app.services.files.contents.keys()]).toEqual([]);
+  });
 });
