@@ -90,7 +90,7 @@ describe('the locate button', () => {
 });
 
 describe('a focused sighting', () => {
-  test('takes the camera', async () => {
+  test('centers the camera', async () => {
     const sighting = createMapSighting(1, GALESBURG);
 
     await renderMap([sighting], { url: getFocusUrl(sighting) });

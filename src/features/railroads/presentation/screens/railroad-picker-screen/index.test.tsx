@@ -55,7 +55,7 @@ test('offers a retry when the railroads do not load', async () => {
   ).toBeOnTheScreen();
 });
 
-test('shows the offline banner when the network goes', async () => {
+test('shows the offline banner when the network disconnects', async () => {
   const app = await openPicker();
 
   await app.setOnline(false);
