@@ -16,6 +16,8 @@ interface ListRowProps extends Partial<ControlProps> {
   readonly subtitle?: string;
   /** Secondary text at the row's end. */
   readonly value?: string;
+  /** Precedes the chevron. */
+  readonly tag?: ReactNode;
   readonly icon?: LucideIcon;
   readonly tone?: Tone;
   /** Replaces the icon circle. */
@@ -29,6 +31,7 @@ export function ListRow({
   titleVariant = 'body',
   subtitle,
   value,
+  tag,
   icon,
   tone,
   onPress,
@@ -64,6 +67,7 @@ export function ListRow({
         {hasLargeText && valueText}
       </Column>
       {!hasLargeText && valueText}
+      {tag}
       {trailing}
     </Row>
   );

@@ -36,6 +36,10 @@ export function useMember(): CurrentUser | undefined {
   return user && !getAccountRestriction(user) ? user : undefined;
 }
 
+export function useIsModerator(): boolean {
+  return useMember()?.role === 'moderator';
+}
+
 export function useIsSuspended(): boolean {
   return Boolean(useCurrentUser().data?.suspendedAt);
 }

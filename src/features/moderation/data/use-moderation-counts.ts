@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 
 import type { Schemas } from '@/core/api/types';
 import { useApiQuery } from '@/core/api/use-api-query';
-import { useCurrentUser } from '@/features/auth/data/use-current-user';
+import { useIsModerator } from '@/features/auth/data/use-current-user';
 
 const POLL_INTERVAL_MS = 10_000;
 
@@ -15,7 +15,7 @@ const POLL_INTERVAL_MS = 10_000;
 export function useModerationCounts(): UseQueryResult<
   Schemas['ModerationCounts']
 > {
-  const isModerator = useCurrentUser().data?.role === 'moderator';
+  const isModerator = useIsModerator();
   const isFocused = useIsFocused();
   return useApiQuery(
     'getModerationCounts',

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -8,7 +7,6 @@ import type { ReactNode } from 'react';
 
 import type { Schemas } from '@/core/api/types';
 import { RowGroup } from '@/core/components/card';
-import { Icon } from '@/core/components/icon';
 import { ListRow } from '@/core/components/list-row';
 import { Tag } from '@/core/components/tag';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
@@ -66,16 +64,11 @@ export function ModerationQueues({ counts }: ModerationQueuesProps): ReactNode {
             tone={tone}
             title={hub[name]}
             subtitle={counts && isNarrow ? countLabel : undefined}
-            trailing={
-              <>
-                {counts && !isNarrow && (
-                  <Tag
-                    tone={count ? 'primary' : 'neutral'}
-                    label={countLabel}
-                  />
-                )}
-                <Icon icon={ChevronRight} color="textSecondary" />
-              </>
+            tag={
+              counts &&
+              !isNarrow && (
+                <Tag tone={count ? 'primary' : 'neutral'} label={countLabel} />
+              )
             }
             onPress={() => router.navigate(`/moderation/${name}`)}
           />

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Binoculars from 'lucide-react-native/icons/binoculars';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gift from 'lucide-react-native/icons/gift';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Shield from 'lucide-react-native/icons/shield';
@@ -12,11 +11,11 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { RowGroup } from '@/core/components/card';
 import { Chip, ChipRow } from '@/core/components/chip';
-import { Icon } from '@/core/components/icon';
-import { Column, Row } from '@/core/components/layout';
+import { Column } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { Tag } from '@/core/components/tag';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
+import { useIsModerator } from '@/features/auth/data/use-current-user';
 import { useOpenGiveaways } from '@/features/giveaways/data/use-open-giveaways';
 import { useUnreadMessageCount } from '@/features/messages/data/use-unread-message-count';
 import { useModerationTotal } from '@/features/moderation/data/use-moderation-counts';
@@ -25,33 +24,20 @@ import { strings } from '../../../strings';
 
 const { links } = strings;
 
-interface TaggedRowProps extends ComponentProps<typeof ListRow> {
-  readonly tag: string | false;
+interface CountRowProps extends ComponentProps<typeof ListRow> {
+  readonly countLabel: string | false;
 }
 
-/** With large text, `tag` is the subtitle, so that the title keeps its width. */
-function TaggedRow({ tag, ...props }: TaggedRowProps): ReactNode {
+/** With large text, `countLabel` is the subtitle, so that the title keeps its width. */
+function CountRow({ countLabel, ...props }: CountRowProps): ReactNode {
   const hasLargeText = useHasLargeText();
-  if (!tag) return <ListRow {...props} />;
-  if (hasLargeText) return <ListRow {...props} subtitle={tag} />;
-  return (
-    <ListRow
-      {...props}
-      trailing={
-        <Row gap="md">
-          <Tag tone="error" label={tag} />
-          <Icon icon={ChevronRight} color="textSecondary" />
-        </Row>
-      }
-    />
-  );
+  if (!countLabel) return <ListRow {...props} />;
+  if (hasLargeText) return <ListRow {...props} subtitle={countLabel} />;
+  return <ListRow {...props} tag={<Tag tone="error" label={countLabel} />} />;
 }
 
-export function OwnProfileLinks({
-  isModerator,
-}: {
-  readonly isModerator: boolean;
-}): ReactNode {
+export function OwnProfileLinks(): ReactNode {
+  const isModerator = useIsModerator();
   const logbook = useApiQuery('getLogbookSummary', {}).data;
   const giveawayCount = useOpenGiveaways().length;
   const unreadCount = useUnreadMessageCount();
@@ -60,11 +46,11 @@ export function OwnProfileLinks({
     <Column gap="sm">
       <RowGroup>
         {isModerator && (
-          <TaggedRow
+          <CountRow
             title={links.moderation}
             icon={Shield}
             tone="neutral"
-            tag={pendingCount > 0 && links.pendingCount(pendingCount)}
+            countLabel={pendingCount > 0 && links.pendingCount(pendingCount)}
             onPress={() => router.push('/moderation')}
           />
         )}
@@ -82,10 +68,10 @@ export function OwnProfileLinks({
           tone="pink"
           onPress={() => router.push('/giveaways')}
         />
-        <TaggedRow
+        <CountRow
           title={links.messages}
           icon={MessageCircle}
-          tag={unreadCount > 0 && links.unreadCount(unreadCount)}
+          countLabel={unreadCount > 0 && links.unreadCount(unreadCount)}
           onPress={() => router.push('/messages')}
         />
       </RowGroup>

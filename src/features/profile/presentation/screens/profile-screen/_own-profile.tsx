@@ -46,7 +46,7 @@ export function OwnProfile({
           <OwnProfileHeader user={user} />
           <OutboxBanner />
           <OwnProfileSummary userId={user.id} />
-          <OwnProfileLinks isModerator={user.role === 'moderator'} />
+          <OwnProfileLinks />
           <Column>
             <SectionHeader title={strings.sightings} />
             <PendingSightingRows />

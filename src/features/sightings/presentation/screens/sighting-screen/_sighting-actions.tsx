@@ -15,7 +15,7 @@ import {
 } from '@/core/components/overlays/use-overlays';
 import { useServices } from '@/core/services/services-context';
 import { useSession } from '@/core/session/session-context';
-import { useMember } from '@/features/auth/data/use-current-user';
+import { useIsModerator } from '@/features/auth/data/use-current-user';
 import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require-sign-in';
 import { useBlockMenuItem } from '@/features/follows/presentation/hooks/use-block-menu-item';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
@@ -37,7 +37,7 @@ function useMenuItems({
 }: SightingActionsProps): MenuItem[] {
   const params = { sightingId: sighting.id };
   const isAuthor = useSession().session?.userId === sighting.userId;
-  const isModerator = useMember()?.role === 'moderator';
+  const isModerator = useIsModerator();
   const hideItem = useHideMenuItem(sighting.id);
   const blockItem = {
     ...useBlockMenuItem(sighting.author, { closesScreen: true }),
