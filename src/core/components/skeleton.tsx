@@ -107,6 +107,18 @@ export function SkeletonRows({
   );
 }
 
+/** A label and its input, for use within a {@link Skeleton}. */
+export function FieldSkeletonBlocks({
+  height = SIZES.control,
+}: Pick<SkeletonBlockProps, 'height'>): ReactNode {
+  return (
+    <Column gap="sm">
+      <SkeletonBlock width="25%" height={SPACING.md} />
+      <SkeletonBlock height={height} radius="field" />
+    </Column>
+  );
+}
+
 interface SkeletonFieldsProps {
   /** Adds a block for a line above the first field. */
   readonly hasHeader?: boolean;
@@ -117,10 +129,7 @@ export function SkeletonFields({ hasHeader }: SkeletonFieldsProps): ReactNode {
     <Skeleton>
       {hasHeader && <SkeletonBlock width="70%" height={SPACING.xl} />}
       {range(5).map((index) => (
-        <Column key={index} gap="sm">
-          <SkeletonBlock width="25%" height={SPACING.md} />
-          <SkeletonBlock height={SIZES.control} radius="field" />
-        </Column>
+        <FieldSkeletonBlocks key={index} />
       ))}
     </Skeleton>
   );

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Column } from '@/core/components/layout';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
-import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
-import { SIZES, SPACING } from '@/core/theme/tokens';
+import { FieldSkeletonBlocks, Skeleton } from '@/core/components/skeleton';
+import { SIZES } from '@/core/theme/tokens';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
@@ -12,18 +11,12 @@ import { strings } from '../../../strings';
 import { AvatarSkeletonBlock } from '../../components/profile-skeleton';
 import { EditProfileForm } from './_edit-profile-form';
 
-const FIELD_HEIGHTS = [SIZES.control, 2 * SIZES.control];
-
 function FormSkeleton(): ReactNode {
   return (
     <Skeleton>
       <AvatarSkeletonBlock />
-      {FIELD_HEIGHTS.map((height) => (
-        <Column key={height} gap="sm">
-          <SkeletonBlock width="25%" height={SPACING.md} />
-          <SkeletonBlock height={height} radius="field" />
-        </Column>
-      ))}
+      <FieldSkeletonBlocks />
+      <FieldSkeletonBlocks height={2 * SIZES.control} />
     </Skeleton>
   );
 }
