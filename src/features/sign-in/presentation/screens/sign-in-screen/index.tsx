@@ -18,8 +18,9 @@ import { HomeLocationEditor } from '@/features/auth/presentation/components/home
 
 import { strings } from '../../../strings';
 import { CodeStep } from './_code-step';
+import { DeletionPendingStep } from './_deletion-pending-step';
 import { HandleStep } from './_handle-step';
-import { DeletionPendingStep, SuspendedStep } from './_restriction-steps';
+import { SuspendedStep } from './_suspended-step';
 import { WelcomeStep } from './_welcome-step';
 
 function GuestSteps(): ReactNode {

@@ -8,10 +8,8 @@ import { EmptyState } from '@/core/components/empty-state';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { formatDate } from '@/core/format/time';
-import { goBack } from '@/core/navigation/go-back';
 import { useSignOut } from '@/features/auth/data/use-sign-out';
 import { getPurgeDate } from '@/features/auth/domain/account';
-import { SuspensionNotice } from '@/features/auth/presentation/components/suspension-notice';
 import { VISIBILITY_OPERATIONS } from '@/features/follows/data/visibility-operations';
 
 import { useSignOutAndErase } from '../../../data/use-sign-out-and-erase';
@@ -65,24 +63,6 @@ export function DeletionPendingStep({
         title={text.title}
         message={text.message(formatDate(getPurgeDate(requestedAt)))}
       />
-    </ScrollScreen>
-  );
-}
-
-export function SuspendedStep(): ReactNode {
-  return (
-    <ScrollScreen
-      kind="modal"
-      offlineMessage={null}
-      footer={
-        <Button
-          label={strings.keepBrowsing}
-          variant="neutral"
-          onPress={goBack}
-        />
-      }
-    >
-      <SuspensionNotice />
     </ScrollScreen>
   );
 }
