@@ -17,6 +17,7 @@ import {
   HomeLocationPurpose,
 } from '@/features/auth/presentation/components/home-location-editor';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
+import { strings as authStrings } from '@/features/auth/strings';
 
 import { strings } from '../../strings';
 
@@ -24,7 +25,7 @@ function EditorSkeleton(): ReactNode {
   const { colors } = useTheme();
   return (
     <Screen
-      title={strings.account.home}
+      title={authStrings.home.title}
       toolbar={<HomeLocationPurpose />}
       footer={
         <>
@@ -56,7 +57,7 @@ function HomeLocationSettings(): ReactNode {
   if (!user) {
     return (
       <ScrollScreen
-        title={strings.account.home}
+        title={authStrings.home.title}
         toolbar={<HomeLocationPurpose />}
       >
         <QueryFallback query={userQuery} skeleton={null} />
@@ -94,7 +95,7 @@ function HomeLocationSettings(): ReactNode {
 export function HomeLocationScreen(): ReactNode {
   return (
     <SignInGuard
-      title={strings.account.home}
+      title={authStrings.home.title}
       message={strings.homeGuestMessage}
       allowsSuspended
     >
