@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
-import { Button } from '@/core/components/button';
-import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { emitAppState } from '@/test/app-state';
 import { createBadge } from '@/test/badges';
 import { createPage, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
+import { ToastScreen } from '@/test/toast-screen';
 import { createCurrentUser } from '@/test/users';
 
 import { BadgeCelebration } from '.';
@@ -18,11 +17,6 @@ jest.mock('expo-haptics', () => ({
 }));
 
 const newBadge = createBadge({ earnedAt: '2027-01-10T12:00:00Z', isNew: true });
-
-function ToastScreen() {
-  const { showToast } = useOverlays();
-  return <Button label="Post" onPress={() => showToast('Posted')} />;
-}
 
 async function renderCelebration(badges, api = {}) {
   const app = await renderScreen(ToastScreen, {
@@ -50,10 +44,20 @@ test('marks the badge as seen after 5 seconds', async () => {
   ]);
 });
 
-test('shows for 5 seconds in all when a toast interrupts it', async () => {
+test('is still shown after a toast interrupts it', async () => {
   const app = await renderCelebration([newBadge]);
   await app.advanceTime(3000);
-  await pressButton('Post');
+  await pressButton('Save');
+
+  await app.advanceTime(4000);
+
+  expect(screen.getByText('Badge earned')).toBeOnTheScreen();
+});
+
+test('shows only for its remaining time after a toast', async () => {
+  const app = await renderCelebration([newBadge]);
+  await app.advanceTime(3000);
+  await pressButton('Save');
   await app.advanceTime(4000);
 
   await app.advanceTime(2000);
