@@ -116,15 +116,21 @@ test("opens a message's photo in the viewer", async () => {
   expect(app.getPathname()).toBe('/message-photo/key');
 });
 
-test('offers a suspended user text but no photo', async () => {
-  const app = await renderThread([], {
-    user: { ...user, suspendedAt: '2027-01-10T12:00:00.000Z' },
+describe('a suspended user', () => {
+  beforeEach(async () => {
+    const app = await renderThread([], {
+      user: { ...user, suspendedAt: '2027-01-10T12:00:00.000Z' },
+    });
+    await app.advanceTime(1000);
   });
 
-  await app.advanceTime(1000);
+  test('can write a message', () => {
+    expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
+  test('cannot add a photo', () => {
+    expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
+  });
 });
 
 test('announces the length limit once while the text exceeds it', async () => {
