@@ -45,7 +45,7 @@ export function MapView({
   onMarkerPress,
   onMarkerDragEnd,
 }: MapViewProps): ReactElement {
-  const { scheme, colors } = useTheme();
+  const { colors } = useTheme();
   const containerRef = useRef<HTMLDivElement>(null);
   const mapRef = useRef<MapLibreMap>(null);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap>();
@@ -117,7 +117,6 @@ export function MapView({
     <div
       ref={containerRef}
       data-testid="map"
-      data-scheme={scheme}
       style={{
         position: 'absolute',
         inset: 0,
