@@ -30,7 +30,6 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       role="searchbox"
       aria-label={props.placeholder}
       icon={Search}
-
       maxLength={MAX_SEARCH_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
