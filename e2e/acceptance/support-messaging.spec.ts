@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import { createUser, expect, pickPhotos, test } from '../support';
+import { createUser, expect, pickPhotos, sendMessage, test } from '../support';
 
 test("a message reaches the inbox, and the reply reaches the user's thread", async ({
   createDevice,
@@ -40,12 +38,8 @@ test('sending from the top of a long thread shows the new message', async ({
   createDevice,
 }) => {
   const account = await createUser();
-  for (const text of ['Oldest', 'Another line\n'.repeat(60)]) {
-    await account.api.post(`/threads/${account.id}/messages`, {
-      id: randomUUID(),
-      text,
-    });
-  }
+  await sendMessage(account, { text: 'Oldest' });
+  await sendMessage(account, { text: 'Another line\n'.repeat(60) });
   const page = await createDevice({ account });
   await page.goto('/messages');
   await page.getByText('Oldest').scrollIntoViewIfNeeded();

@@ -8,6 +8,7 @@ import {
   failResponse,
   getDemoAccount,
   pickPhotos,
+  sendMessage,
   test,
   testQueryStates,
   transformItems,
@@ -75,8 +76,7 @@ test('messages with a failed send and an overlong draft', async ({
 
 test('messages with the longest text', async ({ createDevice }) => {
   const account = await createUser();
-  await account.api.post(`/threads/${account.id}/messages`, {
-    id: randomUUID(),
+  await sendMessage(account, {
     text: 'The signal at the diamond was dark. '.repeat(55),
   });
   const page = await createDevice({ account });
@@ -87,8 +87,7 @@ test('messages with the longest text', async ({ createDevice }) => {
 
 test('inbox thread with a photo', async ({ moderatorPage: page }) => {
   const account = await createUser({ handle: 'pennsylvania_railfan' });
-  await account.api.post(`/threads/${account.id}/messages`, {
-    id: randomUUID(),
+  await sendMessage(account, {
     text: 'The roster lists this unit as retired, but it came through today.',
     photoKey: await uploadPhoto(account),
   });

@@ -11,6 +11,7 @@ export * from './fixtures';
 export * from './log-form';
 export * from './long-text';
 export * from './menu';
+export * from './messages';
 export * from './photos';
 export * from './positions';
 export * from './query-states';
