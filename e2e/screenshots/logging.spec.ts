@@ -3,9 +3,8 @@ import {
   captureScreen,
   createUser,
   expect,
-  failResponse,
+  FALLBACK_STATES,
   FOSTORIA,
-  holdResponse,
   pickPhotos,
   startSighting,
   test,
@@ -137,13 +136,10 @@ test('pickers offline', async ({ createDevice }) => {
   await captureScreen(page, 'log-railroad-picker-offline');
 });
 
-for (const [state, interceptResponse, role, name] of [
-  ['loading', holdResponse, 'progressbar', 'Loading'],
-  ['error', failResponse, 'button', 'Try again'],
-] as const) {
+for (const { state, interceptResponse, getIndicator } of FALLBACK_STATES) {
   test(`pickers in the ${state} state`, async ({ createDevice }) => {
     const page = await createDevice({ account: await createUser() });
-    const fallback = page.getByRole(role, { name });
+    const fallback = getIndicator(page);
     await interceptResponse(page, /^\/(railroads|railcams)$/);
     await page.goto('/log');
     await page.getByRole('radio', { name: 'Railcam' }).click();

@@ -3,8 +3,7 @@ import {
   captureScreen,
   createUser,
   expect,
-  failResponse,
-  holdResponse,
+  FALLBACK_STATES,
   test,
 } from '../support';
 
@@ -34,17 +33,14 @@ test('town picker', async ({ createDevice }) => {
   await captureOfflineScreen(page, 'town-picker-offline');
 });
 
-for (const [state, interceptResponse, role, name] of [
-  ['loading', holdResponse, 'progressbar', 'Loading'],
-  ['error', failResponse, 'button', 'Try again'],
-] as const) {
+for (const { state, interceptResponse, getIndicator } of FALLBACK_STATES) {
   test(`town picker in the ${state} state`, async ({ createDevice }) => {
     const page = await createDevice({ account: await createUser() });
     await page.goto('/settings/home');
     await interceptResponse(page, '/towns');
     await page.getByRole('button', { name: 'Find a town' }).click();
     await page.getByRole('searchbox').fill('spring');
-    await expect(page.getByRole(role, { name })).toBeVisible();
+    await expect(getIndicator(page)).toBeVisible();
     await captureScreen(page, `town-picker-${state}`);
   });
 }

@@ -24,6 +24,22 @@ interface QueryScreen {
   readonly guestText?: string;
 }
 
+/** The states of a query without data, each with its cause and its element. */
+export const FALLBACK_STATES = [
+  {
+    state: 'loading',
+    interceptResponse: holdResponse,
+    getIndicator: (page: Page) =>
+      page.getByRole('progressbar', { name: 'Loading' }),
+  },
+  {
+    state: 'error',
+    interceptResponse: failResponse,
+    getIndicator: (page: Page) =>
+      page.getByRole('button', { name: 'Try again' }),
+  },
+];
+
 async function waitForText(page: Page, text: string): Promise<void> {
   await expect(page.getByText(text).first()).toBeVisible();
 }
@@ -68,15 +84,11 @@ export function testQueryStates({
     });
   }
 
-  testState('loading', holdResponse, async (page) => {
-    const skeleton = page.getByRole('progressbar', { name: 'Loading' });
-    await expect(skeleton.first()).toBeVisible();
-    await captureScreen(page, `${name}-loading`);
-  });
-  testState('error', failResponse, async (page) => {
-    await waitForText(page, 'Try again');
-    await captureScreen(page, `${name}-error`);
-  });
+  for (const { state, interceptResponse, getIndicator } of FALLBACK_STATES)
+    testState(state, interceptResponse, async (page) => {
+      await expect(getIndicator(page).first()).toBeVisible();
+      await captureScreen(page, `${name}-${state}`);
+    });
   if (emptyText)
     testState('empty', replaceResponse, async (page) => {
       await waitForText(page, emptyText);
