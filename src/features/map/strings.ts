@@ -38,10 +38,11 @@ export const strings = {
   },
   locate: {
     label: 'Go to my location',
-    deniedTitle: 'Location is off',
-    deniedMessage:
-      'Allow location in Settings to see the trains around you. You can also search for a town.',
-    unavailable: 'Couldn’t find your location. Try again in the open.',
+    errors: {
+      permission_denied:
+        'Allow location in Settings to see the trains around you. You can also search for a town.',
+      unavailable: 'Couldn’t find your location. Try again in the open.',
+    },
   },
   markers: {
     cluster: (count: number): string =>

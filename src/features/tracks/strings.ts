@@ -1,8 +1,10 @@
 export const strings = {
   useCurrentLocation: 'Use current location',
   locating: 'Finding you…',
+  locationDeniedTitle: 'Location is off',
   locationErrors: {
-    permission_denied: 'Location is off. Tap the map or find a town.',
+    permission_denied:
+      'Allow location in Settings. You can also tap the map or find a town.',
     unavailable: 'No GPS fix. Tap the map or find a town.',
   },
   town: (name: string, state: string): string => `${name}, ${state}`,

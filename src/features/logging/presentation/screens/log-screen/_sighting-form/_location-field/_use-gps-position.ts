@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { DeviceError } from '@/core/services/permission';
 import { useServices } from '@/core/services/services-context';
-import { useLocationGrantListener } from '@/features/tracks/presentation/use-location-grant-listener';
 
 import { useDraftField } from '../../_use-sighting-form';
 
@@ -35,7 +35,14 @@ export function useGpsPosition(): DeviceError | null {
     };
   }, [needsFix, location, onChange]);
 
-  useLocationGrantListener(error === 'permission_denied', () => setError(null));
+  // The user can grant the permission in the system settings, and return.
+  useEffect(() => {
+    if (error !== 'permission_denied') return;
+    const subscription = AppState.addEventListener('change', async () => {
+      if ((await location.getPermissionStatus()) === 'granted') setError(null);
+    });
+    return () => subscription.remove();
+  }, [error, location]);
 
   return error;
 }
