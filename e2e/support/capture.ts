@@ -7,6 +7,8 @@ import { type ScreenSize, setScreenSize } from './screen-sizes';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const RELAYOUT_DURATION_MS = 500;
+const POLL_INTERVAL_MS = 100;
+const DRAW_TIMEOUT_MS = 30_000;
 
 type Variant = readonly [ScreenSize, 'light' | 'dark'];
 
@@ -46,25 +48,33 @@ const SYSTEM_BARS_CSS = `
   }
 `;
 
+/** Runs in the page. Returns the HTML of each visible map or photo that is not drawn. */
+function findLoadingElements(): string[] {
+  const busyMaps = document.querySelectorAll(
+    '[data-testid=map]:not([aria-busy=false])'
+  );
+  // expo-image fetches a photo that needs headers before it adds the <img>.
+  const fetchingPhotos = document.querySelectorAll(
+    '[data-expoimage] > div:empty'
+  );
+  for (const image of document.images) image.loading = 'eager';
+  // expo-image keeps a complete image transparent until its load handler runs.
+  const loadingImages = [...document.images].filter(
+    (image) => !image.complete || getComputedStyle(image).opacity === '0'
+  );
+  return [...busyMaps, ...fetchingPhotos, ...loadingImages]
+    .filter((element) => element.checkVisibility())
+    .map((element) => element.outerHTML);
+}
+
 async function waitUntilDrawn(page: Page): Promise<void> {
   await page.waitForTimeout(RELAYOUT_DURATION_MS);
-  await page.waitForFunction(() => {
-    const busyMaps = document.querySelectorAll(
-      '[data-testid=map]:not([aria-busy=false])'
-    );
-    // expo-image fetches a photo that needs headers before it adds the <img>.
-    const fetchingPhotos = document.querySelectorAll(
-      '[data-expoimage] > div:empty'
-    );
-    for (const image of document.images) image.loading = 'eager';
-    // expo-image keeps a complete image transparent until its load handler runs.
-    const loadingImages = [...document.images].filter(
-      (image) => !image.complete || getComputedStyle(image).opacity === '0'
-    );
-    return [...busyMaps, ...fetchingPhotos, ...loadingImages].every(
-      (element) => !element.checkVisibility()
-    );
-  });
+  await expect
+    .poll(() => page.evaluate(findLoadingElements), {
+      intervals: [POLL_INTERVAL_MS],
+      timeout: DRAW_TIMEOUT_MS,
+    })
+    .toEqual([]);
 }
 
 /**
