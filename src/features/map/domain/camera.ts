@@ -1,4 +1,4 @@
-import { degreesToRadians } from '@turf/helpers';
+import { degreesToRadians, lengthToDegrees } from '@turf/helpers';
 
 import type { Bounds, Position } from '@/core/geography/position';
 import { getLngDegreesPerPoint } from '@/core/geography/web-mercator';
@@ -13,7 +13,6 @@ export const ZOOMS = {
   maxSeparation: 17,
 } as const;
 
-const MILES_PER_DEGREE = 69.1;
 /** A change of the map's padding can move its centre by this much. */
 const CENTER_TOLERANCE_PT = 100;
 
@@ -31,7 +30,7 @@ export function getCircleCorners(
   { lat, lng }: Position,
   radiusMi: number
 ): Position[] {
-  const latRadius = radiusMi / MILES_PER_DEGREE;
+  const latRadius = lengthToDegrees(radiusMi, 'miles');
   const lngRadius = latRadius / getLatitudeScale(lat);
   return [
     { lat: lat - latRadius, lng: lng - lngRadius },
