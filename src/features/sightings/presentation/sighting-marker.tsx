@@ -19,6 +19,15 @@ export type MapSighting = Pick<
   'id' | 'lat' | 'lng' | 'direction' | 'source'
 > & { readonly observedAt: Date | string };
 
+export function createPinContent(
+  props: SightingPinProps
+): Pick<MapMarker, 'content' | 'appearanceKey'> {
+  return {
+    content: <SightingPin {...props} />,
+    appearanceKey: Object.values(props).join(),
+  };
+}
+
 export function createSightingMarker(
   sighting: MapSighting,
   now: Date,
@@ -26,12 +35,10 @@ export function createSightingMarker(
 ): MapMarker {
   const { id, lat, lng, direction, source } = sighting;
   const ageBand = getAgeBand(sighting.observedAt, now);
-  const appearance = { ageBand, direction, source, hasHalo, isPending };
   return {
     id,
     position: { lat, lng },
-    content: <SightingPin {...appearance} />,
-    appearanceKey: Object.values(appearance).join(),
+    ...createPinContent({ ageBand, direction, source, hasHalo, isPending }),
     accessibilityLabel: isPending
       ? strings.pendingSighting
       : formatPinLabel(sighting, now),

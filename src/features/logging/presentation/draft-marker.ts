@@ -1,6 +1,6 @@
 import type { MapMarker } from '@/core/services/map-view';
 import { getAgeBand } from '@/features/sightings/domain/age';
-import { SightingPin } from '@/features/sightings/presentation/components/sighting-pin';
+import { createPinContent } from '@/features/sightings/presentation/sighting-marker';
 
 import type { Draft } from '../domain/draft';
 import { strings } from '../strings';
@@ -16,15 +16,7 @@ export function createDraftMarker(
   const ageBand = getAgeBand(observedAt, now);
   return {
     id: 'draft',
-    content: (
-      <SightingPin
-        ageBand={ageBand}
-        direction={direction}
-        source={source}
-        hasHalo
-      />
-    ),
-    appearanceKey: `${ageBand} ${direction} ${source}`,
+    ...createPinContent({ ageBand, direction, source, hasHalo: true }),
     accessibilityLabel: strings.location.pin,
   };
 }
