@@ -45,6 +45,11 @@ export function createItem(
   };
 }
 
+/** `edit` changes a published sighting. A revised, unconfirmed POST is still `new`. */
+export function getItemKind({ operation }: OutboxItem): 'new' | 'edit' {
+  return operation === 'update' ? 'edit' : 'new';
+}
+
 export function reviseItem(
   item: OutboxItem,
   draft: ValidDraft,

@@ -16,11 +16,15 @@ import { clearSubmittedDraft, draftStore } from '../../data/draft-store';
 import { startOutboxRunner } from '../../data/outbox-runner';
 import { outboxActivityStore, outboxStore } from '../../data/outbox-store';
 import type { SendResult } from '../../data/send-item';
-import { endBackoff, type OutboxItem } from '../../domain/outbox-item';
+import {
+  endBackoff,
+  getItemKind,
+  type OutboxItem,
+} from '../../domain/outbox-item';
 import { strings } from '../../strings';
 
-function getSentMessage(result: SendResult, { operation }: OutboxItem): string {
-  if (operation === 'update') return strings.outbox.updated;
+function getSentMessage(result: SendResult, item: OutboxItem): string {
+  if (getItemKind(item) === 'edit') return strings.outbox.updated;
   const newUnits =
     'firstSeenLocomotives' in result ? result.firstSeenLocomotives : [];
   const [unit] = newUnits;
@@ -52,10 +56,8 @@ export function OutboxProcessor(): null {
     showToast(getSentMessage(result, item));
   });
 
-  const onRefused = useEffectEvent(({ operation }: OutboxItem) =>
-    showErrorToast(
-      strings.outbox.refusedToasts[operation === 'update' ? 'edit' : 'new']
-    )
+  const onRefused = useEffectEvent((item: OutboxItem) =>
+    showErrorToast(strings.outbox.refusedToasts[getItemKind(item)])
   );
 
   useEffect(() => {

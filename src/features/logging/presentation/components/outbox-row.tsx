@@ -10,7 +10,7 @@ import { useLocality } from '@/features/tracks/data/use-locality';
 
 import { outboxActivityStore } from '../../data/outbox-store';
 import { getRailcamName, resolveLocomotives } from '../../domain/draft';
-import type { OutboxItem } from '../../domain/outbox-item';
+import { getItemKind, type OutboxItem } from '../../domain/outbox-item';
 import { strings } from '../../strings';
 import { formatPosition } from '../format-position';
 import { DraftPhotoImage } from './draft-photo-image';
@@ -35,8 +35,7 @@ interface OutboxRowProps {
 
 export function OutboxRow({ item, onPress }: OutboxRowProps): ReactNode {
   const { draft, state } = item;
-  const tagLabels =
-    strings.outbox.tags[item.operation === 'update' ? 'edit' : 'new'];
+  const tagLabels = strings.outbox.tags[getItemKind(item)];
   const [firstPhoto] = draft.photos;
   const locality = useLocality(draft.position)?.locality;
   return (

@@ -21,6 +21,7 @@ import {
   type Draft,
   type ValidDraft,
 } from '../../../domain/draft';
+import { getItemKind } from '../../../domain/outbox-item';
 import { strings } from '../../../strings';
 import { SightingFormScreen } from './_sighting-form';
 import { useSightingForm } from './_use-sighting-form';
@@ -100,7 +101,7 @@ export function EditSighting({ id }: { readonly id: string }): ReactNode {
   }, [activity, id]);
 
   return item ? (
-    <EditForm draft={item.draft} isPublished={item.operation === 'update'} />
+    <EditForm draft={item.draft} isPublished={getItemKind(item) === 'edit'} />
   ) : (
     <EditPublishedSighting id={id} />
   );

@@ -10,7 +10,7 @@ import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { SPACING } from '@/core/theme/tokens';
 
 import { useOutboxActions } from '../../../data/use-outbox';
-import type { OutboxItem } from '../../../domain/outbox-item';
+import { getItemKind, type OutboxItem } from '../../../domain/outbox-item';
 import { strings } from '../../../strings';
 import { OutboxRow } from '../../components/outbox-row';
 
@@ -23,7 +23,7 @@ export function OutboxCard({ item }: { readonly item: OutboxItem }): ReactNode {
     router.push({ pathname: '/log', params: { sightingId: item.draft.id } });
   const confirmDiscard = (): void =>
     showConfirmation({
-      ...(item.operation === 'update'
+      ...(getItemKind(item) === 'edit'
         ? outbox.discardEditConfirmation
         : outbox.discardConfirmation),
       isDestructive: true,
