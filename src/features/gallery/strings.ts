@@ -1,7 +1,6 @@
 export const strings = {
   title: 'Gallery',
   following: 'Following',
-  followersOnly: 'Followers only',
   photoLabel: (locomotive: string, locality: string | null): string =>
     locality ? `Photo of ${locomotive}, ${locality}` : `Photo of ${locomotive}`,
   empty: {

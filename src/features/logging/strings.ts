@@ -14,7 +14,6 @@ export const strings = {
     saveFailed:
       'Your phone couldn’t save this. Free up some space and try again.',
     source: 'Source',
-    sources: { trackside: 'Trackside', railcam: 'Railcam' },
     railroad: 'Railroad',
     moreRailroads: 'More',
     direction: 'Direction',

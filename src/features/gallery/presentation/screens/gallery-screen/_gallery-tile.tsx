@@ -16,6 +16,7 @@ import {
 } from '@/features/photos/presentation/components/remote-photo';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
+import { strings as sightingStrings } from '@/features/sightings/strings';
 
 import { getTownName } from '../../../domain/town-name';
 import { strings } from '../../../strings';
@@ -39,7 +40,7 @@ export function GalleryTile({ photo, index }: GalleryTileProps): ReactNode {
       role="link"
       aria-label={joinDetails([
         strings.photoLabel(formatLocomotive(leader, leader.number), locality),
-        isFollowersOnly && strings.followersOnly,
+        isFollowersOnly && sightingStrings.followersOnly,
       ])}
       onPress={() => router.push(`/sighting/${photo.sightingId}`)}
       style={{ gap: SPACING.sm, [gutterSide]: gutterWidth }}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Field } from '@/core/components/form/field';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { strings as coreStrings } from '@/core/i18n/strings';
+import { strings as sightingStrings } from '@/features/sightings/strings';
 
 import { type Draft, hasContent } from '../../../../domain/draft';
 import { strings } from '../../../../strings';
@@ -12,8 +13,8 @@ import { useDraftField, useSightingFormContext } from '../_use-sighting-form';
 import { ValueButton } from './_value-button';
 
 const SOURCE_OPTIONS = [
-  { value: 'trackside', label: strings.form.sources.trackside },
-  { value: 'railcam', label: strings.form.sources.railcam },
+  { value: 'trackside', label: sightingStrings.sources.trackside },
+  { value: 'railcam', label: sightingStrings.sources.railcam },
 ] as const;
 
 export function SourceField(): ReactNode {
