@@ -13,12 +13,9 @@ import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { formatParseError } from '@/features/railroads/domain/format-parse-error';
 import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
-import {
-  findUnitError,
-  isPunctuatedNumber,
-} from '../../../domain/locomotive-query';
 import { findMissingUnit } from '../../../domain/missing-unit';
 import { createNewEntryTarget } from '../../../domain/new-entry';
+import { findUnitError, isPunctuatedNumber } from '../../../domain/unit-error';
 import { strings } from '../../../strings';
 import { BrowseHeader } from './_browse-header';
 import { LocomotiveRow } from './_locomotive-row';
