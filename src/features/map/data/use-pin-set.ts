@@ -59,7 +59,7 @@ export function usePinSet(
     enabled,
     staleTime: 0,
     refetchInterval: RELOAD_INTERVAL_MS,
-    // It compares arrays by index, so a new first pin would copy all others.
+    // Structural sharing compares by index, so a new first pin would copy all others.
     structuralSharing: false,
     placeholderData: usePreviousData(),
   });

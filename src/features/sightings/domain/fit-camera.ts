@@ -17,7 +17,7 @@ function toMercatorY(lat: number): number {
   return Math.asinh(Math.tan(degreesToRadians(lat)));
 }
 
-/** The nearest camera at which `positions` lie within `size` points. */
+/** The camera with the highest zoom at which `positions` fit in `size` points. */
 export function fitCamera(
   positions: readonly Position[],
   size: Size,

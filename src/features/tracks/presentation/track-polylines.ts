@@ -14,7 +14,7 @@ import type { TrackLine } from '../data/use-track-lines';
 
 const LINE_WIDTHS_PT = { major: 1.6, minor: 1.2, industrial: 1 };
 const HIGHLIGHT_WIDTH_FACTOR = 1.8;
-/** Lines have their nominal width at this zoom, and are thinner farther out. */
+/** `LINE_WIDTHS_PT` applies at this zoom, and scales linearly with `zoom`. */
 const NOMINAL_ZOOM = 8;
 /** A darker livery, such as black or navy, lacks contrast on the dark map. */
 const MIN_DARK_MAP_LUMINANCE = 0.1;
@@ -35,7 +35,7 @@ function lightenColor(hexColor: string): string {
   });
 }
 
-/** Subsidiaries take their parent's colour, so that a system reads as one. */
+/** Colours by railroad id. A subsidiary has the colour of its highlighted parent. */
 function getHighlightColors({
   scheme,
   railroads,

@@ -12,7 +12,7 @@ interface IllustrationHeroProps {
   readonly height: number;
 }
 
-/** The leader's drawing against a sky, standing on the content's top edge. */
+/** The leader's drawing on a gradient, aligned with the content's top edge. */
 export function IllustrationHero({
   sighting,
   height,

@@ -8,7 +8,7 @@ import { COUNTRY_CAMERA } from '../../../domain/cameras';
 import { TrackMap } from '../track-map';
 import { PinControls } from './_pin-controls';
 
-/** A tap from far out zooms in by this much, so the user can refine it. */
+/** The zoom levels that a tap adds, up to `pinZoom`, so the user can refine the pin. */
 const ZOOM_STEP = 4;
 
 interface PinMapProps {

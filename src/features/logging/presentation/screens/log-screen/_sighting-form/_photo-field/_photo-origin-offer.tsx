@@ -31,7 +31,7 @@ export function PhotoOriginOffer({
   const { trigger } = useSightingFormContext();
   const observedAt = useDraftField('observedAt');
   const position = useDraftField('position');
-  // A photo of a railcam's picture is tagged with where the user lives.
+  // For a railcam, `origin.position` is the user's position, not the train's.
   const isRailcam = useDraftField('source').value === 'railcam';
   const offer = { ...origin, position: isRailcam ? null : origin.position };
   const message = getOfferMessage(offer);
