@@ -41,7 +41,7 @@ describe('a sighting with photos', () => {
     expect(getPostedBodies(app)[0].photoKeys).toEqual(['key-1', 'key-2']);
   });
 
-  test('leaves no file behind once posted', async () => {
+  test('has its files deleted once posted', async () => {
     const app = await runOutbox([createValidDraft({ photos: PHOTOS })]);
 
     expect([...app.files.contents.keys()]).toEqual([]);

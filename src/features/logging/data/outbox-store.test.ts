@@ -13,7 +13,7 @@ const VERSION_1_OUTBOX = `{"version":1,"state":{"items":[{
     "photos":[{"fileName":"a.jpg","storageKey":"uploaded"}],
     "note":"Hot stack","visibility":"followers"}}]}}`;
 
-test('an outbox stored in format version 1 is sent whole', async () => {
+test('an outbox stored in format version 1 is sent with every field', async () => {
   jest.useFakeTimers();
   await AsyncStorage.setItem('account.outbox', VERSION_1_OUTBOX);
   const app = await openOutbox();

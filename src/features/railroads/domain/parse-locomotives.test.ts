@@ -9,7 +9,7 @@ import {
 
 const railroads = Object.values(RAILROADS);
 
-/** Parses `text` for an NS sighting, and spells each unit out. */
+/** Parses `text` for an NS sighting, and formats each unit with its owner. */
 function parseForNs(text) {
   const units = parseLocomotives(text, railroads)._unsafeUnwrap();
   return removeDuplicateLocomotives(units, RAILROADS.NS.id).map((unit) => {

@@ -20,7 +20,7 @@ test('gives a slightly panned viewport the same result', () => {
   );
 });
 
-test('stays within the world at the farthest zoom', () => {
+test('clamps the bounds at the minimum zoom', () => {
   expect(snapToGrid({ bounds, zoom: -0.5 })).toMatchObject({
     zoom: 0,
     west: -180,
@@ -29,6 +29,6 @@ test('stays within the world at the farthest zoom', () => {
   });
 });
 
-test('stops at the zoom with full detail', () => {
+test('clamps the zoom to the maximum track zoom', () => {
   expect(snapToGrid({ bounds, zoom: 19 }).zoom).toBe(13);
 });

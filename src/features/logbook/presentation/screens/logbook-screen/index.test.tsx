@@ -91,7 +91,7 @@ test.each([
   );
 });
 
-test('says so when the share sheet fails', async () => {
+test('shows an error when the share sheet fails', async () => {
   const app = await renderLogbook({ exportLogbook: () => 'Date' });
   app.services.share.shareFile.mockRejectedValue(new Error('Disk full'));
 

@@ -30,7 +30,7 @@ test('a draft survives an app restart', async () => {
   );
 });
 
-test('a discarded draft is gone', async () => {
+test('a discarded draft is not resumed', async () => {
   await renderLogging();
   await fillRequiredFields('1069');
   await pressButton('Close');

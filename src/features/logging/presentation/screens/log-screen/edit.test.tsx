@@ -38,7 +38,7 @@ test('an edit of a published sighting is sent as an update', async () => {
   ]);
 });
 
-test('a saved edit closes without a question', async () => {
+test('a saved edit closes without a confirmation', async () => {
   const app = await editNote();
 
   await pressButton('Save changes');
@@ -47,7 +47,7 @@ test('a saved edit closes without a question', async () => {
   expect(app.getPathname()).toBe('/');
 });
 
-test('closing asks first, also after a cancelled save near home', async () => {
+test('closing requires a confirmation, also after a cancelled save near home', async () => {
   await editNote(
     createCurrentUser({ homeLat: sighting.lat, homeLng: sighting.lng })
   );
@@ -72,7 +72,7 @@ test('an edit saved offline is sent when the network returns', async () => {
   ]);
 });
 
-test('a link to a deleted sighting says that it is gone', async () => {
+test('a link to a deleted sighting shows the unavailable state', async () => {
   await renderLogging({
     url: `/log?sightingId=${sighting.id}`,
     api: { getSighting: () => throwApiError(404, 'not_found') },
@@ -83,7 +83,7 @@ test('a link to a deleted sighting says that it is gone', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the outbox tells a pending edit from a new sighting', async () => {
+test('the outbox labels a queued update as a pending edit', async () => {
   const app = await editNote();
   await app.setOnline(false);
   await pressButton('Save changes');

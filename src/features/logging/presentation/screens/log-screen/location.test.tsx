@@ -141,7 +141,7 @@ describe('a trackside sighting', () => {
     expect(await postSighting(app)).toMatchObject({ lat: 34.7, lng: -106.8 });
   });
 
-  test('near home asks before it posts', async () => {
+  test('requires a confirmation near home', async () => {
     await renderLogging({
       user: createCurrentUser({ homeLat: 41.159, homeLng: -83.417 }),
     });

@@ -200,7 +200,7 @@ test('the footer repeats the error of the topmost invalid field', async () => {
   ).toHaveLength(2);
 });
 
-test('a suspended user is sent to the team instead of the form', async () => {
+test('a suspended user gets a support link instead of the form', async () => {
   await renderLogging({
     user: createCurrentUser({ suspendedAt: '2027-01-09T18:00:00.000Z' }),
   });

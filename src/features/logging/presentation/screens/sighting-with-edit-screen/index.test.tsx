@@ -87,7 +87,7 @@ describe('after the server refuses the edit', () => {
     expect(screen.getByText('Your edit wasn’t saved.')).toBeOnTheScreen();
   });
 
-  test('words the toast for an edit', () => {
+  test('shows the toast for a refused edit', () => {
     expect(
       screen.getByText('An edit wasn’t saved. Your outbox shows why.')
     ).toBeOnTheScreen();

@@ -50,7 +50,7 @@ describe('pins', () => {
     expect(screen.getByText('At this spot')).toBeOnTheScreen();
   });
 
-  test('says so when the server leaves pins out', async () => {
+  test('shows a notice when the server truncates the pins', async () => {
     await renderMap([], { api: { listPins: () => createPinSet([], true) } });
 
     expect(await screen.findByText(/only the newest 25,000/)).toBeOnTheScreen();
@@ -129,7 +129,7 @@ describe('the sheet', () => {
     expect(await screen.findByText('Details aren’t loaded')).toBeOnTheScreen();
   });
 
-  test('leads to the sightings outside an empty view', async () => {
+  test('moves the camera to the sightings outside an empty viewport', async () => {
     await renderMap([createMapSighting(1)]);
     await fireEvent(screen.getByTestId('map'), 'cameraMove', {
       center: { lat: 35, lng: -110 },

@@ -33,7 +33,7 @@ test('opens the profile of a listed user', async () => {
   expect(app.getPathname()).toBe(`/user/${createProfile().id}`);
 });
 
-test('says so when no handle matches', async () => {
+test('shows the empty state when no handle matches', async () => {
   await renderPeople();
 
   await userEvent.type(await screen.findByRole('searchbox'), 'zzz');

@@ -37,7 +37,7 @@ test('returns the chosen railroads to the screen that opened it', async () => {
   ).toBeOnTheScreen();
 });
 
-test('says so when no railroad matches the search', async () => {
+test('shows the empty state when no railroad matches the search', async () => {
   await openPicker();
 
   await userEvent.type(await screen.findByRole('searchbox'), 'zzzz');

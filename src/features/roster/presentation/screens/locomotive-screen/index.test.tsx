@@ -104,7 +104,7 @@ describe('with earlier sightings on the next page', () => {
     });
   }
 
-  test('says so when that page fails to load', async () => {
+  test('shows an error when that page fails to load', async () => {
     const app = await renderFirstPage();
 
     await pressButton('Show earlier sightings');

@@ -45,15 +45,18 @@ test('loads on a retry after a failure', async () => {
 test.each([
   ['deleted', MISSING_TITLE],
   ['hidden', HIDDEN_TITLE],
-])('says so when the open sighting is %s', async (status, title) => {
-  const app = await renderSighting(sighting);
-  await screen.findByText('NS eastbound');
-  app.api.handlers.getSighting = () => throwApiError(404, 'sighting_hidden');
+])(
+  'shows the unavailable state when the open sighting is %s',
+  async (status, title) => {
+    const app = await renderSighting(sighting);
+    await screen.findByText('NS eastbound');
+    app.api.handlers.getSighting = () => throwApiError(404, 'sighting_hidden');
 
-  await app.emit('sighting:update', { id: sighting.id, status });
+    await app.emit('sighting:update', { id: sighting.id, status });
 
-  expect(await screen.findByText(title)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  }
+);
 
 test('shows a skeleton until the server says why the open sighting is hidden', async () => {
   const app = await renderSighting(sighting);
@@ -65,7 +68,7 @@ test('shows a skeleton until the server says why the open sighting is hidden', a
   expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
 });
 
-test('asks why a sighting was hidden while its screen was closed', async () => {
+test('refetches a sighting that was hidden while its screen was closed', async () => {
   const app = await renderSighting(sighting);
   await pressButton('Show on the map');
   app.api.handlers.getSighting = () => throwApiError(404, 'sighting_hidden');
