@@ -56,16 +56,24 @@ describe('pins', () => {
     expect(await screen.findByText(/only the newest 25,000/)).toBeOnTheScreen();
   });
 
-  test("loads the viewport's pins when the country has too many", async () => {
+  describe('when only the national response is truncated', () => {
     const listPins = ({ query }) =>
       'west' in query
         ? createPinSet([createMapSighting(1)])
         : createPinSet([], true);
 
-    await renderMap([], { api: { listPins } });
+    test("loads the viewport's pins", async () => {
+      await renderMap([], { api: { listPins } });
 
-    expect(await screen.findByText('1 sighting')).toBeOnTheScreen();
-    expect(screen.queryByText(/only the newest/)).toBeNull();
+      expect(await screen.findByText('1 sighting')).toBeOnTheScreen();
+    });
+
+    test('shows no truncation notice', async () => {
+      await renderMap([], { api: { listPins } });
+      await screen.findByText('1 sighting');
+
+      expect(screen.queryByText(/only the newest/)).toBeNull();
+    });
   });
 });
 
