@@ -79,7 +79,7 @@ describe('PATCH /me', () => {
     );
   });
 
-  test('lets a suspended user remove their home', async () => {
+  test('allows a suspended user to remove their home', async () => {
     const user = await createUser(server, { suspendedAt: server.clock.now() });
     expect(
       (await patchUser(user, { homeLat: null, homeLng: null })).status

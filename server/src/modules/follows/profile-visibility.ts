@@ -12,7 +12,7 @@ export function isProfileVisible(viewerId: string | null): SQL {
 
 /**
  * @throws HttpError `not_found` when the viewer may not see the profile. A block
- * is refused like an unknown id, so the blocked user is not told.
+ * is refused like an unknown id, so the block is not revealed.
  */
 export async function requireVisibleProfile(
   database: Database,

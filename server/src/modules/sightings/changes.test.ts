@@ -73,7 +73,7 @@ test('lists a followers-only sighting for a follower', async () => {
   ]);
 });
 
-test('tells a non-follower nothing of a sighting that was never public', async () => {
+test('omits for a non-follower a sighting that was never public', async () => {
   const { author, listChanges } = await setUpViewer();
 
   await createSighting(server, author, { visibility: 'followers' });
@@ -81,7 +81,7 @@ test('tells a non-follower nothing of a sighting that was never public', async (
   expect((await listChanges()).body.items).toEqual([]);
 });
 
-test("tells a blocked user nothing of the blocker's sightings", async () => {
+test("omits the blocker's sightings for a blocked user", async () => {
   const { author, viewer, listChanges } = await setUpViewer();
   await createBlock(server, author, viewer);
 
@@ -90,7 +90,7 @@ test("tells a blocked user nothing of the blocker's sightings", async () => {
   expect((await listChanges()).body.items).toEqual([]);
 });
 
-test('tells a viewer of a block since the last query', async () => {
+test('reports a block since the last query', async () => {
   const { author, viewer, listChanges } = await setUpViewer();
 
   await author.client

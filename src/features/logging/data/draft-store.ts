@@ -32,7 +32,7 @@ export const draftStore = defineStore<DraftState>({
   persistence: { name: 'draft', version: 1 },
 });
 
-/** Clears the draft, and remembers its railroad and railcam for the next one. */
+/** Clears the draft, and stores its railroad and railcam for the next one. */
 export function recordSubmission(
   store: Store<DraftState>,
   draft: ValidDraft

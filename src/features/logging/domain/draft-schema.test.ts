@@ -62,7 +62,7 @@ test('accepts a time just inside 7 days', () => {
   );
 });
 
-test('lets a published sighting keep a time older than 7 days', () => {
+test("accepts a published sighting's unchanged time older than 7 days", () => {
   const observedAt = subDays(now, 30).toISOString();
 
   expect(parseDraft({ observedAt }, observedAt).success).toBe(true);

@@ -136,7 +136,7 @@ describe('GET /tracks', () => {
     expect(coordinates).not.toContainEqual(shortestLine);
   });
 
-  test('lets caches keep the response for a day', async () => {
+  test('marks the response as cacheable for a day', async () => {
     const response = await server.guest.get('/tracks').query(FAR_VIEW);
 
     expect(response.headers['cache-control']).toBe('public, max-age=86400');

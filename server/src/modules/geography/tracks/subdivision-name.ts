@@ -17,7 +17,7 @@ const ABBREVIATIONS = new Map([
   ['TRK', 'Track'],
 ]);
 
-/** Words that already say what kind of line a name denotes. */
+/** Words that already denote the kind of line. */
 const LINE_TYPE_PATTERN =
   /\b(line|main|branch|district|(sub)?division|secondary|tracks?|spur|lead|yard|connection|connector|corridor|map)\b/i;
 

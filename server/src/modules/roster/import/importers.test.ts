@@ -27,7 +27,7 @@ function selectLocomotives() {
 }
 
 describe('the roster importer', () => {
-  test('lets a later row override a range', async () => {
+  test('overrides a range with a later row', async () => {
     await importLines(
       'roster',
       HEADER,

@@ -101,7 +101,7 @@ describe('a trackside sighting', () => {
     ).toBeOnTheScreen();
   });
 
-  test('says how to move a pin that already has a town', async () => {
+  test('shows the move hint for a pin that already has a town', async () => {
     await renderLogging({
       api: { getLocality: () => ({ locality: 'Fostoria, OH' }) },
     });
@@ -113,7 +113,7 @@ describe('a trackside sighting', () => {
     ).toBeOnTheScreen();
   });
 
-  test('says how to drop a pin when there is none to move', async () => {
+  test('shows the placement hint when there is no pin', async () => {
     const services = createLocationDeniedServices();
     await renderLogging({ services });
 

@@ -40,7 +40,7 @@ describe('posting', () => {
     ]);
   });
 
-  test('says when a unit is new to the logbook', async () => {
+  test('shows a toast for a unit that is new to the logbook', async () => {
     const createdSighting = {
       ...createSighting(),
       firstSeenLocomotives: [createSightingLocomotive()],
@@ -95,7 +95,7 @@ describe('the locomotive field', () => {
     ).toBeOnTheScreen();
   });
 
-  test('tells a screen reader which unit is a DPU', async () => {
+  test("includes the DPU role in a unit's accessibility label", async () => {
     await renderLogging();
 
     await typeLocomotives('8099, UP 5432 DPU,');
@@ -172,7 +172,7 @@ test('opening the time panel closes the keyboard', async () => {
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
-test('the time button tells a screen reader that its panel is open', async () => {
+test('the time button has the expanded state while its panel is open', async () => {
   await renderLogging();
 
   await pressButton(/Change time/);

@@ -150,7 +150,7 @@ test('an item that is edited after a refusal announces a first-seen unit', async
 describe('another account on the same phone', () => {
   const user = createCurrentUser({ id: 'other-user' });
 
-  test('sees none of the items', async () => {
+  test('is shown none of the items', async () => {
     await openOfflineOutbox(['first'], { user });
 
     expect(await screen.findByText('All posted')).toBeOnTheScreen();

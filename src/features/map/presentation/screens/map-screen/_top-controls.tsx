@@ -36,7 +36,7 @@ interface TopControlsProps {
   readonly onFiltersChange: (changes: Partial<MapFilters>) => void;
 }
 
-/** Says why the pins may be incomplete. */
+/** Shows why the pins may be incomplete. */
 function PinNotice({
   pinQuery,
 }: Pick<TopControlsProps, 'pinQuery'>): ReactNode {

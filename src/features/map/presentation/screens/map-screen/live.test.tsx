@@ -70,7 +70,7 @@ test('a pin deleted while disconnected is removed on reconnect', async () => {
   expect(await screen.findByText('0 sightings')).toBeOnTheScreen();
 });
 
-test('the sheet says when the connection is lost', async () => {
+test('the sheet shows the reconnecting status when the connection is lost', async () => {
   const app = await renderMap([]);
 
   await act(() => void app.socket.disconnect());

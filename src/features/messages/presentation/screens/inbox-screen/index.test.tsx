@@ -63,7 +63,7 @@ test("replies in the user's thread", async () => {
   ]);
 });
 
-test("says that a thread's user is suspended", async () => {
+test('labels a thread whose user is suspended', async () => {
   await renderInbox([{ ...THREAD, isSuspended: true }]);
 
   await openThread();

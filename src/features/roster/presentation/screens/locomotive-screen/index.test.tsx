@@ -57,7 +57,7 @@ test.each([
   });
 });
 
-test('says how often the viewer has seen the unit', async () => {
+test("shows the viewer's sighting count of the unit", async () => {
   await renderUnit({ viewerSightingCount: 2 });
 
   expect(

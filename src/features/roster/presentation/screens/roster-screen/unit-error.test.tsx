@@ -19,7 +19,7 @@ test.each([
   ['ZZZZ 12', 'We don’t know the railroad in “ZZZZ 12”.'],
   ['SD70ACe', 'Add the unit and others will confirm it.'],
   ['big boy', 'Add the unit and others will confirm it.'],
-])('a search for %j without results says %j', async (text, expected) => {
+])('a search for %j without results shows %j', async (text, expected) => {
   await searchRoster(text, []);
 
   expect(await screen.findByText(expected, { exact: false })).toBeOnTheScreen();
@@ -33,7 +33,7 @@ async function searchWithResult(text) {
 test.each([
   ['10??', '“10??” isn’t a road number.'],
   ['ns 10??', '“NS 10??” isn’t a road number.'],
-])('a search for %j with results says %j', async (text, expected) => {
+])('a search for %j with results shows %j', async (text, expected) => {
   await searchWithResult(text);
 
   expect(screen.getByText(expected, { exact: false })).toBeOnTheScreen();

@@ -45,7 +45,7 @@ test('steps to the next photo without a swipe', async () => {
   expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
 });
 
-test('goes to the sighting when it has no photos any more', async () => {
+test('navigates to the sighting when it has no photos left', async () => {
   const app = await renderViewer(0, []);
 
   await app.advanceTime(1000);

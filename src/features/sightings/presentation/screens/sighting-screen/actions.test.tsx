@@ -81,7 +81,7 @@ test.each(['Delete sighting', 'Hide for everyone'])(
   }
 );
 
-test('lets a moderator hide the sighting after a confirmation', async () => {
+test("hides the sighting after a moderator's confirmation", async () => {
   const app = await openMenu(createCurrentUser({ role: 'moderator' }), {
     hideSighting: () => undefined,
   });
@@ -121,7 +121,7 @@ test('sends nothing when the confirmation is cancelled', async () => {
   expect(app.api.getInputs('deleteSighting')).toEqual([]);
 });
 
-test('says why a delete failed', async () => {
+test('shows the error of a failed delete', async () => {
   await openMenu(author, {
     deleteSighting: () => throwApiError(null, 'timeout'),
   });

@@ -58,7 +58,7 @@ test.each([
   }
 );
 
-test('shows a skeleton until the server says why the open sighting is hidden', async () => {
+test('shows a skeleton until the server returns why the open sighting is hidden', async () => {
   const app = await renderSighting(sighting);
   await screen.findByText('NS eastbound');
   app.api.handlers.getSighting = neverRespond;

@@ -34,13 +34,13 @@ describe('an account without a handle', () => {
   test.each([
     ['ab', 'Use 3 to 20 characters.'],
     ['iron triangle', 'Use only letters, digits and underscores.'],
-  ])('is told why %j is invalid', async (handle, message) => {
+  ])('gets a validation error for %j', async (handle, message) => {
     await renderAccountSteps({ handle: null });
     await submitHandle(handle);
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
-  test('is told that a handle is taken', async () => {
+  test('gets an error for a taken handle', async () => {
     await renderAccountSteps(
       { handle: null },
       { updateCurrentUser: () => throwApiError(409, 'handle_taken') }
@@ -129,7 +129,7 @@ test('a restart right after the handle step does not repeat the setup', async ()
 describe('an account with a pending deletion', () => {
   const deletionRequestedAt = '2027-01-10T12:00:00.000Z';
 
-  test('is told the purge date', async () => {
+  test('is shown the purge date', async () => {
     await renderAccountSteps({ deletionRequestedAt });
     expect(await screen.findByText(/Jan 24, 2027/)).toBeOnTheScreen();
   });

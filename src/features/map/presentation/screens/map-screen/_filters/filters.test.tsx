@@ -109,7 +109,7 @@ test('filters survive a restart', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the sheet says when no sighting matches the filters', async () => {
+test('the sheet shows the empty state when no sighting matches the filters', async () => {
   await renderMap([createMapSighting(1, { ageMinutes: 48 * 60 })]);
 
   expect(

@@ -106,7 +106,7 @@ test('names an entry that it cannot read', async () => {
   expect(screen.getByText(/railroad in “ZZZZ 12”/)).toBeOnTheScreen();
 });
 
-test('says when nothing matches', async () => {
+test('shows the empty state when nothing matches', async () => {
   await searchMap('atlantis');
 
   expect(
