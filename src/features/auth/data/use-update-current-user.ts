@@ -7,16 +7,19 @@ import { useApiMutation } from '@/core/api/use-api-mutation';
 
 import type { CurrentUser } from './use-current-user';
 
-/** Saves a change to the account. `useCurrentUser` shows it once it is saved. */
-export function useUpdateCurrentUser(): UseMutationResult<
-  CurrentUser,
-  ApiError,
-  Input<'updateCurrentUser'>
-> {
+/**
+ * Saves a change to the account. `useCurrentUser` shows it once it is saved.
+ *
+ * @param onError - Unlike a callback of `mutate`, it also runs after unmount.
+ */
+export function useUpdateCurrentUser(
+  onError?: (error: ApiError) => void
+): UseMutationResult<CurrentUser, ApiError, Input<'updateCurrentUser'>> {
   const cache = useApiCache();
   return useApiMutation('updateCurrentUser', {
     // One at a time, so that the last response holds every change.
     scope: { id: 'updateCurrentUser' },
     onSuccess: (user) => cache.set('getCurrentUser', {}, user),
+    onError,
   });
 }

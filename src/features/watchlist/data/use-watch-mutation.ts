@@ -12,11 +12,9 @@ interface WatchChange {
 }
 
 /** Stays pending until the refetch ends, so `variables` is the optimistic state. */
-export function useWatchMutation(): UseMutationResult<
-  undefined,
-  ApiError,
-  WatchChange
-> {
+export function useWatchMutation(
+  onError: (error: ApiError) => void
+): UseMutationResult<undefined, ApiError, WatchChange> {
   const api = useApi();
   const cache = useApiCache();
   return useMutation({
@@ -27,5 +25,6 @@ export function useWatchMutation(): UseMutationResult<
         path: unit,
       }),
     onSuccess: () => cache.invalidate(['listWatches']),
+    onError,
   });
 }

@@ -13,10 +13,11 @@ interface AlertSettingsEditor {
 
 export function useAlertSettings(user: CurrentUser): AlertSettingsEditor {
   const { showApiError } = useOverlays();
-  const { mutate, isPending, variables } = useUpdateCurrentUser();
+  const { mutate, isPending, variables } = useUpdateCurrentUser((error) =>
+    showApiError(error)
+  );
   return {
     settings: isPending ? { ...user, ...variables.body } : user,
-    saveSettings: (body) =>
-      mutate({ body }, { onError: (error) => showApiError(error) }),
+    saveSettings: (body) => mutate({ body }),
   };
 }

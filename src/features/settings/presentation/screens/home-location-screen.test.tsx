@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
+import { router } from 'expo-router';
 import { err } from 'neverthrow';
 import { AccessibilityInfo } from 'react-native';
 
@@ -80,6 +82,21 @@ test('removes the home after a confirmation', async () => {
   await pressButton('Remove');
   await pressButton('Remove home location');
   await waitForSavedChange(app.api, { homeLat: null, homeLng: null });
+});
+
+test('reports a removal that fails after the screen has closed', async () => {
+  const { api, advanceTime } = await renderHome(HOME);
+  api.handlers.updateCurrentUser = () =>
+    delay(5000).then(() => throwApiError(500, 'internal_error'));
+
+  await pressButton('Remove');
+  await pressButton('Remove home location');
+  await act(() => router.replace('/settings'));
+  await advanceTime(5000);
+
+  expect(
+    await screen.findByText('Something went wrong on our side. Try again.')
+  ).toBeOnTheScreen();
 });
 
 test('links to the system settings when location is denied', async () => {

@@ -43,13 +43,13 @@ function HomeLocationSettings(): ReactNode {
   const userQuery = useCurrentUser();
   const { data: user } = userQuery;
   const { showConfirmation, showToast, showApiError } = useOverlays();
-  const userUpdate = useUpdateCurrentUser();
+  const userUpdate = useUpdateCurrentUser((error) => showApiError(error));
   const goBackIfFocused = useGoBackIfFocused();
 
   function removeHome(): void {
     userUpdate.mutate(
       { body: { homeLat: null, homeLng: null } },
-      { onSuccess: goBackIfFocused, onError: (error) => showApiError(error) }
+      { onSuccess: goBackIfFocused }
     );
   }
 

@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
+import { router } from 'expo-router';
 
 import { createPage, throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
@@ -51,6 +53,23 @@ test('reverts when the watchlist is full', async () => {
     'Your watchlist is full at 200 units. Remove one first.'
   );
   expect(await screen.findByText('Watch')).toBeOnTheScreen();
+});
+
+test('reports a watch that fails after the screen has closed', async () => {
+  const { advanceTime } = await renderButton({
+    api: {
+      watchLocomotive: () =>
+        delay(5000).then(() => throwApiError(500, 'internal_error')),
+    },
+  });
+
+  await pressButton('Watch NS 1069');
+  await act(() => router.replace('/roster'));
+  await advanceTime(5000);
+
+  expect(
+    await screen.findByText('Something went wrong on our side. Try again.')
+  ).toBeOnTheScreen();
 });
 
 test('asks for notification permission after the first watch', async () => {

@@ -22,7 +22,9 @@ export function WatchButton({ railroadId, number }: WatchedUnit): ReactNode {
   const isMember = useMember() !== undefined;
   const watches =
     useApiQuery('listWatches', {}, { enabled: isMember }).data?.items ?? [];
-  const { mutate, isPending, variables } = useWatchMutation();
+  const { mutate, isPending, variables } = useWatchMutation((error) =>
+    showApiError(error, strings.errors)
+  );
   const isWatched = isPending
     ? variables.isWatched
     : includesUnit(watches, { railroadId, number });
@@ -36,10 +38,7 @@ export function WatchButton({ railroadId, number }: WatchedUnit): ReactNode {
   const setWatched = useRequireSignIn((shouldWatch: boolean) =>
     mutate(
       { unit: { railroadId, number }, isWatched: shouldWatch },
-      {
-        onSuccess: shouldWatch ? handleWatchAdded : undefined,
-        onError: (error) => showApiError(error, strings.errors),
-      }
+      { onSuccess: shouldWatch ? handleWatchAdded : undefined }
     )
   );
 

@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
+import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import { throwApiError } from '@/test/fake-api';
@@ -103,6 +105,20 @@ test('reverts the toggle when the save fails', async () => {
 
   await screen.findByText('Something went wrong on our side. Try again.');
   await waitFor(() => expect(getToggle()).not.toBeChecked());
+});
+
+test('reports a save that fails after the screen has closed', async () => {
+  const { api, advanceTime } = await renderSettings({ alertsOn: true });
+  api.handlers.updateCurrentUser = () =>
+    delay(5000).then(() => throwApiError(500, 'internal_error'));
+
+  await fireEvent(getToggle(), 'valueChange', false);
+  await act(() => router.replace('/profile'));
+  await advanceTime(5000);
+
+  expect(
+    await screen.findByText('Something went wrong on our side. Try again.')
+  ).toBeOnTheScreen();
 });
 
 test('saves the radius when the slider is released', async () => {

@@ -49,7 +49,7 @@ function WatchLastSighting({
 export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
   const { railroadId, number } = watch;
   const { showConfirmation, showApiError } = useOverlays();
-  const { mutate } = useWatchMutation();
+  const { mutate } = useWatchMutation((error) => showApiError(error));
   const railroad = useRailroad(railroadId);
   const isNarrow = useIsNarrowLayout();
   const unitName = formatLocomotive(railroad, number);
@@ -60,10 +60,7 @@ export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
       title: strings.unwatch.title(unitName),
       isDestructive: true,
       onConfirm: () =>
-        mutate(
-          { unit: { railroadId, number }, isWatched: false },
-          { onError: (error) => showApiError(error) }
-        ),
+        mutate({ unit: { railroadId, number }, isWatched: false }),
     });
   }
 
