@@ -11,6 +11,7 @@ export const strings = {
     message: 'This part of Rollby is for the team.',
   },
   handle: {
+    label: 'Handle',
     hint: `${minHandleLength}–${maxHandleLength} letters, digits or _`,
     invalidLength: `Use ${minHandleLength} to ${maxHandleLength} characters.`,
     invalidCharacters: 'Use only letters, digits and underscores.',

@@ -67,7 +67,6 @@ export const strings = {
     addPhoto: 'Add photo',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
-    handle: 'Handle',
     bio: 'Bio',
     bioPlaceholder: 'Where do you watch trains?',
     bioTooLong: (maxLength: number): string =>

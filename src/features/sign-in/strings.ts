@@ -32,7 +32,6 @@ export const strings = {
   handle: {
     title: 'Pick your handle',
     introduction: 'It shows on your sightings and your profile.',
-    label: 'Handle',
     placeholder: 'notch_eight',
     rules: 'Picking a handle accepts the rules',
     readRules: 'Read the community rules',

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import AtSign from 'lucide-react-native/icons/at-sign';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -13,6 +12,7 @@ import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { useDiscardGuard } from '@/core/navigation/use-discard-guard';
 import type { CurrentUser } from '@/features/auth/data/use-current-user';
+import { HandleField } from '@/features/auth/presentation/components/handle-field';
 import { strings as authStrings } from '@/features/auth/strings';
 import { usePhotoPicker } from '@/features/photos/presentation/use-photo-picker';
 
@@ -92,15 +92,7 @@ export function EditProfileForm({
           avatar.onChange({ kind: user.avatarUrl ? 'removed' : 'unchanged' })
         }
       />
-      <FormTextField
-        control={control}
-        name="handle"
-        label={edit.handle}
-        hint={authStrings.handle.hint}
-        icon={AtSign}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <HandleField control={control} name="handle" />
       <FormTextField
         control={control}
         name="bio"

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import AtSign from 'lucide-react-native/icons/at-sign';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,7 +9,6 @@ import { getErrorMessage } from '@/core/api/error-message';
 import { Button } from '@/core/components/button';
 import { RowGroup } from '@/core/components/card';
 import { Field } from '@/core/components/form/field';
-import { FormTextField } from '@/core/components/form/form-text-field';
 import { ListRow } from '@/core/components/list-row';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Text } from '@/core/components/text';
@@ -20,6 +18,7 @@ import { themePreferenceStore } from '@/core/theme/theme-preference';
 import { useSignOut } from '@/features/auth/data/use-sign-out';
 import { useUpdateCurrentUser } from '@/features/auth/data/use-update-current-user';
 import { handleSchema } from '@/features/auth/domain/handle';
+import { HandleField } from '@/features/auth/presentation/components/handle-field';
 import { strings as authStrings } from '@/features/auth/strings';
 import { MAIN_RULES } from '@/features/legal/presentation/legal-pages';
 
@@ -69,15 +68,10 @@ export function HandleStep(): ReactNode {
       }
     >
       <Text color="textSecondary">{strings.handle.introduction}</Text>
-      <FormTextField
+      <HandleField
         control={control}
         name="handle"
-        label={strings.handle.label}
-        hint={authStrings.handle.hint}
         placeholder={strings.handle.placeholder}
-        icon={AtSign}
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="done"
       />
       <Field label={strings.handle.rules}>
