@@ -49,7 +49,7 @@ export const giveawayFormSchema = z
   })
   .refine(({ startsAt, endsAt }) => startsAt < endsAt, {
     path: ['endsAt'],
-    message: form.endNotAfterStart,
+    error: form.endNotAfterStart,
   });
 
 export type GiveawayFormValues = z.input<typeof giveawayFormSchema>;
