@@ -1,31 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { Button } from '@/core/components/button';
-import { goBack } from '@/core/navigation/go-back';
-import { useSession } from '@/core/session/session-context';
 import { createValidDraft } from '@/test/drafts';
 import { storeOutboxItems } from '@/test/outbox';
 import { pressButton, pressControl } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
+import {
+  completeSignIn,
+  SIGN_IN_HANDLERS,
+  SIGN_IN_ROUTES,
+} from '@/test/sign-in';
 import { createCurrentUser } from '@/test/users';
 
 import { TabsLayout } from '.';
-
-function SignInScreen() {
-  const { startSession } = useSession();
-  return (
-    <>
-      <Button
-        label="Sign in"
-        onPress={() =>
-          startSession({ token: 'token', userId: 'user' }).then(goBack)
-        }
-      />
-      <Button label="Look around" onPress={goBack} />
-    </>
-  );
-}
 
 function renderTabs(user) {
   const tabs = ['index', 'gallery', 'roster', 'profile'].map((name) => [
@@ -36,7 +23,8 @@ function renderTabs(user) {
     route: '(tabs)/_layout',
     url: '/gallery',
     user,
-    routes: { ...Object.fromEntries(tabs), 'sign-in': SignInScreen },
+    routes: { ...Object.fromEntries(tabs), ...SIGN_IN_ROUTES },
+    api: SIGN_IN_HANDLERS,
   });
 }
 
@@ -60,7 +48,7 @@ test('a guest who signs in from the Log button continues to the form', async () 
   const app = await renderTabs();
 
   await pressButton('Log a sighting');
-  await pressButton('Sign in');
+  await completeSignIn();
   await app.advanceTime(100);
 
   expect(app.getPathname()).toBe('/log');
@@ -70,7 +58,7 @@ test('a guest who does not sign in returns to their tab', async () => {
   const app = await renderTabs();
 
   await pressButton('Log a sighting');
-  await pressButton('Look around');
+  await pressButton('Look around first');
   await app.advanceTime(100);
 
   expect(app.getPathname()).toBe('/gallery');
