@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
@@ -36,7 +36,7 @@ function renderGallery(
 test("opens a photo's sighting", async () => {
   const app = await renderGallery();
 
-  await userEvent.press(await screen.findByRole('link', PHOTO_LINK));
+  await pressControl('link', PHOTO_LINK.name);
 
   expect(app.getPathname()).toBe('/sighting/sighting-1');
 });
@@ -108,7 +108,7 @@ test('shows a new photo after pull to refresh', async () => {
 
 test('shows a new photo when the viewer returns', async () => {
   const app = await renderGallery();
-  await userEvent.press(await screen.findByRole('link', PHOTO_LINK));
+  await pressControl('link', PHOTO_LINK.name);
   app.api.handlers.listGalleryPhotos = () => createPage([secondPhoto]);
 
   await act(() => router.back());

@@ -99,7 +99,7 @@ test('shows why an entry was refused', async () => {
   const { api } = await renderGiveaway();
   api.handlers.enterGiveaway = () => throwApiError(409, 'giveaway_not_open');
 
-  await userEvent.press(await findEnterButton());
+  await pressButton('Enter');
 
   expect(
     await screen.findByText('This giveaway isn’t taking entries.')

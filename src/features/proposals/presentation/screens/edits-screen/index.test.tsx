@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
-import { pressControl } from '@/test/press';
+import { pressButton, pressControl } from '@/test/press';
 import { createProposal } from '@/test/proposals';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
@@ -72,7 +72,7 @@ test('labels the link to the entry, because TalkBack skips its chip', async () =
 test('shows a vote before the server responds', async () => {
   await renderEdits(createProposal(), { castVote: neverRespond });
 
-  await userEvent.press(await findVoteUp());
+  await pressButton('Vote up');
 
   expect(screen.getByLabelText('Score +3')).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ test('shows a vote before the server responds', async () => {
 test('moves the score by two when the vote changes sides', async () => {
   await renderEdits(createProposal({ viewerVote: -1 }));
 
-  await userEvent.press(await findVoteUp());
+  await pressButton('Vote up');
 
   expect(screen.getByLabelText('Score +4')).toBeOnTheScreen();
 });
@@ -88,7 +88,7 @@ test('moves the score by two when the vote changes sides', async () => {
 test('withdraws a vote that is pressed again', async () => {
   const app = await renderEdits(createProposal({ viewerVote: 1 }));
 
-  await userEvent.press(await findVoteUp());
+  await pressButton('Vote up');
 
   expect(app.api.getInputs('castVote')).toMatchObject([{ body: { value: 0 } }]);
 });
@@ -98,7 +98,7 @@ test('says why a vote was refused', async () => {
     castVote: () => throwApiError(409, 'voting_closed'),
   });
 
-  await userEvent.press(await findVoteUp());
+  await pressButton('Vote up');
 
   expect(
     await screen.findByText('Voting on this edit has closed.')
@@ -110,7 +110,7 @@ test('restores the score when the vote is refused', async () => {
     castVote: () => throwApiError(409, 'voting_closed'),
   });
 
-  await userEvent.press(await findVoteUp());
+  await pressButton('Vote up');
 
   await screen.findByText('Voting on this edit has closed.');
   expect(screen.getByLabelText('Score +2')).toBeOnTheScreen();
@@ -122,7 +122,7 @@ test('closes voting when the vote queues the edit', async () => {
       createProposal({ score: 5, viewerVote: 1, status: 'queued' }),
   });
 
-  await userEvent.press(await findVoteUp());
+  await pressButton('Vote up');
 
   expect(await screen.findByText('In review')).toBeOnTheScreen();
   expect(await findVoteUp()).toBeDisabled();
@@ -148,7 +148,7 @@ test('sends a guest who votes to sign in', async () => {
     api: { listOpenProposals: () => createPage([createProposal()]) },
   });
 
-  await userEvent.press(await findVoteUp());
+  await pressButton('Vote up');
 
   expect(app.getPathname()).toBe('/sign-in');
 });
