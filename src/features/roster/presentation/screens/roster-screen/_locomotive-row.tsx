@@ -26,7 +26,7 @@ interface LocomotiveRowProps {
 export function LocomotiveRow({
   locomotive,
   caption,
-  status = locomotive.isHeritage && <HeritageTag />,
+  status,
 }: LocomotiveRowProps): ReactNode {
   const { railroadId, number, model, builder, buildYear, scheme } = locomotive;
   const railroad = useRailroad(railroadId);
@@ -45,9 +45,9 @@ export function LocomotiveRow({
           <SightingThumbnail railroadId={railroadId} model={model} />
         )}
         <Column gap="xxs" isFlexible>
-          <Row gap="xs" isWrapping>
+          <Row gap={status ? 'sm' : 'xs'} isWrapping>
             <LocomotiveChip railroadId={railroadId} number={number} />
-            {status}
+            {status ?? (locomotive.isHeritage && <HeritageTag />)}
           </Row>
           <Text variant="calloutStrong" numberOfLines={2}>
             {title}
