@@ -81,7 +81,7 @@ export function WatchRow({ watch }: { readonly watch: Watch }): ReactNode {
               <LocomotiveChip railroadId={railroadId} number={number} />
               {watch.isHeritage && <HeritageTag />}
             </Row>
-            <Text variant="calloutStrong">
+            <Text variant="calloutStrong" numberOfLines={2}>
               {joinDetails([
                 watch.model,
                 watch.scheme && formatHeritageName(watch.scheme),
