@@ -18,6 +18,7 @@ export function DieselOutline({
         fill={color}
         d="M8 44V29l4-5h15l7-13h27v33zM61 14h116v30H61zM177 14h4l2-5h45v8l-2 2v25h-49z"
       />
+      <Path fill={PAINT.roof[scheme]} d="M34 9h27v3H33zM146 10h12v4h-12z" />
       <G fill={PAINT.shade} opacity={0.3}>
         <Path d="M34 9h27v3H33zM183 9h45v5h-47zM146 10h12v4h-12zM68 18h22v9H68zM186 21h34v10h-34z" />
         <Path d="M61 14h1v30h-1zM100 18h1v22h-1zM113 18h1v22h-1zM126 18h1v22h-1zM139 18h1v22h-1zM152 18h1v22h-1zM165 18h1v22h-1z" />
