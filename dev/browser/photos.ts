@@ -1,4 +1,4 @@
-import { ResultAsync } from 'neverthrow';
+import { ok, ResultAsync } from 'neverthrow';
 
 import type {
   EncodedImage,
@@ -36,7 +36,7 @@ export const photoLibrary: PhotoLibraryService = {
       () => 'unavailable' as const
     );
   },
-  getInterruptedSelection: async () => [],
+  getInterruptedSelection: async () => ok([]),
 };
 
 export async function drawJpeg(

@@ -48,14 +48,17 @@ export const photoLibrary: PhotoLibraryService = {
         orderedSelection: true,
         shouldDownloadFromNetwork: true,
       });
-      // Android's fallback picker ignores selectionLimit.
-      return ok((await getImages(result)).slice(0, maxCount));
+      return ok(await getImages(result));
     } catch {
       return err('unavailable');
     }
   },
   getInterruptedSelection: async () => {
-    const result = await ImagePicker.getPendingResultAsync();
-    return result && 'assets' in result ? getImages(result) : [];
+    try {
+      const result = await ImagePicker.getPendingResultAsync();
+      return ok(result && 'assets' in result ? await getImages(result) : []);
+    } catch {
+      return err('unavailable');
+    }
   },
 };

@@ -67,7 +67,7 @@ export function createFakeServices(
     },
     photoLibrary: {
       pickImages: jest.fn().mockResolvedValue(ok([LIBRARY_IMAGE])),
-      getInterruptedSelection: jest.fn().mockResolvedValue([]),
+      getInterruptedSelection: jest.fn().mockResolvedValue(ok([])),
     },
     encodeJpeg: jest.fn(async (uri, { maxSidePx }) =>
       ok({

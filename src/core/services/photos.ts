@@ -14,13 +14,13 @@ export interface LibraryImage extends LocalImage {
   readonly exif: Readonly<Record<string, unknown>>;
 }
 
+export type LibrarySelection = Result<LibraryImage[], DeviceError>;
+
 export interface PhotoLibraryService {
   /** Resolves to at most `maxCount` images, and to none when the user cancels. */
-  readonly pickImages: (
-    maxCount: number
-  ) => Promise<Result<LibraryImage[], DeviceError>>;
+  readonly pickImages: (maxCount: number) => Promise<LibrarySelection>;
   /** The selection of a picker during which Android ended the app. */
-  readonly getInterruptedSelection: () => Promise<LibraryImage[]>;
+  readonly getInterruptedSelection: () => Promise<LibrarySelection>;
 }
 
 export interface CameraHandle {

@@ -1,7 +1,7 @@
 import { defineStore } from '@/core/stores/define-store';
 
 interface SelectionState {
-  /** Identifies the form that last opened the library picker, if it has a key. */
+  /** Identifies the form that awaits a library selection, if it has a key. */
   readonly formKey: string | null;
 }
 

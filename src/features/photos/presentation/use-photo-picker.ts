@@ -4,7 +4,11 @@ import { useState } from 'react';
 
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { useSettingsPrompt } from '@/core/components/overlays/use-settings-prompt';
-import type { LibraryImage, LocalImage } from '@/core/services/photos';
+import type {
+  LibraryImage,
+  LibrarySelection,
+  LocalImage,
+} from '@/core/services/photos';
 import { useServices } from '@/core/services/services-context';
 import { useStoreApi } from '@/core/stores/use-store';
 
@@ -46,7 +50,7 @@ export function usePhotoPicker(
   const [isProcessing, setIsProcessing] = useState(false);
 
   async function processImages(images: readonly LibraryImage[]): Promise<void> {
-    setIsProcessing(images.length > 0);
+    setIsProcessing(true);
     for (const image of images) {
       const result = await compressPhoto(image.uri, encodeJpeg);
       if (result.isErr()) showErrorToast(strings.unreadable);
@@ -62,21 +66,34 @@ export function usePhotoPicker(
     openCamera(null, (image) => void processImages([{ ...image, exif: {} }]));
   }
 
-  async function choosePhotos(maxCount: number): Promise<void> {
-    await store
-      .saveState(() => ({ formKey: formKey ?? null }))
-      .catch(reportError);
-    const result = await photoLibrary.pickImages(maxCount);
-    if (result.isOk()) await processImages(result.value);
-    else if (result.error === 'permission_denied')
+  function saveFormKey(key: string | null): Promise<void> {
+    return store.saveState(() => ({ formKey: key })).catch(reportError);
+  }
+
+  async function importSelection(
+    selection: Promise<LibrarySelection>
+  ): Promise<void> {
+    // The picker closes before it has downloaded and copied the files.
+    setIsProcessing(true);
+    const result = await selection;
+    void saveFormKey(null);
+    if (result.isOk()) return processImages(result.value);
+    setIsProcessing(false);
+    if (result.error === 'permission_denied')
       showSettingsPrompt(strings.libraryDenied);
     else showErrorToast(strings.unreadable);
+  }
+
+  async function choosePhotos(maxCount: number): Promise<void> {
+    await importSelection(
+      saveFormKey(formKey ?? null).then(() => photoLibrary.pickImages(maxCount))
+    );
   }
 
   async function resumeSelection(): Promise<void> {
     await store.hydration;
     if (store.getState().formKey === formKey)
-      await processImages(await photoLibrary.getInterruptedSelection());
+      await importSelection(photoLibrary.getInterruptedSelection());
   }
 
   return {

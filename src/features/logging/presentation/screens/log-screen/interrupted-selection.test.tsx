@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { err, ok } from 'neverthrow';
 
 import { neverRespond } from '@/test/fake-api';
 import { LIBRARY_IMAGE } from '@/test/fake-services';
@@ -9,14 +10,15 @@ import { createSighting } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 /** Ends the app while the picker is open, then opens the form for a new sighting. */
-async function restartDuringSelection({ services, unmount, advanceTime }) {
+async function restartDuringSelection(
+  { services, unmount, advanceTime },
+  result = ok([LIBRARY_IMAGE])
+) {
   services.photoLibrary.pickImages.mockImplementation(neverRespond);
   await pressButton('Choose from library');
   await advanceTime(100);
   await unmount();
-  services.photoLibrary.getInterruptedSelection.mockResolvedValueOnce([
-    LIBRARY_IMAGE,
-  ]);
+  services.photoLibrary.getInterruptedSelection.mockResolvedValueOnce(result);
   await renderLogging({ services });
 }
 
@@ -24,6 +26,31 @@ test('a new sighting recovers the photo that was selected for it', async () => {
   await restartDuringSelection(await renderLogging());
 
   expect(screen.getByLabelText('Remove photo 1')).toBeOnTheScreen();
+});
+
+test('Post waits for a recovered photo that is still loading', async () => {
+  await restartDuringSelection(await renderLogging(), neverRespond());
+
+  expect(screen.getByRole('button', { name: 'Post sighting' })).toBeDisabled();
+});
+
+test('an unreadable recovered photo shows an error', async () => {
+  await restartDuringSelection(await renderLogging(), err('unavailable'));
+
+  expect(
+    screen.getByText('That photo can’t be read. Try another one.')
+  ).toBeOnTheScreen();
+});
+
+test('a completed selection is not resumed', async () => {
+  const { services, unmount, advanceTime } = await renderLogging();
+  await pressButton('Choose from library');
+  await advanceTime(100);
+  await unmount();
+
+  await renderLogging({ services });
+
+  expect(services.photoLibrary.getInterruptedSelection).not.toHaveBeenCalled();
 });
 
 test('a new sighting ignores a photo that was selected for an edit', async () => {

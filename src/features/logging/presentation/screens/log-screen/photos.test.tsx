@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { format, startOfMinute, subHours } from 'date-fns';
 import { router } from 'expo-router';
-import { ok } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 
 import { neverRespond } from '@/test/fake-api';
 import { LIBRARY_IMAGE } from '@/test/fake-services';
@@ -73,6 +73,25 @@ test('a photo without tags does not hide the next photo’s offer', async () => 
   expect(await screen.findByRole('button', { name: 'Use' })).toBeOnTheScreen();
 });
 
+test('Post waits for a photo that the library is still loading', async () => {
+  const app = await renderLogging();
+
+  await choosePhotos(app, neverRespond());
+
+  expect(screen.getByRole('button', { name: 'Post sighting' })).toBeDisabled();
+});
+
+test.each([
+  ['is cancelled', ok([])],
+  ['fails', err('unavailable')],
+])('Post is enabled after a selection that %s', async (_outcome, result) => {
+  const app = await renderLogging();
+
+  await choosePhotos(app, result);
+
+  expect(screen.getByRole('button', { name: 'Post sighting' })).toBeEnabled();
+});
+
 test('Post waits for a photo that is still being compressed', async () => {
   const app = await renderLogging();
   app.services.encodeJpeg.mockImplementation(neverRespond);
@@ -130,12 +149,10 @@ test('a photo that is compressed after the form closes leaves no file', async ()
 describe('a photo that is imported while the form closes leaves no file', () => {
   /** Stubs `routerMethod`, so that the form is still mounted when the selection resolves. */
   async function importWhileClosing(app, routerMethod, closeForm) {
-    const selection = Promise.withResolvers();
-    await choosePhotos(app, selection.promise);
     jest.spyOn(router, routerMethod).mockImplementationOnce(() => {});
     await closeForm();
 
-    selection.resolve(ok([LIBRARY_IMAGE]));
+    await choosePhotos(app, ok([LIBRARY_IMAGE]));
     await screen.findByRole('button', { name: 'Remove photo 1' });
     await app.unmount();
     await app.advanceTime(100);
