@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
-import { createPage } from '@/test/fake-api';
+import { RADII } from '@/core/theme/tokens';
+import { createPage, neverRespond } from '@/test/fake-api';
 import { pressButton, pressControl } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
@@ -67,6 +69,20 @@ test('charts the totals by model', async () => {
   await pressControl('radio', 'By model');
 
   expect(screen.getByLabelText('SD70ACe: 2 units')).toBeOnTheScreen();
+});
+
+test('the skeleton of the unit rows has no avatars', async () => {
+  await renderLogbook({ listLogbookUnits: neverRespond });
+  await screen.findByLabelText('3 Units');
+
+  const circles = screen
+    .getByRole('progressbar', { name: 'Loading' })
+    .queryAll(
+      ({ props }) =>
+        StyleSheet.flatten(props.style)?.borderRadius === RADII.full
+    );
+
+  expect(circles).toHaveLength(0);
 });
 
 test('invites a first sighting when it is empty', async () => {

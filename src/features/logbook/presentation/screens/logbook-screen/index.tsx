@@ -60,6 +60,7 @@ function Logbook(): ReactNode {
       getKey={getLocomotiveKey}
       renderItem={(unit) => <LogbookUnitRow unit={unit} />}
       skeleton={summary ? undefined : <LogbookSkeleton />}
+      skeletonLeading="none"
       empty={
         <EmptyState
           {...emptyText}
