@@ -6,6 +6,7 @@ import { EmptyState } from '@/core/components/empty-state';
 import { SearchField } from '@/core/components/form/search-field';
 import { ListRow } from '@/core/components/list-row';
 import { ListScreen } from '@/core/components/screen/list-screen';
+import { strings as trackStrings } from '@/features/tracks/strings';
 
 import { useRailcamsQuery } from '../../data/use-railcams';
 import { searchRailcams } from '../../domain/search-railcams';
@@ -51,7 +52,7 @@ export function RailcamPickerScreen(): ReactNode {
         <ListRow
           icon={Video}
           title={name}
-          subtitle={`${town}, ${state}`}
+          subtitle={trackStrings.town(town, state)}
           trailing={null}
           onPress={() =>
             request.submitResult({ railcamName: name, position: { lat, lng } })

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { Column } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { AVATAR_COLORS } from '@/core/theme/colors';
-import { RADII } from '@/core/theme/tokens';
+import { RADII, SIZES } from '@/core/theme/tokens';
 
 import { RemotePhoto } from './remote-photo';
 
 export const AVATAR_SIZES = {
-  md: { diameter: 44, textVariant: 'calloutStrong' },
+  md: { diameter: SIZES.touchTarget, textVariant: 'calloutStrong' },
   lg: { diameter: 72, textVariant: 'headline' },
 } as const;
 

@@ -5,7 +5,7 @@ import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useTheme } from '@/core/theme/theme';
-import { MAX_CHROME_FONT_SCALE, RADII } from '@/core/theme/tokens';
+import { MAX_CHROME_FONT_SCALE, RADII, SIZES } from '@/core/theme/tokens';
 import type { Direction } from '@/features/sightings/domain/sighting';
 import { formatDirection } from '@/features/sightings/presentation/formatters';
 
@@ -20,7 +20,7 @@ const COMPASS_ROWS: readonly (readonly Direction[])[] = [
 
 const KEY_STYLE = {
   width: 46,
-  height: 44,
+  height: SIZES.touchTarget,
   alignItems: 'center',
   justifyContent: 'center',
   borderRadius: RADII.field,
