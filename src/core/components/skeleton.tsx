@@ -107,6 +107,15 @@ export function SkeletonRows({
   );
 }
 
+/** {@link SkeletonRows} with the vertical padding of a list's rows. */
+export function ListSkeleton(props: SkeletonRowsProps): ReactNode {
+  return (
+    <Column paddingY="md">
+      <SkeletonRows {...props} />
+    </Column>
+  );
+}
+
 /** A label and its input, for use within a {@link Skeleton}. */
 export function FieldSkeletonBlocks({
   height = SIZES.control,

@@ -12,9 +12,9 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ApiList } from '../../api/use-api-list';
 import { SPACING } from '../../theme/tokens';
-import { Column, Divider } from '../layout';
+import { Divider } from '../layout';
 import { QueryFallback, type QueryFallbackProps } from '../query-fallback';
-import { SkeletonRows, type SkeletonRowsProps } from '../skeleton';
+import { ListSkeleton, type SkeletonRowsProps } from '../skeleton';
 import { VirtualList } from '../virtual-list';
 import { handleEndReached, ListFooter } from './list-paging';
 import { useRefreshControl } from './use-refresh-control';
@@ -57,11 +57,7 @@ export function QueryList<Item>({
   renderItem,
   empty,
   skeletonLeading,
-  skeleton = (
-    <Column paddingY="md">
-      <SkeletonRows leading={skeletonLeading} />
-    </Column>
-  ),
+  skeleton = <ListSkeleton leading={skeletonLeading} />,
   Message,
   header,
   separator = 'divider',

@@ -5,7 +5,7 @@ import { ListScreen } from '@/core/components/screen/list-screen';
 import { useSightingList } from '../../data/use-sighting-list';
 import type { SightingListQuery } from '../../domain/list-query';
 import type { Sighting } from '../../domain/sighting';
-import { SightingRow, SightingRowsSkeleton } from './sighting-row';
+import { SightingRow } from './sighting-row';
 
 interface SightingListScreenProps extends Omit<
   ComponentProps<typeof ListScreen<Sighting>>,
@@ -22,7 +22,7 @@ export function SightingListScreen({
   const { list, sightings } = useSightingList(query);
   return (
     <ListScreen
-      skeleton={<SightingRowsSkeleton />}
+      skeletonLeading="thumbnail"
       {...props}
       query={list}
       items={sightings}

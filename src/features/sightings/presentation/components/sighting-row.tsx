@@ -4,7 +4,6 @@ import { memo, type ReactNode } from 'react';
 
 import { Icon } from '@/core/components/icon';
 import { Column, Row } from '@/core/components/layout';
-import { SkeletonRows } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
@@ -110,20 +109,3 @@ export const SightingRow = memo(function SightingRow({
     </Touchable>
   );
 });
-
-export function SightingRowsSkeleton({
-  count,
-  hasThumbnail = true,
-}: {
-  readonly count?: number;
-  readonly hasThumbnail?: boolean;
-}): ReactNode {
-  return (
-    <Column paddingY="md">
-      <SkeletonRows
-        leading={hasThumbnail ? 'thumbnail' : 'none'}
-        count={count}
-      />
-    </Column>
-  );
-}

@@ -12,7 +12,6 @@ import { Text } from '@/core/components/text';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { SPACING } from '@/core/theme/tokens';
 import { useCurrentUser } from '@/features/auth/data/use-current-user';
-import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
 import { type Alert, useAlerts } from '../../../data/use-alerts';
 import { hasNearbyAlerts } from '../../../domain/nearby-alerts';
@@ -101,7 +100,7 @@ export function AlertList(): ReactNode {
           <AlertRow alert={alert} />
         </Column>
       )}
-      skeleton={<SightingRowsSkeleton />}
+      skeletonLeading="thumbnail"
       empty={<AlertEmptyState alertsOn={alertsOn} />}
     />
   );

@@ -6,7 +6,6 @@ import { SectionState } from '@/core/components/section-state';
 import { joinDetails } from '@/core/format/text';
 import { useRefetchOnChanges } from '@/features/sightings/data/use-refetch-on-changes';
 import { SightingAge } from '@/features/sightings/presentation/components/sighting-age';
-import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
 import { strings } from '../../../strings';
@@ -36,7 +35,7 @@ export function HeritageList(): ReactNode {
           status={<SightingAge observedAt={lastSeenAt} />}
         />
       )}
-      skeleton={<SightingRowsSkeleton />}
+      skeletonLeading="thumbnail"
       Message={SectionState}
       empty={
         <SectionState

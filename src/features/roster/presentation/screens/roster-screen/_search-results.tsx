@@ -11,7 +11,6 @@ import { useSuggestEdit } from '@/features/proposals/presentation/hooks/use-sugg
 import { strings as proposalStrings } from '@/features/proposals/strings';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { formatParseError } from '@/features/railroads/domain/format-parse-error';
-import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
 import { findMissingUnit } from '../../../domain/missing-unit';
 import { createNewEntryTarget } from '../../../domain/new-entry';
@@ -99,9 +98,7 @@ export function SearchResults({
           <LocomotiveRow locomotive={entry} />
         )
       }
-      skeleton={
-        <SightingRowsSkeleton hasThumbnail={targetType === 'locomotive'} />
-      }
+      skeletonLeading={targetType === 'locomotive' ? 'thumbnail' : 'none'}
       Message={SectionState}
       empty={
         <SectionState

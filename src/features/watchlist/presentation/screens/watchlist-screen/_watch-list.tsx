@@ -11,7 +11,6 @@ import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { PushPermissionBanner } from '@/features/alerts/presentation/components/push-permission-banner';
 import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 import { useRefetchOnChanges } from '@/features/sightings/data/use-refetch-on-changes';
-import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
 
 import { includesUnit } from '../../../domain/watch';
 import { strings } from '../../../strings';
@@ -57,7 +56,7 @@ export function WatchList(): ReactNode {
       items={watches}
       getKey={getLocomotiveKey}
       renderItem={(watch) => <WatchRow watch={watch} />}
-      skeleton={<SightingRowsSkeleton hasThumbnail={!isNarrow} />}
+      skeletonLeading={isNarrow ? 'none' : 'thumbnail'}
       empty={
         <EmptyState
           {...strings.empty}

@@ -1,11 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
-import { getErrorMessage } from '@/core/api/error-message';
 import { Column } from '@/core/components/layout';
-import { SkeletonRows } from '@/core/components/skeleton';
+import { QueryFallback } from '@/core/components/query-fallback';
+import { ListSkeleton } from '@/core/components/skeleton';
 import { Text } from '@/core/components/text';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { strings as coreStrings } from '@/core/i18n/strings';
@@ -56,26 +55,20 @@ export function SearchResults({
       </Column>
     );
   }
-  if (!search.isCurrent) {
+  if (!search.isCurrent || error) {
     return (
-      <Column paddingY="md">
-        <SkeletonRows count={2} leading="icon" />
-      </Column>
-    );
-  }
-  if (error)
-    return (
-      <CompactMessage
-        icon={CircleAlert}
-        isAnnounced
-        title={coreStrings.errorTitle}
-        message={getErrorMessage(error)}
-        action={{
-          label: coreStrings.retry,
-          onPress: search.retryFailedQueries,
+      <QueryFallback
+        query={{
+          error,
+          isPaused: false,
+          isFetching: !search.isCurrent,
+          refetch: search.retryFailedQueries,
         }}
+        skeleton={<ListSkeleton count={2} leading="icon" />}
+        Message={CompactMessage}
       />
     );
+  }
   return (
     <CompactMessage
       icon={SearchX}

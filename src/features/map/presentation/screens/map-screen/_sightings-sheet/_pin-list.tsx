@@ -3,13 +3,11 @@ import { memo, type ReactNode, useCallback, useMemo } from 'react';
 
 import { useApi } from '@/core/api/api-provider';
 import { Column, Divider } from '@/core/components/layout';
+import { ListSkeleton } from '@/core/components/skeleton';
 import { VirtualList } from '@/core/components/virtual-list';
 import { SPACING } from '@/core/theme/tokens';
 import { PendingSightingRows } from '@/features/logging/presentation/components/pending-sighting-rows';
-import {
-  SightingRow,
-  SightingRowsSkeleton,
-} from '@/features/sightings/presentation/components/sighting-row';
+import { SightingRow } from '@/features/sightings/presentation/components/sighting-row';
 
 import {
   createSightingLoader,
@@ -30,7 +28,7 @@ const PinRow = memo(function PinRow({
 }: PinRowProps): ReactNode {
   const { data: sighting, isFetching } = usePinSighting(pin.id, loadSighting);
   if (sighting) return <SightingRow sighting={sighting} />;
-  if (isFetching) return <SightingRowsSkeleton count={1} />;
+  if (isFetching) return <ListSkeleton leading="thumbnail" count={1} />;
   return (
     <SightingRow
       sighting={{

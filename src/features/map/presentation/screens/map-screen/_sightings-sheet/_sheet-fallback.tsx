@@ -3,7 +3,7 @@ import Binoculars from 'lucide-react-native/icons/binoculars';
 import type { ReactNode } from 'react';
 
 import { QueryFallback } from '@/core/components/query-fallback';
-import { SightingRowsSkeleton } from '@/features/sightings/presentation/components/sighting-row';
+import { ListSkeleton } from '@/core/components/skeleton';
 import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
 import { type MapFilters, WIDEST_FILTERS } from '../../../../domain/filters';
@@ -70,7 +70,7 @@ export function SheetFallback({
   return (
     <QueryFallback
       query={query}
-      skeleton={<SightingRowsSkeleton count={3} />}
+      skeleton={<ListSkeleton leading="thumbnail" count={3} />}
       Message={CompactMessage}
     />
   );
