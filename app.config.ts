@@ -1,10 +1,13 @@
+// Expo compiles only the config file itself; tsx compiles what it imports.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
+
+import { DARK_COLORS, LIGHT_COLORS } from './src/core/theme/colors';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 const APPLICATION_ID = 'app.rollby';
-const BRAND_COLOR = '#0B7A4B';
-const BACKGROUND_COLORS = { light: '#F5F6F4', dark: '#0E1211' };
 
 // The Maps SDK for Android crashes without a key. With an invalid key it draws
 // markers and polylines on a blank grid.
@@ -89,7 +92,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetDirectory}/adaptive-icon-monochrome.png`,
-        backgroundColor: BRAND_COLOR,
+        backgroundColor: LIGHT_COLORS.primary,
       },
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
@@ -114,15 +117,18 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
       [
         'expo-notifications',
-        { icon: `${assetDirectory}/notification-icon.png`, color: BRAND_COLOR },
+        {
+          icon: `${assetDirectory}/notification-icon.png`,
+          color: LIGHT_COLORS.primary,
+        },
       ],
       [
         'expo-splash-screen',
         {
           image: splashImage,
           imageWidth: 168,
-          backgroundColor: BACKGROUND_COLORS.light,
-          dark: { image: splashImage, backgroundColor: BACKGROUND_COLORS.dark },
+          backgroundColor: LIGHT_COLORS.background,
+          dark: { image: splashImage, backgroundColor: DARK_COLORS.background },
         },
       ],
     ],

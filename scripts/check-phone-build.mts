@@ -11,7 +11,12 @@ import { z } from 'zod';
 const MAX_BYTECODE_BYTES = 10_000_000;
 const DEV_SOURCE_PATTERN =
   /^\/?(dev|test|e2e|server)\/|node_modules\/(rollby-dev|maplibre-gl)\//;
-const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json'];
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'assets',
+  'package.json',
+  'src/core/theme/colors.ts',
+];
 const BUILD_ENVIRONMENT = {
   ...process.env,
   EXPO_OFFLINE: '1',
