@@ -24,7 +24,7 @@ test('a response is shown again after a restart', async () => {
   expect(await screen.findByText('first sees railfan')).toBeOnTheScreen();
 });
 
-test('a launch removes the cache file of version 0.2', async () => {
+test('a launch removes the cache file of version 0.2.0', async () => {
   const services = createFakeServices();
   services.files.contents.set('query-cache.json', '{}');
 

@@ -26,7 +26,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** Up to version 0.2, this file held the cache, with its account's private data. */
+/** Up to version 0.2.0, this file held the cache, with its account's private data. */
 const LEGACY_CACHE_FILE_NAME = 'query-cache.json';
 const STALE_TIME_MS = 30_000;
 const GARBAGE_COLLECTION_TIME_MS = 24 * 60 * 60 * 1000;
