@@ -31,7 +31,7 @@ export interface FakeApi extends ApiClient {
 type InputLog<Ids extends OperationId> = { [Id in Ids]?: Input<Id>[] };
 
 /** An operation without a handler never responds. */
-export function createFakeApi(handlers: ApiHandlers = {}): FakeApi {
+export function createFakeApi(handlers: ApiHandlers): FakeApi {
   const inputs: InputLog<OperationId> = {};
   function getInputs<Id extends OperationId>(operationId: Id): Input<Id>[] {
     const log: InputLog<Id> = inputs;

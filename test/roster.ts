@@ -30,9 +30,7 @@ export function createLocomotiveDetail(
   };
 }
 
-export function createTrainSymbol(
-  values: Partial<Schemas['TrainSymbol']> = {}
-): Schemas['TrainSymbol'] {
+export function createTrainSymbol(): Schemas['TrainSymbol'] {
   return {
     id: 7,
     railroadId: RAILROADS.AMTK.id,
@@ -42,6 +40,5 @@ export function createTrainSymbol(
     destination: 'Los Angeles, CA',
     trainType: 'passenger',
     days: 'Daily',
-    ...values,
   };
 }
