@@ -44,11 +44,16 @@ test('gallery as a guest, with long captions and a filter', async ({
   createDevice,
 }) => {
   const page = await createDevice();
-  await transformItems<{ leader: object }>(page, '/gallery', (photo) => ({
-    ...photo,
-    leader: { ...photo.leader, number: '888888' },
-    locality: LONG_LOCALITY,
-  }));
+  await transformItems<{ leader: object }>(
+    page,
+    '/gallery',
+    (photo, index) => ({
+      ...photo,
+      leader: { ...photo.leader, number: index < 2 ? 'WWWWWW' : '888888' },
+      visibility: index % 2 === 0 ? 'public' : 'followers',
+      locality: LONG_LOCALITY,
+    })
+  );
   await page.goto('/gallery');
   await expect(page.getByText('888888').first()).toBeVisible();
   await captureScreen(page, 'gallery-long-text');

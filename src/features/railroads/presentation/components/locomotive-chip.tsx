@@ -40,7 +40,7 @@ export function LocomotiveChip({
     >
       {railroad && <ReportingMark railroad={railroad} />}
       <Row gap="sm" paddingX="sm" paddingY="xxs" style={{ flexShrink: 1 }}>
-        <Text variant="number" color="white">
+        <Text variant="number" color="white" style={{ minWidth: 0 }}>
           {number}
         </Text>
         {trailing}

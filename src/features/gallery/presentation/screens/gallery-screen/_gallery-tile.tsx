@@ -24,6 +24,9 @@ import { useColumnCount } from './_use-column-count';
 
 export const PHOTO_ASPECT_RATIO = 10 / 7;
 
+/** With less width beside the chip, the caption wraps below it. */
+const MIN_CAPTION_WIDTH = 44;
+
 interface GalleryTileProps {
   readonly photo: Schemas['GalleryPhoto'];
   readonly index: number;
@@ -54,13 +57,12 @@ export function GalleryTile({ photo, index }: GalleryTileProps): ReactNode {
           borderRadius: RADII.field,
         }}
       />
-      <Row gap="xs" isWrapping={isNarrow}>
+      <Row gap="xs" isWrapping style={{ columnGap: SPACING.xs + SPACING.xxs }}>
         <LocomotiveChip railroadId={leader.railroadId} number={leader.number} />
         <Row
           gap="xs"
-          style={
-            isNarrow ? { width: '100%' } : { flex: 1, marginStart: SPACING.xxs }
-          }
+          isFlexible
+          style={{ minWidth: isNarrow ? '100%' : MIN_CAPTION_WIDTH }}
         >
           <Text
             variant="caption"
