@@ -41,7 +41,9 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
           borderTopRightRadius: RADII.sheet,
           backgroundColor: colors.surface,
           // The dark map has the colour of `surface`, and shows no shadow.
-          boxShadow: `0px -1px 0px ${colors.border}, ${SHADOWS.floating}`,
+          borderTopWidth: 1,
+          borderColor: colors.border,
+          boxShadow: SHADOWS.floating,
           pointerEvents: 'none',
         },
       ]}
