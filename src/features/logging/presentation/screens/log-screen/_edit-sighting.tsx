@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
-import { SkeletonFields } from '@/core/components/skeleton';
 import { DismissTo } from '@/core/navigation/dismiss-to';
 import { useDiscardGuard } from '@/core/navigation/use-discard-guard';
 import { useServices } from '@/core/services/services-context';
@@ -23,6 +22,7 @@ import {
 } from '../../../domain/draft';
 import { getItemKind } from '../../../domain/outbox-item';
 import { strings } from '../../../strings';
+import { FormSkeleton } from './_form-skeleton';
 import { SightingFormScreen } from './_sighting-form';
 import { useSightingForm } from './_use-sighting-form';
 
@@ -73,7 +73,7 @@ function EditPublishedSighting({ id }: { readonly id: string }): ReactNode {
         {...result}
         kind="modal"
         title={strings.form.editTitle}
-        skeleton={<SkeletonFields />}
+        skeleton={<FormSkeleton />}
       />
     );
   }
