@@ -83,6 +83,10 @@ test('map filters', async ({ createDevice }) => {
   await page.getByText('CSX Transportation').click();
   await pressButton(page, 'Show CSXT');
   await pressButton(page, /^Distance filter/);
+  // A click on the opening sheet would scroll its container.
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({
+    ratio: 1,
+  });
   await page.getByRole('radio', { name: '50 mi' }).click();
   await captureScreen(page, 'map-filters');
 

@@ -8,6 +8,7 @@ import {
   createUser,
   expect,
   getDemoAccount,
+  replaceResponse,
   test,
   testGuestScreen,
   testQueryStates,
@@ -50,6 +51,20 @@ test('reports queue', async ({ moderatorPage: page }) => {
   await page.getByRole('radio', { name: 'Suspended' }).click();
   await expect(page.getByText('@free_rail_passes')).toBeVisible();
   await captureOfflineScreen(page, 'moderation-reports-suspended-offline');
+});
+
+test('no hidden sightings or suspended users', async ({
+  moderatorPage: page,
+}) => {
+  await replaceResponse(page, /^\/moderation\/(hidden|suspended)-/);
+  await page.goto('/moderation/reports');
+  await page.getByRole('radio', { name: 'Hidden' }).click();
+  await expect(page.getByText('No hidden sightings')).toBeVisible();
+  await captureScreen(page, 'moderation-reports-hidden-empty');
+
+  await page.getByRole('radio', { name: 'Suspended' }).click();
+  await expect(page.getByText('No suspended users')).toBeVisible();
+  await captureScreen(page, 'moderation-reports-suspended-empty');
 });
 
 test('reports queue with the longest content', async ({ createDevice }) => {
