@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AlertListener } from '@/features/alerts/presentation/components/alert-listener';
-import { AccountGate } from '@/features/auth/presentation/components/account-gate';
+import { AccountSync } from '@/features/auth/presentation/components/account-sync';
 import { BadgeCelebration } from '@/features/badges/presentation/components/badge-celebration';
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
 import { CatalogPreloader } from '@/features/logging/presentation/components/catalog-preloader';
@@ -20,7 +20,7 @@ export function BackgroundTasks(): ReactNode {
       <AlertListener />
       <MessageListener />
       <BadgeCelebration />
-      <AccountGate />
+      <AccountSync />
     </>
   );
 }

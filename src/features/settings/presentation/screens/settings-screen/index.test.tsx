@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { AccountGate } from '@/features/auth/presentation/components/account-gate';
+import { AccountSync } from '@/features/auth/presentation/components/account-sync';
 import { createValidDraft } from '@/test/drafts';
 import { throwApiError } from '@/test/fake-api';
 import { storeOutboxItems } from '@/test/outbox';
@@ -16,7 +16,7 @@ function renderSettings(options) {
   return renderScreen(SettingsScreen, {
     route: 'settings',
     url: '/settings',
-    Background: AccountGate,
+    Background: AccountSync,
     api: { updateCurrentUser: ({ body }) => ({ ...user, ...body }) },
     ...options,
   });

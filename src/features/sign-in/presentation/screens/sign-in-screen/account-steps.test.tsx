@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
-import { AccountGate } from '@/features/auth/presentation/components/account-gate';
+import { AccountSync } from '@/features/auth/presentation/components/account-sync';
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -10,12 +10,12 @@ import { createCurrentUser } from '@/test/users';
 
 import { SignInScreen } from '.';
 
-/** Launches on the map, from which the gate opens the sign-in screen. */
+/** Launches on the map, from which `AccountSync` opens the sign-in screen. */
 function renderAccountSteps(values, api) {
   const user = createCurrentUser(values);
   return renderScreen(SignInScreen, {
     route: 'sign-in',
-    Background: AccountGate,
+    Background: AccountSync,
     user,
     api: {
       updateCurrentUser: ({ body }) => ({ ...user, ...body }),
@@ -117,7 +117,7 @@ test('a restart right after the handle step does not repeat the setup', async ()
 
   const restartedApp = await renderScreen(SignInScreen, {
     route: 'sign-in',
-    Background: AccountGate,
+    Background: AccountSync,
     user: createCurrentUser({ handle: 'casey' }),
     services: app.services,
   });

@@ -2,16 +2,13 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { useFetchedUser } from '../../data/use-current-user';
-import { useSessionRevocation } from '../../data/use-sign-out';
-import { useThemeSync } from '../../data/use-theme-sync';
-import { useTimeZoneSync } from '../../data/use-time-zone-sync';
 import { getAccountRestriction } from '../../domain/account';
 
 /**
  * Opens `/sign-in`, which explains and resolves each restriction. A suspended
  * user sees it once per launch, and may then browse.
  */
-function useRestrictionRedirect(): void {
+export function useRestrictionRedirect(): void {
   const user = useFetchedUser();
   const pathname = usePathname();
   const restrictionKind = user && getAccountRestriction(user)?.kind;
@@ -26,13 +23,4 @@ function useRestrictionRedirect(): void {
       pathname === '/sign-in' || pathname.startsWith('/legal/');
     if (!canBrowse && !isExemptPath) router.navigate('/sign-in');
   }, [restrictionKind, pathname]);
-}
-
-/** Synchronizes the app with the signed-in account. */
-export function AccountGate(): null {
-  useRestrictionRedirect();
-  useSessionRevocation();
-  useThemeSync();
-  useTimeZoneSync();
-  return null;
 }
