@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   createFakeServices,
@@ -58,7 +59,7 @@ test('shows no notification while they are blocked', async () => {
   expect(services.push.showNotification).not.toHaveBeenCalled();
 });
 
-test("raises the bell's count when an alert arrives", async () => {
+test('increments the unread count when an alert arrives', async () => {
   const countUnreadAlerts = jest.fn().mockReturnValue({ unreadCount: 1 });
   const { emit } = await renderListener({ api: { countUnreadAlerts } });
   await screen.findByRole('button', { name: 'Alerts, 1 unread' });
@@ -103,13 +104,13 @@ test.each(['/sighting/abc', '/'])(
   }
 );
 
-test('returns to the map on the tap of a summary', async () => {
-  const { services, getPathname } = await renderListener();
+test('the tap of a summary pops the stack to the map', async () => {
+  const { services } = await renderListener();
   await act(() => services.push.emitTap('/sighting/abc'));
 
   await act(() => services.push.emitTap('/'));
 
-  expect(getPathname()).toBe('/');
+  expect(router.canGoBack()).toBe(false);
 });
 
 test("registers the phone's token", async () => {
