@@ -4,7 +4,7 @@ import { createCurrentUser } from '@/test/users';
 
 import { SignInGuard } from './sign-in-guard';
 
-test('leads a suspended user to the team instead of the screen', async () => {
+test('links a suspended user to the messages screen', async () => {
   const app = await renderScreen(
     () => <SignInGuard title="Logbook" message="Keep a logbook." />,
     {

@@ -100,7 +100,7 @@ test("shows an edit of an alert's sighting without a refresh", async () => {
   expect(await screen.findByText('Westbound · 10 mi away')).toBeOnTheScreen();
 });
 
-test('shows how many sightings a summary stands for', async () => {
+test('shows the sighting count of a summary', async () => {
   await renderAlerts([
     createAlert({ ...NO_SIGHTING, kind: 'summary', sightingCount: 14 }),
   ]);
@@ -135,7 +135,7 @@ test('marks the alerts read up to the newest one shown', async () => {
   );
 });
 
-test('heads the unread and the read alerts once each', async () => {
+test('shows one heading each for the unread and the read alerts', async () => {
   await renderAlerts([
     createAlert({ id: 'first' }),
     createAlert({ id: 'second' }),
@@ -148,7 +148,7 @@ test('heads the unread and the read alerts once each', async () => {
   ).toHaveLength(2);
 });
 
-test('leads a user without alerts to the settings', async () => {
+test('links the empty state to the settings', async () => {
   const { getPathname } = await renderAlerts([]);
 
   await pressButton('Set up alerts');

@@ -55,10 +55,10 @@ test('disables Enter before the start', async () => {
   expect(await findEnterButton()).toBeDisabled();
 });
 
-test('takes no entries once a cached giveaway has passed its end', async () => {
+test('hides Enter after the end time of a cached giveaway', async () => {
   await renderGiveaway({ endsAt: '2020-02-01T12:00:00.000Z' });
+  await screen.findByText('Awaiting draw');
 
-  expect(await screen.findByText('Awaiting draw')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Enter' })).toBeNull();
 });
 

@@ -35,7 +35,7 @@ function renderOwnProfile(api = {}, user = createCurrentUser()) {
 test.each([
   ['Sign in', '/sign-in'],
   ['Settings', '/settings'],
-])('a guest reaches %s', async (name, expectedPath) => {
+])('a guest can open %s', async (name, expectedPath) => {
   const app = await renderScreen(ProfileScreen);
 
   await pressButton(name);
@@ -140,7 +140,7 @@ test('offers a retry when the counts do not load', async () => {
   ).toBeOnTheScreen();
 });
 
-test('leads a suspended user to the team', async () => {
+test('links a suspended user to the messages screen', async () => {
   const suspendedAt = '2027-01-10T12:00:00.000Z';
   const app = await renderOwnProfile({}, createCurrentUser({ suspendedAt }));
 

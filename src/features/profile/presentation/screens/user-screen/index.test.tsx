@@ -94,9 +94,7 @@ test('blocks the user after a confirmation', async () => {
 
   await pressMenuItem('Block');
   await screen.findByText('Block @iron_triangle?');
-  await userEvent.press(
-    screen.getAllByRole('button', { name: 'Block' }).at(-1)
-  );
+  await pressButton('Block');
 
   expect(app.api.getInputs('blockUser')).toEqual([
     { body: { blockedId: profile.id } },

@@ -77,7 +77,7 @@ test('shows a vote before the server responds', async () => {
   expect(screen.getByLabelText('Score +3')).toBeOnTheScreen();
 });
 
-test('moves the score by two when the vote changes sides', async () => {
+test('changes the score by 2 when the vote is reversed', async () => {
   await renderEdits(createProposal({ viewerVote: -1 }));
 
   await pressButton('Vote up');
