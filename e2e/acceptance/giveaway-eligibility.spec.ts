@@ -33,7 +33,7 @@ test('Enter is disabled with an explanation until the user has minSightings', as
   await logSighting(account, MISSOULA);
   await markFirstBadgeSeen(account);
   const page = await createDevice({ account });
-  const card = page.getByRole('group', { name: TITLE });
+  const card = page.getByRole('article').filter({ hasText: TITLE });
   const enterButton = card.getByRole('button', { name: 'Enter' });
 
   await page.goto('/giveaways');

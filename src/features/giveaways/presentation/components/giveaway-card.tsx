@@ -49,7 +49,7 @@ export function GiveawayCard({
   const { icon, tone } = PHASE_STYLES[phase];
   const hasLargeText = useHasLargeText();
   return (
-    <Card role="group" aria-label={giveaway.title} padding="lg" gap="md">
+    <Card role="article" padding="lg" gap="md">
       <Row gap="md" align="flex-start">
         {!hasLargeText && <IconCircle icon={icon} tone={tone} size="lg" />}
         <Column isFlexible gap="xxs">

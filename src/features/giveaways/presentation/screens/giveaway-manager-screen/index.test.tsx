@@ -68,3 +68,11 @@ test('deletes a draft after confirmation', async () => {
 
   expect(api.getInputs('deleteGiveaway')).toEqual([{ path: { id: 'draft' } }]);
 });
+
+test('gives a card no label that would replace its text in TalkBack', async () => {
+  await renderManager({ title: 'Win a lantern' });
+
+  await screen.findByText('Win a lantern');
+
+  expect(screen.queryByLabelText('Win a lantern')).toBeNull();
+});
