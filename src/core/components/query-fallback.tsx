@@ -5,6 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentType, ReactNode } from 'react';
 
 import { getErrorMessage } from '../api/error-message';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { strings } from '../i18n/strings';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { useReportCacheMiss } from './screen/cache-miss';
@@ -30,11 +31,12 @@ export function QueryFallback({
   Message = EmptyState,
 }: QueryFallbackProps): ReactNode {
   useReportCacheMiss(query.isPaused);
+  // `OfflineBanner` may just have spoken the title.
+  useAnnouncement(query.isPaused ? strings.offlineMessage : undefined);
   if (query.isPaused) {
     return (
       <Message
         icon={WifiOff}
-        isAnnounced
         title={strings.offlineTitle}
         message={strings.offlineMessage}
       />
