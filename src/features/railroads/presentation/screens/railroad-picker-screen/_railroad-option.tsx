@@ -32,17 +32,17 @@ export function RailroadOption({
     .filter(({ parentId }) => parentId === railroad.id)
     .map(({ reportingMark }) => reportingMark)
     .join(', ');
-  const subtitle = joinDetails([
-    hasLargeText && railroad.reportingMark,
+  const details = joinDetails([
     strings.categories[railroad.category],
     isMultiple && subsidiaryMarks && strings.picker.includes(subsidiaryMarks),
   ]);
+  const detailsWithMark = joinDetails([railroad.reportingMark, details]);
   return (
     <Touchable
       role={isMultiple ? 'checkbox' : 'radio'}
       aria-checked={isSelected}
       aria-label={railroad.name}
-      accessibilityHint={subtitle}
+      accessibilityHint={detailsWithMark}
       onPress={onPress}
     >
       <ListRow
@@ -52,7 +52,7 @@ export function RailroadOption({
           )
         }
         title={railroad.name}
-        subtitle={subtitle}
+        subtitle={hasLargeText ? detailsWithMark : details}
         trailing={
           (isSelected || isMultiple) && (
             <SelectionIcon isSelected={isSelected} />
