@@ -1,6 +1,7 @@
 export const strings = {
   takePhoto: 'Take a photo',
   choosePhoto: 'Choose from library',
+  added: 'Photo added',
   unreadable: 'That photo can’t be read. Try another one.',
   libraryDenied: {
     title: 'Photos access is off',

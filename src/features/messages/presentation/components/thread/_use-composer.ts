@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
+import { AccessibilityInfo } from 'react-native';
 
 import { useApi } from '@/core/api/api-provider';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
@@ -7,6 +8,7 @@ import { useServices } from '@/core/services/services-context';
 import { useStoreApi, useStoreState } from '@/core/stores/use-store';
 import { uploadPhoto } from '@/features/photos/data/upload-photo';
 import { usePhotoPicker } from '@/features/photos/presentation/use-photo-picker';
+import { strings as photoStrings } from '@/features/photos/strings';
 
 import { unsentStore } from '../../../data/message-stores';
 import { useSendMessage } from '../../../data/use-send-message';
@@ -48,6 +50,7 @@ export function useComposer({ userId, isTeam }: ThreadSide): ComposerControls {
     try {
       const storageKey = await uploadPhoto(api, files, uri);
       updateDraft({ photo: { storageKey, width, height } });
+      AccessibilityInfo.announceForAccessibility(photoStrings.added);
     } catch (error) {
       showApiError(error, strings.errors);
     }

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createPage, throwApiError } from '@/test/fake-api';
 import { createMessage } from '@/test/messages';
@@ -79,6 +80,16 @@ test('disables Send while offline', async () => {
   await app.setOnline(false);
 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('announces an uploaded photo', async () => {
+  await renderThread();
+
+  await attachPhoto();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Photo added'
+  );
 });
 
 test('sends a photo without text', async () => {

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 import { ApiError } from '@/core/api/api-error';
 import { getErrorMessage } from '@/core/api/error-message';
@@ -15,6 +16,7 @@ import type { CurrentUser } from '@/features/auth/data/use-current-user';
 import { HandleField } from '@/features/auth/presentation/components/handle-field';
 import { strings as authStrings } from '@/features/auth/strings';
 import { usePhotoPicker } from '@/features/photos/presentation/use-photo-picker';
+import { strings as photoStrings } from '@/features/photos/strings';
 
 import { useSaveProfile } from '../../../data/use-save-profile';
 import {
@@ -42,9 +44,10 @@ export function EditProfileForm({
     },
   });
   const { field: avatar } = useController({ control, name: 'avatar' });
-  const photoPicker = usePhotoPicker(({ uri }) =>
-    avatar.onChange({ kind: 'picked', uri })
-  );
+  const photoPicker = usePhotoPicker(({ uri }) => {
+    avatar.onChange({ kind: 'picked', uri });
+    AccessibilityInfo.announceForAccessibility(photoStrings.added);
+  });
   const leaveScreen = useDiscardGuard(formState.isDirty);
 
   function showFailure(error: Error): void {

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
@@ -44,6 +45,19 @@ test('uploads a picked photo as the avatar', async () => {
   await pressButton('Save');
 
   await waitFor(() => expect(getSavedBody(app).avatarKey).toBe('new'));
+});
+
+test('announces a picked photo', async () => {
+  await renderEditor();
+
+  await pressButton('Change photo');
+  await userEvent.press(await screen.findByText(/^Choose/));
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Photo added'
+    )
+  );
 });
 
 test('removes the avatar', async () => {
