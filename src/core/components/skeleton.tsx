@@ -72,7 +72,11 @@ const LEADING_BLOCKS = {
     radius: 'full',
   },
   icon: { width: 2 * ICON_SIZES.sm, height: 2 * ICON_SIZES.sm, radius: 'full' },
-  mark: { width: 54, height: 30, radius: 'chip' },
+  mark: {
+    width: SIZES.reportingMarkWidth,
+    height: SIZES.reportingMarkHeight,
+    radius: 'chip',
+  },
 } as const;
 
 export interface SkeletonRowsProps {

@@ -26,6 +26,8 @@ export const SIZES = {
   touchTarget: 44,
   control: 52,
   thumbnail: 68,
+  reportingMarkWidth: 54,
+  reportingMarkHeight: 30,
   /** How far the tab bar's Log button rises above the bar. */
   tabButtonOverhang: 12,
 } as const;

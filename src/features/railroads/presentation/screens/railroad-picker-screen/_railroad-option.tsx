@@ -5,14 +5,18 @@ import { SelectionIcon } from '@/core/components/selection-icon';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
 import { useHasLargeText } from '@/core/hooks/use-has-large-text';
-import { RADII } from '@/core/theme/tokens';
+import { RADII, SIZES } from '@/core/theme/tokens';
 
 import { useRailroads } from '../../../data/use-railroads';
 import type { Railroad } from '../../../domain/railroad';
 import { strings } from '../../../strings';
 import { ReportingMark } from '../../components/reporting-mark';
 
-const MARK_STYLE = { minWidth: 54, minHeight: 30, borderRadius: RADII.chip };
+const MARK_STYLE = {
+  minWidth: SIZES.reportingMarkWidth,
+  minHeight: SIZES.reportingMarkHeight,
+  borderRadius: RADII.chip,
+};
 
 interface RailroadOptionProps {
   readonly railroad: Railroad;
