@@ -53,7 +53,7 @@ export async function typeLocomotives(text: string) {
   await fireEvent.changeText(await screen.findByLabelText('Locomotives'), text);
 }
 
-/** The least that the form needs: NS, and one unit. */
+/** Fills the required fields: NS, and one unit. */
 export async function fillRequiredFields(locomotiveText = '8099') {
   await pressControl('radio', 'NS');
   await typeLocomotives(locomotiveText);

@@ -11,7 +11,7 @@ import {
 
 const POSITION = { lat: 45.783, lng: -108.5 };
 
-test('a moderator hides a reported sighting, and it leaves the open screen', async ({
+test('a moderator hides a reported sighting, and it is removed from the open screen', async ({
   createDevice,
 }) => {
   const sightingId = await logSighting(await createUser(), POSITION);

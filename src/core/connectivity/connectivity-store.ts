@@ -5,7 +5,7 @@ interface Connectivity {
   readonly hasNetwork: boolean;
   /** False after a failed request, which can happen while `hasNetwork` is true. */
   readonly isServerReachable: boolean;
-  /** A request timed out. A health check tells whether the network caused it. */
+  /** A request timed out. A health check determines whether the network caused it. */
   readonly hasTimedOut: boolean;
 }
 

@@ -25,7 +25,7 @@ test('advertises the open giveaway that ends first', async () => {
   expect(app.getPathname()).toBe('/giveaways');
 });
 
-test('invites a vote on edits once the open giveaway has passed its end', async () => {
+test('advertises community edits once the open giveaway has passed its end', async () => {
   const app = await renderAd([
     createGiveaway({ endsAt: '2020-02-01T12:00:00.000Z' }),
   ]);

@@ -64,7 +64,7 @@ export function reviseItem(
   };
 }
 
-/** @returns What must still be sent, or null if the server never saw the item. */
+/** @returns What must still be sent, or null if the server never received the item. */
 export function discardItem(item: OutboxItem, now: number): OutboxItem | null {
   if (!item.wasPostAttempted) return null;
   return {

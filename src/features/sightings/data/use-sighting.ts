@@ -70,7 +70,7 @@ export function useSighting(id: string): SightingResult {
     }
   );
 
-  // Only the refusal tells whether a moderator or the author hid it.
+  // Only the refusal shows whether a moderator or the author hid it.
   const isHidden = query.data?.status === 'hidden';
   const { refetch } = query;
   useEffect(() => {

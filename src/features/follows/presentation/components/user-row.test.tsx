@@ -6,7 +6,7 @@ import { UserRow } from './user-row';
 
 const USER = { id: 'user-1', handle: 'iron_triangle', avatarUrl: null };
 
-test('gives a screen reader the subtitle', async () => {
+test('exposes the subtitle to a screen reader', async () => {
   await renderScreen(() => <UserRow user={USER} subtitle="12 sightings" />);
 
   expect(await screen.findByRole('link')).toHaveProp(

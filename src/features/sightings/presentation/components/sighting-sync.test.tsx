@@ -54,7 +54,7 @@ test('an edit changes the row', async () => {
 });
 
 test.each(['deleted', 'hidden'])(
-  'a %s sighting loses its row',
+  'a %s sighting has its row removed',
   async (status) => {
     const app = await renderList();
 
@@ -64,7 +64,7 @@ test.each(['deleted', 'hidden'])(
   }
 );
 
-test('a new sighting joins the list that it matches', async () => {
+test('a new sighting is added to the list that it matches', async () => {
   const app = await renderList();
   app.api.handlers.listSightings = () => createPage([deshler, fostoria]);
 
@@ -73,7 +73,7 @@ test('a new sighting joins the list that it matches', async () => {
   expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
 });
 
-test('a new sighting joins a list whose reload is in flight', async () => {
+test('a new sighting is added to a list whose reload is in flight', async () => {
   const app = await renderList();
   const tiffin = createSighting({ id: 'c', locality: 'Tiffin, OH' });
   const staleResponse = Promise.withResolvers();

@@ -36,7 +36,7 @@ function AlertEmptyState({
   );
 }
 
-/** Heads the unread alerts, and the read ones that follow them. */
+/** The heading of the unread alerts, and of the read ones after them. */
 function AlertGroupHeading({
   alert,
   previousAlert,
@@ -57,7 +57,7 @@ function AlertGroupHeading({
   );
 }
 
-/** Drops its label where the top bar would have no room for the title. */
+/** Omits its label where the top bar would have no room for the title. */
 function WatchlistLink(): ReactNode {
   const props = {
     icon: Binoculars,

@@ -43,7 +43,7 @@ test('keeps the New heading when a socket connection reloads the list', async ()
   expect(screen.getByRole('heading', { name: 'New' })).toBeOnTheScreen();
 });
 
-test('drops the New heading when the screen is opened again', async () => {
+test('removes the New heading when the screen is opened again', async () => {
   const { advanceTime } = await renderUnreadAlert();
   await act(() => router.replace('/'));
 
@@ -54,7 +54,7 @@ test('drops the New heading when the screen is opened again', async () => {
   expect(screen.queryByRole('heading', { name: 'New' })).toBeNull();
 });
 
-test('drops the New heading after a restart', async () => {
+test('removes the New heading after a restart', async () => {
   const { services, unmount } = await renderUnreadAlert();
   await unmount();
 

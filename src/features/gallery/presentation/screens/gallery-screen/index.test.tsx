@@ -76,7 +76,7 @@ test.each([
   }
 );
 
-test('invites the first photo when there is none', async () => {
+test('shows the empty state without photos', async () => {
   await renderGallery(() => createPage([]));
 
   expect(
@@ -161,7 +161,7 @@ test('keeps its photos while offline', async () => {
   expect(screen.getByRole('link', PHOTO_LINK)).toBeOnTheScreen();
 });
 
-test('drops a photo when visibility:changed hides it', async () => {
+test('removes a photo when visibility:changed hides it', async () => {
   const app = await renderGallery(undefined, {
     Background: VisibilityListener,
   });

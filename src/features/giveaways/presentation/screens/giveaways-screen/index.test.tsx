@@ -38,7 +38,7 @@ test('disables Enter when the user has too few sightings', async () => {
   expect(await findEnterButton()).toBeDisabled();
 });
 
-test('says how many more sightings an entry needs', async () => {
+test('shows how many more sightings an entry needs', async () => {
   await renderGiveaway({ minSightings: 3, viewerSightingCount: 2 });
 
   expect(

@@ -85,7 +85,7 @@ test('the skeleton of the unit rows has no avatars', async () => {
   expect(circles).toHaveLength(0);
 });
 
-test('invites a first sighting when it is empty', async () => {
+test('shows the empty state without sightings', async () => {
   await renderLogbook({
     getLogbookSummary: () => ({ ...SUMMARY, unitCount: 0 }),
     listLogbookUnits: () => createPage([]),

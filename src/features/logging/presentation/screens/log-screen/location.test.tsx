@@ -218,7 +218,7 @@ describe('a railcam sighting', () => {
     ).toBeOnTheScreen();
   });
 
-  test('has no way to use the phone’s position as its pin', async () => {
+  test('has no control that sets its pin to the phone’s position', async () => {
     await renderLogging();
     await pressControl('radio', 'Railcam');
 
@@ -242,7 +242,7 @@ describe('a railcam sighting', () => {
     ).toBeOnTheScreen();
   });
 
-  test('is remembered for the next train', async () => {
+  test('is the default for the next sighting', async () => {
     const app = await renderLogging();
     await fillRequiredFields();
     await chooseRailcam('berea', /^Berea depot/);

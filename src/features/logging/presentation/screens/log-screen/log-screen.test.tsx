@@ -210,7 +210,7 @@ test('a suspended user gets a support link instead of the form', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a guest is invited to sign in', async () => {
+test('a guest gets a sign-in prompt', async () => {
   await renderLogging({ user: undefined });
 
   expect(

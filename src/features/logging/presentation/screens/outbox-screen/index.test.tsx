@@ -34,7 +34,7 @@ test('an item is pending while offline', async () => {
   expect(await screen.findByText('Sends when you’re online')).toBeOnTheScreen();
 });
 
-test('a guest is invited to sign in', async () => {
+test('a guest gets a sign-in prompt', async () => {
   await renderLogging({ url: '/outbox', user: undefined });
 
   expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
@@ -83,7 +83,7 @@ test('an item refused during a suspension asks for a retry after it', async () =
   ).toBeOnTheScreen();
 });
 
-test('the caption of a refused item prescribes no action', async () => {
+test('the caption of a refused item names no action', async () => {
   const api = { createSighting: () => throwApiError(403, 'account_suspended') };
 
   await restoreNetwork(await openOfflineOutbox(['first'], { api }));

@@ -63,7 +63,7 @@ test('hides a photo that the edit removes', async () => {
   expect(screen.queryByLabelText('Photo 1 of 1')).not.toBeOnTheScreen();
 });
 
-test('does not call an unsent symbol missing from the roster', async () => {
+test('does not label an unsent symbol as missing from the roster', async () => {
   await openEditForm();
   await fireEvent.changeText(screen.getByLabelText('Symbol'), '171');
 

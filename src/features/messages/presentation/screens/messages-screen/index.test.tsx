@@ -25,7 +25,7 @@ function renderThread(messages, options) {
   });
 }
 
-test('invites a guest to sign in', async () => {
+test('prompts a guest to sign in', async () => {
   const app = await renderThread([], { user: undefined });
 
   await pressButton('Sign in');

@@ -113,7 +113,7 @@ test('keeps the text after a refusal', async () => {
   expect(screen.getByLabelText('Details')).toHaveDisplayValue('It is mine.');
 });
 
-test('gives a guest the close button of a modal screen', async () => {
+test('shows a guest the close button of a modal screen', async () => {
   await renderScreen(ReportScreen, {
     route: 'report',
     url: '/report?userId=user-1',

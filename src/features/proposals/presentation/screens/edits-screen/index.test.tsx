@@ -93,7 +93,7 @@ test('withdraws a vote that is pressed again', async () => {
   expect(app.api.getInputs('castVote')).toMatchObject([{ body: { value: 0 } }]);
 });
 
-test('says why a vote was refused', async () => {
+test('shows the error of a refused vote', async () => {
   await renderEdits(createProposal(), {
     castVote: () => throwApiError(409, 'voting_closed'),
   });

@@ -74,7 +74,7 @@ test('a link does not reopen a request that has ended', async () => {
   await waitFor(() => expect(app.getPathname()).toBe('/'));
 });
 
-test("gives a screen reader an option's details", async () => {
+test("exposes an option's details to a screen reader", async () => {
   await openPicker();
 
   expect(

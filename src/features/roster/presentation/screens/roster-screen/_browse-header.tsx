@@ -10,7 +10,7 @@ import { strings as proposalStrings } from '@/features/proposals/strings';
 
 import { strings } from '../../../strings';
 
-/** Heads the list that the tab shows before a search. */
+/** The header of the list that the tab shows before a search. */
 export function BrowseHeader({ title }: { readonly title: string }): ReactNode {
   return (
     <Column gap="lg" paddingY="xs">

@@ -34,7 +34,7 @@ test('titles the train by railroad, symbol and direction', async () => {
   ).toBeOnTheScreen();
 });
 
-test('gives the time in the zone where the train was', async () => {
+test('shows the time in the zone where the train was', async () => {
   await renderSighting({
     ...sighting,
     observedAt: '2026-01-09T16:37:00.000Z',
@@ -44,7 +44,7 @@ test('gives the time in the zone where the train was', async () => {
   expect(await screen.findByText(/9:37\sAM MST/)).toBeOnTheScreen();
 });
 
-test("gives the distance from the viewer's home", async () => {
+test("shows the distance from the viewer's home", async () => {
   const user = createCurrentUser({ homeLat: 41.182, homeLng: -83.409 });
 
   await renderSighting(sighting, { user });

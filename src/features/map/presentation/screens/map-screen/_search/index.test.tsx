@@ -89,7 +89,7 @@ test('an unseen locomotive opens its roster page', async () => {
   expect(app.getPathname()).toBe('/locomotive/UP/4014');
 });
 
-test('does not call a locomotive unseen when its sightings fail to load', async () => {
+test('does not label a locomotive as unseen when its sightings fail to load', async () => {
   const app = await searchMap('UP4014', {
     searchLocomotives: () => createPage([BIG_BOY]),
     listSightings: () => throwApiError(500, 'internal_error'),
