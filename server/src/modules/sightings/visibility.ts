@@ -10,7 +10,7 @@ import {
 
 /**
  * The one condition that decides whether a viewer may see a row of
- * `sightings`. Every list, count, photo and trail applies it.
+ * `sightings`.
  *
  * An inactive follower is outside the audience, because the author can neither
  * list nor block one.
