@@ -1,5 +1,6 @@
 import type { ErrorMessages } from '@/core/api/error-message';
 import { formatCount, formatNumber } from '@/core/format/text';
+import { strings as photoStrings } from '@/features/photos/strings';
 
 export const strings = {
   title: 'Messages',
@@ -52,6 +53,7 @@ export const strings = {
     openProfile: 'Open profile',
   },
   errors: {
+    ...photoStrings.uploadErrors,
     photo_missing: 'Its photo has expired.',
     account_suspended: 'A suspended account can send only text.',
   } satisfies ErrorMessages,

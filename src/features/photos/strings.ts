@@ -1,3 +1,5 @@
+import type { ErrorMessages } from '@/core/api/error-message';
+
 export const strings = {
   takePhoto: 'Take a photo',
   choosePhoto: 'Choose from library',
@@ -31,4 +33,8 @@ export const strings = {
       message: 'Try again, or go back and choose a photo from your library.',
     },
   },
+  uploadErrors: {
+    photo_invalid: 'That photo can’t be used. Choose another one.',
+    photo_too_large: 'That photo is too large. Choose another one.',
+  } satisfies ErrorMessages,
 } as const;

@@ -1,4 +1,3 @@
-import type { ErrorMessages } from '@/core/api/error-message';
 import { formatCount, pluralizeNoun } from '@/core/format/text';
 
 export const strings = {
@@ -74,9 +73,5 @@ export const strings = {
     save: 'Save',
     saved: 'Profile saved',
     offline: 'You’re offline. Reconnect to save your profile.',
-    errors: {
-      photo_invalid: 'That photo can’t be used. Choose another one.',
-      photo_too_large: 'That photo is too large. Choose another one.',
-    } satisfies ErrorMessages,
   },
 } as const;

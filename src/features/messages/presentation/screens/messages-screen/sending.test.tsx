@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createPage, throwApiError } from '@/test/fake-api';
@@ -29,9 +29,13 @@ function typeMessage(text) {
   return fireEvent.changeText(screen.getByLabelText('Message'), text);
 }
 
-async function attachPhoto() {
+async function pickPhoto() {
   await pressButton('Add a photo');
-  await userEvent.press(await screen.findByText('Choose from library'));
+  await pressButton('Choose from library');
+}
+
+async function attachPhoto() {
+  await pickPhoto();
   await screen.findByRole('button', { name: 'Remove photo' });
 }
 
@@ -90,6 +94,18 @@ test('announces an uploaded photo', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Photo added'
   );
+});
+
+test('explains why the server refuses a photo', async () => {
+  await renderThread({
+    uploadPhoto: () => throwApiError(400, 'photo_invalid'),
+  });
+
+  await pickPhoto();
+
+  expect(
+    await screen.findByText('That photo can’t be used. Choose another one.')
+  ).toBeOnTheScreen();
 });
 
 test('sends a photo without text', async () => {

@@ -54,7 +54,9 @@ export function EditProfileForm({
     if (error instanceof ApiError && error.code === 'handle_taken') {
       setError('handle', { message: authStrings.handle.errors.handle_taken });
     } else {
-      setError('root', { message: getErrorMessage(error, edit.errors) });
+      setError('root', {
+        message: getErrorMessage(error, photoStrings.uploadErrors),
+      });
     }
   }
 
