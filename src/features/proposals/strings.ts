@@ -23,7 +23,6 @@ export const strings = {
   suggestNew: 'Suggest new',
   describeChange: (field: string, from: string | null, to: string): string =>
     from === null ? `${field}: ${to}` : `${field}: from ${from} to ${to}`,
-  proposer: (handle: string): string => `@${handle}`,
   edits: {
     title: 'Community edits',
     lists: { open: 'Open', mine: 'Mine' },

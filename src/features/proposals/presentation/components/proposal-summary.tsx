@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { useFormatHandle } from '@/core/hooks/use-format-handle';
 import { SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { formatLocomotive } from '@/features/railroads/domain/railroad';
@@ -50,6 +51,7 @@ export function ProposalSummary({
   oldValues,
   detail,
 }: ProposalSummaryProps): ReactNode {
+  const formatHandle = useFormatHandle();
   return (
     <Column gap="md">
       <Row gap="sm" isWrapping>
@@ -88,7 +90,7 @@ export function ProposalSummary({
           onPress={() => router.push(`/user/${proposal.proposer.id}`)}
         >
           <Text variant="callout" color="textSecondary">
-            {strings.proposer(proposal.proposer.handle)}
+            {formatHandle(proposal.proposer.handle)}
           </Text>
         </Touchable>
       </Column>
