@@ -1,4 +1,4 @@
-import { useSessionRevocation } from '../../data/use-sign-out';
+import { useSessionRevocation } from '../../data/use-session-revocation';
 import { useThemeSync } from '../../data/use-theme-sync';
 import { useTimeZoneSync } from '../../data/use-time-zone-sync';
 import { useRestrictionRedirect } from '../hooks/use-restriction-redirect';
