@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPage } from '@/test/fake-api';
 import { pressButton, pressControl } from '@/test/press';
@@ -43,7 +43,7 @@ test('removes a follower after a confirmation', async () => {
   const app = await renderList(user.id);
 
   await pressButton('More options for @iron_triangle');
-  await userEvent.press(await screen.findByText('Remove follower'));
+  await pressButton('Remove follower');
   await pressButton('Remove');
 
   expect(app.api.getInputs('removeFollower')).toEqual([

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { RailroadPickerScreen } from '@/features/railroads/presentation/screens/railroad-picker-screen';
 import {
@@ -37,7 +37,7 @@ test.each([
   await fillRequiredFields('8099, 1069,');
 
   await pressButton('Options for NS 1069');
-  await userEvent.press(await screen.findByText(menuLabel));
+  await pressButton(menuLabel);
 
   expect((await postSighting(app)).locomotives).toMatchObject(expected);
 });

@@ -14,6 +14,11 @@ function renderEditor(api = {}) {
   return renderScreen(EditProfileScreen, { user, api });
 }
 
+async function pickPhoto() {
+  await pressButton('Change photo');
+  await pressButton('Choose from library');
+}
+
 function getSavedBody(app) {
   return app.api.getInputs('updateCurrentUser')[0].body;
 }
@@ -40,8 +45,7 @@ test('uploads a picked photo as the avatar', async () => {
     uploadPhoto: () => ({ storageKey: 'new', width: 1, height: 1 }),
   });
 
-  await pressButton('Change photo');
-  await userEvent.press(await screen.findByText(/^Choose/));
+  await pickPhoto();
   await pressButton('Save');
 
   await waitFor(() => expect(getSavedBody(app).avatarKey).toBe('new'));
@@ -50,8 +54,7 @@ test('uploads a picked photo as the avatar', async () => {
 test('announces a picked photo', async () => {
   await renderEditor();
 
-  await pressButton('Change photo');
-  await userEvent.press(await screen.findByText(/^Choose/));
+  await pickPhoto();
 
   await waitFor(() =>
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(

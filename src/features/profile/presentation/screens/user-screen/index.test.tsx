@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { VisibilityListener } from '@/features/follows/presentation/components/visibility-listener';
@@ -36,7 +36,7 @@ function renderUser(api = {}, options = {}) {
 
 async function pressMenuItem(label) {
   await pressButton('More options');
-  await userEvent.press(await screen.findByText(label));
+  await pressButton(label);
 }
 
 test("shows the user's bio", async () => {
