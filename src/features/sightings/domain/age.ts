@@ -6,7 +6,7 @@ export const AGE_LIMIT_HOURS = { fresh: 1, recent: 6 } as const;
 
 export function getAgeBand(
   observedAt: Date | string | number,
-  now: Date | number
+  now: Date
 ): AgeBand {
   const ageHours = differenceInHours(now, observedAt);
   if (ageHours < AGE_LIMIT_HOURS.fresh) return 'fresh';

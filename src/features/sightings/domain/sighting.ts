@@ -13,7 +13,7 @@ export interface SightingSummary
     Pick<Sighting, 'id' | 'direction' | 'source' | 'observedAt'>,
     Partial<Pick<Sighting, 'symbol' | 'locality' | 'visibility' | 'photos'>> {
   readonly locomotives: readonly {
-    readonly railroadId: number | null;
+    readonly railroadId: number;
     readonly number: string;
     readonly model?: string | null;
     readonly isHeritage?: boolean;
