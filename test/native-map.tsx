@@ -11,11 +11,15 @@ import { MapView } from '@/native/map/map-view';
 import { emitLayout } from './layout';
 
 export const mockMap: jest.Mocked<
-  Pick<NativeMap, 'animateCamera' | 'getCamera' | 'getMapBoundaries'>
+  Pick<
+    NativeMap,
+    'animateCamera' | 'getCamera' | 'getMapBoundaries' | 'setCamera'
+  >
 > = {
   animateCamera: jest.fn(),
   getCamera: jest.fn(),
   getMapBoundaries: jest.fn(),
+  setCamera: jest.fn(),
 };
 
 jest.mock('@/native/build-settings', () => ({
@@ -88,7 +92,10 @@ export async function renderNativeMap(
   return screen.getByTestId('native-map');
 }
 
-export async function setScreenFocus(isFocused: boolean) {
+export async function setScreenFocus(
+  isFocused: boolean,
+  props?: Partial<MapViewProps>
+) {
   jest.mocked(useIsFocused).mockReturnValue(isFocused);
-  await screen.rerender(createMap());
+  await screen.rerender(createMap(props));
 }

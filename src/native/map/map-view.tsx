@@ -46,28 +46,31 @@ export function MapView({
   const { scheme, colors } = useTheme();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const mapRef = useRef<NativeMap>(null);
-  const isReadyRef = useRef(false);
-  /** The last camera that the app requested, until the user moves the map. */
-  const targetCameraRef = useRef<MapCamera>(null);
+  const [isReady, setIsReady] = useState(false);
+  /** The last camera that the app requested or the native map reported. */
+  const [lastCamera, setLastCamera] = useState<MapCamera>();
   const [layout, setLayout] = useState<LayoutRectangle>();
-  // An Android map that detaches from its window before it is ready draws no
-  // overlays when it reattaches, so it unmounts instead.
-  const [canDetach, setCanDetach] = useState(false);
-  const shouldMount = useIsFocused() || canDetach;
+  // Android detaches an unfocused screen. A map that reattaches creates another
+  // renderer and leaks the previous one (react-native-maps#5178).
+  const shouldMount = useIsFocused() || Platform.OS !== 'android';
+  if (isReady && !shouldMount) setIsReady(false);
 
   function moveCamera(camera: MapCamera): void {
-    targetCameraRef.current = camera;
-    if (layout && isReadyRef.current)
+    setLastCamera(camera);
+    if (layout && isReady)
       mapRef.current?.animateCamera(toNativeCamera(camera, layout.height));
   }
   useImperativeHandle(ref, () => ({ moveCamera }));
 
   function reportViewport(): void {
     const map = mapRef.current;
-    if (!map || !layout || !isReadyRef.current || !onViewportChange) return;
+    if (!map || !layout || !isReady) return;
     Promise.all([map.getCamera(), map.getMapBoundaries()]).then(
-      ([camera, box]) =>
-        onViewportChange(toViewport(camera, box, layout.width)),
+      ([camera, box]) => {
+        const viewport = toViewport(camera, box, layout.width);
+        setLastCamera(viewport);
+        onViewportChange?.(viewport);
+      },
       // The calls reject when the map unmounts before they resolve.
       () => undefined
     );
@@ -77,14 +80,15 @@ export function MapView({
   const handlePaddingChange = useEffectEvent(reportViewport);
   useEffect(() => handlePaddingChange(), [padding?.top, padding?.bottom]);
 
-  // Android calls this again whenever the map's screen returns to the front,
-  // after it restores the padding with a camera update that ends any animation.
-  function handleReady(): void {
-    isReadyRef.current = true;
-    setCanDetach(true);
-    if (targetCameraRef.current) moveCamera(targetCameraRef.current);
+  const handleReady = useEffectEvent(() => {
+    // Android applies `initialCamera` before the padding, which offsets its centre.
+    if (layout && lastCamera)
+      mapRef.current?.setCamera(toNativeCamera(lastCamera, layout.height));
     reportViewport();
-  }
+  });
+  useEffect(() => {
+    if (isReady) handleReady();
+  }, [isReady]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action === 'marker-press') return;
@@ -103,7 +107,10 @@ export function MapView({
           ref={mapRef}
           style={StyleSheet.absoluteFill}
           provider={PROVIDER}
-          initialCamera={toNativeCamera(initialCamera, layout.height)}
+          initialCamera={toNativeCamera(
+            lastCamera ?? initialCamera,
+            layout.height
+          )}
           customMapStyle={createMapStyle(colors)}
           userInterfaceStyle={scheme}
           mapPadding={{ top: 0, bottom: 0, left: 0, right: 0, ...padding }}
@@ -114,10 +121,7 @@ export function MapView({
           moveOnMarkerPress={false}
           rotateEnabled={false}
           pitchEnabled={false}
-          onMapReady={handleReady}
-          onRegionChangeStart={(_region, { isGesture }) => {
-            if (isGesture) targetCameraRef.current = null;
-          }}
+          onMapReady={() => setIsReady(true)}
           onRegionChangeComplete={reportViewport}
           onPress={handlePress}
           onMarkerPress={({ nativeEvent }) => onMarkerPress?.(nativeEvent.id)}
