@@ -36,7 +36,7 @@ export interface ShareService {
   readonly shareFile: (file: SharedFile) => Promise<void>;
 }
 
-/** Everything that needs a device or a vendor. An entry point supplies it. */
+/** The services that differ between a phone, the browser preview and a test. */
 export interface AppServices {
   /** The server's address, without a trailing slash. */
   readonly apiUrl: string;
