@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { emitAppState } from '@/test/app-state';
@@ -97,16 +97,30 @@ test('shows the next new badge after the first', async () => {
   expect(screen.getByText('Editor')).toBeOnTheScreen();
 });
 
-test('shows a badge as soon as badge:earned arrives', async () => {
+async function renderWithoutNewBadge() {
   const app = await renderScreen(() => null, {
     user: createCurrentUser(),
     Background: BadgeCelebration,
     api: { listBadges: () => createPage([createBadge()]) },
   });
   await app.advanceTime(1000);
+  return app;
+}
+
+test('shows a badge as soon as badge:earned arrives', async () => {
+  const app = await renderWithoutNewBadge();
   app.api.handlers.listBadges = () => createPage([newBadge]);
 
   await app.emit('badge:earned', { code: 'century' });
+
+  expect(await screen.findByText('Badge earned')).toBeOnTheScreen();
+});
+
+test('shows a badge that was earned while the socket was disconnected', async () => {
+  const app = await renderWithoutNewBadge();
+
+  app.api.handlers.listBadges = () => createPage([newBadge]);
+  await act(() => app.socket.connect());
 
   expect(await screen.findByText('Badge earned')).toBeOnTheScreen();
 });

@@ -17,6 +17,7 @@ function AccountCelebration(): ReactNode {
     'badge:earned',
     () => void cache.invalidate(['listBadges', 'getProfile'])
   );
+  useServerEvent('connect', () => void cache.invalidate(['listBadges']));
   const { mutate: markBadgeSeen } = useApiMutation('markBadgeSeen', {
     invalidates: ['listBadges'],
   });
