@@ -1,13 +1,9 @@
 import { useApiQuery } from '@/core/api/use-api-query';
 import { useSession } from '@/core/session/session-context';
 
-/** The team's messages that the user has not read. 0 for a guest. */
+/** The number of the team's messages that the signed-in user has not read. */
 export function useUnreadMessageCount(): number {
-  const { session, accountId } = useSession();
-  const { data } = useApiQuery(
-    'getThread',
-    { path: { userId: accountId } },
-    { enabled: session !== null }
-  );
+  const { accountId } = useSession();
+  const { data } = useApiQuery('getThread', { path: { userId: accountId } });
   return data?.unreadCount ?? 0;
 }
