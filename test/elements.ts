@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { processColor } from 'react-native';
+import { processColor, TextInput } from 'react-native';
 
 /** The first element that sets `propName`, for one without a role or a label. */
 export function getElementWithProp(propName: string) {
@@ -19,4 +19,10 @@ export function hasFillColor(
     ({ props }) => props.fill?.payload === processColor(color)
   );
   return shapes.length > 0;
+}
+
+/** The label of the last `TextInput` whose `focus` method was called. */
+export function getFocusedInputLabel() {
+  const { contexts } = jest.mocked(TextInput.prototype.focus).mock;
+  return contexts.at(-1)?.props['aria-label'];
 }

@@ -52,7 +52,11 @@ export function EditProfileForm({
 
   function showFailure(error: Error): void {
     if (error instanceof ApiError && error.code === 'handle_taken') {
-      setError('handle', { message: authStrings.handle.errors.handle_taken });
+      setError(
+        'handle',
+        { message: authStrings.handle.errors.handle_taken },
+        { shouldFocus: true }
+      );
     } else {
       setError('root', {
         message: getErrorMessage(error, photoStrings.uploadErrors),

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { getFocusedInputLabel } from '@/test/elements';
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -93,6 +94,16 @@ test('shows a taken handle beside its field', async () => {
   expect(
     await screen.findByText(/Another railfan has that handle/)
   ).toBeOnTheScreen();
+});
+
+test('focuses a taken handle, which scrolls its error into view', async () => {
+  await renderEditor({
+    updateCurrentUser: () => throwApiError(409, 'handle_taken'),
+  });
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(getFocusedInputLabel()).toBe('Handle'));
 });
 
 test('keeps the text after a failed save', async () => {

@@ -46,9 +46,11 @@ export function HandleStep(): ReactNode {
       { body: { handle, theme } },
       {
         onError: (error) =>
-          setError('handle', {
-            message: getErrorMessage(error, authStrings.handle.errors),
-          }),
+          setError(
+            'handle',
+            { message: getErrorMessage(error, authStrings.handle.errors) },
+            { shouldFocus: true }
+          ),
       }
     )
   );

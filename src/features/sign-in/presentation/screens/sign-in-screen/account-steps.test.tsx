@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import { AccountSync } from '@/features/auth/presentation/components/account-sync';
+import { getFocusedInputLabel } from '@/test/elements';
 import { throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -47,6 +48,17 @@ describe('an account without a handle', () => {
     );
     await submitHandle('casey');
     expect(await screen.findByText(/has that handle/)).toBeOnTheScreen();
+  });
+
+  test('is returned to the field of a taken handle', async () => {
+    await renderAccountSteps(
+      { handle: null },
+      { updateCurrentUser: () => throwApiError(409, 'handle_taken') }
+    );
+
+    await submitHandle('casey');
+
+    await waitFor(() => expect(getFocusedInputLabel()).toBe('Handle'));
   });
 
   test('may type the handle with its @', async () => {
