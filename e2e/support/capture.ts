@@ -87,6 +87,8 @@ export async function captureScreen(
   name: string,
   subject?: Locator
 ): Promise<void> {
+  // The app can miss a change of scheme while it launches.
+  await subject?.waitFor();
   const variants = process.env.QUICK_CAPTURE ? QUICK_VARIANTS : ALL_VARIANTS;
   for (const [size, colorScheme] of variants) {
     await setScreenSize(page, size);
