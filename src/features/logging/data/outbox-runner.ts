@@ -7,6 +7,7 @@ import {
   canUploadAgain,
   clearStorageKeys,
   getDueTime,
+  isDiscarded,
   type OutboxItem,
   postponeItem,
 } from '../domain/outbox-item';
@@ -44,7 +45,7 @@ async function recordFailure(
     );
   }
   // The user no longer sees a discarded item, and could not act on its refusal.
-  if (item.operation === 'delete') return updateItem(outbox, id, () => null);
+  if (isDiscarded(item)) return updateItem(outbox, id, () => null);
   onRefused(item);
   return updateItem(outbox, id, (stored) => ({
     ...stored,

@@ -73,6 +73,11 @@ export function discardItem(item: OutboxItem, now: number): OutboxItem | null {
   };
 }
 
+/** A discarded item only awaits its DELETE, and its draft has no photos. */
+export function isDiscarded({ operation }: OutboxItem): boolean {
+  return operation === 'delete';
+}
+
 /** Doubles the delay with each failure. */
 export function postponeItem(item: OutboxItem, now: number): OutboxItem {
   const failureCount =

@@ -20,7 +20,7 @@ import {
   type Draft,
   type ValidDraft,
 } from '../../../domain/draft';
-import { getItemKind } from '../../../domain/outbox-item';
+import { getItemKind, isDiscarded } from '../../../domain/outbox-item';
 import { strings } from '../../../strings';
 import { FormSkeleton } from './_form-skeleton';
 import { SightingFormScreen } from './_sighting-form';
@@ -82,7 +82,7 @@ function EditPublishedSighting({ id }: { readonly id: string }): ReactNode {
   return <EditForm draft={createDraftFromSighting(sighting)} isPublished />;
 }
 
-/** Edits the outbox's item `id` if there is one, else the published sighting. */
+/** Edits the outbox's item `id`, or the published sighting if it is absent or discarded. */
 export function EditSighting({ id }: { readonly id: string }): ReactNode {
   const outbox = useStoreApi(outboxStore);
   const activity = useStoreApi(outboxActivityStore);
@@ -100,7 +100,7 @@ export function EditSighting({ id }: { readonly id: string }): ReactNode {
       }));
   }, [activity, id]);
 
-  return item ? (
+  return item && !isDiscarded(item) ? (
     <EditForm draft={item.draft} isPublished={getItemKind(item) === 'edit'} />
   ) : (
     <EditPublishedSighting id={id} />

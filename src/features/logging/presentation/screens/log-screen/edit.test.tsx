@@ -2,11 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 import { router } from 'expo-router';
 
+import { createValidDraft } from '@/test/drafts';
 import { throwApiError } from '@/test/fake-api';
 import { renderLogging } from '@/test/log-form';
 import { pressButton } from '@/test/press';
 import { createSighting } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
+
+import { outboxStore } from '../../../data/outbox-store';
+import { createItem, discardItem } from '../../../domain/outbox-item';
 
 const sighting = createSighting({
   userId: createCurrentUser().id,
@@ -91,4 +95,26 @@ test('the outbox labels a queued update as a pending edit', async () => {
   await act(() => router.push('/outbox'));
 
   expect(await screen.findByText('Pending edit')).toBeOnTheScreen();
+});
+
+test('an edit of a sighting whose delete is queued keeps its photos', async () => {
+  const photos = [{ storageKey: 'published', width: 400, height: 300 }];
+  const item = createItem(createValidDraft({ id: sighting.id }), 'create', 0);
+  await outboxStore.getStore({ keyPrefix: sighting.userId }).saveState(() => ({
+    items: [discardItem({ ...item, wasPostAttempted: true }, 0)],
+  }));
+  const app = await renderLogging({
+    url: `/log?sightingId=${sighting.id}`,
+    api: {
+      getSighting: () => ({ ...sighting, photos }),
+      deleteSighting: () => throwApiError(503, 'service_unavailable'),
+    },
+  });
+
+  await pressButton('Save changes');
+  await app.advanceTime(1000);
+
+  expect(app.api.getInputs('updateSighting')).toMatchObject([
+    { body: { photoKeys: ['published'] } },
+  ]);
 });
