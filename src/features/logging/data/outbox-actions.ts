@@ -13,10 +13,10 @@ import {
 import { findItem, type OutboxState, updateItem } from './outbox-store';
 import { removePhotoFiles } from './photo-files';
 
+/** Each resolves once stored. If storage fails, it rejects and changes no item. */
 export interface OutboxActions {
   /**
-   * Adds the draft, or replaces the item with its id. Resolves once stored,
-   * and leaves the outbox as it was when storage fails.
+   * Adds the draft, or replaces the item with its id.
    *
    * @param operation - Applies only when no item has the draft's id.
    */
@@ -28,6 +28,29 @@ export interface OutboxActions {
   readonly removeItem: (id: string) => Promise<void>;
 }
 
+/** Restores the item `id` if `write` fails, which has already changed it in memory. */
+async function writeWithRollback(
+  outbox: Store<OutboxState>,
+  id: string,
+  write: () => Promise<void>
+): Promise<void> {
+  const previousItems = outbox.getState().items;
+  const index = previousItems.findIndex((item) => item.draft.id === id);
+  const previousItem = previousItems[index];
+  try {
+    await write();
+  } catch (error) {
+    await outbox
+      .saveState(({ items }) => {
+        const restoredItems = items.filter((item) => item.draft.id !== id);
+        if (previousItem) restoredItems.splice(index, 0, previousItem);
+        return { items: restoredItems };
+      })
+      .catch(noop);
+    throw error;
+  }
+}
+
 export function createOutboxActions(
   outbox: Store<OutboxState>,
   files: FileStorage
@@ -35,32 +58,30 @@ export function createOutboxActions(
   return {
     async enqueueDraft(draft, operation) {
       const previousItem = findItem(outbox.getState(), draft.id);
-      try {
-        await (previousItem
+      await writeWithRollback(outbox, draft.id, () =>
+        previousItem
           ? updateItem(outbox, draft.id, (item) =>
               reviseItem(item, draft, Date.now())
             )
           : outbox.saveState(({ items }) => ({
               items: [...items, createItem(draft, operation, Date.now())],
-            })));
-      } catch (error) {
-        // A failed write has already changed the state in memory.
-        await updateItem(outbox, draft.id, () => previousItem ?? null).catch(
-          noop
-        );
-        throw error;
-      }
+            }))
+      );
       if (previousItem)
         await removePhotoFiles(files, previousItem.draft.photos, draft.photos);
     },
     retryItem: (id) =>
-      updateItem(outbox, id, (item) => ({
-        ...item,
-        state: createQueuedState(Date.now()),
-      })),
+      writeWithRollback(outbox, id, () =>
+        updateItem(outbox, id, (item) => ({
+          ...item,
+          state: createQueuedState(Date.now()),
+        }))
+      ),
     async removeItem(id) {
       const photos = findItem(outbox.getState(), id)?.draft.photos ?? [];
-      await updateItem(outbox, id, (item) => discardItem(item, Date.now()));
+      await writeWithRollback(outbox, id, () =>
+        updateItem(outbox, id, (item) => discardItem(item, Date.now()))
+      );
       await removePhotoFiles(files, photos);
     },
   };

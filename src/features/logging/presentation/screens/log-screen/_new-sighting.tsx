@@ -22,6 +22,7 @@ import {
   type ValidDraft,
 } from '../../../domain/draft';
 import { strings } from '../../../strings';
+import { useSaveErrorHandler } from '../../hooks/use-save-error-handler';
 import { SightingFormScreen } from './_sighting-form';
 import { useSightingForm } from './_use-sighting-form';
 import { useStoredDraft } from './_use-stored-draft';
@@ -48,11 +49,12 @@ function DraftForm({
 }: DraftFormProps): ReactNode {
   const { showConfirmation, showMenu } = useOverlays();
   const form = useSightingForm(initialDraft);
-  const { submitDraft, discardDraft } = useStoredDraft(
+  const { submitDraft, saveDraft, discardDraft } = useStoredDraft(
     form,
     initialDraft,
     prefilledUnits
   );
+  const handleSaveError = useSaveErrorHandler();
   const leaderRailroad = useRailroad(leader?.railroadId);
   const now = useNow();
 
@@ -61,7 +63,11 @@ function DraftForm({
     showMenu({
       title: strings.draft.closeTitle,
       items: [
-        { label: strings.draft.keep, icon: FileClock, onPress: goBack },
+        {
+          label: strings.draft.keep,
+          icon: FileClock,
+          onPress: () => saveDraft().then(goBack, handleSaveError),
+        },
         {
           label: strings.draft.discard,
           icon: Trash,

@@ -8,11 +8,14 @@ import { draftStore, recordSubmission } from '../../../data/draft-store';
 import { removePhotoFiles } from '../../../data/photo-files';
 import { useOutboxActions } from '../../../data/use-outbox';
 import { type Draft, hasContent, type ValidDraft } from '../../../domain/draft';
+import { useSaveErrorHandler } from '../../hooks/use-save-error-handler';
 import type { SightingForm } from './_use-sighting-form';
 
 interface StoredDraft {
   /** Moves the draft to the outbox. It rejects only if the draft is not queued. */
   readonly submitDraft: (draft: ValidDraft) => Promise<void>;
+  /** Stores the draft again. It rejects if the write fails. */
+  readonly saveDraft: () => Promise<void>;
   readonly discardDraft: () => Promise<void>;
 }
 
@@ -24,6 +27,7 @@ export function useStoredDraft(
 ): StoredDraft {
   const { files, reportError } = useServices();
   const { enqueueDraft } = useOutboxActions();
+  const handleSaveError = useSaveErrorHandler();
   const store = useStoreApi(draftStore);
   // Null until the draft is submitted or discarded. A closing form still
   // changes: its input commits its text on blur, and a photo import can end.
@@ -60,9 +64,10 @@ export function useStoredDraft(
       finalPhotos.current = draft.photos;
       await recordSubmission(store, draft).catch(reportError);
     },
+    saveDraft: () => store.saveState(() => ({ draft: form.getValues() })),
     async discardDraft() {
       finalPhotos.current = [];
-      await store.saveState(() => ({ draft: null })).catch(reportError);
+      await store.saveState(() => ({ draft: null })).catch(handleSaveError);
     },
   };
 }

@@ -73,3 +73,18 @@ test('a draft stays in the form when the outbox cannot be stored', async () => {
   expect(await screen.findByText(/couldn’t save this/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Locomotives')).toHaveDisplayValue('1069');
 });
+
+test.each(['Save draft', 'Discard sighting'])(
+  '"%s" shows an error when the storage write fails',
+  async (label) => {
+    const app = await renderLogging();
+    await fillRequiredFields('1069');
+    await pressButton('Close');
+    await app.advanceTime(5000);
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Full'));
+
+    await pressButton(label);
+
+    expect(await screen.findByText(/couldn’t save this/)).toBeOnTheScreen();
+  }
+);

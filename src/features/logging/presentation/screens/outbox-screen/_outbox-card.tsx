@@ -13,10 +13,12 @@ import { useOutboxActions } from '../../../data/use-outbox';
 import { getItemKind, type OutboxItem } from '../../../domain/outbox-item';
 import { strings } from '../../../strings';
 import { OutboxRow } from '../../components/outbox-row';
+import { useSaveErrorHandler } from '../../hooks/use-save-error-handler';
 
 export function OutboxCard({ item }: { readonly item: OutboxItem }): ReactNode {
   const { retryItem, removeItem } = useOutboxActions();
   const { showConfirmation } = useOverlays();
+  const handleSaveError = useSaveErrorHandler();
   const { outbox } = strings;
 
   const openForm = (): void =>
@@ -27,7 +29,7 @@ export function OutboxCard({ item }: { readonly item: OutboxItem }): ReactNode {
         ? outbox.discardEditConfirmation
         : outbox.discardConfirmation),
       isDestructive: true,
-      onConfirm: () => removeItem(item.draft.id),
+      onConfirm: () => removeItem(item.draft.id).catch(handleSaveError),
     });
 
   return (
@@ -47,7 +49,7 @@ export function OutboxCard({ item }: { readonly item: OutboxItem }): ReactNode {
             variant="tinted"
             label={outbox.retry}
             requiresNetwork
-            onPress={() => retryItem(item.draft.id)}
+            onPress={() => retryItem(item.draft.id).catch(handleSaveError)}
           />
           <Button
             isCompact

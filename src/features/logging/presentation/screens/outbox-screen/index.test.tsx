@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
@@ -145,6 +146,39 @@ test('an item that is edited after a refusal announces a first-seen unit', async
   expect(
     await screen.findByText('Posted. NS 8099 is new to your logbook!')
   ).toBeOnTheScreen();
+});
+
+describe('when the storage write fails', () => {
+  /** Opens the outbox with one refused item, and fails its next write. */
+  async function openFailingOutbox() {
+    const app = await openOfflineOutbox(['first'], {
+      api: { createSighting: () => throwApiError(403, 'account_suspended') },
+    });
+    await restoreNetwork(app);
+    await app.advanceTime(5000);
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Full'));
+    return app;
+  }
+
+  test.each([
+    ['Retry', () => pressButton('Retry')],
+    ['Discard', discardFirstItem],
+  ])('%s shows an error', async (_label, performAction) => {
+    await openFailingOutbox();
+
+    await performAction();
+
+    expect(await screen.findByText(/couldn’t save this/)).toBeOnTheScreen();
+  });
+
+  test('Discard keeps the item that a restart would load', async () => {
+    const app = await openFailingOutbox();
+
+    await discardFirstItem();
+    await app.advanceTime(100);
+
+    expect(screen.getByText('Not posted')).toBeOnTheScreen();
+  });
 });
 
 describe('another account on the same phone', () => {

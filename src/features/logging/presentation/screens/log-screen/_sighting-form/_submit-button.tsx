@@ -6,12 +6,12 @@ import { Button } from '@/core/components/button';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { getDistanceMi } from '@/core/geography/position';
-import { useServices } from '@/core/services/services-context';
 import { useHomePosition } from '@/features/auth/data/use-current-user';
 
 import type { Draft, ValidDraft } from '../../../../domain/draft';
 import { VALIDATED_FIELDS } from '../../../../domain/draft-schema';
 import { strings } from '../../../../strings';
+import { useSaveErrorHandler } from '../../../hooks/use-save-error-handler';
 import { useSightingFormContext } from '../_use-sighting-form';
 
 const HOME_RADIUS_MI = 0.25;
@@ -30,8 +30,8 @@ export function SubmitButton({
 }: SubmitButtonProps): ReactNode {
   const { handleSubmit } = useSightingFormContext();
   const { errors, isSubmitted, submitCount } = useFormState<Draft>();
-  const { showConfirmation, showToast, showErrorToast } = useOverlays();
-  const { reportError } = useServices();
+  const { showConfirmation, showToast } = useOverlays();
+  const handleSaveError = useSaveErrorHandler();
   const isOnline = useIsOnline();
   const home = useHomePosition();
   const [isSaving, setIsSaving] = useState(false);
@@ -45,8 +45,7 @@ export function SubmitButton({
       await onSubmit(draft);
       if (!isOnline) showToast(strings.outbox.savedOffline);
     } catch (error) {
-      reportError(error);
-      showErrorToast(strings.form.saveFailed);
+      handleSaveError(error);
       setIsSaving(false);
     }
   }
