@@ -102,3 +102,25 @@ test('keeps the zIndex of a polyline whose index changed', async () => {
 
   expect(screen.getAllByTestId('polyline')[1]).toHaveProp('zIndex', zIndex);
 });
+
+test.each([
+  { color: 'red' },
+  { width: 3 },
+  { positions: [{ lat: 42, lng: -83 }] },
+])('remounts a polyline after the change %j', async (change) => {
+  await renderNativeMap({ polylines: [POLYLINE] });
+  const polyline = screen.getByTestId('polyline');
+
+  await screen.rerender(createMap({ polylines: [{ ...POLYLINE, ...change }] }));
+
+  expect(polyline).not.toBeOnTheScreen();
+});
+
+test('keeps an equal polyline mounted', async () => {
+  await renderNativeMap({ polylines: [POLYLINE] });
+  const polyline = screen.getByTestId('polyline');
+
+  await screen.rerender(createMap({ polylines: [structuredClone(POLYLINE)] }));
+
+  expect(polyline).toBeOnTheScreen();
+});

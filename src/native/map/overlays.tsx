@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { memo, type ReactElement, useEffect, useState } from 'react';
 import { Marker, Polyline } from 'react-native-maps';
 
@@ -61,11 +62,17 @@ interface PolylineOverlayProps {
   readonly polyline: MapPolyline;
 }
 
+/**
+ * Android restores a polyline's initial props when the map's children are
+ * reordered, so any change to them remounts it.
+ */
 export const PolylineOverlay = memo(function PolylineOverlay({
   polyline: { positions, color, width },
 }: PolylineOverlayProps): ReactElement {
+  const checksum = sumBy(positions, ({ lat, lng }) => lat * lng);
   return (
     <Polyline
+      key={`${color}:${width}:${checksum}`}
       coordinates={positions.map(toLatLng)}
       strokeColor={color}
       strokeWidth={width}
