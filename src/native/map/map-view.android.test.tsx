@@ -49,3 +49,22 @@ test('a remounted map defers a camera movement until it is ready', async () => {
     expect.objectContaining({ center: COORDINATE, zoom: 12 })
   );
 });
+
+test('defers the padding until the map is ready', async () => {
+  const map = await renderNativeMap({ padding: { top: 136, bottom: 343 } });
+  expect(map).toHaveProp('mapPadding', {
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: 0,
+  });
+
+  await fireEvent(map, 'mapReady');
+
+  expect(map).toHaveProp('mapPadding', {
+    top: 136,
+    bottom: 343,
+    left: 0,
+    right: 0,
+  });
+});

@@ -54,6 +54,10 @@ export function MapView({
   // renderer and leaks the previous one (react-native-maps#5178).
   const shouldMount = useIsFocused() || Platform.OS !== 'android';
   if (isReady && !shouldMount) setIsReady(false);
+  // On Android, a padding that is set before the map is ready offsets the
+  // camera's centre. A later one preserves it.
+  const nativePadding =
+    isReady || Platform.OS !== 'android' ? padding : undefined;
 
   function moveCamera(camera: MapCamera): void {
     setLastCamera(camera);
@@ -81,7 +85,7 @@ export function MapView({
   useEffect(() => handlePaddingChange(), [padding?.top, padding?.bottom]);
 
   const handleReady = useEffectEvent(() => {
-    // Android applies `initialCamera` before the padding, which offsets its centre.
+    // `lastCamera` can change between the mount and the ready event.
     if (layout && lastCamera)
       mapRef.current?.setCamera(toNativeCamera(lastCamera, layout.height));
     reportViewport();
@@ -113,7 +117,13 @@ export function MapView({
           )}
           customMapStyle={createMapStyle(colors)}
           userInterfaceStyle={scheme}
-          mapPadding={{ top: 0, bottom: 0, left: 0, right: 0, ...padding }}
+          mapPadding={{
+            top: 0,
+            bottom: 0,
+            left: 0,
+            right: 0,
+            ...nativePadding,
+          }}
           showsUserLocation={showsUserLocation}
           showsMyLocationButton={false}
           showsCompass={false}
