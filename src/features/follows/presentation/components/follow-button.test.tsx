@@ -5,15 +5,17 @@ import { createProfile } from '@/test/profiles';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
+import { useProfile } from '../../data/use-profile';
 import { useChangeFollow } from '../hooks/use-change-follow';
 import { FollowButton } from './follow-button';
 
 const profile = createProfile();
 
 function ButtonScreen() {
+  const isFollowed = useProfile(profile.id).data?.isFollowed;
   return (
     <FollowButton
-      user={{ id: profile.id, handle: profile.handle }}
+      user={{ id: profile.id, handle: profile.handle, isFollowed }}
       onChange={useChangeFollow()}
     />
   );

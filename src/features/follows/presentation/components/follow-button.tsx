@@ -8,7 +8,7 @@ import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { useSession } from '@/core/session/session-context';
 
 import type { FollowChange } from '../../data/use-follow-mutation';
-import { type NamedUser, useProfile } from '../../data/use-profile';
+import type { NamedUser } from '../../data/use-profile';
 import { strings } from '../../strings';
 
 /** In a narrow row, a text label would leave no width for the handle. */
@@ -18,8 +18,8 @@ const ICON_STYLES = {
 } as const;
 
 interface FollowButtonProps {
-  /** Without `isFollowed`, the button loads it from the user's profile. */
-  readonly user: NamedUser & { readonly isFollowed?: boolean };
+  /** The button is disabled while `isFollowed` is undefined. */
+  readonly user: NamedUser & { readonly isFollowed: boolean | undefined };
   /** Full size, as the main action of a screen. */
   readonly isProminent?: boolean;
   readonly onChange: (change: FollowChange) => void;
@@ -33,12 +33,9 @@ export function FollowButton({
 }: FollowButtonProps): ReactNode {
   const isViewer = useSession().session?.userId === user.id;
   const isNarrow = useIsNarrowLayout();
-  const profile = useProfile(user.id, {
-    enabled: user.isFollowed === undefined,
-  });
   if (isViewer) return null;
 
-  const isFollowed = user.isFollowed ?? profile.data?.isFollowed;
+  const { isFollowed } = user;
   const controlProps = {
     accessibilityLabel: isFollowed
       ? strings.unfollowLabel(user.handle)

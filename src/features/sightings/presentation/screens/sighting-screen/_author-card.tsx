@@ -26,7 +26,10 @@ export function AuthorCard({
           profile && strings.detail.sightingCount(profile.sightingCount)
         }
       >
-        <FollowButton user={author} onChange={changeFollow} />
+        <FollowButton
+          user={{ ...author, isFollowed: profile?.isFollowed }}
+          onChange={changeFollow}
+        />
       </UserRow>
       {note !== null && (
         <Text variant="callout" selectable style={{ marginBottom: SPACING.md }}>
