@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { Column, Row } from '@/core/components/layout';
-import { Skeleton, SkeletonBlock } from '@/core/components/skeleton';
+import {
+  Skeleton,
+  SkeletonBlock,
+  SkeletonRows,
+} from '@/core/components/skeleton';
 import { STAT_CARD_HEIGHT } from '@/core/components/stat-card';
 import { SIZES, SPACING } from '@/core/theme/tokens';
 import { AVATAR_SIZES } from '@/features/photos/presentation/components/avatar';
@@ -14,7 +18,7 @@ export function AvatarSkeletonBlock(): ReactNode {
   return <SkeletonBlock width={diameter} height={diameter} radius="full" />;
 }
 
-interface ProfileSkeletonProps {
+interface SummarySkeletonBlocksProps {
   /** Adds a block for the full-width button below the counts. */
   readonly hasButton?: boolean;
 }
@@ -22,7 +26,7 @@ interface ProfileSkeletonProps {
 /** The counts and the badges, for use within a {@link Skeleton}. */
 export function SummarySkeletonBlocks({
   hasButton,
-}: ProfileSkeletonProps): ReactNode {
+}: SummarySkeletonBlocksProps): ReactNode {
   return (
     <>
       <SkeletonBlock height={STAT_CARD_HEIGHT} radius="card" />
@@ -33,20 +37,37 @@ export function SummarySkeletonBlocks({
   );
 }
 
-export function ProfileSkeleton({
-  hasButton,
-}: ProfileSkeletonProps): ReactNode {
+function HeaderSkeletonBlocks(): ReactNode {
+  return (
+    <Row gap="lg">
+      <AvatarSkeletonBlock />
+      <Column gap="sm" isFlexible>
+        <SkeletonBlock width="55%" height={SPACING.xl} />
+        <SkeletonBlock width="70%" />
+      </Column>
+    </Row>
+  );
+}
+
+export function ProfileSkeleton(): ReactNode {
   return (
     <Skeleton>
-      <Row gap="lg">
-        <AvatarSkeletonBlock />
-        <Column gap="sm" isFlexible>
-          <SkeletonBlock width="55%" height={SPACING.xl} />
-          <SkeletonBlock width="70%" />
-        </Column>
-      </Row>
-      <SummarySkeletonBlocks hasButton={hasButton} />
+      <HeaderSkeletonBlocks />
+      <SummarySkeletonBlocks />
       <SkeletonBlock height={LINK_GROUP_HEIGHT} radius="card" />
     </Skeleton>
+  );
+}
+
+export function UserSkeleton(): ReactNode {
+  return (
+    <Column gap="lg">
+      <Skeleton>
+        <HeaderSkeletonBlocks />
+        <SummarySkeletonBlocks hasButton />
+        <SkeletonBlock width="25%" />
+      </Skeleton>
+      <SkeletonRows count={3} leading="thumbnail" />
+    </Column>
   );
 }

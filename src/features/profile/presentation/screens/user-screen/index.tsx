@@ -18,7 +18,7 @@ import {
 import { SightingListScreen } from '@/features/sightings/presentation/components/sighting-list-screen';
 
 import { strings } from '../../../strings';
-import { ProfileSkeleton } from '../../components/profile-skeleton';
+import { UserSkeleton } from '../../components/profile-skeleton';
 import { UserHeader } from './_user-header';
 import { UserMenuButton } from './_user-menu-button';
 
@@ -50,7 +50,7 @@ export function UserScreen(): ReactNode {
   if (!profile) {
     return (
       <ScrollScreen>
-        <QueryFallback query={query} skeleton={<ProfileSkeleton hasButton />} />
+        <QueryFallback query={query} skeleton={<UserSkeleton />} />
       </ScrollScreen>
     );
   }
