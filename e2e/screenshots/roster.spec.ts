@@ -189,6 +189,12 @@ testQueryStates({
 });
 
 testQueryStates({
+  name: 'locomotive-sightings',
+  path: '/locomotive/NS/1069',
+  apiPath: '/sightings',
+});
+
+testQueryStates({
   name: 'symbol',
   path: '/symbol/1',
   apiPath: '/roster/symbols/1',

@@ -72,18 +72,18 @@ export function RecentSightings({
         style={logAction ? { marginTop: -SPACING.sm } : { gap: SPACING.sm }}
       >
         <SectionHeader title={strings.sightings.title} action={logAction} />
-        {!sightings && (
-          <QueryFallback
-            query={list}
-            skeleton={
-              <Skeleton>
-                <SkeletonBlock height={2 * MINI_MAP_HEIGHT} radius="card" />
-              </Skeleton>
-            }
-          />
-        )}
-        {sightings?.length === 0 && (
-          <Card>
+        <Card>
+          {!sightings && (
+            <QueryFallback
+              query={list}
+              skeleton={
+                <Skeleton>
+                  <SkeletonBlock height={2 * MINI_MAP_HEIGHT} radius="card" />
+                </Skeleton>
+              }
+            />
+          )}
+          {sightings?.length === 0 && (
             <EmptyState
               icon={MapPin}
               title={strings.sightings.emptyTitle}
@@ -93,37 +93,37 @@ export function RecentSightings({
                 onPress: openLogForm,
               }}
             />
-          </Card>
-        )}
-        {visibleSightings.length > 0 && (
-          <Card>
-            <SightingMiniMap sightings={visibleSightings} isTrail={isTrail} />
-            <Column paddingX="lg" style={{ paddingTop: SPACING.lg }}>
-              {visibleSightings.map((sighting, index) => (
-                <SightingTimelineItem
-                  key={sighting.id}
-                  sighting={sighting}
-                  caption={describeSighting(sighting)}
-                  origin={isTrail ? visibleSightings[index + 1] : undefined}
-                  isLast={index === visibleSightings.length - 1}
-                />
-              ))}
-            </Column>
-            {(hasHiddenSightings || list.hasNextPage) && (
-              <>
-                <Divider />
-                <Button
-                  label={strings.sightings.showMore}
-                  variant="plain"
-                  isCompact
-                  isLoading={list.isFetchingNextPage}
-                  requiresNetwork={!hasHiddenSightings}
-                  onPress={() => void showEarlierSightings()}
-                />
-              </>
-            )}
-          </Card>
-        )}
+          )}
+          {visibleSightings.length > 0 && (
+            <>
+              <SightingMiniMap sightings={visibleSightings} isTrail={isTrail} />
+              <Column paddingX="lg" style={{ paddingTop: SPACING.lg }}>
+                {visibleSightings.map((sighting, index) => (
+                  <SightingTimelineItem
+                    key={sighting.id}
+                    sighting={sighting}
+                    caption={describeSighting(sighting)}
+                    origin={isTrail ? visibleSightings[index + 1] : undefined}
+                    isLast={index === visibleSightings.length - 1}
+                  />
+                ))}
+              </Column>
+              {(hasHiddenSightings || list.hasNextPage) && (
+                <>
+                  <Divider />
+                  <Button
+                    label={strings.sightings.showMore}
+                    variant="plain"
+                    isCompact
+                    isLoading={list.isFetchingNextPage}
+                    requiresNetwork={!hasHiddenSightings}
+                    onPress={() => void showEarlierSightings()}
+                  />
+                </>
+              )}
+            </>
+          )}
+        </Card>
       </Column>
       <SightingPhotos sightings={sightings ?? []} />
     </>
