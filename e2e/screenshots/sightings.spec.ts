@@ -13,11 +13,14 @@ import {
   getDemoAccount,
   getPositionNorthOf,
   getRailroadId,
+  holdResponse,
   logSighting,
+  LONG_ROSTER_TEXT,
   markFirstBadgeSeen,
   SIGHTING_PATH,
   test,
   testQueryStates,
+  transformResponse,
   uploadPhoto,
 } from '../support';
 
@@ -110,6 +113,28 @@ test('own sighting with the longest text', async ({ createDevice }) => {
 
   await page.getByRole('button', { name: 'Delete sighting' }).click();
   await captureScreen(page, 'sighting-delete');
+});
+
+test('sighting with the longest model and paint', async ({ createDevice }) => {
+  const id = await logSighting(await createUser());
+  const page = await createDevice();
+  // The change feed would replace the transformed sighting.
+  await holdResponse(page, '/sightings/changes');
+  await transformResponse<{ locomotives: object[] }>(
+    page,
+    SIGHTING_PATH,
+    (sighting) => ({
+      ...sighting,
+      locomotives: sighting.locomotives.map((locomotive) => ({
+        ...locomotive,
+        model: LONG_ROSTER_TEXT,
+        scheme: LONG_ROSTER_TEXT,
+      })),
+    })
+  );
+  await page.goto(`/sighting/${id}`);
+  await expect(page.getByText('Statue of Liberty').first()).toBeVisible();
+  await captureScreen(page, 'sighting-longest-unit');
 });
 
 test('report form of a sighting', async ({ createDevice }) => {

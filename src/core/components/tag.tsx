@@ -13,6 +13,7 @@ interface TagProps {
   readonly tone?: Tone;
   readonly icon?: LucideIcon;
   readonly isIconFilled?: boolean;
+  readonly numberOfLines?: number;
 }
 
 export function Tag({
@@ -20,6 +21,7 @@ export function Tag({
   tone = 'neutral',
   icon,
   isIconFilled,
+  numberOfLines,
 }: TagProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
@@ -42,7 +44,11 @@ export function Tag({
           isFilled={isIconFilled}
         />
       )}
-      <Text variant="captionStrong" color={foreground}>
+      <Text
+        variant="captionStrong"
+        color={foreground}
+        numberOfLines={numberOfLines}
+      >
         {label}
       </Text>
     </Row>

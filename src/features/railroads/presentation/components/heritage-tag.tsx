@@ -7,7 +7,7 @@ import { strings } from '../../strings';
 import { formatHeritageName } from '../format-heritage-name';
 
 interface HeritageTagProps {
-  /** The unit's paint scheme, whose name becomes the label. */
+  /** The unit's paint scheme, whose name becomes a label of at most two lines. */
   readonly scheme?: string | null;
   readonly label?: string;
 }
@@ -16,5 +16,13 @@ export function HeritageTag({
   scheme,
   label = scheme ? formatHeritageName(scheme) : strings.heritage,
 }: HeritageTagProps): ReactNode {
-  return <Tag tone="warning" icon={Star} isIconFilled label={label} />;
+  return (
+    <Tag
+      tone="warning"
+      icon={Star}
+      isIconFilled
+      label={label}
+      numberOfLines={scheme ? 2 : undefined}
+    />
+  );
 }

@@ -30,7 +30,11 @@ export function LogbookUnitRow({ unit }: LogbookUnitRowProps): ReactNode {
         <Column gap="xs" isFlexible>
           <Row gap="sm" isWrapping>
             <LocomotiveChip railroadId={unit.railroadId} number={unit.number} />
-            {unit.model && <Text variant="calloutStrong">{unit.model}</Text>}
+            {unit.model && (
+              <Text variant="calloutStrong" numberOfLines={2}>
+                {unit.model}
+              </Text>
+            )}
             {unit.isHeritage && <HeritageTag scheme={unit.scheme} />}
           </Row>
           <Text variant="caption" color="textSecondary">

@@ -54,7 +54,7 @@ function LocomotiveRow({
             <LocomotiveChip railroadId={railroadId} number={number} />
             {locomotive.isHeritage && <HeritageTag scheme={scheme} />}
           </Row>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {details || strings.detail.trailing}
           </Text>
         </Column>
