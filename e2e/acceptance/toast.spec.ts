@@ -21,3 +21,18 @@ test('a toast shows in the lower half of the screen', async ({
   const toastBox = await page.getByRole('status').boundingBox();
   expect(toastBox!.y).toBeGreaterThan(page.viewportSize()!.height / 2);
 });
+
+test('the screen takes taps while an earned badge shows', async ({
+  createDevice,
+}) => {
+  const account = await createUser();
+  await logSighting(account, { lat: 43.075, lng: -101.515 });
+  const page = await createDevice({ account });
+  await page.goto('/roster');
+  await page.getByText('Badge earned').waitFor();
+
+  // Without `force`, Playwright waits until nothing covers the control.
+  await page.getByRole('radio', { name: 'Symbols' }).click({ force: true });
+
+  await expect(page.getByRole('radio', { name: 'Symbols' })).toBeChecked();
+});

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,11 +32,8 @@ export function Snackbar({
   const bottom = Math.max(barsHeight, insets.bottom);
   const hasStickyBar = bars.some((bar) => bar.isKeyboardSticky);
   return (
-    <Animated.View
-      entering={FadeInDown}
-      exiting={FadeOut}
-      style={isInteractive ? styles.interactive : styles.passive}
-    >
+    // In a browser, `Animated.View` inlines its style, which drops `box-none`.
+    <View style={isInteractive ? styles.interactive : styles.passive}>
       <KeyboardStickyView
         testID="snackbar"
         offset={{ opened: hasStickyBar ? insets.bottom : bottom }}
@@ -48,11 +45,13 @@ export function Snackbar({
           marginBottom: bottom + SPACING.lg,
         }}
       >
-        <FloatingSurface radius="card">
-          <ChromeFontScale>{children}</ChromeFontScale>
-        </FloatingSurface>
+        <Animated.View entering={FadeInDown} exiting={FadeOut}>
+          <FloatingSurface radius="card">
+            <ChromeFontScale>{children}</ChromeFontScale>
+          </FloatingSurface>
+        </Animated.View>
       </KeyboardStickyView>
-    </Animated.View>
+    </View>
   );
 }
 
