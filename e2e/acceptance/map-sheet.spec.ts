@@ -42,3 +42,21 @@ test('the filter sheet fills a window that shrinks below its height', async ({
     .poll(async () => (await heading.boundingBox())?.y)
     .toBeLessThan(100);
 });
+
+test('the map takes taps between the legend and the locate button', async ({
+  createDevice,
+}) => {
+  const page = await createDevice();
+  await page.goto('/');
+  await expect(getRows(page).nth(1)).toBeInViewport();
+
+  const isMapTopmost = await page
+    .getByRole('button', { name: 'Go to my location' })
+    .evaluate((button) => {
+      const { left, top, width, height } = button.getBoundingClientRect();
+      const element = document.elementFromPoint(left - width, top + height / 2);
+      return Boolean(element?.closest('[data-testid=map]'));
+    });
+
+  expect(isMapTopmost).toBe(true);
+});

@@ -9,7 +9,7 @@ import { FloatingSurface } from '@/core/components/floating-surface';
 import { Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import type { Position } from '@/core/geography/position';
-import { MAX_CHROME_FONT_SCALE, SPACING } from '@/core/theme/tokens';
+import { MAX_CHROME_FONT_SCALE, SIZES, SPACING } from '@/core/theme/tokens';
 import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
 
 import { strings } from '../../../strings';
@@ -65,25 +65,29 @@ export function BottomControls({
     };
   });
   return (
-    <Animated.View
-      aria-hidden={isCovered}
-      style={[styles.container, positionStyle]}
-    >
-      <Legend />
-      <LocateButton onLocate={onLocate} />
-    </Animated.View>
+    // In a browser, one full-width view would block the pins between the two.
+    <>
+      <Animated.View
+        aria-hidden={isCovered}
+        style={[styles.control, { left: SPACING.lg }, positionStyle]}
+      >
+        <Legend />
+      </Animated.View>
+      <Animated.View
+        aria-hidden={isCovered}
+        style={[styles.control, { right: SPACING.lg }, positionStyle]}
+      >
+        <LocateButton onLocate={onLocate} />
+      </Animated.View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
+  control: {
     position: 'absolute',
     top: 0,
-    left: SPACING.lg,
-    right: SPACING.lg,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
   },
 });
