@@ -23,11 +23,16 @@ test('outbox', async ({ createDevice }) => {
   await page.getByText('Pending', { exact: true }).click();
   await captureScreen(page, 'outbox-offline');
 
+  await failResponse(page, '/sightings');
+  await setOffline(page, false);
+  await expect(page.getByText(/Trying again soon/).last()).toBeVisible();
+  await captureScreen(page, 'outbox-retrying');
+
   await failResponse(page, '/sightings', {
     status: 400,
     code: 'observed_too_long_ago',
   });
-  await setOffline(page, false);
+  await page.getByRole('button', { name: 'Retry' }).click();
   await expect(
     page.getByRole('alert').getByText(/more than 7 days old/)
   ).toBeVisible();

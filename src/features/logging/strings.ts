@@ -129,7 +129,7 @@ export const strings = {
     refusedEdit: 'Your edit wasn’t saved.',
     sending: 'Sending…',
     waitingForNetwork: 'Sends when you’re online',
-    retrying: 'Didn’t go through. Trying again soon',
+    retrying: 'Not sent. Trying again soon',
     needsAttention: 'Needs your attention',
     offline: 'You’re offline. These post when you’re back.',
     retry: 'Retry',
