@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 
+import { LIMITS } from '@/core/api/generated/limits';
 import type { Schemas } from '@/core/api/types';
 
 import {
@@ -74,6 +75,12 @@ test('map list and search with the longest text', async ({ createDevice }) => {
     'map-search-longest',
     page.getByText('Statue of Liberty')
   );
+
+  await page
+    .getByRole('searchbox')
+    .fill('W'.repeat(LIMITS.geography.maxTownQueryLength));
+  await expect(page.getByText(/^Nothing matches/)).toBeVisible();
+  await captureScreen(page, 'map-search-empty-longest');
 });
 
 test('map filters', async ({ createDevice }) => {

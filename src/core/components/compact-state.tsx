@@ -21,7 +21,7 @@ export function CompactState({
   const Title = isAnnounced ? AlertText : Text;
   return (
     <Column gap="sm" align="flex-start">
-      <Column gap="xxs">
+      <Column gap="xxs" style={{ alignSelf: 'stretch' }}>
         <Title role="heading" variant="bodyStrong">
           {title}
         </Title>

@@ -51,7 +51,7 @@ export function EmptyState({
           />
         </Column>
       )}
-      <Column gap="xs">
+      <Column gap="xs" style={{ alignSelf: 'stretch' }}>
         <Title role="heading" variant="sectionTitle" isCentered>
           {title}
         </Title>
