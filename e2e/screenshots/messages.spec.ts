@@ -100,6 +100,13 @@ test('inbox thread with a photo', async ({ moderatorPage: page }) => {
   await captureScreen(page, 'message-photo');
 });
 
+test('message photo that fails to load', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto(`/message-photo/${randomUUID()}`);
+  await expect(page.getByText('The photo didn’t load.')).toBeVisible();
+  await captureScreen(page, 'message-photo-error');
+});
+
 test('inbox thread without messages', async ({ moderatorPage: page }) => {
   const account = await createUser();
   await page.goto(`/moderation/inbox/${account.id}`);

@@ -22,6 +22,7 @@ export const strings = {
       `${position} of ${count}`,
     previous: 'Previous photo',
     next: 'Next photo',
+    loadFailed: 'The photo didn’t load.',
   },
   camera: {
     shutter: 'Take picture',

@@ -1,3 +1,4 @@
+import type { ImageProps } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 
@@ -6,7 +7,8 @@ import { Column } from '@/core/components/layout';
 
 import { getPhotoPath, RemotePhoto } from './remote-photo';
 
-interface ProgressivePhotoProps {
+/** `onLoad` and `onError` report the full photo, not the thumbnail. */
+interface ProgressivePhotoProps extends Pick<ImageProps, 'onLoad' | 'onError'> {
   readonly storageKey: string;
   readonly size: { readonly width: number; readonly height: number };
   /** Keeps every pixel in memory, for zooming. */
@@ -18,6 +20,8 @@ export function ProgressivePhoto({
   storageKey,
   size,
   isFullResolution,
+  onLoad,
+  onError,
 }: ProgressivePhotoProps): ReactNode {
   const path = getPhotoPath(storageKey);
 
@@ -25,7 +29,13 @@ export function ProgressivePhoto({
     <Column align="center" justify="center" style={size}>
       <Icon icon={ImageIcon} size="xl" color="textSecondary" />
       <RemotePhoto path={path} isThumbnail isOverlay />
-      <RemotePhoto path={path} allowDownscaling={!isFullResolution} isOverlay />
+      <RemotePhoto
+        path={path}
+        allowDownscaling={!isFullResolution}
+        isOverlay
+        onLoad={onLoad}
+        onError={onError}
+      />
     </Column>
   );
 }

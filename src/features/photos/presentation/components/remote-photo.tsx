@@ -27,6 +27,7 @@ export function RemotePhoto({
   isThumbnail,
   isOverlay,
   style,
+  onError,
   ...props
 }: RemotePhotoProps): ReactNode {
   const { colors } = useTheme();
@@ -42,7 +43,10 @@ export function RemotePhoto({
     <Image
       // expo-image never repeats a failed request, so a reconnection remounts it.
       key={failedUri === uri && !isOnline ? 'failed' : 'active'}
-      onError={() => setFailedUri(uri)}
+      onError={(event) => {
+        setFailedUri(uri);
+        onError?.(event);
+      }}
       source={source}
       recyclingKey={uri}
       cachePolicy="memory-disk"

@@ -5,19 +5,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Banner } from '@/core/components/banner';
 import { FloatingSurface } from '@/core/components/floating-surface';
 import { IconButton } from '@/core/components/icon-button';
 import { Column } from '@/core/components/layout';
 import { StatusText } from '@/core/components/status-text';
 import { strings as coreStrings } from '@/core/i18n/strings';
 import { goBack } from '@/core/navigation/go-back';
-import { SPACING } from '@/core/theme/tokens';
+import { ChromeFontScale } from '@/core/theme/font-scale-limit';
+import { SIZES, SPACING } from '@/core/theme/tokens';
 
 import { strings } from '../../../strings';
 
 interface ViewerControlsProps {
   readonly index: number;
   readonly photoCount: number;
+  readonly hasLoadFailed: boolean;
+  readonly onRetry: () => void;
   readonly onIndexChange: (index: number) => void;
 }
 
@@ -25,12 +29,25 @@ interface ViewerControlsProps {
 export function ViewerControls({
   index,
   photoCount,
+  hasLoadFailed,
+  onRetry,
   onIndexChange,
 }: ViewerControlsProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const top = insets.top + SPACING.sm;
   return (
     <>
-      <Column style={[styles.close, { top: insets.top + SPACING.sm }]}>
+      {hasLoadFailed && (
+        <Column style={[styles.banner, { top }]}>
+          <ChromeFontScale>
+            <Banner
+              message={strings.viewer.loadFailed}
+              action={{ label: coreStrings.retry, onPress: onRetry }}
+            />
+          </ChromeFontScale>
+        </Column>
+      )}
+      <Column style={[styles.close, { top }]}>
         <IconButton
           icon={X}
           accessibilityLabel={coreStrings.close}
@@ -65,6 +82,13 @@ export function ViewerControls({
 }
 
 const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    // Centres the banner on the close button, which lacks its padding.
+    marginTop: -SPACING.xs,
+    left: SPACING.lg,
+    right: SPACING.lg + SIZES.touchTarget + SPACING.sm,
+  },
   close: { position: 'absolute', right: SPACING.lg },
   pager: {
     position: 'absolute',

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once, union, without } from 'es-toolkit';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -49,6 +49,13 @@ export function PhotoViewer({
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   const [handlePull] = useState(createPullHandler);
+  const [failedIndexes, setFailedIndexes] = useState<number[]>([]);
+  const [retryCount, setRetryCount] = useState(0);
+
+  const retryLoad = (): void => {
+    setFailedIndexes([]);
+    setRetryCount(retryCount + 1);
+  };
 
   const renderPhoto = useCallback(
     (photo: Photo, photoIndex: number) => (
@@ -58,13 +65,21 @@ export function PhotoViewer({
         aria-label={strings.photoLabel(photoIndex + 1, photos.length)}
       >
         <ProgressivePhoto
+          // A remount repeats the request.
+          key={retryCount}
           storageKey={photo.storageKey}
           size={fitContainer(photo.width / photo.height, { width, height })}
           isFullResolution
+          onLoad={() =>
+            setFailedIndexes((indexes) => without(indexes, photoIndex))
+          }
+          onError={() =>
+            setFailedIndexes((indexes) => union(indexes, [photoIndex]))
+          }
         />
       </View>
     ),
-    [width, height, photos.length]
+    [width, height, photos.length, retryCount]
   );
 
   return (
@@ -83,6 +98,8 @@ export function PhotoViewer({
         <ViewerControls
           index={index}
           photoCount={photos.length}
+          hasLoadFailed={failedIndexes.includes(index)}
+          onRetry={retryLoad}
           onIndexChange={(nextIndex) => {
             setIndex(nextIndex);
             galleryRef.current?.setIndex(nextIndex);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -17,6 +17,19 @@ function renderViewer(index, storageKeys = ['k1', 'k2', 'k3']) {
     url: `/sighting/a/photos?index=${index}`,
     api: { getSighting: () => createSighting({ id: 'a', photos }) },
   });
+}
+
+function getFullPhoto() {
+  return screen.container.queryAll(
+    ({ props }) =>
+      props.source?.[0]?.uri === 'https://api.rollby.test/photos/k1'
+  )[0];
+}
+
+async function renderFailedPhoto() {
+  await renderViewer(0);
+  await screen.findByText('1 of 3');
+  await fireEvent(getFullPhoto(), 'error', { nativeEvent: {} });
 }
 
 test.each([
@@ -43,6 +56,37 @@ test('steps to the next photo without a swipe', async () => {
   await pressButton('Next photo');
 
   expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
+});
+
+test('shows an error when the photo fails to load', async () => {
+  await renderFailedPhoto();
+
+  expect(screen.getByText('The photo didn’t load.')).toBeOnTheScreen();
+});
+
+test('mounts a failed photo again on retry', async () => {
+  await renderFailedPhoto();
+  const failedPhoto = getFullPhoto();
+
+  await pressButton('Try again');
+
+  expect(getFullPhoto() === failedPhoto).toBe(false);
+});
+
+test('hides the error when the failed photo loads', async () => {
+  await renderFailedPhoto();
+
+  await fireEvent(getFullPhoto(), 'load', { nativeEvent: {} });
+
+  expect(screen.queryByText('The photo didn’t load.')).toBeNull();
+});
+
+test('hides the error of one photo on the next photo', async () => {
+  await renderFailedPhoto();
+
+  await pressButton('Next photo');
+
+  expect(screen.queryByText('The photo didn’t load.')).toBeNull();
 });
 
 test('navigates to the sighting when it has no photos left', async () => {
