@@ -15,7 +15,10 @@ import type { SightingChange } from '@/features/sightings/domain/sighting';
 
 import { mergePinChanges, parsePinColumns, type Pin } from '../domain/pins';
 
-/** Catch-up keeps pins current. This only recovers from a failed reload. */
+/**
+ * Catch-up keeps pins current. This only recovers from a failed reload, and
+ * each live change restarts the interval.
+ */
 const RELOAD_INTERVAL_MS = 10 * 60 * 1000;
 
 export interface PinSet {
@@ -37,10 +40,14 @@ export function usePinSet(
 
   useSightingChanges((changes) => {
     for (const buffer of changeBuffers) buffer.push(...changes);
+    const cachedQuery = queryClient.getQueryCache().find({ queryKey });
+    const error = cachedQuery?.state.error;
     queryClient.setQueryData<PinSet>(
       queryKey,
       (data) => data && { ...data, pins: mergePinChanges(data.pins, changes) }
     );
+    // `setQueryData` clears the error of a failed reload, but `pins` is still stale.
+    if (error) cachedQuery.setState({ status: 'error', error });
   });
 
   return useQuery({

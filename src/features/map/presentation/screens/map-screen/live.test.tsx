@@ -3,6 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { LIGHT_COLORS } from '@/core/theme/colors';
 import { hasFillColor } from '@/test/elements';
+import { throwApiError } from '@/test/fake-api';
 import {
   createMapSighting,
   createPinSet,
@@ -68,6 +69,20 @@ test('a pin deleted while disconnected is removed on reconnect', async () => {
   await act(() => void app.socket.connect());
 
   expect(await screen.findByText('0 sightings')).toBeOnTheScreen();
+});
+
+test('a live sighting does not clear the error of a failed reload', async () => {
+  const app = await renderMap([]);
+  app.api.handlers.listPins = () => throwApiError(500, 'internal_error');
+  await app.setOnline(false);
+  await app.setOnline(true);
+  await app.advanceTime(2000);
+  await screen.findByText('The map couldn’t refresh.');
+
+  await app.emit('sighting:new', createMapSighting(1));
+  await screen.findByText('1 sighting');
+
+  expect(screen.getByText('The map couldn’t refresh.')).toBeOnTheScreen();
 });
 
 test('the sheet shows the reconnecting status when the connection is lost', async () => {
