@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
 import type { OperationId } from '@/core/api/types';
 import { type ApiCache, useApiCache } from '@/core/api/use-api-cache';
@@ -103,4 +103,24 @@ export function useSightingChanges(listener: SightingChangeListener): void {
     () => changeBatch.subscribe(({ changes }) => handleChanges(changes)),
     [changeBatch]
   );
+}
+
+/**
+ * Like {@link useSightingChanges}, but buffers the changes while `isDeferred`.
+ * A response in flight can predate them, so `listener` must run after it.
+ */
+export function useDeferredSightingChanges(
+  listener: SightingChangeListener,
+  isDeferred: boolean
+): void {
+  const deferredChanges = useRef<SightingChange[]>([]);
+
+  useSightingChanges((changes) => {
+    if (isDeferred) deferredChanges.current.push(...changes);
+    else listener(changes);
+  });
+  useEffect(() => {
+    if (!isDeferred && deferredChanges.current.length > 0)
+      listener(deferredChanges.current.splice(0));
+  });
 }

@@ -5,13 +5,10 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useApiCache } from '@/core/api/use-api-cache';
 
 import { mayAffectResult } from '../domain/changes';
-import {
-  isPublished,
-  type Sighting,
-  type SightingChange,
-} from '../domain/sighting';
+import { isPublished, type Sighting } from '../domain/sighting';
 import {
   OWN_SIGHTING_OPERATIONS,
+  useDeferredSightingChanges,
   useSightingChanges,
 } from './sighting-changes';
 
@@ -26,20 +23,9 @@ export function useRefetchOnChanges(
   predicate: (sighting: Sighting) => boolean,
   sightingIds: readonly string[] = []
 ): void {
-  // A response in flight can predate a change, and hold other `sightingIds`.
-  const deferredChanges = useRef<SightingChange[]>([]);
-
-  function refetchIfAffected(changes: readonly SightingChange[]): void {
+  useDeferredSightingChanges((changes) => {
     if (mayAffectResult(changes, predicate, sightingIds)) void refetch();
-  }
-
-  useSightingChanges((changes) => {
-    if (isFetching) deferredChanges.current.push(...changes);
-    else refetchIfAffected(changes);
-  });
-  useEffect(() => {
-    if (!isFetching) refetchIfAffected(deferredChanges.current.splice(0));
-  });
+  }, isFetching);
 }
 
 /**

@@ -5,7 +5,7 @@ import { type ApiList, useApiList } from '@/core/api/use-api-list';
 import { matchesListQuery, type SightingListQuery } from '../domain/list-query';
 import { isPublished, type Sighting } from '../domain/sighting';
 import { useDeletedSightingIds } from './deleted-sightings';
-import { useSightingChanges } from './sighting-changes';
+import { useDeferredSightingChanges } from './sighting-changes';
 
 export interface SightingListResult {
   readonly list: ApiList<Sighting>;
@@ -24,7 +24,7 @@ export function useSightingList(query: SightingListQuery): SightingListResult {
   const deletedIds = useDeletedSightingIds();
   const { data } = list;
 
-  useSightingChanges((changes) => {
+  useDeferredSightingChanges((changes) => {
     if (!data) return;
     // Merging a change into the cache neither adds nor moves an item.
     const isListStale = changes.filter(isPublished).some((sighting) => {
@@ -34,7 +34,7 @@ export function useSightingList(query: SightingListQuery): SightingListResult {
         : listedSighting !== undefined;
     });
     if (isListStale) void list.refetch();
-  });
+  }, list.isLoading);
 
   const sightings = useMemo(
     () => data?.filter(({ id }) => !deletedIds.has(id)),

@@ -88,6 +88,18 @@ test('a new sighting is added to a list whose reload is in flight', async () => 
   expect(await screen.findByText('Tiffin, OH')).toBeOnTheScreen();
 });
 
+test('a new sighting is added to a list whose first load is in flight', async () => {
+  const staleResponse = Promise.withResolvers();
+  const app = await renderListScreen(() => staleResponse.promise);
+  await app.advanceTime(100);
+  app.api.handlers.listSightings = () => createPage([deshler, fostoria]);
+
+  await app.emit('sighting:new', deshler);
+  staleResponse.resolve(createPage([fostoria]));
+
+  expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
+});
+
 test('an edit of the time reorders the list', async () => {
   function LocalityScreen() {
     const { sightings } = useSightingList({ userId: fostoria.userId });
