@@ -29,7 +29,7 @@ describe('time', () => {
     ['from another day', '2027:01:02', '00:22:00', '2027-01-09T21:25:00.000Z'],
     ['malformed', '', '', '2027-01-09T21:25:00.000Z'],
   ])(
-    'without an offset, and with a GPS time that is %s',
+    'without an offset, a GPS time that is %s (%j, %j) gives %s',
     (_name, GPSDateStamp, GPSTimeStamp, expected) => {
       const { takenAt } = readPhotoOrigin({
         DateTimeOriginal: '2027:01:09 16:25:00',
