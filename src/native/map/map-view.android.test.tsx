@@ -4,6 +4,7 @@ import { createRef } from 'react';
 import type { MapHandle } from '@/core/services/map-view';
 import {
   COORDINATE,
+  createMap,
   mockMap,
   POSITION,
   renderNativeMap,
@@ -67,4 +68,40 @@ test('defers the padding until the map is ready', async () => {
     left: 0,
     right: 0,
   });
+});
+
+describe('a padding change after `moveCamera`', () => {
+  const padding = { top: 180, bottom: 343 };
+
+  async function renderAnimatingMap() {
+    const ref = createRef<MapHandle>();
+    const map = await renderNativeMap({ ref });
+    await fireEvent(map, 'mapReady');
+    await act(() => ref.current?.moveCamera({ center: POSITION, zoom: 12 }));
+    return map;
+  }
+
+  test('sets the camera of the animation that it cancels', async () => {
+    await renderAnimatingMap();
+
+    await screen.rerender(createMap({ padding }));
+
+    expect(mockMap.setCamera).toHaveBeenCalledWith(
+      expect.objectContaining({ center: COORDINATE, zoom: 12 })
+    );
+  });
+
+  test.each([
+    ['regionChangeComplete', false],
+    ['regionChangeStart', true],
+  ])(
+    'sets no camera after %s with isGesture: %s',
+    async (eventName, isGesture) => {
+      await fireEvent(await renderAnimatingMap(), eventName, {}, { isGesture });
+
+      await screen.rerender(createMap({ padding }));
+
+      expect(mockMap.setCamera).not.toHaveBeenCalled();
+    }
+  );
 });

@@ -46,6 +46,7 @@ export function MapView({
   const { scheme, colors } = useTheme();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const mapRef = useRef<NativeMap>(null);
+  const isAnimatingRef = useRef(false);
   const [isReady, setIsReady] = useState(false);
   /** The last camera that the app requested or the native map reported. */
   const [lastCamera, setLastCamera] = useState<MapCamera>();
@@ -61,10 +62,16 @@ export function MapView({
 
   function moveCamera(camera: MapCamera): void {
     setLastCamera(camera);
-    if (layout && isReady)
-      mapRef.current?.animateCamera(toNativeCamera(camera, layout.height));
+    if (!layout || !isReady) return;
+    isAnimatingRef.current = true;
+    mapRef.current?.animateCamera(toNativeCamera(camera, layout.height));
   }
   useImperativeHandle(ref, () => ({ moveCamera }));
+
+  function applyLastCamera(): void {
+    if (layout && lastCamera)
+      mapRef.current?.setCamera(toNativeCamera(lastCamera, layout.height));
+  }
 
   function reportViewport(): void {
     const map = mapRef.current;
@@ -80,14 +87,17 @@ export function MapView({
     );
   }
 
-  // On iOS, setting the padding changes the bounds and moves no camera.
-  const handlePaddingChange = useEffectEvent(reportViewport);
+  // On Android, setting the padding cancels an animation. On iOS, it changes
+  // the bounds and moves no camera.
+  const handlePaddingChange = useEffectEvent(() => {
+    if (Platform.OS === 'android' && isAnimatingRef.current) applyLastCamera();
+    else reportViewport();
+  });
   useEffect(() => handlePaddingChange(), [padding?.top, padding?.bottom]);
 
   const handleReady = useEffectEvent(() => {
     // `lastCamera` can change between the mount and the ready event.
-    if (layout && lastCamera)
-      mapRef.current?.setCamera(toNativeCamera(lastCamera, layout.height));
+    applyLastCamera();
     reportViewport();
   });
   useEffect(() => {
@@ -132,7 +142,13 @@ export function MapView({
           rotateEnabled={false}
           pitchEnabled={false}
           onMapReady={() => setIsReady(true)}
-          onRegionChangeComplete={reportViewport}
+          onRegionChangeStart={(_region, { isGesture }) => {
+            if (isGesture) isAnimatingRef.current = false;
+          }}
+          onRegionChangeComplete={() => {
+            isAnimatingRef.current = false;
+            reportViewport();
+          }}
           onPress={handlePress}
           onMarkerPress={({ nativeEvent }) => onMarkerPress?.(nativeEvent.id)}
         >
