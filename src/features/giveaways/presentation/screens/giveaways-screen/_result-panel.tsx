@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactNode } from 'react';
 
+import { IconCircle } from '@/core/components/icon';
 import { ListRow } from '@/core/components/list-row';
 import { Text } from '@/core/components/text';
 import { useSession } from '@/core/session/session-context';
@@ -29,8 +30,9 @@ export function ResultPanel({
   if (giveaway.winner?.id === accountId) {
     return (
       <ListRow
-        icon={PartyPopper}
+        leading={<IconCircle icon={PartyPopper} size="lg" />}
         title={strings.result.viewerWon}
+        titleVariant="bodyStrong"
         subtitle={strings.result.claimPrize}
         onPress={() => router.push('/messages')}
       />
