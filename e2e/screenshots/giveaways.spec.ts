@@ -17,6 +17,7 @@ const LONG_TITLE =
   'Win a weekend for two at the Horseshoe Curve with a cab ride';
 const LONG_DESCRIPTION =
   'Two nights trackside, with breakfast and a tour. '.repeat(10);
+const LONG_RULES = 'Open to US residents aged 18 or older. '.repeat(102);
 
 const SCREENS = [
   { name: 'giveaways', path: '/giveaways', role: 'user' },
@@ -49,6 +50,20 @@ for (const { name, path, role } of SCREENS) {
     role,
     emptyText: 'No giveaways',
   });
+
+  test(`${name} with the longest text`, async ({ createDevice }) => {
+    const page = await createDevice({ account: await getDemoAccount(role) });
+    await transformItems<Schemas['Giveaway']>(page, path, (giveaway) => ({
+      ...giveaway,
+      title: LONG_TITLE,
+      description: LONG_DESCRIPTION,
+      entryCount: 12_480,
+      hasEntered: true,
+    }));
+    await page.goto(path);
+    await expect(page.getByText('12,480 entries').first()).toBeVisible();
+    await captureScreen(page, `${name}-longest`);
+  });
 }
 
 test('giveaways as a guest, with the rules open', async ({ createDevice }) => {
@@ -58,18 +73,20 @@ test('giveaways as a guest, with the rules open', async ({ createDevice }) => {
   await captureScreen(page, 'giveaways-guest');
 });
 
-test('giveaways with the longest text', async ({ createDevice }) => {
-  const page = await createDevice({ account: await getDemoAccount() });
-  await transformItems<Schemas['Giveaway']>(page, '/giveaways', (giveaway) => ({
-    ...giveaway,
-    title: LONG_TITLE,
-    description: LONG_DESCRIPTION,
-    entryCount: 12_480,
-    hasEntered: true,
-  }));
+test('a giveaway that the viewer won', async ({ createDevice }) => {
+  const account = await getDemoAccount();
+  const page = await createDevice({ account });
+  await transformItems<Schemas['Giveaway']>(
+    page,
+    '/giveaways',
+    ({ winner, ...giveaway }) => ({
+      ...giveaway,
+      winner: winner && { ...winner, id: account.id },
+    })
+  );
   await page.goto('/giveaways');
-  await expect(page.getByText('12,480 entries').first()).toBeVisible();
-  await captureScreen(page, 'giveaways-longest');
+  const resultRow = page.getByRole('button', { name: 'You won!' });
+  await captureScreen(page, 'giveaways-won', resultRow);
 });
 
 test('giveaway form', async ({ moderatorPage: page }) => {
@@ -95,6 +112,13 @@ test('giveaway form with the longest text', async ({ moderatorPage: page }) => {
   await page.getByRole('textbox', { name: 'Title' }).fill(LONG_TITLE);
   await page.getByRole('textbox', { name: 'Prize' }).fill(LONG_DESCRIPTION);
   await captureScreen(page, 'giveaway-form-longest');
+
+  await page.getByRole('textbox', { name: 'Official rules' }).fill(LONG_RULES);
+  await captureScreen(
+    page,
+    'giveaway-form-longest-rules',
+    page.getByText('Official rules')
+  );
 });
 
 testQueryStates({

@@ -100,6 +100,10 @@ test("a follower's profile with the longest text", async ({ createDevice }) => {
   await page.goto(`/user/${viewer.id}/follows`);
   await expect(page.getByText(`@${follower.handle}`)).toBeVisible();
   await captureScreen(page, 'followers-longest');
+
+  await page.goto('/people');
+  await expect(page.getByText(`@${follower.handle}`)).toBeVisible();
+  await captureScreen(page, 'people-longest');
 });
 
 test('a profile without sightings, offline', async ({ createDevice }) => {
