@@ -76,7 +76,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     slug: 'rollby',
     scheme: 'rollby',
     description: 'Log train sightings and watch them on a live track map.',
-    version: '0.2.1',
+    version: '0.3.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
