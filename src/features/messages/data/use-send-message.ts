@@ -23,6 +23,8 @@ export function useSendMessage(): (message: Message) => void {
   const store = useStoreApi(unsentStore);
   const { addMessage } = useMessageCache();
   const { mutate } = useApiMutation('sendMessage', {
+    // The server orders a thread by arrival, so one is sent at a time.
+    scope: { id: 'sendMessage' },
     onSuccess: addMessage,
     onError: (error, { body }) => statuses.setState({ [body.id]: error.code }),
   });

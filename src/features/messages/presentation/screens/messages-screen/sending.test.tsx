@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { createPage, throwApiError } from '@/test/fake-api';
+import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import { createMessage } from '@/test/messages';
 import { pressButton } from '@/test/press';
 import { renderScreen } from '@/test/render-screen';
@@ -57,6 +57,19 @@ test('moves the text from the composer to the thread at once', async () => {
 
   expect(screen.getByText('Hello')).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('sends a message only after the preceding one settles', async () => {
+  const { api } = await renderThread({ sendMessage: neverRespond });
+
+  for (const text of ['First', 'Second']) {
+    await typeMessage(text);
+    await pressButton('Send');
+  }
+
+  expect(api.getInputs('sendMessage')).toMatchObject([
+    { body: { text: 'First' } },
+  ]);
 });
 
 // Android resets a removed `numberOfLines` to 1, and then draws only one line.
