@@ -9,11 +9,13 @@ import { uploadPhoto } from '@/features/photos/data/upload-photo';
 
 import type { AvatarChange, ProfileForm } from '../domain/profile-form';
 
-/** Uploads a picked avatar, then saves the whole form in one request. */
+type ProfileChanges = Partial<ProfileForm> & Pick<ProfileForm, 'avatar'>;
+
+/** Uploads a picked avatar, then saves every change in one request. */
 export function useSaveProfile(): UseMutationResult<
   unknown,
   Error,
-  ProfileForm
+  ProfileChanges
 > {
   const api = useApi();
   const cache = useApiCache();
@@ -27,7 +29,7 @@ export function useSaveProfile(): UseMutationResult<
     return avatar.kind === 'removed' ? null : undefined;
   }
 
-  return useMutation<unknown, Error, ProfileForm>({
+  return useMutation<unknown, Error, ProfileChanges>({
     async mutationFn({ handle, bio, avatar }) {
       const avatarKey = await resolveAvatarKey(avatar);
       return updateCurrentUser({ body: { handle, bio, avatarKey } });

@@ -64,15 +64,22 @@ export function EditProfileForm({
     }
   }
 
-  const submitForm = handleSubmit((values) =>
-    profileUpdate.mutate(values, {
+  const { dirtyFields } = formState;
+  const submitForm = handleSubmit((values) => {
+    // An unedited field may predate a change on another device.
+    const changes = {
+      handle: dirtyFields.handle ? values.handle : undefined,
+      bio: dirtyFields.bio ? values.bio : undefined,
+      avatar: values.avatar,
+    };
+    profileUpdate.mutate(changes, {
       onSuccess() {
         showToast(edit.saved);
         leaveScreen();
       },
       onError: showFailure,
-    })
-  );
+    });
+  });
   const failureMessage = formState.errors.root?.message;
 
   return (

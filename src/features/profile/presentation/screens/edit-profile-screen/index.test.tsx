@@ -33,12 +33,21 @@ test('saves a trimmed bio', async () => {
   expect(getSavedBody(app).bio).toBe('Trackside.');
 });
 
-test('sends no avatar when it is unchanged', async () => {
+test('sends no unedited field, which another device may have changed', async () => {
   const app = await renderEditor();
 
   await pressButton('Save');
 
-  expect(getSavedBody(app)).toEqual({ handle: 'railfan', bio: '' });
+  expect(getSavedBody(app)).toEqual({});
+});
+
+test('saves an edited handle', async () => {
+  const app = await renderEditor();
+
+  await userEvent.paste(await screen.findByLabelText('Handle'), 'casey');
+  await pressButton('Save');
+
+  expect(getSavedBody(app).handle).toBe('casey');
 });
 
 test('uploads a picked photo as the avatar', async () => {
