@@ -68,8 +68,6 @@ export const strings = {
     removePhoto: 'Remove photo',
     bio: 'Bio',
     bioPlaceholder: 'Where do you watch trains?',
-    bioTooLong: (maxLength: number): string =>
-      `Keep your bio to ${maxLength} characters.`,
     save: 'Save',
     saved: 'Profile saved',
     offline: 'You’re offline. Reconnect to save your profile.',

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { LIMITS } from '@/core/api/generated/limits';
+import { strings as coreStrings } from '@/core/i18n/strings';
 import { handleSchema } from '@/features/auth/domain/handle';
-
-import { strings } from '../strings';
 
 const { maxBioLength } = LIMITS.accounts;
 
@@ -17,10 +16,7 @@ export type AvatarChange = z.infer<typeof avatarChangeSchema>;
 
 export const profileFormSchema = z.object({
   handle: handleSchema,
-  bio: z
-    .string()
-    .trim()
-    .max(maxBioLength, strings.edit.bioTooLong(maxBioLength)),
+  bio: z.string().trim().max(maxBioLength, coreStrings.tooLong(maxBioLength)),
   avatar: avatarChangeSchema,
 });
 

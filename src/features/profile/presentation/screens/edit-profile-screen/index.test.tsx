@@ -89,7 +89,7 @@ test('refuses a bio over 160 characters', async () => {
   await pressButton('Save');
 
   expect(
-    await screen.findByText('Keep your bio to 160 characters.')
+    await screen.findByText('Keep it to 160 characters.')
   ).toBeOnTheScreen();
 });
 
