@@ -48,15 +48,16 @@ export function AlertRadius({
   }
 
   // A screen reader changes the value without a release event.
-  const saveIdleRadius = useEffectEvent(saveRadius);
+  const savePendingRadius = useEffectEvent(() => {
+    if (draggedRadiusMi !== null) saveRadius(draggedRadiusMi);
+  });
   useEffect(() => {
     if (draggedRadiusMi === null) return;
-    const timer = setTimeout(
-      () => saveIdleRadius(draggedRadiusMi),
-      SAVE_DELAY_MS
-    );
+    const timer = setTimeout(() => savePendingRadius(), SAVE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [draggedRadiusMi]);
+  // The screen can close before the timer fires.
+  useEffect(() => () => savePendingRadius(), []);
 
   return (
     <Column

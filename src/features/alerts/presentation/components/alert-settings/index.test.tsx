@@ -156,6 +156,19 @@ test.each([
   }
 );
 
+test("saves a screen reader's radius when the screen closes at once", async () => {
+  const { api } = await renderSettings({ alertsOn: true });
+  await fireEvent(
+    screen.getByRole('adjustable', { name: 'Radius from home' }),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'increment' } }
+  );
+
+  await act(() => router.replace('/profile'));
+
+  await waitForSavedChange(api, { alertRadiusMi: 30 });
+});
+
 test('starts quiet hours at 22:00-07:00', async () => {
   const { api } = await renderSettings();
 
