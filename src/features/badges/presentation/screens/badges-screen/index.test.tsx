@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createBadge } from '@/test/badges';
-import { createPage } from '@/test/fake-api';
+import { createPage, throwApiError } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
 
@@ -38,4 +38,17 @@ test('links to the giveaways', async () => {
   await userEvent.press(await screen.findByText('Giveaways'));
 
   expect(app.getPathname()).toBe('/giveaways');
+});
+
+test('offers a retry when the account does not load', async () => {
+  const app = await renderScreen(BadgesScreen, {
+    user: createCurrentUser(),
+    api: { getCurrentUser: () => throwApiError(500, 'internal_error') },
+  });
+
+  await app.advanceTime(5000);
+
+  expect(
+    await screen.findByRole('button', { name: 'Try again' })
+  ).toBeOnTheScreen();
 });

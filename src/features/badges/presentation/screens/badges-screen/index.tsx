@@ -8,6 +8,7 @@ import { ListRow } from '@/core/components/list-row';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { Text } from '@/core/components/text';
+import { useCurrentUser } from '@/features/auth/data/use-current-user';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { useBadges } from '../../../data/use-badges';
@@ -16,8 +17,11 @@ import { BadgeCard } from './_badge-card';
 import { BadgeSkeleton } from './_badge-skeleton';
 
 function BadgeList(): ReactNode {
-  const query = useBadges();
-  const badges = query.data;
+  const userQuery = useCurrentUser();
+  const badgeQuery = useBadges();
+  // `badgeQuery` is disabled until the account has loaded.
+  const query = userQuery.data ? badgeQuery : userQuery;
+  const badges = badgeQuery.data;
   return (
     <ScrollScreen title={strings.title} onRefresh={query.refetch}>
       {badges ? (
