@@ -75,6 +75,16 @@ test('is still shown after the app returns from the background', async () => {
   expect(screen.getByText('Badge earned')).toBeOnTheScreen();
 });
 
+test('is postponed while the app is offline', async () => {
+  const app = await renderCelebration([newBadge]);
+  await app.setOnline(false);
+  await app.advanceTime(6000);
+
+  await app.setOnline(true);
+
+  expect(screen.getByText('Badge earned')).toBeOnTheScreen();
+});
+
 test('does not repeat when marking the badge fails', async () => {
   const app = await renderCelebration([newBadge], {
     markBadgeSeen: () => throwApiError(500, 'internal_error'),

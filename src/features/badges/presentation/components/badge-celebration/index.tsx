@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useApiCache } from '@/core/api/use-api-cache';
 import { useApiMutation } from '@/core/api/use-api-mutation';
 import { overlayStore } from '@/core/components/overlays/use-overlays';
+import { useIsOnline } from '@/core/connectivity/connectivity-store';
 import { useIsInForeground } from '@/core/hooks/use-is-in-foreground';
 import { useServerEvent } from '@/core/realtime/use-realtime';
 import { useSession } from '@/core/session/session-context';
@@ -27,6 +28,8 @@ function AccountCelebration(): ReactNode {
     ({ code, isNew }) => isNew && !shownCodes.includes(code)
   );
   const isInForeground = useIsInForeground();
+  // Offline, `markBadgeSeen` fails, and the next launch would show the badge again.
+  const isOnline = useIsOnline();
   // Posting a sighting also shows a toast, in the same position.
   const isSuppressed = useStoreState(
     overlayStore,
@@ -39,7 +42,7 @@ function AccountCelebration(): ReactNode {
     <CelebrationCard
       key={code}
       badge={badge}
-      isPaused={isSuppressed || !isInForeground}
+      isPaused={isSuppressed || !isInForeground || !isOnline}
       onDismiss={() => {
         setShownCodes([...shownCodes, code]);
         markBadgeSeen({ path: { code } });
