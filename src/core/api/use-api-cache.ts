@@ -1,5 +1,10 @@
-import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit';
+import {
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { isEqual, noop } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useSession } from '../session/session-context';
@@ -21,24 +26,41 @@ export interface ApiCache {
     input: Input<Id>,
     data: Output<Id>
   ) => void;
-  /** Rewrites every cached `useApiQuery` response of the operation. */
+  /**
+   * Rewrites every cached `useApiQuery` response of the operation, and each one
+   * in flight when it arrives. So `updateData` must be idempotent.
+   */
   readonly update: <Id extends OperationId>(
     operationId: Id,
     updateData: (data: Output<Id>) => Output<Id>
   ) => void;
-  /** Rewrites every cached `useApiList` page of the operation. */
+  /** Like `update`, for every `useApiList` page of the operation. */
   readonly updateItems: <Id extends PagedOperationId>(
     operationId: Id,
     updatePage: (items: readonly PageItem<Id>[]) => readonly PageItem<Id>[]
   ) => void;
 }
 
-/** A write marks a query as fresh, so an unchanged one must not be written. */
-function discardIfUnchanged<Data>(
-  data: Data,
-  nextData: Data
-): Data | undefined {
-  return isEqual(data, nextData) ? undefined : nextData;
+function updateQueries<Data>(
+  queryClient: QueryClient,
+  keyPrefix: QueryKey,
+  updateData: (data: Data) => Data
+): void {
+  function updateQuery(queryKey: QueryKey): void {
+    queryClient.setQueryData<Data>(queryKey, (data) => {
+      const nextData = data && updateData(data);
+      // A write marks a query as fresh, so an unchanged one must not be written.
+      return isEqual(data, nextData) ? undefined : nextData;
+    });
+  }
+
+  const queries = queryClient.getQueryCache().findAll({ queryKey: keyPrefix });
+  for (const { queryKey, state, promise } of queries) {
+    updateQuery(queryKey);
+    // The response can predate the update, and replaces the cached data.
+    if (state.fetchStatus === 'fetching')
+      void promise?.then(() => updateQuery(queryKey), noop);
+  }
 }
 
 export function useApiCache(): ApiCache {
@@ -61,25 +83,23 @@ export function useApiCache(): ApiCache {
         );
       },
       update(operationId, updateData) {
-        queryClient.setQueriesData<Output<typeof operationId>>(
-          { queryKey: createQueryKey(operationId, accountId, 'single') },
-          (data) => data && discardIfUnchanged(data, updateData(data))
+        updateQueries(
+          queryClient,
+          createQueryKey(operationId, accountId, 'single'),
+          updateData
         );
       },
       updateItems(operationId, updatePage) {
-        queryClient.setQueriesData<
-          InfiniteData<Page<PageItem<typeof operationId>>>
-        >(
-          { queryKey: createQueryKey(operationId, accountId, 'pages') },
-          (data) =>
-            data &&
-            discardIfUnchanged(data, {
-              ...data,
-              pages: data.pages.map((page) => ({
-                ...page,
-                items: updatePage(page.items),
-              })),
-            })
+        updateQueries<InfiniteData<Page<PageItem<typeof operationId>>>>(
+          queryClient,
+          createQueryKey(operationId, accountId, 'pages'),
+          (data) => ({
+            ...data,
+            pages: data.pages.map((page) => ({
+              ...page,
+              items: updatePage(page.items),
+            })),
+          })
         );
       },
     }),

@@ -110,17 +110,17 @@ export function useSightingChanges(listener: SightingChangeListener): void {
  * A response in flight can predate them, so `listener` must run after it.
  */
 export function useDeferredSightingChanges(
-  listener: SightingChangeListener,
+  listener: (changes: readonly SightingChange[], wasDeferred: boolean) => void,
   isDeferred: boolean
 ): void {
   const deferredChanges = useRef<SightingChange[]>([]);
 
   useSightingChanges((changes) => {
     if (isDeferred) deferredChanges.current.push(...changes);
-    else listener(changes);
+    else listener(changes, false);
   });
   useEffect(() => {
     if (!isDeferred && deferredChanges.current.length > 0)
-      listener(deferredChanges.current.splice(0));
+      listener(deferredChanges.current.splice(0), true);
   });
 }

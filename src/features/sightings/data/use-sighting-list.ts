@@ -24,17 +24,18 @@ export function useSightingList(query: SightingListQuery): SightingListResult {
   const deletedIds = useDeletedSightingIds();
   const { data } = list;
 
-  useDeferredSightingChanges((changes) => {
+  useDeferredSightingChanges((changes, wasDeferred) => {
     if (!data) return;
     // Merging a change into the cache neither adds nor moves an item.
+    // `data` already has a deferred change, so its old `observedAt` is unknown.
     const isListStale = changes.filter(isPublished).some((sighting) => {
       const listedSighting = data.find(({ id }) => id === sighting.id);
       return matchesListQuery(sighting, query)
-        ? listedSighting?.observedAt !== sighting.observedAt
+        ? wasDeferred || listedSighting?.observedAt !== sighting.observedAt
         : listedSighting !== undefined;
     });
     if (isListStale) void list.refetch();
-  }, list.isLoading);
+  }, list.isFetching);
 
   const sightings = useMemo(
     () => data?.filter(({ id }) => !deletedIds.has(id)),

@@ -28,6 +28,11 @@ function ListScreen() {
   );
 }
 
+function LocalityScreen() {
+  const { sightings } = useSightingList({ userId: fostoria.userId });
+  return <Text>{sightings?.map(({ locality }) => locality).join(' > ')}</Text>;
+}
+
 function renderListScreen(listSightings, services) {
   return renderScreen(ListScreen, {
     Background: SightingSync,
@@ -101,12 +106,6 @@ test('a new sighting is added to a list whose first load is in flight', async ()
 });
 
 test('an edit of the time reorders the list', async () => {
-  function LocalityScreen() {
-    const { sightings } = useSightingList({ userId: fostoria.userId });
-    return (
-      <Text>{sightings?.map(({ locality }) => locality).join(' > ')}</Text>
-    );
-  }
   const app = await renderScreen(LocalityScreen, {
     Background: SightingSync,
     api: { listSightings: () => createPage([deshler, fostoria]) },
@@ -122,6 +121,58 @@ test('an edit of the time reorders the list', async () => {
   expect(
     await screen.findByText('Fostoria, OH > Deshler, OH')
   ).toBeOnTheScreen();
+});
+
+describe.each(['first load', 'reload'])('during the %s of a list', (phase) => {
+  /** Emits `change` before a response that lists Deshler and Fostoria. */
+  async function emitBeforeStaleResponse(change, listSightings = neverRespond) {
+    const staleResponse = Promise.withResolvers();
+    const isReload = phase === 'reload';
+    const app = await renderScreen(LocalityScreen, {
+      Background: SightingSync,
+      api: {
+        listSightings: () =>
+          isReload ? createPage([fostoria]) : staleResponse.promise,
+      },
+    });
+    await app.advanceTime(100);
+    if (isReload) {
+      app.api.handlers.listSightings = () => staleResponse.promise;
+      await app.emit('sighting:new', deshler);
+      await app.advanceTime(100);
+    }
+    app.api.handlers.listSightings = listSightings;
+
+    await app.emit('sighting:update', change);
+    staleResponse.resolve(createPage([deshler, fostoria]));
+    await app.advanceTime(100);
+  }
+
+  test('an edit changes the row', async () => {
+    await emitBeforeStaleResponse(
+      createEditedSighting(fostoria, { locality: 'Tiffin, OH' })
+    );
+
+    expect(screen.getByText('Deshler, OH > Tiffin, OH')).toBeOnTheScreen();
+  });
+
+  test('a hidden sighting has its row removed', async () => {
+    await emitBeforeStaleResponse({ id: 'a', status: 'hidden' });
+
+    expect(screen.getByText('Deshler, OH')).toBeOnTheScreen();
+  });
+
+  test('an edit of the time reorders the list', async () => {
+    const edited = createEditedSighting(deshler, {
+      observedAt: '2020-01-01T12:00:00.000Z',
+    });
+
+    await emitBeforeStaleResponse(edited, () => createPage([fostoria, edited]));
+
+    expect(
+      await screen.findByText('Fostoria, OH > Deshler, OH')
+    ).toBeOnTheScreen();
+  });
 });
 
 test('a reopened list has the sighting that arrived while it was closed', async () => {

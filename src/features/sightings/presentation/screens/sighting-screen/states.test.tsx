@@ -79,6 +79,20 @@ test('refetches a sighting that was hidden while its screen was closed', async (
   expect(await screen.findByText(HIDDEN_TITLE)).toBeOnTheScreen();
 });
 
+test('a slow response does not restore a hidden sighting', async () => {
+  const staleResponse = Promise.withResolvers();
+  const app = await renderSighting(sighting, {
+    api: { getSighting: () => staleResponse.promise },
+  });
+  await app.advanceTime(100);
+  app.api.handlers.getSighting = () => throwApiError(404, 'sighting_hidden');
+
+  await app.emit('sighting:update', { id: sighting.id, status: 'hidden' });
+  staleResponse.resolve(sighting);
+
+  expect(await screen.findByText(HIDDEN_TITLE)).toBeOnTheScreen();
+});
+
 test('opens from a cached list while offline', async () => {
   const app = await renderSighting(sighting, {
     url: '/',
