@@ -3,15 +3,16 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { useApi } from '@/core/api/api-provider';
 import { createQueryKey } from '@/core/api/query-keys';
 import type { Input } from '@/core/api/types';
 import { usePreviousData } from '@/core/api/use-previous-data';
 import { useSession } from '@/core/session/session-context';
-import { useSightingChanges } from '@/features/sightings/data/sighting-changes';
-import type { SightingChange } from '@/features/sightings/domain/sighting';
+import {
+  useRecordChanges,
+  useSightingChanges,
+} from '@/features/sightings/data/sighting-changes';
 
 import { mergePinChanges, parsePinColumns, type Pin } from '../domain/pins';
 
@@ -35,11 +36,9 @@ export function usePinSet(
   const queryClient = useQueryClient();
   const { accountId } = useSession();
   const queryKey = createQueryKey('listPins', accountId, 'single', { query });
-  // One per request in flight, whose response may predate these changes.
-  const [changeBuffers] = useState(() => new Set<SightingChange[]>());
+  const recordChanges = useRecordChanges();
 
   useSightingChanges((changes) => {
-    for (const buffer of changeBuffers) buffer.push(...changes);
     const cachedQuery = queryClient.getQueryCache().find({ queryKey });
     const error = cachedQuery?.state.error;
     queryClient.setQueryData<PinSet>(
@@ -53,13 +52,11 @@ export function usePinSet(
   return useQuery({
     queryKey,
     async queryFn({ signal }): Promise<PinSet> {
-      const buffer: SightingChange[] = [];
-      changeBuffers.add(buffer);
-      const { pins, isTruncated } = await api
-        .call('listPins', { query }, { signal })
-        .finally(() => changeBuffers.delete(buffer));
+      const [{ pins, isTruncated }, liveChanges] = await recordChanges(
+        api.call('listPins', { query }, { signal })
+      );
       return {
-        pins: mergePinChanges(parsePinColumns(pins), buffer),
+        pins: mergePinChanges(parsePinColumns(pins), liveChanges),
         isTruncated,
       };
     },

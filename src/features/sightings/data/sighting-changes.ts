@@ -124,3 +124,20 @@ export function useDeferredSightingChanges(
       listener(deferredChanges.current.splice(0), true);
   });
 }
+
+/**
+ * Returns a function that awaits `request`, and records the changes that arrive
+ * while it is in flight. Its response can predate them.
+ */
+export function useRecordChanges(): <Data>(
+  request: Promise<Data>
+) => Promise<readonly [response: Data, changes: readonly SightingChange[]]> {
+  const changeBatch = useStoreApi(changeBatchStore);
+  return async (request) => {
+    const recordedChanges: SightingChange[] = [];
+    const unsubscribe = changeBatch.subscribe(({ changes }) =>
+      recordedChanges.push(...changes)
+    );
+    return [await request.finally(unsubscribe), recordedChanges];
+  };
+}

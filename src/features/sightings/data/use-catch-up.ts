@@ -1,4 +1,5 @@
 import { useIsRestoring, useQuery } from '@tanstack/react-query';
+import { differenceBy } from 'es-toolkit';
 
 import { useApi } from '@/core/api/api-provider';
 import { createQueryKey } from '@/core/api/query-keys';
@@ -10,7 +11,7 @@ import { defineStore } from '@/core/stores/define-store';
 import { useStoreApi } from '@/core/stores/use-store';
 import { VISIBILITY_EVENT_OPERATIONS } from '@/features/follows/data/visibility-operations';
 
-import { useApplySightingChanges } from './sighting-changes';
+import { useApplySightingChanges, useRecordChanges } from './sighting-changes';
 
 const CATCH_UP_INTERVAL_MS = 60_000;
 const MAX_CHANGE_COUNT = 200;
@@ -38,6 +39,7 @@ export function useCatchUp(): void {
   const cache = useApiCache();
   const store = useStoreApi(catchUpStore);
   const applyChanges = useApplySightingChanges();
+  const recordChanges = useRecordChanges();
   const isRestoringCache = useIsRestoring();
   const { accountId } = useSession();
 
@@ -46,10 +48,12 @@ export function useCatchUp(): void {
     async queryFn({ signal }) {
       await store.hydration;
       const query = { since: store.getState().since, limit: MAX_CHANGE_COUNT };
-      const page = await api.call('listSightingChanges', { query }, { signal });
+      const [page, liveChanges] = await recordChanges(
+        api.call('listSightingChanges', { query }, { signal })
+      );
       // After a long gap, reloading costs less than paging through the changes.
       if (page.nextCursor) void cache.invalidate(SIGHTING_OPERATIONS);
-      else applyChanges(page.items);
+      else applyChanges(differenceBy(page.items, liveChanges, ({ id }) => id));
       if (page.isVisibilityChanged)
         void cache.invalidate(VISIBILITY_EVENT_OPERATIONS);
       await store.saveState(() => ({ since: page.nextSince }));

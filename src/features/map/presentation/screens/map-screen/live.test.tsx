@@ -55,6 +55,20 @@ test.each(['deleted', 'hidden'] as const)(
   }
 );
 
+test('a slow catch-up response does not restore a hidden sighting', async () => {
+  const sighting = createMapSighting(1);
+  const staleResponse = Promise.withResolvers();
+  const app = await renderMap([sighting], {
+    api: { listSightingChanges: () => staleResponse.promise },
+  });
+
+  await app.emit('sighting:update', { id: sighting.id, status: 'hidden' });
+  staleResponse.resolve(createChangePage({ items: [sighting] }));
+  await app.advanceTime(100);
+
+  expect(screen.getByText('0 sightings')).toBeOnTheScreen();
+});
+
 test('a pin deleted while disconnected is removed on reconnect', async () => {
   const sighting = createMapSighting(1);
   const app = await renderMap([sighting], {
