@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import * as Location from 'expo-location';
 import { err, ok } from 'neverthrow';
 
@@ -51,21 +52,42 @@ test('a silent fix does not request the permission', async () => {
 });
 
 test.each([
-  { isSilent: false, isEnabled: false, expected: true },
-  { isSilent: false, isEnabled: true, expected: false },
-  { isSilent: true, isEnabled: false, expected: false },
+  { isSilent: false, isEnabled: false, expected: 1 },
+  { isSilent: false, isEnabled: true, expected: 0 },
+  { isSilent: true, isEnabled: false, expected: 0 },
 ])(
-  'allows the settings dialog: $expected, with isSilent $isSilent and services enabled $isEnabled',
+  'opens the settings dialog $expected times, with isSilent $isSilent and services enabled $isEnabled',
   async ({ isSilent, isEnabled, expected }) => {
     sdk.hasServicesEnabledAsync.mockResolvedValue(isEnabled);
 
     await location.getCurrentPosition({ isSilent });
 
-    expect(sdk.getCurrentPositionAsync).toHaveBeenCalledWith(
-      expect.objectContaining({ mayShowUserSettingsDialog: expected })
-    );
+    expect(sdk.enableNetworkProviderAsync).toHaveBeenCalledTimes(expected);
   }
 );
+
+test('the request for a fix opens no settings dialog', async () => {
+  await location.getCurrentPosition();
+
+  expect(sdk.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false })
+  );
+});
+
+test('the timeout excludes the time in the settings dialog', async () => {
+  jest.useFakeTimers();
+  const dialogResult = delay(20_000);
+  sdk.hasServicesEnabledAsync.mockResolvedValue(false);
+  sdk.enableNetworkProviderAsync.mockReturnValueOnce(dialogResult);
+  sdk.getCurrentPositionAsync.mockReturnValue(
+    dialogResult.then(() => createFix(10))
+  );
+
+  const result = location.getCurrentPosition();
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(await result).toEqual(ok({ lat: 41.157, lng: -83.417 }));
+});
 
 test('is unavailable when location services are off', async () => {
   sdk.getCurrentPositionAsync.mockRejectedValue(new Error('Services are off'));

@@ -18,15 +18,16 @@ export const location: LocationService = {
         ? await Location.getForegroundPermissionsAsync()
         : await Location.requestForegroundPermissionsAsync();
       if (!granted) return err('permission_denied');
-      // Android's dialog also opens when GPS is on and network location is off,
-      // and declining it would fail a fix that GPS can give.
-      const mayShowUserSettingsDialog =
-        !isSilent && !(await Location.hasServicesEnabledAsync());
+      // Android's dialog opens here, so that it does not count toward the
+      // timeout. The fix's own dialog also opens when only network location is
+      // off, and declining it would fail a fix that GPS can give.
+      if (!isSilent && !(await Location.hasServicesEnabledAsync()))
+        await Location.enableNetworkProviderAsync();
       const { coords } = await withTimeout(
         () =>
           Location.getCurrentPositionAsync({
             accuracy: Location.Accuracy.High,
-            mayShowUserSettingsDialog,
+            mayShowUserSettingsDialog: false,
           }),
         FIX_TIMEOUT_MS
       );
