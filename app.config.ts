@@ -2,6 +2,7 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 import { DARK_COLORS, LIGHT_COLORS } from './src/core/theme/colors';
 
@@ -66,12 +67,28 @@ function getPermissionPlugins(): Plugins {
   ];
 }
 
+/**
+ * Android would mirror the English screens, and so the direction pad's east and
+ * west, on a phone whose language is written right to left.
+ */
+function withLeftToRightLayout(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
+      modConfig.modResults
+    );
+    application.$['android:supportsRtl'] = 'false';
+    // The manifest merger would fail on a library that declares `true`.
+    application.$['tools:replace'] = 'android:supportsRtl';
+    return modConfig;
+  });
+}
+
 /** @param assetDirectory Relative to the Expo project root. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
   const splashImage = `${assetDirectory}/splash-icon.png`;
   const usesAppleSignIn = getSetting('APPLE_SIGN_IN') === 'true';
 
-  return {
+  return withLeftToRightLayout({
     name: 'Rollby',
     slug: 'rollby',
     scheme: 'rollby',
@@ -142,7 +159,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       usesAppleSignIn,
       eas: { projectId: getSetting('EAS_PROJECT_ID') },
     },
-  };
+  });
 }
 
 export default createAppConfig('./assets');

@@ -11,6 +11,7 @@ import { z } from 'zod';
 const MAX_BYTECODE_BYTES = 10_000_000;
 const DEV_SOURCE_PATTERN =
   /^\/?(dev|test|e2e|server)\/|node_modules\/(rollby-dev|maplibre-gl)\//;
+const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const PREBUILD_INPUTS = [
   'app.config.ts',
   'assets',
@@ -87,6 +88,11 @@ async function checkPrebuild(directory: string): Promise<void> {
   }
   await symlink(resolve('node_modules'), join(directory, 'node_modules'));
   runExpo(['prebuild', '--no-install'], directory);
+  const manifest = await readFile(join(directory, MANIFEST_PATH), 'utf8');
+  assert(
+    manifest.includes('android:supportsRtl="false"'),
+    `${MANIFEST_PATH} does not set android:supportsRtl to false`
+  );
 }
 
 function listNativeModules(cwd: string): string[] {
