@@ -52,7 +52,10 @@ export function Banner({
           variant="captionStrong"
           color={foreground}
           isFlexible
-          style={{ paddingVertical: SPACING.xs }}
+          style={{
+            paddingVertical: SPACING.xs,
+            paddingEnd: action && SPACING.xs,
+          }}
         >
           {message}
         </Message>
