@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Column } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { Text } from '@/core/components/text';
 import { useFormatHandle } from '@/core/hooks/use-format-handle';
@@ -25,7 +26,12 @@ export function GiveawayWinner({
   }
   return (
     <ListRow
-      leading={<Avatar user={winner} />}
+      leading={
+        // The padding widens the avatar to the card's icon, to align the handle with the title.
+        <Column paddingX="xxs">
+          <Avatar user={winner} />
+        </Column>
+      }
       title={formatHandle(winner.handle)}
       titleVariant="bodyStrong"
       subtitle={strings.result.winner}
