@@ -7,6 +7,7 @@ import {
   captureScreen,
   expect,
   getDemoAccount,
+  LONG_HANDLE,
   setOffline,
   test,
   testQueryStates,
@@ -59,10 +60,16 @@ for (const { name, path, role } of SCREENS) {
       description: LONG_DESCRIPTION,
       entryCount: 12_480,
       hasEntered: true,
+      winner: giveaway.winner && { ...giveaway.winner, handle: LONG_HANDLE },
     }));
     await page.goto(path);
     await expect(page.getByText('12,480 entries').first()).toBeVisible();
     await captureScreen(page, `${name}-longest`);
+
+    await page.getByText(LONG_TITLE).first().hover();
+    await page.mouse.wheel(0, 5000);
+    const winnerRow = page.getByRole('button', { name: /Winner$/ });
+    await captureScreen(page, `${name}-longest-winner`, winnerRow);
   });
 }
 

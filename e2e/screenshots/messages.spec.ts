@@ -7,6 +7,7 @@ import {
   expect,
   failResponse,
   getDemoAccount,
+  LONG_HANDLE,
   pickPhotos,
   sendMessage,
   test,
@@ -43,7 +44,7 @@ test('inbox with the longest handle and a suspended user', async ({
     '/moderation/threads',
     (thread, index) => ({
       ...thread,
-      user: { ...thread.user, handle: 'MMMM_WWWW_heritage_1' },
+      user: { ...thread.user, handle: LONG_HANDLE },
       unreadCount: 120,
       isSuspended: index === 1,
     })

@@ -7,6 +7,7 @@ import {
   failResponse,
   getDemoAccount,
   logSighting,
+  LONG_HANDLE,
   pickPhotos,
   setOffline,
   test,
@@ -88,7 +89,7 @@ test("another user's profile", async ({ createDevice }) => {
 
 test("a follower's profile with the longest text", async ({ createDevice }) => {
   const viewer = await createUser();
-  const follower = await createUser({ handle: 'MMMM_WWWW_heritage_1' });
+  const follower = await createUser({ handle: LONG_HANDLE });
   await follower.api.patch('/me', { bio: LONGEST_BIO });
   await follower.api.post('/follows', { followeeId: viewer.id });
   await logSighting(follower);
