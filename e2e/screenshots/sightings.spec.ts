@@ -48,6 +48,12 @@ test('sighting', async ({ createDevice }) => {
 
   await page.getByRole('button', { name: 'Close' }).click();
   await captureOfflineScreen(page, 'sighting-offline');
+
+  await captureScreen(
+    page,
+    'sighting-offline-end',
+    page.getByText('Railroad', { exact: true })
+  );
 });
 
 test('sighting without a photo, as a guest', async ({ createDevice }) => {

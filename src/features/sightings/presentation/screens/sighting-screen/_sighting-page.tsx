@@ -6,6 +6,7 @@ import { OfflineBanner } from '@/core/components/banner';
 import { Card } from '@/core/components/card';
 import { Column } from '@/core/components/layout';
 import { useRefreshControl } from '@/core/components/screen/use-refresh-control';
+import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
 import { useRailroad } from '@/features/railroads/data/use-railroads';
@@ -41,10 +42,15 @@ export function SightingPage({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const [isHeroCovered, setIsHeroCovered] = useState(false);
   const railroad = useRailroad(sighting.railroadId);
 
   const title = formatSightingTitle(sighting, railroad?.reportingMark);
+  const shortTitle = formatSightingTitle(
+    { symbol: sighting.symbol, direction: 'unknown' },
+    railroad?.reportingMark
+  );
   const hasPhotos = (pendingEdit?.photos ?? sighting.photos).length > 0;
   const exposedHeight =
     width * HERO_RATIOS[hasPhotos ? 'photo' : 'illustration'];
@@ -52,7 +58,7 @@ export function SightingPage({
   return (
     <Column isFlexible style={{ backgroundColor: colors.background }}>
       <TopBar
-        title={title}
+        title={isNarrow ? shortTitle : title}
         isOpaque={isHeroCovered}
         isOverPhoto={hasPhotos}
         actions={actions}
