@@ -154,6 +154,7 @@ test('symbol with the longest text', async ({ createDevice }) => {
   const page = await createDevice();
   await transformResponse<object>(page, '/roster/symbols/1', (symbol) => ({
     ...symbol,
+    code: 'ZWSPLACMEM28',
     name: LONG_ROSTER_TEXT,
     origin: LONG_ROSTER_TEXT,
     destination: null,
