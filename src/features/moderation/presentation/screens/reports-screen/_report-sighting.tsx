@@ -39,7 +39,7 @@ export function ReportSighting({
       padding="md"
       style={{ borderRadius: RADII.field, backgroundColor: colors.background }}
     >
-      <Row gap="xs" isWrapping>
+      <Row gap="sm" isWrapping>
         {sighting.locomotives.map(({ railroadId, number }) => (
           <LocomotiveChip
             key={getLocomotiveKey({ railroadId, number })}
