@@ -102,6 +102,10 @@ test('log form for a railcam outside the catalog, offline', async ({
   await page.getByRole('radio', { name: 'Railcam' }).click();
   await page.getByRole('button', { name: 'Choose a railcam' }).click();
   await page.getByRole('button', { name: /^Flagstaff/ }).waitFor();
+  await page.getByRole('searchbox').fill('W'.repeat(80));
+  await expect(page.getByText('Not in our list')).toBeVisible();
+  await captureScreen(page, 'log-railcam-picker-longest');
+
   await page.getByRole('searchbox').fill('Depot museum east cam');
   await expect(page.getByText('Not in our list')).toBeVisible();
   await captureScreen(page, 'log-railcam-picker-empty');
