@@ -19,7 +19,11 @@ export function useUpdateCurrentUser(
   return useApiMutation('updateCurrentUser', {
     // One at a time, so that the last response holds every change.
     scope: { id: 'updateCurrentUser' },
-    onSuccess: (user) => cache.set('getCurrentUser', {}, user),
+    // After a sign-out, `cache` belongs to a guest or to another account.
+    onSuccess: (user) =>
+      cache.update('getCurrentUser', (cachedUser) =>
+        cachedUser.id === user.id ? user : cachedUser
+      ),
     onError,
   });
 }
