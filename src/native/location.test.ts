@@ -28,6 +28,7 @@ function createFix(accuracy: number): Location.LocationObject {
 beforeEach(() => {
   sdk.getForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
   sdk.requestForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
+  sdk.hasServicesEnabledAsync.mockResolvedValue(true);
   sdk.getCurrentPositionAsync.mockResolvedValue(createFix(10));
 });
 
@@ -90,6 +91,7 @@ test('the timeout excludes the time in the settings dialog', async () => {
 });
 
 test('is unavailable when location services are off', async () => {
+  sdk.hasServicesEnabledAsync.mockResolvedValue(false);
   sdk.getCurrentPositionAsync.mockRejectedValue(new Error('Services are off'));
 
   expect(await location.getCurrentPosition()).toEqual(err('unavailable'));
