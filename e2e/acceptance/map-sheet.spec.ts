@@ -43,7 +43,7 @@ test('the filter sheet fills a window that shrinks below its height', async ({
     .toBeLessThan(100);
 });
 
-test('the map takes taps between the legend and the locate button', async ({
+test('the map receives taps between the legend and the locate button', async ({
   createDevice,
 }) => {
   const page = await createDevice();

@@ -22,7 +22,7 @@ test('a toast shows in the lower half of the screen', async ({
   expect(toastBox!.y).toBeGreaterThan(page.viewportSize()!.height / 2);
 });
 
-test('the screen takes taps while an earned badge shows', async ({
+test('the screen receives taps while an earned badge shows', async ({
   createDevice,
 }) => {
   const account = await createUser();
