@@ -16,7 +16,7 @@ const MAX_ROSTER_COUNT = 4;
 export interface MapSearch {
   /** The text that the results are for. */
   readonly text: string;
-  /** False while the user types, or a request is in flight. */
+  /** False while the user types, or a request without data is in flight or paused. */
   readonly isCurrent: boolean;
   readonly towns: readonly Schemas['Town'][];
   readonly parseError: LocomotiveParseError | undefined;
@@ -72,7 +72,8 @@ export function useMapSearch(typedText: string): MapSearch {
   return {
     text,
     isCurrent:
-      text === typedText.trim() && queries.every((query) => !query.isLoading),
+      text === typedText.trim() &&
+      !queries.some((query) => query.isEnabled && query.isPending),
     towns: townQuery.data?.items ?? [],
     parseError: parsed?.isErr() ? parsed.error : undefined,
     sightings: sightings.filter(({ id }) => !deletedIds.has(id)),

@@ -100,6 +100,16 @@ test('does not label a locomotive as unseen when its sightings fail to load', as
   expect(screen.getByText('That didn’t load')).toBeOnTheScreen();
 });
 
+test('does not label a locomotive as unseen when the connection fails before its sightings load', async () => {
+  const app = await searchMap('UP4014', {
+    searchLocomotives: () => createPage([BIG_BOY]),
+    listSightings: () => throwApiError(null, 'network_error'),
+  });
+  await app.advanceTime(2000);
+
+  expect(screen.getByText('Search needs a connection.')).toBeOnTheScreen();
+});
+
 test('names an entry that it cannot read', async () => {
   await searchMap('ZZZZ 12');
 
