@@ -52,6 +52,8 @@ export function CodeInput({
       <BareInput
         aria-label={strings.code.label}
         value={value}
+        // A tap on the first box would move the caret into the invisible text.
+        selection={{ start: value.length, end: value.length }}
         onChangeText={(text) =>
           onChange(text.replace(/\D/g, '').slice(0, codeLength))
         }

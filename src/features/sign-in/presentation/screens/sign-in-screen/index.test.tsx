@@ -95,6 +95,14 @@ describe('code', () => {
     );
   });
 
+  test('the caret stays after the last digit', async () => {
+    await renderSignIn();
+    await submitEmail();
+    const input = await screen.findByLabelText('Sign-in code');
+    await fireEvent.changeText(input, '481');
+    expect(input).toHaveProp('selection', { start: 3, end: 3 });
+  });
+
   test('a pasted code is sent as its digits', async () => {
     const { api } = await renderSignIn();
     await completeSignIn(' 481 516 ');
