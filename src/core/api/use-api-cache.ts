@@ -10,7 +10,6 @@ import { useMemo } from 'react';
 import { useSession } from '../session/session-context';
 import { createQueryKey } from './query-keys';
 import type {
-  Input,
   OperationId,
   Output,
   Page,
@@ -21,11 +20,6 @@ import type {
 export interface ApiCache {
   /** Refetches the operations' mounted queries, and marks the rest stale. */
   readonly invalidate: (operationIds: readonly OperationId[]) => Promise<void>;
-  readonly set: <Id extends OperationId>(
-    operationId: Id,
-    input: Input<Id>,
-    data: Output<Id>
-  ) => void;
   /**
    * Rewrites every cached `useApiQuery` response of the operation, and each one
    * in flight when it arrives. So `updateData` must be idempotent.
@@ -74,12 +68,6 @@ export function useApiCache(): ApiCache {
           operationIds.map((id) =>
             queryClient.invalidateQueries({ queryKey: [id] })
           )
-        );
-      },
-      set(operationId, input, data) {
-        queryClient.setQueryData(
-          createQueryKey(operationId, accountId, 'single', input),
-          data
         );
       },
       update(operationId, updateData) {

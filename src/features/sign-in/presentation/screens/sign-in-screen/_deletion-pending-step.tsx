@@ -30,7 +30,7 @@ export function DeletionPendingStep({
   const cancellation = useApiMutation('cancelAccountDeletion', {
     invalidates: VISIBILITY_OPERATIONS,
     onSuccess(user) {
-      cache.set('getCurrentUser', {}, user);
+      cache.update('getCurrentUser', () => user);
       showToast(text.cancelled);
     },
   });

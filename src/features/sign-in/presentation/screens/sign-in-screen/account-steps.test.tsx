@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
@@ -150,6 +151,24 @@ describe('an account with a pending deletion', () => {
     const app = await renderAccountSteps({ deletionRequestedAt });
     await pressButton('Keep my account');
     await waitFor(() => expect(app.getPathname()).toBe('/'));
+  });
+
+  test('is not stored by a cancellation that ends after sign-out', async () => {
+    const response = Promise.withResolvers();
+    const app = await renderAccountSteps(
+      { deletionRequestedAt },
+      { cancelAccountDeletion: () => response.promise }
+    );
+    await pressButton('Keep my account');
+    await act(() => router.back());
+    await screen.findByLabelText('Email address');
+
+    response.resolve(createCurrentUser());
+    await app.advanceTime(5000);
+
+    expect(await AsyncStorage.getItem('query-cache')).not.toContain(
+      'railfan@example.com'
+    );
   });
 
   test('is signed out when it continues with the deletion', async () => {
