@@ -14,6 +14,14 @@ const { codeLength } = LIMITS.auth;
 /** iOS sends no touches to a view whose opacity is below 0.01. */
 const HIDDEN_OPACITY = 0.011;
 
+/** A whole code that is appended to `previousCode` replaces it. */
+function parseCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const appendedDigits = digits.slice(previousCode.length);
+  const code = appendedDigits.length >= codeLength ? appendedDigits : digits;
+  return code.slice(0, codeLength);
+}
+
 interface CodeInputProps {
   readonly value: string;
   readonly isInvalid: boolean;
@@ -54,9 +62,7 @@ export function CodeInput({
         value={value}
         // A tap on the first box would move the caret into the invisible text.
         selection={{ start: value.length, end: value.length }}
-        onChangeText={(text) =>
-          onChange(text.replace(/\D/g, '').slice(0, codeLength))
-        }
+        onChangeText={(text) => onChange(parseCode(text, value))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         inputMode="numeric"

@@ -113,6 +113,20 @@ describe('code', () => {
     );
   });
 
+  test.each([
+    ['appended by a paste', '48481 516'],
+    ['set by autofill', '481516'],
+  ])('a whole code %s replaces the typed digits', async (_source, text) => {
+    const { api } = await renderSignIn();
+    await completeSignIn('48');
+    await fireEvent.changeText(screen.getByLabelText('Sign-in code'), text);
+    await waitFor(() =>
+      expect(api.getInputs('verifyEmailCode')).toEqual([
+        { body: { email: EMAIL, code: '481516' } },
+      ])
+    );
+  });
+
   test('a returning user leaves the screen without further steps', async () => {
     const app = await renderSignIn();
     await completeSignIn();
