@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADII } from '@/core/theme/tokens';
 import { createPage, neverRespond } from '@/test/fake-api';
+import { pullToRefresh } from '@/test/list-gestures';
 import { pressButton, pressControl } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
@@ -90,6 +91,17 @@ test('shows the empty state without sightings', async () => {
     getLogbookSummary: () => ({ ...SUMMARY, unitCount: 0 }),
     listLogbookUnits: () => createPage([]),
   });
+
+  expect(await screen.findByText('Your logbook is empty')).toBeOnTheScreen();
+});
+
+test('shows the empty logbook state when the last unit is removed under the heritage filter', async () => {
+  const { api } = await renderLogbook();
+  await pressControl('checkbox', 'Heritage');
+  api.handlers.getLogbookSummary = () => ({ ...SUMMARY, unitCount: 0 });
+  api.handlers.listLogbookUnits = () => createPage([]);
+
+  await pullToRefresh();
 
   expect(await screen.findByText('Your logbook is empty')).toBeOnTheScreen();
 });

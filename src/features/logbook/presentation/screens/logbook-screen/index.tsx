@@ -27,7 +27,8 @@ function Logbook(): ReactNode {
   const openLogForm = useOpenLogForm();
   const summary = summaryQuery.data;
   const hasUnits = summary !== undefined && summary.unitCount > 0;
-  const { action, ...emptyText } = heritageOnly
+  const showsHeritage = heritageOnly && hasUnits;
+  const { action, ...emptyText } = showsHeritage
     ? strings.emptyHeritage
     : strings.empty;
 
@@ -64,11 +65,11 @@ function Logbook(): ReactNode {
       empty={
         <EmptyState
           {...emptyText}
-          isAnnounced={heritageOnly}
+          isAnnounced={showsHeritage}
           action={{
             label: action,
             onPress: () =>
-              heritageOnly ? router.dismissTo('/roster') : openLogForm(),
+              showsHeritage ? router.dismissTo('/roster') : openLogForm(),
           }}
         />
       }
