@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStoreApi, useStoreState } from '../../stores/use-store';
 import { ChromeFontScale } from '../../theme/font-scale-limit';
-import { SPACING } from '../../theme/tokens';
+import { useTheme } from '../../theme/theme';
+import { SHADOWS, SPACING } from '../../theme/tokens';
 import { FloatingSurface } from '../floating-surface';
 import { snackbarLayoutStore } from './snackbar-layout';
 
@@ -21,6 +22,7 @@ export function Snackbar({
   isInteractive,
   children,
 }: SnackbarProps): ReactNode {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const store = useStoreApi(snackbarLayoutStore);
   const bars = Object.values(
@@ -46,7 +48,13 @@ export function Snackbar({
         }}
       >
         <Animated.View entering={FadeInDown} exiting={FadeOut}>
-          <FloatingSurface radius="card">
+          <FloatingSurface
+            radius="card"
+            // Over a white card, `SHADOWS.floating` alone leaves no top edge.
+            style={{
+              boxShadow: `0px 0px 0px 1px ${colors.border}, ${SHADOWS.floating}`,
+            }}
+          >
             <ChromeFontScale>{children}</ChromeFontScale>
           </FloatingSurface>
         </Animated.View>
