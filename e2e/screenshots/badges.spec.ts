@@ -33,6 +33,13 @@ test('badge celebration', async ({ createDevice }) => {
   await captureScreen(page, 'badges-celebration');
 });
 
+test('badges with none earned', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/badges');
+  await expect(page.getByText('0 of 4 earned')).toBeVisible();
+  await captureScreen(page, 'badges-empty');
+});
+
 testQueryStates({
   name: 'badges',
   path: '/badges',

@@ -40,6 +40,14 @@ test('blocked people', async ({ createDevice }) => {
   await captureScreen(page, 'blocked-empty');
 });
 
+test('following nobody', async ({ createDevice }) => {
+  const account = await createUser();
+  const page = await createDevice({ account });
+  await page.goto(`/user/${account.id}/follows?list=following`);
+  await expect(page.getByText('Not following anyone yet')).toBeVisible();
+  await captureScreen(page, 'following-empty');
+});
+
 testQueryStates({
   name: 'followers',
   path: ({ id }) => `/user/${id}/follows`,
