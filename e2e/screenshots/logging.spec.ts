@@ -166,7 +166,7 @@ test('restored draft', async ({ createDevice }) => {
   await captureScreen(page, 'log-close-menu');
 
   await page.reload();
-  await expect(page.getByText(/^Draft from/)).toBeVisible();
+  await expect(page.getByText(/^Draft, seen/)).toBeVisible();
   await captureScreen(page, 'log-draft');
 
   await page.goto('/locomotive/NS/8100');

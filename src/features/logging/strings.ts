@@ -31,7 +31,7 @@ export const strings = {
   },
   draft: {
     restored: (timeAgo: string, otherUnit?: string): string =>
-      `Draft from ${timeAgo.toLowerCase()}${otherUnit ? `.\nStart over for ${otherUnit}.` : ''}`,
+      `Draft, seen ${timeAgo.toLowerCase()}${otherUnit ? `.\nStart over for ${otherUnit}.` : ''}`,
     startOver: 'Start over',
     closeTitle: 'Finish this sighting later?',
     keep: 'Save draft',

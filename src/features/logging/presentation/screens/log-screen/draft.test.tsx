@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { subHours } from 'date-fns';
 import { router } from 'expo-router';
 
 import { createValidDraft } from '@/test/drafts';
@@ -28,6 +29,22 @@ test('a draft survives an app restart', async () => {
   expect(await screen.findByLabelText('Locomotives')).toHaveDisplayValue(
     '1069'
   );
+});
+
+test('a resumed draft says when its train was seen', async () => {
+  const app = await renderLogging();
+  await fillRequiredFields();
+  await pressButton('Seen Now. Change time');
+  await fireEvent(
+    screen.getByLabelText('Time seen'),
+    'change',
+    subHours(new Date(), 17)
+  );
+  await app.unmount();
+
+  await renderLogging({ services: app.services });
+
+  expect(await screen.findByText('Draft, seen 17 h ago')).toBeOnTheScreen();
 });
 
 test('a discarded draft is not resumed', async () => {
