@@ -67,7 +67,7 @@ export function InboxRow({
           </Row>
           {isSuspended && (
             <Row>
-              <Tag label={inbox.suspended} tone="warning" />
+              <Tag label={inbox.suspended} tone="error" />
             </Row>
           )}
         </Column>
