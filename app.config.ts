@@ -2,7 +2,11 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+} from 'expo/config-plugins';
 
 import { DARK_COLORS, LIGHT_COLORS } from './src/core/theme/colors';
 
@@ -83,12 +87,24 @@ function withLeftToRightLayout(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/**
+ * Expo adds the entitlement whenever expo-apple-authentication is installed.
+ * With it, even a simulator build requires a signing certificate.
+ */
+function withOptionalAppleSignIn(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (modConfig) => {
+    if (!modConfig.ios?.usesAppleSignIn)
+      delete modConfig.modResults['com.apple.developer.applesignin'];
+    return modConfig;
+  });
+}
+
 /** @param assetDirectory Relative to the Expo project root. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
   const splashImage = `${assetDirectory}/splash-icon.png`;
   const usesAppleSignIn = getSetting('APPLE_SIGN_IN') === 'true';
 
-  return withLeftToRightLayout({
+  const config: ExpoConfig = {
     name: 'Rollby',
     slug: 'rollby',
     scheme: 'rollby',
@@ -159,7 +175,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       usesAppleSignIn,
       eas: { projectId: getSetting('EAS_PROJECT_ID') },
     },
-  });
+  };
+  return withOptionalAppleSignIn(withLeftToRightLayout(config));
 }
 
 export default createAppConfig('./assets');

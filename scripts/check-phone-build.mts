@@ -12,6 +12,7 @@ const MAX_BYTECODE_BYTES = 10_000_000;
 const DEV_SOURCE_PATTERN =
   /^\/?(dev|test|e2e|server)\/|node_modules\/(rollby-dev|maplibre-gl)\//;
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const ENTITLEMENTS_PATH = 'ios/Rollby/Rollby.entitlements';
 const PREBUILD_INPUTS = [
   'app.config.ts',
   'assets',
@@ -37,12 +38,8 @@ const metadataSchema = z.object({
 const linkingSchema = z.object({ dependencies: z.looseObject({}) });
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
-function runExpo(args: string[], cwd = '.'): void {
-  execFileSync('npx', ['expo', ...args], {
-    cwd,
-    env: BUILD_ENVIRONMENT,
-    stdio: 'inherit',
-  });
+function runExpo(args: string[], cwd = '.', env = BUILD_ENVIRONMENT): void {
+  execFileSync('npx', ['expo', ...args], { cwd, env, stdio: 'inherit' });
 }
 
 async function readJson(path: string): Promise<unknown> {
@@ -95,6 +92,25 @@ async function checkPrebuild(directory: string): Promise<void> {
   );
 }
 
+async function checkAppleEntitlement(
+  directory: string,
+  isEnabled: boolean
+): Promise<void> {
+  runExpo(['prebuild', '--no-install', '--platform', 'ios'], directory, {
+    ...BUILD_ENVIRONMENT,
+    APPLE_SIGN_IN: String(isEnabled),
+  });
+  const entitlements = await readFile(
+    join(directory, ENTITLEMENTS_PATH),
+    'utf8'
+  );
+  assert.equal(
+    entitlements.includes('com.apple.developer.applesignin'),
+    isEnabled,
+    `${ENTITLEMENTS_PATH} does not match APPLE_SIGN_IN=${isEnabled}`
+  );
+}
+
 function listNativeModules(cwd: string): string[] {
   const json = execFileSync(
     'npx',
@@ -113,6 +129,8 @@ assert.deepEqual(
 const prebuildDirectory = await mkdtemp(join(tmpdir(), 'rollby-prebuild-'));
 try {
   await checkPrebuild(prebuildDirectory);
+  await checkAppleEntitlement(prebuildDirectory, false);
+  await checkAppleEntitlement(prebuildDirectory, true);
 } finally {
   await rm(prebuildDirectory, { recursive: true });
 }
