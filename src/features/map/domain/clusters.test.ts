@@ -87,7 +87,9 @@ test('each of 10,000 pins is listed by one cluster', () => {
 
   const listedPins = clusters.flatMap((cluster) => cluster.getPins());
 
-  expect(new Set(listedPins).size).toBe(10_000);
+  expect(listedPins.map(({ id }) => id).sort()).toEqual(
+    nationalPins.map(({ id }) => id).sort()
+  );
 });
 
 test('returns nothing for no pins', () => {
