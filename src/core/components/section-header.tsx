@@ -1,18 +1,20 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { SPACING } from '../theme/tokens';
 import { Button, type ButtonAction } from './button';
 import { Row } from './layout';
 import { Text } from './text';
 
-interface SectionHeaderProps {
+interface SectionHeaderProps extends PropsWithChildren {
   readonly title: string;
   readonly action?: ButtonAction;
 }
 
+/** @param children - A control at the row's end, other than a text button. */
 export function SectionHeader({
   title,
   action,
+  children,
 }: SectionHeaderProps): ReactNode {
   return (
     <Row justify="space-between" isWrapping style={{ columnGap: SPACING.md }}>
@@ -20,6 +22,7 @@ export function SectionHeader({
         {title}
       </Text>
       {action && <Button {...action} variant="plain" isCompact />}
+      {children}
     </Row>
   );
 }

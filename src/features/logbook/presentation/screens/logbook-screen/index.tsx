@@ -6,9 +6,8 @@ import { useApiList } from '@/core/api/use-api-list';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { Chip } from '@/core/components/chip';
 import { EmptyState } from '@/core/components/empty-state';
-import { Row } from '@/core/components/layout';
 import { ListScreen } from '@/core/components/screen/list-screen';
-import { Text } from '@/core/components/text';
+import { SectionHeader } from '@/core/components/section-header';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
@@ -41,17 +40,14 @@ function Logbook(): ReactNode {
           <>
             <LogbookStats summary={summary} />
             <LogbookChart summary={summary} />
-            <Row gap="md" justify="space-between" isWrapping>
-              <Text role="heading" variant="sectionTitle">
-                {strings.units.title}
-              </Text>
+            <SectionHeader title={strings.units.title}>
               <Chip
                 icon={Star}
                 label={strings.units.heritageOnly}
                 isSelected={heritageOnly}
                 onPress={() => setHeritageOnly(!heritageOnly)}
               />
-            </Row>
+            </SectionHeader>
           </>
         )
       }
