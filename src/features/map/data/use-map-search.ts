@@ -6,6 +6,7 @@ import { useRailroads } from '@/features/railroads/data/use-railroads';
 import {
   type LocomotiveParseError,
   parseLocomotives,
+  type TypedLocomotive,
 } from '@/features/railroads/domain/parse-locomotives';
 import { useDeletedSightingIds } from '@/features/sightings/data/deleted-sightings';
 import type { Sighting } from '@/features/sightings/domain/sighting';
@@ -20,6 +21,8 @@ export interface MapSearch {
   readonly isCurrent: boolean;
   readonly towns: readonly Schemas['Town'][];
   readonly parseError: LocomotiveParseError | undefined;
+  /** The unit that `text` names, for which `sightings` are loaded. */
+  readonly unit: TypedLocomotive | undefined;
   readonly sightings: readonly Sighting[];
   readonly rosterEntries: readonly Schemas['Locomotive'][];
   readonly error: ApiError | null;
@@ -76,6 +79,7 @@ export function useMapSearch(typedText: string): MapSearch {
       !queries.some((query) => query.isEnabled && query.isPending),
     towns: townQuery.data?.items ?? [],
     parseError: parsed?.isErr() ? parsed.error : undefined,
+    unit,
     sightings: sightings.filter(({ id }) => !deletedIds.has(id)),
     rosterEntries: (unit && rosterQuery.data?.items) ?? [],
     error: failedQueries[0]?.error ?? null,

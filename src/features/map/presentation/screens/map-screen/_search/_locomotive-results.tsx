@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
@@ -57,21 +58,42 @@ function RosterResult({
   );
 }
 
+interface RosterSectionProps {
+  readonly title: string;
+  readonly entries: MapSearch['rosterEntries'];
+}
+
+function RosterSection({ title, entries }: RosterSectionProps): ReactNode {
+  if (entries.length === 0) return null;
+  return (
+    <>
+      <Heading title={title} />
+      {entries.map((entry) => (
+        <RosterResult key={entry.id} entry={entry} />
+      ))}
+    </>
+  );
+}
+
 /** Where the unit was last seen, then its roster entries. */
 export function LocomotiveResults({
-  search: { sightings, rosterEntries },
+  search: { unit, sightings, rosterEntries },
   onSelect,
 }: LocomotiveResultsProps): ReactNode {
-  useAnnouncement(sightings.length === 0 ? strings.search.notSeen : undefined);
+  // `rosterEntries` also has partial matches, whose sightings are not loaded.
+  const [unseenEntries, otherEntries] = partition(
+    rosterEntries,
+    ({ railroadId, number }) =>
+      sightings.length === 0 &&
+      number === unit?.number &&
+      (unit.railroadId === null || railroadId === unit.railroadId)
+  );
+  useAnnouncement(
+    unseenEntries.length > 0 ? strings.search.notSeen : undefined
+  );
   return (
     <Column>
-      <Heading
-        title={
-          sightings.length > 0
-            ? strings.search.lastSeen
-            : strings.search.notSeen
-        }
-      />
+      {sightings.length > 0 && <Heading title={strings.search.lastSeen} />}
       {sightings.map((sighting) => (
         <SightingRow
           key={sighting.id}
@@ -79,12 +101,8 @@ export function LocomotiveResults({
           onPress={() => onSelect(sighting)}
         />
       ))}
-      {sightings.length > 0 && rosterEntries.length > 0 && (
-        <Heading title={strings.search.roster} />
-      )}
-      {rosterEntries.map((entry) => (
-        <RosterResult key={entry.id} entry={entry} />
-      ))}
+      <RosterSection title={strings.search.notSeen} entries={unseenEntries} />
+      <RosterSection title={strings.search.roster} entries={otherEntries} />
     </Column>
   );
 }

@@ -34,8 +34,9 @@ export function SearchResults({
       <TownRow key={town.id} town={town} onSelect={onSelect} />
     ));
   }
-  const isUnseenUnit = search.isCurrent && !error && rosterEntries.length > 0;
-  if (sightings.length > 0 || isUnseenUnit)
+  const hasRosterResults =
+    search.isCurrent && !error && rosterEntries.length > 0;
+  if (sightings.length > 0 || hasRosterResults)
     return <LocomotiveResults search={search} onSelect={onSelect} />;
   if (!isOnline)
     return (

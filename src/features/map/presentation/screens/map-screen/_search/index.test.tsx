@@ -89,6 +89,22 @@ test('an unseen locomotive opens its roster page', async () => {
   expect(app.getPathname()).toBe('/locomotive/UP/4014');
 });
 
+test.each([
+  ['UP4014', 'Not seen yet, but in the roster'],
+  ['4014', 'Not seen yet, but in the roster'],
+  ['UP 401', 'Roster'],
+  ['NS 4014', 'Roster'],
+])(
+  'a search for %j without sightings lists UP 4014 under %j',
+  async (text, expectedHeading) => {
+    await searchMap(text, { searchLocomotives: () => createPage([BIG_BOY]) });
+
+    await screen.findByText('Big Boy');
+
+    expect(screen.getByRole('heading')).toHaveTextContent(expectedHeading);
+  }
+);
+
 test('does not label a locomotive as unseen when its sightings fail to load', async () => {
   const app = await searchMap('UP4014', {
     searchLocomotives: () => createPage([BIG_BOY]),
