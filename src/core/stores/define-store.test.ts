@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { defineStore } from './define-store';
+import { removeStoredState } from './persisted-store';
 
 const listStore = defineStore({
   scope: 'account',
@@ -121,4 +122,15 @@ test('a save keeps a copy of a value whose migration throws', async () => {
   expect(await AsyncStorage.getItem('account.list.unreadable')).toBe(
     '{"state":{"items":["stored"]},"version":1}'
   );
+});
+
+test('a change after its scope is erased is not stored', async () => {
+  const scope = { keyPrefix: 'account' };
+  const store = listStore.getStore(scope);
+  await addItem(store, 'first');
+  await removeStoredState(scope);
+
+  await addItem(store, 'late');
+
+  expect(await readStoredItems()).toEqual([]);
 });

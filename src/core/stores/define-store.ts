@@ -4,12 +4,8 @@ import {
   createPersistedStore,
   type Persistence,
   type Store,
+  type StoreScope,
 } from './persisted-store';
-
-/** The owner of a set of store instances: the device, or one account. */
-export interface StoreScope {
-  readonly keyPrefix: string;
-}
 
 interface StoreOptions<State> {
   readonly scope: 'device' | 'account';
@@ -44,7 +40,7 @@ export function defineStore<State>({
       const store =
         stores.get(scope) ??
         (persistence
-          ? createPersistedStore(initialState, persistence, scope.keyPrefix)
+          ? createPersistedStore(initialState, persistence, scope)
           : createMemoryStore(initialState));
       stores.set(scope, store);
       return store;

@@ -3,6 +3,11 @@ import { attempt } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import { persist, type StorageValue } from 'zustand/middleware';
 
+/** The owner of a set of store instances: the device, or one account. */
+export interface StoreScope {
+  readonly keyPrefix: string;
+}
+
 export interface Store<State> extends StoreApi<State> {
   /** Resolves when the first read of the stored state has ended, even in failure. */
   readonly hydration: Promise<void>;
@@ -21,6 +26,8 @@ export interface Persistence<State> {
   readonly version: number;
   readonly migrate?: (storedState: unknown, storedVersion: number) => State;
 }
+
+const erasedScopes = new WeakSet<StoreScope>();
 
 function getStorageKey(keyPrefix: string, name: string): string {
   return `${keyPrefix}.${name}`;
@@ -58,18 +65,20 @@ async function readValue<State>(
 export function createPersistedStore<State>(
   initialState: State,
   persistence: Persistence<State>,
-  keyPrefix: string
+  scope: StoreScope
 ): Store<State> {
   let isRead = false;
   let readError: unknown;
   const store = createStore<State>()(
     persist(() => initialState, {
       version: persistence.version,
-      name: getStorageKey(keyPrefix, persistence.name),
+      name: getStorageKey(scope.keyPrefix, persistence.name),
       storage: {
         getItem: (key) => readValue(key, persistence),
         setItem: (key, value) =>
-          isRead && AsyncStorage.setItem(key, JSON.stringify(value)),
+          isRead &&
+          !erasedScopes.has(scope) &&
+          AsyncStorage.setItem(key, JSON.stringify(value)),
         removeItem: AsyncStorage.removeItem,
       },
       skipHydration: true,
@@ -96,10 +105,11 @@ export function createPersistedStore<State>(
   return { ...store, hydration, saveState };
 }
 
-/** Removes what every store of the scope with this `keyPrefix` has persisted. */
-export async function removeStoredState(keyPrefix: string): Promise<void> {
+/** Removes what the stores of `scope` have persisted, and stops their later writes. */
+export async function removeStoredState(scope: StoreScope): Promise<void> {
+  erasedScopes.add(scope);
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(
-    keys.filter((key) => key.startsWith(getStorageKey(keyPrefix, '')))
+    keys.filter((key) => key.startsWith(getStorageKey(scope.keyPrefix, '')))
   );
 }

@@ -2,8 +2,8 @@ import { createContext, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useRequiredContext } from '../required-context';
-import type { StoreDefinition, StoreScope } from './define-store';
-import type { Store } from './persisted-store';
+import type { StoreDefinition } from './define-store';
+import type { Store, StoreScope } from './persisted-store';
 
 export const DeviceScopeContext = createContext<StoreScope | null>(null);
 export const AccountScopeContext = createContext<StoreScope | null>(null);
