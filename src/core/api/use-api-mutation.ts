@@ -1,19 +1,19 @@
-import {
-  useMutation,
-  type UseMutationOptions,
-  type UseMutationResult,
+import type {
+  UseMutationOptions,
+  UseMutationResult,
 } from '@tanstack/react-query';
 
 import type { ApiError } from './api-error';
 import { useApi } from './api-provider';
 import type { Input, OperationId, Output } from './types';
+import { useAccountMutation } from './use-account-mutation';
 import { useApiCache } from './use-api-cache';
 
 interface ApiMutationOptions<Id extends OperationId> extends Omit<
   UseMutationOptions<Output<Id>, ApiError, Input<Id>>,
   'mutationFn' | 'onSettled'
 > {
-  /** Refetched after success or failure, which also undoes an optimistic update. */
+  /** Refetched after success or failure. */
   readonly invalidates?: readonly OperationId[];
 }
 
@@ -23,7 +23,7 @@ export function useApiMutation<Id extends OperationId>(
 ): UseMutationResult<Output<Id>, ApiError, Input<Id>> {
   const api = useApi();
   const cache = useApiCache();
-  return useMutation({
+  return useAccountMutation({
     ...options,
     mutationFn: (input) => api.call(operationId, input),
     onSettled: () => void cache.invalidate(invalidates),

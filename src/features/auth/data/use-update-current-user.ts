@@ -19,11 +19,7 @@ export function useUpdateCurrentUser(
   return useApiMutation('updateCurrentUser', {
     // One at a time, so that the last response holds every change.
     scope: { id: 'updateCurrentUser' },
-    // After a sign-out, `cache` belongs to a guest or to another account.
-    onSuccess: (user) =>
-      cache.update('getCurrentUser', (cachedUser) =>
-        cachedUser.id === user.id ? user : cachedUser
-      ),
+    onSuccess: (user) => cache.update('getCurrentUser', () => user),
     onError,
   });
 }

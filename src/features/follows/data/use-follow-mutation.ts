@@ -1,11 +1,8 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import type { ApiError } from '@/core/api/api-error';
 import { useApi } from '@/core/api/api-provider';
+import { useAccountMutation } from '@/core/api/use-account-mutation';
 import { type ApiCache, useApiCache } from '@/core/api/use-api-cache';
 
 import { VISIBILITY_OPERATIONS } from './visibility-operations';
@@ -49,7 +46,7 @@ export function useFollowMutation(
   const api = useApi();
   const cache = useApiCache();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useAccountMutation({
     mutationKey: MUTATION_KEY,
     // One scope sends the changes in the order of the taps.
     scope: { id: 'follow' },

@@ -1,6 +1,7 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useApi } from '@/core/api/api-provider';
+import { useAccountMutation } from '@/core/api/use-account-mutation';
 import { useApiCache } from '@/core/api/use-api-cache';
 import { useServices } from '@/core/services/services-context';
 import { useUpdateCurrentUser } from '@/features/auth/data/use-update-current-user';
@@ -29,7 +30,7 @@ export function useSaveProfile(): UseMutationResult<
     return avatar.kind === 'removed' ? null : undefined;
   }
 
-  return useMutation<unknown, Error, ProfileChanges>({
+  return useAccountMutation<unknown, Error, ProfileChanges>({
     async mutationFn({ handle, bio, avatar }) {
       const avatarKey = await resolveAvatarKey(avatar);
       return updateCurrentUser({ body: { handle, bio, avatarKey } });

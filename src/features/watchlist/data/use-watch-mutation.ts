@@ -1,7 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import type { ApiError } from '@/core/api/api-error';
 import { useApi } from '@/core/api/api-provider';
+import { useAccountMutation } from '@/core/api/use-account-mutation';
 import { useApiCache } from '@/core/api/use-api-cache';
 
 import type { WatchedUnit } from '../domain/watch';
@@ -17,7 +18,7 @@ export function useWatchMutation(
 ): UseMutationResult<undefined, ApiError, WatchChange> {
   const api = useApi();
   const cache = useApiCache();
-  return useMutation({
+  return useAccountMutation({
     // One scope sends the changes in the order of the taps.
     scope: { id: 'watch' },
     mutationFn: ({ unit, isWatched }) =>

@@ -1,6 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
+import { AccountScreen } from '@/test/account-screen';
 import { neverRespond, throwApiError } from '@/test/fake-api';
+import { pressButton } from '@/test/press';
 import { createProfile } from '@/test/profiles';
 import { renderScreen } from '@/test/render-screen';
 import { createCurrentUser } from '@/test/users';
@@ -91,4 +94,23 @@ test('is disabled while offline', async () => {
   await app.setOnline(false);
 
   expect(button).toBeDisabled();
+});
+
+test('does not show a guest the revert of an unfollow that fails after sign-out', async () => {
+  const app = await renderButton(
+    {
+      getProfile: () => ({ ...profile, isFollowed: true }),
+      unfollowUser: () =>
+        delay(5000).then(() => throwApiError(500, 'internal_error')),
+    },
+    { Background: AccountScreen }
+  );
+  await userEvent.press(await findButton('Unfollow @iron_triangle'));
+  app.api.handlers.getProfile = () => profile;
+  await pressButton('Sign out');
+  await app.advanceTime(100);
+
+  await app.advanceTime(5000);
+
+  expect(screen.getByText('Follow')).toBeOnTheScreen();
 });

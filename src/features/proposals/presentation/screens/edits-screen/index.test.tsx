@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { AccountScreen } from '@/test/account-screen';
 import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import { pressButton, pressControl } from '@/test/press';
 import { createProposal } from '@/test/proposals';
@@ -162,4 +163,24 @@ test("shows the outcome of the viewer's edits under Mine", async () => {
   await pressControl('radio', 'Mine');
 
   expect(await screen.findByText('Approved')).toBeOnTheScreen();
+});
+
+test('does not show a guest a vote that ends after sign-out', async () => {
+  const response = Promise.withResolvers();
+  const app = await renderScreen(EditsScreen, {
+    user,
+    Background: AccountScreen,
+    api: {
+      listOpenProposals: () => createPage([createProposal()]),
+      castVote: () => response.promise,
+    },
+  });
+  await pressButton('Vote up');
+  await pressButton('Sign out');
+  await app.advanceTime(100);
+
+  response.resolve(createProposal({ score: 3, viewerVote: 1 }));
+  await app.advanceTime(100);
+
+  expect(await findVoteUp()).not.toBeSelected();
 });
