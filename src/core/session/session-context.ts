@@ -12,6 +12,8 @@ interface SessionControls {
   readonly session: Session | null;
   /** The user id, or `guest`. It separates each account's cache and stores. */
   readonly accountId: string;
+  /** For a callback that runs after a request, when `session` may have ended. */
+  readonly getLatestSession: () => Session | null;
   readonly startSession: (session: Session) => Promise<void>;
   /** Removes the session from this device. It sends no request. */
   readonly endSession: () => Promise<void>;

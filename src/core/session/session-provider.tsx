@@ -1,8 +1,10 @@
 import {
   type PropsWithChildren,
   type ReactNode,
+  useCallback,
   useEffect,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 
@@ -15,29 +17,36 @@ import { loadSession, saveSession } from './session-storage';
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const { secureStorage, reportError } = useServices();
   const [session, setSession] = useState<Session | null>();
+  const sessionRef = useRef<Session | null>(null);
   const accountId = session?.userId ?? 'guest';
   const accountScope = useMemo(() => ({ keyPrefix: accountId }), [accountId]);
 
+  const applySession = useCallback((nextSession: Session | null) => {
+    sessionRef.current = nextSession;
+    setSession(nextSession);
+  }, []);
+
   useEffect(() => {
-    loadSession(secureStorage).then(setSession, (error: unknown) => {
+    loadSession(secureStorage).then(applySession, (error: unknown) => {
       reportError(error);
-      setSession(null);
+      applySession(null);
     });
-  }, [secureStorage, reportError]);
+  }, [secureStorage, reportError, applySession]);
 
   const controls = useMemo(() => {
     async function replaceSession(nextSession: Session | null): Promise<void> {
       // A failing keychain must not keep the user signed in, or signed out.
       await saveSession(secureStorage, nextSession).catch(reportError);
-      setSession(nextSession);
+      applySession(nextSession);
     }
     return {
       session: session ?? null,
       accountId,
+      getLatestSession: () => sessionRef.current,
       startSession: replaceSession,
       endSession: () => replaceSession(null),
     };
-  }, [secureStorage, reportError, session, accountId]);
+  }, [secureStorage, reportError, applySession, session, accountId]);
 
   if (session === undefined) return null;
   return (

@@ -6,10 +6,10 @@ import { enqueueRevocation } from './session-revocation';
 /** Works offline: `useSessionRevocation` sends the request afterwards. */
 export function useSignOut(): () => Promise<void> {
   const { secureStorage, reportError } = useServices();
-  const { session, endSession } = useSession();
+  const { session, getLatestSession, endSession } = useSession();
   return async () => {
     if (!session) return;
     await enqueueRevocation(secureStorage, session.token).catch(reportError);
-    await endSession();
+    if (getLatestSession() === session) await endSession();
   };
 }

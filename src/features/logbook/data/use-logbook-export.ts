@@ -1,8 +1,10 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { format } from 'date-fns';
 
 import { useApi } from '@/core/api/api-provider';
+import { useAccountMutation } from '@/core/api/use-account-mutation';
 import { useServices } from '@/core/services/services-context';
+import { useSession } from '@/core/session/session-context';
 
 import { strings } from '../strings';
 
@@ -14,9 +16,11 @@ export function useLogbookExport(
 ): UseMutationResult<void, Error, void> {
   const api = useApi();
   const { share } = useServices();
-  return useMutation({
+  const { session, getLatestSession } = useSession();
+  return useAccountMutation({
     async mutationFn() {
       const csv = await api.call('exportLogbook', {});
+      if (getLatestSession() !== session) return;
       await share.shareFile({
         name: strings.exportFileName(format(new Date(), 'yyyy-MM-dd')),
         mimeType: 'text/csv',

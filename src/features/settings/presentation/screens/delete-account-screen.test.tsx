@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { draftStore } from '@/features/logging/data/draft-store';
+import { AccountScreen } from '@/test/account-screen';
 import { createValidDraft } from '@/test/drafts';
 import { throwApiError } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
@@ -101,5 +102,29 @@ describe('with unsent sightings of two accounts on the device', () => {
       'other.draft',
       'other.outbox',
     ]);
+  });
+});
+
+describe('a request that ends after another account has signed in', () => {
+  beforeEach(async () => {
+    const response = Promise.withResolvers();
+    const app = await startDeletion(() => response.promise, {
+      Background: AccountScreen,
+    });
+    await pressButton('Yes, delete it');
+    await pressButton('Sign out');
+    await pressButton('Switch');
+    response.resolve();
+    await app.advanceTime(100);
+  });
+
+  test('keeps that account signed in', () => {
+    expect(screen.getByText(/^second sees/)).toBeOnTheScreen();
+  });
+
+  test('does not report the deletion to that account', () => {
+    expect(
+      screen.queryByText('Your account is scheduled for deletion.')
+    ).toBeNull();
   });
 });

@@ -16,6 +16,7 @@ import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
 import { formatDate } from '@/core/format/time';
 import { useNow } from '@/core/hooks/use-now';
+import { useSession } from '@/core/session/session-context';
 import { useMember } from '@/features/auth/data/use-current-user';
 import { getPurgeDate } from '@/features/auth/domain/account';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
@@ -25,6 +26,7 @@ import { strings } from '../../strings';
 
 function DeletionRequest(): ReactNode {
   const text = strings.deletion;
+  const { getLatestSession } = useSession();
   const signOutAndErase = useSignOutAndErase();
   const hasLogbook = useMember() !== undefined;
   const { showConfirmation, showToast } = useOverlays();
@@ -32,6 +34,8 @@ function DeletionRequest(): ReactNode {
   const deletion = useApiMutation('requestAccountDeletion', {
     async onSuccess() {
       await signOutAndErase();
+      // Another account can sign in while the request is in flight.
+      if (getLatestSession()) return;
       router.dismissTo('/');
       showToast(text.done);
     },
