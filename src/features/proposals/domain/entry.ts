@@ -1,3 +1,5 @@
+import { upperFirst } from 'es-toolkit';
+
 import type { Schemas } from '@/core/api/types';
 
 export type EntryValues = Schemas['EntryValues'];
@@ -23,4 +25,12 @@ export interface SuggestionTarget {
   readonly railroadId?: number;
   /** The locomotive's number or the symbol's code. */
   readonly entryKey?: string;
+}
+
+/** The roster can store `trainType` in lower case. */
+export function capitalizeTrainType<Values extends EntryValues>(
+  values: Values
+): Values {
+  const { trainType } = values;
+  return trainType ? { ...values, trainType: upperFirst(trainType) } : values;
 }

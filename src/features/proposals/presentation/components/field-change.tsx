@@ -34,8 +34,8 @@ export function FieldChange({
   const hasLargeText = useHasLargeText();
   const label = strings.fields[field];
   const oldText =
-    isCorrection || oldValues[field] ? formatValue(oldValues[field]) : null;
-  const newText = formatValue(newValues[field]);
+    isCorrection || oldValues[field] ? formatValue(oldValues, field) : null;
+  const newText = formatValue(newValues, field);
   const tone = TONES[newValues[field] === null ? 'neutral' : 'primary'];
   return (
     <Row

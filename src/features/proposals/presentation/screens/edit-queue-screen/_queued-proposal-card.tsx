@@ -38,7 +38,7 @@ function describeStaleValues(proposal: QueuedProposal): string {
       .filter((field) => previousValues[field] !== currentValues[field])
       .map(
         (field) =>
-          `${strings.fields[field]}: ${formatValue(previousValues[field])}`
+          `${strings.fields[field]}: ${formatValue(previousValues, field)}`
       )
   );
 }

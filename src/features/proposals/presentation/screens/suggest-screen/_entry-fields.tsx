@@ -39,7 +39,7 @@ export function EntryFields({
           placeholder={strings.form.placeholders[field]}
           hint={
             dirtyFields[field] && entry[field]
-              ? strings.form.previousValue(formatValue(entry[field]))
+              ? strings.form.previousValue(formatValue(entry, field))
               : undefined
           }
           inputMode={field === 'buildYear' ? 'numeric' : 'text'}

@@ -45,6 +45,16 @@ describe('a correction', () => {
     expect(await screen.findByLabelText('Model')).toHaveDisplayValue('SD70ACe');
   });
 
+  test("capitalizes a symbol's train type", async () => {
+    await renderForm('targetType=symbol&targetId=7', {
+      getTrainSymbol: () => createTrainSymbol(),
+    });
+
+    expect(await screen.findByLabelText('Train type')).toHaveDisplayValue(
+      'Passenger'
+    );
+  });
+
   test('sends only the changed fields', async () => {
     const app = await renderForm(CORRECTION);
 

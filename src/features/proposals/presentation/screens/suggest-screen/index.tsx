@@ -10,7 +10,10 @@ import { useInitialParams } from '@/core/navigation/use-initial-params';
 import { useIsSuspended } from '@/features/auth/data/use-current-user';
 import { SuspensionScreen } from '@/features/auth/presentation/components/suspension-screen';
 
-import type { SuggestionTarget } from '../../../domain/entry';
+import {
+  capitalizeTrainType,
+  type SuggestionTarget,
+} from '../../../domain/entry';
 import { strings } from '../../../strings';
 import { SuggestForm } from './_suggest-form';
 
@@ -61,7 +64,7 @@ function CorrectionForm({
     return (
       <SuggestForm
         target={{ ...target, ...identity }}
-        initialEntry={query.data}
+        initialEntry={capitalizeTrainType(query.data)}
       />
     );
   }

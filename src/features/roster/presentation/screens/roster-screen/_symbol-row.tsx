@@ -1,4 +1,3 @@
-import { upperFirst } from 'es-toolkit';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { Column, Row } from '@/core/components/layout';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { joinDetails } from '@/core/format/text';
+import { capitalizeTrainType } from '@/features/proposals/domain/entry';
 import { LocomotiveChip } from '@/features/railroads/presentation/components/locomotive-chip';
 
 import { strings } from '../../../strings';
@@ -18,8 +18,9 @@ export function SymbolRow({
 }: {
   readonly symbol: Schemas['TrainSymbol'];
 }): ReactNode {
-  const { name, origin, destination, trainType, days } = symbol;
-  const details = joinDetails([trainType && upperFirst(trainType), days]);
+  const { name, origin, destination, trainType, days } =
+    capitalizeTrainType(symbol);
+  const details = joinDetails([trainType, days]);
   return (
     <Touchable onPress={() => router.push(`/symbol/${symbol.id}`)}>
       <Row gap="md" paddingY="md">

@@ -1,4 +1,3 @@
-import { upperFirst } from 'es-toolkit';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { Card } from '@/core/components/card';
 import { Icon } from '@/core/components/icon';
 import { Column, Divider } from '@/core/components/layout';
 import { SPACING } from '@/core/theme/tokens';
+import { capitalizeTrainType } from '@/features/proposals/domain/entry';
 import { strings as proposalStrings } from '@/features/proposals/strings';
 
 import { Fact, FactList } from '../../components/fact-list';
@@ -20,7 +20,7 @@ export function SymbolFacts({
 }: {
   readonly symbol: Schemas['TrainSymbol'];
 }): ReactNode {
-  const { origin, destination, trainType, days } = symbol;
+  const { origin, destination, trainType, days } = capitalizeTrainType(symbol);
   return (
     <Card paddingX="lg">
       <Column style={{ paddingTop: SPACING.lg }}>
@@ -37,10 +37,7 @@ export function SymbolFacts({
       <Divider />
       <Column paddingY="md">
         <FactList>
-          <Fact
-            label={labels.trainType}
-            value={trainType && upperFirst(trainType)}
-          />
+          <Fact label={labels.trainType} value={trainType} />
           <Fact label={labels.days} value={days} />
         </FactList>
       </Column>
