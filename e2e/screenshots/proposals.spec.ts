@@ -56,8 +56,8 @@ test('community edits with the longest symbol', async ({ createDevice }) => {
     targetType: 'symbol',
     targetId: 1,
     entryKey: 'ZWSPLACMEM28',
-    changes: { destination: LONG_ROSTER_TEXT },
-    previousValues: { destination: 'Los Angeles, CA' },
+    changes: { destination: LONG_ROSTER_TEXT, trainType: 'Manifest' },
+    previousValues: { destination: 'Los Angeles, CA', trainType: 'intermodal' },
   }));
   await page.goto('/edits');
   await expect(page.getByText('ZWSPLACMEM28').first()).toBeVisible();
@@ -76,6 +76,18 @@ test('suggest a correction', async ({ createDevice }) => {
   await captureScreen(page, 'suggest-correction-longest', reason);
 
   await captureOfflineScreen(page, 'suggest-correction-offline');
+});
+
+test('suggest a correction of the longest symbol', async ({ createDevice }) => {
+  const page = await createDevice();
+  await transformResponse<object>(page, '/roster/symbols/1', (symbol) => ({
+    ...symbol,
+    code: 'ZWSPLACMEM28',
+    name: LONG_ROSTER_TEXT,
+  }));
+  await page.goto('/edits/new?targetType=symbol&targetId=1');
+  await page.getByLabel('Train name').fill('Sunset Limited');
+  await captureScreen(page, 'suggest-symbol-longest');
 });
 
 test('suggest a new symbol', async ({ createDevice }) => {
