@@ -34,7 +34,9 @@ export function LocomotiveHint({
   const entry = useApiQuery(
     'getLocomotive',
     { path: { railroadId: railroadId ?? 0, number } },
-    { enabled: railroadId !== null, meta: { isMemoryOnly: true } }
+    // `isMemoryOnly` would also apply to the unit's page, which shares this
+    // query. The longer `gcTime` of that page takes precedence.
+    { enabled: railroadId !== null, gcTime: 0 }
   ).data?.entry;
   const heritageHint = entry?.isHeritage
     ? formatHeritageHint(name, entry.scheme)
