@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import axios from 'axios';
 import type { ReactNode } from 'react';
 
 import { createApiClient } from '@/core/api/api-client';
 import type { Schemas } from '@/core/api/types';
+import { useAccountMutation } from '@/core/api/use-account-mutation';
 import { Banner } from '@/core/components/banner';
 import { Button } from '@/core/components/button';
 import { Column, Row } from '@/core/components/layout';
@@ -29,7 +29,7 @@ async function requestDemoSession(
 
 export function TestLogins(): ReactNode {
   const { apiUrl } = useServices();
-  const signIn = useMutation({
+  const signIn = useAccountMutation({
     mutationFn: (role: string) => requestDemoSession(apiUrl, role),
     onSuccess: useCompleteSignIn(),
   });

@@ -11,7 +11,7 @@ import { useSession } from '../session/session-context';
  * changes. With the account in the key, a response that arrives after a
  * sign-out never reaches the cache and stores of the next account.
  */
-export function useAccountMutation<Data, Failure, Variables>({
+export function useAccountMutation<Data, Failure = Error, Variables = void>({
   mutationKey = [],
   ...options
 }: UseMutationOptions<Data, Failure, Variables>): UseMutationResult<
