@@ -80,6 +80,21 @@ test('giveaways as a guest, with the rules open', async ({ createDevice }) => {
   await captureScreen(page, 'giveaways-guest');
 });
 
+test('giveaways with the longest rules', async ({ createDevice }) => {
+  const page = await createDevice();
+  await transformItems<Schemas['Giveaway']>(page, '/giveaways', (giveaway) => ({
+    ...giveaway,
+    rules: LONG_RULES,
+  }));
+  await page.goto('/giveaways');
+  const rulesButton = page
+    .getByRole('button', { name: 'Official rules' })
+    .first();
+  await rulesButton.click();
+  await rulesButton.evaluate((button) => button.scrollIntoView());
+  await captureScreen(page, 'giveaways-longest-rules');
+});
+
 test('a giveaway that the viewer won', async ({ createDevice }) => {
   const account = await getDemoAccount();
   const page = await createDevice({ account });
@@ -121,11 +136,10 @@ test('giveaway form with the longest text', async ({ moderatorPage: page }) => {
   await captureScreen(page, 'giveaway-form-longest');
 
   await page.getByRole('textbox', { name: 'Official rules' }).fill(LONG_RULES);
-  await captureScreen(
-    page,
-    'giveaway-form-longest-rules',
-    page.getByText('Official rules')
-  );
+  await page
+    .getByText('Official rules')
+    .evaluate((label) => label.scrollIntoView());
+  await captureScreen(page, 'giveaway-form-longest-rules');
 });
 
 testQueryStates({
