@@ -64,8 +64,11 @@ test('log form without permissions, and its pickers', async ({
     deniedPermissions: ['geolocation', 'camera'],
   });
   await page.goto('/log');
-  const locationNotice = page.getByText(/Location is off/);
-  await captureScreen(page, 'log-location-denied', locationNotice);
+  await captureScreen(
+    page,
+    'log-location-denied',
+    page.getByText(/Location is off/)
+  );
 
   await page.getByRole('button', { name: 'Post sighting' }).click();
   await captureScreen(
@@ -73,7 +76,11 @@ test('log form without permissions, and its pickers', async ({
     'log-invalid',
     page.getByRole('radio', { name: 'Trackside' })
   );
-  await captureScreen(page, 'log-invalid-location', locationNotice);
+  await captureScreen(
+    page,
+    'log-invalid-location',
+    page.getByText(/^Drop a pin where/)
+  );
 
   await page.getByRole('button', { name: 'More' }).click();
   await captureScreen(page, 'log-railroad-picker');
