@@ -5,6 +5,9 @@ import type { Position } from '@/core/geography/position';
 import type { TypedLocomotive } from '@/features/railroads/domain/parse-locomotives';
 import type { Sighting } from '@/features/sightings/domain/sighting';
 
+/** With approximate location permission, a fix can be miles from the train. */
+export const MAX_GPS_ERROR_M = 500;
+
 /** On the phone (`fileName`), on the server (`storageKey`), or both. */
 export interface DraftPhoto {
   readonly fileName: string | null;

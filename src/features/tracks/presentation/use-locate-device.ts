@@ -16,7 +16,8 @@ interface DeviceLocator {
 /** A failure opens a settings prompt or a toast with its entry in `errorMessages`. */
 export function useLocateDevice(
   onLocate: (position: Position) => void,
-  errorMessages: Readonly<Record<DeviceError, string>>
+  errorMessages: Readonly<Record<DeviceError, string>>,
+  maxErrorM?: number
 ): DeviceLocator {
   const { location } = useServices();
   const { showErrorToast } = useOverlays();
@@ -25,7 +26,7 @@ export function useLocateDevice(
 
   async function locateDevice(): Promise<void> {
     setIsLocating(true);
-    const result = await location.getCurrentPosition();
+    const result = await location.getCurrentPosition({ maxErrorM });
     setIsLocating(false);
     if (result.isOk()) return onLocate(result.value);
 

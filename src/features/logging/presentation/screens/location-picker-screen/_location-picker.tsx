@@ -12,6 +12,7 @@ import { useHomePosition } from '@/features/auth/data/use-current-user';
 import { useLocality } from '@/features/tracks/data/use-locality';
 import { PinMap } from '@/features/tracks/presentation/components/pin-map';
 
+import { MAX_GPS_ERROR_M } from '../../../domain/draft';
 import { strings } from '../../../strings';
 import { createDraftMarker } from '../../draft-marker';
 import { formatPosition } from '../../format-position';
@@ -74,6 +75,7 @@ export function LocationPicker({
             : undefined
         }
         canUseDeviceLocation={isTrackside}
+        maxGpsErrorM={MAX_GPS_ERROR_M}
       />
     </Screen>
   );

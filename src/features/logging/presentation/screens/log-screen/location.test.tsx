@@ -87,6 +87,22 @@ describe('a trackside sighting', () => {
     expect(await postSighting(app)).toMatchObject(TEN_MILES_NORTH);
   });
 
+  test('refuses an approximate fix in the location picker', async () => {
+    const services = createFakeServices();
+    services.location.getCurrentPosition.mockImplementation(
+      async ({ maxErrorM = Infinity } = {}) =>
+        maxErrorM < 2000 ? err('unavailable') : ok(DEVICE_POSITION)
+    );
+    await renderLogging({ services });
+    await pressButton('Drop a pin');
+
+    await pressButton('Use current location');
+
+    expect(
+      await screen.findByText('No GPS fix. Tap the map or find a town.')
+    ).toBeOnTheScreen();
+  });
+
   test('takes a fix after location is allowed in the system settings', async () => {
     const services = createFakeServices();
     services.location.getCurrentPosition.mockResolvedValueOnce(

@@ -15,18 +15,21 @@ import { useLocateDevice } from '../../use-locate-device';
 
 interface PinControlsProps {
   readonly canUseDeviceLocation: boolean;
+  readonly maxGpsErrorM: number | undefined;
   readonly onSelect: (position: Position) => void;
 }
 
 /** Sets the pin without a map gesture, which a screen reader cannot aim. */
 export function PinControls({
   canUseDeviceLocation,
+  maxGpsErrorM,
   onSelect,
 }: PinControlsProps): ReactNode {
   const openTownPicker = townPicker.useOpen();
   const { isLocating, locateDevice } = useLocateDevice(
     onSelect,
-    strings.locationErrors
+    strings.locationErrors,
+    maxGpsErrorM
   );
 
   const searchProps = {

@@ -20,6 +20,8 @@ interface PinMapProps {
   /** Where the map starts without a pin. */
   readonly emptyCamera?: MapCamera;
   readonly canUseDeviceLocation?: boolean;
+  /** A fix with a larger error radius does not move the pin. */
+  readonly maxGpsErrorM?: number;
 }
 
 /** A map on which the user sets one pin: by a tap, a drag, a town or the device's fix. */
@@ -30,6 +32,7 @@ export function PinMap({
   pinZoom,
   emptyCamera = COUNTRY_CAMERA,
   canUseDeviceLocation = true,
+  maxGpsErrorM,
 }: PinMapProps): ReactNode {
   const map = useRef<MapHandle>(null);
   const currentZoom = useRef(pinZoom);
@@ -58,6 +61,7 @@ export function PinMap({
       />
       <PinControls
         canUseDeviceLocation={canUseDeviceLocation}
+        maxGpsErrorM={maxGpsErrorM}
         onSelect={(center) => movePin(center, pinZoom)}
       />
     </Column>

@@ -4,10 +4,8 @@ import { AppState } from 'react-native';
 import type { DeviceError } from '@/core/services/permission';
 import { useServices } from '@/core/services/services-context';
 
+import { MAX_GPS_ERROR_M } from '../../../../../domain/draft';
 import { useDraftField } from '../../_use-sighting-form';
-
-/** With approximate location permission, a fix can be miles from the train. */
-const MAX_GPS_ERROR_M = 500;
 
 /**
  * Gives a trackside draft without a position a new GPS fix. A fix that arrives
