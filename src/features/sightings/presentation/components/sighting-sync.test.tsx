@@ -2,49 +2,24 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { Text } from '@/core/components/text';
-import { emitAppState } from '@/test/app-state';
 import { createPage, neverRespond } from '@/test/fake-api';
 import { renderScreen } from '@/test/render-screen';
 import {
-  createChangePage,
-  createEditedSighting,
-  createSighting,
-} from '@/test/sightings';
+  deletion,
+  deshler,
+  fostoria,
+  ListScreen,
+  renderList,
+  renderListScreen,
+} from '@/test/sighting-list';
+import { createEditedSighting, createSighting } from '@/test/sightings';
 
 import { useSightingList } from '../../data/use-sighting-list';
-import { SightingListScreen } from './sighting-list-screen';
 import { SightingSync } from './sighting-sync';
-
-const fostoria = createSighting({ id: 'a', locality: 'Fostoria, OH' });
-const deshler = createSighting({ id: 'b', locality: 'Deshler, OH' });
-const deletion = { id: 'a', status: 'deleted' };
-
-function ListScreen() {
-  return (
-    <SightingListScreen
-      query={{ userId: fostoria.userId }}
-      empty={<Text>Empty</Text>}
-    />
-  );
-}
 
 function LocalityScreen() {
   const { sightings } = useSightingList({ userId: fostoria.userId });
   return <Text>{sightings?.map(({ locality }) => locality).join(' > ')}</Text>;
-}
-
-function renderListScreen(listSightings, services) {
-  return renderScreen(ListScreen, {
-    Background: SightingSync,
-    services,
-    api: { listSightings, listSightingChanges: () => createChangePage() },
-  });
-}
-
-async function renderList() {
-  const app = await renderListScreen(() => createPage([fostoria]));
-  await screen.findByText('Fostoria, OH');
-  return app;
 }
 
 test('an edit changes the row', async () => {
@@ -223,56 +198,4 @@ test('a slow list response does not undo a delete after a restart', async () => 
 
   expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
   expect(screen.queryByText('Fostoria, OH')).toBeNull();
-});
-
-async function returnToForeground() {
-  await emitAppState('background');
-  await emitAppState('active');
-}
-
-test.each([
-  ['on reconnect', (app) => act(() => app.socket.connect())],
-  ['after a minute', (app) => app.advanceTime(60_000)],
-  ['on foreground', returnToForeground],
-])('a missed delete takes effect %s', async (_name, triggerCatchUp) => {
-  const app = await renderList();
-  app.api.handlers.listSightings = neverRespond;
-  app.api.handlers.listSightingChanges = () =>
-    createChangePage({ items: [deletion] });
-
-  await triggerCatchUp(app);
-
-  expect(await screen.findByText('Empty')).toBeOnTheScreen();
-});
-
-test("catch-up continues from the server's last time", async () => {
-  const app = await renderList();
-
-  await app.advanceTime(60_000);
-
-  expect(app.api.getInputs('listSightingChanges').at(-1)).toMatchObject({
-    query: { since: createChangePage().nextSince },
-  });
-});
-
-test('more than a page of missed changes reloads the list', async () => {
-  const app = await renderList();
-  app.api.handlers.listSightings = () => createPage([deshler]);
-  app.api.handlers.listSightingChanges = () =>
-    createChangePage({ nextCursor: 'cursor' });
-
-  await act(() => app.socket.connect());
-
-  expect(await screen.findByText('Deshler, OH')).toBeOnTheScreen();
-});
-
-test('a missed block reloads the list', async () => {
-  const app = await renderList();
-  app.api.handlers.listSightings = () => createPage([]);
-  app.api.handlers.listSightingChanges = () =>
-    createChangePage({ isVisibilityChanged: true });
-
-  await act(() => app.socket.connect());
-
-  expect(await screen.findByText('Empty')).toBeOnTheScreen();
 });
