@@ -39,3 +39,10 @@ export const RAILROADS = {
     aliases: ['W&LE'],
   }),
 };
+
+/** The word before its comma is also a valid road number. */
+export const RAILROAD_WITH_COMMA = createRailroad(
+  10,
+  'EJE',
+  'Elgin, Joliet & Eastern Railway'
+);

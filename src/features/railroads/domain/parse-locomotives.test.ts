@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import { RAILROADS } from '@/test/railroads';
+import { RAILROAD_WITH_COMMA, RAILROADS } from '@/test/railroads';
 
 import {
   parseLocomotives,
   removeDuplicateLocomotives,
 } from './parse-locomotives';
 
-const railroads = Object.values(RAILROADS);
+const railroads = [...Object.values(RAILROADS), RAILROAD_WITH_COMMA];
 
 /** Parses `text` for an NS sighting, and formats each unit with its owner. */
 function parseForNs(text) {
@@ -37,12 +37,15 @@ test.each([
   ['W&LE 7016', ['WE 7016']],
   ['Wheeling & Lake Erie Railway 7016', ['WE 7016']],
   ['8099 and Wheeling and Lake Erie Railway 7016', ['NS 8099', 'WE 7016']],
+  ['Elgin, Joliet & Eastern Railway 703', ['EJE 703']],
+  ['1 elgin,joliet and eastern railway 2, 3', ['NS 1', 'EJE 2', 'NS 3']],
   ['8099, UP 5432 DPU & 1069', ['NS 8099', 'UP 5432 DPU', 'NS 1069']],
   ['KCS 4175', ['KCS 4175']],
   ['NS 8099 (L), UP 5432 DPU', ['NS 8099', 'UP 5432 DPU']],
   ['UP 5432, NS 8099 (L)', ['NS 8099', 'UP 5432']],
   ['1189a f40 abc1', ['NS 1189A', 'NS F40', 'NS ABC1']],
   ['UP XB', ['UP XB']],
+  ['UP XB, 8099', ['UP XB', 'NS 8099']],
   ['NS\u00a0８０９９.\r\n1069', ['NS 8099', 'NS 1069']],
   [' , ', []],
 ])('reads %j as %j', (text, expected) => {

@@ -39,6 +39,29 @@ const ROLE_WORDS: Readonly<Record<string, Partial<ParsedUnit>>> = {
   DPU: { isDpu: true },
 };
 
+/** Converts `text` to upper case, and drops the comma of a name: "ELGIN, JOLIET". */
+function normalizeText(text: string, railroads: readonly Railroad[]): string {
+  const namePrefixes = railroads.flatMap(({ name }) =>
+    name.toUpperCase().split(/,\s*/).slice(0, -1)
+  );
+  return text
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/([^,]*),/g, (match, precedingText: string) =>
+      namePrefixes.some((prefix) => precedingText.endsWith(prefix))
+        ? `${precedingText} `
+        : match
+    );
+}
+
+/** True when `text` ends with a comma that is not part of a railroad's name. */
+export function endsWithSeparatingComma(
+  text: string,
+  railroads: readonly Railroad[]
+): boolean {
+  return /,\s*$/.test(normalizeText(text, railroads));
+}
+
 /** A conjunction separates groups, except in a name: "READING & NORTHERN". */
 function splitGroups(text: string): string[] {
   return text
@@ -109,7 +132,7 @@ export function parseLocomotives(
   railroads: readonly Railroad[],
   precedingUnits: readonly TypedLocomotive[] = []
 ): Result<TypedLocomotive[], LocomotiveParseError> {
-  const groups = splitGroups(text.normalize('NFKC').toUpperCase());
+  const groups = splitGroups(normalizeText(text, railroads));
   return Result.combine(
     groups.map((group) => parseGroup(group, railroads))
   ).map((units) => {

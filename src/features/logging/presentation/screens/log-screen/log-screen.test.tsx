@@ -11,7 +11,7 @@ import {
   typeLocomotives,
 } from '@/test/log-form';
 import { pressButton, pressControl } from '@/test/press';
-import { RAILROADS } from '@/test/railroads';
+import { RAILROAD_WITH_COMMA, RAILROADS } from '@/test/railroads';
 import { createSighting, createSightingLocomotive } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
@@ -93,6 +93,17 @@ describe('the locomotive field', () => {
     expect(
       screen.getByRole('button', { name: 'Options for UP 4014' })
     ).toBeOnTheScreen();
+  });
+
+  test("keeps the text at a comma in a railroad's name", async () => {
+    await renderLogging({
+      api: { listRailroads: () => createPage([RAILROAD_WITH_COMMA]) },
+    });
+    await screen.findByRole('radio', { name: 'EJE' });
+
+    await typeLocomotives('Elgin,');
+
+    expect(screen.getByLabelText('Locomotives')).toHaveDisplayValue('Elgin,');
   });
 
   test("includes the DPU role in a unit's accessibility label", async () => {

@@ -11,6 +11,7 @@ import { useFontScale } from '@/core/theme/font-scale-limit';
 import { SIZES } from '@/core/theme/tokens';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
+import { endsWithSeparatingComma } from '@/features/railroads/domain/parse-locomotives';
 
 import { readConsist } from '../../../../../domain/consist';
 import type { Draft } from '../../../../../domain/draft';
@@ -54,7 +55,7 @@ function describeConsist(units: Draft['locomotives']): string {
   return coreStrings.fieldValue(label, numbers.join(', ') || none);
 }
 
-/** Typed text becomes chips on a comma, on return, and on leaving the field. */
+/** Typed text becomes chips on a separating comma, on return, and on leaving the field. */
 export function LocomotiveField(): ReactNode {
   const form = useSightingFormContext();
   const railroads = useRailroads();
@@ -91,7 +92,7 @@ export function LocomotiveField(): ReactNode {
   function changeText(nextText: string): void {
     form.clearErrors('locomotiveText');
     text.onChange(nextText);
-    if (/,\s*$/.test(nextText)) commitText();
+    if (endsWithSeparatingComma(nextText, railroads)) commitText();
   }
 
   function changeChips(nextChips: typeof chips.value): void {
