@@ -99,7 +99,7 @@ function withOptionalAppleSignIn(config: ExpoConfig): ExpoConfig {
   });
 }
 
-/** @param assetDirectory Relative to the Expo project root. */
+/** @param assetDirectory - Relative to the Expo project root. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
   const splashImage = `${assetDirectory}/splash-icon.png`;
   const usesAppleSignIn = getSetting('APPLE_SIGN_IN') === 'true';
