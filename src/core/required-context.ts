@@ -5,6 +5,7 @@ export function useRequiredContext<Value>(
   context: Context<Value | null>
 ): Value {
   const value = use(context);
-  if (value === null) throw new Error('The context has no provider');
+  if (value === null)
+    throw new Error('The value of `context` is null: it has no provider');
   return value;
 }
