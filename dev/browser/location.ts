@@ -6,14 +6,18 @@ import { queryPermission } from './permissions';
 
 const FIX_TIMEOUT_MS = 15_000;
 
-/** Ignores `maxErrorM` and `isSilent`. */
+/** Ignores `isSilent`. A fix beyond `maxErrorM` counts as `approximate_only`. */
 export const location: LocationService = {
   getPermissionStatus: () => queryPermission('geolocation'),
-  getCurrentPosition: () =>
+  getCurrentPosition: ({ maxErrorM = Infinity } = {}) =>
     new Promise((resolve) => {
       navigator.geolocation.getCurrentPosition(
         ({ coords }) =>
-          resolve(ok({ lat: coords.latitude, lng: coords.longitude })),
+          resolve(
+            coords.accuracy > maxErrorM
+              ? err('approximate_only')
+              : ok({ lat: coords.latitude, lng: coords.longitude })
+          ),
         ({ code, PERMISSION_DENIED }) =>
           resolve(
             err(

@@ -100,6 +100,28 @@ test('log form without permissions, and its pickers', async ({
   await captureScreen(page, 'log-camera-denied');
 });
 
+test('log form with precise location off', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page
+    .context()
+    .setGeolocation({
+      latitude: FOSTORIA.lat,
+      longitude: FOSTORIA.lng,
+      accuracy: 3000,
+    });
+  await page.goto('/log');
+  await captureScreen(
+    page,
+    'log-location-approximate',
+    page.getByText(/^Precise location is off/)
+  );
+
+  await page.getByRole('button', { name: 'Drop a pin' }).click();
+  await page.getByRole('button', { name: 'Use current location' }).click();
+  await expect(page.getByRole('button', { name: 'Not now' })).toBeVisible();
+  await captureScreen(page, 'log-location-picker-approximate');
+});
+
 test('log form for a railcam outside the catalog, offline', async ({
   createDevice,
 }) => {

@@ -115,6 +115,34 @@ test('is unavailable when the fix is less precise than required', async () => {
   );
 });
 
+describe.each([
+  ['iOS', { ios: { scope: 'whenInUse', accuracy: 'reduced' } }],
+  ['Android', { android: { accuracy: 'coarse' } }],
+] as const)('with precise location off on %s', (_platform, details) => {
+  beforeEach(() => {
+    const permission = { ...PERMISSIONS.granted, ...details };
+    sdk.getForegroundPermissionsAsync.mockResolvedValue(permission);
+    sdk.requestForegroundPermissionsAsync.mockResolvedValue(permission);
+    sdk.getCurrentPositionAsync.mockResolvedValue(createFix(3000));
+  });
+
+  test('reports the permission as approximate', async () => {
+    expect(await location.getPermissionStatus()).toBe('approximate_only');
+  });
+
+  test('refuses a fix with maxErrorM', async () => {
+    expect(await location.getCurrentPosition({ maxErrorM: 400 })).toEqual(
+      err('approximate_only')
+    );
+  });
+
+  test('returns a fix without maxErrorM', async () => {
+    expect(await location.getCurrentPosition()).toEqual(
+      ok({ lat: 41.157, lng: -83.417 })
+    );
+  });
+});
+
 test('reads the permission status without prompting', async () => {
   sdk.getForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.undetermined);
 

@@ -6,18 +6,32 @@ import type { LocationService } from '@/core/services/location';
 
 const FIX_TIMEOUT_MS = 15_000;
 
+function isApproximateOnly({
+  granted,
+  ios,
+  android,
+}: Location.LocationPermissionResponse): boolean {
+  return (
+    granted && (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse')
+  );
+}
+
 export const location: LocationService = {
   getPermissionStatus: async () => {
-    const { status } = await Location.getForegroundPermissionsAsync();
-    return status;
+    const permission = await Location.getForegroundPermissionsAsync();
+    return isApproximateOnly(permission)
+      ? 'approximate_only'
+      : permission.status;
   },
   getCurrentPosition: async ({ maxErrorM = Infinity, isSilent } = {}) => {
     try {
       // Android prompts again while only the approximate location is granted.
-      const { granted } = isSilent
+      const permission = isSilent
         ? await Location.getForegroundPermissionsAsync()
         : await Location.requestForegroundPermissionsAsync();
-      if (!granted) return err('permission_denied');
+      if (!permission.granted) return err('permission_denied');
+      if (Number.isFinite(maxErrorM) && isApproximateOnly(permission))
+        return err('approximate_only');
       // Android's dialog opens here, so that it does not count toward the
       // timeout. The fix's own dialog also opens when only network location is
       // off, and declining it would fail a fix that GPS can give.

@@ -101,6 +101,16 @@ export function createLocationDeniedServices(): FakeServices {
   return services;
 }
 
+export function createApproximateLocationServices(): FakeServices {
+  const services = createFakeServices();
+  services.location.getPermissionStatus.mockResolvedValue('approximate_only');
+  services.location.getCurrentPosition.mockImplementation(
+    async ({ maxErrorM } = {}) =>
+      maxErrorM === undefined ? ok(DEVICE_POSITION) : err('approximate_only')
+  );
+  return services;
+}
+
 /** For an app that the tap of a notification for `path` launched. */
 export function createNotificationLaunchServices(path: string): FakeServices {
   const services = createFakeServices();

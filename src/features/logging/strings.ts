@@ -70,6 +70,8 @@ export const strings = {
     statuses: {
       locating: 'Finding your location…',
       permission_denied: 'Location is off. Drop a pin where you saw the train.',
+      approximate_only:
+        'Precise location is off. Turn it on in Settings, or drop a pin.',
       unavailable: 'No GPS fix. Drop a pin where you saw the train.',
       railcam: 'A listed railcam sets the pin. For any other, drop one.',
     },

@@ -7,6 +7,10 @@ export const strings = {
       'Allow location in Settings. You can also tap the map or find a town.',
     unavailable: 'No GPS fix. Tap the map or find a town.',
   },
+  preciseLocationOff: {
+    title: 'Precise location is off',
+    message: 'Turn it on in Settings. You can also tap the map or find a town.',
+  },
   town: (name: string, state: string): string => `${name}, ${state}`,
   townPicker: {
     title: 'Find a town',

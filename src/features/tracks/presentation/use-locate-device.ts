@@ -13,7 +13,7 @@ interface DeviceLocator {
   readonly locateDevice: () => Promise<void>;
 }
 
-/** A failure opens a settings prompt or a toast with its entry in `errorMessages`. */
+/** A permission error opens a settings prompt, and any other error a toast. */
 export function useLocateDevice(
   onLocate: (position: Position) => void,
   errorMessages: Readonly<Record<DeviceError, string>>,
@@ -29,6 +29,8 @@ export function useLocateDevice(
     const result = await location.getCurrentPosition({ maxErrorM });
     setIsLocating(false);
     if (result.isOk()) return onLocate(result.value);
+    if (result.error === 'approximate_only')
+      return showSettingsPrompt(strings.preciseLocationOff);
 
     const message = errorMessages[result.error];
     if (result.error === 'permission_denied')

@@ -43,7 +43,7 @@ export function useMapCamera(): MapCameraState {
   useEffect(() => {
     // Only the locate button asks for the permission.
     void location.getPermissionStatus().then(async (status) => {
-      if (status === 'granted')
+      if (status === 'granted' || status === 'approximate_only')
         (await location.getCurrentPosition({ isSilent: true })).map(
           setDevicePosition
         );

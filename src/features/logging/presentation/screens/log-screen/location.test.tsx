@@ -5,6 +5,7 @@ import { err, ok } from 'neverthrow';
 import { emitAppState } from '@/test/app-state';
 import { createPage } from '@/test/fake-api';
 import {
+  createApproximateLocationServices,
   createFakeServices,
   createLocationDeniedServices,
   DEVICE_POSITION,
@@ -85,34 +86,50 @@ describe('a trackside sighting', () => {
   });
 
   test('refuses an approximate fix in the location picker', async () => {
-    const services = createFakeServices();
-    services.location.getCurrentPosition.mockImplementation(
-      async ({ maxErrorM = Infinity } = {}) =>
-        maxErrorM < 2000 ? err('unavailable') : ok(DEVICE_POSITION)
-    );
-    await renderLogging({ services });
+    await renderLogging({ services: createApproximateLocationServices() });
     await pressButton('Drop a pin');
 
     await pressButton('Use current location');
 
     expect(
-      await screen.findByText('No GPS fix. Tap the map or find a town.')
+      await screen.findByText('Precise location is off')
     ).toBeOnTheScreen();
   });
 
-  test('takes a fix after location is allowed in the system settings', async () => {
-    const services = createFakeServices();
-    services.location.getCurrentPosition.mockResolvedValueOnce(
-      err('permission_denied')
-    );
+  test('links to the system settings when precise location is off', async () => {
+    const services = createApproximateLocationServices();
     await renderLogging({ services });
+    await screen.findByText(/^Precise location is off/);
+
+    await pressButton('Open Settings');
+
+    expect(services.openSystemSettings).toHaveBeenCalled();
+  });
+
+  test('does not prompt again on a return with precise location off', async () => {
+    const services = createApproximateLocationServices();
+    await renderLogging({ services });
+    services.location.getCurrentPosition.mockClear();
 
     await emitAppState('active');
 
-    expect(
-      await screen.findByRole('button', { name: 'Adjust location' })
-    ).toBeOnTheScreen();
+    expect(services.location.getCurrentPosition).not.toHaveBeenCalled();
   });
+
+  test.each(['permission_denied', 'approximate_only'] as const)(
+    'takes a fix after the system settings resolve %s',
+    async (error) => {
+      const services = createFakeServices();
+      services.location.getCurrentPosition.mockResolvedValueOnce(err(error));
+      await renderLogging({ services });
+
+      await emitAppState('active');
+
+      expect(
+        await screen.findByRole('button', { name: 'Adjust location' })
+      ).toBeOnTheScreen();
+    }
+  );
 
   test('shows the move hint for a pin that already has a town', async () => {
     await renderLogging({

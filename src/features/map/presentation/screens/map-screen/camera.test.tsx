@@ -29,6 +29,14 @@ describe('the first camera', () => {
     expect(getCamera().center).toEqual(GALESBURG);
   });
 
+  test('centers on the device with precise location off', async () => {
+    const services = createLocatedServices(GALESBURG);
+    services.location.getPermissionStatus.mockResolvedValue('approximate_only');
+    await renderMap([], { user, services });
+
+    expect(getCamera().center).toEqual(GALESBURG);
+  });
+
   test('centers on home when location is denied', async () => {
     await renderMap([], { user, services: createLocationDeniedServices() });
 

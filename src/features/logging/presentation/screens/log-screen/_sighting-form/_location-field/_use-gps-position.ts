@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { DeviceError } from '@/core/services/permission';
+import type { LocationError } from '@/core/services/location';
 import { useServices } from '@/core/services/services-context';
 
 import { MAX_GPS_ERROR_M } from '../../../../../domain/draft';
@@ -13,11 +13,11 @@ import { useDraftField } from '../../_use-sighting-form';
  *
  * @returns Why there is no fix, or null.
  */
-export function useGpsPosition(): DeviceError | null {
+export function useGpsPosition(): LocationError | null {
   const { location } = useServices();
   const { value: position, onChange } = useDraftField('position');
   const isTrackside = useDraftField('source').value === 'trackside';
-  const [error, setError] = useState<DeviceError | null>(null);
+  const [error, setError] = useState<LocationError | null>(null);
   const needsFix = isTrackside && position === null && error === null;
 
   useEffect(() => {
@@ -35,9 +35,11 @@ export function useGpsPosition(): DeviceError | null {
 
   // The user can grant the permission in the system settings, and return.
   useEffect(() => {
-    if (error !== 'permission_denied') return;
+    if (error === null || error === 'unavailable') return;
     const subscription = AppState.addEventListener('change', async () => {
-      if ((await location.getPermissionStatus()) === 'granted') setError(null);
+      const status = await location.getPermissionStatus();
+      if (status === 'granted') setError(null);
+      else if (status === 'approximate_only') setError(status);
     });
     return () => subscription.remove();
   }, [error, location]);

@@ -95,7 +95,8 @@ export function LocationField(): ReactNode {
               label={strings.location.dropPin}
               onPress={choosePosition}
             />
-            {status === 'permission_denied' && (
+            {(status === 'permission_denied' ||
+              status === 'approximate_only') && (
               <Button
                 variant="neutral"
                 isCompact
