@@ -137,6 +137,16 @@ describe('the sheet', () => {
     expect(await screen.findByText('Details aren’t loaded')).toBeOnTheScreen();
   });
 
+  test('shows the railroad of a row whose details do not load', async () => {
+    await renderMap([createMapSighting(1)], {
+      api: { listSightings: () => createPage([]) },
+    });
+
+    await screen.findByText('Details aren’t loaded');
+
+    expect(await screen.findByText('NS')).toBeOnTheScreen();
+  });
+
   test('moves the camera to the sightings outside an empty viewport', async () => {
     await renderMap([createMapSighting(1)]);
     await fireEvent(screen.getByTestId('map'), 'cameraMove', {

@@ -4,9 +4,11 @@ import { memo, type ReactNode, useCallback, useMemo } from 'react';
 import { useApi } from '@/core/api/api-provider';
 import { Column, Divider } from '@/core/components/layout';
 import { ListSkeleton } from '@/core/components/skeleton';
+import { Tag } from '@/core/components/tag';
 import { VirtualList } from '@/core/components/virtual-list';
 import { SPACING } from '@/core/theme/tokens';
 import { PendingSightingRows } from '@/features/logging/presentation/components/pending-sighting-rows';
+import { useRailroad } from '@/features/railroads/data/use-railroads';
 import { SightingRow } from '@/features/sightings/presentation/components/sighting-row';
 
 import {
@@ -27,6 +29,7 @@ const PinRow = memo(function PinRow({
   ...pin
 }: PinRowProps): ReactNode {
   const { data: sighting, isFetching } = usePinSighting(pin.id, loadSighting);
+  const railroad = useRailroad(pin.railroadId);
   if (sighting) return <SightingRow sighting={sighting} />;
   if (isFetching) return <ListSkeleton leading="thumbnail" count={1} />;
   return (
@@ -37,6 +40,7 @@ const PinRow = memo(function PinRow({
         locality: strings.sheet.detailsMissing,
         locomotives: [],
       }}
+      tag={railroad && <Tag label={railroad.reportingMark} />}
     />
   );
 });
