@@ -82,27 +82,34 @@ const LEADING_BLOCKS = {
 export interface SkeletonRowsProps {
   readonly count?: number;
   readonly leading?: keyof typeof LEADING_BLOCKS | 'none';
+  readonly hasSubtitle?: boolean;
+  /** Of a row with a subtitle. Any other row is as tall as its blocks. */
+  readonly rowHeight?: number;
 }
 
 export function SkeletonRows({
   count = 6,
   leading = 'avatar',
+  hasSubtitle = true,
+  rowHeight = leading === 'thumbnail' || leading === 'none'
+    ? SIZES.thumbnail
+    : SIZES.touchTarget,
 }: SkeletonRowsProps): ReactNode {
-  const height =
-    leading === 'thumbnail' || leading === 'none'
-      ? SIZES.thumbnail
-      : SIZES.touchTarget;
   return (
     <Skeleton>
       <Column gap="xl">
         {range(count).map((index) => (
-          <Row key={index} gap="md" style={{ height }}>
+          <Row
+            key={index}
+            gap="md"
+            style={hasSubtitle && { height: rowHeight }}
+          >
             {leading !== 'none' && (
               <SkeletonBlock {...LEADING_BLOCKS[leading]} />
             )}
             <Column gap="sm" isFlexible>
               <SkeletonBlock width="45%" />
-              <SkeletonBlock width="75%" height={SPACING.md} />
+              {hasSubtitle && <SkeletonBlock width="75%" height={SPACING.md} />}
             </Column>
           </Row>
         ))}

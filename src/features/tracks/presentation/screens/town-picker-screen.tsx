@@ -5,6 +5,7 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { EmptyState } from '@/core/components/empty-state';
 import { SearchField } from '@/core/components/form/search-field';
 import { ListScreen } from '@/core/components/screen/list-screen';
+import { ListSkeleton } from '@/core/components/skeleton';
 import { useDebouncedValue } from '@/core/hooks/use-debounced-value';
 
 import { strings } from '../../strings';
@@ -45,7 +46,7 @@ export function TownPickerScreen(): ReactNode {
       )}
       // A pull would refetch with an empty `q`, despite `enabled`.
       listProps={{ refreshControl: undefined }}
-      skeletonLeading="icon"
+      skeleton={<ListSkeleton leading="icon" hasSubtitle={false} />}
       empty={
         <EmptyState
           icon={MapPin}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useApiList } from '@/core/api/use-api-list';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
+import { ListSkeleton } from '@/core/components/skeleton';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 
 import { strings } from '../../../strings';
@@ -18,6 +19,7 @@ function BlockedUserList(): ReactNode {
       items={blockedUsers.data}
       getKey={(user) => user.id}
       renderItem={(user) => <BlockedUserRow key={user.id} user={user} />}
+      skeleton={<ListSkeleton hasSubtitle={false} />}
       empty={
         <EmptyState
           icon={Ban}

@@ -8,6 +8,8 @@ import { Chip } from '@/core/components/chip';
 import { EmptyState } from '@/core/components/empty-state';
 import { ListScreen } from '@/core/components/screen/list-screen';
 import { SectionHeader } from '@/core/components/section-header';
+import { ListSkeleton } from '@/core/components/skeleton';
+import { SIZES } from '@/core/theme/tokens';
 import { SignInGuard } from '@/features/auth/presentation/components/sign-in-guard';
 import { getLocomotiveKey } from '@/features/railroads/domain/locomotive-identity';
 import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
@@ -56,8 +58,13 @@ function Logbook(): ReactNode {
       onRefresh={summaryQuery.refetch}
       getKey={getLocomotiveKey}
       renderItem={(unit) => <LogbookUnitRow unit={unit} />}
-      skeleton={summary ? undefined : <LogbookSkeleton />}
-      skeletonLeading="none"
+      skeleton={
+        summary ? (
+          <ListSkeleton leading="none" rowHeight={SIZES.touchTarget} />
+        ) : (
+          <LogbookSkeleton />
+        )
+      }
       empty={
         <EmptyState
           {...emptyText}

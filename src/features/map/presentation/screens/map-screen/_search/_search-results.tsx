@@ -65,7 +65,7 @@ export function SearchResults({
           isFetching: !search.isCurrent,
           refetch: search.retryFailedQueries,
         }}
-        skeleton={<ListSkeleton count={2} leading="icon" />}
+        skeleton={<ListSkeleton count={2} leading="icon" hasSubtitle={false} />}
         Message={CompactMessage}
       />
     );
