@@ -21,3 +21,16 @@ test('camera error', async ({ createDevice }) => {
   await expect(page.getByText('The camera isn’t available')).toBeVisible();
   await captureScreen(page, 'camera-error');
 });
+
+test('camera after a failed capture', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.addInitScript(() => {
+    OffscreenCanvas.prototype.convertToBlob = () =>
+      Promise.reject(new DOMException('Encoding failed', 'EncodingError'));
+  });
+  await page.goto('/log');
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await page.getByRole('button', { name: 'Take picture' }).click();
+  await expect(page.getByText(/^The picture wasn’t taken/)).toBeVisible();
+  await captureScreen(page, 'camera-capture-failed');
+});

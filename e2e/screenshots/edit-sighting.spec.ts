@@ -6,12 +6,16 @@ import {
   captureScreen,
   createUser,
   expect,
+  failResponse,
+  forwardResponse,
   logSighting,
+  LONG_LOCALITY,
   markFirstBadgeSeen,
   setOffline,
   SIGHTING_PATH,
   test,
   testQueryStates,
+  transformResponse,
   uploadPhoto,
 } from '../support';
 
@@ -28,10 +32,20 @@ test('edit form', async ({ createDevice }) => {
   await expect(page.getByLabel('Symbol')).toHaveValue('21M');
   await captureScreen(page, 'log-edit');
 
+  // A phone has the form's thumbnail in its image cache.
+  await forwardResponse(page, /^\/photos\//);
   await setOffline(page, true);
   await page.getByRole('button', { name: 'Save changes' }).click();
   await page.getByText('Pending edit').click();
   await captureScreen(page, 'outbox-edit');
+
+  await failResponse(page, SIGHTING_PATH, {
+    status: 403,
+    code: 'sighting_hidden',
+  });
+  await setOffline(page, false);
+  await expect(page.getByText('A moderator hid this sighting.')).toBeVisible();
+  await captureScreen(page, 'outbox-edit-refused');
 });
 
 test('edit form with the longest text', async ({ createDevice }) => {
@@ -46,6 +60,10 @@ test('edit form with the longest text', async ({ createDevice }) => {
   });
   await markFirstBadgeSeen(account);
   const page = await createDevice({ account });
+  await transformResponse<object>(page, '/locality', (body) => ({
+    ...body,
+    locality: LONG_LOCALITY,
+  }));
   await page.goto(`/log?sightingId=${id}`);
   await expect(page.getByText(/^Depot museum/)).toBeVisible();
   await captureScreen(page, 'log-longest');
@@ -53,6 +71,11 @@ test('edit form with the longest text', async ({ createDevice }) => {
     page,
     'log-longest-time',
     page.getByRole('button', { name: /Change time/ })
+  );
+  await captureScreen(
+    page,
+    'log-longest-location',
+    page.getByText(LONG_LOCALITY)
   );
   await captureScreen(page, 'log-longest-note', page.getByLabel('Note'));
 });

@@ -5,6 +5,7 @@ import {
   captureScreen,
   createUser,
   expect,
+  FALLBACK_STATES,
   getDemoAccount,
   logSighting,
   LONG_ROSTER_TEXT,
@@ -86,6 +87,31 @@ test('logbook without heritage units', async ({ createDevice }) => {
   const action = page.getByRole('button', { name: 'Open the roster' });
   await captureScreen(page, 'logbook-heritage-empty', action);
 });
+
+test('logbook without models', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await transformResponse<object>(page, '/logbook', (summary) => ({
+    ...summary,
+    modelTotals: [],
+  }));
+  await page.goto('/logbook');
+  await page.getByRole('radio', { name: 'By model' }).click();
+  await captureScreen(
+    page,
+    'logbook-models-empty',
+    page.getByText(/^The roster has no model/)
+  );
+});
+
+for (const { state, interceptResponse, getIndicator } of FALLBACK_STATES) {
+  test(`logbook units in the ${state} state`, async ({ createDevice }) => {
+    const page = await createDevice({ account: await getDemoAccount() });
+    await interceptResponse(page, '/logbook/units');
+    await page.goto('/logbook');
+    await expect(page.getByText('Heritage units')).toBeVisible();
+    await captureScreen(page, `logbook-units-${state}`, getIndicator(page));
+  });
+}
 
 testQueryStates({
   name: 'logbook',

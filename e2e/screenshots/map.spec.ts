@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { range } from 'es-toolkit';
+import { mapValues, range } from 'es-toolkit';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import type { Schemas } from '@/core/api/types';
@@ -178,6 +178,41 @@ test('map with nothing in view, and too many pins', async ({
   await page.goto('/');
   await expect(page.getByText(/^No sightings match/)).toBeVisible();
   await captureScreen(page, 'map-empty-truncated');
+});
+
+test('map without sightings', async ({ createDevice }) => {
+  const page = await createDevice();
+  await transformResponse<{ pins: object }>(page, '/map/pins', (body) => ({
+    ...body,
+    pins: mapValues(body.pins, () => []),
+  }));
+  await page.goto('/');
+  await expect(page.getByText(/^Widen them/)).toBeVisible();
+  await captureScreen(page, 'map-empty-filtered');
+
+  await pressButton(page, 'Widen filters');
+  await expect(page.getByText(/^All quiet this week/)).toBeVisible();
+  await captureScreen(page, 'map-empty');
+});
+
+test('map list while its rows load', async ({ createDevice }) => {
+  const page = await createDevice();
+  await holdResponse(page, '/sightings');
+  await page.goto('/');
+  await expect(page.getByRole('progressbar').nth(1)).toBeVisible();
+  await captureScreen(page, 'map-list-loading');
+});
+
+test('map list without details, while reconnecting', async ({
+  createDevice,
+}) => {
+  const page = await createDevice();
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await failResponse(page, '/sightings');
+  await openMap(page);
+  await expect(page.getByText('Details aren’t loaded').first()).toBeVisible();
+  await expect(page.getByText('Reconnecting')).toBeVisible();
+  await captureScreen(page, 'map-list-error');
 });
 
 test('map while it loads', async ({ createDevice }) => {

@@ -7,12 +7,14 @@ import {
   expect,
   failResponse,
   getDemoAccount,
+  holdResponse,
   LONG_HANDLE,
   pickPhotos,
   sendMessage,
   test,
   testQueryStates,
   transformItems,
+  transformResponse,
   uploadPhoto,
 } from '../support';
 
@@ -75,6 +77,36 @@ test('messages with a failed send and an overlong draft', async ({
   await captureScreen(page, 'messages-overlong-draft');
 });
 
+test('messages during a send and an upload', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/messages');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Here it is.');
+  await holdResponse(page, MESSAGES_PATH);
+  await holdResponse(page, '/photos');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await pickPhotos(page.getByText('Choose from library'));
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(page.getByText('Sending…')).toBeVisible();
+  await captureScreen(page, 'messages-sending');
+});
+
+test('messages with an expired photo', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/messages');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Here it is.');
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await pickPhotos(page.getByText('Choose from library'));
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  await failResponse(page, MESSAGES_PATH, {
+    status: 400,
+    code: 'photo_missing',
+  });
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByText(/Its photo has expired/)).toBeVisible();
+  await captureScreen(page, 'messages-photo-expired');
+});
+
 test('messages with the longest text', async ({ createDevice }) => {
   const account = await createUser();
   await sendMessage(account, {
@@ -99,6 +131,18 @@ test('inbox thread with a photo', async ({ moderatorPage: page }) => {
 
   await page.getByRole('button', { name: 'Open photo' }).click();
   await captureScreen(page, 'message-photo');
+});
+
+test('inbox thread of a suspended user', async ({ moderatorPage: page }) => {
+  const account = await createUser();
+  await sendMessage(account, { text: 'Why was my account suspended?' });
+  await transformResponse<object>(page, `/threads/${account.id}`, (thread) => ({
+    ...thread,
+    isSuspended: true,
+  }));
+  await page.goto(`/moderation/inbox/${account.id}`);
+  await expect(page.getByText('This account is suspended.')).toBeVisible();
+  await captureScreen(page, 'inbox-thread-suspended');
 });
 
 test('message photo that fails to load', async ({ createDevice }) => {

@@ -106,6 +106,33 @@ test('reports queue with the longest content', async ({ createDevice }) => {
   );
 });
 
+test('reports queue with a deleted sighting of a suspended user', async ({
+  moderatorPage: page,
+}) => {
+  await transformItems<Schemas['Report']>(
+    page,
+    '/moderation/reports',
+    (report) => ({
+      ...report,
+      user: { ...report.user, suspendedAt: report.createdAt },
+      sighting: null,
+    })
+  );
+  await page.goto('/moderation/reports');
+  await captureScreen(
+    page,
+    'moderation-reports-deleted',
+    page.getByText(/^Its author has deleted/).first()
+  );
+});
+
+test('suspension confirmation', async ({ moderatorPage: page }) => {
+  await page.goto('/moderation/reports');
+  await page.getByRole('button', { name: 'Suspend' }).first().click();
+  await expect(page.getByText('Suspend this user?')).toBeVisible();
+  await captureScreen(page, 'moderation-reports-suspend');
+});
+
 test('report form', async ({ createDevice }) => {
   const account = await createUser();
   const page = await createDevice({ account });

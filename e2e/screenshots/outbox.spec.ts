@@ -3,6 +3,7 @@ import {
   createUser,
   expect,
   failResponse,
+  holdResponse,
   pickPhotos,
   setOffline,
   startSighting,
@@ -37,6 +38,23 @@ test('outbox', async ({ createDevice }) => {
     page.getByRole('alert').getByText(/more than 7 days old/)
   ).toBeVisible();
   await captureScreen(page, 'outbox-refused');
+});
+
+test('sighting while it is sent', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/');
+  await startSighting(page, '1069');
+  await holdResponse(page, '/sightings');
+  await page.getByRole('button', { name: 'Post sighting' }).click();
+  await expect(page.getByText('Sending…')).toBeVisible();
+  await captureScreen(page, 'map-pending');
+
+  await page.getByText('Pending', { exact: true }).click();
+  await captureScreen(page, 'outbox-sending');
+
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByText('Discard this sighting?')).toBeVisible();
+  await captureScreen(page, 'outbox-discard');
 });
 
 test('outbox with the longest content', async ({ createDevice }) => {

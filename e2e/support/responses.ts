@@ -50,6 +50,16 @@ export function replaceResponse(
   );
 }
 
+/**
+ * Responds with the server's response, also on an offline device. It replaces
+ * the browser's HTTP cache, which Playwright disables while it routes requests.
+ */
+export function forwardResponse(page: Page, path: ApiPath): Promise<void> {
+  return interceptRequests(page, path, async (route) =>
+    route.fulfill({ response: await route.fetch() })
+  );
+}
+
 /** Responds with a changed copy of the server's response. */
 export function transformResponse<Body>(
   page: Page,
