@@ -18,7 +18,7 @@ declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
     queryMeta: {
-      /** The log form needs it offline, so the stored cache never drops it. */
+      /** The log form needs it offline, so a full stored cache drops it last. */
       readonly isEssential?: boolean;
       /** Never stored, such as the result of each keystroke. */
       readonly isMemoryOnly?: boolean;
