@@ -75,7 +75,7 @@ test('edit form with the longest text', async ({ createDevice }) => {
   await captureScreen(
     page,
     'log-longest-location',
-    page.getByText(LONG_LOCALITY)
+    page.getByRole('button', { name: 'Take a photo' })
   );
   await captureScreen(page, 'log-longest-note', page.getByLabel('Note'));
 });

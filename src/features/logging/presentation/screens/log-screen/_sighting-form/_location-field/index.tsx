@@ -62,7 +62,10 @@ export function LocationField(): ReactNode {
             isWrapping={hasLargeText}
             style={{ columnGap: SPACING.md }}
           >
-            <Text variant="calloutStrong">
+            <Text
+              variant="calloutStrong"
+              style={{ paddingVertical: SPACING.sm }}
+            >
               {locality?.locality ?? formatPosition(position)}
             </Text>
             <Button
