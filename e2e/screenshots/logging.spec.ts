@@ -102,13 +102,11 @@ test('log form without permissions, and its pickers', async ({
 
 test('log form with precise location off', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
-  await page
-    .context()
-    .setGeolocation({
-      latitude: FOSTORIA.lat,
-      longitude: FOSTORIA.lng,
-      accuracy: 3000,
-    });
+  await page.context().setGeolocation({
+    latitude: FOSTORIA.lat,
+    longitude: FOSTORIA.lng,
+    accuracy: 3000,
+  });
   await page.goto('/log');
   await captureScreen(
     page,
@@ -120,6 +118,66 @@ test('log form with precise location off', async ({ createDevice }) => {
   await page.getByRole('button', { name: 'Use current location' }).click();
   await expect(page.getByRole('button', { name: 'Not now' })).toBeVisible();
   await captureScreen(page, 'log-location-picker-approximate');
+});
+
+test('log form while it waits for a fix and a photo', async ({
+  createDevice,
+}) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.addInitScript(() => {
+    navigator.geolocation.getCurrentPosition = () => {};
+    OffscreenCanvas.prototype.convertToBlob = () => new Promise(() => {});
+  });
+  await page.goto('/log');
+  await pickPhotos(page.getByRole('button', { name: 'Choose from library' }));
+  await expect(page.getByText('Finding your location…')).toBeVisible();
+  await captureScreen(
+    page,
+    'log-loading',
+    page.getByText('Note', { exact: true })
+  );
+});
+
+test('log form with invalid fields', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/');
+  await startSighting(page, 'ZZZZ 12');
+  await page.getByLabel('Symbol').fill('W'.repeat(31));
+  await page.getByRole('button', { name: /Change time/ }).click();
+  await page.getByLabel('Time seen').fill('2020-01-01T12:00');
+  await page.getByLabel('Note').fill('Held for a meet. '.repeat(30));
+  await page.getByRole('button', { name: 'Post sighting' }).click();
+  await captureScreen(
+    page,
+    'log-invalid-units',
+    page.getByLabel('Locomotives')
+  );
+  await captureScreen(
+    page,
+    'log-invalid-time',
+    page.getByText(/^Sightings can be up to/)
+  );
+  await captureScreen(
+    page,
+    'log-invalid-note',
+    page.getByText('Who can see it')
+  );
+});
+
+test('trackside location picker with location denied', async ({
+  createDevice,
+}) => {
+  const page = await createDevice({
+    account: await createUser({ home: FOSTORIA }),
+    deniedPermissions: ['geolocation'],
+  });
+  await page.goto('/log');
+  await page.getByRole('button', { name: 'Drop a pin' }).click();
+  await captureScreen(page, 'log-location-picker-trackside');
+
+  await page.getByRole('button', { name: 'Use current location' }).click();
+  await expect(page.getByText(/^Allow location in Settings/)).toBeVisible();
+  await captureScreen(page, 'log-location-picker-denied');
 });
 
 test('log form for a railcam outside the catalog, offline', async ({
