@@ -14,7 +14,7 @@ import { useHomePosition } from '@/features/auth/data/use-current-user';
 import { getAgeBand } from '../../../domain/age';
 import type { Sighting } from '../../../domain/sighting';
 import { strings } from '../../../strings';
-import { AgeDot } from '../../components/age-dot';
+import { AgeCaption } from '../../components/age-caption';
 import { formatObservedTime } from '../../formatters';
 
 interface HeadingProps {
@@ -36,15 +36,12 @@ export function Heading({ sighting, title }: HeadingProps): ReactNode {
   ]);
   return (
     <Column gap="xxs">
-      <Row gap="xs">
-        <AgeDot ageBand={getAgeBand(sighting.observedAt, now)} />
-        <Text variant="caption" color="textSecondary" isFlexible>
-          <Text variant="captionStrong">
-            {formatTimeAgo(sighting.observedAt, now)}
-          </Text>
-          {` · ${timeDetails}`}
+      <AgeCaption ageBand={getAgeBand(sighting.observedAt, now)}>
+        <Text variant="captionStrong">
+          {formatTimeAgo(sighting.observedAt, now)}
         </Text>
-      </Row>
+        {` · ${timeDetails}`}
+      </AgeCaption>
       <Text
         role="heading"
         variant="headline"

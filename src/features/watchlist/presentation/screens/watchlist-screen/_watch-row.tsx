@@ -17,7 +17,7 @@ import { LocomotiveChip } from '@/features/railroads/presentation/components/loc
 import { LocomotiveLink } from '@/features/railroads/presentation/components/locomotive-link';
 import { formatHeritageName } from '@/features/railroads/presentation/format-heritage-name';
 import { getAgeBand } from '@/features/sightings/domain/age';
-import { AgeDot } from '@/features/sightings/presentation/components/age-dot';
+import { AgeCaption } from '@/features/sightings/presentation/components/age-caption';
 import { SightingThumbnail } from '@/features/sightings/presentation/components/sighting-thumbnail';
 
 import { useWatchMutation } from '../../../data/use-watch-mutation';
@@ -29,20 +29,18 @@ function WatchLastSighting({
   lastSighting,
 }: Pick<Watch, 'lastSighting'>): ReactNode {
   const now = useNow();
-  return (
-    <Row gap="xs">
-      {lastSighting && (
-        <AgeDot ageBand={getAgeBand(lastSighting.observedAt, now)} />
-      )}
+  if (!lastSighting) {
+    return (
       <Text variant="caption" color="textSecondary">
-        {lastSighting
-          ? joinDetails([
-              formatTimeAgo(lastSighting.observedAt, now),
-              lastSighting.locality,
-            ])
-          : strings.notSeen}
+        {strings.notSeen}
       </Text>
-    </Row>
+    );
+  }
+  const { observedAt, locality } = lastSighting;
+  return (
+    <AgeCaption ageBand={getAgeBand(observedAt, now)}>
+      {joinDetails([formatTimeAgo(observedAt, now), locality])}
+    </AgeCaption>
   );
 }
 
