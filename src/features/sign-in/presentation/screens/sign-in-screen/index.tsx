@@ -4,11 +4,16 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/core/components/button';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
-import { SkeletonRows } from '@/core/components/skeleton';
+import {
+  FieldSkeletonBlocks,
+  Skeleton,
+  SkeletonBlock,
+} from '@/core/components/skeleton';
 import { useAnnouncement } from '@/core/hooks/use-announcement';
 import { useIsNarrowLayout } from '@/core/hooks/use-is-narrow-layout';
 import { goBack, useGoBackIfFocused } from '@/core/navigation/go-back';
 import { useSession } from '@/core/session/session-context';
+import { SPACING } from '@/core/theme/tokens';
 import {
   type CurrentUser,
   useCurrentUser,
@@ -22,6 +27,19 @@ import { DeletionPendingStep } from './_deletion-pending-step';
 import { HandleStep } from './_handle-step';
 import { SuspendedStep } from './_suspended-step';
 import { WelcomeStep } from './_welcome-step';
+
+const RULES_SKELETON_HEIGHT = 228;
+
+function HandleStepSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="70%" height={SPACING.xxl} />
+      <SkeletonBlock width="90%" />
+      <FieldSkeletonBlocks />
+      <FieldSkeletonBlocks height={RULES_SKELETON_HEIGHT} />
+    </Skeleton>
+  );
+}
 
 function GuestSteps(): ReactNode {
   const [email, setEmail] = useState('');
@@ -93,7 +111,7 @@ export function SignInScreen(): ReactNode {
   if (userQuery.data) return <AccountSteps user={userQuery.data} />;
   return (
     <ScrollScreen kind="modal">
-      <QueryFallback query={userQuery} skeleton={<SkeletonRows count={2} />} />
+      <QueryFallback query={userQuery} skeleton={<HandleStepSkeleton />} />
     </ScrollScreen>
   );
 }
