@@ -5,11 +5,13 @@ import {
   createUser,
   expect,
   failResponse,
+  FALLBACK_STATES,
   getDemoAccount,
   logSighting,
   LONG_HANDLE,
   pickPhotos,
   setOffline,
+  startSighting,
   test,
   testQueryStates,
 } from '../support';
@@ -29,6 +31,27 @@ test('own profile', async ({ createDevice }) => {
 
   await page.mouse.wheel(0, -600);
   await captureOfflineScreen(page, 'profile-offline');
+});
+
+test('own profile with a pending sighting', async ({ createDevice }) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await page.goto('/profile');
+  await expect(page.getByText('Ten Railroads')).toBeVisible();
+  await startSighting(page, '1069');
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Post sighting' }).click();
+  const toast = page.getByText('Saved. It posts');
+  await expect(toast).toBeVisible();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByText('1 sighting not sent yet')).toBeVisible();
+  await expect(toast).toBeHidden();
+  await captureScreen(page, 'profile-pending');
+
+  await captureScreen(
+    page,
+    'profile-pending-row',
+    page.getByRole('button', { name: 'NS 1069 Pending' }).last()
+  );
 });
 
 test('editing a new profile to the longest text', async ({ createDevice }) => {
@@ -62,6 +85,16 @@ test('editing a new profile to the longest text', async ({ createDevice }) => {
   ).toBeVisible();
   await expect(page.getByText('Profile saved')).toBeHidden();
   await captureScreen(page, 'profile-longest');
+});
+
+test('editing a profile with a failed save', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/edit-profile');
+  await page.getByRole('textbox', { name: 'Bio' }).fill('Fostoria regular');
+  await failResponse(page, '/me');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'profile-edit-save-error');
 });
 
 test('editing a profile without camera access', async ({ createDevice }) => {
@@ -121,6 +154,18 @@ test('an unavailable profile', async ({ createDevice }) => {
   await expect(page.getByText('This profile isn’t available')).toBeVisible();
   await captureScreen(page, 'user-unavailable');
 });
+
+for (const { state, interceptResponse, getIndicator } of FALLBACK_STATES) {
+  test(`a profile's sightings in the ${state} state`, async ({
+    createDevice,
+  }) => {
+    const page = await createDevice();
+    await interceptResponse(page, '/sightings');
+    await page.goto(`/user/${(await getDemoAccount()).id}`);
+    await expect(page.getByText('Joined')).toBeVisible();
+    await captureScreen(page, `user-sightings-${state}`, getIndicator(page));
+  });
+}
 
 testQueryStates({
   name: 'profile',

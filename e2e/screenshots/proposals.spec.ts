@@ -3,7 +3,9 @@ import {
   captureScreen,
   createUser,
   expect,
+  failResponse,
   getDemoAccount,
+  LONG_HANDLE,
   LONG_ROSTER_TEXT,
   test,
   testGuestScreen,
@@ -64,6 +66,24 @@ test('community edits with the longest symbol', async ({ createDevice }) => {
   await captureScreen(page, 'edits-longest');
 });
 
+test('community edits with the longest reason and handle', async ({
+  createDevice,
+}) => {
+  const page = await createDevice();
+  await transformItems<{ proposer: object }>(
+    page,
+    '/proposals',
+    (proposal) => ({
+      ...proposal,
+      reason: LONG_REASON,
+      proposer: { ...proposal.proposer, handle: LONG_HANDLE },
+    })
+  );
+  await page.goto('/edits');
+  const handle = page.getByText(`@${LONG_HANDLE}`).first();
+  await captureScreen(page, 'edits-longest-reason', handle);
+});
+
 test('suggest a correction', async ({ createDevice }) => {
   const page = await createDevice({ account: await getDemoAccount() });
   await page.goto('/locomotive/NS/1069');
@@ -76,6 +96,17 @@ test('suggest a correction', async ({ createDevice }) => {
   await captureScreen(page, 'suggest-correction-longest', reason);
 
   await captureOfflineScreen(page, 'suggest-correction-offline');
+});
+
+test('suggest a correction with a failed submit', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await failResponse(page, '/proposals');
+  await page.goto('/edits/new?targetType=symbol&targetId=1');
+  await page.getByLabel('Train name').fill('Lake Cities');
+  await page.getByLabel('Reason').fill('The new timetable renames it.');
+  await page.getByRole('button', { name: 'Submit for voting' }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'suggest-submit-error');
 });
 
 test('suggest a correction of the longest symbol', async ({ createDevice }) => {

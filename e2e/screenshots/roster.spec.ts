@@ -2,10 +2,12 @@ import {
   captureOfflineScreen,
   captureScreen,
   expect,
+  FALLBACK_STATES,
   getDemoAccount,
   holdResponse,
   LONG_LOCALITY,
   LONG_ROSTER_TEXT,
+  replaceResponse,
   setOffline,
   test,
   testGuestScreen,
@@ -73,6 +75,15 @@ test('symbols', async ({ createDevice }) => {
   await captureScreen(page, 'symbol');
 
   await captureOfflineScreen(page, 'symbol-offline');
+});
+
+test('symbol search without results', async ({ createDevice }) => {
+  const page = await createDevice();
+  await page.goto('/roster');
+  await page.getByRole('radio', { name: 'Symbols' }).click();
+  await page.getByRole('searchbox').fill('zzzz');
+  await expect(page.getByText('No results')).toBeVisible();
+  await captureScreen(page, 'roster-symbols-empty');
 });
 
 test('symbols with the longest text', async ({ createDevice }) => {
@@ -161,6 +172,26 @@ test('symbol with the longest text', async ({ createDevice }) => {
   await expect(page.getByText('Origin')).toBeVisible();
   await captureScreen(page, 'symbol-long');
 });
+
+test('symbol without sightings', async ({ createDevice }) => {
+  const page = await createDevice();
+  await replaceResponse(page, '/sightings');
+  await page.goto('/symbol/1');
+  const action = page.getByRole('button', { name: 'Log a sighting' });
+  await captureScreen(page, 'symbol-empty', action);
+});
+
+for (const { state, interceptResponse, getIndicator } of FALLBACK_STATES) {
+  test(`locomotive search in the ${state} state`, async ({ createDevice }) => {
+    const page = await createDevice();
+    await interceptResponse(page, '/roster/locomotives');
+    await page.goto('/roster');
+    await expect(page.getByText('Virginian heritage')).toBeVisible();
+    await page.getByRole('searchbox').fill('es44');
+    await expect(getIndicator(page)).toBeVisible();
+    await captureScreen(page, `roster-search-${state}`);
+  });
+}
 
 test('symbols loading', async ({ createDevice }) => {
   const page = await createDevice();

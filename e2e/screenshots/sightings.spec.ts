@@ -17,6 +17,7 @@ import {
   logSighting,
   LONG_ROSTER_TEXT,
   markFirstBadgeSeen,
+  setOffline,
   SIGHTING_PATH,
   test,
   testQueryStates,
@@ -108,6 +109,8 @@ test('own sighting with the longest text', async ({ createDevice }) => {
   await expect(page.getByText('Followers only')).toBeVisible();
   await captureScreen(page, 'sighting-longest');
 
+  await captureScreen(page, 'sighting-ten-units', page.getByText('WWWWW9'));
+
   await captureScreen(
     page,
     'sighting-longest-end',
@@ -141,6 +144,28 @@ test('sighting with the longest model and paint', async ({ createDevice }) => {
   await page.goto(`/sighting/${id}`);
   await expect(page.getByText('Statue of Liberty').first()).toBeVisible();
   await captureScreen(page, 'sighting-longest-unit');
+});
+
+test('sighting with an unsent edit', async ({ createDevice }) => {
+  const account = await createUser();
+  const id = await logSighting(account);
+  await markFirstBadgeSeen(account);
+  const page = await createDevice({ account });
+  await page.goto(`/sighting/${id}`);
+  await chooseMenuItem(page, 'Edit sighting');
+  await page.getByLabel('Symbol').fill('21M');
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(page.getByText('Only you see it so far')).toBeVisible();
+  await captureScreen(page, 'sighting-edit-pending');
+
+  await failResponse(page, SIGHTING_PATH, {
+    status: 400,
+    code: 'observed_too_long_ago',
+  });
+  await setOffline(page, false);
+  await expect(page.getByText('Your edit wasn’t saved.').first()).toBeVisible();
+  await captureScreen(page, 'sighting-edit-refused');
 });
 
 test('report form of a sighting', async ({ createDevice }) => {

@@ -1,16 +1,32 @@
+import type { Page } from '@playwright/test';
+
 import {
   captureOfflineScreen,
   captureScreen,
   createEmail,
   createUser,
   expect,
+  failResponse,
   getDemoAccount,
   getEmailCode,
+  holdResponse,
   requestCode,
   setOffline,
+  signInByEmail,
   test,
+  testQueryStates,
   transformResponse,
 } from '../support';
+
+/** 254 characters, the limit of an email address. */
+const LONGEST_EMAIL = `${'r'.repeat(64)}@${'trackside.'.repeat(17)}railfan.example.com`;
+
+function markDeletionPending(page: Page): Promise<void> {
+  return transformResponse<object>(page, '/me', (user) => ({
+    ...user,
+    deletionRequestedAt: new Date(),
+  }));
+}
 
 test('welcome', async ({ createDevice }) => {
   const page = await createDevice();
@@ -22,6 +38,35 @@ test('welcome', async ({ createDevice }) => {
   await requestCode(page, createEmail());
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'sign-in-unreachable');
+});
+
+test('welcome with an invalid email', async ({ createDevice }) => {
+  const page = await createDevice();
+  await page.goto('/sign-in');
+  await requestCode(page, 'railfan@');
+  const banner = page.getByText('Enter an email address');
+  await captureScreen(page, 'sign-in-invalid-email', banner);
+});
+
+test('welcome with a rejected credential', async ({ createDevice }) => {
+  const page = await createDevice();
+  await failResponse(page, '/auth/social', {
+    status: 401,
+    code: 'credential_rejected',
+  });
+  await page.goto('/sign-in');
+  await page.getByRole('button', { name: 'Continue with Google' }).click();
+  const banner = page.getByText('We couldn’t confirm that sign-in');
+  await captureScreen(page, 'sign-in-provider-error', banner);
+});
+
+test('code verification with the longest email', async ({ createDevice }) => {
+  const page = await createDevice();
+  await holdResponse(page, '/auth/verify');
+  await page.goto('/sign-in');
+  await signInByEmail(page, LONGEST_EMAIL);
+  const status = page.getByText('Signing you in');
+  await captureScreen(page, 'sign-in-code-longest-loading', status);
 });
 
 test('first sign-in', async ({ createDevice }) => {
@@ -63,15 +108,24 @@ test('first sign-in', async ({ createDevice }) => {
 
 test('pending deletion', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
-  await transformResponse<object>(page, '/me', (user) => ({
-    ...user,
-    deletionRequestedAt: new Date(),
-  }));
+  await markDeletionPending(page);
   await page.goto('/');
   await expect(page.getByText('Keep my account')).toBeVisible();
   await captureScreen(page, 'sign-in-deletion-pending');
 
   await captureOfflineScreen(page, 'sign-in-deletion-pending-offline');
+});
+
+test('pending deletion with a failed cancellation', async ({
+  createDevice,
+}) => {
+  const page = await createDevice({ account: await createUser() });
+  await markDeletionPending(page);
+  await failResponse(page, '/account/deletion');
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Keep my account' }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'sign-in-deletion-pending-error');
 });
 
 test('suspension', async ({ createDevice }) => {
@@ -90,3 +144,5 @@ test('suspension', async ({ createDevice }) => {
   await expect(page.getByText('Talk to the Rollby team')).toBeVisible();
   await captureScreen(page, 'messages-suspended');
 });
+
+testQueryStates({ name: 'sign-in-account', path: '/sign-in', apiPath: '/me' });

@@ -33,6 +33,15 @@ test('town picker', async ({ createDevice }) => {
   await captureOfflineScreen(page, 'town-picker-offline');
 });
 
+test('town picker with the longest name', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.goto('/settings/home');
+  await page.getByRole('button', { name: 'Find a town' }).click();
+  await page.getByRole('searchbox').fill('leisure');
+  const town = page.getByText('Leisure Village West-Pine Lake Park');
+  await captureScreen(page, 'town-picker-longest', town);
+});
+
 for (const { state, interceptResponse, getIndicator } of FALLBACK_STATES) {
   test(`town picker in the ${state} state`, async ({ createDevice }) => {
     const page = await createDevice({ account: await createUser() });

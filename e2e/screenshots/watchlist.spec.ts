@@ -2,6 +2,7 @@ import {
   captureScreen,
   expect,
   getDemoAccount,
+  LONG_LOCALITY,
   LONG_ROSTER_TEXT,
   test,
   testQueryStates,
@@ -18,6 +19,27 @@ test('watchlist with the longest text', async ({ createDevice }) => {
   await page.goto('/watchlist');
   await expect(page.getByText('Statue of Liberty').first()).toBeVisible();
   await captureScreen(page, 'watchlist-longest');
+});
+
+test('watchlist with the longest number and locality', async ({
+  createDevice,
+}) => {
+  const page = await createDevice({ account: await getDemoAccount() });
+  await transformItems<{ lastSighting: object | null }>(
+    page,
+    '/watchlist',
+    (watch, index) => ({
+      ...watch,
+      number: `WWWWW${index}`,
+      lastSighting: watch.lastSighting && {
+        ...watch.lastSighting,
+        locality: LONG_LOCALITY,
+      },
+    })
+  );
+  await page.goto('/watchlist');
+  await expect(page.getByText(LONG_LOCALITY).first()).toBeVisible();
+  await captureScreen(page, 'watchlist-longest-sighting');
 });
 
 test('watchlist with notifications blocked', async ({ createDevice }) => {
