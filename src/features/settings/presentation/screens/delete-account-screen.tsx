@@ -29,7 +29,7 @@ function DeletionRequest(): ReactNode {
   const { getLatestSession } = useSession();
   const signOutAndErase = useSignOutAndErase();
   const hasLogbook = useMember() !== undefined;
-  const { showConfirmation, showToast } = useOverlays();
+  const { showConfirmation, showGuestToast } = useOverlays();
   const purgeDate = formatDate(getPurgeDate(useNow()));
   const deletion = useApiMutation('requestAccountDeletion', {
     async onSuccess() {
@@ -37,7 +37,7 @@ function DeletionRequest(): ReactNode {
       // Another account can sign in while the request is in flight.
       if (getLatestSession()) return;
       router.dismissTo('/');
-      showToast(text.done);
+      showGuestToast(text.done);
     },
   });
 

@@ -13,14 +13,14 @@ import { strings } from '../../../strings';
 
 export function SessionRows(): ReactNode {
   const text = strings.signOut;
-  const { showConfirmation, showToast } = useOverlays();
+  const { showConfirmation, showGuestToast } = useOverlays();
   const signOut = useSignOut();
   const pendingCount = usePendingSightings().length;
 
   async function completeSignOut(): Promise<void> {
     await signOut();
     router.dismissTo('/');
-    showToast(text.done);
+    showGuestToast(text.done);
   }
 
   function confirmSignOut(): void {
