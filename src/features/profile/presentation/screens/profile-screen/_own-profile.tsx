@@ -5,6 +5,7 @@ import { useApiCache } from '@/core/api/use-api-cache';
 import { EmptyState } from '@/core/components/empty-state';
 import { Column } from '@/core/components/layout';
 import { SectionHeader } from '@/core/components/section-header';
+import { SPACING } from '@/core/theme/tokens';
 import type { CurrentUser } from '@/features/auth/data/use-current-user';
 import { PendingSightingRows } from '@/features/logging/presentation/components/pending-sighting-rows';
 import { usePendingSightings } from '@/features/logging/presentation/hooks/use-pending-sightings';
@@ -47,9 +48,12 @@ export function OwnProfile({
           <OutboxBanner />
           <OwnProfileSummary userId={user.id} />
           <OwnProfileLinks />
-          <Column>
+          {/* Moves the header's bottom padding above the pending rows. */}
+          <Column gap="sm" style={{ marginBottom: -SPACING.sm }}>
             <SectionHeader title={strings.sightings} />
-            <PendingSightingRows />
+            <Column>
+              <PendingSightingRows />
+            </Column>
           </Column>
         </>
       }
