@@ -53,6 +53,11 @@ export async function typeLocomotives(text: string) {
   await fireEvent.changeText(await screen.findByLabelText('Locomotives'), text);
 }
 
+export async function setObservedTime(time: Date) {
+  await pressButton(/Change time/);
+  await fireEvent(screen.getByLabelText('Time seen'), 'change', time);
+}
+
 /** Fills the required fields: NS, and one unit. */
 export async function fillRequiredFields(locomotiveText = '8099') {
   await pressControl('radio', 'NS');

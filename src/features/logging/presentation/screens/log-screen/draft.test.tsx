@@ -4,7 +4,11 @@ import { subHours } from 'date-fns';
 import { router } from 'expo-router';
 
 import { createValidDraft } from '@/test/drafts';
-import { fillRequiredFields, renderLogging } from '@/test/log-form';
+import {
+  fillRequiredFields,
+  renderLogging,
+  setObservedTime,
+} from '@/test/log-form';
 import { storeOutboxItems } from '@/test/outbox';
 import { pressButton } from '@/test/press';
 import { createCurrentUser } from '@/test/users';
@@ -34,12 +38,7 @@ test('a draft survives an app restart', async () => {
 test('a resumed draft says when its train was seen', async () => {
   const app = await renderLogging();
   await fillRequiredFields();
-  await pressButton('Seen Now. Change time');
-  await fireEvent(
-    screen.getByLabelText('Time seen'),
-    'change',
-    subHours(new Date(), 17)
-  );
+  await setObservedTime(subHours(new Date(), 17));
   await app.unmount();
 
   await renderLogging({ services: app.services });

@@ -8,6 +8,7 @@ import {
   fillRequiredFields,
   postSighting,
   renderLogging,
+  setObservedTime,
   typeLocomotives,
 } from '@/test/log-form';
 import { pressButton, pressControl } from '@/test/press';
@@ -60,12 +61,7 @@ describe('posting', () => {
   test('is blocked for a time 8 days ago', async () => {
     const app = await renderLogging();
     await fillRequiredFields();
-    await pressButton(/Change time/);
-    await fireEvent(
-      screen.getByLabelText('Time seen'),
-      'change',
-      subDays(new Date(), 8)
-    );
+    await setObservedTime(subDays(new Date(), 8));
 
     await pressButton('Post sighting');
     await app.advanceTime(1000);
@@ -172,6 +168,14 @@ test('a suggested symbol fills the symbol field', async () => {
   await pressButton('21M · Chicago, IL');
 
   expect(screen.getByLabelText('Symbol')).toHaveDisplayValue('21M');
+});
+
+test('a new sighting starts at the current time', async () => {
+  await renderLogging();
+
+  expect(
+    screen.getByRole('button', { name: 'Seen Now. Change time' })
+  ).toBeOnTheScreen();
 });
 
 test('opening the time panel closes the keyboard', async () => {

@@ -1,21 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subHours } from 'date-fns';
 
 import { LIGHT_COLORS } from '@/core/theme/colors';
 import { hasFillColor } from '@/test/elements';
-import { renderLogging } from '@/test/log-form';
+import { renderLogging, setObservedTime } from '@/test/log-form';
 import { pressButton } from '@/test/press';
 
 const PIN_LABEL = 'Sighting location';
 
 async function renderFormWithAge(ageHours) {
   await renderLogging();
-  await pressButton(/Change time/);
-  await fireEvent(
-    screen.getByLabelText('Time seen'),
-    'change',
-    subHours(new Date(), ageHours)
-  );
+  await setObservedTime(subHours(new Date(), ageHours));
 }
 
 test.each([
