@@ -86,7 +86,7 @@ export const strings = {
     confirmClose: {
       title: 'Close without a winner?',
       message: 'Nobody entered this giveaway.',
-      confirmLabel: 'Close',
+      confirmLabel: 'Close giveaway',
     },
   },
   form: {
