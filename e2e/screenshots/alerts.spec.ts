@@ -24,19 +24,21 @@ test('alerts', async ({ createDevice }) => {
   await captureOfflineScreen(page, 'alerts-offline');
 });
 
-testQueryStates({
-  name: 'alerts',
-  path: '/alerts',
-  apiPath: '/alerts',
-  emptyText: 'All quiet on the line',
-  guestText: 'Sign in to continue',
-});
-
 test('alerts turned off', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.goto('/alerts');
   await expect(page.getByText('No alerts yet')).toBeVisible();
   await captureScreen(page, 'alerts-off');
+});
+
+test('alerts before the permission request', async ({ createDevice }) => {
+  const account = await createUser({ home: FOSTORIA });
+  await account.api.patch('/me', { alertsOn: true });
+  const page = await createDevice({ account });
+  await page.context().clearPermissions();
+  await page.goto('/alerts');
+  await expect(page.getByRole('button', { name: 'Allow' })).toBeVisible();
+  await captureScreen(page, 'alerts-permission-undetermined');
 });
 
 test('alerts of every kind, with notifications blocked', async ({
@@ -106,5 +108,15 @@ for (const { name, home, changes, deniedPermissions } of SETTINGS_STATES) {
       .getByRole('heading', { name: 'Alerts' })
       .evaluate((heading) => heading.scrollIntoView());
     await captureScreen(page, `alert-settings-${name}`);
+    if (changes) await captureOfflineScreen(page, 'alert-settings-offline');
   });
 }
+
+// Declared last, because these tests do not intercept `/alerts/read`.
+testQueryStates({
+  name: 'alerts',
+  path: '/alerts',
+  apiPath: '/alerts',
+  emptyText: 'All quiet on the line',
+  guestText: 'Sign in to continue',
+});

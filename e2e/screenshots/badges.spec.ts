@@ -1,5 +1,7 @@
 import { addMinutes } from 'date-fns';
 
+import type { Schemas } from '@/core/api/types';
+
 import {
   captureScreen,
   createUser,
@@ -7,6 +9,7 @@ import {
   logSighting,
   test,
   testQueryStates,
+  transformItems,
 } from '../support';
 
 const CLOCK_STEP_MS = 100;
@@ -38,6 +41,17 @@ test('badges with none earned', async ({ createDevice }) => {
   await page.goto('/badges');
   await expect(page.getByText('0 of 4 earned')).toBeVisible();
   await captureScreen(page, 'badges-empty');
+});
+
+test('badges with all earned', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await transformItems<Schemas['Badge']>(page, '/badges', (badge) => ({
+    ...badge,
+    earnedAt: new Date().toISOString(),
+  }));
+  await page.goto('/badges');
+  await expect(page.getByText('4 of 4 earned')).toBeVisible();
+  await captureScreen(page, 'badges-complete');
 });
 
 testQueryStates({
