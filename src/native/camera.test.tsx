@@ -10,6 +10,8 @@ import { PERMISSIONS } from '@/test/permissions';
 import { camera } from './camera';
 
 const takePictureAsync = jest.spyOn(CameraView.prototype, 'takePictureAsync');
+const getPermission = jest.spyOn(Camera, 'getCameraPermissionsAsync');
+const requestPermission = jest.spyOn(Camera, 'requestCameraPermissionsAsync');
 
 async function takePicture() {
   const ref = createRef<CameraHandle>();
@@ -53,10 +55,19 @@ test('converts the zoom to the scale of the platform', async () => {
   );
 });
 
-test('reports a denied permission', async () => {
-  jest
-    .spyOn(Camera, 'requestCameraPermissionsAsync')
-    .mockResolvedValue(PERMISSIONS.denied);
+test.each([
+  ['granted', true],
+  ['denied', false],
+] as const)('reports a prompt that is %s', async (status, expected) => {
+  getPermission.mockResolvedValue(PERMISSIONS.undetermined);
+  requestPermission.mockResolvedValue(PERMISSIONS[status]);
 
-  expect(await camera.requestPermission()).toBe(false);
+  expect(await camera.requestPermission()).toBe(expected);
+});
+
+test('does not request a granted permission', async () => {
+  getPermission.mockResolvedValue(PERMISSIONS.granted);
+
+  expect(await camera.requestPermission()).toBe(true);
+  expect(requestPermission).not.toHaveBeenCalled();
 });

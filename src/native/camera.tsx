@@ -52,6 +52,8 @@ function CameraPreview({
 
 export const camera: CameraService = {
   requestPermission: async () => {
+    // On Android, requesting a granted permission still pauses the activity.
+    if ((await Camera.getCameraPermissionsAsync()).granted) return true;
     const { granted } = await Camera.requestCameraPermissionsAsync();
     return granted;
   },

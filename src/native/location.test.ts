@@ -40,13 +40,30 @@ test('returns the coordinates of a fix', async () => {
   );
 });
 
+test('does not request a granted permission', async () => {
+  await location.getCurrentPosition();
+
+  expect(sdk.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('returns a fix once the prompt grants the permission', async () => {
+  sdk.getForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.undetermined);
+
+  expect(await location.getCurrentPosition()).toEqual(
+    ok({ lat: 41.157, lng: -83.417 })
+  );
+});
+
 test('reports a denied permission', async () => {
+  sdk.getForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.undetermined);
   sdk.requestForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.denied);
 
   expect(await location.getCurrentPosition()).toEqual(err('permission_denied'));
 });
 
 test('a silent fix does not request the permission', async () => {
+  sdk.getForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.undetermined);
+
   await location.getCurrentPosition({ isSilent: true });
 
   expect(sdk.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
@@ -134,6 +151,12 @@ describe.each([
     expect(await location.getCurrentPosition({ maxErrorM: 400 })).toEqual(
       err('approximate_only')
     );
+  });
+
+  test('requests the permission again', async () => {
+    await location.getCurrentPosition({ maxErrorM: 400 });
+
+    expect(sdk.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
   });
 
   test('returns a fix without maxErrorM', async () => {

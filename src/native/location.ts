@@ -16,6 +16,18 @@ function isApproximateOnly({
   );
 }
 
+/**
+ * On Android, requesting a granted permission still pauses the activity, and the
+ * app refetches as on a return from the background. With only the approximate
+ * location granted, the request prompts again.
+ */
+async function requestPermission(): Promise<Location.LocationPermissionResponse> {
+  const permission = await Location.getForegroundPermissionsAsync();
+  return permission.granted && !isApproximateOnly(permission)
+    ? permission
+    : Location.requestForegroundPermissionsAsync();
+}
+
 export const location: LocationService = {
   getPermissionStatus: async () => {
     const permission = await Location.getForegroundPermissionsAsync();
@@ -25,10 +37,9 @@ export const location: LocationService = {
   },
   getCurrentPosition: async ({ maxErrorM = Infinity, isSilent } = {}) => {
     try {
-      // Android prompts again while only the approximate location is granted.
       const permission = isSilent
         ? await Location.getForegroundPermissionsAsync()
-        : await Location.requestForegroundPermissionsAsync();
+        : await requestPermission();
       if (!permission.granted) return err('permission_denied');
       if (Number.isFinite(maxErrorM) && isApproximateOnly(permission))
         return err('approximate_only');

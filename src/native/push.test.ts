@@ -114,8 +114,22 @@ test('creates no channel for a notification before the first prompt', async () =
   expect(sdk.setNotificationChannelAsync).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['undetermined', 1],
+  ['granted', 0],
+] as const)(
+  'requests a permission that is %s %i times',
+  async (status, expectedCount) => {
+    sdk.getPermissionsAsync.mockResolvedValue(PERMISSIONS[status]);
+
+    await createPushService().requestPermission();
+
+    expect(sdk.requestPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
+  }
+);
+
 test('creates a channel for the prompt on Android only', async () => {
-  sdk.requestPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
+  sdk.getPermissionsAsync.mockResolvedValue(PROMPTABLE_ON_ANDROID);
 
   await createPushService().requestPermission();
 

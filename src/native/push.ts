@@ -80,7 +80,9 @@ export function createPushService(): PushService {
     getPermissionStatus,
     requestPermission: async () => {
       await createAndroidChannel();
-      await Notifications.requestPermissionsAsync();
+      // On Android, requesting a granted permission still pauses the activity.
+      if (!(await Notifications.getPermissionsAsync()).granted)
+        await Notifications.requestPermissionsAsync();
       return getPermissionStatus();
     },
     getDeviceToken,
