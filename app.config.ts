@@ -4,7 +4,10 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import {
   AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
   withAndroidManifest,
+  withAndroidStyles,
   withEntitlementsPlist,
 } from 'expo/config-plugins';
 
@@ -88,6 +91,34 @@ function withLeftToRightLayout(config: ExpoConfig): ExpoConfig {
 }
 
 /**
+ * Android draws the date and time dialogs and the text selection handles in the
+ * theme's accent colour, which defaults to teal.
+ */
+function withAccentColor(config: ExpoConfig): ExpoConfig {
+  const { Colors, Styles } = AndroidConfig;
+  const name = 'colorAccent';
+  const colorMods = [
+    [withAndroidColors, LIGHT_COLORS.primary],
+    [withAndroidColorsNight, DARK_COLORS.primary],
+  ] as const;
+  for (const [withColors, value] of colorMods) {
+    config = withColors(config, (modConfig) => {
+      Colors.assignColorValue(modConfig.modResults, { name, value });
+      return modConfig;
+    });
+  }
+  return withAndroidStyles(config, (modConfig) => {
+    Styles.assignStylesValue(modConfig.modResults, {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name,
+      value: `@color/${name}`,
+    });
+    return modConfig;
+  });
+}
+
+/**
  * Expo adds the entitlement whenever expo-apple-authentication is installed.
  * With it, even a simulator build requires a signing certificate.
  */
@@ -136,7 +167,6 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     plugins: [
       ['expo-router', { sitemap: false }],
       'expo-apple-authentication',
-      '@react-native-community/datetimepicker',
       '@sentry/react-native',
       ...getGoogleSignInPlugins(),
       ...getPermissionPlugins(),
@@ -176,7 +206,9 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       eas: { projectId: getSetting('EAS_PROJECT_ID') },
     },
   };
-  return withOptionalAppleSignIn(withLeftToRightLayout(config));
+  return withOptionalAppleSignIn(
+    withAccentColor(withLeftToRightLayout(config))
+  );
 }
 
 export default createAppConfig('./assets');

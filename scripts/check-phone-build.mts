@@ -12,6 +12,7 @@ const MAX_BYTECODE_BYTES = 10_000_000;
 const DEV_SOURCE_PATTERN =
   /^\/?(dev|test|e2e|server)\/|node_modules\/(rollby-dev|maplibre-gl)\//;
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const STYLES_PATH = 'android/app/src/main/res/values/styles.xml';
 const ENTITLEMENTS_PATH = 'ios/Rollby/Rollby.entitlements';
 const PREBUILD_INPUTS = [
   'app.config.ts',
@@ -89,6 +90,11 @@ async function checkPrebuild(directory: string): Promise<void> {
   assert(
     manifest.includes('android:supportsRtl="false"'),
     `${MANIFEST_PATH} does not set android:supportsRtl to false`
+  );
+  const styles = await readFile(join(directory, STYLES_PATH), 'utf8');
+  assert(
+    styles.includes('@color/colorAccent'),
+    `${STYLES_PATH} does not set colorAccent`
   );
 }
 
