@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 
 import { useApiQuery } from '@/core/api/use-api-query';
 import type { MapViewport } from '@/core/services/map-view';
-import { usePendingSightings } from '@/features/logging/presentation/hooks/use-pending-sightings';
+import { useOutboxItems } from '@/features/logging/data/use-outbox';
 import { useRailroads } from '@/features/railroads/data/use-railroads';
 import { useDeletedSightingIds } from '@/features/sightings/data/deleted-sightings';
 import { isPublished } from '@/features/sightings/domain/sighting';
@@ -50,7 +50,7 @@ export function useMapPins(
   const { filters, home } = useMapFilters();
   const railroads = useRailroads();
   const deletedIds = useDeletedSightingIds();
-  const pendingSightings = usePendingSightings();
+  const outboxItems = useOutboxItems();
   const query = usePinQuery(viewport);
   const loadedPins = query.data?.pins;
 
@@ -65,9 +65,9 @@ export function useMapPins(
   // The server can publish a sighting before the outbox receives the response.
   const findLoadedPin = (id: string | undefined): Pin | undefined =>
     loadedPins?.find((pin) => pin.id === id);
-  const pendingPins = pendingSightings
-    .filter(({ id }) => !findLoadedPin(id) && !deletedIds.has(id))
-    .map(toPin);
+  const pendingPins = outboxItems
+    .map(({ draft }) => toPin({ ...draft, ...draft.position }))
+    .filter(({ id }) => !findLoadedPin(id) && !deletedIds.has(id));
 
   const isFocusable =
     focusId !== undefined &&

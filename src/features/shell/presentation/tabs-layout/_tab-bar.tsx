@@ -10,7 +10,7 @@ import { Row } from '@/core/components/layout';
 import { useBottomBarLayout } from '@/core/components/overlays/snackbar-layout';
 import { useTheme } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
-import { usePendingSightings } from '@/features/logging/presentation/hooks/use-pending-sightings';
+import { useOutboxItems } from '@/features/logging/data/use-outbox';
 
 import { strings } from '../../strings';
 import { TabItem, type TabItemProps } from './_tab-item';
@@ -27,7 +27,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const handleLayout = useBottomBarLayout();
-  const pendingCount = usePendingSightings().length;
+  const pendingCount = useOutboxItems().length;
 
   function getTabProps(
     routeName: string

@@ -3,12 +3,12 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/core/components/banner';
-import { usePendingSightings } from '@/features/logging/presentation/hooks/use-pending-sightings';
+import { useOutboxItems } from '@/features/logging/data/use-outbox';
 
 import { strings } from '../../../strings';
 
 export function OutboxBanner(): ReactNode {
-  const pendingCount = usePendingSightings().length;
+  const pendingCount = useOutboxItems().length;
   if (pendingCount === 0) return null;
 
   return (

@@ -7,8 +7,8 @@ import { Column } from '@/core/components/layout';
 import { SectionHeader } from '@/core/components/section-header';
 import { SPACING } from '@/core/theme/tokens';
 import type { CurrentUser } from '@/features/auth/data/use-current-user';
+import { useOutboxItems } from '@/features/logging/data/use-outbox';
 import { PendingSightingRows } from '@/features/logging/presentation/components/pending-sighting-rows';
-import { usePendingSightings } from '@/features/logging/presentation/hooks/use-pending-sightings';
 import { SightingListScreen } from '@/features/sightings/presentation/components/sighting-list-screen';
 import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
@@ -35,7 +35,7 @@ export function OwnProfile({
 }): ReactNode {
   const cache = useApiCache();
   const openLogForm = useOpenLogForm();
-  const pendingCount = usePendingSightings().length;
+  const pendingCount = useOutboxItems().length;
   const { action, ...emptyText } = strings.ownEmpty;
   return (
     <SightingListScreen

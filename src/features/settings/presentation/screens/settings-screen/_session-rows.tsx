@@ -7,7 +7,7 @@ import { RowGroup } from '@/core/components/card';
 import { ListRow } from '@/core/components/list-row';
 import { useOverlays } from '@/core/components/overlays/use-overlays';
 import { useSignOut } from '@/features/auth/data/use-sign-out';
-import { usePendingSightings } from '@/features/logging/presentation/hooks/use-pending-sightings';
+import { useOutboxItems } from '@/features/logging/data/use-outbox';
 
 import { strings } from '../../../strings';
 
@@ -15,7 +15,7 @@ export function SessionRows(): ReactNode {
   const text = strings.signOut;
   const { showConfirmation, showGuestToast } = useOverlays();
   const signOut = useSignOut();
-  const pendingCount = usePendingSightings().length;
+  const pendingCount = useOutboxItems().length;
 
   async function completeSignOut(): Promise<void> {
     await signOut();
