@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { throwApiError } from '@/test/fake-api';
+import { neverRespond, throwApiError } from '@/test/fake-api';
 import { renderLogging, typeLocomotives } from '@/test/log-form';
 import { pressButton } from '@/test/press';
 import { createSighting } from '@/test/sightings';
@@ -41,6 +41,15 @@ test('shows the values of an edit that is saved offline', async () => {
 
   expect(await screen.findByText('Fresh paint')).toBeOnTheScreen();
   expect(screen.getByLabelText('UP 5432')).toBeOnTheScreen();
+});
+
+test('disables an added unit while its railroad is unknown', async () => {
+  await openEditForm({ listRailroads: neverRespond });
+  await typeLocomotives('1069');
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByRole('link', { name: /1069/ })).toBeDisabled();
 });
 
 test('marks an unsent edit as pending', async () => {

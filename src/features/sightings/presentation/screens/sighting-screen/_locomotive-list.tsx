@@ -39,6 +39,8 @@ function LocomotiveRow({
   return (
     <Touchable
       role="link"
+      // A unit of a pending edit has no mark until the railroads have loaded.
+      isDisabled={locomotive.reportingMark === ''}
       onPress={() => router.push(getLocomotivePath(locomotive, number))}
     >
       <Row gap="md" paddingY="md">
