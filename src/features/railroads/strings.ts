@@ -1,9 +1,10 @@
 import { LIMITS } from '@/core/api/generated/limits';
+import { formatCount } from '@/core/format/text';
 
 export const strings = {
   heritage: 'Heritage',
   allRailroads: 'All railroads',
-  railroadCount: (count: number): string => `${count} railroads`,
+  railroadCount: (count: number): string => formatCount(count, 'railroad'),
   filterChip: (selection: string): string => `Railroad filter, ${selection}`,
   parseErrors: {
     invalid_number: (entry: string): string =>

@@ -4,6 +4,8 @@ import { strings } from '../strings';
 /** "All railroads", "NS" or "3 railroads". */
 export function useRailroadFilterLabel(railroadIds: readonly number[]): string {
   const firstRailroad = useRailroad(railroadIds[0]);
-  if (railroadIds.length > 1) return strings.railroadCount(railroadIds.length);
-  return firstRailroad?.reportingMark ?? strings.allRailroads;
+  if (railroadIds.length === 0) return strings.allRailroads;
+  return railroadIds.length === 1 && firstRailroad
+    ? firstRailroad.reportingMark
+    : strings.railroadCount(railroadIds.length);
 }
