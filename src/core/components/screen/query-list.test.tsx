@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { getElementWithProp } from '@/test/elements';
 import { mockOpenKeyboard } from '@/test/keyboard';
+import { pullToRefresh } from '@/test/list-gestures';
 import { renderScreen } from '@/test/render-screen';
 
 import { useApiList } from '../../api/use-api-list';
@@ -14,8 +15,8 @@ import { QueryList } from './query-list';
 
 const listRef = createRef<FlashListRef<unknown>>();
 
-function RailroadList() {
-  const railroads = useApiList('listRailroads', {});
+function RailroadList({ isEnabled = true }) {
+  const railroads = useApiList('listRailroads', {}, { enabled: isEnabled });
   return (
     <QueryList
       query={railroads}
@@ -59,4 +60,16 @@ test('the content ends above the open keyboard', async () => {
   expect(
     StyleSheet.flatten(scrollView.props.contentContainerStyle).paddingBottom
   ).toBe(324);
+});
+
+test('a pull does not fetch a disabled query', async () => {
+  const listRailroads = jest.fn();
+  const app = await renderScreen(() => <RailroadList isEnabled={false} />, {
+    api: { listRailroads },
+  });
+
+  await pullToRefresh();
+  await app.advanceTime(100);
+
+  expect(listRailroads).not.toHaveBeenCalled();
 });

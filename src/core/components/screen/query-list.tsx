@@ -87,7 +87,8 @@ export function QueryList<Item>({
       }
       ListFooterComponent={list && <ListFooter list={list} />}
       refreshControl={useRefreshControl(() =>
-        Promise.all([query.refetch(), onRefresh?.()])
+        // `refetch` ignores the query's `enabled` option.
+        Promise.all([query.isEnabled && query.refetch(), onRefresh?.()])
       )}
       onEndReached={() => list && handleEndReached(list)}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -44,8 +44,6 @@ export function TownPickerScreen(): ReactNode {
       renderItem={(town) => (
         <TownRow town={town} onSelect={request.submitResult} />
       )}
-      // A pull would refetch with an empty `q`, despite `enabled`.
-      listProps={{ refreshControl: undefined }}
       skeleton={<ListSkeleton leading="icon" hasSubtitle={false} />}
       empty={
         <EmptyState
