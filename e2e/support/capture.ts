@@ -48,6 +48,12 @@ const SYSTEM_BARS_CSS = `
   }
 `;
 
+/**
+ * In the browser, expo-image's fade leaves a photo transparent when its
+ * `load` event fires twice before the first frame.
+ */
+const OPAQUE_PHOTOS_CSS = '[data-expoimage] img { opacity: 1 !important; }';
+
 /** Runs in the page. Returns the HTML of each visible map or photo that is not drawn. */
 function findLoadingElements(): string[] {
   const busyMaps = document.querySelectorAll(
@@ -58,10 +64,7 @@ function findLoadingElements(): string[] {
     '[data-expoimage] > div:empty'
   );
   for (const image of document.images) image.loading = 'eager';
-  // expo-image keeps a complete image transparent until its load handler runs.
-  const loadingImages = [...document.images].filter(
-    (image) => !image.complete || getComputedStyle(image).opacity === '0'
-  );
+  const loadingImages = [...document.images].filter((image) => !image.complete);
   return [...busyMaps, ...fetchingPhotos, ...loadingImages]
     .filter((element) => element.checkVisibility())
     .map((element) => element.outerHTML);
@@ -97,7 +100,7 @@ export async function captureScreen(
     await waitUntilDrawn(page);
     await page.screenshot({
       path: join(OUTPUT_DIRECTORY, `${name}.${size}-${colorScheme}.png`),
-      style: SYSTEM_BARS_CSS,
+      style: SYSTEM_BARS_CSS + OPAQUE_PHOTOS_CSS,
       // Ends a photo's fade-in.
       animations: 'disabled',
     });
