@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 
 import { joinDetails } from '@/core/format/text';
 import { formatTimeAgo } from '@/core/format/time';
@@ -12,12 +12,17 @@ export function formatDirection(direction: Direction): string | null {
   return strings.directions[direction];
 }
 
-/** "NS 21M eastbound", or without a symbol "NS eastbound". */
+/**
+ * "NS 21M eastbound". Without a symbol it is "NS eastbound", and without
+ * `reportingMark` too, "Eastbound train".
+ */
 export function formatSightingTitle(
   { symbol, direction }: Pick<Sighting, 'symbol' | 'direction'>,
   reportingMark: string | undefined
 ): string {
   const details = compact([symbol, formatDirection(direction)?.toLowerCase()]);
+  if (!reportingMark && !symbol)
+    return upperFirst([...details, strings.train].join(' '));
   const words = details.length > 0 ? details : [strings.train];
   const repeatsMark = symbol?.toUpperCase().startsWith(`${reportingMark} `);
   return compact([!repeatsMark && reportingMark, ...words]).join(' ');
