@@ -36,8 +36,8 @@ test('GET /logbook counts each of the viewer’s units once', async () => {
     heritageUnitCount: 1,
     rosterHeritageUnitCount: 2,
     railroadTotals: [
-      { railroadId: NS.id, unitCount: 2 },
-      { railroadId: UP.id, unitCount: 1 },
+      { railroadId: NS.id, reportingMark: 'NS', unitCount: 2 },
+      { railroadId: UP.id, reportingMark: 'UP', unitCount: 1 },
     ],
     modelTotals: [{ model: 'SD70ACe', unitCount: 2 }],
   });

@@ -16,7 +16,11 @@ export const logbookSummarySchema = z
     rosterHeritageUnitCount: z.int(),
     /** By the units' owner, the largest total first. */
     railroadTotals: z.array(
-      z.object({ railroadId: serialIdSchema, unitCount: z.int() })
+      z.object({
+        railroadId: serialIdSchema,
+        reportingMark: z.string(),
+        unitCount: z.int(),
+      })
     ),
     /** The largest total first. Units without a roster model are left out. */
     modelTotals: z.array(z.object({ model: z.string(), unitCount: z.int() })),

@@ -1679,6 +1679,7 @@ export interface components {
             rosterHeritageUnitCount: number;
             railroadTotals: {
                 railroadId: number;
+                reportingMark: string;
                 unitCount: number;
             }[];
             modelTotals: {

@@ -32,14 +32,11 @@ export function LogbookChart({ summary }: LogbookChartProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
 
   const railroadBars = summary.railroadTotals.map(
-    ({ railroadId, unitCount }) => {
-      const railroad = railroads.find(({ id }) => id === railroadId);
-      return {
-        label: railroad?.reportingMark ?? '',
-        unitCount,
-        color: getRailroadColor(railroad),
-      };
-    }
+    ({ railroadId, reportingMark, unitCount }) => ({
+      label: reportingMark,
+      unitCount,
+      color: getRailroadColor(railroads.find(({ id }) => id === railroadId)),
+    })
   );
   const modelBars = summary.modelTotals.map(({ model, unitCount }) => ({
     label: model,

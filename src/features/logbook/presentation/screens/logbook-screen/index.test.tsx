@@ -15,7 +15,9 @@ const SUMMARY = {
   unitCount: 3,
   heritageUnitCount: 1,
   rosterHeritageUnitCount: 20,
-  railroadTotals: [{ railroadId: RAILROADS.NS.id, unitCount: 3 }],
+  railroadTotals: [
+    { railroadId: RAILROADS.NS.id, reportingMark: 'NS', unitCount: 3 },
+  ],
   modelTotals: [{ model: 'SD70ACe', unitCount: 2 }],
 };
 
@@ -60,6 +62,12 @@ test('labels a total in the singular only when it is 1', async () => {
 
 test('charts the totals by railroad', async () => {
   await renderLogbook();
+
+  expect(await screen.findByLabelText('NS: 3 units')).toBeOnTheScreen();
+});
+
+test('labels a railroad total while the railroads are not loaded', async () => {
+  await renderLogbook({ listRailroads: neverRespond });
 
   expect(await screen.findByLabelText('NS: 3 units')).toBeOnTheScreen();
 });
