@@ -140,7 +140,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     slug: 'rollby',
     scheme: 'rollby',
     description: 'Log train sightings and watch them on a live track map.',
-    version: '0.3.0',
+    version: '0.3.1',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',

@@ -70,7 +70,7 @@ export function createOpenApiDocument(modules: readonly Module[]): object {
 
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Rollby API', version: '0.3.0' },
+    info: { title: 'Rollby API', version: '0.3.1' },
     'x-limits': Object.fromEntries(
       modules.flatMap(({ name, limits }) => (limits ? [[name, limits]] : []))
     ),
