@@ -76,3 +76,17 @@ test('takes a picture after retrying an unavailable camera', async () => {
 
   expect(onPhoto).toHaveBeenCalledTimes(1);
 });
+
+test('offers a retry when a ready event follows a mount error', async () => {
+  const Preview = jest.fn(() => null);
+  const camera = { requestPermission: async () => true, Preview };
+  await openCamera(createFakeServices({ camera }));
+  const [{ onError, onReady }] = Preview.mock.lastCall;
+
+  await act(() => {
+    onError();
+    onReady();
+  });
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});

@@ -64,6 +64,12 @@ export function CameraScreen(): ReactNode {
       </DarkTheme>
     );
 
+  // iOS also emits the ready event directly after a mount error.
+  const handleReady = (): void =>
+    setStatus((currentStatus) =>
+      currentStatus === 'unavailable' ? currentStatus : 'ready'
+    );
+
   const takePicture = async (): Promise<void> => {
     setStatus('busy');
     const result = await cameraRef.current?.takePicture();
@@ -80,7 +86,7 @@ export function CameraScreen(): ReactNode {
             <Preview
               ref={cameraRef}
               zoom={zoom}
-              onReady={() => setStatus('ready')}
+              onReady={handleReady}
               onError={() => setStatus('unavailable')}
             />
           )}
