@@ -10,7 +10,7 @@ export type Direction = Schemas['Direction'];
 /** What a row needs, which a sighting in the outbox has too. */
 export interface SightingSummary
   extends
-    Pick<Sighting, 'id' | 'direction' | 'source' | 'observedAt'>,
+    Pick<Sighting, 'id' | 'railroadId' | 'direction' | 'source' | 'observedAt'>,
     Partial<Pick<Sighting, 'symbol' | 'locality' | 'visibility' | 'photos'>> {
   readonly locomotives: readonly {
     readonly railroadId: number;

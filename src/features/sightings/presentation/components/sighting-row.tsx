@@ -60,7 +60,7 @@ export const SightingRow = memo(function SightingRow({
       <Row gap="md" paddingY="md">
         {!hasLargeText && (
           <SightingThumbnail
-            railroadId={leader?.railroadId ?? null}
+            railroadId={leader?.railroadId ?? sighting.railroadId}
             model={leader?.model}
           >
             {photo ??

@@ -6,7 +6,7 @@ import { RADII, SIZES } from '@/core/theme/tokens';
 import { LocomotiveIllustration } from '@/features/railroads/presentation/components/locomotive-illustration';
 
 interface SightingThumbnailProps {
-  readonly railroadId: number | null;
+  readonly railroadId: number;
   readonly model: string | null | undefined;
 }
 

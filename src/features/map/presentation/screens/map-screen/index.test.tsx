@@ -5,6 +5,7 @@ import {
 } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
+import { hasFillColor } from '@/test/elements';
 import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import {
   createLocatedServices,
@@ -15,6 +16,7 @@ import {
   renderMap,
 } from '@/test/map';
 import { pressButton } from '@/test/press';
+import { RAILROADS } from '@/test/railroads';
 import { FOSTORIA } from '@/test/sightings';
 
 describe('pins', () => {
@@ -145,6 +147,18 @@ describe('the sheet', () => {
     await screen.findByText('Details aren’t loaded');
 
     expect(await screen.findByText('NS')).toBeOnTheScreen();
+  });
+
+  test('draws a row whose details do not load in its railroad’s colour', async () => {
+    await renderMap([createMapSighting(1, { railroadId: RAILROADS.BNSF.id })], {
+      api: { listSightings: () => createPage([]) },
+    });
+
+    const row = await screen.findByRole('button', {
+      name: /BNSF.*Details aren’t loaded/,
+    });
+
+    expect(hasFillColor(row, '#F26522')).toBe(true);
   });
 
   test('moves the camera to the sightings outside an empty viewport', async () => {
