@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 
 import { LIMITS } from '@/core/api/generated/limits';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { Chip, ChipRow } from '@/core/components/chip';
+import { Column } from '@/core/components/layout';
 import { joinDetails } from '@/core/format/text';
 import { useDebouncedValue } from '@/core/hooks/use-debounced-value';
 import { strings as coreStrings } from '@/core/i18n/strings';
@@ -12,11 +13,14 @@ import { strings } from '../../../../../strings';
 import { useDraftField } from '../../_use-sighting-form';
 
 const SUGGESTION_COUNT = 5;
+/** Of the window's width, so that the next chip is partly in view. */
+const MAX_CHIP_WIDTH_RATIO = 0.8;
 
 /** The roster's symbols for the railroad that match what is typed. */
 export function SymbolSuggestions(): ReactNode {
   const railroadId = useDraftField('railroadId').value;
   const symbol = useDraftField('symbol');
+  const maxWidth = useWindowDimensions().width * MAX_CHIP_WIDTH_RATIO;
   const q = useDebouncedValue(
     symbol.value.trim().slice(0, LIMITS.sightings.maxSymbolLength)
   );
@@ -43,11 +47,12 @@ export function SymbolSuggestions(): ReactNode {
   return (
     <ChipRow>
       {suggestions.map(({ id, code, name, destination }) => (
-        <Chip
-          key={id}
-          label={joinDetails([code, name ?? destination])}
-          onPress={() => applySuggestion(code)}
-        />
+        <Column key={id} style={{ maxWidth }}>
+          <Chip
+            label={joinDetails([code, name ?? destination])}
+            onPress={() => applySuggestion(code)}
+          />
+        </Column>
       ))}
     </ChipRow>
   );
