@@ -24,6 +24,7 @@ import {
 } from '../support';
 
 const AGE_PATTERN = /^(Now|\d+ (min|h|d))$/;
+const POSITION_WITHOUT_SIGHTINGS = { lat: 44.3, lng: -69.8 };
 
 async function openMap(page: Page): Promise<void> {
   await page.goto('/');
@@ -32,6 +33,14 @@ async function openMap(page: Page): Promise<void> {
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).first().click();
+}
+
+/** Catch-up adds a pin for each sighting that another test has just logged. */
+function removeSightingChanges(page: Page): Promise<void> {
+  return transformResponse<object>(page, '/sightings/changes', (body) => ({
+    ...body,
+    items: [],
+  }));
 }
 
 test('map, its list and offline', async ({ createDevice }) => {
@@ -167,10 +176,18 @@ test('map with many sightings at one spot', async ({ createDevice }) => {
   await captureScreen(page, 'map-spot');
 });
 
+test('map with nothing in view', async ({ createDevice }) => {
+  const page = await createDevice({ position: POSITION_WITHOUT_SIGHTINGS });
+  await page.goto('/');
+  await expect(page.getByText(/sightings elsewhere/)).toBeVisible();
+  await captureScreen(page, 'map-empty-viewport');
+});
+
 test('map with nothing in view, and too many pins', async ({
   createDevice,
 }) => {
-  const page = await createDevice({ position: { lat: 44.3, lng: -69.8 } });
+  const page = await createDevice({ position: POSITION_WITHOUT_SIGHTINGS });
+  await removeSightingChanges(page);
   await transformResponse<object>(page, '/map/pins', (body) => ({
     ...body,
     isTruncated: true,
@@ -182,6 +199,7 @@ test('map with nothing in view, and too many pins', async ({
 
 test('map without sightings', async ({ createDevice }) => {
   const page = await createDevice();
+  await removeSightingChanges(page);
   await transformResponse<{ pins: object }>(page, '/map/pins', (body) => ({
     ...body,
     pins: mapValues(body.pins, () => []),
