@@ -10,6 +10,19 @@ test('camera', async ({ createDevice }) => {
   await captureScreen(page, 'camera');
 });
 
+test('camera while it starts', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => new Promise(() => {});
+  });
+  await page.goto('/log');
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Take picture' })
+  ).toBeDisabled();
+  await captureScreen(page, 'camera-loading');
+});
+
 test('camera error', async ({ createDevice }) => {
   const page = await createDevice({ account: await createUser() });
   await page.addInitScript(() => {

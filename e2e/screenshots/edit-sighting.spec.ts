@@ -10,6 +10,7 @@ import {
   forwardResponse,
   logSighting,
   LONG_LOCALITY,
+  LONG_SIGHTING_TEXT,
   markFirstBadgeSeen,
   setOffline,
   SIGHTING_PATH,
@@ -53,9 +54,7 @@ test('edit form with the longest text', async ({ createDevice }) => {
   const id = await logSighting(account, {
     visibility: 'followers',
     source: 'railcam',
-    railcamName: 'Depot museum east cam '.repeat(4).slice(0, 80),
-    symbol: 'W'.repeat(30),
-    note: 'Held for a meet at the diamond. '.repeat(16).slice(0, 500),
+    ...LONG_SIGHTING_TEXT,
     observedAt: subDays(new Date(), 2).toISOString(),
   });
   await markFirstBadgeSeen(account);

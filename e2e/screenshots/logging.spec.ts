@@ -5,10 +5,13 @@ import {
   expect,
   FALLBACK_STATES,
   FOSTORIA,
+  LONG_ROSTER_TEXT,
   pickPhotos,
+  setLongRosterText,
   startSighting,
   test,
   testGuestScreen,
+  transformItems,
 } from '../support';
 
 test('log form', async ({ createDevice }) => {
@@ -118,6 +121,40 @@ test('log form with precise location off', async ({ createDevice }) => {
   await page.getByRole('button', { name: 'Use current location' }).click();
   await expect(page.getByRole('button', { name: 'Not now' })).toBeVisible();
   await captureScreen(page, 'log-location-picker-approximate');
+});
+
+test('log form without a GPS fix', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await page.context().setGeolocation(null);
+  await page.goto('/log');
+  await captureScreen(
+    page,
+    'log-location-error',
+    page.getByText(/^No GPS fix/)
+  );
+});
+
+test('log form with the longest roster text', async ({ createDevice }) => {
+  const page = await createDevice({ account: await createUser() });
+  await setLongRosterText(page);
+  await transformItems(page, '/roster/symbols', (symbol) => ({
+    ...symbol,
+    name: LONG_ROSTER_TEXT,
+  }));
+  await page.goto('/');
+  await startSighting(page, '1069, BNSF 5225');
+  await captureScreen(
+    page,
+    'log-longest-hints',
+    page.getByText(/^BNSF 5225 · /)
+  );
+
+  await page.getByLabel('Symbol').fill('2');
+  await captureScreen(
+    page,
+    'log-longest-symbols',
+    page.getByRole('button', { name: /Statue of Liberty/ }).first()
+  );
 });
 
 test('log form while it waits for a fix and a photo', async ({

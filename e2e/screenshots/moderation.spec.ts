@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { mapValues, range } from 'es-toolkit';
 
 import type { Schemas } from '@/core/api/types';
 
@@ -8,11 +8,14 @@ import {
   createUser,
   expect,
   getDemoAccount,
+  LONG_LOCALITY,
+  LONG_SIGHTING_TEXT,
   replaceResponse,
   test,
   testGuestScreen,
   testQueryStates,
   transformItems,
+  transformResponse,
   uploadPhoto,
 } from '../support';
 
@@ -37,6 +40,15 @@ test('moderation hub with the longest handles', async ({
     'moderation-longest',
     page.getByText('Suspended @W')
   );
+});
+
+test('moderation hub with empty queues', async ({ moderatorPage: page }) => {
+  await transformResponse<object>(page, '/moderation/counts', (counts) =>
+    mapValues(counts, () => 0)
+  );
+  await page.goto('/moderation');
+  await expect(page.getByText('All clear')).toHaveCount(4);
+  await captureScreen(page, 'moderation-queues-empty');
 });
 
 test('reports queue', async ({ moderatorPage: page }) => {
@@ -86,6 +98,8 @@ test('reports queue with the longest content', async ({ createDevice }) => {
       user: { ...report.user, handle: 'W'.repeat(20) },
       sighting: sighting && {
         ...sighting,
+        locality: LONG_LOCALITY,
+        ...LONG_SIGHTING_TEXT,
         photos,
         locomotives: sighting.locomotives
           .slice(0, 1)
@@ -98,11 +112,15 @@ test('reports queue with the longest content', async ({ createDevice }) => {
   await page.goto('/moderation/reports');
   await expect(page.getByText('Reported by @deshler_diamond')).toBeVisible();
   await captureScreen(page, 'moderation-reports-longest');
-
+  await captureScreen(
+    page,
+    'moderation-reports-longest-sighting',
+    page.getByText(LONG_LOCALITY)
+  );
   await captureScreen(
     page,
     'moderation-reports-longest-actions',
-    page.getByRole('button', { name: 'Dismiss' }).first()
+    page.getByRole('button', { name: 'Suspend' }).first()
   );
 });
 

@@ -8,15 +8,15 @@ import {
   LONG_LOCALITY,
   LONG_ROSTER_TEXT,
   replaceResponse,
+  setLongRosterText,
   setOffline,
   test,
   testGuestScreen,
   testQueryStates,
   transformItems,
   transformResponse,
+  UNIT_PATH,
 } from '../support';
-
-const UNIT_PATH = /^\/roster\/locomotives\/\d+\//;
 
 test('roster', async ({ createDevice }) => {
   const page = await createDevice();
@@ -126,14 +126,7 @@ test('locomotive', async ({ createDevice }) => {
 
 test('locomotive with the longest text', async ({ createDevice }) => {
   const page = await createDevice();
-  await transformResponse<{ entry: object }>(page, UNIT_PATH, (detail) => ({
-    ...detail,
-    entry: {
-      ...detail.entry,
-      model: LONG_ROSTER_TEXT,
-      scheme: LONG_ROSTER_TEXT,
-    },
-  }));
+  await setLongRosterText(page);
   await page.goto('/locomotive/CSXT/1776');
   await expect(page.getByText('Recent sightings')).toBeVisible();
   await captureScreen(page, 'locomotive-long');

@@ -17,6 +17,7 @@ export * from './positions';
 export * from './query-states';
 export * from './realtime';
 export * from './responses';
+export * from './roster';
 export { setScreenSize } from './screen-sizes';
 export * from './sightings';
 export * from './sign-in';
