@@ -10,10 +10,10 @@ import { useDeletedSightingIds } from '@/features/sightings/data/deleted-sightin
 import { isPublished } from '@/features/sightings/domain/sighting';
 import { snapToGrid } from '@/features/tracks/domain/grid-viewport';
 
+import { useMapFilters } from '../../data/use-map-filters';
 import { type PinSet, usePinSet } from '../../data/use-pin-set';
 import { filterPins } from '../../domain/filters';
 import { type Pin, toPin } from '../../domain/pins';
-import { useMapFilters } from './use-map-filters';
 
 export interface MapPins {
   readonly query: UseQueryResult<PinSet>;

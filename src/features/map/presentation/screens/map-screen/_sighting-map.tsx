@@ -6,6 +6,7 @@ import type { MapViewProps } from '@/core/services/map-view';
 import { getAgeBand } from '@/features/sightings/domain/age';
 import { TrackMap } from '@/features/tracks/presentation/components/track-map';
 
+import { useMapFilters } from '../../../data/use-map-filters';
 import { extendViewport } from '../../../domain/camera';
 import {
   type Cluster,
@@ -13,7 +14,6 @@ import {
   MAX_MARKER_COUNT,
 } from '../../../domain/clusters';
 import type { MapCameraState } from '../../hooks/use-map-camera';
-import { useMapFilters } from '../../hooks/use-map-filters';
 import type { MapPins } from '../../hooks/use-map-pins';
 import {
   createClusterMarker,

@@ -12,12 +12,12 @@ import {
 import { useNow } from '@/core/hooks/use-now';
 import { fitCamera } from '@/features/sightings/domain/fit-camera';
 
+import { useMapFilters } from '../../../data/use-map-filters';
 import { getCircleCorners, ZOOMS } from '../../../domain/camera';
 import type { Cluster } from '../../../domain/clusters';
 import type { MapFilters } from '../../../domain/filters';
 import { type FocusTarget, useFocusParams } from '../../hooks/use-focus-params';
 import { useMapCamera } from '../../hooks/use-map-camera';
-import { useMapFilters } from '../../hooks/use-map-filters';
 import { useMapPins } from '../../hooks/use-map-pins';
 import { BottomControls } from './_bottom-controls';
 import { FilterSheet } from './_filters/filter-sheet';

@@ -13,13 +13,13 @@ import { useRequireSignIn } from '@/features/auth/presentation/hooks/use-require
 import { railroadPicker } from '@/features/railroads/presentation/railroad-picker';
 import { useRailroadFilterLabel } from '@/features/railroads/presentation/use-railroad-filter-label';
 
+import { useMapFilters } from '../../../../data/use-map-filters';
 import {
   DISTANCE_MI_OPTIONS,
   type MapFilters,
   WINDOW_HOURS_OPTIONS,
 } from '../../../../domain/filters';
 import { strings } from '../../../../strings';
-import { useMapFilters } from '../../../hooks/use-map-filters';
 
 const WINDOW_OPTIONS = WINDOW_HOURS_OPTIONS.map((value) => ({
   value,

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '@/core/components/chip';
 import { RailroadFilterChip } from '@/features/railroads/presentation/components/railroad-filter-chip';
 
+import { useMapFilters } from '../../../../data/use-map-filters';
 import type { MapFilters } from '../../../../domain/filters';
 import { strings } from '../../../../strings';
-import { useMapFilters } from '../../../hooks/use-map-filters';
 
 interface FilterChipsProps {
   readonly onOpen: () => void;

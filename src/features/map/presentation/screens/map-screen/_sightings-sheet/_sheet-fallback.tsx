@@ -6,11 +6,11 @@ import { QueryFallback } from '@/core/components/query-fallback';
 import { ListSkeleton } from '@/core/components/skeleton';
 import { useOpenLogForm } from '@/features/sightings/presentation/use-open-log-form';
 
+import { useMapFilters } from '../../../../data/use-map-filters';
 import { type MapFilters, WIDEST_FILTERS } from '../../../../domain/filters';
 import type { Pin } from '../../../../domain/pins';
 import { strings } from '../../../../strings';
 import { CompactMessage } from '../../../components/compact-message';
-import { useMapFilters } from '../../../hooks/use-map-filters';
 import type { MapPins } from '../../../hooks/use-map-pins';
 
 interface NoSightingsProps {

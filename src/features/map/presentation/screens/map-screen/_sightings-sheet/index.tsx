@@ -7,13 +7,13 @@ import { joinDetails } from '@/core/format/text';
 import { type Bounds, containsPosition } from '@/core/geography/position';
 import type { MapViewport } from '@/core/services/map-view';
 
+import { useMapFilters } from '../../../../data/use-map-filters';
 import { extendViewport } from '../../../../domain/camera';
 import type { MapFilters } from '../../../../domain/filters';
 import type { Pin } from '../../../../domain/pins';
 import { strings } from '../../../../strings';
 import { MapSheet, SHEET_HANDLE_HEIGHT } from '../../../components/map-sheet';
 import { useAndroidBack } from '../../../hooks/use-android-back';
-import { useMapFilters } from '../../../hooks/use-map-filters';
 import type { MapPins } from '../../../hooks/use-map-pins';
 import {
   BOTTOM_CONTROLS_HEIGHT,

@@ -9,7 +9,7 @@ import {
 } from '@/core/stores/use-store';
 import { useHomePosition } from '@/features/auth/data/use-current-user';
 
-import { DEFAULT_FILTERS, type MapFilters } from '../../domain/filters';
+import { DEFAULT_FILTERS, type MapFilters } from '../domain/filters';
 
 const filterStore = defineStore<MapFilters>({
   scope: 'account',
