@@ -70,6 +70,7 @@ test('mounts a failed photo again on retry', async () => {
 
   await pressButton('Try again');
 
+  expect(getFullPhoto()).toBeOnTheScreen();
   expect(getFullPhoto() === failedPhoto).toBe(false);
 });
 
