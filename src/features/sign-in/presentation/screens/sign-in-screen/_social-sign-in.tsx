@@ -51,6 +51,10 @@ export function SocialSignIn(): ReactNode {
       <Text variant="caption" color="textSecondary" isCentered>
         {strings.welcome.or}
       </Text>
+      {status === 'unavailable' && (
+        <Banner message={strings.welcome.providerUnavailable} />
+      )}
+      <RequestError error={verification.error} />
       {providers.map((provider) => (
         <ProviderButton
           key={provider.name}
@@ -59,10 +63,6 @@ export function SocialSignIn(): ReactNode {
           onPress={() => void signInWithProvider(provider)}
         />
       ))}
-      {status === 'unavailable' && (
-        <Banner message={strings.welcome.providerUnavailable} />
-      )}
-      <RequestError error={verification.error} />
     </>
   );
 }
