@@ -101,12 +101,14 @@ export function SearchResults({
       skeletonLeading={targetType === 'locomotive' ? 'thumbnail' : 'none'}
       Message={SectionState}
       empty={
-        <SectionState
-          isAnnounced
-          title={strings.noResults}
-          message={unitMessage ?? strings.noResultsMessages[targetType]}
-          action={suggestNew}
-        />
+        <Column paddingY={missingUnit ? undefined : 'md'}>
+          <SectionState
+            isAnnounced
+            title={strings.noResults}
+            message={unitMessage ?? strings.noResultsMessages[targetType]}
+            action={suggestNew}
+          />
+        </Column>
       }
     />
   );
