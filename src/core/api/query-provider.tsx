@@ -39,7 +39,7 @@ function createQueryClient(): QueryClient {
         gcTime: GARBAGE_COLLECTION_TIME_MS,
         retry: (failureCount, error) => error.isTransient && failureCount < 1,
       },
-      // A write fails at once while offline. Only sightings queue, in the outbox.
+      // While offline, a mutation fails at once instead of pausing.
       mutations: { networkMode: 'always' },
     },
   });

@@ -14,7 +14,7 @@ const DISABLED_OPACITY = 0.45;
 export interface ControlProps {
   readonly onPress: () => void;
   readonly isDisabled?: boolean;
-  /** Disables the control while offline. Set it on every write but a sighting. */
+  /** Disables the control while offline. Set it on every write that is not queued. */
   readonly requiresNetwork?: boolean;
 }
 

@@ -3,7 +3,7 @@ import { useStoreState } from '../stores/use-store';
 
 interface Connectivity {
   readonly hasNetwork: boolean;
-  /** False after a failed request, which can happen while `hasNetwork` is true. */
+  /** False after a `network_error` or a failed health check, even with `hasNetwork`. */
   readonly isServerReachable: boolean;
   /** A request timed out. A health check determines whether the network caused it. */
   readonly hasTimedOut: boolean;
