@@ -44,5 +44,6 @@ test('a deleted sighting with an unsent edit has no pin', async () => {
   await app.emit('sighting:update', { id: sighting.id, status: 'deleted' });
   await app.advanceTime(100);
 
+  expect(queryPins()).toHaveLength(0);
   expect(screen.queryByLabelText('Pending sighting')).toBeNull();
 });
