@@ -15,7 +15,7 @@ export interface SightingListResult {
 
 /** A paged list that follows live changes. */
 export function useSightingList(query: SightingListQuery): SightingListResult {
-  // A list receives no changes while it is unmounted.
+  // An unmounted list does not refetch, so its cache lacks new sightings.
   const list = useApiList(
     'listSightings',
     { query },
