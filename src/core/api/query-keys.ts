@@ -3,7 +3,8 @@ import type { QueryKey } from '@tanstack/react-query';
 import type { OperationId } from './types';
 
 /**
- * Every key holds the account, so no response reaches another account.
+ * A key holds `accountId`, so accounts share no cache entry. A `placeholderData`
+ * function still receives the previous account's data: see `usePreviousData`.
  *
  * @param shape - `single` for one response, `pages` for a paged list.
  * @param input - Omit it for a prefix that matches every input.

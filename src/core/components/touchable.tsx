@@ -14,7 +14,7 @@ const DISABLED_OPACITY = 0.45;
 export interface ControlProps {
   readonly onPress: () => void;
   readonly isDisabled?: boolean;
-  /** Disables the control while offline. Set it on every write that is not queued. */
+  /** Disables the control while offline, for a request that is not queued. */
   readonly requiresNetwork?: boolean;
 }
 
@@ -23,7 +23,7 @@ interface TouchableProps
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, a pressed state and a disabled state. */
+/** A pressable control with a role, a pressed state and a disabled state. */
 export function Touchable({
   onPress,
   isDisabled = false,

@@ -19,7 +19,7 @@ export interface MapPolyline {
   readonly width: number;
 }
 
-/** A marker re-renders only when its object identity changes. */
+/** Reuse the object of an unchanged marker, so that a phone can skip its render. */
 export interface MapMarker {
   readonly id: string;
   readonly position: Position;
