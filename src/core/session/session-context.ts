@@ -2,6 +2,8 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from '../required-context';
 
+export const GUEST_ACCOUNT_ID = 'guest';
+
 export interface Session {
   readonly token: string;
   readonly userId: string;
@@ -10,7 +12,7 @@ export interface Session {
 interface SessionControls {
   /** Null for a guest. */
   readonly session: Session | null;
-  /** The user id, or `guest`. It separates each account's cache and stores. */
+  /** The user id, or `GUEST_ACCOUNT_ID`. It separates each account's cache and stores. */
   readonly accountId: string;
   /** For a callback that runs after a request, when `session` may have ended. */
   readonly getLatestSession: () => Session | null;

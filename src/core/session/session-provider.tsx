@@ -10,7 +10,11 @@ import {
 
 import { useServices } from '../services/services-context';
 import { AccountScopeContext } from '../stores/use-store';
-import { type Session, SessionContext } from './session-context';
+import {
+  GUEST_ACCOUNT_ID,
+  type Session,
+  SessionContext,
+} from './session-context';
 import { loadSession, saveSession } from './session-storage';
 
 /** Renders nothing until the stored session is known. */
@@ -18,7 +22,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const { secureStorage, reportError } = useServices();
   const [session, setSession] = useState<Session | null>();
   const sessionRef = useRef<Session | null>(null);
-  const accountId = session?.userId ?? 'guest';
+  const accountId = session?.userId ?? GUEST_ACCOUNT_ID;
   const accountScope = useMemo(() => ({ keyPrefix: accountId }), [accountId]);
 
   const applySession = useCallback((nextSession: Session | null) => {

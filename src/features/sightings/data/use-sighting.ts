@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { keepPreviousRecord } from '@/core/api/keep-previous-record';
+import { keepGuestRecord } from '@/core/api/keep-guest-record';
 import { createQueryKey } from '@/core/api/query-keys';
 import type { Page } from '@/core/api/types';
 import { useApiQuery } from '@/core/api/use-api-query';
@@ -66,7 +66,7 @@ export function useSighting(id: string): SightingResult {
     {
       initialData: () => findListedSighting(queryClient, accountId, id),
       initialDataUpdatedAt: 0,
-      placeholderData: keepPreviousRecord(id),
+      placeholderData: keepGuestRecord(id),
     }
   );
 

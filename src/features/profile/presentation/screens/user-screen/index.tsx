@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 
-import { keepPreviousRecord } from '@/core/api/keep-previous-record';
+import { keepGuestRecord } from '@/core/api/keep-guest-record';
 import { EmptyState } from '@/core/components/empty-state';
 import { QueryFallback } from '@/core/components/query-fallback';
 import { ScrollScreen } from '@/core/components/screen/scroll-screen';
@@ -27,7 +27,7 @@ export function UserScreen(): ReactNode {
   const isViewer = useSession().session?.userId === id;
   const query = useProfile(id, {
     refetchOnMount: 'always',
-    placeholderData: keepPreviousRecord(id),
+    placeholderData: keepGuestRecord(id),
   });
   const formatHandle = useFormatHandle();
   const profile = query.data;

@@ -2,10 +2,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
+import { AccountScreen } from '@/test/account-screen';
 import { createPage, neverRespond, throwApiError } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { renderSighting } from '@/test/sighting-screen';
 import { createSighting } from '@/test/sightings';
+import { createCurrentUser } from '@/test/users';
 
 import { SightingListScreen } from '../../components/sighting-list-screen';
 
@@ -29,6 +31,20 @@ test.each([
   await renderSighting(sighting, { api: { getSighting } });
 
   expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('does not show a guest the sighting that an account loaded', async () => {
+  const app = await renderSighting(sighting, {
+    user: createCurrentUser(),
+    Background: AccountScreen,
+  });
+  await screen.findByText('NS eastbound');
+  app.api.handlers.getSighting = neverRespond;
+
+  await pressButton('Sign out');
+  await app.advanceTime(100);
+
+  expect(screen.queryByText('NS eastbound')).not.toBeOnTheScreen();
 });
 
 test('loads on a retry after a failure', async () => {
