@@ -64,7 +64,7 @@ export function reviseItem(
   };
 }
 
-/** @returns What must still be sent, or null if the server never received the item. */
+/** @returns A queued `delete` if `item.wasPostAttempted`, and otherwise null. */
 export function discardItem(item: OutboxItem, now: number): OutboxItem | null {
   if (!item.wasPostAttempted) return null;
   return {

@@ -2,7 +2,7 @@ import type { Schemas } from '@/core/api/types';
 import { useApiQuery } from '@/core/api/use-api-query';
 import type { Position } from '@/core/geography/position';
 
-/** Undefined while it loads, and offline. */
+/** Undefined until loaded. Offline, only a cached `position` has a result. */
 export function useLocality(
   position: Position | null
 ): Schemas['Locality'] | undefined {

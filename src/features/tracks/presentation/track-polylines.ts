@@ -14,8 +14,9 @@ import type { TrackLine } from '../data/use-track-lines';
 
 const LINE_WIDTHS_PT = { major: 1.6, minor: 1.2, industrial: 1 };
 const HIGHLIGHT_WIDTH_FACTOR = 1.8;
-/** `LINE_WIDTHS_PT` applies at this zoom, and scales linearly with `zoom`. */
+/** `LINE_WIDTHS_PT` applies at this zoom, and scales linearly above `MIN_WIDTH_ZOOM`. */
 const NOMINAL_ZOOM = 8;
+const MIN_WIDTH_ZOOM = 3;
 /** A darker livery, such as black or navy, lacks contrast on the dark map. */
 const MIN_DARK_MAP_LUMINANCE = 0.1;
 const LIGHTENING_FRACTION = 0.5;
@@ -66,7 +67,8 @@ export function toTrackPolylines(
   const polylines = lines.map(({ id, railroadId, kind, polyline }) => {
     const highlightColor = highlightColors.get(railroadId);
     const isProminent = kind === 'major' && highlightColors.size === 0;
-    const width = (LINE_WIDTHS_PT[kind] * Math.max(zoom, 3)) / NOMINAL_ZOOM;
+    const width =
+      (LINE_WIDTHS_PT[kind] * Math.max(zoom, MIN_WIDTH_ZOOM)) / NOMINAL_ZOOM;
     return {
       id: String(id),
       positions: decode(polyline).map(([lat, lng]) => ({ lat, lng })),
