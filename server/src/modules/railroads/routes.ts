@@ -6,7 +6,7 @@ import { railcamSchema, railroadSchema } from './schemas.ts';
 export const railroadRoutes = [
   defineRoute({
     operationId: 'listRailroads',
-    summary: 'List all railroads on one page, the largest first',
+    summary: 'List all railroads on one page, by category, subsidiaries last',
     method: 'get',
     path: '/railroads',
     access: 'guest',

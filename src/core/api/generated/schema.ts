@@ -145,7 +145,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** List all railroads on one page, the largest first */
+        /** List all railroads on one page, by category, subsidiaries last */
         get: operations["listRailroads"];
         put?: never;
         post?: never;

@@ -10,7 +10,7 @@ interface RailroadSignals {
   readonly recentIds: readonly number[];
 }
 
-/** The track's owner, recent railroads, then the largest. The selection is always shown. */
+/** The track's owner, recent railroads, then non-subsidiaries. The selection is always shown. */
 export function suggestRailroads(
   railroads: readonly Railroad[],
   { selectedId, trackOwnerId, recentIds }: RailroadSignals

@@ -23,7 +23,7 @@ export function useRailroadsQuery(): UseQueryResult<Output<'listRailroads'>> {
   );
 }
 
-/** Every railroad, the largest first. Empty until the first load. */
+/** Every railroad, by category with subsidiaries last. Empty until the first load. */
 export function useRailroads(): readonly Railroad[] {
   return useRailroadsQuery().data?.items ?? NO_RAILROADS;
 }
