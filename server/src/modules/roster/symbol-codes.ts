@@ -2,8 +2,8 @@ import { uniq } from 'es-toolkit';
 
 import { ROSTER_LIMITS } from './limits.ts';
 
-/** A train number and an optional date: `5`, `#5`, `5-12`, `5(12)`. */
-const TRAIN_NUMBER_PATTERN = /^[^A-Z0-9]*(\d+)(?![A-Z0-9])/;
+/** A train number, then a date or a separated letter: `#5`, `5(12)`, `21 M`. */
+const TRAIN_NUMBER_PATTERN = /^[^A-Z0-9]*(\d+)(?![A-Z0-9])(?:[ -]([A-Z])\b)?/;
 /** A letter and a train number, run together with two region digits. */
 const REGION_SUFFIX_PATTERN = /^[A-Z]\d{3}(?=\d{2}$)/;
 
@@ -14,9 +14,11 @@ const REGION_SUFFIX_PATTERN = /^[A-Z]\d{3}(?=\d{2}$)/;
  */
 export function getCodeCandidates(typedSymbol: string): string[] {
   const symbol = typedSymbol.normalize('NFKD').toUpperCase();
-  const trainNumber = TRAIN_NUMBER_PATTERN.exec(symbol)?.[1];
-  if (trainNumber)
-    return uniq([trainNumber, trainNumber.replace(/^0+(?=\d)/, '')]);
+  const [, trainNumber, letter = ''] = TRAIN_NUMBER_PATTERN.exec(symbol) ?? [];
+  if (trainNumber) {
+    const unpaddedNumber = trainNumber.replace(/^0+(?=\d)/, '');
+    return uniq([trainNumber + letter, trainNumber, unpaddedNumber]);
+  }
 
   const tokens = symbol.match(/[A-Z]|\d+/g) ?? [];
   return tokens
