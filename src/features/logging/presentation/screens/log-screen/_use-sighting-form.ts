@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type PathValue,
+  type RefCallBack,
   useController,
   useForm,
   useFormContext,
@@ -21,6 +22,8 @@ export function useSightingForm(
   const railroads = useRailroads();
   return useForm<Draft, unknown, ValidDraft>({
     defaultValues,
+    // The default skips an invalid picker, and focuses an input below it.
+    shouldFocusError: false,
     resolver: zodResolver(
       createDraftSchema({ railroads, publishedObservedAt })
     ),
@@ -35,6 +38,7 @@ interface DraftField<Value> {
   readonly value: Value;
   readonly onChange: (value: Value) => void;
   readonly error: string | undefined;
+  readonly ref: RefCallBack;
 }
 
 /** One field of the enclosing form. */
@@ -46,5 +50,6 @@ export function useDraftField<Name extends keyof Draft>(
     value: field.value,
     onChange: field.onChange,
     error: fieldState.error?.message,
+    ref: field.ref,
   };
 }

@@ -3,6 +3,7 @@ import { subDays } from 'date-fns';
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 
+import { getFocusedInputLabel } from '@/test/elements';
 import { createPage } from '@/test/fake-api';
 import {
   fillRequiredFields,
@@ -213,6 +214,36 @@ test('the footer repeats the error of the topmost invalid field', async () => {
   expect(
     await screen.findAllByText('Choose the railcam you were watching.')
   ).toHaveLength(2);
+});
+
+describe('posting with an invalid symbol', () => {
+  async function postInvalidSymbol(
+    app: Awaited<ReturnType<typeof renderLogging>>
+  ) {
+    await fireEvent.changeText(screen.getByLabelText('Symbol'), 'W'.repeat(31));
+    await pressButton('Post sighting');
+    await app.advanceTime(100);
+  }
+
+  test.each([
+    ['Symbol', '8099'],
+    ['Locomotives', '93??'],
+  ])('focuses %s for the consist %j', async (expectedLabel, locomotiveText) => {
+    const app = await renderLogging();
+    await fillRequiredFields(locomotiveText);
+
+    await postInvalidSymbol(app);
+
+    expect(getFocusedInputLabel()).toBe(expectedLabel);
+  });
+
+  test('focuses no input while the railroad is missing', async () => {
+    const app = await renderLogging();
+
+    await postInvalidSymbol(app);
+
+    expect(getFocusedInputLabel()).toBeUndefined();
+  });
 });
 
 test('a suspended user gets a support link instead of the form', async () => {

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { type FieldErrors, useFormState } from 'react-hook-form';
 
 import { Banner } from '@/core/components/banner';
 import { Button } from '@/core/components/button';
@@ -22,22 +22,33 @@ interface SubmitButtonProps {
   readonly onSubmit: (draft: ValidDraft) => Promise<void>;
 }
 
+function findTopmostInvalidField(
+  errors: FieldErrors<Draft>
+): keyof Draft | undefined {
+  return VALIDATED_FIELDS.find((name) => errors[name]);
+}
+
 /** Repeats the error of the topmost invalid field, which may be scrolled out of view. */
 export function SubmitButton({
   label,
   isDisabled,
   onSubmit,
 }: SubmitButtonProps): ReactNode {
-  const { handleSubmit } = useSightingFormContext();
+  const { handleSubmit, setFocus } = useSightingFormContext();
   const { errors, isSubmitted, submitCount } = useFormState<Draft>();
   const { showConfirmation, showToast } = useOverlays();
   const handleSaveError = useSaveErrorHandler();
   const isOnline = useIsOnline();
   const home = useHomePosition();
   const [isSaving, setIsSaving] = useState(false);
-  const topmostError = VALIDATED_FIELDS.map(
-    (name) => errors[name]?.message
-  ).find(Boolean);
+  const topmostField = findTopmostInvalidField(errors);
+  const topmostError = topmostField && errors[topmostField]?.message;
+
+  // `setFocus` ignores a field that has no text input.
+  function focusInvalidField(submitErrors: FieldErrors<Draft>): void {
+    const name = findTopmostInvalidField(submitErrors);
+    if (name) setFocus(name);
+  }
 
   async function saveDraft(draft: ValidDraft): Promise<void> {
     setIsSaving(true);
@@ -70,7 +81,7 @@ export function SubmitButton({
         label={label}
         isDisabled={isDisabled}
         isLoading={isSaving}
-        onPress={handleSubmit(confirmPosition)}
+        onPress={handleSubmit(confirmPosition, focusInvalidField)}
       />
     </>
   );

@@ -61,7 +61,7 @@ export function LocomotiveField(): ReactNode {
   const railroads = useRailroads();
   const railroadId = useDraftField('railroadId').value;
   const chips = useDraftField('locomotives');
-  const text = useDraftField('locomotiveText');
+  const { ref, ...text } = useDraftField('locomotiveText');
   const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const [isRepeatSighting] = useState(
@@ -121,6 +121,7 @@ export function LocomotiveField(): ReactNode {
           />
         ))}
         <BareInput
+          ref={ref}
           aria-label={strings.locomotives.label}
           placeholder={getPlaceholder(chips.value.length)}
           value={text.value}
