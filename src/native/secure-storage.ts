@@ -2,8 +2,8 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { SecureStorage } from '@/core/services/storage';
 
-// Readable while the phone is locked, so that an upload can finish, and left
-// out of backups, so that a session never moves to another phone.
+// Readable while the phone is locked, so that an upload can finish. A backup
+// restores it to this phone only, so a session never moves to another one.
 const OPTIONS = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
