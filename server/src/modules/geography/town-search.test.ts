@@ -42,6 +42,8 @@ describe('searchTowns', () => {
     ['Coeur d’Alene', "Coeur d'Alene, ID"],
     ['skykomish', 'Skykomish, WA'],
     ['belen new mexico', 'Belen, NM'],
+    ['Benton, AR', 'Benton, AR'],
+    ['punta gorda florida', 'Punta Gorda, FL'],
   ])('lists the best match for "%s" first', async (text, expected) => {
     const [town] = await searchTowns(database, text);
 

@@ -1,4 +1,4 @@
-import { and, desc, inArray, like, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, like, or, type SQL, sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 
 import type { Database } from '../../db/client.ts';
@@ -31,6 +31,28 @@ function startsWithWords(words: readonly string[]): SQL | undefined {
   );
 }
 
+function equalsWords(words: readonly string[]): SQL {
+  return eq(towns.searchName, normalizeTownName(words));
+}
+
+/** Applies `matchesName` to all of `words`, and to those that precede a state. */
+function matchesTown(
+  words: readonly string[],
+  matchesName: (nameWords: readonly string[]) => SQL | undefined
+): SQL | undefined {
+  const stateWordCounts = range(
+    1,
+    Math.min(words.length, MAX_STATE_WORD_COUNT + 1)
+  );
+  const stateConditions = stateWordCounts.map((wordCount) =>
+    and(
+      matchesName(words.slice(0, -wordCount)),
+      inArray(towns.state, findStates(words.slice(-wordCount)))
+    )
+  );
+  return or(matchesName(words), ...stateConditions);
+}
+
 /**
  * Finds towns by the start of their name, with an optional state after it.
  * An exact name comes first unless another town is 10 times as large.
@@ -42,21 +64,11 @@ export async function searchTowns(
   const words = splitTownName(searchText);
   if (words.length === 0) return [];
 
-  const stateWordCounts = range(
-    1,
-    Math.min(words.length, MAX_STATE_WORD_COUNT + 1)
-  );
-  const stateConditions = stateWordCounts.map((wordCount) =>
-    and(
-      startsWithWords(words.slice(0, -wordCount)),
-      inArray(towns.state, findStates(words.slice(-wordCount)))
-    )
-  );
-  const isExact = sql`${towns.searchName} = ${normalizeTownName(words)}`;
+  const isExact = matchesTown(words, equalsWords);
   return database
     .select()
     .from(towns)
-    .where(or(startsWithWords(words), ...stateConditions))
+    .where(matchesTown(words, startsWithWords))
     .orderBy(
       desc(sql`${towns.population} * case when ${isExact} then 10 else 1 end`),
       towns.id
