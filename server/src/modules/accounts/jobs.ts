@@ -16,7 +16,10 @@ function isPurgeDue(now: Date): SQL {
   );
 }
 
-/** Deleting the user row cascades to every row that belongs to the user. */
+/**
+ * Deleting the user row cascades to most of the user's rows. Photos and
+ * proposals remain for {@link purgePhotos} and `closeProposalsJob`.
+ */
 export const purgeAccountJob = defineJob({
   name: 'purge-account',
   schema: z.object({ userId: z.uuid() }),

@@ -52,8 +52,9 @@ function lockPendingAlerts(transaction: Database): Promise<PendingAlert[]> {
 }
 
 /**
- * Pushes every pending alert whose user is outside quiet hours. An alert stays
- * pending until its send succeeds, so a crash or a failure loses none.
+ * Pushes the pending alerts of users outside quiet hours. An alert stays pending
+ * until its send succeeds, so a crash or a failure loses none. One that fails
+ * {@link isAlertVisible} is marked as sent without a push.
  *
  * @throws AggregateError when a send fails, after the others are committed.
  */

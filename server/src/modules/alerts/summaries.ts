@@ -12,8 +12,8 @@ import { isInQuietHours, quietHoursColumns } from './quiet-hours.ts';
 import { insertAlerts } from './store.ts';
 
 /**
- * Replaces the folded alerts of each user who is under the hourly limit with
- * one summary. Requires the alert lock.
+ * Replaces the folded alerts of each user who is under the hourly limit and
+ * outside quiet hours with at most one summary. Requires the alert lock.
  *
  * @param userFilter - A condition on `users`. Without it, all are checked.
  */

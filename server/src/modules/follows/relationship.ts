@@ -8,7 +8,7 @@ import { recordVisibilityChange } from './visibility-changes.ts';
 
 /**
  * Runs `write` under a lock on the pair of users, so that a follow cannot
- * commit beside a block. After the commit, both users are notified to reload.
+ * commit beside a block. If rows changed, both users are notified to reload.
  *
  * @param write - Resolves to the rows that it inserted or deleted.
  */

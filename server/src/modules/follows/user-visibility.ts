@@ -16,7 +16,7 @@ export function isUserActive(userId: UserIdOperand): SQL {
   )`;
 }
 
-/** As `not in`, it runs once and is hashed, and adds no joins to plan. */
+/** `not in` adds no joins to plan, and runs once for a constant `viewerId`. */
 function hasNoBlock(userId: UserIdOperand, viewerId: UserIdOperand): SQL {
   return sql`${userId} not in (
     select block.blocked_id from ${blocks} block where block.blocker_id = ${viewerId}

@@ -31,7 +31,8 @@ export async function listGalleryPhotos(
   { railroadId, followingOnly, cursor, limit }: GalleryQuery
 ): Promise<Page<GalleryPhoto>> {
   const railroadIds = await resolveRailroadFilter(database, railroadId);
-  // Reads only indexes, because it may sort every photo of the followed users.
+  // Selects only indexed columns, because it may sort every photo of the
+  // followed users.
   const page = database
     .select(CURSOR_COLUMNS)
     .from(sightings)

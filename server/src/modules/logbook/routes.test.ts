@@ -52,7 +52,7 @@ describe('GET /logbook/units', () => {
     return page.items.map((unit) => `${unit.reportingMark} ${unit.number}`);
   }
 
-  test('lists the latest addition first', async () => {
+  test('sorts by descending firstSeenAt', async () => {
     expect(getUnitNames(await getPage())).toEqual([
       'UP 1069',
       'NS 7',

@@ -25,7 +25,7 @@ export const logbookRoutes = [
 
   defineRoute({
     operationId: 'listLogbookUnits',
-    summary: "List the viewer's distinct units, the latest addition first",
+    summary: "List the viewer's distinct units by descending `firstSeenAt`",
     method: 'get',
     path: '/logbook/units',
     access: 'member',

@@ -53,7 +53,7 @@ async function removeReleasedPhotos(
   return removeReleasedPhotos(dependencies);
 }
 
-/** Removes the files and rows of every photo that belongs to nothing. */
+/** Removes the files and rows of released photos, orphans and expired uploads. */
 export async function purgePhotos(
   dependencies: PurgeDependencies
 ): Promise<void> {

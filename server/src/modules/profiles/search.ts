@@ -30,8 +30,9 @@ function selectUsers(
 }
 
 /**
- * Lists the handles that start with `searchText`, then those that contain it.
- * Each group is alphabetical, so an exact match leads.
+ * Lists the handles that start with `searchText`, then, if it has at least
+ * {@link MIN_INFIX_LENGTH} characters, those that contain it. Each group is
+ * alphabetical, so an exact match leads.
  */
 export async function searchUsersByHandle(
   database: Database,

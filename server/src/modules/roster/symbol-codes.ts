@@ -10,7 +10,8 @@ const REGION_SUFFIX_PATTERN = /^[A-Z]\d{3}(?=\d{2}$)/;
 /**
  * Lists the roster codes that `typedSymbol` can stand for, longest first.
  * People append sections and dates to a code, so each is a prefix of the
- * symbol, and none splits a number: `50` is not train `5`, but `05` is.
+ * symbol. Only {@link REGION_SUFFIX_PATTERN} splits a number: `50` is not train
+ * `5`, but `05` is.
  */
 export function getCodeCandidates(typedSymbol: string): string[] {
   const symbol = typedSymbol.normalize('NFKD').toUpperCase();

@@ -37,7 +37,10 @@ export const sightingFilterSchema = z.object({
 
 export type SightingFilter = z.infer<typeof sightingFilterSchema>;
 
-/** A filter for one viewer at one time. A null value filters nothing. */
+/**
+ * A filter for one viewer at one time. A null `railroadIds` or `radiusMi`
+ * filters nothing, and a null `viewerId` is a guest.
+ */
 export interface ResolvedFilter extends Bounds {
   readonly viewerId: string | null;
   readonly since: Date;

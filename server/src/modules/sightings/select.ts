@@ -43,8 +43,8 @@ const photosColumn = sql<Photo[]>`(
 /**
  * Selects whole sightings in one query, the most recently observed first.
  *
- * @param condition - Must include `isSightingVisible` when the result goes to a
- * viewer.
+ * @param condition - Must include `isSightingVisible`, unless the result goes
+ * only to the author or to a moderator.
  */
 export async function selectSightings(
   database: Database,

@@ -695,7 +695,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** List the viewer's distinct units, the latest addition first */
+        /** List the viewer's distinct units by descending `firstSeenAt` */
         get: operations["listLogbookUnits"];
         put?: never;
         post?: never;

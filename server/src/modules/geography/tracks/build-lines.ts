@@ -29,7 +29,7 @@ function splitLine(line: Coordinates[]): Coordinates[][] {
   );
 }
 
-/** Returns the rows that draw `chain` at every detail level. */
+/** Returns the rows that draw `chain` at each detail level that has its kind. */
 export function buildLines(
   chain: readonly ChainLink<TrackSegmentRow>[],
   track: Pick<NewTrackLine, 'railroadId' | 'kind'>

@@ -7,7 +7,7 @@ import { GEOGRAPHY_LIMITS } from '../limits.ts';
 import type { trackLineSchema, trackQuerySchema } from '../schemas.ts';
 import { getLevelMinZoom } from './detail-levels.ts';
 
-/** Returns the lines that touch the bounds, the highest priority first. */
+/** Returns the highest-priority lines whose bounding boxes overlap `bounds`. */
 export function listTrackLines(
   database: Database,
   { zoom, ...bounds }: z.infer<typeof trackQuerySchema>

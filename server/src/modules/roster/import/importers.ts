@@ -60,7 +60,7 @@ async function resolveRailroads<Row extends { reportingMark: string }>(
 
 const importRailroads: Importer = async (transaction, bytes) => {
   const records = readCsv(bytes, railroadRowSchema);
-  // Railroads are listed by id, and a batch would not assign ids in file order.
+  // A category is listed by id, and a batch would not assign ids in file order.
   for (const { row } of records) {
     await upsertRows(
       transaction,
