@@ -5,7 +5,8 @@ import { useUpdateCurrentUser } from './use-update-current-user';
 
 /**
  * Keeps the zone of the user's quiet hours equal to the device's. It checks
- * each time the account is fetched, which includes a return to the foreground.
+ * after each fetch of the account, such as the one that a return to the
+ * foreground starts when the response is stale.
  */
 export function useTimeZoneSync(): void {
   const { data: user, isFetching } = useCurrentUser();

@@ -25,7 +25,10 @@ export const VISIBILITY_EVENT_OPERATIONS: readonly OperationId[] = [
   'getCurrentUser',
 ];
 
-/** The reads whose result a moderator's decision on a report can change. */
+/**
+ * The reads to invalidate after a decision on a report. The moderation counts
+ * and log change too, but refetch when their screen regains focus.
+ */
 export const MODERATION_OPERATIONS: readonly OperationId[] = [
   ...VISIBILITY_OPERATIONS,
   'listOpenReports',

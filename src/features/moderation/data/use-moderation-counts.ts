@@ -28,7 +28,7 @@ export function useModerationCounts(): UseQueryResult<
   );
 }
 
-/** How many items await a moderator. 0 for every other user. */
+/** How many items await a moderator. A former moderator keeps the cached total. */
 export function useModerationTotal(): number {
   return sum(Object.values(useModerationCounts().data ?? {}));
 }

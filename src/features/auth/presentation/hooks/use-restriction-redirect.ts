@@ -5,8 +5,8 @@ import { useFetchedUser } from '../../data/use-current-user';
 import { getAccountRestriction } from '../../domain/account';
 
 /**
- * Opens `/sign-in`, which explains and resolves each restriction. A suspended
- * user sees it once per launch, and may then browse.
+ * Opens `/sign-in`, which has a step for each restriction. A suspended user
+ * sees it once per launch, and may then browse.
  */
 export function useRestrictionRedirect(): void {
   const user = useFetchedUser();
