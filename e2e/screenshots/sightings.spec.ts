@@ -156,7 +156,7 @@ test('sighting with an unsent edit', async ({ createDevice }) => {
   await page.getByLabel('Symbol').fill('21M');
   await setOffline(page, true);
   await page.getByRole('button', { name: 'Save changes' }).click();
-  await expect(page.getByText('Only you see it so far')).toBeVisible();
+  await expect(page.getByText('Others may not see it yet')).toBeVisible();
   await captureScreen(page, 'sighting-edit-pending');
 
   await failResponse(page, SIGHTING_PATH, {
@@ -166,6 +166,11 @@ test('sighting with an unsent edit', async ({ createDevice }) => {
   await setOffline(page, false);
   await expect(page.getByText('Your edit wasn’t saved.').first()).toBeVisible();
   await captureScreen(page, 'sighting-edit-refused');
+
+  await page.getByRole('button', { name: 'Outbox', exact: true }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  await captureScreen(page, 'outbox-discard-edit');
 });
 
 test('report form of a sighting', async ({ createDevice }) => {

@@ -127,7 +127,7 @@ export const strings = {
       new: { pending: 'Pending', refused: 'Not posted' },
       edit: { pending: 'Pending edit', refused: 'Not saved' },
     },
-    pendingEdit: 'Pending edit. Only you see it so far.',
+    pendingEdit: 'Pending edit. Others may not see it yet.',
     refusedEdit: 'Your edit wasn’t saved.',
     sending: 'Sending…',
     waitingForNetwork: 'Sends when you’re online',
@@ -144,7 +144,7 @@ export const strings = {
     },
     discardEditConfirmation: {
       title: 'Discard your changes?',
-      message: 'The sighting stays as it was posted.',
+      message: 'They won’t be sent. Any that already went through stay.',
       confirmLabel: 'Discard changes',
     },
     guestMessage: 'Sightings that are waiting to post go out once you sign in.',

@@ -7,6 +7,7 @@ import { pressButton } from '@/test/press';
 import { createSighting } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
+import { OutboxScreen } from '../outbox-screen';
 import { SightingWithEditScreen } from '.';
 
 const sighting = createSighting({
@@ -20,7 +21,10 @@ const sighting = createSighting({
 async function openEditForm(api = {}) {
   const app = await renderLogging({
     url: `/sighting/${sighting.id}`,
-    routes: { 'sighting/[id]/index': SightingWithEditScreen },
+    routes: {
+      'sighting/[id]/index': SightingWithEditScreen,
+      outbox: OutboxScreen,
+    },
     api: { getSighting: () => sighting, ...api },
   });
   await screen.findByText('Old paint');
@@ -58,7 +62,7 @@ test('marks an unsent edit as pending', async () => {
   await pressButton('Save changes');
 
   expect(
-    await screen.findByText('Pending edit. Only you see it so far.')
+    await screen.findByText('Pending edit. Others may not see it yet.')
   ).toBeOnTheScreen();
 });
 
@@ -108,5 +112,29 @@ describe('after the server refuses the edit', () => {
 
   test('offers to suggest the published symbol', () => {
     expect(screen.getByText(/Not in the roster/)).toBeOnTheScreen();
+  });
+});
+
+describe('after the response to the edit is lost', () => {
+  beforeEach(async () => {
+    const app = await openEditForm({
+      updateSighting: () => throwApiError(null, 'timeout'),
+    });
+    await pressButton('Save changes');
+    await app.setOnline(true);
+    await app.advanceTime(1000);
+  });
+
+  test('the banner does not say that the edit is private', () => {
+    expect(screen.getByText(/Others may not see it yet/)).toBeOnTheScreen();
+  });
+
+  test('the discard confirmation says that applied changes stay', async () => {
+    await pressButton('Outbox');
+    await pressButton('Discard');
+
+    expect(
+      await screen.findByText(/Any that already went through stay/)
+    ).toBeOnTheScreen();
   });
 });
