@@ -35,4 +35,16 @@ describe('server settings', () => {
       parseServerSettings({ SMTP_URL: 'mail.example.com:587' })
     ).toThrow('SMTP_URL must be an smtp: or smtps: URL');
   });
+
+  test('refuses an S3 endpoint without its scheme', () => {
+    expect(() =>
+      parseServerSettings({ S3_ENDPOINT: 'storage.example.com:9000' })
+    ).toThrow('S3_ENDPOINT must be an http: or https: URL');
+  });
+
+  test('accepts an S3 endpoint on a single-label host', () => {
+    const S3_ENDPOINT = 'http://storage:9000';
+
+    expect(parseServerSettings({ S3_ENDPOINT })).toMatchObject({ S3_ENDPOINT });
+  });
 });

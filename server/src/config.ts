@@ -22,7 +22,9 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   MAIL_FROM: requiredSetting,
   PHOTO_DIRECTORY: z.string().optional(),
   S3_BUCKET: z.string().optional(),
-  S3_ENDPOINT: z.url().optional(),
+  S3_ENDPOINT: z
+    .url({ protocol: /^https?$/, error: 'must be an http: or https: URL' })
+    .optional(),
   S3_REGION: z.string().default('us-east-1'),
 });
 
