@@ -41,7 +41,8 @@ const getSessionUserQuery = definePreparedQuery((database) =>
 );
 
 /**
- * @param authorization - `Bearer <token>`, or undefined for a guest.
+ * @param authorization - A token, with or without the `Bearer` scheme, or
+ * undefined for a guest.
  * @throws HttpError `unauthenticated` when the token has no session.
  */
 export async function authenticateViewer(
