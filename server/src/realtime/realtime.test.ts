@@ -24,6 +24,18 @@ test('refuses a handshake whose token has no session', async () => {
   );
 });
 
+test('logs an unexpected error of a handshake', async () => {
+  const err = new Error('join failed');
+  vi.spyOn(Socket.prototype, 'join').mockRejectedValueOnce(err);
+  const logError = vi
+    .spyOn(server.dependencies.logger, 'error')
+    .mockReturnValueOnce();
+
+  await expect(connectSocket(server)).rejects.toThrow('internal_error');
+
+  expect(logError).toHaveBeenCalledWith({ err }, 'Socket handshake failed');
+});
+
 test('disconnects a socket whose session ended during its handshake', async () => {
   const user = await createUser(server);
   // The handshake joins its rooms after it has read the session.

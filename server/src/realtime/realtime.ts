@@ -84,10 +84,11 @@ export function createRealtime(
   io.use((socket, next) => {
     acceptHandshake(socket, handshakeDependencies).then(
       () => next(),
-      (error: unknown) =>
-        next(
-          new Error(error instanceof HttpError ? error.code : 'internal_error')
-        )
+      (err: unknown) => {
+        if (err instanceof HttpError) return next(new Error(err.code));
+        logger.error({ err }, 'Socket handshake failed');
+        next(new Error('internal_error'));
+      }
     );
   });
 
