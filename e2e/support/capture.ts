@@ -106,6 +106,8 @@ export async function captureScreen(
     });
   }
   await setScreenSize(page, 'regular');
+  // The app applies new insets after a transition. An earlier click can miss.
+  await waitUntilDrawn(page);
 }
 
 /** Takes the device offline, and captures the screen with its offline banner. */
