@@ -133,7 +133,7 @@ export const strings = {
     waitingForNetwork: 'Sends when you’re online',
     retrying: 'Not sent. Trying again soon',
     needsAttention: 'Needs your attention',
-    offline: 'You’re offline. These post when you’re back.',
+    offline: 'You’re offline. Sightings post when you’re back.',
     retry: 'Retry',
     edit: 'Edit',
     discard: 'Discard',
