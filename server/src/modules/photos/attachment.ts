@@ -18,8 +18,8 @@ export interface Attachment {
  * transaction that stores the reference. Repeating it changes only `order`.
  *
  * @throws HttpError `photo_missing` when the upload was released or purged,
- * `forbidden` when another user uploaded it, and `photo_in_use` when it
- * belongs to something else.
+ * `forbidden` when another user uploaded it, and `photo_in_use` when it is
+ * attached with another `purpose` or `sightingId`. Messages can share a photo.
  */
 export async function attachPhoto(
   transaction: Database,
