@@ -191,7 +191,7 @@ test('removes a failed message that a refetch shows as delivered', async () => {
 
 test('sends the text alone when its photo has expired', async () => {
   const { api } = await renderThread({
-    sendMessage: () => throwApiError(422, 'photo_missing'),
+    sendMessage: () => throwApiError(409, 'photo_missing'),
   });
   await attachPhoto();
   await typeMessage('Hello');
@@ -209,7 +209,7 @@ test('retries without the expired photo after the text alone fails', async () =>
   const { api } = await renderThread({
     sendMessage: ({ body }) =>
       body.photoKey
-        ? throwApiError(422, 'photo_missing')
+        ? throwApiError(409, 'photo_missing')
         : throwApiError(500, 'internal_error'),
   });
   await attachPhoto();
