@@ -11,19 +11,24 @@ import { defineStore } from '@/core/stores/define-store';
 import { useStoreApi } from '@/core/stores/use-store';
 import { VISIBILITY_EVENT_OPERATIONS } from '@/features/follows/data/visibility-operations';
 
-import { useApplySightingChanges, useRecordChanges } from './sighting-changes';
+import {
+  OWN_SIGHTING_OPERATIONS,
+  useApplySightingChanges,
+  useRecordChanges,
+} from './sighting-changes';
 
 const CATCH_UP_INTERVAL_MS = 60_000;
 const MAX_CHANGE_COUNT = 200;
 
+/** The reads that a sighting change updates or refetches. */
 const SIGHTING_OPERATIONS: readonly OperationId[] = [
+  ...OWN_SIGHTING_OPERATIONS,
   'listPins',
-  'listSightings',
   'getSighting',
-  'listGalleryPhotos',
   'listHeritageUnits',
   'listWatches',
-  'getProfile',
+  'listAlerts',
+  'countUnreadAlerts',
 ];
 
 /** `since` is a server time, so the phone's clock does not matter. */

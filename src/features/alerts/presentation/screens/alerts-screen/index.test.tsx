@@ -6,7 +6,11 @@ import { createPage } from '@/test/fake-api';
 import { pressButton } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
-import { createSighting, createSightingLocomotive } from '@/test/sightings';
+import {
+  createChangePage,
+  createSighting,
+  createSightingLocomotive,
+} from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 import { AlertsScreen } from '.';
@@ -22,6 +26,7 @@ function renderAlerts(alerts, user = createCurrentUser()) {
     api: {
       listAlerts: () => createPage(alerts),
       markAlertsRead: () => undefined,
+      listSightingChanges: () => createChangePage(),
     },
   });
 }
@@ -70,6 +75,18 @@ test.each(['deleted', 'hidden'])(
     expect(await screen.findByText('No alerts yet')).toBeOnTheScreen();
   }
 );
+
+test('more than a page of missed changes reloads the alerts', async () => {
+  const app = await renderAlerts([createAlert({ isRead: true })]);
+  await screen.findByText('Fostoria, OH');
+  app.api.handlers.listAlerts = () => createPage([]);
+  app.api.handlers.listSightingChanges = () =>
+    createChangePage({ nextCursor: 'cursor' });
+
+  await app.advanceTime(60_000);
+
+  expect(await screen.findByText('No alerts yet')).toBeOnTheScreen();
+});
 
 test('a slow response does not undo a delete', async () => {
   const alert = createAlert();

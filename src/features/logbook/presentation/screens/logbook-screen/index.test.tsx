@@ -2,11 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { RADII } from '@/core/theme/tokens';
+import { SightingSync } from '@/features/sightings/presentation/components/sighting-sync';
 import { createPage, neverRespond } from '@/test/fake-api';
 import { pullToRefresh } from '@/test/list-gestures';
 import { pressButton, pressControl } from '@/test/press';
 import { RAILROADS } from '@/test/railroads';
 import { renderScreen } from '@/test/render-screen';
+import { createChangePage } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
 import { LogbookScreen } from '.';
@@ -36,9 +38,11 @@ const UNIT = {
 function renderLogbook(api = {}) {
   return renderScreen(LogbookScreen, {
     user: createCurrentUser(),
+    Background: SightingSync,
     api: {
       getLogbookSummary: () => SUMMARY,
       listLogbookUnits: () => createPage([UNIT]),
+      listSightingChanges: () => createChangePage(),
       ...api,
     },
   });
@@ -58,6 +62,18 @@ test('labels a total in the singular only when it is 1', async () => {
   expect(await screen.findByLabelText('3 Units')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 Railroad')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 Model')).toBeOnTheScreen();
+});
+
+test('more than a page of missed changes reloads the totals', async () => {
+  const app = await renderLogbook();
+  await screen.findByLabelText('3 Units');
+  app.api.handlers.getLogbookSummary = () => ({ ...SUMMARY, unitCount: 4 });
+  app.api.handlers.listSightingChanges = () =>
+    createChangePage({ nextCursor: 'cursor' });
+
+  await app.advanceTime(60_000);
+
+  expect(await screen.findByLabelText('4 Units')).toBeOnTheScreen();
 });
 
 test('charts the totals by railroad', async () => {
