@@ -64,7 +64,7 @@ describe('50 pins at one position', () => {
   });
 });
 
-test('separates pins 1 mi apart at town zoom', () => {
+test('separates pins 1 mi apart at zoom 12', () => {
   const pins = [createPin(0, 41, -83), createPin(1, 41.015, -83)];
 
   expect(clusterPins(pins, 12)).toHaveLength(2);
