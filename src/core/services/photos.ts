@@ -19,7 +19,7 @@ export type LibrarySelection = Result<LibraryImage[], DeviceError>;
 export interface PhotoLibraryService {
   /** Resolves to at most `maxCount` images, and to none when the user cancels. */
   readonly pickImages: (maxCount: number) => Promise<LibrarySelection>;
-  /** The selection of a picker during which Android ended the app. */
+  /** The selection of a picker during which Android killed the process. */
   readonly getInterruptedSelection: () => Promise<LibrarySelection>;
 }
 

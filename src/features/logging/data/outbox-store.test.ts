@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { openOutbox } from '@/test/outbox';
 
-/** Written out, because phones hold this text whatever the types become. */
+/** A JSON literal, so that a change to `OutboxItem` cannot change this fixture. */
 const VERSION_1_OUTBOX = `{"version":1,"state":{"items":[{
   "operation":"create","wasPostAttempted":false,"revision":0,
   "state":{"status":"queued","dueAt":0,"failureCount":0},

@@ -5,7 +5,7 @@ interface SelectionState {
   readonly formKey: string | null;
 }
 
-/** Persisted, because Android can end the app while the picker is open. */
+/** Persisted, because Android can kill the process while the picker is open. */
 export const selectionStore = defineStore<SelectionState>({
   scope: 'account',
   initialState: { formKey: null },

@@ -28,7 +28,7 @@ interface PhotoPicker {
   readonly choosePhotos: (maxCount: number) => Promise<void>;
   /** Asks whether to use the camera or the library, for one photo. */
   readonly showSourceMenu: () => void;
-  /** Finishes this form's library selection during which Android ended the app. */
+  /** Finishes this form's library selection during which Android killed the process. */
   readonly resumeSelection: () => Promise<void>;
   readonly isProcessing: boolean;
 }

@@ -9,7 +9,7 @@ import { pressButton } from '@/test/press';
 import { createSighting } from '@/test/sightings';
 import { createCurrentUser } from '@/test/users';
 
-/** Ends the app while the picker is open, then opens the form for a new sighting. */
+/** Simulates process death while the picker is open, then opens the form for a new sighting. */
 async function restartDuringSelection(
   { services, unmount, advanceTime },
   result = ok([LIBRARY_IMAGE])
