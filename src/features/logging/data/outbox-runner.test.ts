@@ -14,7 +14,7 @@ const PHOTOS = [
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-/** Refuses the first POST, and accepts later ones. */
+/** Fails the first POST with `status` and `code`, and accepts later ones. */
 function failFirstPost(status, code) {
   const createSighting = jest
     .fn(createAcceptingHandlers().createSighting)
