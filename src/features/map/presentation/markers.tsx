@@ -20,7 +20,7 @@ export interface MarkerContext {
 export function createPinMarker(
   pin: Pin,
   { now, haloId }: MarkerContext,
-  isPending = false
+  { isPending = false } = {}
 ): MapMarker {
   const sighting = { ...pin, observedAt: new Date(pin.observedAtMs) };
   return createSightingMarker(sighting, now, {

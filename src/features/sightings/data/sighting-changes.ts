@@ -110,18 +110,21 @@ export function useSightingChanges(listener: SightingChangeListener): void {
  * A response in flight can predate them, so `listener` must run after it.
  */
 export function useDeferredSightingChanges(
-  listener: (changes: readonly SightingChange[], wasDeferred: boolean) => void,
+  listener: (
+    changes: readonly SightingChange[],
+    delivery: { readonly wasDeferred: boolean }
+  ) => void,
   isDeferred: boolean
 ): void {
   const deferredChanges = useRef<SightingChange[]>([]);
 
   useSightingChanges((changes) => {
     if (isDeferred) deferredChanges.current.push(...changes);
-    else listener(changes, false);
+    else listener(changes, { wasDeferred: false });
   });
   useEffect(() => {
     if (!isDeferred && deferredChanges.current.length > 0)
-      listener(deferredChanges.current.splice(0), true);
+      listener(deferredChanges.current.splice(0), { wasDeferred: true });
   });
 }
 

@@ -24,7 +24,7 @@ export function useSightingList(query: SightingListQuery): SightingListResult {
   const deletedIds = useDeletedSightingIds();
   const { data } = list;
 
-  useDeferredSightingChanges((changes, wasDeferred) => {
+  useDeferredSightingChanges((changes, { wasDeferred }) => {
     if (!data) return;
     // Merging a change into the cache neither adds nor moves an item.
     // `data` already has a deferred change, so its old `observedAt` is unknown.

@@ -89,7 +89,9 @@ export function SightingMap({
   };
   const markers = reuseMarkers([
     ...clusters.map((cluster) => createClusterMarker(cluster, context)),
-    ...shownPendingPins.map((pin) => createPinMarker(pin, context, true)),
+    ...shownPendingPins.map((pin) =>
+      createPinMarker(pin, context, { isPending: true })
+    ),
     ...(focusedPin ? [createPinMarker(focusedPin, context)] : []),
   ]);
 
