@@ -38,7 +38,7 @@ export function createMapSighting(
 
 export function createPinSet(
   unsortedSightings: Sighting[],
-  isTruncated = false
+  { isTruncated = false } = {}
 ): Schemas['PinSet'] {
   const sightings = orderBy(unsortedSightings, ['observedAt', 'id'], ['desc']);
   return {

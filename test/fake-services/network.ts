@@ -4,7 +4,9 @@ export interface FakeNetwork extends NetworkService {
   readonly setConnected: (isConnected: boolean) => void;
 }
 
-export function createFakeNetwork(isInitiallyConnected = true): FakeNetwork {
+export function createFakeNetwork({
+  isInitiallyConnected = true,
+} = {}): FakeNetwork {
   const listeners = new Set<(isConnected: boolean) => void>();
   let currentState = isInitiallyConnected;
   return {

@@ -51,7 +51,9 @@ describe('an outbox item that is open in a lower form is not sent', () => {
     ]);
     const app = await renderLogging({
       url: '/log?sightingId=first',
-      services: createFakeServices({ network: createFakeNetwork(false) }),
+      services: createFakeServices({
+        network: createFakeNetwork({ isInitiallyConnected: false }),
+      }),
     });
     await act(() => router.push('/outbox'));
     await act(() => router.push(`/log?sightingId=${upperId}`));

@@ -15,7 +15,9 @@ import { createCurrentUser } from '@/test/users';
 /** Opens the outbox offline, with a queued sighting of the default user per id. */
 async function openOfflineOutbox(ids, options) {
   await storeOutboxItems(ids.map((id) => createValidDraft({ id })));
-  const services = createFakeServices({ network: createFakeNetwork(false) });
+  const services = createFakeServices({
+    network: createFakeNetwork({ isInitiallyConnected: false }),
+  });
   return renderLogging({ url: '/outbox', services, ...options });
 }
 

@@ -53,7 +53,9 @@ describe('pins', () => {
   });
 
   test('shows a notice when the server truncates the pins', async () => {
-    await renderMap([], { api: { listPins: () => createPinSet([], true) } });
+    await renderMap([], {
+      api: { listPins: () => createPinSet([], { isTruncated: true }) },
+    });
 
     expect(await screen.findByText(/only the newest 25,000/)).toBeOnTheScreen();
   });
@@ -62,7 +64,7 @@ describe('pins', () => {
     const listPins = ({ query }) =>
       'west' in query
         ? createPinSet([createMapSighting(1)])
-        : createPinSet([], true);
+        : createPinSet([], { isTruncated: true });
 
     test("loads the viewport's pins", async () => {
       await renderMap([], { api: { listPins } });
