@@ -100,7 +100,7 @@ async function checkPrebuild(directory: string): Promise<void> {
 
 async function checkAppleEntitlement(
   directory: string,
-  isEnabled: boolean
+  { isEnabled }: { readonly isEnabled: boolean }
 ): Promise<void> {
   runExpo(['prebuild', '--no-install', '--platform', 'ios'], directory, {
     ...BUILD_ENVIRONMENT,
@@ -135,8 +135,8 @@ assert.deepEqual(
 const prebuildDirectory = await mkdtemp(join(tmpdir(), 'rollby-prebuild-'));
 try {
   await checkPrebuild(prebuildDirectory);
-  await checkAppleEntitlement(prebuildDirectory, false);
-  await checkAppleEntitlement(prebuildDirectory, true);
+  await checkAppleEntitlement(prebuildDirectory, { isEnabled: false });
+  await checkAppleEntitlement(prebuildDirectory, { isEnabled: true });
 } finally {
   await rm(prebuildDirectory, { recursive: true });
 }
